@@ -1,0 +1,67 @@
+import {fileURLToPath} from 'node:url';
+import react from '@vitejs/plugin-react';
+import {defineConfig} from 'vite';
+
+const here = (file: string): string =>
+  fileURLToPath(new URL(file, import.meta.url));
+
+const extensions = ['.tsx', '.ts', '.mjs', '.js'];
+const webTwinsFirst = [
+  ...extensions.map(e => `.web${e}`),
+  ...extensions,
+  '.jsx',
+  '.json',
+];
+// Some React Native libraries ship JSX in .js files.
+const moduleTypes = {'.js': 'jsx'} as const;
+
+export default defineConfig(({mode}) => ({
+  root: here('web'),
+  plugins: [react()],
+  define: {
+    __DEV__: String(mode !== 'production'),
+    global: 'globalThis',
+    'process.env': '{}',
+  },
+  resolve: {
+    extensions: webTwinsFirst,
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      // Paper's fallbacks, which it never reaches, would each bring a second icon set.
+      {
+        find: /^(@expo\/vector-icons|react-native-vector-icons)\/.*/,
+        replacement: here('web/shims/empty.ts'),
+      },
+      {
+        find: /^(react-native|expo)-linear-gradient$/,
+        replacement: here('web/shims/LinearGradient.tsx'),
+      },
+    ],
+  },
+  optimizeDeps: {
+    exclude: ['@sqlite.org/sqlite-wasm'],
+    rolldownOptions: {moduleTypes, resolve: {extensions: webTwinsFirst}},
+  },
+  worker: {format: 'es'},
+  build: {
+    outDir: here('../../dist/web'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2500,
+    rolldownOptions: {
+      moduleTypes,
+      onLog(level, log, print) {
+        // Reanimated's 'worklet' directive means nothing in a browser.
+        if (log.code !== 'MODULE_LEVEL_DIRECTIVE') print(level, log);
+      },
+    },
+  },
+  server: {
+    proxy: {
+      '/api': {
+        target: `http://127.0.0.1:${process.env.PORT ?? 3000}`,
+        ws: true,
+      },
+    },
+  },
+}));

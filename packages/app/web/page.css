@@ -1,0 +1,21 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  font-display: block;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+#root {
+  display: flex;
+}

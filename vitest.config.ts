@@ -1,0 +1,34 @@
+import {defineConfig, type TestProjectInlineConfiguration} from 'vitest/config';
+import {isAvailable, postgres} from './scripts/lib/programs.js';
+
+function project(
+  folder: string,
+  test: TestProjectInlineConfiguration['test'] = {},
+): TestProjectInlineConfiguration {
+  return {
+    test: {
+      name: folder,
+      root: `packages/${folder}`,
+      include: ['test/**/*.test.ts'],
+      testTimeout: 60_000,
+      hookTimeout: 60_000,
+      ...test,
+    },
+  };
+}
+
+const serverOnPostgres = project('server', {
+  name: 'server-postgres',
+  globalSetup: 'test/support/postgres-global-setup.ts',
+  setupFiles: 'test/support/postgres-environment.ts',
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      ...['domain', 'store', 'client', 'stand-ins'].map(name => project(name)),
+      project('server', {name: 'server-sqlite'}),
+      ...(isAvailable(postgres) ? [serverOnPostgres] : []),
+    ],
+  },
+});
