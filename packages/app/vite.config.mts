@@ -27,6 +27,7 @@ export default defineConfig(({mode}) => ({
     extensions: webTwinsFirst,
     alias: [
       {find: /^react-native$/, replacement: 'react-native-web'},
+      {find: /^expo-font$/, replacement: here('web/shims/empty.ts')},
       // Paper's fallbacks, which it never reaches, would each bring a second icon set.
       {
         find: /^(@expo\/vector-icons|react-native-vector-icons)\/.*/,
