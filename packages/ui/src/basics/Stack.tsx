@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
+import {space, type Space} from '../theme/metrics';
+import {usePalette} from '../theme/theme';
+
+export interface StackProps extends ViewProps {
+  gap?: Space | 'none';
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+  wrap?: boolean;
+}
+
+/** Children one under another. */
+export function Column({
+  gap = 'md',
+  align,
+  justify,
+  grow,
+  wrap,
+  style,
+  ...rest
+}: StackProps): ReactElement {
+  const layout = {
+    gap: gap === 'none' ? 0 : space[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
+  return (
+    <View
+      {...rest}
+      style={[layout, grow && styles.grow, wrap && styles.wrap, style]}
+    />
+  );
+}
+
+/** Children side by side. */
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  style,
+  ...rest
+}: StackProps): ReactElement {
+  return (
+    <Column {...rest} gap={gap} align={align} style={[styles.row, style]} />
+  );
+}
+
+export function Divider(): ReactElement {
+  return (
+    <View style={[styles.divider, {backgroundColor: usePalette().divider}]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  grow: {flex: 1, minWidth: 0},
+  wrap: {flexWrap: 'wrap'},
+  divider: {height: 1, alignSelf: 'stretch'},
+});

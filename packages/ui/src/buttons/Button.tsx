@@ -1,0 +1,96 @@
+import type {ReactElement} from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {Icon, type IconName} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
+import {radius, size, space} from '../theme/metrics';
+import type {Tone} from '../theme/palette';
+import {usePalette} from '../theme/theme';
+import {useSinglePress} from './useSinglePress';
+
+export interface ButtonProps {
+  label: string;
+  /** Return a promise, and the button is busy until it settles. */
+  onPress: () => unknown;
+  /** `filled` for a screen's main action, `outlined` beside it, `text` for the rest. */
+  variant?: 'filled' | 'outlined' | 'text';
+  tone?: Tone;
+  icon?: IconName;
+  compact?: boolean;
+  /** Shares a row's width with its siblings. */
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  tone = 'primary',
+  icon,
+  compact,
+  grow,
+  busy,
+  style,
+  ...rest
+}: ButtonProps): ReactElement {
+  const colors = usePalette().tones[tone];
+  const {press, working} = useSinglePress(onPress);
+  const waiting = busy || working;
+  const color = variant === 'filled' ? colors.onFill : colors.text;
+  return (
+    <Touchable
+      {...rest}
+      aria-busy={waiting}
+      onPress={waiting ? undefined : press}
+      style={[
+        styles.button,
+        (compact || variant === 'text') && styles.compact,
+        variant !== 'text' && {borderColor: colors.solid},
+        variant === 'filled' && {backgroundColor: colors.fill},
+        grow && styles.grow,
+        style,
+      ]}
+    >
+      {waiting ? (
+        <ActivityIndicator aria-hidden size={20} color={color} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={color} />
+      )}
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        bold
+        align="center"
+        style={[styles.label, {color}]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: size.button,
+    paddingHorizontal: space.lg,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  compact: {minHeight: size.target, paddingHorizontal: space.md, gap: 6},
+  grow: {flexGrow: 1, flexShrink: 1},
+  label: {flexShrink: 1},
+});

@@ -1,0 +1,31 @@
+import {useRef, useState} from 'react';
+
+const DOUBLE_TAP_MS = 400;
+
+/**
+ * Makes a double tap do one thing. A press is ignored while the promise of the last one is open, and just after it,
+ * when the button may already stand for the record's next step.
+ */
+export function useSinglePress(onPress: (() => unknown) | undefined): {
+  press: () => void;
+  working: boolean;
+} {
+  const [working, setWorking] = useState(false);
+  const last = useRef({at: -Infinity, open: false});
+
+  function press(): void {
+    const now = performance.now();
+    if (last.current.open || now - last.current.at < DOUBLE_TAP_MS) return;
+    last.current.at = now;
+    const result = onPress?.();
+    if (!(result instanceof Promise)) return;
+    last.current.open = true;
+    setWorking(true);
+    void result.finally(() => {
+      last.current.open = false;
+      setWorking(false);
+    });
+  }
+
+  return {press, working};
+}

@@ -1,0 +1,72 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from '../basics/Icon';
+import {IconTile} from '../basics/IconTile';
+import {Column} from '../basics/Stack';
+import {Text} from '../basics/Text';
+import {Touchable, type TouchableProps} from '../basics/Touchable';
+import {radius, space} from '../theme/metrics';
+import type {Tone} from '../theme/palette';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  value?: string;
+  /** In place of the chevron; `null` for nothing. */
+  trailing?: ReactNode;
+}
+
+/** A row inside a card or a sheet: a setting, a menu entry, a choice. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+  trailing,
+  style,
+  ...touchable
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      <Column grow gap="none">
+        <Text tone={tone === 'error' ? tone : 'plain'}>{title}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Column>
+      {value !== undefined && (
+        <Text tone="muted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing === undefined
+        ? touchable.onPress && <Icon name="chevron-right" />
+        : trailing}
+    </>
+  );
+  if (!touchable.onPress)
+    return (
+      <View testID={touchable.testID} style={[styles.row, style]}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable {...touchable} style={[styles.row, style]}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 48,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+  value: {maxWidth: '50%'},
+});

@@ -1,0 +1,137 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {ProgressBar as PaperProgressBar} from 'react-native-paper';
+import {Icon} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {space} from '../theme/metrics';
+import type {Tone} from '../theme/palette';
+import {makeStyles, usePalette} from '../theme/theme';
+
+/** `value` runs from 0 to 1. Without one the bar shows only that work is going on. */
+export function ProgressBar({
+  label,
+  value,
+  tone = 'primary',
+}: {
+  label: string;
+  value?: number;
+  tone?: Tone;
+}): ReactElement {
+  const styles = useStyles();
+  const color = usePalette().tones[tone].solid;
+  if (value === undefined) {
+    return (
+      <View style={styles.track}>
+        <PaperProgressBar
+          indeterminate
+          aria-label={label}
+          color={color}
+          style={styles.track}
+        />
+      </View>
+    );
+  }
+  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View
+        style={[styles.track, {width: `${percent}%`, backgroundColor: color}]}
+      />
+    </View>
+  );
+}
+
+export interface StepProgressProps {
+  label: string;
+  steps: readonly string[];
+  /** The index of the last step reached. */
+  current: number;
+  tone?: Tone;
+}
+
+export function StepProgress({
+  label,
+  steps,
+  current,
+  tone = 'primary',
+}: StepProgressProps): ReactElement {
+  const styles = useStyles();
+  const {solid, fill, onFill} = usePalette().tones[tone];
+  return (
+    <View role="list" aria-label={label} style={styles.steps}>
+      {steps.map((step, index) => (
+        <View
+          key={step}
+          role="listitem"
+          {...(index === current && {'aria-current': 'step'})}
+          style={styles.step}
+        >
+          <View style={styles.rail}>
+            <View
+              style={[
+                styles.link,
+                index <= current && {backgroundColor: solid},
+                index === 0 && styles.unseen,
+              ]}
+            />
+            <View
+              style={[
+                styles.dot,
+                index <= current && {borderColor: solid, backgroundColor: fill},
+              ]}
+            >
+              {index <= current && (
+                <Icon name="check-bold" size={13} color={onFill} />
+              )}
+            </View>
+            <View
+              style={[
+                styles.link,
+                index < current && {backgroundColor: solid},
+                index === steps.length - 1 && styles.unseen,
+              ]}
+            />
+          </View>
+          <Text
+            variant="small"
+            align="center"
+            bold={index === current}
+            tone={index === current ? 'plain' : 'muted'}
+          >
+            {step}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(palette => ({
+  track: {
+    height: 8,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: palette.divider,
+  },
+  steps: {flexDirection: 'row'},
+  step: {flex: 1, gap: space.xs},
+  rail: {flexDirection: 'row', alignItems: 'center'},
+  link: {flex: 1, height: 3, backgroundColor: palette.divider},
+  unseen: {opacity: 0},
+  dot: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: palette.tones.neutral.fill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

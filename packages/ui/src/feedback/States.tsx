@@ -1,0 +1,92 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import type {IconName} from '../basics/Icon';
+import {IconTile} from '../basics/IconTile';
+import {Text} from '../basics/Text';
+import {Button} from '../buttons/Button';
+import {space} from '../theme/metrics';
+import type {Tone} from '../theme/palette';
+import {useLabels} from '../theme/UiProvider';
+
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+  icon?: IconName;
+}
+
+export interface EmptyStateProps {
+  /** One line that says what to do next. */
+  message: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Leave it out for roles that may not take it. */
+  action?: Action | false;
+  secondaryAction?: Action | false;
+}
+
+export function EmptyState({
+  message,
+  detail,
+  icon = 'tray',
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <IconTile icon={icon} tone={tone} size={72} />
+      <Text align="center" style={styles.message}>
+        {message}
+      </Text>
+      {detail ? (
+        <Text variant="caption" align="center" style={styles.message}>
+          {detail}
+        </Text>
+      ) : null}
+      {action && <Button {...action} />}
+      {secondaryAction && <Button variant="text" {...secondaryAction} />}
+    </View>
+  );
+}
+
+export function LoadingState(): ReactElement {
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={useLabels().loading} size={28} />
+    </View>
+  );
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error?: Error | string;
+  onRetry?: () => unknown;
+}): ReactElement {
+  const labels = useLabels();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="error"
+      message={labels.loadFailed}
+      detail={typeof error === 'string' ? error : error?.message}
+      action={
+        onRetry && {label: labels.retry, icon: 'refresh', onPress: onRetry}
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: space.xl,
+  },
+  message: {maxWidth: 340},
+});

@@ -1,0 +1,56 @@
+export {Badge, type BadgeProps} from './basics/Badge';
+export {Icon, type IconName} from './basics/Icon';
+export {IconTile} from './basics/IconTile';
+export {Column, Divider, Row} from './basics/Stack';
+export {Text, type TextProps, type TextTone} from './basics/Text';
+export {Touchable} from './basics/Touchable';
+export {Button, type ButtonProps} from './buttons/Button';
+export {Chip, ChipRow, type ChipOption} from './buttons/Chip';
+export {Fab} from './buttons/Fab';
+export {IconButton} from './buttons/IconButton';
+export {SegmentedControl} from './buttons/SegmentedControl';
+export {Card} from './cards/Card';
+export {KeyValue} from './cards/KeyValue';
+export {ListRow} from './cards/ListRow';
+export {
+  RecordCard,
+  useRecordHeight,
+  type RecordCardProps,
+  type RecordLine,
+} from './cards/RecordCard';
+export {CollapsibleSection, Section} from './cards/Section';
+export {Band, Notice} from './feedback/Notice';
+export {ProgressBar, StepProgress} from './feedback/Progress';
+export {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  type Action,
+  type EmptyStateProps,
+} from './feedback/States';
+export {ChoiceField, type ChoiceFieldProps} from './inputs/ChoiceField';
+export {FieldFrame, useInputStyles, type FieldProps} from './inputs/FieldFrame';
+export {PickerField} from './inputs/PickerField';
+export {
+  QuantityStepper,
+  type QuantityStepperProps,
+} from './inputs/QuantityStepper';
+export {SearchField, type SearchFieldProps} from './inputs/SearchField';
+export {TextField, type TextFieldProps} from './inputs/TextField';
+export {Checkbox, RadioList, SwitchRow, type Choice} from './inputs/Toggles';
+export {ActionBar, HeaderPanel} from './layout/Panels';
+export {Screen, ScrollScreen} from './layout/Screen';
+export {VirtualList, type VirtualListProps} from './layout/VirtualList';
+export {ActionMenu, type MenuAction} from './overlays/ActionMenu';
+export {ConfirmSheet} from './overlays/ConfirmSheet';
+export {Sheet, type SheetProps} from './overlays/Sheet';
+export {
+  hideToast,
+  showToast,
+  ToastHost,
+  type ToastOptions,
+} from './overlays/toast';
+export {radius, size, space, useIsWide} from './theme/metrics';
+export type {Palette, Tone} from './theme/palette';
+export {makeStyles, usePalette, useTheme, type Theme} from './theme/theme';
+export {UiProvider, type UiLabels} from './theme/UiProvider';

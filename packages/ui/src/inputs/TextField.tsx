@@ -1,0 +1,102 @@
+import {
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+import {Icon, type IconName} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {usePalette} from '../theme/theme';
+import {FieldFrame, useInputStyles, type FieldProps} from './FieldFrame';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: IconName;
+  /** A unit or a currency sign after the text. */
+  suffix?: string;
+  /** Buttons inside the box, after the text. */
+  trailing?: ReactNode;
+  inputStyle?: StyleProp<TextStyle>;
+  boxStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+/** Choose the keypad with `inputMode`. */
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  grow,
+  style,
+  icon,
+  suffix,
+  trailing,
+  inputStyle,
+  boxStyle,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
+  const styles = useInputStyles();
+  const palette = usePalette();
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+  const described = {
+    'aria-invalid': Boolean(error),
+    'aria-describedby': error || hint ? noteId : undefined,
+  };
+  return (
+    <FieldFrame {...{label, hideLabel, error, hint, grow, style, noteId}}>
+      <View
+        style={[
+          styles.box,
+          boxStyle,
+          input.readOnly && styles.locked,
+          focused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
+        {icon && (
+          <View style={styles.lead}>
+            <Icon name={icon} size={20} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.muted}
+          {...described}
+          {...input}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            inputStyle,
+          ]}
+        />
+        {suffix ? (
+          <Text tone="muted" style={styles.suffix}>
+            {suffix}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,123 @@
+import type {ReactElement, Ref} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FAB_CLEARANCE} from '../buttons/Fab';
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  type EmptyStateProps,
+} from '../feedback/States';
+import {useRefreshControl} from '../feedback/useRefreshControl';
+import {size, space} from '../theme/metrics';
+
+export interface VirtualListProps<T> {
+  /** Undefined while the first page loads. */
+  items: readonly T[] | undefined;
+  keyOf: (item: T) => string;
+  renderItem: (item: T, index: number) => ReactElement;
+  empty: EmptyStateProps;
+  /** Give it where all rows are equally high (`useRecordHeight`): scrolling then measures nothing. */
+  itemHeight?: number;
+  loading?: boolean;
+  error?: Error | string | null;
+  onRetry?: () => unknown;
+  /** Near the end: load the next page. */
+  onEndReached?: () => unknown;
+  loadingMore?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  /** Scroll with the rows. */
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Whatever else the rows depend on, such as the selected id. */
+  extraData?: unknown;
+  /** Keeps the last row clear of a floating button. Turn it off inside a sheet or above an action bar. */
+  clearFab?: boolean;
+  ref?: Ref<FlatList<T>>;
+  testID?: string;
+}
+
+const GAP = space.sm;
+
+export function VirtualList<T>({
+  items,
+  keyOf,
+  renderItem,
+  empty,
+  itemHeight,
+  loading,
+  error,
+  onRetry,
+  onEndReached,
+  loadingMore,
+  onRefresh,
+  header,
+  footer,
+  clearFab = true,
+  ...rest
+}: VirtualListProps<T>): ReactElement {
+  const {bottom} = useSafeAreaInsets();
+  const failure = error ? <ErrorState error={error} onRetry={onRetry} /> : null;
+  const stride = (itemHeight ?? 0) + GAP;
+  return (
+    <FlatList
+      {...rest}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({item, index}) => (
+        <View
+          style={[styles.row, itemHeight !== undefined && {height: stride}]}
+        >
+          {renderItem(item, index)}
+        </View>
+      )}
+      // A header of unknown height would shift every offset.
+      getItemLayout={
+        itemHeight && !header
+          ? (_, index) => ({
+              index,
+              length: stride,
+              offset: space.md + index * stride,
+            })
+          : undefined
+      }
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={
+        failure ??
+        (loading || !items ? <LoadingState /> : <EmptyState {...empty} />)
+      }
+      ListFooterComponent={
+        <>
+          {items?.length
+            ? (failure ?? (loadingMore && <LoadingState />))
+            : null}
+          {footer}
+        </>
+      }
+      onEndReached={() => {
+        if (items?.length && !loadingMore && !error) onEndReached?.();
+      }}
+      onEndReachedThreshold={2}
+      windowSize={7}
+      refreshControl={useRefreshControl(onRefresh)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        clearFab && {paddingBottom: FAB_CLEARANCE + bottom},
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    padding: space.md,
+  },
+  header: {gap: space.md, marginBottom: space.md},
+  row: {paddingBottom: GAP},
+});
