@@ -1,0 +1,12 @@
+import type {Network} from './network';
+
+export const network: Network = {
+  watch(listener) {
+    const watching = new AbortController();
+    const report = (): void => listener(navigator.onLine);
+    window.addEventListener('online', report, {signal: watching.signal});
+    window.addEventListener('offline', report, {signal: watching.signal});
+    report();
+    return () => watching.abort();
+  },
+};

@@ -1,0 +1,20 @@
+import {defineConfig} from '@playwright/test';
+import {PHONE} from './e2e/support/screens';
+import {chromium} from './scripts/lib/programs.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    viewport: PHONE,
+    locale: 'en-US',
+    timezoneId: 'Europe/Istanbul',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: chromium.find(), args: ['--disable-quic']},
+  },
+});
