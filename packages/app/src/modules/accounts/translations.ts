@@ -1,0 +1,3 @@
+export const en = {titles: {settings: 'Settings'}};
+
+export const tr: typeof en = {titles: {settings: 'Ayarlar'}};

@@ -1,0 +1,46 @@
+import type {AppModule} from '../../shell';
+import {en, tr} from './translations';
+
+declare module '../../shell/module' {
+  interface Routes {
+    Products: {filter?: 'low' | 'archived'};
+    ProductDetail: {id: string; variantId?: string};
+    ProductForm: {id?: string; copyOf?: string; barcode?: string};
+    ProductImport: object;
+  }
+}
+
+declare module '../../shared/i18n/types' {
+  interface Namespaces {
+    catalog: typeof en;
+  }
+}
+
+export const catalogModule: AppModule = {
+  name: 'catalog',
+  translations: {en, tr},
+  screens: {
+    Products: {
+      path: 'products',
+      title: 'catalog:titles.products',
+      component: () => null,
+      tab: {icon: 'tag-outline', activeIcon: 'tag'},
+      detail: 'ProductDetail',
+    },
+    ProductDetail: {
+      path: 'products/:id',
+      title: 'catalog:titles.productDetail',
+      component: () => null,
+    },
+    ProductForm: {
+      path: 'products/edit',
+      title: 'catalog:titles.productForm',
+      component: () => null,
+    },
+    ProductImport: {
+      path: 'products/import',
+      title: 'catalog:titles.productImport',
+      component: () => null,
+    },
+  },
+};

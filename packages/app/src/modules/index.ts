@@ -1,0 +1,21 @@
+import type {AppModule} from '../shell';
+import {accountsModule} from './accounts';
+import {catalogModule} from './catalog';
+import {contactsModule} from './contacts';
+import {integrationsModule} from './integrations';
+import {invoicesModule} from './invoices';
+import {ordersModule} from './orders';
+import {reportsModule} from './reports';
+import {syncModule} from './sync';
+
+/** Tabs, the side rail and Settings list their entries in this order. */
+export const modules: readonly AppModule[] = [
+  reportsModule,
+  contactsModule,
+  catalogModule,
+  ordersModule,
+  invoicesModule,
+  accountsModule,
+  integrationsModule,
+  syncModule,
+];

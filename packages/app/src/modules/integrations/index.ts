@@ -1,0 +1,36 @@
+import type {AppModule} from '../../shell';
+import {en, tr} from './translations';
+
+declare module '../../shell/module' {
+  interface Routes {
+    Integrations: object;
+    EInvoiceProfile: object;
+  }
+}
+
+declare module '../../shared/i18n/types' {
+  interface Namespaces {
+    integrations: typeof en;
+  }
+}
+
+export const integrationsModule: AppModule = {
+  name: 'integrations',
+  translations: {en, tr},
+  screens: {
+    Integrations: {
+      path: 'settings/integrations',
+      title: 'integrations:titles.integrations',
+      component: () => null,
+      settings: {icon: 'storefront-outline'},
+      ownerOnly: true,
+    },
+    EInvoiceProfile: {
+      path: 'settings/e-invoice',
+      title: 'integrations:titles.eInvoiceProfile',
+      component: () => null,
+      settings: {icon: 'file-certificate-outline'},
+      ownerOnly: true,
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export const en = {titles: {}};
+
+export const tr: typeof en = {titles: {}};

@@ -1,0 +1,63 @@
+import {createInstance} from 'i18next';
+import {initReactI18next, useTranslation} from 'react-i18next';
+import {findBestLanguageTag} from 'react-native-localize';
+import {definePreference} from '../preferences/preference';
+import {en, tr} from './common';
+import type {Namespace, TextKey, Texts, Translate} from './types';
+
+export type Language = 'en' | 'tr';
+
+export const languagePreference = definePreference('language', [
+  'device',
+  'tr',
+  'en',
+]);
+
+export function deviceLanguage(): Language {
+  return findBestLanguageTag<Language>(['en', 'tr'])?.languageTag ?? 'en';
+}
+
+export function currentLanguage(): Language {
+  const choice = languagePreference.get();
+  return choice === 'device' ? deviceLanguage() : choice;
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: currentLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  resources: {en: {common: en}, tr: {common: tr}},
+  initAsync: false,
+  // React keeps text as text, so i18next's HTML escaping would only garble names.
+  interpolation: {escapeValue: false},
+  react: {useSuspense: false},
+});
+
+languagePreference.subscribe(() => void i18n.changeLanguage(currentLanguage()));
+
+export function addTranslations(
+  namespace: Namespace,
+  texts: Record<Language, Texts>,
+): void {
+  for (const [language, bundle] of Object.entries(texts))
+    i18n.addResourceBundle(language, namespace, bundle);
+}
+
+/** The module's own keys need no prefix; shared ones are `common:save`. */
+export function useT<N extends Namespace = 'common'>(
+  namespace?: N,
+): Translate<N> {
+  return useTranslation([namespace ?? 'common', 'common'])
+    .t as unknown as Translate<N>;
+}
+
+/** Translates a key of any module. */
+export function useText(): (key: TextKey) => string {
+  return useTranslation().t as (key: TextKey) => string;
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}

@@ -1,0 +1,95 @@
+import {EmptyState, makeStyles, useIsWide} from '@erp/ui';
+import {useNavigation} from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {View} from 'react-native';
+import {useT, useText} from '../shared';
+import {useAccess} from './access';
+import {ErrorBoundary} from './ErrorBoundary';
+import {
+  Header,
+  SetHeaderContext,
+  type HeaderAction,
+  type HeaderOptions,
+} from './Header';
+import {useAppNavigation} from './navigation';
+import {useRegistry, type RegisteredScreen} from './registry';
+import {InPaneContext} from './selection';
+
+function Bands(): ReactElement[] {
+  return useRegistry().modules.flatMap(({name, band: Band}) =>
+    Band ? [<Band key={name} />] : [],
+  );
+}
+
+/** The header and the app-wide band around a screen. `children` keeps its identity, so a new header does not render it again. */
+export function ScreenFrame({
+  screen,
+  children,
+}: {
+  screen: RegisteredScreen;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const t = useT();
+  const text = useText();
+  const wide = useIsWide();
+  const inPane = useContext(InPaneContext);
+  const {stage, isOwner} = useAccess();
+  const {navigate, goBack} = useAppNavigation();
+  const navigator = useNavigation();
+  const [options, setOptions] = useState<HeaderOptions>({});
+  const title = options.title ?? text(screen.title);
+
+  useEffect(() => {
+    if (!inPane) navigator.setOptions({title});
+  }, [navigator, inPane, title]);
+
+  const depth = navigator.getState()?.index ?? 0;
+  const isRoot =
+    Boolean(screen.tab) ||
+    !navigator.canGoBack() ||
+    (wide && Boolean(screen.rail) && depth <= 1);
+  const back: HeaderAction = inPane
+    ? {icon: 'close', label: t('close'), onPress: goBack}
+    : {icon: 'arrow-left', label: t('back'), onPress: goBack};
+  const settings = screen.tab &&
+    !wide && {
+      icon: 'cog-outline' as const,
+      label: t('settings'),
+      onPress: () => navigate('Settings'),
+    };
+
+  return (
+    <View style={styles.frame}>
+      {!screen.bare && (
+        <Header
+          title={title}
+          subtitle={options.subtitle}
+          level={inPane ? 2 : 1}
+          leading={isRoot && !inPane ? undefined : back}
+          actions={[...(options.actions ?? []), settings]}
+        />
+      )}
+      {stage === 'member' && !inPane && <Bands />}
+      <SetHeaderContext value={setOptions}>
+        <ErrorBoundary>
+          {screen.ownerOnly && !isOwner ? (
+            <EmptyState icon="lock-outline" message={t('shell.notAllowed')} />
+          ) : (
+            children
+          )}
+        </ErrorBoundary>
+      </SetHeaderContext>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(palette => ({
+  frame: {flex: 1, backgroundColor: palette.screen},
+}));

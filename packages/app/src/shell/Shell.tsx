@@ -1,0 +1,67 @@
+import {ToastHost, UiProvider, type UiLabels} from '@erp/ui';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {Platform, StatusBar, StyleSheet, useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {addTranslations, useLanguage, useT} from '../shared';
+import {ErrorBoundary} from './ErrorBoundary';
+import type {AppModule} from './module';
+import {Navigator} from './Navigator';
+import {createRegistry, RegistryContext} from './registry';
+
+function useUiLabels(): UiLabels {
+  const t = useT();
+  return useMemo(
+    () => ({
+      cancel: t('cancel'),
+      clear: t('clear'),
+      close: t('close'),
+      decrease: t('decrease'),
+      increase: t('increase'),
+      loadFailed: t('loadFailed'),
+      loading: t('loading'),
+      retry: t('retry'),
+      scan: t('scan'),
+    }),
+    [t],
+  );
+}
+
+export function Shell({
+  modules,
+}: {
+  modules: readonly AppModule[];
+}): ReactElement {
+  const [registry] = useState(() => {
+    for (const module of modules)
+      addTranslations(module.name, module.translations);
+    return createRegistry(modules);
+  });
+  const language = useLanguage();
+  const dark = useColorScheme() === 'dark';
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <UiProvider labels={useUiLabels()}>
+          <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+          <RegistryContext value={registry}>
+            <ErrorBoundary>
+              <Navigator />
+            </ErrorBoundary>
+          </RegistryContext>
+          <ToastHost />
+        </UiProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({root: {flex: 1}});

@@ -1,0 +1,31 @@
+import type {LinkingOptions, ParamListBase} from '@react-navigation/native';
+import {partition} from 'es-toolkit';
+import type {Stage} from './module';
+import type {RegisteredScreen, Registry} from './registry';
+
+export const TABS = 'Tabs';
+export const NOT_FOUND = 'NotFound';
+
+export const existsAt = (screen: RegisteredScreen, stage: Stage): boolean =>
+  (screen.stages ?? ['member']).includes(stage);
+
+const pathsOf = (screens: RegisteredScreen[]): Record<string, string> =>
+  Object.fromEntries(screens.map(screen => [screen.name, screen.path]));
+
+export function linkingOf(registry: Registry): LinkingOptions<ParamListBase> {
+  const [tabs, others] = partition(registry.screens, screen =>
+    Boolean(screen.tab),
+  );
+  return {
+    prefixes: ['erporders://'],
+    config: {
+      // A screen opened by its URL has the tabs underneath, so Back leads somewhere.
+      initialRouteName: TABS,
+      screens: {
+        [TABS]: {screens: pathsOf(tabs)},
+        ...pathsOf(others),
+        [NOT_FOUND]: '*',
+      },
+    },
+  };
+}
