@@ -11,8 +11,5 @@ export {
   type Language,
 } from './i18n/language';
 export type {Namespace, TextKey, Texts, Translate} from './i18n/types';
-export {
-  definePreference,
-  usePreference,
-  type Preference,
-} from './preferences/preference';
+export {definePreference, usePreference, type Preference} from './preference';
+export {ScanSheet, type ScanSheetProps} from './ScanSheet';

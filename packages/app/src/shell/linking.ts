@@ -1,4 +1,8 @@
-import type {LinkingOptions, ParamListBase} from '@react-navigation/native';
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
 import {partition} from 'es-toolkit';
 import type {Stage} from './module';
 import type {RegisteredScreen, Registry} from './registry';
@@ -12,7 +16,9 @@ export const existsAt = (screen: RegisteredScreen, stage: Stage): boolean =>
 const pathsOf = (screens: RegisteredScreen[]): Record<string, string> =>
   Object.fromEntries(screens.map(screen => [screen.name, screen.path]));
 
-export function linkingOf(registry: Registry): LinkingOptions<ParamListBase> {
+export function linkingOf(
+  registry: Registry,
+): LinkingOptions<Record<string, NavigatorScreenParams<ParamListBase>>> {
   const [tabs, others] = partition(registry.screens, screen =>
     Boolean(screen.tab),
   );

@@ -45,6 +45,14 @@ export const en = {
     fixFields: 'Check the marked fields.',
     readAs: 'Read as {{value}}',
   },
+  camera: {
+    label: 'Camera view',
+    denied:
+      'The camera is not allowed. Allow it in the settings of your device or browser, or type the code.',
+    unavailable:
+      'No camera can be used here. Type the code, or use a barcode scanner.',
+    code: 'Type or scan a code',
+  },
   shell: {
     navigation: 'Main navigation',
     selectRecord: 'Choose a record from the list to see it here.',
@@ -101,6 +109,14 @@ export const tr: typeof en = {
   form: {
     fixFields: 'İşaretli alanları kontrol edin.',
     readAs: '{{value}} olarak okundu',
+  },
+  camera: {
+    label: 'Kamera görüntüsü',
+    denied:
+      'Kameraya izin verilmedi. Cihazınızın ya da tarayıcınızın ayarlarından izin verin veya kodu yazın.',
+    unavailable:
+      'Burada kamera kullanılamıyor. Kodu yazın ya da barkod okuyucu kullanın.',
+    code: 'Kodu yazın ya da okutun',
   },
   shell: {
     navigation: 'Ana menü',

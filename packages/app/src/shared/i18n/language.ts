@@ -1,7 +1,7 @@
 import {createInstance} from 'i18next';
 import {initReactI18next, useTranslation} from 'react-i18next';
 import {findBestLanguageTag} from 'react-native-localize';
-import {definePreference} from '../preferences/preference';
+import {definePreference} from '../preference';
 import {en, tr} from './common';
 import type {Namespace, TextKey, Texts, Translate} from './types';
 

@@ -1,5 +1,5 @@
 import {useSyncExternalStore} from 'react';
-import {readStored, writeStored} from './storage';
+import {preferences} from '../device';
 
 /** A choice that belongs to the device and outlasts restarts and sign-ins. */
 export interface Preference<T extends string> {
@@ -15,13 +15,13 @@ export function definePreference<const T extends string>(
 ): Preference<T> {
   const key = `preference.${name}`;
   const listeners = new Set<() => void>();
-  const stored = readStored(key);
+  const stored = preferences.get(key);
   let value = choices.find(choice => choice === stored) ?? choices[0];
   return {
     get: () => value,
     set(next) {
       value = next;
-      writeStored(key, next);
+      preferences.set(key, next);
       listeners.forEach(listener => listener());
     },
     subscribe(listener) {
