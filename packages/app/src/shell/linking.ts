@@ -1,7 +1,8 @@
-import type {
-  LinkingOptions,
-  NavigatorScreenParams,
-  ParamListBase,
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase,
 } from '@react-navigation/native';
 import {partition} from 'es-toolkit';
 import type {Stage} from './module';
@@ -24,6 +25,21 @@ export function linkingOf(
   );
   return {
     prefixes: ['erporders://'],
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const opened = state?.routes[1];
+      const list = opened && tabs.find(tab => tab.detail === opened.name);
+      // Back from a record that was opened by its URL leads to its list.
+      return list
+        ? {
+            ...state,
+            routes: [
+              {name: TABS, state: {routes: [{name: list.name}]}},
+              opened,
+            ],
+          }
+        : state;
+    },
     config: {
       // A screen opened by its URL has the tabs underneath, so Back leads somewhere.
       initialRouteName: TABS,

@@ -63,6 +63,7 @@ export const useInputStyles = makeStyles(palette => ({
     boxShadow: `0 0 0 2px ${palette.tones.primary.fill}`,
   },
   invalid: {borderColor: palette.tones.error.solid},
+  invalidFocused: {boxShadow: `0 0 0 2px ${palette.tones.error.fill}`},
   locked: {backgroundColor: palette.sunken, borderColor: palette.divider},
   // The box shows the focus, so the browser's own ring is off.
   input: {

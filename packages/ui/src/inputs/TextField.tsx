@@ -63,7 +63,7 @@ export function TextField({
           boxStyle,
           input.readOnly && styles.locked,
           focused && styles.focused,
-          Boolean(error) && styles.invalid,
+          Boolean(error) && [styles.invalid, focused && styles.invalidFocused],
         ]}
       >
         {icon && (

@@ -58,7 +58,11 @@ function ToastCard({
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.toast, {borderColor: solid, backgroundColor: tint}]}
+      style={[
+        styles.toast,
+        {borderColor: solid, backgroundColor: tint},
+        !action && styles.passive,
+      ]}
     >
       <Icon name={iconOfTone(tone)} tone={tone} />
       <Text variant="label" tone="plain" style={styles.message}>
@@ -88,10 +92,7 @@ const config: ToastConfig = {
 /** Draws toasts. The app has one, and so has each sheet, since a sheet covers the app's. */
 export function ToastHost(): ReactElement {
   // A toast outlives the sheet that showed it: the host underneath takes it over.
-  useEffect(() => {
-    Toast.hide();
-    return () => void setTimeout(present);
-  }, []);
+  useEffect(() => () => void setTimeout(present), []);
   return (
     <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />
   );
@@ -112,5 +113,6 @@ const useStyles = makeStyles(palette => ({
     borderRadius: radius.panel,
     boxShadow: `0 4px 14px ${palette.shadow}`,
   },
+  passive: {pointerEvents: 'none'},
   message: {flexShrink: 1, paddingVertical: space.sm, paddingRight: space.sm},
 }));
