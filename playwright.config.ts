@@ -8,7 +8,9 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: {timeout: 15_000},
-  reporter: 'list',
+  reporter: process.env.CI
+    ? [['list'], ['./e2e/support/no-skips-reporter.ts']]
+    : 'list',
   use: {
     viewport: PHONE,
     locale: 'en-US',

@@ -1,4 +1,5 @@
 import {defineConfig, type TestProjectInlineConfiguration} from 'vitest/config';
+import {noSkipsReporter} from './scripts/lib/no-skips-reporter';
 import {isAvailable, postgres} from './scripts/lib/programs.js';
 
 function project(
@@ -25,6 +26,7 @@ const serverOnPostgres = project('server', {
 
 export default defineConfig({
   test: {
+    reporters: process.env.CI ? ['default', noSkipsReporter] : ['default'],
     projects: [
       ...['domain', 'store', 'client', 'stand-ins'].map(name => project(name)),
       project('server', {name: 'server-sqlite'}),

@@ -13,6 +13,7 @@ export type Settings = Record<string, string>;
 export class RunningServer {
   /** Everything that it has printed. */
   log = '';
+  program = inRoot('bin/erp.js');
   private process?: ChildProcess;
 
   private constructor(
@@ -51,7 +52,7 @@ export class RunningServer {
   /** Starts on the same port and data. New settings add to the earlier ones. */
   async start(settings: Settings = {}) {
     this.settings = {...this.settings, ...settings};
-    const child = spawn(process.execPath, [inRoot('bin/erp.js'), 'serve'], {
+    const child = spawn(process.execPath, [this.program, 'serve'], {
       env: this.env,
       cwd: os.tmpdir(),
     });
