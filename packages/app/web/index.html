@@ -8,7 +8,8 @@
     />
     <meta name="theme-color" content="#ffffff" />
     <title>Erp Orders</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

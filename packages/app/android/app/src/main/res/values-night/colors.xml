@@ -1,0 +1,3 @@
+<resources>
+  <color name="screen">#14141C</color>
+</resources>
