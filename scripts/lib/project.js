@@ -30,7 +30,7 @@ export const runNpm = (args, options) =>
 
 export function packageFolder(name) {
   return createRequire(path.join(appFolder, 'package.json'))
-    .resolve.paths(name)
+    .resolve.paths(`${name}/package.json`)
     .map(folder => path.join(folder, name))
     .find(folder => fs.existsSync(folder));
 }

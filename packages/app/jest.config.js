@@ -1,0 +1,21 @@
+const shipsEsModules = [
+  '@?react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  'gifted-charts-core',
+  'expo',
+];
+
+module.exports = {
+  preset: 'react-native',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 180_000,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/native-modules.js',
+  ],
+  transformIgnorePatterns: [`node_modules/(?!(${shipsEsModules.join('|')}))`],
+  moduleNameMapper: {'\\.ttf$': '<rootDir>/web/shims/empty.ts'},
+};
