@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
+import {usedIconsOnly} from '../../scripts/lib/used-icons-plugin.js';
 
 const here = (file: string): string =>
   fileURLToPath(new URL(file, import.meta.url));
@@ -17,7 +18,7 @@ const moduleTypes = {'.js': 'jsx'} as const;
 
 export default defineConfig(({mode}) => ({
   root: here('web'),
-  plugins: [react()],
+  plugins: [react(), usedIconsOnly()],
   define: {
     __DEV__: String(mode !== 'production'),
     global: 'globalThis',

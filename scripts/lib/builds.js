@@ -27,7 +27,7 @@ async function bundleServer() {
 
 const shared = [
   'package-lock.json',
-  'scripts/lib/builds.js',
+  'scripts/lib',
   'packages/domain/src',
   'packages/store/src',
 ];
