@@ -1,0 +1,3 @@
+export * from './sign-in';
+export * from './team';
+export * from './workspace';

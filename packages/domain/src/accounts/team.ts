@@ -1,0 +1,165 @@
+import {
+  actionFields,
+  always,
+  begin,
+  defineCommand,
+  expectVersion,
+  field,
+  load,
+  Refusal,
+  revise,
+  ROLES,
+  wrongState,
+  type Instant,
+  type Role,
+  type RuleContext,
+  type Versioned,
+} from '../core';
+import {accountEmail, type User} from './sign-in';
+
+export interface Membership extends Versioned {
+  /** Null until the invitation is accepted. */
+  userId: string | null;
+  email: string;
+  displayName: string | null;
+  role: Role;
+  status: 'invited' | 'active' | 'removed';
+}
+
+/** The answer to an invitation: the only place where its code is shown. */
+export interface Invitation extends Membership {
+  inviteCode: string;
+}
+
+export interface ApiKey {
+  id: string;
+  name: string;
+  role: Role;
+  createdAt: Instant;
+}
+
+/** The answer to creating a key: the only place where the key is shown. */
+export interface NewApiKey extends ApiKey {
+  key: string;
+}
+
+const role = field.choice(ROLES).required();
+
+export const apiKeySchema = field.shape({name: field.text().required(), role});
+
+export const acceptInvitationSchema = field.shape({
+  inviteCode: field.text().required(),
+});
+
+const alreadyMember = (): Refusal =>
+  wrongState({
+    en: 'This person is already in the team',
+    tr: 'Bu kişi zaten ekipte',
+  });
+
+function activeMembers(context: RuleContext): Promise<Membership[]> {
+  return context.records.find('memberships', 'status', ['active']);
+}
+
+async function changeMember(
+  context: RuleContext,
+  input: {id: string; baseVersion?: number},
+  edits: Partial<Membership>,
+): Promise<Membership> {
+  const member = await load(context.records, 'memberships', input.id);
+  expectVersion(member, input.baseVersion);
+  const changed = revise(context, member, edits);
+  context.records.put('memberships', changed);
+  if (!(await activeMembers(context)).some(each => each.role === 'owner')) {
+    throw new Refusal('LAST_OWNER', {
+      en: 'A workspace must keep one owner',
+      tr: 'Çalışma alanının en az bir sahibi olmalı',
+    });
+  }
+  return changed;
+}
+
+/** Makes the user an active member, from an invitation or as the founder. */
+export async function admitMember(
+  context: RuleContext,
+  user: User,
+  invitation: Membership | null,
+): Promise<Membership> {
+  if ((await activeMembers(context)).some(each => each.userId === user.id)) {
+    throw alreadyMember();
+  }
+  const joined = {
+    userId: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    status: 'active' as const,
+  };
+  return context.records.put(
+    'memberships',
+    invitation
+      ? revise(context, invitation, joined)
+      : {
+          ...(await begin(context, 'memberships', undefined)),
+          ...joined,
+          role: 'owner',
+        },
+  );
+}
+
+export const inviteMember = defineCommand({
+  summary: 'Invite someone; inviting again replaces the earlier code',
+  method: 'POST',
+  path: '/memberships',
+  collection: 'memberships',
+  permissions: ['administer'],
+  schema: field.shape({id: field.id(), email: accountEmail, role}),
+  needsConnection: always,
+  async run(context, input): Promise<Membership> {
+    const {records} = context;
+    const team = await records.find('memberships', 'status', [
+      'active',
+      'invited',
+    ]);
+    const known = team.find(member => member.email === input.email);
+    if (known?.status === 'active') {
+      throw alreadyMember();
+    }
+    return records.put(
+      'memberships',
+      known
+        ? revise(context, known, {role: input.role})
+        : {
+            ...(await begin(context, 'memberships', input.id)),
+            userId: null,
+            email: input.email,
+            displayName: null,
+            role: input.role,
+            status: 'invited',
+          },
+    );
+  },
+});
+
+export const changeRole = defineCommand({
+  summary: "Change a member's role",
+  method: 'PATCH',
+  path: '/memberships/:id',
+  collection: 'memberships',
+  permissions: ['administer'],
+  schema: field.shape({...actionFields, role}),
+  needsConnection: always,
+  run: (context, input): Promise<Membership> =>
+    changeMember(context, input, {role: input.role}),
+});
+
+export const removeMember = defineCommand({
+  summary: 'Remove a member, or withdraw an invitation',
+  method: 'DELETE',
+  path: '/memberships/:id',
+  collection: 'memberships',
+  permissions: ['administer'],
+  schema: field.shape(actionFields),
+  needsConnection: always,
+  run: (context, input): Promise<Membership> =>
+    changeMember(context, input, {status: 'removed'}),
+});

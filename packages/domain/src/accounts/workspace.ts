@@ -1,0 +1,111 @@
+import type {InferType} from 'yup';
+import {
+  always,
+  defineCommand,
+  editFields,
+  expectVersion,
+  field,
+  invalid,
+  isTimeZone,
+  load,
+  revise,
+  type Instant,
+  type Role,
+} from '../core';
+
+export interface Workspace {
+  id: string;
+  name: string;
+  taxNumber: string | null;
+  currency: string;
+  defaultVat: number;
+  timeZone: string;
+  eInvoiceAlias: string | null;
+  version: number;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+/** A workspace as one of its members sees it. */
+export interface JoinedWorkspace extends Workspace {
+  role: Role;
+}
+
+const workspaceFields = {
+  name: field.text(),
+  taxNumber: field.taxNumber().nullable(),
+  currency: field
+    .text(
+      field.NAME_LENGTH,
+      code =>
+        !/^[A-Z]{3}$/.test(code) && {
+          en: 'Must be a three-letter currency code, such as TRY',
+          tr: 'TRY gibi üç harfli bir para birimi kodu olmalı',
+        },
+    )
+    .transform((code: unknown) =>
+      typeof code === 'string' ? code.toUpperCase() : code,
+    ),
+  defaultVat: field.percent(),
+  timeZone: field.text(
+    field.NAME_LENGTH,
+    zone =>
+      !isTimeZone(zone) && {
+        en: 'Must be a time zone, such as Europe/Istanbul',
+        tr: 'Europe/Istanbul gibi bir saat dilimi olmalı',
+      },
+  ),
+};
+
+export const newWorkspaceSchema = field.shape({
+  ...workspaceFields,
+  id: field.id(),
+  name: workspaceFields.name.required(),
+  currency: workspaceFields.currency.required(),
+  defaultVat: workspaceFields.defaultVat.required(),
+});
+export type NewWorkspace = InferType<typeof newWorkspaceSchema>;
+
+export function foundWorkspace(
+  id: string,
+  input: NewWorkspace,
+  now: Instant,
+): Workspace {
+  return {
+    taxNumber: null,
+    timeZone: 'UTC',
+    ...input,
+    id,
+    eInvoiceAlias: null,
+    version: 1,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export const updateWorkspace = defineCommand({
+  summary: "Change the workspace's details",
+  method: 'PATCH',
+  path: '/workspaces/:id',
+  collection: 'workspaces',
+  permissions: ['administer'],
+  schema: field.shape({...editFields, ...workspaceFields}),
+  needsConnection: always,
+  async run(context, {id, baseVersion, ...edits}): Promise<Workspace> {
+    const {records} = context;
+    const workspace = await load(records, 'workspaces', id);
+    expectVersion(workspace, baseVersion);
+    if (edits.currency && edits.currency !== workspace.currency) {
+      const kinds = ['sales', 'purchase'];
+      if ((await records.keysInUse('orders', 'kind', kinds)).size > 0) {
+        throw invalid({
+          currency: {
+            en: 'Cannot change once an order exists',
+            tr: 'Sipariş oluşturulduktan sonra değiştirilemez',
+          },
+        });
+      }
+    }
+    return records.put('workspaces', revise(context, workspace, edits));
+  },
+});

@@ -1,0 +1,145 @@
+import {groupBy, keyBy, sortBy} from 'es-toolkit';
+import {
+  codeKey,
+  exact,
+  toQuantity,
+  type Decimal,
+  type RecordReader,
+  type Versioned,
+} from '../core';
+
+export const UNITS = ['piece', 'kg', 'm', 'box'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const MOST_OPTIONS = 3;
+export const MOST_VARIANTS = 2000;
+
+export interface ProductOption {
+  name: string;
+  values: string[];
+}
+
+export interface Product extends Versioned {
+  name: string;
+  sku: string;
+  unit: Unit;
+  vatRate: number;
+  purchasePrice: Decimal | null;
+  salePrice: Decimal;
+  reorderLevel: number;
+  /** The live variants' options and values, in the order to show them. */
+  options: ProductOption[];
+  archived: boolean;
+}
+
+/** A value for each option's name. */
+export type OptionValues = Record<string, string>;
+
+export interface Variant {
+  id: string;
+  workspaceId: string;
+  productId: string;
+  options: OptionValues;
+  sku: string;
+  barcode: string | null;
+  /** Null follows the product's price. */
+  salePrice: Decimal | null;
+  stockQty: Decimal;
+  reservedQty: Decimal;
+  position: number;
+  /** Its stock has moved since the opening stock. */
+  hasHistory: boolean;
+  /** Dropped from its product. Archiving the product leaves this alone. */
+  archived: boolean;
+}
+
+export interface ProductWithVariants extends Product {
+  variants: Variant[];
+}
+
+/** A variant with its product: what an order line is for. */
+export interface Item {
+  product: Product;
+  variant: Variant;
+}
+
+export function availableQty(variant: Variant): Decimal {
+  return toQuantity(exact(variant.stockQty).minus(variant.reservedQty));
+}
+
+export function salePriceOf({product, variant}: Item): Decimal {
+  return variant.salePrice ?? product.salePrice;
+}
+
+export function isLive({product, variant}: Item): boolean {
+  return !product.archived && !variant.archived;
+}
+
+export function isLowOnStock(item: Item): boolean {
+  return (
+    isLive(item) &&
+    exact(availableQty(item.variant)).lte(item.product.reorderLevel)
+  );
+}
+
+/** Equal for two variants with the same options, whatever their case or order. */
+export function optionsKey(options: OptionValues): string {
+  return JSON.stringify(
+    Object.entries(options)
+      .map(pair => pair.map(codeKey))
+      .sort(),
+  );
+}
+
+/** The variant's values in the product's order of options: "Siyah / M". */
+export function variantLabel({product, variant}: Item): string {
+  const names = product.options.map(option => option.name);
+  return sortBy(Object.entries(variant.options), [
+    ([name]) => names.indexOf(name),
+  ])
+    .map(([, value]) => value)
+    .join(' / ');
+}
+
+export function itemName(item: Item): string {
+  const label = variantLabel(item);
+  return label ? `${item.product.name} (${label})` : item.product.name;
+}
+
+export function inDisplayOrder(variants: Variant[]): Variant[] {
+  return sortBy(variants, [variant => Number(variant.archived), 'position']);
+}
+
+export async function withVariants(
+  records: RecordReader,
+  products: Product[],
+): Promise<ProductWithVariants[]> {
+  const ids = products.map(product => product.id);
+  const variants = groupBy(
+    await records.find('variants', 'productId', ids),
+    variant => variant.productId,
+  );
+  return products.map(product => ({
+    ...product,
+    variants: inDisplayOrder(variants[product.id] ?? []),
+  }));
+}
+
+/** The items of those variant ids that exist, by variant id. */
+export async function loadItems(
+  records: RecordReader,
+  variantIds: readonly string[],
+): Promise<Map<string, Item>> {
+  const variants = await records.get('variants', variantIds);
+  const productIds = variants.map(variant => variant.productId);
+  const products = keyBy(
+    await records.get('products', productIds),
+    product => product.id,
+  );
+  return new Map(
+    variants.flatMap(variant => {
+      const product = products[variant.productId];
+      return product ? [[variant.id, {product, variant}] as const] : [];
+    }),
+  );
+}

@@ -1,0 +1,198 @@
+import {isEqual, sortBy} from 'es-toolkit';
+import {
+  codeKey,
+  exact,
+  fieldMessages,
+  idTaken,
+  invalid,
+  type RecordReader,
+  type RuleContext,
+  type Wording,
+} from '../core';
+import {
+  MOST_OPTIONS,
+  optionsKey,
+  type Product,
+  type ProductOption,
+  type Variant,
+} from './product';
+import {TOO_MANY_OPTIONS, type VariantInput} from './product-schemas';
+import {moveStock} from './stock';
+import {refuseCodeClashes} from './unique-codes';
+
+export const SAME_OPTIONS: Wording = {
+  en: 'Another variant of this product has the same options',
+  tr: 'Bu ürünün aynı seçeneklere sahip başka bir varyantı var',
+};
+
+/** The ids of those variants that an order or their stock history refers to. */
+export async function variantsWithPast(
+  records: RecordReader,
+  variants: Variant[],
+): Promise<Set<string>> {
+  const unmoved = variants.filter(variant => !variant.hasHistory);
+  const ids = await records.keysInUse(
+    'orders',
+    'variantId',
+    unmoved.map(variant => variant.id),
+  );
+  variants.forEach(variant => variant.hasHistory && ids.add(variant.id));
+  return ids;
+}
+
+/** Which variants would be archived, not deleted, on leaving their product. */
+export async function variantsKeptOnDrop(
+  records: RecordReader,
+  dropped: Variant[],
+): Promise<Variant[]> {
+  const withPast = await variantsWithPast(records, dropped);
+  return dropped.filter(
+    variant => withPast.has(variant.id) || !exact(variant.stockQty).eq(0),
+  );
+}
+
+/** The options that the variants use, sorted as `preferred` has them. */
+export function optionsOf(
+  variants: Variant[],
+  preferred: ProductOption[],
+): ProductOption[] {
+  const used = new Map<string, Set<string>>();
+  for (const variant of variants) {
+    for (const [name, value] of Object.entries(variant.options)) {
+      used.set(name, (used.get(name) ?? new Set<string>()).add(value));
+    }
+  }
+  const sorted = (found: Iterable<string>, order: string[]): string[] => {
+    const rank = new Map(order.map((each, index) => [each, index]));
+    return sortBy(
+      [...found].map(each => ({each})),
+      [({each}) => rank.get(each) ?? order.length],
+    ).map(({each}) => each);
+  };
+  const names = preferred.map(option => option.name);
+  return sorted(used.keys(), names).map(name => ({
+    name,
+    values: sorted(
+      used.get(name) ?? [],
+      preferred[names.indexOf(name)]?.values ?? [],
+    ),
+  }));
+}
+
+/**
+ * Pairs each input with the variant that it is: by id or, lacking one, by its
+ * options, so that a client without ids cannot wipe a variant's stock.
+ */
+function identify(
+  inputs: VariantInput[],
+  existing: Variant[],
+): Array<Variant | undefined> {
+  const named = new Set(inputs.map(input => input.id));
+  const byId = new Map(existing.map(variant => [variant.id, variant]));
+  const byOptions = new Map(
+    existing
+      .filter(variant => !named.has(variant.id))
+      .map(variant => [optionsKey(variant.options), variant]),
+  );
+  return inputs.map(input =>
+    input.id
+      ? byId.get(input.id)
+      : byOptions.get(optionsKey(input.options ?? {})),
+  );
+}
+
+function refuseRepeats(live: Variant[], archived: Variant[]): void {
+  const ids = new Set<string>();
+  const keys = new Set(archived.map(variant => optionsKey(variant.options)));
+  const names = new Set<string>();
+  live.forEach(({id, options}, index) => {
+    const key = optionsKey(options);
+    if (keys.has(key)) {
+      throw invalid({[`variants[${index}].options`]: SAME_OPTIONS});
+    }
+    if (ids.has(id)) {
+      throw invalid({[`variants[${index}].id`]: fieldMessages.repeated});
+    }
+    Object.keys(options).forEach(name => names.add(name));
+    if (names.size > MOST_OPTIONS) {
+      throw invalid({[`variants[${index}].options`]: TOO_MANY_OPTIONS});
+    }
+    if (new Set([...names].map(codeKey)).size < names.size) {
+      throw invalid({[`variants[${index}].options`]: fieldMessages.repeated});
+    }
+    keys.add(key);
+    ids.add(id);
+  });
+}
+
+/** Makes the inputs the product's whole set of live variants, and returns those. */
+export async function replaceVariants(
+  context: RuleContext,
+  product: Product,
+  existing: Variant[],
+  inputs: VariantInput[],
+): Promise<Variant[]> {
+  const {records} = context;
+  const known = identify(inputs, existing);
+  const live = inputs.map((input, position): Variant => {
+    const old = known[position];
+    return {
+      id: old?.id ?? input.id ?? context.newId(),
+      workspaceId: product.workspaceId,
+      productId: product.id,
+      options: input.options ?? old?.options ?? {},
+      sku: input.sku,
+      barcode:
+        (input.barcode === undefined ? old?.barcode : input.barcode) ?? null,
+      salePrice:
+        (input.salePrice === undefined ? old?.salePrice : input.salePrice) ??
+        null,
+      stockQty: old?.stockQty ?? '0',
+      reservedQty: old?.reservedQty ?? '0',
+      position,
+      hasHistory: old?.hasHistory ?? false,
+      archived: false,
+    };
+  });
+
+  const brought = inputs.flatMap(({id}, at) => (id && !known[at] ? id : []));
+  const [foreign] = await records.get('variants', brought);
+  if (foreign) {
+    throw idTaken(`variants[${live.findIndex(v => v.id === foreign.id)}].id`);
+  }
+
+  const staying = new Set(known);
+  const unlisted = existing.filter(variant => !staying.has(variant));
+  const dropped = unlisted.filter(variant => !variant.archived);
+  const kept = new Set(await variantsKeptOnDrop(records, dropped));
+  const archived = unlisted.filter(each => each.archived || kept.has(each));
+  await refuseCodeClashes(records, {
+    ...product,
+    variants: live,
+    archivedVariants: archived,
+  });
+  refuseRepeats(live, archived);
+
+  for (const variant of dropped) {
+    if (kept.has(variant)) {
+      records.put('variants', {...variant, archived: true});
+    } else {
+      records.remove('variants', variant.id);
+    }
+  }
+  live.forEach((variant, index) => {
+    const opening = exact(known[index] ? 0 : (inputs[index]?.stockQty ?? 0));
+    if (opening.lt(0)) {
+      throw invalid({[`variants[${index}].stockQty`]: fieldMessages.negative});
+    }
+    if (opening.gt(0)) {
+      moveStock(context, variant, opening, {
+        reason: 'adjustment',
+        opening: true,
+      });
+    } else if (!isEqual(variant, known[index])) {
+      records.put('variants', variant);
+    }
+  });
+  return live;
+}

@@ -1,0 +1,71 @@
+import {
+  changeRole,
+  inviteMember,
+  removeMember,
+  updateWorkspace,
+} from './accounts';
+import {
+  adjustStock,
+  createProduct,
+  deleteProduct,
+  updateProduct,
+} from './catalog';
+import {createContact, deleteContact, updateContact} from './contacts';
+import type {Command} from './core';
+import {
+  cancelInvoice,
+  createInvoice,
+  issueInvoice,
+  recordPayment,
+  voidPayment,
+} from './invoices';
+import {
+  cancelOrder,
+  confirmOrder,
+  createOrder,
+  deleteOrder,
+  receiveOrder,
+  shipOrder,
+  updateOrder,
+} from './orders';
+
+/** Devices store these names in their queues, so a name never changes. */
+export const COMMANDS = {
+  updateWorkspace,
+  inviteMember,
+  changeRole,
+  removeMember,
+  createContact,
+  updateContact,
+  deleteContact,
+  createProduct,
+  updateProduct,
+  deleteProduct,
+  adjustStock,
+  createOrder,
+  updateOrder,
+  deleteOrder,
+  confirmOrder,
+  shipOrder,
+  receiveOrder,
+  cancelOrder,
+  createInvoice,
+  issueInvoice,
+  cancelInvoice,
+  recordPayment,
+  voidPayment,
+};
+
+export type CommandName = keyof typeof COMMANDS;
+export type InputOf<Name extends CommandName> = Parameters<
+  (typeof COMMANDS)[Name]['run']
+>[1];
+export type ResultOf<Name extends CommandName> = Awaited<
+  ReturnType<(typeof COMMANDS)[Name]['run']>
+>;
+
+export function commandNamed<Name extends CommandName>(
+  name: Name,
+): Command<InputOf<Name>, ResultOf<Name>> {
+  return COMMANDS[name] as Command<InputOf<Name>, ResultOf<Name>>;
+}

@@ -1,0 +1,114 @@
+import {
+  actionFields,
+  begin,
+  defineCommand,
+  editFields,
+  expectVersion,
+  field,
+  load,
+  revise,
+  withResultId,
+  type Removal,
+  type Versioned,
+} from '../core';
+
+export const CONTACT_TYPES = ['customer', 'supplier', 'both'] as const;
+export type ContactType = (typeof CONTACT_TYPES)[number];
+
+export interface Contact extends Versioned {
+  type: ContactType;
+  name: string;
+  taxNumber: string | null;
+  taxOffice: string | null;
+  email: string | null;
+  phone: string | null;
+  address: string | null;
+  district: string | null;
+  city: string | null;
+  paymentTermsDays: number;
+  archived: boolean;
+}
+
+const LONGEST_TERMS_DAYS = 3650;
+
+const contactFields = {
+  type: field.choice(CONTACT_TYPES),
+  name: field.text(),
+  taxNumber: field.taxNumber().nullable(),
+  taxOffice: field.text().nullable(),
+  email: field.email().nullable(),
+  phone: field.text(50).nullable(),
+  address: field.text(field.NOTE_LENGTH).nullable(),
+  district: field.text().nullable(),
+  city: field.text().nullable(),
+  paymentTermsDays: field.wholeNumber(0, LONGEST_TERMS_DAYS),
+};
+
+export const createContact = defineCommand({
+  summary: 'Create a customer or supplier',
+  method: 'POST',
+  path: '/contacts',
+  collection: 'contacts',
+  permissions: ['editContacts'],
+  schema: field.shape({
+    ...contactFields,
+    id: field.id(),
+    type: contactFields.type.required(),
+    name: contactFields.name.required(),
+  }),
+  async run(context, input): Promise<Contact> {
+    return context.records.put('contacts', {
+      ...(await begin(context, 'contacts', input.id)),
+      type: input.type,
+      name: input.name,
+      taxNumber: input.taxNumber ?? null,
+      taxOffice: input.taxOffice ?? null,
+      email: input.email ?? null,
+      phone: input.phone ?? null,
+      address: input.address ?? null,
+      district: input.district ?? null,
+      city: input.city ?? null,
+      paymentTermsDays: input.paymentTermsDays ?? 0,
+      archived: false,
+    });
+  },
+  pin: withResultId,
+});
+
+export const updateContact = defineCommand({
+  summary: 'Edit, archive or restore a contact',
+  method: 'PATCH',
+  path: '/contacts/:id',
+  collection: 'contacts',
+  permissions: ['editContacts'],
+  schema: field.shape({
+    ...editFields,
+    ...contactFields,
+    archived: field.flag(),
+  }),
+  async run(context, {id, baseVersion, ...edits}): Promise<Contact> {
+    const contact = await load(context.records, 'contacts', id);
+    expectVersion(contact, baseVersion);
+    return context.records.put('contacts', revise(context, contact, edits));
+  },
+});
+
+export const deleteContact = defineCommand({
+  summary: 'Delete a contact, or archive it if an order refers to it',
+  method: 'DELETE',
+  path: '/contacts/:id',
+  collection: 'contacts',
+  permissions: ['editContacts'],
+  schema: field.shape(actionFields),
+  async run(context, {id, baseVersion}): Promise<Removal> {
+    const {records} = context;
+    const contact = await load(records, 'contacts', id);
+    expectVersion(contact, baseVersion);
+    if ((await records.keysInUse('orders', 'contactId', [id])).size > 0) {
+      records.put('contacts', revise(context, contact, {archived: true}));
+      return {outcome: 'archived'};
+    }
+    records.remove('contacts', id);
+    return {outcome: 'deleted'};
+  },
+});

@@ -1,0 +1,121 @@
+import {isUndefined, omitBy} from 'es-toolkit';
+import type {Workspace} from '../accounts';
+import {localMoment, type CalendarDate, type Instant} from './dates';
+import type {Collection, RecordOf, RecordReader} from './records';
+import {invalid, NO_SUCH_RECORD, notFound, Refusal} from './refusal';
+import type {Role} from './roles';
+import type {WorkingSet} from './working-set';
+
+export interface Actor {
+  /** Null for the server's own work, such as a marketplace sync. */
+  userId: string | null;
+  name: string;
+  role: Role;
+}
+
+/** All that a rule knows of the world. */
+export interface RuleContext {
+  records: WorkingSet;
+  workspace: Workspace;
+  actor: Actor;
+  now: Instant;
+  newId: () => string;
+  /** The next count of a series. Null on a device: only the server numbers. */
+  nextCount: (series: string) => number | null;
+}
+
+/** The fields of every record that people edit. */
+export interface Versioned {
+  id: string;
+  workspaceId: string;
+  version: number;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface Removal {
+  outcome: 'deleted' | 'archived';
+}
+
+export function todayOf({now, workspace}: RuleContext): CalendarDate {
+  return localMoment(now, workspace.timeZone).date;
+}
+
+/** Takes the next number of a yearly series, such as INV-2027-000001. */
+export function takeNumber(
+  context: RuleContext,
+  prefix: string,
+  date: CalendarDate,
+): string | null {
+  const series = `${prefix}-${date.slice(0, 4)}`;
+  const count = context.nextCount(series);
+  return count === null ? null : `${series}-${String(count).padStart(6, '0')}`;
+}
+
+/** Reads a record. `field` is the input's field that named it, if one did. */
+export async function load<Name extends Collection>(
+  records: RecordReader,
+  collection: Name,
+  id: string,
+  field?: string,
+): Promise<RecordOf<Name>> {
+  const [record] = await records.get(collection, [id]);
+  if (!record) {
+    throw field ? invalid({[field]: NO_SUCH_RECORD}) : notFound();
+  }
+  return record;
+}
+
+export function idTaken(field: string): Refusal {
+  const wording = {en: 'This id is already used', tr: 'Bu kimlik kullanımda'};
+  return new Refusal('ID_TAKEN', wording, {}, {[field]: wording});
+}
+
+/** The first version of a record, under the id that its creator brought, if any. */
+export async function begin(
+  context: RuleContext,
+  collection: Collection,
+  id: string | undefined,
+  field = 'id',
+): Promise<Versioned> {
+  if (id && (await context.records.get(collection, [id])).length > 0) {
+    throw idTaken(field);
+  }
+  return {
+    id: id ?? context.newId(),
+    workspaceId: context.workspace.id,
+    version: 1,
+    createdAt: context.now,
+    updatedAt: context.now,
+  };
+}
+
+/** The next version of a record. An undefined field keeps its value. */
+export function revise<Item extends {version: number; updatedAt: Instant}>(
+  context: RuleContext,
+  record: Item,
+  edits: Partial<Item>,
+): Item {
+  return {
+    ...record,
+    ...omitBy(edits, isUndefined),
+    version: record.version + 1,
+    updatedAt: context.now,
+  };
+}
+
+export function expectVersion(
+  current: {version: number},
+  baseVersion: number | undefined,
+): void {
+  if (baseVersion !== undefined && baseVersion !== current.version) {
+    throw new Refusal(
+      'VERSION_CONFLICT',
+      {
+        en: 'Someone else changed this record in the meantime',
+        tr: 'Bu kaydı bu arada başka biri değiştirdi',
+      },
+      {current},
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import {memoize} from 'es-toolkit';
+
+/** YYYY-MM-DD, with no time and no zone. */
+export type CalendarDate = string;
+/** An ISO 8601 moment in UTC. */
+export type Instant = string;
+
+const DAY_MS = 86_400_000;
+
+const clockOf = memoize(
+  (timeZone: string): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    }),
+);
+
+/** What the calendar and the wall clock of a time zone show at a moment. */
+export function localMoment(
+  moment: Date | Instant,
+  timeZone: string,
+): {date: CalendarDate; time: string} {
+  const [day, month, year, hour, minute] =
+    clockOf(timeZone).format(new Date(moment)).match(/\d+/g) ?? [];
+  return {date: `${year}-${month}-${day}`, time: `${hour}:${minute}`};
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en', {timeZone});
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function addDays(date: CalendarDate, days: number): CalendarDate {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function isCalendarDate(text: string): boolean {
+  return (
+    /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) &&
+    !Number.isNaN(Date.parse(text)) &&
+    addDays(text, 0) === text
+  );
+}

@@ -1,0 +1,244 @@
+// The Yup building blocks of every schema. Yup's own casts are too willing
+// ("1 2" becomes 12, true becomes "true"), so each starts again from the original.
+import type Big from 'big.js';
+import {isPlainObject, pick} from 'es-toolkit';
+import * as yup from 'yup';
+import {isCalendarDate} from './dates';
+import {
+  exact,
+  FIGURE_LIMIT,
+  PLACES,
+  placesOf,
+  toAmount,
+  toPrice,
+  toQuantity,
+  TOTAL_LIMIT,
+  type Decimal,
+} from './decimal';
+import {fieldMessages as says} from './field-messages';
+import type {Wording} from './wording';
+
+yup.setLocale({
+  mixed: {
+    required: says.required,
+    defined: says.required,
+    notNull: says.required,
+    notType: says.wrongType,
+    oneOf: ({values}) => says.oneOf(values),
+  },
+});
+
+export const NAME_LENGTH = 200;
+export const NOTE_LENGTH = 2000;
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const PLAIN_DECIMAL = /^-?\d{1,30}(\.\d{1,30})?$/;
+const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}\ufffe\uffff]/u;
+
+type Text = yup.StringSchema<string | undefined>;
+type Figure = yup.NumberSchema<number | undefined>;
+type Check<Value> = (value: Value) => Wording | false;
+
+/** Turns a function that names a value's fault into a Yup test. */
+export function check<Value>(faultOf: Check<Value>): yup.TestConfig {
+  return {
+    name: 'check',
+    skipAbsent: true,
+    test: (value, context) => {
+      const fault = faultOf(value as Value);
+      return !fault || context.createError({message: fault});
+    },
+  };
+}
+
+function stringFrom(clean: (typed: string) => string | null): Text {
+  return yup
+    .string()
+    .typeError(says.notText)
+    .transform((_, original: unknown) =>
+      typeof original === 'string' ? clean(original) : original,
+    );
+}
+
+export function textFault(value: string, limit: number): Wording | false {
+  return value.length > limit
+    ? says.tooLong(limit)
+    : UNPRINTABLE.test(value) && says.controlCharacter;
+}
+
+/** Trimmed text. Blank is null, so only a nullable field may be left blank. */
+export function text(limit = NAME_LENGTH, faultOf?: Check<string>): Text {
+  return stringFrom(typed => typed.trim() || null)
+    .meta({jsonSchema: {maxLength: limit}})
+    .test(
+      check<string>(
+        value => textFault(value, limit) || (faultOf?.(value) ?? false),
+      ),
+    );
+}
+
+/** Text that is taken exactly as typed, such as a password. */
+export function secret(limit: number): Text {
+  return stringFrom(typed => typed).test(
+    check<string>(value => textFault(value, limit)),
+  );
+}
+
+export function isId(value: string): boolean {
+  return UUID.test(value);
+}
+
+export function id(): Text {
+  return stringFrom(typed => typed.toLowerCase() || null)
+    .meta({jsonSchema: {format: 'uuid'}})
+    .test(check<string>(value => !isId(value) && says.notId));
+}
+
+export function email(): Text {
+  return text(254).email(says.notEmail);
+}
+
+export function date(): Text {
+  return text(30, value => !isCalendarDate(value) && says.notDate).meta({
+    jsonSchema: {format: 'date'},
+  });
+}
+
+export function taxNumber(): Text {
+  return text(30, value => !/^\d{10,11}$/.test(value) && says.notTaxNumber);
+}
+
+export function choice<Value extends string>(
+  values: readonly Value[],
+): yup.StringSchema<Value | undefined> {
+  return stringFrom(typed => typed).oneOf(values);
+}
+
+export function flag(): yup.BooleanSchema<boolean | undefined> {
+  return yup.boolean().transform((_, original: unknown) => original);
+}
+
+function decimal(
+  places: number,
+  limit: Decimal,
+  write: (value: Big) => Decimal,
+  faultOf: Check<Big>,
+): Text {
+  return yup
+    .string()
+    .typeError(says.notNumber)
+    .meta({jsonSchema: {type: ['string', 'number']}})
+    .transform((_, original: unknown) => {
+      if (typeof original !== 'string' && typeof original !== 'number') {
+        return original;
+      }
+      const typed = String(original).trim();
+      const value = PLAIN_DECIMAL.test(typed) && exact(typed);
+      return value && placesOf(value) <= places ? write(value) : typed || null;
+    })
+    .test(
+      check<string>(typed => {
+        if (!PLAIN_DECIMAL.test(typed)) {
+          return says.notNumber;
+        }
+        const value = exact(typed);
+        return (
+          faultOf(value) ||
+          (placesOf(value) > places && says.tooManyPlaces(places)) ||
+          (value.abs().gte(limit) && says.tooLarge(limit))
+        );
+      }),
+    );
+}
+
+const aboveZero: Check<Big> = value => value.lte(0) && says.notPositive;
+const notNegative: Check<Big> = value => value.lt(0) && says.negative;
+
+export function price(): Text {
+  return decimal(PLACES.price, FIGURE_LIMIT, toPrice, notNegative);
+}
+
+export function amount(): Text {
+  return decimal(PLACES.amount, TOTAL_LIMIT, toAmount, aboveZero);
+}
+
+export function quantity(faultOf = aboveZero): Text {
+  return decimal(PLACES.quantity, FIGURE_LIMIT, toQuantity, faultOf);
+}
+
+export function stockLevel(): Text {
+  return quantity(notNegative);
+}
+
+export function stockChange(): Text {
+  return quantity(value => value.eq(0) && says.zero);
+}
+
+function figure(least: number, most: number, faultOf: Check<number>): Figure {
+  return yup
+    .number()
+    .typeError(says.notNumber)
+    .meta({jsonSchema: {minimum: least, maximum: most}})
+    .transform((_, original: unknown) => {
+      if (typeof original !== 'string') {
+        return original;
+      }
+      const typed = original.trim();
+      return PLAIN_DECIMAL.test(typed) ? Number(typed) : typed || null;
+    })
+    .test(
+      check<number>(value =>
+        value < least || value > most
+          ? says.between(least, most)
+          : faultOf(value),
+      ),
+    );
+}
+
+export function percent(): Figure {
+  return figure(
+    0,
+    100,
+    value =>
+      placesOf(exact(value)) > PLACES.percent &&
+      says.tooManyPlaces(PLACES.percent),
+  );
+}
+
+export function wholeNumber(least: number, most: number): Figure {
+  return figure(
+    least,
+    most,
+    value => !Number.isInteger(value) && says.notWhole,
+  );
+}
+
+export function version(): Figure {
+  return wholeNumber(0, Number.MAX_SAFE_INTEGER);
+}
+
+/** An overlong list is refused before any of its items is looked at. */
+export function list<Item>(
+  item: yup.ISchema<Item>,
+  limit: number,
+): yup.ArraySchema<Item[] | undefined, yup.AnyObject> {
+  return yup
+    .array(item)
+    .typeError(says.notList(limit))
+    .meta({jsonSchema: {maxItems: limit}})
+    .transform((value: unknown) =>
+      Array.isArray(value) && value.length > limit ? false : value,
+    );
+}
+
+/** An object that keeps only the given fields. */
+export function shape<Fields extends yup.ObjectShape>(
+  fields: Fields,
+): ReturnType<typeof yup.object<yup.AnyObject, Fields>> {
+  const names = Object.keys(fields);
+  return yup
+    .object(fields)
+    .transform((value: unknown) =>
+      isPlainObject(value) ? pick(value, names) : value,
+    );
+}

@@ -1,0 +1,15 @@
+export * from './command';
+export * from './context';
+export * from './dates';
+export * from './decimal';
+export * from './field-messages';
+export * as field from './fields';
+export * from './format';
+export * from './records';
+export * from './refusal';
+export * from './roles';
+export * from './text';
+export * from './typed-number';
+export * from './validate';
+export * from './wording';
+export * from './working-set';

@@ -1,0 +1,170 @@
+import {uniq} from 'es-toolkit';
+import {
+  lookupKeys,
+  type AnyRecord,
+  type Change,
+  type Collection,
+  type Lookup,
+  type RecordOf,
+  type RecordReader,
+  type RecordState,
+} from './records';
+
+interface LookupIndex {
+  keysOf: (record: AnyRecord) => string[];
+  /** Keys that the base has been asked for. */
+  asked: Set<string>;
+  /** Ids that have had each key; `find` checks that they still do. */
+  candidates: Map<string, Set<string>>;
+}
+
+class Shelf {
+  readonly stored = new Map<string, AnyRecord | null>();
+  readonly changed = new Map<string, AnyRecord | null>();
+  readonly indexes = new Map<string, LookupIndex>();
+
+  current(id: string): AnyRecord | null | undefined {
+    return this.changed.has(id) ? this.changed.get(id) : this.stored.get(id);
+  }
+}
+
+function addToIndex(index: LookupIndex, record: AnyRecord | null): void {
+  for (const key of record ? index.keysOf(record) : []) {
+    const ids = index.candidates.get(key) ?? new Set();
+    index.candidates.set(key, ids.add((record as AnyRecord).id));
+  }
+}
+
+/**
+ * Changes held in memory on top of stored records, which it reads only once.
+ * A rule works on one of these, so a refusal is undone by dropping it.
+ * Records are never mutated: a rule puts a changed copy.
+ */
+export class WorkingSet implements RecordReader {
+  private readonly shelves = new Map<Collection, Shelf>();
+
+  constructor(private readonly base: RecordReader) {}
+
+  async get<Name extends Collection>(
+    collection: Name,
+    ids: readonly string[],
+  ): Promise<Array<RecordOf<Name>>> {
+    const shelf = this.shelf(collection);
+    const wanted = uniq(ids);
+    const unread = wanted.filter(id => shelf.current(id) === undefined);
+    if (unread.length > 0) {
+      const records = await this.base.get(collection, unread);
+      unread.forEach(id => shelf.stored.set(id, null));
+      records.forEach(record => shelf.stored.set(record.id, record));
+    }
+    return wanted.flatMap(id => (shelf.current(id) as RecordOf<Name>) ?? []);
+  }
+
+  async find<Name extends Collection>(
+    collection: Name,
+    lookup: Lookup<Name>,
+    keys: readonly string[],
+  ): Promise<Array<RecordOf<Name>>> {
+    const shelf = this.shelf(collection);
+    const index = this.index(collection, lookup);
+    const wanted = new Set(keys);
+    const unasked = [...wanted].filter(key => !index.asked.has(key));
+    if (unasked.length > 0) {
+      for (const record of await this.base.find(collection, lookup, unasked)) {
+        shelf.stored.set(record.id, record);
+        addToIndex(index, record);
+      }
+      unasked.forEach(key => index.asked.add(key));
+    }
+    return uniq(keys.flatMap(key => [...(index.candidates.get(key) ?? [])]))
+      .flatMap(id => (shelf.current(id) as RecordOf<Name>) ?? [])
+      .filter(record => index.keysOf(record).some(key => wanted.has(key)));
+  }
+
+  async keysInUse<Name extends Collection>(
+    collection: Name,
+    lookup: Lookup<Name>,
+    keys: readonly string[],
+    exceptIds: readonly string[] = [],
+  ): Promise<Set<string>> {
+    const {changed} = this.shelf(collection);
+    const used = await this.base.keysInUse(collection, lookup, keys, [
+      ...exceptIds,
+      ...changed.keys(),
+    ]);
+    const wanted = new Set(keys);
+    const excepted = new Set(exceptIds);
+    for (const record of changed.values()) {
+      if (record && !excepted.has(record.id)) {
+        lookupKeys(collection, lookup, record as RecordOf<Name>)
+          .filter(key => wanted.has(key))
+          .forEach(key => used.add(key));
+      }
+    }
+    return used;
+  }
+
+  /** Stores a new record, or a changed copy of one that was read from here. */
+  put<Name extends Collection>(
+    collection: Name,
+    record: RecordOf<Name>,
+  ): RecordOf<Name> {
+    this.set(collection, record.id, record);
+    return record;
+  }
+
+  remove(collection: Collection, id: string): void {
+    this.set(collection, id, null);
+  }
+
+  apply(states: readonly RecordState[]): void {
+    for (const {collection, id, record} of states) {
+      this.set(collection, id, record);
+    }
+  }
+
+  changes(): Change[] {
+    return [...this.shelves].flatMap(([collection, {changed, stored}]) =>
+      [...changed].map(
+        ([id, record]) =>
+          ({collection, id, record, before: stored.get(id) ?? null}) as Change,
+      ),
+    );
+  }
+
+  private set(
+    collection: Collection,
+    id: string,
+    record: AnyRecord | null,
+  ): void {
+    const shelf = this.shelf(collection);
+    shelf.changed.set(id, record);
+    shelf.indexes.forEach(index => addToIndex(index, record));
+  }
+
+  private shelf(collection: Collection): Shelf {
+    const shelf = this.shelves.get(collection) ?? new Shelf();
+    this.shelves.set(collection, shelf);
+    return shelf;
+  }
+
+  private index<Name extends Collection>(
+    collection: Name,
+    lookup: Lookup<Name>,
+  ): LookupIndex {
+    const {indexes, changed} = this.shelf(collection);
+    const known = indexes.get(lookup);
+    if (known) {
+      return known;
+    }
+    const index: LookupIndex = {
+      keysOf: record =>
+        lookupKeys(collection, lookup, record as RecordOf<Name>),
+      asked: new Set(),
+      candidates: new Map(),
+    };
+    changed.forEach(record => addToIndex(index, record));
+    indexes.set(lookup, index);
+    return index;
+  }
+}

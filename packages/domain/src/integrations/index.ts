@@ -1,0 +1,2 @@
+export * from './e-invoice-profile';
+export * from './integration';

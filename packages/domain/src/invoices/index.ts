@@ -1,0 +1,5 @@
+export * from './invoice';
+export * from './invoice-commands';
+export * from './invoice-content';
+export * from './invoice-states';
+export * from './payments';

@@ -1,0 +1,155 @@
+import {
+  actionFields,
+  addDays,
+  always,
+  begin,
+  defineCommand,
+  field,
+  invalid,
+  load,
+  revise,
+  takeNumber,
+  todayOf,
+  withResultId,
+  type CalendarDate,
+  type Permission,
+  type RuleContext,
+} from '../core';
+import {openOrder, ORDER_KIND_RULES, recordStep, type Order} from '../orders';
+import type {Invoice} from './invoice';
+import {companyOf, documentLines, partyOf} from './invoice-content';
+import {openInvoice, statusAfterPaying} from './invoice-states';
+
+export const INVOICE_PERMISSIONS: Permission[] = ['salesInvoices', 'purchases'];
+
+const issueFields = {
+  issueDate: field.date(),
+  supplierNumber: field.text().nullable(),
+};
+
+function refuseFuture(context: RuleContext, issueDate?: CalendarDate): void {
+  if (issueDate && issueDate > todayOf(context)) {
+    throw invalid({
+      issueDate: {en: 'Cannot be in the future', tr: 'İleri bir tarih olamaz'},
+    });
+  }
+}
+
+async function currentWording(
+  {records, workspace}: RuleContext,
+  order: Order,
+): Promise<Pick<Invoice, 'company' | 'party' | 'lines' | 'orderNumber'>> {
+  return {
+    orderNumber: order.number,
+    company: await companyOf(records, workspace),
+    party: partyOf(await load(records, 'contacts', order.contactId)),
+    lines: await documentLines(records, order),
+  };
+}
+
+async function issued(context: RuleContext, draft: Invoice): Promise<Invoice> {
+  const issueDate = draft.issueDate ?? todayOf(context);
+  const contact = await load(context.records, 'contacts', draft.contactId);
+  const {invoicePrefix} = ORDER_KIND_RULES[draft.kind];
+  return {
+    ...draft,
+    number: takeNumber(context, invoicePrefix, issueDate),
+    issueDate,
+    dueDate: addDays(issueDate, contact.paymentTermsDays),
+    status: statusAfterPaying(draft.grandTotal, draft.paidAmount),
+  };
+}
+
+export const createInvoice = defineCommand({
+  summary: 'Invoice a shipped or received order, as a draft or issued at once',
+  method: 'POST',
+  path: '/invoices',
+  collection: 'invoices',
+  permissions: INVOICE_PERMISSIONS,
+  schema: field.shape({
+    ...issueFields,
+    id: field.id(),
+    orderId: field.id().required(),
+    /** The version of the order that the user saw. */
+    baseVersion: field.version(),
+    issue: field.flag(),
+  }),
+  needsConnection: input => input.issue === true,
+  async run(context, input): Promise<Invoice> {
+    const target = {id: input.orderId, baseVersion: input.baseVersion};
+    const order = await openOrder(context, target, 'invoice', 'orderId');
+    refuseFuture(context, input.issueDate);
+    const draft: Invoice = {
+      ...(await begin(context, 'invoices', input.id)),
+      ...(await currentWording(context, order)),
+      kind: order.kind,
+      number: null,
+      supplierNumber: input.supplierNumber ?? null,
+      orderId: order.id,
+      channel: order.channel,
+      contactId: order.contactId,
+      currency: context.workspace.currency,
+      issueDate: input.issueDate ?? null,
+      dueDate: null,
+      subtotal: order.subtotal,
+      vatTotal: order.vatTotal,
+      grandTotal: order.grandTotal,
+      vatByRate: order.vatByRate,
+      payments: [],
+      paidAmount: '0.00',
+      status: 'draft',
+      eStatus: 'none',
+      eUuid: null,
+      eMessage: null,
+    };
+    const edits = {status: 'invoiced' as const, invoiceId: draft.id};
+    recordStep(context, order, 'invoiced', edits);
+    return context.records.put(
+      'invoices',
+      input.issue ? await issued(context, draft) : draft,
+    );
+  },
+  pin: withResultId,
+});
+
+export const issueInvoice = defineCommand({
+  summary: 'Issue a draft invoice: number it and freeze its wording',
+  method: 'POST',
+  path: '/invoices/:id/issue',
+  collection: 'invoices',
+  permissions: INVOICE_PERMISSIONS,
+  schema: field.shape({...actionFields, ...issueFields}),
+  needsConnection: always,
+  async run(context, input): Promise<Invoice> {
+    const draft = await openInvoice(context, input, 'issue');
+    refuseFuture(context, input.issueDate);
+    const order = await load(context.records, 'orders', draft.orderId);
+    const ready = revise(context, draft, {
+      ...(await currentWording(context, order)),
+      issueDate: input.issueDate,
+      supplierNumber: input.supplierNumber,
+    });
+    return context.records.put('invoices', await issued(context, ready));
+  },
+});
+
+export const cancelInvoice = defineCommand({
+  summary: 'Cancel an invoice, which reopens its order',
+  method: 'POST',
+  path: '/invoices/:id/cancel',
+  collection: 'invoices',
+  permissions: INVOICE_PERMISSIONS,
+  schema: field.shape(actionFields),
+  async run(context, input): Promise<Invoice> {
+    const invoice = await openInvoice(context, input, 'cancel');
+    const order = await load(context.records, 'orders', invoice.orderId);
+    recordStep(context, order, 'invoiceCancelled', {
+      status: ORDER_KIND_RULES[order.kind].fulfilled,
+      invoiceId: null,
+    });
+    return context.records.put(
+      'invoices',
+      revise(context, invoice, {status: 'cancelled'}),
+    );
+  },
+});

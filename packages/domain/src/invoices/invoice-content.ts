@@ -1,0 +1,58 @@
+import {itemName, loadItems} from '../catalog';
+import type {Contact} from '../contacts';
+import type {RecordReader} from '../core';
+import type {Workspace} from '../accounts';
+import {withLineVat, type Order} from '../orders';
+import type {InvoiceLine, Party} from './invoice';
+
+export function partyOf(contact: Contact): Party {
+  const {name, taxNumber, taxOffice, address, district, city} = contact;
+  const {email, phone} = contact;
+  return {name, taxNumber, taxOffice, address, district, city, email, phone};
+}
+
+/** Our own details: the e-invoice profile's where there is one. */
+export async function companyOf(
+  records: RecordReader,
+  workspace: Workspace,
+): Promise<Party> {
+  const [profile] = await records.get('eInvoiceProfiles', [workspace.id]);
+  return {
+    name: profile?.legalName ?? workspace.name,
+    taxNumber: workspace.taxNumber,
+    taxOffice: profile?.taxOffice ?? null,
+    address: profile?.address ?? null,
+    district: profile?.district ?? null,
+    city: profile?.city ?? null,
+    email: null,
+    phone: null,
+  };
+}
+
+/** The order's lines as a document shows them, in today's wording. */
+export async function documentLines(
+  records: RecordReader,
+  order: Order,
+): Promise<InvoiceLine[]> {
+  const items = await loadItems(
+    records,
+    order.lines.flatMap(line => line.variantId ?? []),
+  );
+  return withLineVat(order.lines, order.vatByRate).map(line => {
+    const item = items.get(line.variantId ?? '');
+    return {
+      id: line.id,
+      variantId: line.variantId,
+      description: item ? itemName(item) : (line.description ?? ''),
+      sku: item?.variant.sku ?? null,
+      unit: item?.product.unit ?? 'piece',
+      qty: line.qty,
+      unitPrice: line.unitPrice,
+      discountPct: line.discountPct,
+      vatRate: line.vatRate,
+      lineNet: line.lineNet,
+      lineVat: line.lineVat,
+      ...(line.gross && {gross: line.gross}),
+    };
+  });
+}

@@ -1,0 +1,100 @@
+import {
+  demand,
+  exact,
+  expectVersion,
+  load,
+  may,
+  wrongState,
+  type Decimal,
+  type Role,
+  type RuleContext,
+  type Wording,
+} from '../core';
+import {ORDER_KIND_RULES} from '../orders';
+import type {Invoice, InvoiceStatus} from './invoice';
+
+export type InvoiceAction = 'issue' | 'pay' | 'voidPayment' | 'cancel';
+
+/** What each state allows, with its next step first. */
+const ACTIONS: Record<InvoiceStatus, InvoiceAction[]> = {
+  draft: ['issue', 'cancel'],
+  issued: ['pay', 'voidPayment', 'cancel'],
+  partially_paid: ['pay', 'voidPayment', 'cancel'],
+  // A payment passes here, to be refused as an overpayment.
+  paid: ['pay', 'voidPayment', 'cancel'],
+  cancelled: [],
+};
+
+const STATUS_WORDS: Record<InvoiceStatus, Wording> = {
+  draft: {en: 'is a draft', tr: 'taslak olduğu'},
+  issued: {en: 'is issued', tr: 'kesildiği'},
+  partially_paid: {en: 'is partly paid', tr: 'kısmen ödendiği'},
+  paid: {en: 'is paid', tr: 'ödendiği'},
+  cancelled: {en: 'is cancelled', tr: 'iptal edildiği'},
+};
+
+function cancelObstacle(invoice: Invoice): Wording | null {
+  if (exact(invoice.paidAmount).gt(0)) {
+    return {
+      en: 'Void its payments before cancelling the invoice',
+      tr: 'Faturayı iptal etmeden önce ödemelerini iptal edin',
+    };
+  }
+  if (invoice.eStatus !== 'none' && invoice.eStatus !== 'rejected') {
+    return {
+      en: 'An invoice cannot be cancelled while its e-invoice stands',
+      tr: 'E-faturası geçerliyken fatura iptal edilemez',
+    };
+  }
+  return null;
+}
+
+/** Why the invoice cannot take the action now; null if it can. */
+export function invoiceObstacle(
+  invoice: Invoice,
+  action: InvoiceAction,
+): Wording | null {
+  if (!ACTIONS[invoice.status].includes(action)) {
+    const words = STATUS_WORDS[invoice.status];
+    return {
+      en: `This cannot be done, because the invoice ${words.en}`,
+      tr: `Fatura ${words.tr} için bu işlem yapılamaz`,
+    };
+  }
+  return action === 'cancel' ? cancelObstacle(invoice) : null;
+}
+
+/** What the state and role offer; `invoiceObstacle` may still hold one back. */
+export function invoiceActions(invoice: Invoice, role: Role): InvoiceAction[] {
+  return may(role, ORDER_KIND_RULES[invoice.kind].invoicePermission)
+    ? ACTIONS[invoice.status].filter(
+        action => action !== 'pay' || invoice.status !== 'paid',
+      )
+    : [];
+}
+
+export function statusAfterPaying(
+  grandTotal: Decimal,
+  paidAmount: Decimal,
+): InvoiceStatus {
+  if (exact(paidAmount).gte(grandTotal)) {
+    return 'paid';
+  }
+  return exact(paidAmount).gt(0) ? 'partially_paid' : 'issued';
+}
+
+/** Loads an invoice for an action that its role, version and state must allow. */
+export async function openInvoice(
+  context: RuleContext,
+  target: {id: string; baseVersion?: number},
+  action: InvoiceAction,
+): Promise<Invoice> {
+  const invoice = await load(context.records, 'invoices', target.id);
+  demand(context.actor.role, ORDER_KIND_RULES[invoice.kind].invoicePermission);
+  expectVersion(invoice, target.baseVersion);
+  const obstacle = invoiceObstacle(invoice, action);
+  if (obstacle) {
+    throw wrongState(obstacle);
+  }
+  return invoice;
+}

@@ -1,0 +1,104 @@
+import type {Unit} from '../catalog';
+import {
+  exact,
+  toAmount,
+  type CalendarDate,
+  type Decimal,
+  type Instant,
+  type Versioned,
+} from '../core';
+import type {Channel, OrderKind, PricedLine, Totals} from '../orders';
+
+export const INVOICE_STATUSES = [
+  'draft',
+  'issued',
+  'partially_paid',
+  'paid',
+  'cancelled',
+] as const;
+export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
+
+export const UNPAID_INVOICE_STATUSES: InvoiceStatus[] = [
+  'issued',
+  'partially_paid',
+];
+
+export type EInvoiceStatus =
+  'none' | 'queued' | 'sent' | 'accepted' | 'rejected' | 'failed';
+
+export const PAYMENT_METHODS = ['cash', 'bank', 'card', 'marketplace'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export interface Payment {
+  id: string;
+  invoiceId: string;
+  amount: Decimal;
+  date: CalendarDate;
+  method: PaymentMethod;
+  recordedBy: string;
+  /** A voided payment stays on its invoice and no longer counts. */
+  voidedAt: Instant | null;
+  voidedBy: string | null;
+}
+
+export interface Party {
+  name: string;
+  taxNumber: string | null;
+  taxOffice: string | null;
+  address: string | null;
+  district: string | null;
+  city: string | null;
+  email: string | null;
+  phone: string | null;
+}
+
+export interface InvoiceLine extends PricedLine {
+  id: string;
+  variantId: string | null;
+  description: string;
+  sku: string | null;
+  unit: Unit;
+  lineNet: Decimal;
+  lineVat: Decimal;
+}
+
+export interface Invoice extends Versioned, Totals {
+  kind: OrderKind;
+  /** Null until it is issued. */
+  number: string | null;
+  /** On a purchase invoice: the number on the supplier's own document. */
+  supplierNumber: string | null;
+  orderId: string;
+  orderNumber: string | null;
+  channel: Channel;
+  contactId: string;
+  /** Our own details and the contact's, frozen on issue like the lines' texts. */
+  company: Party;
+  party: Party;
+  currency: string;
+  issueDate: CalendarDate | null;
+  dueDate: CalendarDate | null;
+  lines: InvoiceLine[];
+  payments: Payment[];
+  paidAmount: Decimal;
+  status: InvoiceStatus;
+  eStatus: EInvoiceStatus;
+  eUuid: string | null;
+  eMessage: string | null;
+}
+
+/** What is still to be paid; nothing on a draft or a cancelled invoice. */
+export function openAmountOf(invoice: Invoice): Decimal {
+  return toAmount(
+    UNPAID_INVOICE_STATUSES.includes(invoice.status)
+      ? exact(invoice.grandTotal).minus(invoice.paidAmount)
+      : 0,
+  );
+}
+
+export function isOverdue(invoice: Invoice, today: CalendarDate): boolean {
+  return (
+    UNPAID_INVOICE_STATUSES.includes(invoice.status) &&
+    (invoice.dueDate ?? today) < today
+  );
+}

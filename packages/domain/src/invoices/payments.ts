@@ -1,0 +1,121 @@
+import {
+  actionFields,
+  defineCommand,
+  exact,
+  field,
+  formatMoney,
+  idTaken,
+  notFound,
+  Refusal,
+  revise,
+  sumOf,
+  toAmount,
+  todayOf,
+  wrongState,
+  type RuleContext,
+  type Wording,
+} from '../core';
+import {
+  openAmountOf,
+  PAYMENT_METHODS,
+  type Invoice,
+  type Payment,
+} from './invoice';
+import {INVOICE_PERMISSIONS} from './invoice-commands';
+import {openInvoice, statusAfterPaying} from './invoice-states';
+
+function withPayments(
+  context: RuleContext,
+  invoice: Invoice,
+  payments: Payment[],
+): Invoice {
+  const standing = payments.filter(payment => !payment.voidedAt);
+  const paidAmount = toAmount(sumOf(standing.map(payment => payment.amount)));
+  const status = statusAfterPaying(invoice.grandTotal, paidAmount);
+  return context.records.put(
+    'invoices',
+    revise(context, invoice, {payments, paidAmount, status}),
+  );
+}
+
+/** Why the amount cannot be paid on the invoice; null if it can. */
+export function overpayment(invoice: Invoice, amount: string): Wording | null {
+  const open = openAmountOf(invoice);
+  return exact(amount).gt(open)
+    ? {
+        en: `Only ${formatMoney(open, invoice.currency, 'en')} is still open`,
+        tr: `Kalan tutar yalnızca ${formatMoney(open, invoice.currency, 'tr')}`,
+      }
+    : null;
+}
+
+export const recordPayment = defineCommand({
+  summary: 'Record a payment of at most the open amount',
+  method: 'POST',
+  path: '/invoices/:id/payments',
+  collection: 'invoices',
+  permissions: INVOICE_PERMISSIONS,
+  schema: field.shape({
+    ...actionFields,
+    paymentId: field.id(),
+    amount: field.amount().required(),
+    method: field.choice(PAYMENT_METHODS).required(),
+    date: field.date(),
+  }),
+  async run(context, input): Promise<Invoice> {
+    const invoice = await openInvoice(context, input, 'pay');
+    if (invoice.payments.some(payment => payment.id === input.paymentId)) {
+      throw idTaken('paymentId');
+    }
+    const fault = overpayment(invoice, input.amount);
+    if (fault) {
+      const facts = {openAmount: openAmountOf(invoice)};
+      throw new Refusal('OVERPAYMENT', fault, facts, {amount: fault});
+    }
+    const payment: Payment = {
+      id: input.paymentId ?? context.newId(),
+      invoiceId: invoice.id,
+      amount: input.amount,
+      date: input.date ?? todayOf(context),
+      method: input.method,
+      recordedBy: context.actor.name,
+      voidedAt: null,
+      voidedBy: null,
+    };
+    return withPayments(context, invoice, [...invoice.payments, payment]);
+  },
+  pin(input, {payments}) {
+    const payment = payments[payments.length - 1];
+    return {...input, paymentId: payment?.id, date: payment?.date};
+  },
+});
+
+export const voidPayment = defineCommand({
+  summary: 'Void a payment; it stays on the invoice, marked as voided',
+  method: 'DELETE',
+  path: '/invoices/:id/payments/:paymentId',
+  collection: 'invoices',
+  permissions: INVOICE_PERMISSIONS,
+  schema: field.shape({...actionFields, paymentId: field.id().required()}),
+  async run(context, input): Promise<Invoice> {
+    const invoice = await openInvoice(context, input, 'voidPayment');
+    const payment = invoice.payments.find(each => each.id === input.paymentId);
+    if (!payment) {
+      throw notFound();
+    }
+    if (payment.voidedAt) {
+      throw wrongState({
+        en: 'This payment is already voided',
+        tr: 'Bu ödeme zaten iptal edilmiş',
+      });
+    }
+    const trace = {voidedAt: context.now, voidedBy: context.actor.name};
+    return withPayments(
+      context,
+      invoice,
+      invoice.payments.map(each =>
+        each === payment ? {...each, ...trace} : each,
+      ),
+    );
+  },
+});

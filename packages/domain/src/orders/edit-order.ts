@@ -1,0 +1,169 @@
+import {
+  actionFields,
+  defineCommand,
+  demand,
+  editFields,
+  field,
+  fieldMessages,
+  invalid,
+  load,
+  wrongState,
+  type Refusal,
+  type Removal,
+  type RuleContext,
+} from '../core';
+import {MOST_LINES, ORDER_KINDS, type Order} from './order';
+import {
+  orderLineSchema,
+  resolveLines,
+  toLineInput,
+  type OrderLineInput,
+} from './order-lines';
+import {
+  fromLines,
+  insertOrder,
+  openOrder,
+  recordStep,
+  type UnpricedLine,
+} from './order-record';
+import {ORDER_KIND_RULES, orderObstacle} from './order-states';
+import {moveReservation} from './order-stock';
+
+const orderFields = {
+  contactId: field.id(),
+  date: field.date(),
+  note: field.text(field.NOTE_LENGTH).nullable(),
+  lines: field.list(orderLineSchema, MOST_LINES),
+};
+
+export function needsLine(): Refusal {
+  return invalid({
+    lines: {en: 'Add at least one line', tr: 'En az bir satır ekleyin'},
+  });
+}
+
+async function demandLiveContact(
+  {records}: RuleContext,
+  id: string,
+): Promise<void> {
+  if ((await load(records, 'contacts', id, 'contactId')).archived) {
+    throw invalid({contactId: fieldMessages.archived});
+  }
+}
+
+export const createOrder = defineCommand({
+  summary: 'Create a draft order',
+  method: 'POST',
+  path: '/orders',
+  collection: 'orders',
+  permissions: ['salesOrders', 'purchases'],
+  schema: field.shape({
+    ...orderFields,
+    id: field.id(),
+    kind: field.choice(ORDER_KINDS).required(),
+    contactId: orderFields.contactId.required(),
+  }),
+  async run(context, input): Promise<Order> {
+    demand(context.actor.role, ORDER_KIND_RULES[input.kind].permission);
+    await demandLiveContact(context, input.contactId);
+    return insertOrder(context, {
+      ...input,
+      note: input.note ?? null,
+      lines: await resolveLines(context, input.kind, input.lines ?? [], []),
+    });
+  },
+  pin: (input, order) => ({
+    ...input,
+    id: order.id,
+    date: order.date,
+    lines: order.lines.map(toLineInput),
+  }),
+});
+
+/** Once goods have moved no line can be new, so one without an id is the one in its place. */
+function inPlace(inputs: OrderLineInput[], order: Order): OrderLineInput[] {
+  return inputs.map((input, index) => ({
+    ...input,
+    id: input.id ?? order.lines[index]?.id,
+  }));
+}
+
+function changesGoods(order: Order, lines: UnpricedLine[]): boolean {
+  const known = new Map(order.lines.map(line => [line.id, line]));
+  return (
+    lines.length !== known.size ||
+    lines.some(({id, variantId, qty, vatRate}) => {
+      const line = known.get(id);
+      return (
+        line?.variantId !== variantId ||
+        line.qty !== qty ||
+        line.vatRate !== vatRate
+      );
+    })
+  );
+}
+
+export const updateOrder = defineCommand({
+  summary: "Edit an order; a confirmed one's reservation follows",
+  method: 'PATCH',
+  path: '/orders/:id',
+  collection: 'orders',
+  permissions: ['salesOrders', 'purchases'],
+  schema: field.shape({...editFields, ...orderFields, override: field.flag()}),
+  async run(context, input): Promise<Order> {
+    const order = await openOrder(context, input, 'editPrices');
+    const pricesOnly = orderObstacle(order, 'edit') !== null;
+    const {contactId = order.contactId, date = order.date} = input;
+    const {note = order.note} = input;
+    const lines = input.lines
+      ? await resolveLines(
+          context,
+          order.kind,
+          pricesOnly ? inPlace(input.lines, order) : input.lines,
+          order.lines,
+        )
+      : order.lines;
+
+    if (
+      pricesOnly &&
+      (contactId !== order.contactId ||
+        date !== order.date ||
+        note !== order.note ||
+        changesGoods(order, lines))
+    ) {
+      throw wrongState({
+        en: 'Once goods have moved, only prices and discounts can change',
+        tr: 'Mal hareketinden sonra yalnızca fiyat ve iskonto değişebilir',
+      });
+    }
+    if (contactId !== order.contactId) {
+      await demandLiveContact(context, contactId);
+    }
+    if (order.status !== 'draft' && lines.length === 0) {
+      throw needsLine();
+    }
+    const override =
+      order.kind === 'sales' &&
+      order.status === 'confirmed' &&
+      (await moveReservation(context, order.lines, lines, input.override));
+    const overridden = order.overridden || override;
+    const edits = {contactId, date, note, overridden, ...fromLines(lines)};
+    return recordStep(context, order, 'edited', edits, override);
+  },
+  pin: (input, order) =>
+    input.lines ? {...input, lines: order.lines.map(toLineInput)} : input,
+});
+
+export const deleteOrder = defineCommand({
+  summary: 'Delete a draft order',
+  method: 'DELETE',
+  path: '/orders/:id',
+  collection: 'orders',
+  permissions: ['salesOrders', 'purchases'],
+  schema: field.shape(actionFields),
+  async run(context, input): Promise<Removal> {
+    const order = await openOrder(context, input, 'delete');
+    context.records.remove('orders', order.id);
+    return {outcome: 'deleted'};
+  },
+});

@@ -1,0 +1,127 @@
+import type Big from 'big.js';
+import {
+  availableQty,
+  moveStock,
+  passShortages,
+  type MovementReason,
+  type Variant,
+} from '../catalog';
+import {
+  exact,
+  toQuantity,
+  type Decimal,
+  type RuleContext,
+  type Shortage,
+} from '../core';
+import type {Order} from './order';
+
+type Lines = ReadonlyArray<{variantId: string | null; qty: Decimal}>;
+
+/** Adds up the lines of each variant, as every stock check must. */
+export function quantitiesByVariant(lines: Lines): Map<string, Big> {
+  const quantities = new Map<string, Big>();
+  for (const {variantId, qty} of lines) {
+    if (variantId) {
+      quantities.set(
+        variantId,
+        quantities.get(variantId)?.plus(qty) ?? exact(qty),
+      );
+    }
+  }
+  return quantities;
+}
+
+/**
+ * The variants that the lines would be short of. `held` are the lines that the
+ * order has reserved already: they count as available to it, and keeping or
+ * lowering them is never a shortage.
+ */
+export function reservationShortages(
+  variants: Iterable<Variant>,
+  lines: Lines,
+  held: Lines = [],
+): Shortage[] {
+  const wantedOf = quantitiesByVariant(lines);
+  const heldOf = quantitiesByVariant(held);
+  return [...variants].flatMap(variant => {
+    const wanted = wantedOf.get(variant.id) ?? exact(0);
+    const own = heldOf.get(variant.id) ?? exact(0);
+    const available = own.plus(availableQty(variant));
+    return wanted.gt(own) && wanted.gt(available)
+      ? {
+          variantId: variant.id,
+          wanted: toQuantity(wanted),
+          available: toQuantity(available),
+        }
+      : [];
+  });
+}
+
+/** Moves a reservation from some lines to others. True if it took an override. */
+export async function moveReservation(
+  context: RuleContext,
+  from: Lines,
+  to: Lines,
+  override?: boolean,
+): Promise<boolean> {
+  const before = quantitiesByVariant(from);
+  const after = quantitiesByVariant(to);
+  const variants = await context.records.get('variants', [
+    ...after.keys(),
+    ...before.keys(),
+  ]);
+  const shortages = reservationShortages(variants, to, from);
+  const overridden = await passShortages(context, shortages, override);
+  for (const variant of variants) {
+    const difference = exact(after.get(variant.id) ?? 0).minus(
+      before.get(variant.id) ?? 0,
+    );
+    if (!difference.eq(0)) {
+      const reservedQty = toQuantity(difference.plus(variant.reservedQty));
+      context.records.put('variants', {...variant, reservedQty});
+    }
+  }
+  return overridden;
+}
+
+async function withQuantities(
+  context: RuleContext,
+  lines: Lines,
+): Promise<Array<{variant: Variant; qty: Big}>> {
+  const quantities = quantitiesByVariant(lines);
+  const variants = await context.records.get('variants', [
+    ...quantities.keys(),
+  ]);
+  return variants.map(variant => ({
+    variant,
+    qty: quantities.get(variant.id) as Big,
+  }));
+}
+
+/** The variants whose stock on hand does not cover the lines. */
+export async function onHandShortages(
+  context: RuleContext,
+  lines: Lines,
+): Promise<Shortage[]> {
+  return (await withQuantities(context, lines))
+    .filter(({variant, qty}) => qty.gt(variant.stockQty))
+    .map(({variant, qty}) => ({
+      variantId: variant.id,
+      wanted: toQuantity(qty),
+      available: variant.stockQty,
+    }));
+}
+
+/** Writes one movement for each variant on the lines. */
+export async function moveGoods(
+  context: RuleContext,
+  order: Order,
+  lines: Lines,
+  direction: 'in' | 'out',
+  reason: MovementReason,
+): Promise<void> {
+  const cause = {reason, refId: order.id, refNumber: order.number};
+  for (const {variant, qty} of await withQuantities(context, lines)) {
+    moveStock(context, variant, direction === 'in' ? qty : qty.neg(), cause);
+  }
+}

@@ -1,0 +1,74 @@
+import type {CalendarDate, Decimal, Instant, Versioned} from '../core';
+import type {PricedLine, Totals} from './totals';
+
+export const ORDER_KINDS = ['sales', 'purchase'] as const;
+export type OrderKind = (typeof ORDER_KINDS)[number];
+
+export const ORDER_STATUSES = [
+  'draft',
+  'confirmed',
+  'shipped',
+  'received',
+  'invoiced',
+  'cancelled',
+] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const MARKETPLACES = ['marketplaceA', 'marketplaceB'] as const;
+export type Marketplace = (typeof MARKETPLACES)[number];
+export type Channel = 'direct' | Marketplace;
+
+export const MOST_LINES = 1000;
+
+export interface OrderLine extends PricedLine {
+  id: string;
+  /** Null on a marketplace line that needs mapping. */
+  variantId: string | null;
+  lineNet: Decimal;
+  /** A marketplace's own text for the line. */
+  description?: string;
+  /** The product's purchase price when the line was shipped, if it had one. */
+  unitCost?: Decimal | null;
+}
+
+export type OrderEventType =
+  | 'created'
+  | 'edited'
+  | 'confirmed'
+  | 'shipped'
+  | 'received'
+  | 'invoiced'
+  | 'invoiceCancelled'
+  | 'cancelled';
+
+export interface OrderEvent {
+  type: OrderEventType;
+  at: Instant;
+  userId: string | null;
+  userName: string;
+  /** A stock shortage was overridden in this step. */
+  override?: true;
+}
+
+export interface Order extends Versioned, Totals {
+  kind: OrderKind;
+  /** Null until the server has seen the order. */
+  number: string | null;
+  contactId: string;
+  channel: Channel;
+  externalId: string | null;
+  status: OrderStatus;
+  date: CalendarDate;
+  note: string | null;
+  lines: OrderLine[];
+  /** It reserved past what was available, so shipping asks no second time. */
+  overridden: boolean;
+  needsMapping: boolean;
+  /** The order that took the rest when this one shipped in part. */
+  backorderId: string | null;
+  /** On a backorder: the order that it is the rest of. */
+  backorderOf: string | null;
+  /** Its one live invoice. */
+  invoiceId: string | null;
+  timeline: OrderEvent[];
+}

@@ -1,0 +1,155 @@
+import {groupBy, keyBy} from 'es-toolkit';
+import type {InferType} from 'yup';
+import {loadItems, passShortages} from '../catalog';
+import {
+  defineCommand,
+  exact,
+  field,
+  fieldMessages,
+  formatQuantity,
+  invalid,
+  toQuantity,
+  wrongState,
+  type Decimal,
+} from '../core';
+import {needsLine} from './edit-order';
+import {MOST_LINES, type Order, type OrderLine} from './order';
+import {fromLines, insertOrder, openOrder, recordStep} from './order-record';
+import {stepFields} from './order-steps';
+import {moveGoods, moveReservation, onHandShortages} from './order-stock';
+
+const pickSchema = field.shape({
+  id: field.id(),
+  variantId: field.id(),
+  qty: field.quantity().required(),
+});
+type LinePick = InferType<typeof pickSchema>;
+
+/** The quantity to ship of each picked line, by the line's id. */
+function pickedQuantities(
+  order: Order,
+  picks: LinePick[],
+): Map<string, Decimal> {
+  const byId = keyBy(order.lines, line => line.id);
+  const byVariant = groupBy(order.lines, line => line.variantId ?? '');
+  const picked = new Map<string, Decimal>();
+  picks.forEach((pick, index) => {
+    const path = `lines[${index}]`;
+    const [line, another] = pick.id
+      ? [byId[pick.id]]
+      : (byVariant[pick.variantId ?? ''] ?? []);
+    if (!line || another) {
+      throw invalid({
+        [`${path}.id`]: {
+          en: 'Must name exactly one line of this order',
+          tr: 'Bu siparişin tek bir satırını belirtmeli',
+        },
+      });
+    }
+    if (picked.has(line.id)) {
+      throw invalid({[`${path}.id`]: fieldMessages.repeated});
+    }
+    if (exact(pick.qty).gt(line.qty)) {
+      throw invalid({
+        [`${path}.qty`]: {
+          en: `The line has only ${formatQuantity(line.qty, 'en')}`,
+          tr: `Satırda yalnızca ${formatQuantity(line.qty, 'tr')} var`,
+        },
+      });
+    }
+    picked.set(line.id, pick.qty);
+  });
+  return picked;
+}
+
+function split(
+  order: Order,
+  picks: LinePick[] | undefined,
+): {going: OrderLine[]; rest: OrderLine[]} {
+  if (!picks) {
+    return {going: order.lines, rest: []};
+  }
+  const picked = pickedQuantities(order, picks);
+  const part = (qtyOf: (line: OrderLine) => Decimal): OrderLine[] =>
+    order.lines
+      .map(line => ({...line, qty: qtyOf(line)}))
+      .filter(line => exact(line.qty).gt(0));
+  return {
+    going: part(line => picked.get(line.id) ?? '0'),
+    rest: part(line =>
+      toQuantity(exact(line.qty).minus(picked.get(line.id) ?? 0)),
+    ),
+  };
+}
+
+export const shipOrder = defineCommand({
+  summary: 'Ship a sales order, or part of it with the rest on a backorder',
+  method: 'POST',
+  path: '/orders/:id/ship',
+  collection: 'orders',
+  permissions: ['salesOrders'],
+  schema: field.shape({
+    ...stepFields,
+    lines: field.list(pickSchema, MOST_LINES),
+    backorderId: field.id(),
+  }),
+  async run(context, input): Promise<Order> {
+    const order = await openOrder(context, input, 'ship');
+    const direct = order.channel === 'direct';
+    const {going, rest} = split(order, input.lines);
+    if (going.length === 0) {
+      throw needsLine();
+    }
+    if (rest.length > 0 && !direct) {
+      throw wrongState({
+        en: 'A marketplace order ships whole; split it on the marketplace',
+        tr: 'Pazaryeri siparişi bütün olarak sevk edilir; pazaryerinde bölün',
+      });
+    }
+    const shortages = order.overridden
+      ? []
+      : await onHandShortages(context, going);
+    const override = await passShortages(context, shortages, input.override);
+    await moveReservation(context, going, []);
+    const reason = direct ? 'sale' : 'marketplace';
+    await moveGoods(context, order, going, 'out', reason);
+
+    const backorder =
+      rest.length > 0
+        ? await insertOrder(
+            context,
+            {
+              id: input.backorderId,
+              kind: order.kind,
+              contactId: order.contactId,
+              status: 'confirmed',
+              date: order.date,
+              note: order.note,
+              overridden: order.overridden,
+              backorderOf: order.id,
+              lines: rest,
+            },
+            'backorderId',
+          )
+        : null;
+
+    const items = await loadItems(
+      context.records,
+      going.flatMap(line => line.variantId ?? []),
+    );
+    const costed = going.map(line => ({
+      ...line,
+      unitCost: items.get(line.variantId ?? '')?.product.purchasePrice ?? null,
+    }));
+    const edits = {
+      ...fromLines(costed),
+      status: 'shipped' as const,
+      backorderId: backorder?.id ?? null,
+    };
+    return recordStep(context, order, 'shipped', edits, override);
+  },
+  pin: (input, order) => ({
+    ...input,
+    backorderId: order.backorderId ?? undefined,
+  }),
+});

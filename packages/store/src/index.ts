@@ -1,0 +1,4 @@
+export * from './create-tables';
+export * from './sql-records';
+export * from './tables';
+export * from './write-queries';
