@@ -13,3 +13,15 @@ export {
 export type {Namespace, TextKey, Texts, Translate} from './i18n/types';
 export {definePreference, usePreference, type Preference} from './preference';
 export {ScanSheet, type ScanSheetProps} from './ScanSheet';
+export {describeFailure} from './failure';
+export {currencyDisplayPreference, useFormat, type Format} from './format';
+export {DateField} from './forms/DateField';
+export {DecimalField, DecimalStepper} from './forms/DecimalField';
+export {
+  FormChoiceField,
+  FormDateField,
+  FormDecimalField,
+  FormTextField,
+  useFormField,
+} from './forms/fields';
+export {Form, FormError, useForm, type FormState} from './forms/Form';

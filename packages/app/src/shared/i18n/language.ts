@@ -1,3 +1,4 @@
+import {LANGUAGES, type Language} from '@erp/domain';
 import {createInstance} from 'i18next';
 import {initReactI18next, useTranslation} from 'react-i18next';
 import {findBestLanguageTag} from 'react-native-localize';
@@ -5,7 +6,7 @@ import {definePreference} from '../preference';
 import {en, tr} from './common';
 import type {Namespace, TextKey, Texts, Translate} from './types';
 
-export type Language = 'en' | 'tr';
+export type {Language};
 
 export const languagePreference = definePreference('language', [
   'device',
@@ -14,7 +15,7 @@ export const languagePreference = definePreference('language', [
 ]);
 
 export function deviceLanguage(): Language {
-  return findBestLanguageTag<Language>(['en', 'tr'])?.languageTag ?? 'en';
+  return findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
 }
 
 export function currentLanguage(): Language {

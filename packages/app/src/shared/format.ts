@@ -1,0 +1,63 @@
+import {
+  formatDate,
+  formatMoney,
+  formatNumber,
+  formatPercent,
+  formatQuantity,
+  localMoment,
+  type CalendarDate,
+  type Decimal,
+  type Instant,
+  type Wording,
+} from '@erp/domain';
+import {useMemo} from 'react';
+import {getTimeZone} from 'react-native-localize';
+import {useLanguage} from './i18n/language';
+import {definePreference, usePreference} from './preference';
+
+export const currencyDisplayPreference = definePreference('currencyDisplay', [
+  'symbol',
+  'code',
+]);
+
+/** Writes values in the interface language, and in the workspace's currency and time zone. */
+export interface Format {
+  money(value: Decimal): string;
+  /** The currency alone, such as ₺, for a field's suffix. */
+  currency: string;
+  quantity(value: Decimal | number): string;
+  /** Keeps the decimals that the value has. */
+  number(value: Decimal | number): string;
+  percent(value: number): string;
+  date(date: CalendarDate): string;
+  dateTime(moment: Instant): string;
+  today(): CalendarDate;
+  /** One of the domain's messages. */
+  wording(wording: Wording): string;
+}
+
+export function useFormat(): Format {
+  const language = useLanguage();
+  const display = usePreference(currencyDisplayPreference);
+  const {currency, timeZone} = {currency: 'TRY', timeZone: getTimeZone()};
+  return useMemo(
+    () => ({
+      money: value => formatMoney(value, currency, language, display),
+      currency: formatMoney('0', currency, language, display).replace(
+        /[\d\s.,]/g,
+        '',
+      ),
+      quantity: value => formatQuantity(value, language),
+      number: value => formatNumber(String(value), language),
+      percent: value => formatPercent(value, language),
+      date: date => formatDate(date, language),
+      dateTime(moment) {
+        const {date, time} = localMoment(moment, timeZone);
+        return `${formatDate(date, language)} ${time}`;
+      },
+      today: () => localMoment(new Date(), timeZone).date,
+      wording: wording => wording[language],
+    }),
+    [language, display, currency, timeZone],
+  );
+}
