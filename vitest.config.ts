@@ -28,7 +28,9 @@ export default defineConfig({
   test: {
     reporters: process.env.CI ? ['default', noSkipsReporter] : ['default'],
     projects: [
-      ...['domain', 'store', 'client', 'stand-ins'].map(name => project(name)),
+      ...['domain', 'store', 'client', 'stand-ins', 'ui'].map(name =>
+        project(name),
+      ),
       project('server', {name: 'server-sqlite'}),
       ...(isAvailable(postgres) ? [serverOnPostgres] : []),
     ],
