@@ -26,7 +26,7 @@ interface FramedProps {
 }
 
 const Framed = memo(
-  function Framed({screen, params}: FramedProps): ReactElement {
+  function FramedScreen({screen, params}: FramedProps): ReactElement {
     const Content = screen.component as ComponentType<{params: Params}>;
     return (
       <ScreenFrame screen={screen}>

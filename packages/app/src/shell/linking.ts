@@ -24,7 +24,7 @@ export function linkingOf(
     Boolean(screen.tab),
   );
   return {
-    prefixes: ['erporders://'],
+    prefixes: [],
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const opened = state?.routes[1];
