@@ -6,3 +6,4 @@ export * from './core';
 export * from './integrations';
 export * from './invoices';
 export * from './orders';
+export * from './reports';

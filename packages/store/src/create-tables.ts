@@ -6,7 +6,7 @@ const TABLES: Record<string, {text?: string[]; bigint?: string[]}> = {
   workspaces: {},
   memberships: {text: ['user_id', 'status', 'role']},
   contacts: {text: ['type', 'tax_number'], bigint: ['archived']},
-  products: {text: ['sku_key'], bigint: ['archived']},
+  products: {text: ['sku_key'], bigint: ['archived', 'purchase_price_scaled']},
   variants: {
     text: ['product_id', 'sku_key', 'barcode'],
     bigint: ['archived', 'stock_milli', 'reserved_milli'],

@@ -47,6 +47,8 @@ const COLUMNS = {
   products: {
     sku_key: product => codeKey(product.sku),
     archived: product => Number(product.archived),
+    purchase_price_scaled: ({purchasePrice}) =>
+      purchasePrice === null ? null : toScaled(purchasePrice, PLACES.price),
   },
   variants: {
     product_id: variant => variant.productId,

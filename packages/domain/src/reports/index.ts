@@ -1,0 +1,3 @@
+export * from './ageing';
+export * from './ranges';
+export * from './report';

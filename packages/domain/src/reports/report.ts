@@ -1,0 +1,139 @@
+import {exact, sumOf, toAmount, type CalendarDate, type Decimal} from '../core';
+import {
+  BOOKED_ORDER_STATUSES,
+  MARKETPLACES,
+  type Channel,
+  type OrderKind,
+  type OrderStatus,
+} from '../orders';
+import {AGEING_BUCKETS, ageingBucket, type Ageing} from './ageing';
+import type {DateRange} from './ranges';
+
+export interface NetAndGross {
+  net: Decimal;
+  gross: Decimal;
+}
+
+export interface GrossMargin {
+  /** Of the lines whose cost is known. */
+  net: Decimal;
+  cost: Decimal;
+  margin: Decimal;
+  netWithoutCost: Decimal;
+}
+
+export interface Report extends DateRange {
+  /** The day that ageing and stock value are for, whatever the range. */
+  asOf: CalendarDate;
+  /** The channels that sold anything. */
+  salesByChannel: Array<NetAndGross & {channel: Channel}>;
+  purchases: NetAndGross;
+  grossMargin: GrossMargin;
+  receivables: Ageing;
+  payables: Ageing;
+  stockValue: Decimal;
+}
+
+export interface OrderSums extends NetAndGross {
+  kind: OrderKind;
+  status: OrderStatus;
+  channel: Channel;
+  cost: Decimal;
+  netWithoutCost: Decimal;
+}
+
+export interface DueSum {
+  kind: OrderKind;
+  dueDate: CalendarDate;
+  open: Decimal;
+}
+
+export interface StockAtPrice {
+  /** Positive stock only. */
+  qty: Decimal;
+  purchasePrice: Decimal;
+}
+
+/** What a database adds up; `buildReport` decides what counts where. */
+export interface Ledger {
+  /** The orders dated within the range. */
+  orders: OrderSums[];
+  dues: DueSum[];
+  stock: StockAtPrice[];
+}
+
+const CHANNELS: Channel[] = ['direct', ...MARKETPLACES];
+const COSTED_STATUSES: OrderStatus[] = ['shipped', 'invoiced'];
+
+export function totalOf<Key extends string>(
+  rows: ReadonlyArray<Record<Key, Decimal>>,
+  key: Key,
+): Decimal {
+  return toAmount(sumOf(rows.map(row => row[key])));
+}
+
+export function netAndGross(rows: readonly NetAndGross[]): NetAndGross {
+  return {net: totalOf(rows, 'net'), gross: totalOf(rows, 'gross')};
+}
+
+function marginOf(sales: OrderSums[]): GrossMargin {
+  const shipped = sales.filter(sums => COSTED_STATUSES.includes(sums.status));
+  const netWithoutCost = totalOf(shipped, 'netWithoutCost');
+  const net = exact(totalOf(shipped, 'net')).minus(netWithoutCost);
+  const cost = totalOf(shipped, 'cost');
+  return {
+    net: toAmount(net),
+    cost,
+    margin: toAmount(net.minus(cost)),
+    netWithoutCost,
+  };
+}
+
+/** The margin as a percentage of its net, to one decimal; null with no net. */
+export function marginPercent({net, margin}: GrossMargin): number | null {
+  return exact(net).gt(0)
+    ? exact(margin).times(100).div(net).round(1).toNumber()
+    : null;
+}
+
+function ageingOf(
+  dues: DueSum[],
+  kind: OrderKind,
+  today: CalendarDate,
+): Ageing {
+  const ageing = Object.fromEntries(
+    AGEING_BUCKETS.map(bucket => [bucket, toAmount(0)]),
+  ) as Ageing;
+  for (const due of dues.filter(each => each.kind === kind)) {
+    const bucket = ageingBucket(due.dueDate, today);
+    ageing[bucket] = toAmount(exact(ageing[bucket]).plus(due.open));
+  }
+  return ageing;
+}
+
+export function buildReport(
+  {orders, dues, stock}: Ledger,
+  {from, to}: DateRange,
+  today: CalendarDate,
+): Report {
+  const booked = orders.filter(sums =>
+    BOOKED_ORDER_STATUSES.includes(sums.status),
+  );
+  const sales = booked.filter(sums => sums.kind === 'sales');
+  return {
+    from,
+    to,
+    asOf: today,
+    salesByChannel: CHANNELS.flatMap(channel => {
+      const sold = sales.filter(sums => sums.channel === channel);
+      return sold.length > 0 ? [{channel, ...netAndGross(sold)}] : [];
+    }),
+    purchases: netAndGross(booked.filter(sums => sums.kind === 'purchase')),
+    grossMargin: marginOf(sales),
+    receivables: ageingOf(dues, 'sales', today),
+    payables: ageingOf(dues, 'purchase', today),
+    stockValue: toAmount(
+      sumOf(stock.map(held => exact(held.qty).times(held.purchasePrice))),
+    ),
+  };
+}
