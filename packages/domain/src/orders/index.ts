@@ -1,5 +1,6 @@
 export * from './edit-order';
 export * from './margin';
+export * from './marketplace-details';
 export * from './order';
 export * from './order-lines';
 export * from './order-record';

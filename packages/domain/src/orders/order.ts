@@ -1,4 +1,9 @@
 import type {CalendarDate, Decimal, Instant, Versioned} from '../core';
+import type {
+  Channel,
+  ListingCodes,
+  MarketplaceDetails,
+} from './marketplace-details';
 import type {PricedLine, Totals} from './totals';
 
 export const ORDER_KINDS = ['sales', 'purchase'] as const;
@@ -14,10 +19,6 @@ export const ORDER_STATUSES = [
 ] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-export const MARKETPLACES = ['marketplaceA', 'marketplaceB'] as const;
-export type Marketplace = (typeof MARKETPLACES)[number];
-export type Channel = 'direct' | Marketplace;
-
 export const MOST_LINES = 1000;
 
 export interface OrderLine extends PricedLine {
@@ -27,6 +28,9 @@ export interface OrderLine extends PricedLine {
   lineNet: Decimal;
   /** A marketplace's own text for the line. */
   description?: string;
+  /** A marketplace's id of the line, and its codes for what was sold. */
+  externalId?: string;
+  listing?: ListingCodes;
   /** The product's purchase price when the line was shipped, if it had one. */
   unitCost?: Decimal | null;
 }
@@ -57,6 +61,7 @@ export interface Order extends Versioned, Totals {
   contactId: string;
   channel: Channel;
   externalId: string | null;
+  marketplace?: MarketplaceDetails;
   status: OrderStatus;
   date: CalendarDate;
   note: string | null;
