@@ -1,0 +1,6 @@
+// The variant editor's model: pure functions from one draft to the next.
+export * from './draft';
+export * from './draft-checks';
+export * from './edit-options';
+export * from './edit-rows';
+export * from './suggested-skus';

@@ -1,0 +1,62 @@
+import {exact, sumOf, toQuantity, type Decimal} from '../core';
+import {availableQty, isLowOnStock, type Item, type Variant} from './product';
+
+export interface StockFigures {
+  onHand: Decimal;
+  reserved: Decimal;
+  available: Decimal;
+}
+
+export function stockFiguresOf(variants: readonly Variant[]): StockFigures {
+  const onHand = sumOf(variants.map(variant => variant.stockQty));
+  const reserved = sumOf(variants.map(variant => variant.reservedQty));
+  return {
+    onHand: toQuantity(onHand),
+    reserved: toQuantity(reserved),
+    available: toQuantity(onHand.minus(reserved)),
+  };
+}
+
+/** `short` is less than nothing: more is promised than there is. */
+export type StockLevel = 'inStock' | 'low' | 'out' | 'short';
+
+export function stockLevel(available: Decimal, isLow: boolean): StockLevel {
+  const sign = exact(available).cmp(0);
+  return sign < 0 ? 'short' : sign === 0 ? 'out' : isLow ? 'low' : 'inStock';
+}
+
+export function stockLevelOf(item: Item): StockLevel {
+  return stockLevel(availableQty(item.variant), isLowOnStock(item));
+}
+
+export type AdjustmentKind = 'add' | 'remove' | 'count';
+
+export interface AdjustmentOutcome {
+  /** The signed quantity to record. */
+  qty: Decimal;
+  after: StockFigures;
+  /** A decrease that would take stock below 0, which is refused. */
+  exceedsStock: boolean;
+  /** A decrease that leaves less than confirmed orders hold. */
+  leavesOrdersShort: boolean;
+}
+
+/** What adding, removing or having counted a quantity would do. */
+export function adjustmentOutcome(
+  variant: Variant,
+  kind: AdjustmentKind,
+  figure: Decimal,
+): AdjustmentOutcome {
+  const qty = {
+    add: exact(figure),
+    remove: exact(figure).neg(),
+    count: exact(figure).minus(variant.stockQty),
+  }[kind];
+  const onHand = qty.plus(variant.stockQty);
+  return {
+    qty: toQuantity(qty),
+    after: stockFiguresOf([{...variant, stockQty: toQuantity(onHand)}]),
+    exceedsStock: qty.lt(0) && onHand.lt(0),
+    leavesOrdersShort: qty.lt(0) && onHand.lt(variant.reservedQty),
+  };
+}
