@@ -41,6 +41,19 @@ export const receiveOrder = defineCommand({
   },
 });
 
+export type CancelEffect = 'none' | 'release' | 'restock' | 'unstock';
+
+/** What cancelling the order would do to stock. */
+export function cancelEffectOf({kind, status}: Order): CancelEffect {
+  if (status === 'confirmed' && kind === 'sales') {
+    return 'release';
+  }
+  if (status === 'shipped') {
+    return 'restock';
+  }
+  return status === 'received' ? 'unstock' : 'none';
+}
+
 export const cancelOrder = defineCommand({
   summary: 'Cancel an order, releasing its reservation or returning its goods',
   method: 'POST',
@@ -50,12 +63,13 @@ export const cancelOrder = defineCommand({
   schema: field.shape(stepFields),
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'cancel');
+    const effect = cancelEffectOf(order);
     let override = false;
-    if (order.status === 'confirmed' && order.kind === 'sales') {
+    if (effect === 'release') {
       await moveReservation(context, order.lines, []);
-    } else if (order.status === 'shipped') {
+    } else if (effect === 'restock') {
       await moveGoods(context, order, order.lines, 'in', 'return');
-    } else if (order.status === 'received') {
+    } else if (effect === 'unstock') {
       const shortages = await onHandShortages(context, order.lines);
       override = await passShortages(context, shortages, input.override);
       await moveGoods(context, order, order.lines, 'out', 'return');

@@ -1,0 +1,188 @@
+// An order while it is being typed. Every function returns a new value and keeps
+// the identity of the lines that it leaves alone, so a screen redraws only one.
+import {groupBy, isEqual, omit} from 'es-toolkit';
+import type {Item} from '../catalog';
+import {
+  exact,
+  Refusal,
+  sumOf,
+  toAmount,
+  toQuantity,
+  validate,
+  type CalendarDate,
+  type Decimal,
+  type Wording,
+} from '../core';
+import type {Order, OrderKind, OrderLine} from './order';
+import {
+  listPriceOf,
+  orderLineSchema,
+  toLineInput,
+  type OrderLineInput,
+} from './order-lines';
+import {computeTotals, lineNetOf, type Totals} from './totals';
+
+export const LINE_FIELDS = ['qty', 'unitPrice', 'discountPct'] as const;
+export type LineField = (typeof LINE_FIELDS)[number];
+
+/** Its figures are the last good ones, so totals hold still while a field is half typed. */
+export interface EntryLine extends OrderLine {
+  /** What each field holds, good or not. */
+  typed: Record<LineField, string>;
+  faults: Partial<Record<LineField, Wording>>;
+}
+
+export interface OrderEntry {
+  contactId: string | null;
+  date: CalendarDate;
+  note: string;
+  lines: EntryLine[];
+}
+
+export interface ItemPick {
+  item: Item;
+  qty: Decimal;
+}
+
+export function toEntryLine(line: Omit<OrderLine, 'lineNet'>): EntryLine {
+  const {qty, unitPrice, discountPct} = line;
+  return {
+    ...line,
+    lineNet: lineNetOf(line),
+    typed: {qty, unitPrice, discountPct: discountPct ? `${discountPct}` : ''},
+    faults: {},
+  };
+}
+
+export function toEntry({contactId, date, note, lines}: Order): OrderEntry {
+  return {contactId, date, note: note ?? '', lines: lines.map(toEntryLine)};
+}
+
+export interface EntryInput {
+  contactId: string | undefined;
+  date: CalendarDate;
+  note: string | null;
+  lines: OrderLineInput[];
+}
+
+/** What saving the entry sends. */
+export function toEntryInput(entry: OrderEntry): EntryInput {
+  return {
+    contactId: entry.contactId ?? undefined,
+    date: entry.date,
+    note: entry.note.trim() || null,
+    lines: entry.lines.map(toLineInput),
+  };
+}
+
+/** Puts text in one field. An empty discount is no discount. */
+export function typeInto(
+  line: EntryLine,
+  name: LineField,
+  text: string,
+): EntryLine {
+  const typed = {...line.typed, [name]: text};
+  try {
+    const meant = name === 'discountPct' ? text || '0' : text;
+    const good = {...line, ...validate(orderLineSchema, {[name]: meant})};
+    const faults = omit(line.faults, [name]);
+    return {...good, typed, faults, lineNet: lineNetOf(good)};
+  } catch (error) {
+    if (!(error instanceof Refusal)) {
+      throw error;
+    }
+    return {...line, typed, faults: {...line.faults, ...error.fields}};
+  }
+}
+
+export function hasFault(line: EntryLine): boolean {
+  return LINE_FIELDS.some(name => line.faults[name]);
+}
+
+/** The discount that every line has, which a new line then gets too. */
+export function sharedDiscount(lines: readonly EntryLine[]): number | null {
+  const discount = lines[0]?.discountPct ?? 0;
+  return lines.every(line => line.discountPct === discount) ? discount : null;
+}
+
+/** An item that is on the order already adds to its last line. */
+export function addPicks(
+  lines: readonly EntryLine[],
+  picks: readonly ItemPick[],
+  start: {kind: OrderKind; discountPct: number; newId: () => string},
+): EntryLine[] {
+  const next = [...lines];
+  const places = new Map(next.map((line, place) => [line.variantId, place]));
+  for (const {item, qty} of picks) {
+    const place = places.get(item.variant.id) ?? next.length;
+    const line = next[place];
+    places.set(item.variant.id, place);
+    next[place] = line
+      ? typeInto(line, 'qty', toQuantity(exact(line.qty).plus(qty)))
+      : toEntryLine({
+          id: start.newId(),
+          variantId: item.variant.id,
+          qty,
+          unitPrice: listPriceOf(item, start.kind),
+          discountPct: start.discountPct,
+          vatRate: item.product.vatRate,
+        });
+  }
+  return next;
+}
+
+/** The server's calculation, fed with each rate's net so that no untouched line is priced again. */
+export function entryTotals(lines: readonly EntryLine[]): Totals {
+  const rates = Object.entries(groupBy(lines, line => line.vatRate));
+  const totals = computeTotals(
+    rates.map(([rate, group]) => ({
+      qty: '1',
+      unitPrice: toAmount(sumOf(group.map(line => line.lineNet))),
+      discountPct: 0,
+      vatRate: Number(rate),
+    })),
+  );
+  return omit(totals, ['lines']);
+}
+
+function followLine(
+  was: EntryLine,
+  mine: EntryLine,
+  theirs: EntryLine,
+): EntryLine {
+  if (isEqual(toLineInput(was), toLineInput(theirs))) {
+    return mine;
+  }
+  return LINE_FIELDS.filter(
+    name => mine.faults[name] || mine[name] !== was[name],
+  ).reduce((line, name) => typeInto(line, name, mine.typed[name]), theirs);
+}
+
+/** Takes in a colleague's change from `was` to `theirs`. What I typed since `was` stays. */
+export function followEntry(
+  was: OrderEntry,
+  mine: OrderEntry,
+  theirs: OrderEntry,
+): OrderEntry {
+  const byId = ({lines}: OrderEntry): Map<string, EntryLine> =>
+    new Map(lines.map(line => [line.id, line]));
+  const [before, own, now] = [byId(was), byId(mine), byId(theirs)];
+  const kept = mine.lines.flatMap(line => {
+    const [old, other] = [before.get(line.id), now.get(line.id)];
+    if (old && other) {
+      return followLine(old, line, other);
+    }
+    return old && isEqual(toLineInput(old), toLineInput(line)) ? [] : line;
+  });
+  const added = theirs.lines.filter(({id}) => !before.has(id) && !own.has(id));
+  const settle = <Key extends keyof OrderEntry>(key: Key): OrderEntry[Key] =>
+    mine[key] === was[key] && theirs[key] !== was[key]
+      ? theirs[key]
+      : mine[key];
+  return {
+    contactId: settle('contactId'),
+    date: settle('date'),
+    note: settle('note'),
+    lines: [...kept, ...added],
+  };
+}
