@@ -1,6 +1,10 @@
 import type {AppModule} from '../../shell';
 import {en, tr} from './translations';
 
+export {OrderCard, type OrderCardProps} from './components/OrderCard';
+export {TotalsBlock} from './components/TotalsBlock';
+export {ORDER_STATUS_TONES, useOrderBadges} from './status';
+
 declare module '../../shell/module' {
   interface Routes {
     Orders: {kind?: 'sales' | 'purchase'; filter?: string};

@@ -1,0 +1,57 @@
+import type {Order} from '@erp/domain';
+import {RecordCard} from '@erp/ui';
+import {memo, type ReactElement} from 'react';
+import {useFormat, useT} from '../../../shared';
+import {useAppNavigation} from '../../../shell';
+import {useOrderBadges} from '../status';
+
+export interface OrderCardProps {
+  order: Order;
+  /** Leave it out on the contact's own screen: the number is then the title. */
+  contactName?: string;
+  /** It has changes that the server has not seen. */
+  pending?: boolean;
+  selected?: boolean;
+  /** `useRecordHeight(2)`, in a list of equal rows. */
+  height?: number;
+}
+
+/** Opens its order. */
+export const OrderCard = memo(function OrderCard({
+  order,
+  contactName,
+  pending,
+  ...card
+}: OrderCardProps): ReactElement {
+  const t = useT('orders');
+  const format = useFormat();
+  const badges = useOrderBadges();
+  const {navigate} = useAppNavigation();
+  const status = badges.status(order.status);
+  const number = order.number ?? t('unnumbered');
+  const size = t('lineCount', {count: order.lines.length});
+  const date = format.date(order.date);
+  return (
+    <RecordCard
+      {...card}
+      tone={status.tone}
+      title={contactName ?? number}
+      amount={format.money(order.grandTotal)}
+      lines={[
+        {icon: 'tag-outline', text: contactName === undefined ? size : number},
+        order.needsMapping && order.status !== 'cancelled'
+          ? {icon: 'alert-outline', text: t('needsMapping'), tone: 'caution'}
+          : {
+              icon: 'calendar-outline',
+              text: contactName === undefined ? date : `${date} · ${size}`,
+            },
+      ]}
+      badges={[
+        status,
+        badges.channel(order.channel),
+        pending && {label: t('common:pending'), icon: 'cloud-upload-outline'},
+      ]}
+      onPress={() => navigate('OrderDetail', {id: order.id})}
+    />
+  );
+});
