@@ -13,6 +13,8 @@ export interface TouchableProps extends Omit<
   'style' | 'children' | 'onPress'
 > {
   onPress?: () => unknown;
+  /** Disabled for too short a time to show it. */
+  resting?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
@@ -29,6 +31,7 @@ export function Touchable({
   style,
   onPress,
   disabled,
+  resting,
   ...rest
 }: TouchableProps): ReactElement {
   // react-native-web lets Space press buttons only; checkboxes, radios and switches need it too.
@@ -44,7 +47,7 @@ export function Touchable({
       {...spaceKey}
       {...rest}
       role={role}
-      disabled={disabled}
+      disabled={disabled || resting}
       onPress={() => onPress?.()}
       style={({pressed, hovered}: {pressed: boolean; hovered?: boolean}) => [
         style,

@@ -11,6 +11,7 @@ import {Touchable} from '../basics/Touchable';
 import {radius, size, space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
+import {useRest} from './useRest';
 import {useSinglePress} from './useSinglePress';
 
 export interface ButtonProps {
@@ -44,12 +45,14 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const colors = usePalette().tones[tone];
-  const {press, working} = useSinglePress(onPress);
+  const {resting, act} = useRest(label, onPress);
+  const {press, working} = useSinglePress(act);
   const waiting = busy || working;
   const color = variant === 'filled' ? colors.onFill : colors.text;
   return (
     <Touchable
       {...rest}
+      resting={resting}
       aria-busy={waiting}
       onPress={waiting ? undefined : press}
       style={[

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /**
  * Makes a double tap do one thing. A press is ignored while the promise of the last one is open, and just after it,

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../basics/Stack';
+import {StepButtonsContext} from '../buttons/useRest';
 import {radius, size, space} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
 
@@ -34,7 +35,9 @@ export function ActionBar({children, summary}: ActionBarProps): ReactElement {
     >
       <View style={styles.column}>
         {summary}
-        {children ? <Row>{children}</Row> : null}
+        <StepButtonsContext value>
+          {children ? <Row>{children}</Row> : null}
+        </StepButtonsContext>
       </View>
     </View>
   );

@@ -20,6 +20,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {IconButton} from '../buttons/IconButton';
+import {StepButtonsContext} from '../buttons/useRest';
 import {radius, space, useIsWide} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
@@ -149,7 +150,9 @@ function OpenSheet({
                 {children}
               </ScrollView>
             )}
-            {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+            <StepButtonsContext value>
+              {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+            </StepButtonsContext>
           </Animated.View>
         </KeyboardAvoidingView>
         <ToastHost />

@@ -74,7 +74,8 @@ export const en = {
   again: {
     done: "Copied at today's prices",
     skipped_one: 'Copied without {{count}} line whose item is not available',
-    skipped_other: 'Copied without {{count}} lines whose items are not available',
+    skipped_other:
+      'Copied without {{count}} lines whose items are not available',
   },
   editor: {
     search: 'Search or scan a product',
