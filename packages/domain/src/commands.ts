@@ -12,6 +12,7 @@ import {
 } from './catalog';
 import {createContact, deleteContact, updateContact} from './contacts';
 import type {Command} from './core';
+import {clearOrderFlag, mapOrderLine} from './integrations';
 import {
   cancelInvoice,
   createInvoice,
@@ -49,6 +50,8 @@ export const COMMANDS = {
   shipOrder,
   receiveOrder,
   cancelOrder,
+  mapOrderLine,
+  clearOrderFlag,
   createInvoice,
   issueInvoice,
   cancelInvoice,

@@ -5,7 +5,7 @@ import {sql, type Kysely} from 'kysely';
 const TABLES: Record<string, {text?: string[]; bigint?: string[]}> = {
   workspaces: {},
   memberships: {text: ['user_id', 'status', 'role']},
-  contacts: {text: ['type', 'tax_number'], bigint: ['archived']},
+  contacts: {text: ['type', 'tax_number', 'external_id'], bigint: ['archived']},
   products: {text: ['sku_key'], bigint: ['archived', 'purchase_price_scaled']},
   variants: {
     text: ['product_id', 'sku_key', 'barcode'],
@@ -20,6 +20,7 @@ const TABLES: Record<string, {text?: string[]; bigint?: string[]}> = {
       'number',
       'contact_id',
       'external_id',
+      'attention',
       'date',
       'created_at',
     ],
@@ -44,17 +45,21 @@ const TABLES: Record<string, {text?: string[]; bigint?: string[]}> = {
     bigint: ['open_cents'],
   },
   integrations: {text: ['marketplace'], bigint: ['enabled']},
+  listings: {text: ['marketplace', 'variant_id'], bigint: ['pushed_qty']},
+  skipped_orders: {},
   e_invoice_profiles: {},
 };
 
 const LOOKUP_INDEXES = [
   ['contacts', 'tax_number'],
+  ['contacts', 'external_id'],
   ['products', 'sku_key'],
   ['variants', 'product_id'],
   ['variants', 'sku_key'],
   ['variants', 'barcode'],
   ['orders', 'contact_id'],
   ['orders', 'external_id'],
+  ['orders', 'attention'],
 ] as const;
 
 /** Creates the record tables, with the indexes that the rules' lookups need. */

@@ -2,6 +2,7 @@
 // the fields that queries filter, sort or add by. Money is in cents and
 // quantities in thousandths, so that both databases add them exactly.
 import {
+  attentionOf,
   codeKey,
   costOf,
   openAmountOf,
@@ -23,6 +24,8 @@ export const TABLE_OF = {
   orders: 'orders',
   invoices: 'invoices',
   integrations: 'integrations',
+  listings: 'listings',
+  skippedOrders: 'skipped_orders',
   eInvoiceProfiles: 'e_invoice_profiles',
 } as const satisfies Record<Collection, string>;
 
@@ -42,6 +45,7 @@ const COLUMNS = {
   contacts: {
     type: contact => contact.type,
     tax_number: contact => contact.taxNumber,
+    external_id: contact => contact.externalId ?? null,
     archived: contact => Number(contact.archived),
   },
   products: {
@@ -71,6 +75,7 @@ const COLUMNS = {
     external_id: order => order.externalId,
     date: order => order.date,
     needs_mapping: order => Number(order.needsMapping),
+    attention: attentionOf,
     net_cents: order => toCents(order.subtotal),
     total_cents: order => toCents(order.grandTotal),
     cost_cents: order => toCents(costOf(order).cost),
@@ -91,6 +96,12 @@ const COLUMNS = {
     marketplace: integration => integration.marketplace,
     enabled: integration => Number(integration.enabled),
   },
+  listings: {
+    marketplace: listing => listing.marketplace,
+    variant_id: listing => listing.variantId,
+    pushed_qty: listing => listing.pushedQty,
+  },
+  skippedOrders: {},
   eInvoiceProfiles: {},
 } satisfies {[Name in Collection]: Columns<Name>};
 
@@ -112,6 +123,7 @@ export const LOOKUP_COLUMN = {
   variantId: 'variant_id',
   contactId: 'contact_id',
   externalId: 'external_id',
+  attention: 'attention',
 } satisfies Record<{[Name in Collection]: Lookup<Name>}[Collection], string>;
 
 /** A deleted record leaves its row, with `data` and every copied column null. */

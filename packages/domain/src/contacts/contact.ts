@@ -27,6 +27,8 @@ export interface Contact extends Versioned {
   city: string | null;
   paymentTermsDays: number;
   archived: boolean;
+  /** A marketplace's customer id, on a contact that an import created. */
+  externalId?: string;
 }
 
 const LONGEST_TERMS_DAYS = 3650;

@@ -1,9 +1,15 @@
 import type {Membership, Workspace} from '../accounts';
 import type {Product, StockMovement, Variant} from '../catalog';
 import type {Contact} from '../contacts';
-import type {EInvoiceProfile, Integration} from '../integrations';
+import type {
+  EInvoiceProfile,
+  Integration,
+  Listing,
+  SkippedOrder,
+} from '../integrations';
 import type {Invoice} from '../invoices';
 import type {Order} from '../orders';
+import {attentionOf} from '../orders/marketplace-details';
 import {codeKey} from './text';
 
 /** Everything that a workspace holds, by collection. */
@@ -17,6 +23,8 @@ export interface RecordTypes {
   orders: Order;
   invoices: Invoice;
   integrations: Integration;
+  listings: Listing;
+  skippedOrders: SkippedOrder;
   eInvoiceProfiles: EInvoiceProfile;
 }
 export type Collection = keyof RecordTypes;
@@ -29,7 +37,10 @@ type KeysOf<Item> = (record: Item) => Array<string | null>;
 const LOOKUPS = {
   workspaces: {},
   memberships: {status: member => [member.status]},
-  contacts: {taxNumber: contact => [contact.taxNumber]},
+  contacts: {
+    taxNumber: contact => [contact.taxNumber],
+    externalId: contact => [contact.externalId ?? null],
+  },
   products: {skuKey: product => [codeKey(product.sku)]},
   variants: {
     productId: variant => [variant.productId],
@@ -41,10 +52,13 @@ const LOOKUPS = {
     kind: order => [order.kind],
     contactId: order => [order.contactId],
     externalId: order => [order.externalId],
+    attention: order => [attentionOf(order)],
     variantId: order => order.lines.map(line => line.variantId),
   },
   invoices: {},
   integrations: {marketplace: integration => [integration.marketplace]},
+  listings: {marketplace: listing => [listing.marketplace]},
+  skippedOrders: {},
   eInvoiceProfiles: {},
 } satisfies {[Name in Collection]: Record<string, KeysOf<RecordOf<Name>>>};
 
@@ -53,9 +67,10 @@ export type Lookup<Name extends Collection> = keyof (typeof LOOKUPS)[Name] &
 
 export const COLLECTIONS = Object.keys(LOOKUPS) as Collection[];
 
-/** Movements stay on the server: their history is long and seldom read. */
+/** These stay on the server: they grow long, and devices seldom or never read them. */
+const SERVER_ONLY: Collection[] = ['movements', 'listings', 'skippedOrders'];
 export const DEVICE_COLLECTIONS = COLLECTIONS.filter(
-  collection => collection !== 'movements',
+  collection => !SERVER_ONLY.includes(collection),
 );
 
 export function lookupKeys<Name extends Collection>(

@@ -1,2 +1,2 @@
 export * from './e-invoice-profile';
-export * from './integration';
+export * from './marketplaces';

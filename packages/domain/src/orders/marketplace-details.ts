@@ -44,3 +44,14 @@ export interface ListingCodes {
   sku: string | null;
   barcode: string | null;
 }
+
+/** What a person has to do about an imported order, if anything. */
+export function attentionOf(order: {
+  needsMapping: boolean;
+  marketplace?: MarketplaceDetails;
+}): 'mapping' | 'flag' | null {
+  if (order.needsMapping) {
+    return 'mapping';
+  }
+  return order.marketplace?.flag ? 'flag' : null;
+}

@@ -74,7 +74,7 @@ export const cancelOrder = defineCommand({
       override = await passShortages(context, shortages, input.override);
       await moveGoods(context, order, order.lines, 'out', 'return');
     }
-    const edits = {status: 'cancelled' as const};
+    const edits = {status: 'cancelled' as const, needsMapping: false};
     return recordStep(context, order, 'cancelled', edits, override);
   },
 });

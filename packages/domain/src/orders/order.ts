@@ -43,7 +43,10 @@ export type OrderEventType =
   | 'received'
   | 'invoiced'
   | 'invoiceCancelled'
-  | 'cancelled';
+  | 'cancelled'
+  | 'mapped'
+  | 'flagged'
+  | 'flagCleared';
 
 export interface OrderEvent {
   type: OrderEventType;

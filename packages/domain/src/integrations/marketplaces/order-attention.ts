@@ -1,0 +1,126 @@
+// What a person does about an imported order: map a line, or settle a flag.
+import {isLive, loadItems} from '../../catalog';
+import {
+  actionFields,
+  defineCommand,
+  expectVersion,
+  field,
+  fieldMessages,
+  invalid,
+  load,
+  NO_SUCH_RECORD,
+  wrongState,
+  type RuleContext,
+} from '../../core';
+import {recordStep, type Order, type OrderLine} from '../../orders';
+import {matchListing, rememberListing} from './listings';
+import {
+  followDispatch,
+  isImported,
+  replaceLines,
+  type ImportedOrder,
+} from './order-goods';
+
+export {isImported, type ImportedOrder};
+
+async function openImported(
+  {records}: RuleContext,
+  target: {id: string; baseVersion?: number},
+): Promise<ImportedOrder> {
+  const order = await load(records, 'orders', target.id);
+  expectVersion(order, target.baseVersion);
+  if (!isImported(order)) {
+    throw wrongState({
+      en: 'This is not a marketplace order',
+      tr: 'Bu bir pazaryeri siparişi değil',
+    });
+  }
+  return order;
+}
+
+async function withVariants(
+  context: RuleContext,
+  order: ImportedOrder,
+  variantOf: (line: OrderLine) => Promise<string | null> | string | null,
+): Promise<void> {
+  const lines: OrderLine[] = [];
+  for (const line of order.lines) {
+    lines.push({...line, variantId: await variantOf(line)});
+  }
+  if (lines.some((line, at) => line.variantId !== order.lines[at]?.variantId)) {
+    const mapped = await replaceLines(context, order, lines, 'mapped');
+    await followDispatch(context, mapped);
+  }
+}
+
+/** Tries the unmapped lines again, against today's catalogue and choices. */
+export async function rematchOrders(context: RuleContext): Promise<void> {
+  const waiting = await context.records.find('orders', 'attention', [
+    'mapping',
+  ]);
+  for (const order of waiting.filter(isImported)) {
+    await withVariants(
+      context,
+      order,
+      ({variantId, listing}) =>
+        variantId ??
+        (listing ? matchListing(context, order.channel, listing) : null),
+    );
+  }
+}
+
+export const mapOrderLine = defineCommand({
+  summary:
+    "Pick the variant of a marketplace order's line, for this and later orders",
+  method: 'POST',
+  path: '/orders/:id/map',
+  collection: 'orders',
+  permissions: ['salesOrders'],
+  schema: field.shape({
+    ...actionFields,
+    lineId: field.id().required(),
+    variantId: field.id().required(),
+  }),
+  async run(context, {lineId, variantId, ...target}): Promise<Order> {
+    const {records} = context;
+    const order = await openImported(context, target);
+    if (order.status !== 'confirmed') {
+      throw wrongState({
+        en: 'Only the lines of an unshipped order can be mapped',
+        tr: 'Yalnızca sevk edilmemiş siparişin satırları eşleştirilebilir',
+      });
+    }
+    const listing = order.lines.find(line => line.id === lineId)?.listing;
+    if (!listing) {
+      throw invalid({lineId: NO_SUCH_RECORD});
+    }
+    const item = (await loadItems(records, [variantId])).get(variantId);
+    if (!item || !isLive(item)) {
+      throw invalid({
+        variantId: item ? fieldMessages.archived : NO_SUCH_RECORD,
+      });
+    }
+    rememberListing(context, order.channel, listing, {variantId, chosen: true});
+    await withVariants(context, order, line =>
+      line.listing?.key === listing.key ? variantId : line.variantId,
+    );
+    await rematchOrders(context);
+    return load(records, 'orders', order.id);
+  },
+});
+
+export const clearOrderFlag = defineCommand({
+  summary: "Mark a marketplace order's flag as dealt with",
+  method: 'POST',
+  path: '/orders/:id/clear-flag',
+  collection: 'orders',
+  permissions: ['salesOrders'],
+  schema: field.shape(actionFields),
+  async run(context, target): Promise<Order> {
+    const order = await openImported(context, target);
+    const marketplace = {...order.marketplace, flag: null};
+    return order.marketplace.flag
+      ? recordStep(context, order, 'flagCleared', {marketplace})
+      : order;
+  },
+});
