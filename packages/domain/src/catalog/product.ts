@@ -2,6 +2,8 @@ import {groupBy, keyBy, sortBy} from 'es-toolkit';
 import {
   codeKey,
   exact,
+  percentOf,
+  toAmount,
   toQuantity,
   type Decimal,
   type RecordReader,
@@ -69,6 +71,10 @@ export function availableQty(variant: Variant): Decimal {
 
 export function salePriceOf({product, variant}: Item): Decimal {
   return variant.salePrice ?? product.salePrice;
+}
+
+export function priceWithVat(price: Decimal, vatRate: number): Decimal {
+  return toAmount(percentOf(price, vatRate).plus(price));
 }
 
 export function isLive({product, variant}: Item): boolean {

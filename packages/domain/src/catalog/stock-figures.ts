@@ -60,3 +60,15 @@ export function adjustmentOutcome(
     leavesOrdersShort: qty.lt(0) && onHand.lt(variant.reservedQty),
   };
 }
+
+/** The holds that stock on hand no longer covers, when the oldest is served first. */
+export function holdsLeftShort<Hold extends {qty: Decimal}>(
+  oldestFirst: readonly Hold[],
+  onHand: Decimal,
+): Hold[] {
+  let left = exact(onHand);
+  return oldestFirst.filter(hold => {
+    left = left.minus(hold.qty);
+    return left.lt(0);
+  });
+}

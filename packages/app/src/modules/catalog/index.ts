@@ -1,6 +1,9 @@
 import type {AppModule} from '../../shell';
 import {en, tr} from './translations';
 
+export {OptionGrid, type OptionGridProps} from './components/OptionGrid';
+export {STOCK_TONE, StockBadge, useStockBadge} from './components/StockBadge';
+
 declare module '../../shell/module' {
   interface Routes {
     Products: {filter?: 'low' | 'archived'};

@@ -90,6 +90,8 @@ function variantsLeftOut(draft: VariantDraft): Variant[] {
 
 export interface DraftClash extends Omit<CodeClash, 'path'> {
   code: string;
+  /** Another product has the code, not this one. */
+  elsewhere: boolean;
   /** Absent for the product's own SKU. */
   row?: DraftRow;
 }
@@ -105,8 +107,9 @@ async function clashesOf(
     sku: skuOf(row),
     barcode: row.barcode.trim(),
   }));
+  const id = draft.product?.id ?? 'new';
   const clashes = await findCodeClashes(records, {
-    id: draft.product?.id ?? 'new',
+    id,
     sku,
     variants,
     archivedVariants: [
@@ -116,7 +119,8 @@ async function clashesOf(
   });
   return clashes.map(({path, kind, productId}) => {
     const at = Number(/\d+/.exec(path)?.[0] ?? -1);
-    return {kind, productId, row: rows[at], code: variants[at]?.[kind] ?? sku};
+    const code = variants[at]?.[kind] ?? sku;
+    return {kind, productId, code, elsewhere: productId !== id, row: rows[at]};
   });
 }
 

@@ -1,0 +1,37 @@
+import {
+  availableQty,
+  stockLevelOf,
+  type Decimal,
+  type Item,
+  type StockLevel,
+} from '@erp/domain';
+import {Badge, type BadgeProps, type Tone} from '@erp/ui';
+import type {ReactElement} from 'react';
+import {useFormat, useT} from '../../../shared';
+
+export const STOCK_TONE: Record<StockLevel, Tone> = {
+  inStock: 'success',
+  low: 'caution',
+  out: 'error',
+  short: 'error',
+};
+
+/** A function that words an available quantity as a badge: "12 available", "Only 2 left". */
+export function useStockBadge(): (
+  level: StockLevel,
+  available: Decimal,
+) => BadgeProps {
+  const t = useT('catalog');
+  const format = useFormat();
+  return (level, available) => ({
+    tone: STOCK_TONE[level],
+    label: t(level === 'low' ? 'stock.lowLeft' : `stock.${level}`, {
+      qty: format.quantity(available.replace('-', '')),
+    }),
+  });
+}
+
+export function StockBadge({item}: {item: Item}): ReactElement {
+  const badge = useStockBadge();
+  return <Badge {...badge(stockLevelOf(item), availableQty(item.variant))} />;
+}
