@@ -1,3 +1,4 @@
+export * from './e-document';
 export * from './invoice';
 export * from './invoice-commands';
 export * from './invoice-content';

@@ -16,6 +16,7 @@ import {
   type RuleContext,
 } from '../core';
 import {openOrder, ORDER_KIND_RULES, recordStep, type Order} from '../orders';
+import {needsCancellingAtProvider} from './e-document';
 import type {Invoice} from './invoice';
 import {companyOf, documentLines, partyOf} from './invoice-content';
 import {openInvoice, statusAfterPaying} from './invoice-states';
@@ -100,6 +101,8 @@ export const createInvoice = defineCommand({
       status: 'draft',
       eStatus: 'none',
       eUuid: null,
+      eDocument: null,
+      eProblem: null,
       eMessage: null,
     };
     const edits = {status: 'invoiced' as const, invoiceId: draft.id};
@@ -133,8 +136,25 @@ export const issueInvoice = defineCommand({
   },
 });
 
+/** Cancels an invoice that nothing holds back any more, and reopens its order. */
+export async function completeCancellation(
+  context: RuleContext,
+  invoice: Invoice,
+): Promise<Invoice> {
+  const order = await load(context.records, 'orders', invoice.orderId);
+  recordStep(context, order, 'invoiceCancelled', {
+    status: ORDER_KIND_RULES[order.kind].fulfilled,
+    invoiceId: null,
+  });
+  return context.records.put(
+    'invoices',
+    revise(context, invoice, {status: 'cancelled'}),
+  );
+}
+
 export const cancelInvoice = defineCommand({
-  summary: 'Cancel an invoice, which reopens its order',
+  summary:
+    'Cancel an invoice, which reopens its order. An accepted e-Arşiv invoice stands until the provider has cancelled it',
   method: 'POST',
   path: '/invoices/:id/cancel',
   collection: 'invoices',
@@ -142,14 +162,14 @@ export const cancelInvoice = defineCommand({
   schema: field.shape(actionFields),
   async run(context, input): Promise<Invoice> {
     const invoice = await openInvoice(context, input, 'cancel');
-    const order = await load(context.records, 'orders', invoice.orderId);
-    recordStep(context, order, 'invoiceCancelled', {
-      status: ORDER_KIND_RULES[order.kind].fulfilled,
-      invoiceId: null,
-    });
-    return context.records.put(
-      'invoices',
-      revise(context, invoice, {status: 'cancelled'}),
-    );
+    if (invoice.eDocument && needsCancellingAtProvider(invoice)) {
+      return context.records.put('invoices', {
+        ...invoice,
+        eDocument: {...invoice.eDocument, cancellation: 'requested'},
+        eProblem: null,
+        eMessage: null,
+      });
+    }
+    return completeCancellation(context, invoice);
   },
 });

@@ -1,6 +1,8 @@
 import {itemName, loadItems} from '../catalog';
 import type {Contact} from '../contacts';
-import type {RecordReader} from '../core';
+import {
+ exact, sumOf, toAmount, toPrice, type Decimal, type RecordReader} from '../core';
+import type {EInvoiceProfile} from '../integrations';
 import type {Workspace} from '../accounts';
 import {withLineVat, type Order} from '../orders';
 import type {InvoiceLine, Party} from './invoice';
@@ -12,11 +14,10 @@ export function partyOf(contact: Contact): Party {
 }
 
 /** Our own details: the e-invoice profile's where there is one. */
-export async function companyOf(
-  records: RecordReader,
+export function companyFrom(
   workspace: Workspace,
-): Promise<Party> {
-  const [profile] = await records.get('eInvoiceProfiles', [workspace.id]);
+  profile: EInvoiceProfile | null,
+): Party {
   return {
     name: profile?.legalName ?? workspace.name,
     taxNumber: workspace.taxNumber,
@@ -27,6 +28,14 @@ export async function companyOf(
     email: null,
     phone: null,
   };
+}
+
+export async function companyOf(
+  records: RecordReader,
+  workspace: Workspace,
+): Promise<Party> {
+  const [profile] = await records.get('eInvoiceProfiles', [workspace.id]);
+  return companyFrom(workspace, profile ?? null);
 }
 
 /** The order's lines as a document shows them, in today's wording. */
@@ -55,4 +64,22 @@ export async function documentLines(
       ...(line.gross && {gross: line.gross}),
     };
   });
+}
+
+/** A line's amount before its discount. The discount is what that leaves above its net. */
+export function amountBeforeDiscount(line: InvoiceLine): Decimal {
+  return line.gross
+    ? line.lineNet
+    : toAmount(exact(line.qty).times(line.unitPrice));
+}
+
+export function totalBeforeDiscount(lines: InvoiceLine[]): Decimal {
+  return toAmount(sumOf(lines.map(amountBeforeDiscount)));
+}
+
+/** The unit price without VAT. A line priced with VAT has only a rounded one. */
+export function netUnitPrice(line: InvoiceLine, places: number): Decimal {
+  return line.gross
+    ? toPrice(exact(line.lineNet).div(line.qty).round(places))
+    : line.unitPrice;
 }

@@ -11,6 +11,7 @@ import {
   type Wording,
 } from '../core';
 import {ORDER_KIND_RULES} from '../orders';
+import {eInvoiceCancelObstacle, isBeingCancelled} from './e-document';
 import type {Invoice, InvoiceStatus} from './invoice';
 
 export type InvoiceAction = 'issue' | 'pay' | 'voidPayment' | 'cancel';
@@ -40,13 +41,7 @@ function cancelObstacle(invoice: Invoice): Wording | null {
       tr: 'Faturayı iptal etmeden önce ödemelerini iptal edin',
     };
   }
-  if (invoice.eStatus !== 'none' && invoice.eStatus !== 'rejected') {
-    return {
-      en: 'An invoice cannot be cancelled while its e-invoice stands',
-      tr: 'E-faturası geçerliyken fatura iptal edilemez',
-    };
-  }
-  return null;
+  return eInvoiceCancelObstacle(invoice);
 }
 
 /** Why the invoice cannot take the action now; null if it can. */
@@ -59,6 +54,12 @@ export function invoiceObstacle(
     return {
       en: `This cannot be done, because the invoice ${words.en}`,
       tr: `Fatura ${words.tr} için bu işlem yapılamaz`,
+    };
+  }
+  if (action === 'pay' && isBeingCancelled(invoice)) {
+    return {
+      en: 'The invoice is being cancelled at the e-invoice provider',
+      tr: 'Faturanın entegratördeki iptali sürüyor',
     };
   }
   return action === 'cancel' ? cancelObstacle(invoice) : null;

@@ -8,6 +8,7 @@ import {
   type Versioned,
 } from '../core';
 import type {Channel, OrderKind, PricedLine, Totals} from '../orders';
+import type {EDocument, EInvoiceProblem} from './e-document';
 
 export const INVOICE_STATUSES = [
   'draft',
@@ -84,6 +85,9 @@ export interface Invoice extends Versioned, Totals {
   status: InvoiceStatus;
   eStatus: EInvoiceStatus;
   eUuid: string | null;
+  eDocument: EDocument | null;
+  eProblem: EInvoiceProblem | null;
+  /** The provider's words on the problem, or ours in English. */
   eMessage: string | null;
 }
 

@@ -1,0 +1,112 @@
+import {load, type RuleContext} from '../core';
+import {
+  totalBeforeDiscount,
+  type EDocument,
+  type EDocumentType,
+  type InternetSale,
+  type Invoice,
+} from '../invoices';
+import type {Order} from '../orders';
+import {
+  eDocumentObstacles,
+  eInvoiceParties,
+  loadEInvoiceFacts,
+  refuseObstacles,
+} from './e-invoice-obstacles';
+import {NO_EXEMPTION, type EInvoiceProfile} from './e-invoice-profile';
+
+/** The law's own wording, which stays in Turkish. */
+export const INTERNET_SALE_NOTICE = 'Bu satış internet üzerinden yapılmıştır.';
+
+export type InvoiceWithEDocument = Invoice & {
+  eDocument: EDocument;
+  eUuid: string;
+  issueDate: string;
+};
+
+export function hasEDocument(invoice: Invoice): invoice is InvoiceWithEDocument {
+  return Boolean(invoice.eDocument);
+}
+
+function internetSaleOf(_order: Order): InternetSale | null {
+  return null;
+}
+
+function seriesFor(
+  profile: EInvoiceProfile,
+  type: EDocumentType,
+  isInternetSale: boolean,
+): string {
+  if (type === 'eInvoice') {
+    return profile.eInvoiceSeries;
+  }
+  return (isInternetSale && profile.internetSeries) || profile.eArchiveSeries;
+}
+
+/** Gives an invoice its UUID and legal number, unless it has them. */
+export async function createEDocument(
+  context: RuleContext,
+  invoiceId: string,
+  type: EDocumentType,
+): Promise<InvoiceWithEDocument> {
+  const {records, workspace} = context;
+  const facts = await loadEInvoiceFacts(records, workspace, invoiceId);
+  if (hasEDocument(facts.invoice)) {
+    return facts.invoice;
+  }
+  refuseObstacles(eDocumentObstacles(facts));
+  const {invoice} = facts;
+  const profile = facts.profile as EInvoiceProfile;
+  const issueDate = invoice.issueDate as string;
+  const order = await load(records, 'orders', invoice.orderId);
+  const internetSale = internetSaleOf(order);
+  const series =
+    seriesFor(profile, type, internetSale !== null) + issueDate.slice(0, 4);
+  const exemptionCode = invoice.vatByRate.some(({rate}) => rate === 0)
+    ? profile.exemptionCode
+    : null;
+  const numbered: InvoiceWithEDocument = {
+    ...invoice,
+    ...eInvoiceParties(facts),
+    issueDate,
+    eUuid: invoice.eUuid ?? context.newId(),
+    eDocument: {
+      type,
+      number: series + String(context.nextCount(series)).padStart(9, '0'),
+      scenario: type === 'eInvoice' ? profile.scenario : 'EARSIVFATURA',
+      typeCode:
+        exemptionCode && exemptionCode !== NO_EXEMPTION ? 'ISTISNA' : 'SATIS',
+      exemptionCode,
+      internetSale,
+      mayHaveArrived: false,
+      sentAt: null,
+      cancellation: null,
+    },
+  };
+  records.put('invoices', numbered);
+  return numbered;
+}
+
+/** The text of the QR code that the tax authority prescribes for a printed e-invoice. */
+export function eInvoiceQrText(invoice: InvoiceWithEDocument): string {
+  const {eDocument} = invoice;
+  return JSON.stringify({
+    vkntckn: invoice.company.taxNumber,
+    avkntckn: invoice.party.taxNumber,
+    senaryo: eDocument.scenario,
+    tip: eDocument.typeCode,
+    tarih: invoice.issueDate,
+    no: eDocument.number,
+    ettn: invoice.eUuid,
+    parabirimi: invoice.currency,
+    malhizmettoplam: totalBeforeDiscount(invoice.lines),
+    ...Object.fromEntries(
+      invoice.vatByRate.flatMap(({rate, net, vat}) => [
+        [`kdvmatrah(${rate})`, net],
+        [`hesaplanankdv(${rate})`, vat],
+      ]),
+    ),
+    vergidahil: invoice.grandTotal,
+    odenecek: invoice.grandTotal,
+  });
+}
