@@ -6,7 +6,7 @@ import {
   type InternetSale,
   type Invoice,
 } from '../invoices';
-import type {Order} from '../orders';
+import {fulfilledOn, MARKETPLACE_NAMES, type Order} from '../orders';
 import {
   eDocumentObstacles,
   eInvoiceParties,
@@ -28,8 +28,21 @@ export function hasEDocument(invoice: Invoice): invoice is InvoiceWithEDocument 
   return Boolean(invoice.eDocument);
 }
 
-function internetSaleOf(_order: Order): InternetSale | null {
-  return null;
+function internetSaleOf(order: Order, timeZone: string): InternetSale | null {
+  const {channel, marketplace: details} = order;
+  if (channel === 'direct' || !details) {
+    return null;
+  }
+  return {
+    website: details.site,
+    marketplaceName: MARKETPLACE_NAMES[channel],
+    orderNumber: details.orderNumber,
+    paymentMethod: details.paymentMethod,
+    paymentDate: details.paymentDate,
+    carrier: details.carrier,
+    dispatchDate:
+      details.dispatchDate ?? fulfilledOn(order, timeZone) ?? order.date,
+  };
 }
 
 function seriesFor(
@@ -59,7 +72,7 @@ export async function createEDocument(
   const profile = facts.profile as EInvoiceProfile;
   const issueDate = invoice.issueDate as string;
   const order = await load(records, 'orders', invoice.orderId);
-  const internetSale = internetSaleOf(order);
+  const internetSale = internetSaleOf(order, workspace.timeZone);
   const series =
     seriesFor(profile, type, internetSale !== null) + issueDate.slice(0, 4);
   const exemptionCode = invoice.vatByRate.some(({rate}) => rate === 0)

@@ -1,6 +1,6 @@
 import {isNull, omitBy} from 'es-toolkit';
 import type {Workspace} from '../accounts';
-import type {Contact} from '../contacts';
+import {ANONYMOUS_TAX_NUMBER, type Contact} from '../contacts';
 import {
   inEveryLanguage,
   load,
@@ -71,6 +71,13 @@ const OBSTACLES = {
     wording: {
       en: 'The customer has no tax number',
       tr: 'Müşterinin vergi ya da T.C. kimlik numarası yok',
+    },
+  },
+  consumerTaxNumber: {
+    fixIn: 'contact',
+    wording: {
+      en: `The customer has no tax number. For a consumer who gave none, enter ${ANONYMOUS_TAX_NUMBER}`,
+      tr: `Müşterinin vergi ya da T.C. kimlik numarası yok. Numara vermeyen tüketici için ${ANONYMOUS_TAX_NUMBER} girin`,
     },
   },
   buyerTaxOffice: {
@@ -165,7 +172,8 @@ export function eDocumentObstacles(facts: EInvoiceFacts): EInvoiceObstacle[] {
     draft: invoice.status === 'draft',
     cancelled: invoice.status === 'cancelled',
     currency: invoice.currency !== 'TRY',
-    buyerTaxNumber: !party.taxNumber,
+    buyerTaxNumber: !party.taxNumber && invoice.channel === 'direct',
+    consumerTaxNumber: !party.taxNumber && invoice.channel !== 'direct',
     buyerTaxOffice: isCompany(party) && !party.taxOffice,
     buyerDistrict: !party.district,
     buyerCity: !party.city,

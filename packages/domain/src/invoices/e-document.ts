@@ -1,4 +1,5 @@
 import type {CalendarDate, Instant, Wording} from '../core';
+import type {InternetPaymentMethod} from '../orders';
 import type {Invoice} from './invoice';
 
 export const E_DOCUMENT_TYPES = ['eInvoice', 'eArchive'] as const;
@@ -8,11 +9,11 @@ export type EDocumentType = (typeof E_DOCUMENT_TYPES)[number];
 /** What an invoice for an internet sale must state. */
 export interface InternetSale {
   website: string;
-  /** The marketplace, which collected the payment. */
-  paymentAgent: string;
+  marketplaceName: string;
+  orderNumber: string;
+  paymentMethod: InternetPaymentMethod;
   paymentDate: CalendarDate;
   carrier: string | null;
-  carrierTaxNumber: string | null;
   dispatchDate: CalendarDate;
 }
 

@@ -1,7 +1,7 @@
 import {itemName, loadItems} from '../catalog';
 import type {Contact} from '../contacts';
 import {
- exact, sumOf, toAmount, toPrice, type Decimal, type RecordReader} from '../core';
+ exact, sumOf, toAmount, type Decimal, type RecordReader} from '../core';
 import type {EInvoiceProfile} from '../integrations';
 import type {Workspace} from '../accounts';
 import {withLineVat, type Order} from '../orders';
@@ -75,11 +75,4 @@ export function amountBeforeDiscount(line: InvoiceLine): Decimal {
 
 export function totalBeforeDiscount(lines: InvoiceLine[]): Decimal {
   return toAmount(sumOf(lines.map(amountBeforeDiscount)));
-}
-
-/** The unit price without VAT. A line priced with VAT has only a rounded one. */
-export function netUnitPrice(line: InvoiceLine, places: number): Decimal {
-  return line.gross
-    ? toPrice(exact(line.lineNet).div(line.qty).round(places))
-    : line.unitPrice;
 }

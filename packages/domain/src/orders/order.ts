@@ -1,4 +1,4 @@
-import type {CalendarDate, Decimal, Instant, Versioned} from '../core';
+import {localMoment, type CalendarDate, type Decimal, type Instant, type Versioned} from '../core';
 import type {
   Channel,
   ListingCodes,
@@ -79,4 +79,12 @@ export interface Order extends Versioned, Totals {
   /** Its one live invoice. */
   invoiceId: string | null;
   timeline: OrderEvent[];
+}
+
+/** The day on which the order was shipped or received, if it has been. */
+export function fulfilledOn(order: Order, timeZone: string): CalendarDate | null {
+  const event = order.timeline.find(
+    ({type}) => type === 'shipped' || type === 'received',
+  );
+  return event ? localMoment(event.at, timeZone).date : null;
 }
