@@ -8,7 +8,10 @@ async function bundleServer() {
   fs.rmSync(inRoot('dist/server'), {recursive: true, force: true});
   await build({
     absWorkingDir: root,
-    entryPoints: ['packages/server/src/cli.ts'],
+    entryPoints: {
+      cli: 'packages/server/src/cli.ts',
+      'pdf-worker': 'packages/server/src/modules/documents/pdf-worker.ts',
+    },
     outdir: 'dist/server',
     bundle: true,
     splitting: true,

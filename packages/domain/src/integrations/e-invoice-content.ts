@@ -24,7 +24,9 @@ export type InvoiceWithEDocument = Invoice & {
   issueDate: string;
 };
 
-export function hasEDocument(invoice: Invoice): invoice is InvoiceWithEDocument {
+export function hasEDocument(
+  invoice: Invoice,
+): invoice is InvoiceWithEDocument {
   return Boolean(invoice.eDocument);
 }
 

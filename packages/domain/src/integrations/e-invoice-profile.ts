@@ -110,7 +110,10 @@ export const saveEInvoiceProfile = defineCommand({
   permissions: ['administer'],
   schema: eInvoiceProfileSchema,
   needsConnection: always,
-  async run(context, {baseVersion, apiKey, ...edits}): Promise<EInvoiceProfile> {
+  async run(
+    context,
+    {baseVersion, apiKey, ...edits},
+  ): Promise<EInvoiceProfile> {
     const {records} = context;
     const workspace = await load(records, 'workspaces', context.workspace.id);
     const [known] = await records.get('eInvoiceProfiles', [workspace.id]);

@@ -142,7 +142,8 @@ export async function queueEInvoice(
 }
 
 export const sendEInvoice = defineCommand({
-  summary: 'Queue an issued sales invoice as an e-invoice, or retry a failed one',
+  summary:
+    'Queue an issued sales invoice as an e-invoice, or retry a failed one',
   method: 'POST',
   path: '/invoices/:id/einvoice/send',
   collection: 'invoices',

@@ -1,7 +1,6 @@
 import {itemName, loadItems} from '../catalog';
 import type {Contact} from '../contacts';
-import {
- exact, sumOf, toAmount, type Decimal, type RecordReader} from '../core';
+import {exact, sumOf, toAmount, type Decimal, type RecordReader} from '../core';
 import type {EInvoiceProfile} from '../integrations';
 import type {Workspace} from '../accounts';
 import {withLineVat, type Order} from '../orders';

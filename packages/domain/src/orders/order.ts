@@ -1,4 +1,10 @@
-import {localMoment, type CalendarDate, type Decimal, type Instant, type Versioned} from '../core';
+import {
+  localMoment,
+  type CalendarDate,
+  type Decimal,
+  type Instant,
+  type Versioned,
+} from '../core';
 import type {
   Channel,
   ListingCodes,
@@ -82,7 +88,10 @@ export interface Order extends Versioned, Totals {
 }
 
 /** The day on which the order was shipped or received, if it has been. */
-export function fulfilledOn(order: Order, timeZone: string): CalendarDate | null {
+export function fulfilledOn(
+  order: Order,
+  timeZone: string,
+): CalendarDate | null {
   const event = order.timeline.find(
     ({type}) => type === 'shipped' || type === 'received',
   );

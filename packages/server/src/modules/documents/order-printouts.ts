@@ -1,0 +1,99 @@
+import {
+  companyOf,
+  documentLines,
+  formatDate,
+  fulfilledOn,
+  load,
+  partyOf,
+  type InvoiceLine,
+  type Language,
+  type Order,
+  type Party,
+  type RecordReader,
+  type Workspace,
+} from '@erp/domain';
+import type {Printout} from './printout';
+import {knownFacts, pricedParts, unpricedParts} from './printout-parts';
+import {TEXTS} from './texts';
+
+/** An order in today's wording: unlike an invoice, it freezes none. */
+export interface OrderSource {
+  order: Order;
+  workspace: Workspace;
+  company: Party;
+  party: Party;
+  lines: InvoiceLine[];
+}
+
+export async function loadOrderSource(
+  records: RecordReader,
+  workspace: Workspace,
+  orderId: string,
+): Promise<OrderSource> {
+  const order = await load(records, 'orders', orderId);
+  return {
+    order,
+    workspace,
+    company: await companyOf(records, workspace),
+    party: partyOf(await load(records, 'contacts', order.contactId)),
+    lines: await documentLines(records, order),
+  };
+}
+
+export function orderPrintout(
+  source: OrderSource,
+  language: Language,
+): Printout {
+  const t = TEXTS[language];
+  const {order, workspace, lines} = source;
+  const isSale = order.kind === 'sales';
+  const isDraft = order.status === 'draft';
+  const salesTitle = isDraft ? t.quotation : t.confirmation;
+  const draftStamp = isDraft && !isSale ? t.draft : null;
+  return {
+    ...unpricedParts(source, language),
+    ...pricedParts({...order, lines, currency: workspace.currency}, language),
+    fileName: `${order.number}`,
+    title: isSale ? salesTitle : t.purchaseOrder,
+    number: order.number,
+    stamp: order.status === 'cancelled' ? t.cancelled : draftStamp,
+    partyHeading: isSale ? t.customer : t.supplier,
+    facts: knownFacts([
+      [t.date, formatDate(order.date, language)],
+      [t.marketplaceNumber, order.marketplace?.orderNumber],
+    ]),
+    notes: order.note ? [{heading: t.note, text: order.note}] : [],
+  };
+}
+
+export function deliveryNotePrintout(
+  source: OrderSource,
+  language: Language,
+): Printout {
+  const t = TEXTS[language];
+  const {order, workspace} = source;
+  const isSale = order.kind === 'sales';
+  const {status} = order;
+  const fulfilled = fulfilledOn(order, workspace.timeZone);
+  return {
+    ...unpricedParts(source, language),
+    fileName: `${order.number}-delivery-note`,
+    title: t.deliveryNote,
+    number: order.number,
+    stamp: status === 'draft' || status === 'cancelled' ? t[status] : null,
+    partyHeading: isSale ? t.deliverTo : t.supplier,
+    facts: knownFacts([
+      [t.orderDate, formatDate(order.date, language)],
+      [
+        isSale ? t.shippedOn : t.receivedOn,
+        fulfilled && formatDate(fulfilled, language),
+      ],
+      [t.marketplaceNumber, order.marketplace?.orderNumber],
+    ]),
+    notes: [
+      ...(order.note ? [{heading: t.note, text: order.note}] : []),
+      {text: t.notWaybill},
+    ],
+    blanks: t.deliveryBlanks,
+  };
+}

@@ -1,0 +1,134 @@
+import {
+  exact,
+  formatMoney,
+  formatNumber,
+  formatPercent,
+  formatQuantity,
+  isCompany,
+  toAmount,
+  totalBeforeDiscount,
+  type Decimal,
+  type InvoiceLine,
+  type Language,
+  type Party,
+  type Totals,
+} from '@erp/domain';
+import {compact} from 'es-toolkit';
+import type {Address, Fact, Printout} from './printout';
+import {TEXTS} from './texts';
+
+/** Leaves out the facts that have no value. */
+export function knownFacts(
+  facts: Array<[label: string, value: string | null | undefined]>,
+): Fact[] {
+  return facts.flatMap(([label, value]) => (value ? [{label, value}] : []));
+}
+
+export function inOneLine(facts: Fact[]): string {
+  return facts.map(({label, value}) => `${label}: ${value}`).join('  ·  ');
+}
+
+function addressOf(party: Party, language: Language): Address {
+  const t = TEXTS[language];
+  return {
+    name: party.name,
+    lines: compact([
+      party.address,
+      compact([party.district, party.city]).join(' / '),
+      inOneLine(
+        knownFacts([
+          [t.taxOffice, party.taxOffice],
+          [
+            isCompany(party) ? t.companyNumber : t.personNumber,
+            party.taxNumber,
+          ],
+        ]),
+      ),
+      compact([party.phone, party.email]).join('  ·  '),
+    ]),
+  };
+}
+
+function quantityOf(line: InvoiceLine, language: Language): string {
+  return `${formatQuantity(line.qty, language)} ${TEXTS[language].units[line.unit]}`;
+}
+
+/** What every document has: the parties, and the items with their quantities. */
+export function unpricedParts(
+  source: {company: Party; party: Party; lines: InvoiceLine[]},
+  language: Language,
+): Omit<
+  Printout,
+  'fileName' | 'title' | 'number' | 'stamp' | 'partyHeading' | 'facts'
+> {
+  const t = TEXTS[language];
+  return {
+    language,
+    company: addressOf(source.company, language),
+    party: addressOf(source.party, language),
+    eInvoice: null,
+    itemHeading: t.item,
+    figureHeadings: [t.quantity],
+    rows: source.lines.map(line => ({
+      description: line.description,
+      sku: line.sku,
+      figures: [quantityOf(line, language)],
+    })),
+    vatTable: [],
+    totals: [],
+    notes: [],
+    blanks: [],
+    pageWord: t.page,
+  };
+}
+
+export function pricedParts(
+  source: Totals & {currency: string; lines: InvoiceLine[]},
+  language: Language,
+): Pick<Printout, 'figureHeadings' | 'rows' | 'vatTable' | 'totals'> {
+  const t = TEXTS[language];
+  const money = (value: Decimal): string =>
+    formatMoney(value, source.currency, language);
+  const percent = (value: number): string => formatPercent(value, language);
+  const beforeDiscount = totalBeforeDiscount(source.lines);
+  const discount = exact(beforeDiscount).minus(source.subtotal);
+  const ifDiscounted = <Item>(...items: Item[]): Item[] =>
+    discount.gt(0) ? items : [];
+  return {
+    figureHeadings: [
+      t.quantity,
+      t.unitPrice,
+      ...ifDiscounted(t.discount),
+      t.vat,
+      t.amount,
+    ],
+    rows: source.lines.map(line => ({
+      description: line.description,
+      sku: line.sku,
+      figures: [
+        quantityOf(line, language),
+        formatNumber(line.unitPrice, language),
+        ...ifDiscounted(line.discountPct ? percent(line.discountPct) : ''),
+        percent(line.vatRate),
+        formatNumber(line.lineNet, language),
+      ],
+    })),
+    vatTable: [
+      [t.vatRate, t.taxable, t.vat],
+      ...source.vatByRate.map(({rate, net, vat}) => [
+        percent(rate),
+        money(net),
+        money(vat),
+      ]),
+    ],
+    totals: [
+      ...ifDiscounted(
+        {label: t.beforeDiscount, value: money(beforeDiscount)},
+        {label: t.discount, value: money(toAmount(discount.neg()))},
+      ),
+      {label: t.net, value: money(source.subtotal)},
+      {label: t.vat, value: money(source.vatTotal)},
+      {label: t.total, value: money(source.grandTotal), strong: true},
+    ],
+  };
+}

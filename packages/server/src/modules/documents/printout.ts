@@ -1,0 +1,41 @@
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+export interface Address {
+  name: string;
+  lines: string[];
+}
+
+export interface ItemRow {
+  description: string;
+  sku: string | null;
+  /** One for each of the printout's `figureHeadings`. */
+  figures: string[];
+}
+
+/** A document's finished texts. It is plain data, so that it can cross to the worker. */
+export interface Printout {
+  language: string;
+  fileName: string;
+  title: string;
+  number: string | null;
+  /** Stamped across every page of a document that does not count. */
+  stamp: string | null;
+  company: Address;
+  partyHeading: string;
+  party: Address;
+  facts: Fact[];
+  eInvoice: {qrText: string; uuid: Fact} | null;
+  itemHeading: string;
+  figureHeadings: string[];
+  rows: ItemRow[];
+  /** A heading row, then a row for each VAT rate. */
+  vatTable: string[][];
+  totals: Array<Fact & {strong?: boolean}>;
+  notes: Array<{heading?: string; text: string}>;
+  /** Each gets a line to write on. */
+  blanks: string[];
+  pageWord: string;
+}

@@ -1,0 +1,34 @@
+import type {EDocument, EInvoiceProblem} from '@erp/domain';
+
+export interface DocumentKey extends Pick<EDocument, 'type' | 'scenario'> {
+  uuid: string;
+}
+
+export type DocumentState =
+  | {state: 'missing' | 'pending' | 'accepted' | 'cancelled'}
+  | {state: 'undelivered' | 'refused' | 'buyerRejected'; detail: string};
+
+/** What the product needs of an e-invoice provider. Each call fails with a GatewayError. */
+export interface EInvoiceGateway {
+  /** The buyer's e-Fatura mailbox; null for one who is not registered. */
+  aliasOf(taxNumber: string): Promise<string | null>;
+  /** Succeeds also when the provider already has a document with this UUID. */
+  send(key: DocumentKey, xml: string, alias: string | null): Promise<void>;
+  stateOf(key: DocumentKey): Promise<DocumentState>;
+  cancelArchive(uuid: string): Promise<void>;
+}
+
+export class GatewayError extends Error {
+  constructor(
+    /** After `unreachable` the call may still have taken effect; after the others it has not. */
+    readonly problem: Extract<
+      EInvoiceProblem,
+      'unreachable' | 'unauthorised' | 'account' | 'refused'
+    >,
+    /** The provider's own words, if it gave any. */
+    readonly detail = '',
+    options?: ErrorOptions,
+  ) {
+    super(detail || problem, options);
+  }
+}

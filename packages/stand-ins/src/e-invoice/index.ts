@@ -1,0 +1,6 @@
+export {
+  EInvoiceStandIn,
+  type EInvoiceFault,
+  type EInvoiceStandInOptions,
+} from './e-invoice-stand-in';
+export type {HeldDocument, Verdict} from './held-document';
