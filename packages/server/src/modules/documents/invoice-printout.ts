@@ -52,7 +52,6 @@ function legalNotes(
         ]),
       ),
     },
-    sale && {text: t.returns},
   ]);
 }
 
@@ -100,7 +99,10 @@ export function invoicePrintout(
         uuid: {label: t.uuid, value: invoice.eUuid},
       },
       notes: legalNotes(invoice.eDocument, language),
-      blanks: invoice.eDocument.internetSale ? t.returnBlanks : [],
+      blanks: invoice.eDocument.internetSale && {
+        lead: t.returns,
+        labels: t.returnBlanks,
+      },
     }),
   };
 }

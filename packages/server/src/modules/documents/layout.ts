@@ -43,6 +43,8 @@ const plainTable: CustomTableLayout = {
   paddingBottom: () => 2.5,
 };
 
+const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
+
 function address({name, lines}: Address, nameSize: number): Content[] {
   return [
     {text: name, bold: true, fontSize: nameSize, marginBottom: 3},
@@ -102,14 +104,14 @@ function partyAndFacts({
     marginBottom: 18,
     columns: [
       {
-        width: WIDTH - 285,
+        width: WIDTH - 300,
         stack: [{text: partyHeading, style: 'heading'}, ...address(party, 11)],
       },
       {
-        width: 265,
+        width: 280,
         layout: {...plainTable, paddingTop: () => 1, paddingRight: () => 0},
         table: {
-          widths: [80, 175],
+          widths: [80, 190],
           body: rows.map(({label, value}) => [
             {text: label, color: MUTED},
             {text: value, alignment: 'right'},
@@ -147,8 +149,9 @@ function itemTable({itemHeading, figureHeadings, rows}: Printout): Content {
         ...rows.map(({description, sku, figures}, index): TableCell[] => [
           {text: String(index + 1), color: MUTED},
           [
-            {text: description},
-            ...(sku ? [{text: sku, color: MUTED, fontSize: 7.5}] : []),
+            // A row taller than a page would be dropped, so it gets no line breaks of its own.
+            {text: oneLine(description)},
+            ...(sku ? [{text: oneLine(sku), color: MUTED, fontSize: 7.5}] : []),
           ],
           ...figures.map(text => ({text, style: 'figure'})),
         ]),
@@ -192,17 +195,24 @@ function summary({vatTable, totals}: Printout): Content {
   };
 }
 
-function blanks(labels: string[]): Content {
-  return {
-    unbreakable: true,
-    marginTop: 16,
-    layout: {...ruledTable, fillColor: () => null, paddingBottom: () => 28},
+function blanks(lead: string, labels: string[]): Content {
+  const boxes: Content = {
+    layout: {
+      ...plainTable,
+      hLineWidth: () => 0.5,
+      vLineWidth: () => 0.5,
+      vLineColor: () => RULE,
+      paddingBottom: () => 34,
+    },
     table: {
       widths: labels.map(() => '*'),
-      body: [
-        labels.map(text => ({text, style: 'label', fillColor: '#F8F9FA'})),
-      ],
+      body: [labels.map(text => ({text, style: 'label'}))],
     },
+  };
+  return {
+    unbreakable: true,
+    marginTop: 14,
+    stack: [{text: lead, marginBottom: 6}, boxes],
   };
 }
 
@@ -257,7 +267,9 @@ export function layOut(printout: Printout): TDocumentDefinitions {
           {text, lineHeight: 1.2},
         ],
       })),
-      printout.blanks.length > 0 ? blanks(printout.blanks) : [],
+      printout.blanks
+        ? blanks(printout.blanks.lead, printout.blanks.labels)
+        : [],
     ],
   };
 }

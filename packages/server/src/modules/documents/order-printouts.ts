@@ -90,10 +90,7 @@ export function deliveryNotePrintout(
       ],
       [t.marketplaceNumber, order.marketplace?.orderNumber],
     ]),
-    notes: [
-      ...(order.note ? [{heading: t.note, text: order.note}] : []),
-      {text: t.notWaybill},
-    ],
-    blanks: t.deliveryBlanks,
+    notes: order.note ? [{heading: t.note, text: order.note}] : [],
+    blanks: {lead: t.notWaybill, labels: t.deliveryBlanks},
   };
 }

@@ -18,7 +18,7 @@ function startWorker(): Worker {
   // Tests and the demo run the source, and a thread does not inherit their loader.
   const url = JSON.stringify(pathToFileURL(file).href);
   return new Worker(
-    `require('node:module').createRequire(${url})('tsx/esm/api').tsImport(${url}, ${url})`,
+    `import('tsx/esm/api').then(tsx => tsx.tsImport(${url}, ${url}))`,
     {eval: true},
   );
 }

@@ -77,7 +77,7 @@ export function unpricedParts(
     vatTable: [],
     totals: [],
     notes: [],
-    blanks: [],
+    blanks: null,
     pageWord: t.page,
   };
 }
@@ -124,7 +124,7 @@ export function pricedParts(
     totals: [
       ...ifDiscounted(
         {label: t.beforeDiscount, value: money(beforeDiscount)},
-        {label: t.discount, value: money(toAmount(discount.neg()))},
+        {label: t.discount, value: money(toAmount(discount))},
       ),
       {label: t.net, value: money(source.subtotal)},
       {label: t.vat, value: money(source.vatTotal)},

@@ -35,7 +35,7 @@ export interface Printout {
   vatTable: string[][];
   totals: Array<Fact & {strong?: boolean}>;
   notes: Array<{heading?: string; text: string}>;
-  /** Each gets a line to write on. */
-  blanks: string[];
+  /** Boxes to fill in by hand. */
+  blanks: {lead: string; labels: string[]} | null;
   pageWord: string;
 }
