@@ -1,1 +1,2 @@
 export * from './e-invoice';
+export * from './marketplaces';
