@@ -118,6 +118,13 @@ export function flag(): yup.BooleanSchema<boolean | undefined> {
   return yup.boolean().transform((_, original: unknown) => original);
 }
 
+/** A flag in a query string, where it is text: true, false, 1 or 0. */
+export function queryFlag(): yup.BooleanSchema<boolean | undefined> {
+  return yup
+    .boolean()
+    .transform((value: unknown) => (value === '' ? undefined : value));
+}
+
 function decimal(
   places: number,
   limit: Decimal,

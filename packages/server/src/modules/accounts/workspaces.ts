@@ -1,0 +1,96 @@
+import {randomUUID} from 'node:crypto';
+import {
+  admitMember,
+  foundWorkspace,
+  idTaken,
+  load,
+  newWorkspaceSchema,
+  updateWorkspace,
+  type JoinedWorkspace,
+  type Role,
+} from '@erp/domain';
+import {parseRows} from '@erp/store';
+import {v5 as derivedId} from 'uuid';
+import {
+  commandRoute,
+  idSchema,
+  memberRoute,
+  userRoute,
+  type Page,
+  type Platform,
+  type Route,
+} from '../../platform';
+
+export function workspaceRoutes({database, writer, clock}: Platform): Route[] {
+  return [
+    userRoute({
+      method: 'POST',
+      path: '/workspaces',
+      summary: 'Create a workspace, with you as its owner',
+      schema: newWorkspaceSchema,
+      status: 201,
+      handle({input, user, idempotency}): Promise<JoinedWorkspace> {
+        // Keys are kept by workspace, so a repeat must arrive at the same one.
+        const workspaceId =
+          input.id ??
+          (idempotency ? derivedId(idempotency.key, user.id) : randomUUID());
+        const founding = foundWorkspace(
+          workspaceId,
+          input,
+          clock().toISOString(),
+        );
+        const role = 'owner';
+        const actor = {userId: user.id, name: user.displayName, role} as const;
+        const origin = {workspaceId, actor, idempotency, founding};
+        return writer.write(origin, async unit => {
+          if (
+            (await unit.records.get('workspaces', [workspaceId])).length > 0
+          ) {
+            throw idTaken('id');
+          }
+          unit.records.put('workspaces', founding);
+          await admitMember(unit, user, null);
+          return {...founding, role};
+        });
+      },
+    }),
+
+    userRoute({
+      method: 'GET',
+      path: '/workspaces',
+      summary: 'List all your workspaces, each with your role',
+      async handle({user}): Promise<Page<JoinedWorkspace>> {
+        const rows = await database.reader
+          .selectFrom('memberships')
+          .innerJoin(
+            'workspaces',
+            'workspaces.workspace_id',
+            'memberships.workspace_id',
+          )
+          .select(['workspaces.data', 'role'])
+          .where('user_id', '=', user.id)
+          .where('status', '=', 'active')
+          .orderBy('memberships.id')
+          .execute();
+        const items = parseRows('workspaces', rows).map((workspace, index) => ({
+          ...workspace,
+          role: rows[index]?.role as Role,
+        }));
+        return {items, deleted: [], cursor: '', hasMore: false, reset: false};
+      },
+    }),
+
+    memberRoute({
+      method: 'GET',
+      path: '/workspaces/:id',
+      summary: 'Read a workspace, with your role',
+      schema: idSchema,
+      handle: async ({records, input, actor}): Promise<JoinedWorkspace> => ({
+        ...(await load(records, 'workspaces', input.id)),
+        role: actor.role,
+      }),
+    }),
+
+    commandRoute(updateWorkspace),
+  ];
+}

@@ -1,0 +1,16 @@
+import type {ModuleFactory} from '../platform';
+import {accounts} from './accounts';
+import {catalog} from './catalog';
+import {contacts} from './contacts';
+import {invoices} from './invoices';
+import {orders} from './orders';
+import {sync} from './sync';
+
+export const MODULES: ModuleFactory[] = [
+  accounts,
+  contacts,
+  catalog,
+  orders,
+  invoices,
+  sync,
+];

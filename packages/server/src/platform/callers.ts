@@ -1,0 +1,107 @@
+import {Refusal, type Actor, type Role, type User} from '@erp/domain';
+import type {FastifyRequest} from 'fastify';
+import {sql} from 'kysely';
+import type {Db, Tables} from './database/tables';
+import {digest} from './secrets';
+
+export const API_KEY_PREFIX = 'erp_key_';
+
+/** A user or an API key, acting in a workspace. */
+export interface Member {
+  workspaceId: string;
+  actor: Actor & {userId: string};
+}
+
+type UserRow = Pick<
+  Tables['users'],
+  'id' | 'email' | 'display_name' | 'locale'
+>;
+
+export function toUser({id, email, display_name, locale}: UserRow): User {
+  return {id, email, displayName: display_name, locale};
+}
+
+export function bearerOf({headers}: FastifyRequest): string {
+  return headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}
+
+export function unauthenticated(): Refusal {
+  return new Refusal('UNAUTHENTICATED', {
+    en: 'Please sign in again',
+    tr: 'Lütfen yeniden giriş yapın',
+  });
+}
+
+function notMember(): Refusal {
+  return new Refusal('FORBIDDEN', {
+    en: 'You are not a member of this workspace',
+    tr: 'Bu çalışma alanının üyesi değilsiniz',
+  });
+}
+
+/** Asks the database each time, so a sign-out or a new role counts at once. */
+export class Callers {
+  constructor(
+    private readonly reader: Db,
+    private readonly clock: () => Date,
+  ) {}
+
+  async user(token: string): Promise<User> {
+    return toUser(await this.signedIn(token, ''));
+  }
+
+  async member(
+    token: string,
+    workspaceId: string | undefined,
+  ): Promise<Member> {
+    if (token.startsWith(API_KEY_PREFIX)) {
+      return this.apiKey(token, workspaceId);
+    }
+    const user = await this.signedIn(token, workspaceId ?? '');
+    if (!workspaceId) {
+      throw new Refusal('UNREADABLE', {
+        en: 'The X-Workspace-Id header is missing',
+        tr: 'X-Workspace-Id başlığı eksik',
+      });
+    }
+    if (!user.role) {
+      throw notMember();
+    }
+    const actor = {userId: user.id, name: user.display_name, role: user.role};
+    return {workspaceId, actor};
+  }
+
+  private async signedIn(
+    token: string,
+    workspaceId: string,
+  ): Promise<UserRow & {role: Role | null}> {
+    const {rows} = await sql<UserRow & {role: Role | null}>`
+      select users.id, email, display_name, locale, memberships.role
+      from tokens
+      join users on users.id = tokens.user_id
+      left join memberships on memberships.user_id = users.id
+        and workspace_id = ${workspaceId} and status = 'active'
+      where hash = ${digest(token)} and kind = 'access'
+        and expires_at > ${this.clock().getTime()}`.execute(this.reader);
+    if (!rows[0]) {
+      throw unauthenticated();
+    }
+    return rows[0];
+  }
+
+  private async apiKey(
+    token: string,
+    workspaceId: string | undefined,
+  ): Promise<Member> {
+    const key = await this.reader
+      .selectFrom('api_keys')
+      .select(['id', 'workspace_id', 'name', 'role'])
+      .where('hash', '=', digest(token))
+      .executeTakeFirstOrThrow(unauthenticated);
+    if (workspaceId && workspaceId !== key.workspace_id) {
+      throw notMember();
+    }
+    const actor = {userId: key.id, name: key.name, role: key.role};
+    return {workspaceId: key.workspace_id, actor};
+  }
+}

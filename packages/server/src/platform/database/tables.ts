@@ -1,0 +1,75 @@
+import type {Language, Role} from '@erp/domain';
+import type {RecordTables} from '@erp/store';
+import type {Kysely} from 'kysely';
+
+/** Moments in the server's own tables are milliseconds since 1970. */
+export interface Tables extends RecordTables {
+  meta: {name: 'epoch' | 'key_fingerprint'; value: string};
+  /** A workspace's write lock, change sequence and number series. */
+  workspace_heads: {workspace_id: string; seq: number; counts: string};
+  /** The latest change of each product or of any of its variants. */
+  product_changes: {workspace_id: string; id: string; seq: number};
+  idempotency_keys: {
+    workspace_id: string;
+    sender_id: string;
+    key: string;
+    fingerprint: string;
+    seq: number;
+    created_at: number;
+    answer: string;
+  };
+  jobs: {
+    id: string;
+    kind: string;
+    payload: string;
+    run_at: number;
+    claimed_until: number;
+    failures: number;
+    /** Goes up when the job is asked for again, so that a running one repeats. */
+    requests: number;
+  };
+  /** Outside services' credentials, sealed. */
+  credentials: {workspace_id: string; ref: string; sealed: string};
+  rate_windows: {key: string; ends_at: number; hits: number};
+  users: {
+    id: string;
+    email: string;
+    display_name: string;
+    locale: Language;
+    password_hash: string;
+    created_at: number;
+  };
+  tokens: {
+    hash: string;
+    kind: 'access' | 'refresh' | 'reset';
+    user_id: string;
+    session_id: string;
+    expires_at: number;
+    used_at: number | null;
+  };
+  invitations: {
+    membership_id: string;
+    workspace_id: string;
+    hash: string;
+    expires_at: number;
+  };
+  api_keys: {
+    workspace_id: string;
+    id: string;
+    hash: string;
+    name: string;
+    role: Role;
+    created_at: number;
+  };
+}
+
+export type Db = Kysely<Tables>;
+
+export interface Database {
+  kind: 'sqlite' | 'postgres';
+  /** For writes. Inside a transaction use that transaction, or SQLite waits for itself. */
+  db: Db;
+  /** For reads, which never wait for a write and see only what is committed. */
+  reader: Db;
+  close(): Promise<void>;
+}

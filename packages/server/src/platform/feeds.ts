@@ -1,0 +1,128 @@
+import {field, invalid, type Collection, type RecordOf} from '@erp/domain';
+import {parseRows, TABLE_OF} from '@erp/store';
+import {sql, type RawBuilder} from 'kysely';
+import type {Db} from './database/tables';
+import {digest} from './secrets';
+
+export const LONGEST_PAGE = 1000;
+
+export const pageFields = {
+  /** The `cursor` of an earlier answer. */
+  updatedSince: field.text().nullable(),
+  limit: field.wholeNumber(1, LONGEST_PAGE).default(LONGEST_PAGE),
+};
+
+export interface PageRequest {
+  updatedSince?: string | null;
+  limit: number;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  deleted: string[];
+  cursor: string;
+  hasMore: boolean;
+  /** The cursor was from before a restore, so this page starts afresh. */
+  reset: boolean;
+}
+
+export interface FeedRow {
+  id: string;
+  seq: number;
+  data: string | null;
+}
+
+export interface FeedRows<Row> {
+  rows: Row[];
+  /** Where the page ends, and where the workspace's sequence was when it was read. */
+  seq: number;
+  headSeq: number;
+  cursor: string;
+  hasMore: boolean;
+  reset: boolean;
+}
+
+const CURSOR = /^([\w-]{10})\.(\d{1,15})$/;
+
+/**
+ * Lists in the order of change. Commits take their sequence numbers under the
+ * workspace's lock, so following cursors never misses one.
+ */
+export class Feeds {
+  constructor(
+    private readonly reader: Db,
+    private readonly epoch: string,
+  ) {}
+
+  cursorAt(workspaceId: string, seq: number): string {
+    return `${this.tagOf(workspaceId)}.${seq}`;
+  }
+
+  /** The cursor's place; null if it is from another workspace or before a restore. */
+  seqOf(workspaceId: string, cursor: string, name: string): number | null {
+    const [, tag, seq] = CURSOR.exec(cursor) ?? [];
+    if (!tag) {
+      throw invalid({
+        [name]: {
+          en: 'Must be the cursor of an earlier answer',
+          tr: 'Önceki bir yanıtın imleci olmalı',
+        },
+      });
+    }
+    return tag === this.tagOf(workspaceId) ? Number(seq) : null;
+  }
+
+  /** `query` must give at most `most` rows after `since`, in the order of `seq`. */
+  async follow<Row extends {seq: number}>(
+    workspaceId: string,
+    {updatedSince, limit}: PageRequest,
+    query: (since: number, most: number) => RawBuilder<Row>,
+  ): Promise<FeedRows<Row>> {
+    const {seq: headSeq} = await this.reader
+      .selectFrom('workspace_heads')
+      .select('seq')
+      .where('workspace_id', '=', workspaceId)
+      .executeTakeFirstOrThrow();
+    const asked = updatedSince
+      ? this.seqOf(workspaceId, updatedSince, 'updatedSince')
+      : 0;
+    const reset = asked === null || asked > headSeq;
+    const found = await query(reset ? 0 : asked, limit + 1).execute(
+      this.reader,
+    );
+    const rows = found.rows.slice(0, limit);
+    const hasMore = found.rows.length > limit;
+    const seq = Math.max(rows.at(-1)?.seq ?? 0, hasMore ? 0 : headSeq);
+    const cursor = this.cursorAt(workspaceId, seq);
+    return {rows, seq, headSeq, cursor, hasMore, reset};
+  }
+
+  async page<Name extends Collection>(
+    workspaceId: string,
+    collection: Name,
+    request: PageRequest,
+    filter: RawBuilder<unknown> = sql``,
+  ): Promise<Page<RecordOf<Name>>> {
+    const feed = await this.follow(
+      workspaceId,
+      request,
+      (since, most) => sql<FeedRow>`
+        select id, seq, data from ${sql.table(TABLE_OF[collection])}
+        where workspace_id = ${workspaceId} and seq > ${since} ${filter}
+        order by seq limit ${most}`,
+    );
+    return toPage(feed, parseRows(collection, feed.rows));
+  }
+
+  private tagOf(workspaceId: string): string {
+    return digest(`${this.epoch}:${workspaceId}`).slice(0, 10);
+  }
+}
+
+export function toPage<Item>(
+  {rows, cursor, hasMore, reset}: FeedRows<FeedRow>,
+  items: Item[],
+): Page<Item> {
+  const deleted = rows.filter(row => row.data === null).map(row => row.id);
+  return {items, deleted, cursor, hasMore, reset};
+}

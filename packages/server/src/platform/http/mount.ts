@@ -1,0 +1,133 @@
+import {
+  demand,
+  field,
+  fieldMessages,
+  invalid,
+  notFound,
+  validate,
+  type User,
+} from '@erp/domain';
+import {SqlRecords} from '@erp/store';
+import {isPlainObject} from 'es-toolkit';
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import {bearerOf, type Member} from '../callers';
+import type {Platform} from '../platform';
+import {digest} from '../secrets';
+import type {Idempotency} from '../writes/unit';
+import {languageOf} from './language';
+import {namesWorkspace, takesQuery, type Route} from './route';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: User | Member | null;
+  }
+}
+
+type Params = Record<string, string>;
+
+const LONGEST_KEY = 255;
+
+async function identify(
+  {callers}: Platform,
+  route: Route,
+  request: FastifyRequest,
+): Promise<User | Member | null> {
+  const token = bearerOf(request);
+  if (route.access !== 'member') {
+    return route.access === 'user' ? callers.user(token) : null;
+  }
+  const named = namesWorkspace(route)
+    ? encodeURIComponent((request.params as Params).id as string)
+    : (request.headers['x-workspace-id'] as string | undefined);
+  const member = await callers.member(token, named?.toLowerCase());
+  if (route.permissions) {
+    demand(member.actor.role, ...route.permissions);
+  }
+  return member;
+}
+
+function inputOf(route: Route, request: FastifyRequest): unknown {
+  const params = {...(request.params as Params)};
+  if (!Object.values(params).every(id => field.isId(id.toLowerCase()))) {
+    throw notFound();
+  }
+  const query = {...(request.query as Params)};
+  const given = takesQuery(route) ? query : (request.body ?? {});
+  if (!isPlainObject(given)) {
+    throw invalid({body: fieldMessages.wrongType});
+  }
+  return route.schema && validate(route.schema, {...given, ...params});
+}
+
+function idempotencyOf(
+  route: Route,
+  request: FastifyRequest,
+  senderId: string,
+  input: unknown,
+): Idempotency | undefined {
+  const key = request.headers['idempotency-key'] as string | undefined;
+  if (!key) {
+    return undefined;
+  }
+  if (key.length > LONGEST_KEY) {
+    throw invalid({'Idempotency-Key': fieldMessages.tooLong(LONGEST_KEY)});
+  }
+  const file = Buffer.isBuffer(request.body) ? digest(request.body) : '';
+  const fingerprint = digest(
+    JSON.stringify([route.method, route.path, input, file]),
+  );
+  return {senderId, key, fingerprint, secret: route.secretAnswer};
+}
+
+function handle(
+  platform: Platform,
+  route: Route,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<unknown> {
+  const input = inputOf(route, request);
+  const call = {input, language: languageOf(request), request, reply};
+  reply.code(route.status ?? 200).header('cache-control', 'no-store');
+  if (route.access === 'public') {
+    return route.handle(call);
+  }
+  if (route.access === 'user') {
+    const user = request.caller as User;
+    const idempotency = idempotencyOf(route, request, user.id, input);
+    return route.handle({...call, user, idempotency});
+  }
+  const {workspaceId, actor} = request.caller as Member;
+  const idempotency = idempotencyOf(route, request, actor.userId, input);
+  return route.handle({
+    ...call,
+    workspaceId,
+    actor,
+    records: new SqlRecords(platform.database.reader, workspaceId),
+    write: work =>
+      platform.writer.write({workspaceId, actor, idempotency}, work),
+  });
+}
+
+/** Every route takes the same steps: authenticate, check the role, validate. */
+export function mountRoute(
+  api: FastifyInstance,
+  platform: Platform,
+  route: Route,
+): void {
+  api.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.uploadLimit,
+    // Before the body is read, so that a stranger cannot make us hold one.
+    onRequest: async request => {
+      request.caller = await identify(platform, route, request);
+    },
+    handler: async (request, reply) => {
+      const answer = await handle(platform, route, request, reply);
+      if (route.produces && !reply.hasHeader('content-type')) {
+        reply.type(route.produces);
+      }
+      return answer;
+    },
+  });
+}

@@ -1,0 +1,108 @@
+import {REFUSAL_STATUS} from '@erp/domain';
+import {convertSchema} from '@sodaru/yup-to-json-schema';
+import {omit} from 'es-toolkit';
+import type {ServerModule} from '../module';
+import {namesWorkspace, takesQuery, type Route} from './route';
+
+type Json = Record<string, unknown>;
+
+const json = (schema: unknown): Json => ({'application/json': {schema}});
+
+function header(name: string, required: boolean, description: string): Json {
+  return {name, in: 'header', required, description, schema: {type: 'string'}};
+}
+
+function headersOf(route: Route): Json[] {
+  const headers: Json[] = [];
+  if (route.access === 'member' && !namesWorkspace(route)) {
+    headers.push(header('X-Workspace-Id', true, "The workspace's id"));
+  }
+  if (route.access !== 'public' && route.method !== 'GET') {
+    headers.push(
+      header(
+        'Idempotency-Key',
+        false,
+        'The same key again gets the first answer and changes nothing',
+      ),
+    );
+  }
+  return headers;
+}
+
+function operationOf(route: Route, tag: string): Json {
+  const input = route.schema ? convertSchema(route.schema) : {};
+  const inPath = route.path.match(/(?<=:)\w+/g) ?? ([] as string[]);
+  const properties = omit(input.properties ?? {}, inPath);
+  const required = (input.required ?? []).filter(name => name in properties);
+  const inQuery = takesQuery(route) ? Object.entries(properties) : [];
+  const content = route.uploadLimit
+    ? {'application/octet-stream': {}}
+    : !takesQuery(route) && json({type: 'object', properties, required});
+  return {
+    tags: [tag],
+    summary: route.summary,
+    security: route.access === 'public' ? [] : [{bearer: []}],
+    parameters: [
+      ...inPath.map(name => ({
+        name,
+        in: 'path',
+        required: true,
+        schema: {type: 'string', format: 'uuid'},
+      })),
+      ...inQuery.map(([name, schema]) => ({
+        name,
+        in: 'query',
+        required: required.includes(name),
+        schema,
+      })),
+      ...headersOf(route),
+    ],
+    ...(content && {requestBody: {required: required.length > 0, content}}),
+    responses: {
+      [route.status ?? 200]: {
+        description: 'Success',
+        content: route.produces
+          ? {[route.produces]: {}}
+          : json({type: 'object'}),
+      },
+      default: {
+        description: 'A refusal',
+        content: json({$ref: '#/components/schemas/Refusal'}),
+      },
+    },
+  };
+}
+
+/** The API's reference, made from the same schemas that check its input. */
+export function openApiDocument(modules: ServerModule[]): Json {
+  const paths: Record<string, Json> = {};
+  for (const {name, routes} of modules) {
+    for (const route of routes) {
+      const item = (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {});
+      item[route.method.toLowerCase()] = operationOf(route, name);
+    }
+  }
+  return {
+    openapi: '3.1.0',
+    info: {
+      title: 'Erp Order Management',
+      version: process.env.npm_package_version ?? 'source',
+    },
+    servers: [{url: '/api'}],
+    paths,
+    components: {
+      securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}},
+      schemas: {
+        Refusal: {
+          type: 'object',
+          required: ['code', 'message'],
+          properties: {
+            code: {type: 'string', enum: Object.keys(REFUSAL_STATUS)},
+            message: {type: 'string'},
+            fields: {type: 'object', additionalProperties: {type: 'string'}},
+          },
+        },
+      },
+    },
+  };
+}

@@ -1,0 +1,201 @@
+import {randomUUID} from 'node:crypto';
+import type {FastifyBaseLogger} from 'fastify';
+import {sql, type CompiledQuery, type Selectable} from 'kysely';
+import type {Database, Tables} from './database/tables';
+
+export interface JobRequest {
+  kind: string;
+  payload?: unknown;
+  delayMs?: number;
+  /**
+   * Jobs of one kind with the same key are one job: asking again brings it
+   * forward, and makes it run once more if it is running.
+   */
+  key?: string;
+}
+
+/** Return this to run again later, for instance to poll. */
+export interface Repeat {
+  afterMs: number;
+  payload?: unknown;
+}
+
+/** A job runs in one process at a time, and again after a crash: make it safe to repeat. */
+export interface JobHandler<Payload = never> {
+  run(payload: Payload, stopping: AbortSignal): Promise<Repeat | void>;
+  /** The wait after each failure in a row. When they run out, the job is given up. */
+  retryDelaysMs?: number[];
+  giveUp?(payload: Payload, error: unknown): Promise<void>;
+}
+
+type JobRow = Selectable<Tables['jobs']>;
+
+const POLL_MS = 1000;
+const LEASE_MS = 15_000;
+const MOST_RUNNING = 16;
+const MINUTE_MS = 60_000;
+const DEFAULT_RETRY_DELAYS_MS = [0.1, 1, 5, 30, 120, 720].map(
+  minutes => minutes * MINUTE_MS,
+);
+
+export class Jobs {
+  private readonly running = new Map<string, Promise<void>>();
+  private readonly stopping = new AbortController();
+  private handlers: Record<string, JobHandler> = {};
+  private timers: NodeJS.Timeout[] = [];
+  private polling = Promise.resolve();
+  private pollQueued = false;
+
+  constructor(
+    private readonly database: Database,
+    private readonly log: FastifyBaseLogger,
+  ) {}
+
+  /** The statement that stores a job, for the transaction that causes it. */
+  storeQuery({kind, key, payload, delayMs = 0}: JobRequest): CompiledQuery {
+    return this.database.db
+      .insertInto('jobs')
+      .values({
+        id: `${kind}:${key ?? randomUUID()}`,
+        kind,
+        payload: JSON.stringify(payload ?? null),
+        run_at: Date.now() + delayMs,
+        claimed_until: 0,
+        failures: 0,
+        requests: 1,
+      })
+      .onConflict(conflict =>
+        conflict.column('id').doUpdateSet({
+          payload: sql`excluded.payload`,
+          run_at: sql`case when excluded.run_at < jobs.run_at
+            then excluded.run_at else jobs.run_at end`,
+          failures: 0,
+          requests: sql`jobs.requests + 1`,
+        }),
+      )
+      .compile();
+  }
+
+  /** Stores a job that belongs to no workspace's write. */
+  async enqueue(request: JobRequest): Promise<void> {
+    await this.database.db.executeQuery(this.storeQuery(request));
+    this.wake();
+  }
+
+  start(handlers: Record<string, JobHandler>): void {
+    this.handlers = handlers;
+    this.timers = [
+      setInterval(() => this.wake(), POLL_MS),
+      setInterval(() => this.renewLeases(), LEASE_MS / 3),
+    ];
+    this.wake();
+  }
+
+  wake(): void {
+    if (this.timers.length > 0 && !this.pollQueued) {
+      this.pollQueued = true;
+      this.polling = this.polling
+        .then(() => this.claimDue())
+        .catch(err => this.log.warn({err}, 'Could not look for jobs'));
+    }
+  }
+
+  async stop(): Promise<void> {
+    this.timers.splice(0).forEach(clearInterval);
+    this.stopping.abort();
+    await this.polling;
+    await Promise.all(this.running.values());
+  }
+
+  private async claimDue(): Promise<void> {
+    this.pollQueued = false;
+    const {db, reader} = this.database;
+    const due = await reader
+      .selectFrom('jobs')
+      .select('id')
+      .where('run_at', '<=', Date.now())
+      .where('claimed_until', '<', Date.now())
+      .orderBy('run_at')
+      .limit(MOST_RUNNING - this.running.size)
+      .execute();
+    for (const {id} of due.filter(job => !this.running.has(job.id))) {
+      const job = await db
+        .updateTable('jobs')
+        .set({claimed_until: Date.now() + LEASE_MS})
+        .where('id', '=', id)
+        .where('run_at', '<=', Date.now())
+        .where('claimed_until', '<', Date.now())
+        .returningAll()
+        .executeTakeFirst();
+      if (job) {
+        const done = this.attempt(job)
+          .catch(err => this.log.warn({err, job: job.kind}, 'Job not settled'))
+          .finally(() => {
+            this.running.delete(id);
+            this.wake();
+          });
+        this.running.set(id, done);
+      }
+    }
+  }
+
+  private async attempt(job: JobRow): Promise<void> {
+    const handler = this.handlers[job.kind] as JobHandler;
+    const payload = JSON.parse(job.payload) as never;
+    const {signal} = this.stopping;
+    let repeat: Repeat | void;
+    let failures = 0;
+    try {
+      repeat = await handler.run(payload, signal);
+    } catch (error) {
+      // Being stopped is not the job's failure.
+      failures = job.failures + Number(!signal.aborted);
+      const delays = handler.retryDelaysMs ?? DEFAULT_RETRY_DELAYS_MS;
+      const afterMs = signal.aborted ? 0 : delays[job.failures];
+      // Only the message: an error from an outside call may carry its credentials.
+      this.log.warn({job: job.kind, reason: String(error)}, 'A job failed');
+      repeat =
+        afterMs === undefined
+          ? await handler.giveUp?.(payload, error)
+          : {afterMs};
+    }
+    await this.settle(job, repeat, failures);
+  }
+
+  private settle(
+    job: JobRow,
+    repeat: Repeat | void,
+    failures: number,
+  ): Promise<void> {
+    return this.database.db.transaction().execute(async transaction => {
+      const notAskedAgain = sql<boolean>`id = ${job.id} and requests = ${job.requests}`;
+      const release = transaction.updateTable('jobs');
+      if (repeat) {
+        const {afterMs, payload = JSON.parse(job.payload)} = repeat;
+        await release
+          .set({
+            run_at: Date.now() + Math.round(afterMs),
+            payload: JSON.stringify(payload),
+            failures,
+          })
+          .where(notAskedAgain)
+          .execute();
+      } else {
+        await transaction.deleteFrom('jobs').where(notAskedAgain).execute();
+      }
+      await release.set({claimed_until: 0}).where('id', '=', job.id).execute();
+    });
+  }
+
+  private renewLeases(): void {
+    if (this.running.size > 0) {
+      this.database.db
+        .updateTable('jobs')
+        .set({claimed_until: Date.now() + LEASE_MS})
+        .where('id', 'in', [...this.running.keys()])
+        .where('claimed_until', '>', 0)
+        .execute()
+        .catch(err => this.log.warn({err}, 'Could not renew job leases'));
+    }
+  }
+}

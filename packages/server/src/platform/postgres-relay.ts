@@ -1,0 +1,94 @@
+import {randomUUID} from 'node:crypto';
+import {throttle} from 'es-toolkit';
+import pg from 'pg';
+import type {Relay, Signal, Signals} from './signals';
+
+const CHANNEL = 'erp_signals';
+const GATHER_MS = 50;
+const RECONNECT_MS = 1000;
+
+/**
+ * Passes signals between processes by LISTEN/NOTIFY. It notifies after the
+ * commit, on its own connection: a NOTIFY inside a transaction would make
+ * every workspace's commits queue behind one lock.
+ */
+export class PostgresRelay implements Relay {
+  private readonly sender = randomUUID();
+  private readonly unsent = new Map<string, Signal>();
+  private readonly flushSoon = throttle(() => this.flush(), GATHER_MS);
+  private client?: pg.Client;
+  private listening = false;
+  private closed = false;
+  private retry?: NodeJS.Timeout;
+
+  constructor(
+    private readonly url: string,
+    private readonly signals: Signals,
+  ) {}
+
+  async connect(): Promise<void> {
+    const client = new pg.Client({
+      connectionString: this.url,
+      keepAlive: true,
+      pipeline: true,
+    } as pg.ClientConfig);
+    this.client = client;
+    // Every failure also ends the connection, which is where it is handled.
+    client.on('error', () => {});
+    client.once('end', () => {
+      this.listening = false;
+      if (!this.closed) {
+        this.retry = setTimeout(() => this.connect(), RECONNECT_MS);
+      }
+    });
+    client.on('notification', ({payload}) => {
+      const {sender, ...signal} = JSON.parse(payload as string) as Signal & {
+        sender: string;
+      };
+      if (sender !== this.sender) {
+        this.signals.deliver(signal);
+      }
+    });
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+    } catch {
+      return client.end();
+    }
+    this.listening = true;
+    this.signals.deliverToAll();
+    this.flush();
+  }
+
+  send(signal: Signal): void {
+    if (!this.unsent.get(signal.workspaceId)?.accessChanged) {
+      this.unsent.set(signal.workspaceId, signal);
+    }
+    this.flushSoon();
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    clearTimeout(this.retry);
+    this.flushSoon.cancel();
+    this.flush();
+    await this.client?.end();
+  }
+
+  private flush(): void {
+    if (!this.listening || this.unsent.size === 0) {
+      return;
+    }
+    const signals = [...this.unsent.values()];
+    this.unsent.clear();
+    const payloads = signals.map(signal =>
+      JSON.stringify({...signal, sender: this.sender}),
+    );
+    this.client
+      ?.query('select pg_notify($1, each) from unnest($2::text[]) as each', [
+        CHANNEL,
+        payloads,
+      ])
+      .catch(() => signals.forEach(signal => this.send(signal)));
+  }
+}

@@ -1,0 +1,93 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  hash,
+  hkdfSync,
+  randomBytes,
+} from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import type {Db} from './database/tables';
+import type {Settings} from './settings';
+
+export const KEY_FILE_NAME = 'secret.key';
+
+const CIPHER = 'aes-256-gcm';
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+export function newToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** Tokens are stored only as this, so a copy of the database signs nobody in. */
+export function digest(text: string | Buffer): string {
+  return hash('sha256', text, 'base64url');
+}
+
+/** Encrypts what must be stored but must not be readable from the database alone. */
+export class Secrets {
+  private readonly key: Buffer;
+
+  constructor(secretKey: string) {
+    this.key = Buffer.from(hkdfSync('sha256', secretKey, '', 'sealing', 32));
+  }
+
+  seal(value: unknown): string {
+    const nonce = randomBytes(NONCE_BYTES);
+    const cipher = createCipheriv(CIPHER, this.key, nonce);
+    const body = [cipher.update(JSON.stringify(value)), cipher.final()];
+    return Buffer.concat([nonce, cipher.getAuthTag(), ...body]).toString(
+      'base64url',
+    );
+  }
+
+  unseal<Value>(sealed: string): Value {
+    const bytes = Buffer.from(sealed, 'base64url');
+    const bodyStart = NONCE_BYTES + TAG_BYTES;
+    const decipher = createDecipheriv(
+      CIPHER,
+      this.key,
+      bytes.subarray(0, NONCE_BYTES),
+    ).setAuthTag(bytes.subarray(NONCE_BYTES, bodyStart));
+    const body = [decipher.update(bytes.subarray(bodyStart)), decipher.final()];
+    return JSON.parse(Buffer.concat(body).toString()) as Value;
+  }
+}
+
+/**
+ * Takes the key from SECRET_KEY or the data folder, generating one for a new
+ * database. The database remembers its fingerprint and refuses any other key.
+ */
+export async function loadSecrets(
+  db: Db,
+  {dataDir, secretKey}: Pick<Settings, 'dataDir' | 'secretKey'>,
+): Promise<Secrets> {
+  const file = path.join(dataDir, KEY_FILE_NAME);
+  const knownFingerprint = (): Promise<{value: string} | undefined> =>
+    db
+      .selectFrom('meta')
+      .select('value')
+      .where('name', '=', 'key_fingerprint')
+      .executeTakeFirst();
+
+  if (!secretKey && !(await knownFingerprint()) && !fs.existsSync(file)) {
+    fs.writeFileSync(file, newToken(), {flag: 'wx', mode: 0o600, flush: true});
+  }
+  const key =
+    secretKey ?? (fs.existsSync(file) && fs.readFileSync(file, 'utf8').trim());
+  if (key) {
+    const value = digest(`fingerprint:${key}`);
+    await db
+      .insertInto('meta')
+      .values({name: 'key_fingerprint', value})
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+    if ((await knownFingerprint())?.value === value) {
+      return new Secrets(key);
+    }
+  }
+  throw new Error(
+    `This database was set up with a secret key that this server does not have. Set SECRET_KEY to the contents of the first server's ${KEY_FILE_NAME}, or copy that file to ${file}.`,
+  );
+}

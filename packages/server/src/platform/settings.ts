@@ -1,0 +1,97 @@
+import path from 'node:path';
+import {field, validate} from '@erp/domain';
+import {pickBy} from 'es-toolkit';
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  /** Seals outside credentials. Without it, a key is generated in the data folder. */
+  secretKey?: string;
+  /** The address that links in mail start with. */
+  publicUrl?: string;
+  /** The proxies whose X-Forwarded-* headers are believed. */
+  trustProxy?: string;
+  registration: 'open' | 'closed';
+  smtpUrl?: string;
+  mailFrom: string;
+  webDir?: string;
+  logLevel: string;
+  trendyolUrl?: string;
+  hepsiburadaOrdersUrl?: string;
+  hepsiburadaListingsUrl?: string;
+  eInvoiceUrl?: string;
+}
+
+const LONGEST_SETTING = 2000;
+const SHORTEST_KEY = 32;
+
+function url(...protocols: string[]): ReturnType<typeof field.text> {
+  const starts = protocols.map(protocol => `${protocol}://`);
+  return field.text(
+    LONGEST_SETTING,
+    value =>
+      !(
+        starts.some(start => value.startsWith(start)) && URL.canParse(value)
+      ) && {
+        en: `Must be an address that starts with ${starts.join(' or ')}`,
+        tr: `${starts.join(' veya ')} ile başlayan bir adres olmalı`,
+      },
+  );
+}
+
+const webAddress = url('http', 'https');
+
+const environmentSchema = field.shape({
+  HOST: field.text().default('127.0.0.1'),
+  PORT: field.wholeNumber(0, 65_535).default(3000),
+  DATA_DIR: field.text(LONGEST_SETTING).default('data'),
+  DATABASE_URL: url('postgres', 'postgresql'),
+  SECRET_KEY: field.text(LONGEST_SETTING).min(SHORTEST_KEY, {
+    en: `At least ${SHORTEST_KEY} characters`,
+    tr: `En az ${SHORTEST_KEY} karakter`,
+  }),
+  PUBLIC_URL: webAddress,
+  TRUST_PROXY: field.text(LONGEST_SETTING),
+  REGISTRATION: field.choice(['open', 'closed']).default('open'),
+  SMTP_URL: url('smtp', 'smtps'),
+  MAIL_FROM: field.text().default('erp@localhost'),
+  WEB_DIR: field.text(LONGEST_SETTING),
+  LOG_LEVEL: field
+    .choice(['silent', 'error', 'warn', 'info', 'debug'])
+    .default('info'),
+  TRENDYOL_URL: webAddress,
+  HEPSIBURADA_ORDERS_URL: webAddress,
+  HEPSIBURADA_LISTINGS_URL: webAddress,
+  EINVOICE_URL: webAddress,
+});
+
+const withoutLastSlash = (address?: string): string | undefined =>
+  address?.replace(/\/$/, '');
+
+/** Reads the environment; a bad value is refused under its variable's name. */
+export function readSettings(
+  environment: Record<string, string | undefined>,
+): Settings {
+  const given = pickBy({...environment}, value => Boolean(value?.trim()));
+  const env = validate(environmentSchema, given);
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    dataDir: path.resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    secretKey: env.SECRET_KEY,
+    publicUrl: withoutLastSlash(env.PUBLIC_URL),
+    trustProxy: env.TRUST_PROXY,
+    registration: env.REGISTRATION,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    webDir: env.WEB_DIR && path.resolve(env.WEB_DIR),
+    logLevel: env.LOG_LEVEL,
+    trendyolUrl: withoutLastSlash(env.TRENDYOL_URL),
+    hepsiburadaOrdersUrl: withoutLastSlash(env.HEPSIBURADA_ORDERS_URL),
+    hepsiburadaListingsUrl: withoutLastSlash(env.HEPSIBURADA_LISTINGS_URL),
+    eInvoiceUrl: withoutLastSlash(env.EINVOICE_URL),
+  };
+}

@@ -1,0 +1,49 @@
+import type {Actor, RecordReader, RuleContext, Workspace} from '@erp/domain';
+import type {StoredChange} from '@erp/store';
+import type {CompiledQuery} from 'kysely';
+import type {Db} from '../database/tables';
+import type {JobRequest} from '../jobs';
+
+/** One write under the workspace's lock. If it throws, none of it is stored. */
+export interface WriteUnit extends RuleContext {
+  /** Stores a job in the same transaction. */
+  enqueue(job: JobRequest): void;
+  /** For the server's own tables. Records are read and written through `records`. */
+  transaction(): Promise<Db>;
+}
+
+export interface Idempotency {
+  senderId: string;
+  key: string;
+  /** Stands for the request, so that a key cannot be used for another one. */
+  fingerprint: string;
+  /** The answer holds a secret, so it is stored sealed. */
+  secret?: boolean;
+}
+
+export interface WriteOrigin {
+  workspaceId: string;
+  actor: Actor;
+  idempotency?: Idempotency;
+  /** The workspace that this write is to create. */
+  founding?: Workspace;
+  /** When it counts as having happened; the server's clock unless given. */
+  now?: Date;
+}
+
+/** For the server's own work, under the name that timelines show. */
+export function systemActor(name: string): Actor {
+  return {userId: null, name, role: 'owner'};
+}
+
+/** A transaction's changes, as modules see them just before they are stored. */
+export interface Commit {
+  workspaceId: string;
+  changes: Array<Required<StoredChange>>;
+  /** The workspace with the changes applied. */
+  records: RecordReader;
+  execute(query: CompiledQuery): void;
+  enqueue(job: JobRequest): void;
+}
+
+export type CommitHook = (commit: Commit) => void | Promise<void>;

@@ -1,0 +1,89 @@
+import type {AddressInfo} from 'node:net';
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
+import fastify, {type FastifyInstance} from 'fastify';
+import {MODULES} from './modules';
+import type {Platform, Route, Settings} from './platform';
+import {housekeeping} from './platform/housekeeping';
+import {serveApi} from './platform/http/api';
+import {sendError} from './platform/http/errors';
+import {serveWeb} from './platform/http/web';
+import {openPlatform} from './platform/platform';
+
+export interface RunningServer {
+  /** Without /api. */
+  url: string;
+  platform: Platform;
+  routes: Route[];
+  /** Finishes the requests in flight, then closes the database. */
+  close(): Promise<void>;
+}
+
+const BODY_LIMIT = 4 * 1024 * 1024;
+
+async function addPlugins(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // The device database and the barcode reader are WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        workerSrc: ["'self'", 'blob:'],
+        // A shop's own network is often plain HTTP.
+        upgradeInsecureRequests: null,
+      },
+    },
+    strictTransportSecurity: {includeSubDomains: false},
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 8192,
+    globalDecompression: false,
+  });
+  await app.register(cookie);
+  await app.register(websocket, {options: {maxPayload: 1024}});
+}
+
+export async function startServer(
+  given: Settings,
+  clock = (): Date => new Date(),
+): Promise<RunningServer> {
+  const settings = {...given};
+  const app = fastify({
+    logger: {level: settings.logLevel},
+    disableRequestLogging: true,
+    trustProxy: settings.trustProxy ?? false,
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: 300_000,
+    frameworkErrors: sendError,
+  });
+  const platform = await openPlatform(settings, app.log, clock);
+  app.addHook('onClose', () => platform.close());
+  try {
+    const modules = [...MODULES, housekeeping].map(make => make(platform));
+    platform.writer.hooks.push(...modules.flatMap(m => m.beforeCommit ?? []));
+    app.setErrorHandler(sendError);
+    await addPlugins(app);
+    await app.register(serveApi, {prefix: '/api', platform, modules});
+    await serveWeb(app, settings.webDir);
+    for (const job of modules.flatMap(module => module.startJobs ?? [])) {
+      await platform.jobs.enqueue(job);
+    }
+    await app.listen({host: settings.host, port: settings.port});
+    settings.port = (app.server.address() as AddressInfo).port;
+    platform.jobs.start(Object.assign({}, ...modules.map(m => m.jobs)));
+    return {
+      url: app.listeningOrigin,
+      platform,
+      routes: modules.flatMap(module => module.routes),
+      close: () => app.close(),
+    };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}
