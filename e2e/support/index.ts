@@ -5,7 +5,7 @@ import {
   expect,
   type Page,
 } from '@playwright/test';
-import {ApiUser} from './api';
+import {ApiUser} from '../../packages/server/test/support/api-user';
 import {RunningServer, type Settings} from './server';
 import {signIn} from './sign-in';
 

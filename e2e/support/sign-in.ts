@@ -1,5 +1,5 @@
 import {expect, type Page} from '@playwright/test';
-import type {ApiUser} from './api';
+import type {ApiUser} from '../../packages/server/test/support/api-user';
 
 /** Signs in through the real form, in either language, and waits for the user's workspace to open. */
 export async function signIn(page: Page, user: ApiUser) {

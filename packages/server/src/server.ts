@@ -3,7 +3,7 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
-import fastify, {type FastifyInstance} from 'fastify';
+import fastify, {LogController, type FastifyInstance} from 'fastify';
 import {MODULES} from './modules';
 import type {Platform, Route, Settings} from './platform';
 import {housekeeping} from './platform/housekeeping';
@@ -55,7 +55,7 @@ export async function startServer(
   const settings = {...given};
   const app = fastify({
     logger: {level: settings.logLevel},
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 300_000,

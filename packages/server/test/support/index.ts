@@ -1,2 +1,2 @@
-export * from './client';
+export * from './api-user';
 export * from './test-server';

@@ -5,7 +5,7 @@ import path from 'node:path';
 import pg from 'pg';
 import {afterAll, beforeAll} from 'vitest';
 import {readSettings, startServer, type RunningServer} from '../../src';
-import {Client} from './client';
+import {ApiUser} from './api-user';
 
 // Nothing listens here, so a test that forgets its stand-in reaches no real service.
 const NOWHERE = 'http://127.0.0.1:1';
@@ -84,12 +84,12 @@ export class TestServer {
   }
 
   stranger() {
-    return new Client(this.url);
+    return new ApiUser(this.url);
   }
 
   /** The owner of a new workspace in TRY and Istanbul time. */
   owner(workspace = {}) {
-    return Client.owner(this.url, workspace);
+    return ApiUser.owner(this.url, workspace);
   }
 }
 

@@ -9,7 +9,7 @@ export class ApiUser {
   user;
   workspace;
 
-  private constructor(public serverUrl: string) {}
+  constructor(public serverUrl: string) {}
 
   /** A new account that belongs to no workspace. */
   static async register(serverUrl: string, displayName = 'Ayşe Yılmaz') {
@@ -50,6 +50,12 @@ export class ApiUser {
     });
   }
 
+  /** The reply's JSON with its HTTP `status` code, for a request that may be refused. */
+  async attempt(method: string, route: string, body?: unknown, headers = {}) {
+    const reply = await this.fetch(method, route, body, headers);
+    return {status: reply.status, body: await reply.json()};
+  }
+
   /** The reply's JSON. Throws on a refusal. */
   async call(method: string, route: string, body?: unknown, headers = {}) {
     const reply = await this.fetch(method, route, body, headers);
@@ -77,6 +83,13 @@ export class ApiUser {
       items.push(...page.items);
     }
     return items;
+  }
+
+  /** "on hand / reserved", of the variant as it now stands. */
+  async stockOf(variant) {
+    const {variants} = await this.get(`/products/${variant.productId}`);
+    const {stockQty, reservedQty} = variants.find(({id}) => id === variant.id);
+    return `${stockQty} / ${reservedQty}`;
   }
 
   /** A new account that has accepted an invitation to this workspace. */

@@ -1,0 +1,359 @@
+import {describe, expect, test} from 'vitest';
+import {serverForFile} from './support';
+
+const server = serverForFile();
+
+async function shop({stockQty = 10, ...product}: Record<string, unknown> = {}) {
+  const owner = await server.owner();
+  const contact = await owner.addContact({paymentTermsDays: 30});
+  const {variants, id: productId} = await owner.addProduct({
+    stockQty,
+    ...product,
+  });
+  const [variant, other] = variants;
+  const line = (qty, fields = {}) => ({variantId: variant.id, qty, ...fields});
+  return {
+    owner,
+    contact,
+    productId,
+    variant,
+    other,
+    line,
+    stock: () => owner.stockOf(variant),
+    order: (lines, steps: string[] = [], kind = 'sales') =>
+      owner.addOrder({kind, contactId: contact.id, lines}, steps),
+    step: (order, name, body = {}, user = owner) =>
+      user.attempt('POST', `/orders/${order.id}/${name}`, body),
+    edit: (order, fields) =>
+      owner.attempt('PATCH', `/orders/${order.id}`, {
+        baseVersion: order.version,
+        ...fields,
+      }),
+  };
+}
+
+test('an order goes from draft to an issued invoice, and survives a restart', async () => {
+  const {owner, order, line, stock, variant} = await shop();
+  const draft = await order([line(3, {discountPct: 10})]);
+  expect(draft).toMatchObject({
+    status: 'draft',
+    number: expect.stringMatching(/^SO-\d{4}-000001$/),
+    subtotal: '270.00',
+    vatTotal: '54.00',
+    grandTotal: '324.00',
+  });
+  await owner.post(`/orders/${draft.id}/confirm`);
+  expect(await stock()).toBe('10 / 3');
+  await owner.post(`/orders/${draft.id}/ship`);
+  const invoice = await owner.post('/invoices', {
+    orderId: draft.id,
+    issue: true,
+  });
+  expect(invoice).toMatchObject({
+    status: 'issued',
+    number: expect.stringMatching(/^INV-\d{4}-000001$/),
+    grandTotal: '324.00',
+  });
+
+  await server.restart();
+  expect(await stock()).toBe('7 / 0');
+  expect(await owner.get(`/invoices/${invoice.id}`)).toEqual(invoice);
+  const history = await owner.get(
+    `/stock-movements?variantId=${variant.id}&newestFirst=true`,
+  );
+  expect(history.items).toMatchObject([
+    {qty: '-3', balance: '7', reason: 'sale', refId: draft.id},
+    {qty: '10', balance: '10', reason: 'adjustment', opening: true},
+  ]);
+  const {timeline} = await owner.get(`/orders/${draft.id}`);
+  expect(timeline.map(event => event.type)).toEqual([
+    'created',
+    'confirmed',
+    'shipped',
+    'invoiced',
+  ]);
+});
+
+describe('reserving', () => {
+  test('field case 4: two lines of one variant are checked together', async () => {
+    const {order, line, step, stock, variant} = await shop({stockQty: 5});
+    const draft = await order([line(3), line(3, {discountPct: 10})]);
+    expect(await step(draft, 'confirm')).toMatchObject({
+      status: 422,
+      body: {
+        code: 'INSUFFICIENT_STOCK',
+        shortages: [{variantId: variant.id, wanted: '6', available: '5'}],
+        canOverride: true,
+      },
+    });
+    expect(await stock()).toBe('5 / 0');
+    const {body} = await step(draft, 'confirm', {override: true});
+    expect(body.timeline.at(-1)).toMatchObject({
+      type: 'confirmed',
+      override: true,
+    });
+    expect(await stock()).toBe('5 / 6');
+    await step(draft, 'cancel');
+    expect(await stock()).toBe('5 / 0');
+  });
+
+  test('only owners and sales staff override a shortage', async () => {
+    const {owner, order, line, step, stock} = await shop({stockQty: 2});
+    const draft = await order([line(5)]);
+    const [viewer, purchasing, sales] = await Promise.all(
+      ['viewer', 'purchasing', 'sales'].map(role => owner.addMember(role)),
+    );
+    expect((await step(draft, 'confirm', {}, viewer)).status).toBe(403);
+    expect(
+      (await step(draft, 'confirm', {}, purchasing)).body.canOverride,
+    ).toBe(false);
+    expect(
+      (await step(draft, 'confirm', {override: true}, purchasing)).status,
+    ).toBe(403);
+    expect(await stock()).toBe('2 / 0');
+    expect((await step(draft, 'confirm', {override: true}, sales)).status).toBe(
+      200,
+    );
+    expect((await step(draft, 'ship', {}, purchasing)).status).toBe(200);
+    expect(await stock()).toBe('-3 / 0');
+  });
+
+  test('field case 5: an edit moves the reservation by the difference', async () => {
+    const {order, line, step, edit, stock} = await shop();
+    let current = await order([line(4)], ['confirm']);
+    const change = async fields => {
+      const reply = await edit(current, {
+        lines: [{id: current.lines[0].id, ...fields}],
+      });
+      if (reply.status === 200) current = reply.body;
+      return reply.body;
+    };
+    expect((await change({unitPrice: '90.00'})).grandTotal).toBe('432.00');
+    expect(await stock()).toBe('10 / 4');
+    await change({qty: 2});
+    expect(await stock()).toBe('10 / 2');
+    expect((await change({qty: 11})).shortages).toMatchObject([
+      {wanted: '11', available: '10'},
+    ]);
+    expect(await stock()).toBe('10 / 2');
+    current = (await step(current, 'ship')).body;
+    expect((await change({unitPrice: 80})).grandTotal).toBe('192.00');
+    expect((await change({qty: 1})).code).toBe('WRONG_STATE');
+    expect(await stock()).toBe('8 / 0');
+  });
+
+  test('forty simultaneous confirmations of ten units reserve exactly ten', async () => {
+    const {order, line, step, stock} = await shop();
+    const drafts = await Promise.all(
+      Array.from({length: 40}, () => order([line(1)])),
+    );
+    const replies = await Promise.all(
+      drafts.map(draft => step(draft, 'confirm')),
+    );
+    expect(replies.filter(({status}) => status === 200)).toHaveLength(10);
+    expect(
+      replies.filter(({body}) => body.code === 'INSUFFICIENT_STOCK'),
+    ).toHaveLength(30);
+    expect(await stock()).toBe('10 / 10');
+    expect(new Set(drafts.map(draft => draft.number)).size).toBe(40);
+  });
+
+  test('a double tap does one thing', async () => {
+    const {owner, order, line, step, stock} = await shop();
+    const draft = await order([line(3)]);
+    const twice = async act =>
+      (await Promise.all([act(), act()]))
+        .map(({status}) => status < 300)
+        .sort();
+    expect(await twice(() => step(draft, 'confirm'))).toEqual([false, true]);
+    expect(await twice(() => step(draft, 'ship'))).toEqual([false, true]);
+    expect(
+      await twice(() =>
+        owner.attempt('POST', '/invoices', {orderId: draft.id, issue: true}),
+      ),
+    ).toEqual([false, true]);
+    expect(await stock()).toBe('7 / 0');
+  });
+
+  test('an empty draft cannot be confirmed, and only a draft deleted', async () => {
+    const {owner, order, line, step} = await shop();
+    const empty = await order([]);
+    expect((await step(empty, 'confirm')).body.fields).toHaveProperty('lines');
+    expect(await owner.delete(`/orders/${empty.id}`)).toEqual({
+      outcome: 'deleted',
+    });
+    const confirmed = await order([line(1)], ['confirm']);
+    expect(
+      (await owner.attempt('DELETE', `/orders/${confirmed.id}`)).body.code,
+    ).toBe('WRONG_STATE');
+  });
+});
+
+describe('shipping', () => {
+  async function shippedInPart() {
+    const scene = await shop({stockQty: 20, salePrice: 50});
+    const whole = await scene.order([scene.line(10)], ['confirm']);
+    const {body} = await scene.step(whole, 'ship', {lines: [scene.line(4)]});
+    const backorder = await scene.owner.get(`/orders/${body.backorderId}`);
+    return {...scene, shipped: body, backorder};
+  }
+
+  test('field case 6: the rest stays reserved on a backorder', async () => {
+    const {step, line, stock, shipped, backorder} = await shippedInPart();
+    expect(await stock()).toBe('16 / 6');
+    expect(backorder).toMatchObject({
+      status: 'confirmed',
+      backorderOf: shipped.id,
+      lines: [{qty: '6'}],
+    });
+    expect((await step(backorder, 'ship', {lines: [line(7)]})).status).toBe(
+      422,
+    );
+    expect(
+      (await step(backorder, 'ship', {lines: [line(6)]})).body.backorderId,
+    ).toBeNull();
+    expect(await stock()).toBe('10 / 0');
+  });
+
+  test('field case 6: cancelling the backorder leaves what was shipped', async () => {
+    const {owner, step, stock, shipped, backorder} = await shippedInPart();
+    await step(backorder, 'cancel');
+    expect(await stock()).toBe('16 / 0');
+    expect(
+      (await owner.post('/invoices', {orderId: shipped.id})).grandTotal,
+    ).toBe('240.00');
+  });
+
+  test('shipping more than is on hand needs the override', async () => {
+    const {owner, order, line, step, stock, variant} = await shop();
+    const confirmed = await order([line(8)], ['confirm']);
+    await owner.post('/stock-movements', {
+      variantId: variant.id,
+      qty: -5,
+      note: 'Hasar',
+    });
+    expect((await step(confirmed, 'ship')).body.shortages).toMatchObject([
+      {wanted: '8', available: '5'},
+    ]);
+    await step(confirmed, 'ship', {override: true});
+    expect(await stock()).toBe('-3 / 0');
+    await step(confirmed, 'cancel');
+    expect(await stock()).toBe('5 / 0');
+  });
+
+  test('cancelling a received purchase may not take stock below 0 unasked', async () => {
+    const {order, line, step, stock} = await shop({
+      stockQty: 0,
+      purchasePrice: 60,
+    });
+    const purchase = await order([line(5)], ['confirm', 'receive'], 'purchase');
+    expect(purchase).toMatchObject({
+      number: expect.stringMatching(/^PO-/),
+      subtotal: '300.00',
+    });
+    await order([line(2)], ['confirm', 'ship']);
+    expect((await step(purchase, 'cancel')).body.code).toBe(
+      'INSUFFICIENT_STOCK',
+    );
+    await step(purchase, 'cancel', {override: true});
+    expect(await stock()).toBe('-2 / 0');
+  });
+});
+
+describe('invoicing', () => {
+  test('issuing freezes the wording, and cancelling reopens the order', async () => {
+    const {owner, order, line, contact, productId} = await shop();
+    const {id: orderId} = await order([line(1)], ['confirm', 'ship']);
+    const draft = await owner.post('/invoices', {orderId});
+    expect(draft).toMatchObject({status: 'draft', number: null});
+    await owner.patch(`/contacts/${contact.id}`, {
+      baseVersion: 1,
+      name: 'Yeni Ad',
+    });
+    await owner.post(`/invoices/${draft.id}/issue`);
+    await owner.patch(`/products/${productId}`, {baseVersion: 1, name: 'Polo'});
+    expect(await owner.post(`/invoices/${draft.id}/cancel`)).toMatchObject({
+      status: 'cancelled',
+      party: {name: 'Yeni Ad'},
+      lines: [{description: 'T-shirt (S)'}],
+    });
+    expect(await owner.get(`/orders/${orderId}`)).toMatchObject({
+      status: 'shipped',
+      invoiceId: null,
+    });
+    const again = await owner.post('/invoices', {orderId, issue: true});
+    expect(again.number).toMatch(/^INV-\d{4}-000002$/);
+  });
+
+  test('an invoice of 0.00 is paid, and none is issued in the future', async () => {
+    const {owner, order, line} = await shop();
+    const {id: orderId} = await order(
+      [line(1, {unitPrice: 0})],
+      ['confirm', 'ship'],
+    );
+    const early = await owner.attempt('POST', '/invoices', {
+      orderId,
+      issue: true,
+      issueDate: '2999-01-01',
+    });
+    expect(early.body.fields).toHaveProperty('issueDate');
+    expect(await owner.post('/invoices', {orderId, issue: true})).toMatchObject(
+      {
+        status: 'paid',
+        number: expect.stringMatching(/000001$/),
+      },
+    );
+  });
+
+  test('two simultaneous payments cannot overpay, and a voided one leaves a trace', async () => {
+    const {owner, line, contact} = await shop();
+    const {id} = await owner.addInvoice({
+      contactId: contact.id,
+      lines: [line(1)],
+    });
+    const pay = () =>
+      owner.attempt('POST', `/invoices/${id}/payments`, {
+        amount: 100,
+        method: 'cash',
+      });
+    const replies = await Promise.all([pay(), pay()]);
+    expect(replies.map(({body}) => body.code ?? body.status).sort()).toEqual([
+      'OVERPAYMENT',
+      'partially_paid',
+    ]);
+    expect(
+      (await owner.attempt('POST', `/invoices/${id}/cancel`)).body.code,
+    ).toBe('WRONG_STATE');
+    const {payments} = await owner.get(`/invoices/${id}`);
+    expect(
+      await owner.delete(`/invoices/${id}/payments/${payments[0].id}`),
+    ).toMatchObject({
+      status: 'issued',
+      paidAmount: '0.00',
+      payments: [{amount: '100.00', voidedBy: 'Ayşe Yılmaz'}],
+    });
+  });
+
+  test("field case 11: the series turns at the workspace's midnight", async ({
+    onTestFinished,
+  }) => {
+    onTestFinished(() => server.setTime(Date.now()));
+    server.setTime('2026-12-31T20:55:00Z');
+    const {owner, line, contact} = await shop();
+    const issue = () =>
+      owner.addInvoice({contactId: contact.id, lines: [line(1)]});
+    await issue();
+    server.setTime('2026-12-31T20:59:00Z');
+    expect(await issue()).toMatchObject({
+      number: 'INV-2026-000002',
+      issueDate: '2026-12-31',
+      dueDate: '2027-01-30',
+    });
+    server.setTime('2026-12-31T21:01:00Z');
+    expect(await issue()).toMatchObject({
+      number: 'INV-2027-000001',
+      issueDate: '2027-01-01',
+      dueDate: '2027-01-31',
+    });
+  });
+});
