@@ -1,4 +1,5 @@
 export * from './create-tables';
 export * from './sql-records';
 export * from './tables';
+export * from './text-sum';
 export * from './write-queries';

@@ -34,6 +34,11 @@ export interface Report extends DateRange {
   stockValue: Decimal;
 }
 
+export interface DailySales {
+  date: CalendarDate;
+  total: Decimal;
+}
+
 export interface OrderSums extends NetAndGross {
   kind: OrderKind;
   status: OrderStatus;

@@ -4,6 +4,7 @@ import {catalog} from './catalog';
 import {contacts} from './contacts';
 import {invoices} from './invoices';
 import {orders} from './orders';
+import {reports} from './reports';
 import {sync} from './sync';
 
 export const MODULES: ModuleFactory[] = [
@@ -12,5 +13,6 @@ export const MODULES: ModuleFactory[] = [
   catalog,
   orders,
   invoices,
+  reports,
   sync,
 ];

@@ -61,6 +61,8 @@ const INDEXES: Array<[table: string, name: string, columns: string[]]> = [
   ['memberships', 'user', ['user_id', 'workspace_id']],
   ['movements', 'variant', ['workspace_id', 'variant_id', 'seq']],
   ['movements', 'product', ['workspace_id', 'product_id', 'seq']],
+  ['orders', 'date', ['workspace_id', 'date']],
+  ['invoices', 'open', ['workspace_id', 'open_cents']],
   ['idempotency_keys', 'age', ['created_at']],
   ['jobs', 'run_at', ['run_at']],
   ['tokens', 'user', ['user_id']],

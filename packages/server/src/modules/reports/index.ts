@@ -1,0 +1,21 @@
+import {buildReport, dateRangeSchema, load, localMoment} from '@erp/domain';
+import {memberRoute, type ModuleFactory} from '../../platform';
+import {readLedger} from './ledger';
+
+export const reports: ModuleFactory = ({database, clock}) => ({
+  name: 'reports',
+  routes: [
+    memberRoute({
+      method: 'GET',
+      path: '/reports',
+      summary:
+        'Sales by channel, purchases and gross margin for a date range; ageing and stock value as of today',
+      schema: dateRangeSchema,
+      async handle({workspaceId, records, input}) {
+        const {timeZone} = await load(records, 'workspaces', workspaceId);
+        const ledger = await readLedger(database.reader, workspaceId, input);
+        return buildReport(ledger, input, localMoment(clock(), timeZone).date);
+      },
+    }),
+  ],
+});

@@ -1,0 +1,77 @@
+import {
+  fromCents,
+  fromScaled,
+  PLACES,
+  type DateRange,
+  type DueSum,
+  type Ledger,
+  type OrderSums,
+  type StockAtPrice,
+} from '@erp/domain';
+import {textSum} from '@erp/store';
+import {sql} from 'kysely';
+import type {Db} from '../../platform';
+
+async function orderSums(
+  db: Db,
+  workspaceId: string,
+  {from, to}: DateRange,
+): Promise<OrderSums[]> {
+  const {rows} = await sql<OrderSums>`
+    select kind, status, channel,
+      ${textSum('net_cents')} as net, ${textSum('total_cents')} as gross,
+      ${textSum('cost_cents')} as cost,
+      ${textSum('uncosted_cents')} as "netWithoutCost"
+    from orders
+    where workspace_id = ${workspaceId} and date between ${from} and ${to}
+    group by kind, status, channel`.execute(db);
+  return rows.map(row => ({
+    ...row,
+    net: fromCents(row.net),
+    gross: fromCents(row.gross),
+    cost: fromCents(row.cost),
+    netWithoutCost: fromCents(row.netWithoutCost),
+  }));
+}
+
+async function dueSums(db: Db, workspaceId: string): Promise<DueSum[]> {
+  const {rows} = await sql<DueSum>`
+    select kind, due_date as "dueDate", ${textSum('open_cents')} as open
+    from invoices
+    where workspace_id = ${workspaceId} and open_cents > 0
+    group by kind, due_date`.execute(db);
+  return rows.map(row => ({...row, open: fromCents(row.open)}));
+}
+
+/** Quantity times price can pass 64 bits, so the multiplying is left to the domain. */
+async function stockByPrice(
+  db: Db,
+  workspaceId: string,
+): Promise<StockAtPrice[]> {
+  const {rows} = await sql<{price: number; qty: string}>`
+    select products.purchase_price_scaled as price,
+      ${textSum('variants.stock_milli')} as qty
+    from variants join products on products.workspace_id = variants.workspace_id
+      and products.id = variants.product_id
+    where variants.workspace_id = ${workspaceId} and variants.stock_milli > 0
+      and products.purchase_price_scaled > 0
+    group by products.purchase_price_scaled`.execute(db);
+  return rows.map(row => ({
+    qty: fromScaled(row.qty, PLACES.quantity).toFixed(),
+    purchasePrice: fromScaled(row.price, PLACES.price).toFixed(),
+  }));
+}
+
+/** Reads only the range's orders and the invoices still open, however long the history is. */
+export async function readLedger(
+  db: Db,
+  workspaceId: string,
+  range: DateRange,
+): Promise<Ledger> {
+  const [orders, dues, stock] = await Promise.all([
+    orderSums(db, workspaceId, range),
+    dueSums(db, workspaceId),
+    stockByPrice(db, workspaceId),
+  ]);
+  return {orders, dues, stock};
+}
