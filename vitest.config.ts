@@ -18,9 +18,10 @@ function project(
   };
 }
 
+const buildServer = 'test/support/build-global-setup.ts';
 const serverOnPostgres = project('server', {
   name: 'server-postgres',
-  globalSetup: 'test/support/postgres-global-setup.ts',
+  globalSetup: [buildServer, 'test/support/postgres-global-setup.ts'],
   setupFiles: 'test/support/postgres-environment.ts',
 });
 
@@ -31,7 +32,7 @@ export default defineConfig({
       ...['domain', 'store', 'client', 'stand-ins', 'ui'].map(name =>
         project(name),
       ),
-      project('server', {name: 'server-sqlite'}),
+      project('server', {name: 'server-sqlite', globalSetup: buildServer}),
       ...(isAvailable(postgres) ? [serverOnPostgres] : []),
     ],
   },

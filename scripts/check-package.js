@@ -4,8 +4,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
-import {ApiUser} from '../e2e/support/api.ts';
-import {RunningServer} from '../e2e/support/server.ts';
+import {ApiUser} from '../packages/server/test/support/api-user.ts';
+import {ServerProcess} from '../packages/server/test/support/server-process.ts';
 import {inRoot, readJson, root, runNpm} from './lib/project.js';
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'erp-package-'));
@@ -23,7 +23,7 @@ const source = process.argv.includes('--git')
 fs.writeFileSync(path.join(folder, 'package.json'), '{"private": true}');
 runNpm(['install', '--engine-strict', source], {cwd: folder});
 
-const server = await RunningServer.create();
+const server = await ServerProcess.create();
 server.program = path.join(folder, 'node_modules/.bin/erp');
 try {
   await server.start();

@@ -6,13 +6,16 @@ import {
   type Page,
 } from '@playwright/test';
 import {ApiUser} from '../../packages/server/test/support/api-user';
-import {RunningServer, type Settings} from './server';
+import {
+  ServerProcess,
+  type Settings,
+} from '../../packages/server/test/support/server-process';
 import {signIn} from './sign-in';
 
 interface WorkerFixtures {
   /** Extra settings for the server: `test.use({serverEnv: {…}})` at the top of a file. */
   serverEnv: Settings;
-  server: RunningServer;
+  server: ServerProcess;
 }
 
 interface TestFixtures {
@@ -45,7 +48,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   serverEnv: [{}, {scope: 'worker', option: true}],
   server: [
     async ({serverEnv}, use) => {
-      const server = await RunningServer.start(serverEnv);
+      const server = await ServerProcess.start(serverEnv);
       await use(server);
       await server.remove();
     },
@@ -86,5 +89,5 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 });
 
-export {ApiUser, expect, RunningServer, signIn};
+export {ApiUser, expect, ServerProcess, signIn};
 export {DESKTOP, PHONE} from './screens';

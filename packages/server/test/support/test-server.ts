@@ -6,9 +6,7 @@ import pg from 'pg';
 import {afterAll, beforeAll} from 'vitest';
 import {readSettings, startServer, type RunningServer} from '../../src';
 import {ApiUser} from './api-user';
-
-// Nothing listens here, so a test that forgets its stand-in reaches no real service.
-const NOWHERE = 'http://127.0.0.1:1';
+import {NO_OUTSIDE_SERVICES} from './outside-services';
 
 /** A new database on the suite's cluster; undefined when the suite runs on SQLite. */
 export async function newDatabaseUrl(adminUrl = process.env.TEST_POSTGRES_URL) {
@@ -39,9 +37,7 @@ export class TestServer {
     this.env = {
       PORT: '0',
       LOG_LEVEL: 'error',
-      TRENDYOL_URL: NOWHERE,
-      HEPSIBURADA_ORDERS_URL: NOWHERE,
-      HEPSIBURADA_LISTINGS_URL: NOWHERE,
+      ...NO_OUTSIDE_SERVICES,
       ...this.env,
       ...env,
     };

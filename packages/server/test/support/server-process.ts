@@ -4,13 +4,14 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {freePort} from '../../scripts/lib/free-port.js';
-import {inRoot} from '../../scripts/lib/project.js';
+import {freePort} from '../../../../scripts/lib/free-port.js';
+import {inRoot} from '../../../../scripts/lib/project.js';
+import {NO_OUTSIDE_SERVICES} from './outside-services';
 
-export type Settings = Record<string, string>;
+export type Settings = Record<string, string | undefined>;
 
 /** The built `erp serve` as a process of its own, on a free port and a temporary data folder. */
-export class RunningServer {
+export class ServerProcess {
   /** Everything that it has printed. */
   log = '';
   program = inRoot('bin/erp.js');
@@ -25,11 +26,11 @@ export class RunningServer {
   static async create(settings: Settings = {}) {
     const dataDir =
       settings.DATA_DIR ?? fs.mkdtempSync(path.join(os.tmpdir(), 'erp-data-'));
-    return new RunningServer(await freePort(), dataDir, settings);
+    return new ServerProcess(await freePort(), dataDir, settings);
   }
 
   static async start(settings: Settings = {}) {
-    const server = await RunningServer.create(settings);
+    const server = await ServerProcess.create(settings);
     await server.start();
     return server;
   }
@@ -45,6 +46,7 @@ export class RunningServer {
       HOST: '127.0.0.1',
       PORT: String(this.port),
       DATA_DIR: this.dataDir,
+      ...NO_OUTSIDE_SERVICES,
       ...this.settings,
     };
   }
@@ -82,6 +84,20 @@ export class RunningServer {
   async remove() {
     await this.stop();
     fs.rmSync(this.dataDir, {recursive: true, force: true});
+  }
+
+  /** Runs another `erp` command with this server's settings, to its end. */
+  async run(args: string[], settings: Settings = {}) {
+    const child = spawn(process.execPath, [this.program, ...args], {
+      env: {...this.env, ...settings},
+      cwd: this.dataDir,
+      timeout: 50_000,
+    });
+    let output = '';
+    for (const stream of [child.stdout, child.stderr])
+      stream.on('data', chunk => (output += chunk));
+    const [status] = await once(child, 'close');
+    return {status, output};
   }
 
   private isHealthy() {
