@@ -2,6 +2,7 @@ import type {ModuleFactory} from '../platform';
 import {accounts} from './accounts';
 import {catalog} from './catalog';
 import {contacts} from './contacts';
+import {marketplaces} from './integrations';
 import {invoices} from './invoices';
 import {orders} from './orders';
 import {reports} from './reports';
@@ -13,6 +14,7 @@ export const MODULES: ModuleFactory[] = [
   catalog,
   orders,
   invoices,
+  marketplaces,
   reports,
   sync,
 ];

@@ -21,6 +21,8 @@ export interface Settings {
   trendyolUrl?: string;
   hepsiburadaOrdersUrl?: string;
   hepsiburadaListingsUrl?: string;
+  /** The gap between Trendyol's pages, and the wait after a 429 that names none. */
+  marketplacePauseMs: number;
   eInvoiceUrl?: string;
 }
 
@@ -64,6 +66,7 @@ const environmentSchema = field.shape({
   TRENDYOL_URL: webAddress,
   HEPSIBURADA_ORDERS_URL: webAddress,
   HEPSIBURADA_LISTINGS_URL: webAddress,
+  MARKETPLACE_PAUSE_MS: field.wholeNumber(0, 60_000).default(5000),
   EINVOICE_URL: webAddress,
 });
 
@@ -92,6 +95,7 @@ export function readSettings(
     trendyolUrl: withoutLastSlash(env.TRENDYOL_URL),
     hepsiburadaOrdersUrl: withoutLastSlash(env.HEPSIBURADA_ORDERS_URL),
     hepsiburadaListingsUrl: withoutLastSlash(env.HEPSIBURADA_LISTINGS_URL),
+    marketplacePauseMs: env.MARKETPLACE_PAUSE_MS,
     eInvoiceUrl: withoutLastSlash(env.EINVOICE_URL),
   };
 }

@@ -22,6 +22,8 @@ export interface SyncProgress {
   lastSyncAt: Instant | null;
   /** Every change up to here has been taken; the next pull starts from it. */
   syncedUntil: Instant | null;
+  /** The time of the last “Sync now” that has run, well or badly. */
+  lastRequestAt: Instant | null;
   syncError: Wording | null;
   stockError: Wording | null;
   stockFailures: StockFailure[];
@@ -41,6 +43,7 @@ export const NEVER_SYNCED: SyncProgress & {lastError: null} = {
   firstSyncAt: null,
   lastSyncAt: null,
   syncedUntil: null,
+  lastRequestAt: null,
   syncError: null,
   stockError: null,
   stockFailures: [],

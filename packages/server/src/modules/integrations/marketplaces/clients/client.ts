@@ -24,7 +24,7 @@ export interface StockLevel extends ListingCodes {
 /** The refused listings' reasons, by listing key. */
 export type PushResult = Map<string, string>;
 
-/** One seller's account on one marketplace. Its calls throw only MarketplaceError. */
+/** One seller's account on one marketplace. A call that fails throws a MarketplaceError. */
 export interface MarketplaceClient {
   readonly mostPerPush: number;
   checkCredentials(): Promise<void>;

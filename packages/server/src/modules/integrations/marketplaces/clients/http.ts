@@ -1,3 +1,4 @@
+import {setMaxListeners} from 'node:events';
 import {attempt, delay} from 'es-toolkit';
 import {ValidationError, type Schema} from 'yup';
 import {MarketplaceError, type FailureKind} from './failures';
@@ -6,6 +7,8 @@ export interface Patience {
   timeoutMs: number;
   /** The wait after a 429 that names none, and Trendyol's gap between pages. */
   pauseMs: number;
+  /** Ends every call and wait when the server stops. */
+  signal?: AbortSignal;
 }
 
 export interface Account extends Patience {
@@ -51,6 +54,9 @@ export class Caller {
 
   constructor(private readonly account: Account) {
     this.token = btoa(`${account.user}:${account.password}`);
+    if (account.signal) {
+      setMaxListeners(0, account.signal);
+    }
   }
 
   async call<Body>(
@@ -61,7 +67,7 @@ export class Caller {
     let reply = await this.send(url, call);
     const wait = this.waitAskedBy(reply.response);
     if (wait !== null && wait <= LONGEST_WAIT_MS) {
-      await delay(wait);
+      await delay(wait, this.account);
       reply = await this.send(url, call);
     }
     const {response, text} = reply;
@@ -105,6 +111,13 @@ export class Caller {
       .filter(([, value]) => value !== undefined)
       .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
       .join('&');
+    // Not AbortSignal.any: on Node 20 it lets a time-out be garbage collected.
+    const {signal: stopping, timeoutMs} = this.account;
+    const abort = new AbortController();
+    const giveUp = (): void => abort.abort();
+    stopping?.throwIfAborted();
+    const timer = setTimeout(giveUp, timeoutMs);
+    stopping?.addEventListener('abort', giveUp);
     try {
       const response = await fetch(search ? `${address}?${search}` : address, {
         method: body ? 'POST' : 'GET',
@@ -117,12 +130,14 @@ export class Caller {
         body: body ? JSON.stringify(body) : undefined,
         // Only the operator names the hosts that this server calls.
         redirect: 'manual',
-        signal: AbortSignal.timeout(this.account.timeoutMs),
+        signal: abort.signal,
       });
       return {response, text: await response.text()};
-    } catch (error) {
-      const timedOut = (error as Error).name === 'TimeoutError';
-      throw this.failure(timedOut ? 'timeOut' : 'unreachable');
+    } catch {
+      throw this.failure(abort.signal.aborted ? 'timeOut' : 'unreachable');
+    } finally {
+      clearTimeout(timer);
+      stopping?.removeEventListener('abort', giveUp);
     }
   }
 }

@@ -143,7 +143,7 @@ export class TrendyolClient implements MarketplaceClient {
   ): Promise<yup.InferType<typeof pageSchema>> {
     const url = this.url('order', 'orders/stream');
     const due = (lastStreamed.get(url) ?? 0) + this.patience.pauseMs;
-    await delay(Math.max(0, due - Date.now()));
+    await delay(Math.max(0, due - Date.now()), this.patience);
     try {
       return (await this.caller.call(url, pageSchema, {query})).body;
     } finally {

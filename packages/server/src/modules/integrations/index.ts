@@ -1,0 +1,1 @@
+export {marketplaces} from './marketplaces';

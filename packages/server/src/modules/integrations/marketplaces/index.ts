@@ -1,0 +1,24 @@
+import {clearOrderFlag, mapOrderLine} from '@erp/domain';
+import {commandRoute, readRoutes, type ModuleFactory} from '../../../platform';
+import {connectionRoutes} from './connection-routes';
+import {JOBS} from './link';
+import {pullOrders} from './pull-orders';
+import {pushStock, readStockResult, scheduleStockPush} from './push-stock';
+import {syncRoute} from './sync-route';
+
+export const marketplaces: ModuleFactory = platform => ({
+  name: 'marketplaces',
+  routes: [
+    ...readRoutes(platform, '/integrations', 'integrations'),
+    ...connectionRoutes(platform),
+    syncRoute(platform),
+    commandRoute(mapOrderLine),
+    commandRoute(clearOrderFlag),
+  ],
+  jobs: {
+    [JOBS.pull]: pullOrders(platform),
+    [JOBS.push]: pushStock(platform),
+    [JOBS.readResult]: readStockResult(platform),
+  },
+  beforeCommit: scheduleStockPush,
+});

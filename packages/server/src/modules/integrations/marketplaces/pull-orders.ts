@@ -1,0 +1,162 @@
+import {
+  importOrder,
+  inEveryLanguage,
+  noteProgress,
+  Refusal,
+  rematchOrders,
+  type Instant,
+  type Integration,
+  type ReportedOrder,
+  type SyncProgress,
+  type Wording,
+} from '@erp/domain';
+import {parseRows} from '@erp/store';
+import {sortBy, uniqBy} from 'es-toolkit';
+import type {JobHandler, Platform} from '../../../platform';
+import {DAY_MS, type BadOrder, type Reading} from './clients';
+import {explain, jobFor, openLink, type Link, type Target} from './link';
+import {retryRefusedStock} from './push-stock';
+
+export interface PullJob extends Target {
+  /** Set by “Sync now”, which runs even while sync is switched off. */
+  requestedAt?: Instant;
+}
+
+const EVERY_MS = 15 * 60_000;
+const AFTER_FAILURE_MS = 3 * 60_000;
+/** With its margins this is one of Trendyol's windows, so one call. */
+const LOOK_BACK_MS = 13 * DAY_MS;
+const NAMED_BAD_ORDERS = 3;
+
+/** What a pull could not take, and from when the next one must therefore start. */
+interface Leftovers {
+  bad: BadOrder[];
+  from: Instant[];
+}
+
+async function unshippedOrders(
+  {database}: Platform,
+  {workspaceId, marketplace}: Integration,
+): Promise<Map<string, Map<string, string>>> {
+  const rows = await database.reader
+    .selectFrom('orders')
+    .select('data')
+    .where('workspace_id', '=', workspaceId)
+    .where('external_id', 'is not', null)
+    .where('channel', '=', marketplace)
+    .where('status', '=', 'confirmed')
+    .execute();
+  return new Map(
+    parseRows('orders', rows).map(order => [
+      order.externalId as string,
+      new Map(order.lines.map(line => [line.externalId as string, line.qty])),
+    ]),
+  );
+}
+
+/** Each order is a write of its own, so a refused one leaves no trace on the others. */
+async function takePage(
+  link: Link,
+  page: Reading[],
+  left: Leftovers,
+): Promise<void> {
+  const reports: ReportedOrder[] = [];
+  page.forEach(reading =>
+    'fault' in reading ? left.bad.push(reading) : reports.push(reading),
+  );
+  const take = async (report: ReportedOrder): Promise<void> => {
+    try {
+      const outcome = await link.write((unit, current) =>
+        importOrder(unit, current, report),
+      );
+      if (outcome === 'postponed') {
+        left.from.push(report.changedAt);
+      }
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      const label =
+        'orderNumber' in report ? report.orderNumber : report.externalId;
+      left.bad.push({label, fault: error.wording});
+    }
+  };
+  await Promise.all(sortBy(reports, ['changedAt']).map(take));
+}
+
+function describe(bad: BadOrder[]): Wording {
+  const orders = uniqBy(bad, order => order.label);
+  const more = orders.length - NAMED_BAD_ORDERS;
+  return inEveryLanguage(language => {
+    const named = orders.slice(0, NAMED_BAD_ORDERS).map(({label, fault}) => {
+      const lead = {
+        en: `Order ${label} was not imported`,
+        tr: `${label} numaralı sipariş alınamadı`,
+      };
+      return `${lead[language]}: ${fault[language].replace(/\.$/, '')}.`;
+    });
+    const rest = {
+      en: `And ${more} more.`,
+      tr: `${more} sipariş daha alınamadı.`,
+    };
+    return [...named, ...(more > 0 ? [rest[language]] : [])].join('\n');
+  });
+}
+
+async function pull(
+  platform: Platform,
+  link: Link,
+): Promise<Partial<SyncProgress>> {
+  const {integration, client} = link;
+  const start = platform.clock();
+  const until = start.toISOString();
+  const lookBack = new Date(start.getTime() - LOOK_BACK_MS).toISOString();
+  const since = integration.syncedUntil ?? lookBack;
+  const left: Leftovers = {bad: [], from: [until]};
+  for await (const page of client.pull({
+    since,
+    until,
+    isFirst: integration.firstSyncAt === null,
+    unshipped: () => unshippedOrders(platform, integration),
+  })) {
+    await takePage(link, page, left);
+  }
+  // What was left is asked for again by every pull, until it is too old.
+  const from = left.bad.length > 0 ? since : (left.from.sort()[0] as Instant);
+  return {
+    firstSyncAt: integration.firstSyncAt ?? until,
+    lastSyncAt: platform.clock().toISOString(),
+    syncedUntil: from < lookBack ? lookBack : from,
+    syncError: left.bad.length > 0 ? describe(left.bad) : null,
+  };
+}
+
+export function pullOrders(platform: Platform): JobHandler<PullJob> {
+  return {
+    // Only our own database can make it throw, and it must outlast any outage of that.
+    retryDelaysMs: Array<number>(10_000).fill(AFTER_FAILURE_MS),
+    async run({requestedAt, ...target}, stopping) {
+      const link = await openLink(platform, target, stopping);
+      if (!link || !(link.integration.enabled || requestedAt)) {
+        return undefined;
+      }
+      const progress = await pull(platform, link).catch(
+        (error): Partial<SyncProgress> => {
+          stopping.throwIfAborted();
+          return {syncError: explain(platform, error)};
+        },
+      );
+      await link.write(async (unit, current) => {
+        await rematchOrders(unit);
+        if (requestedAt) {
+          await retryRefusedStock(unit, current);
+        }
+        const lastRequestAt = requestedAt ?? current.lastRequestAt;
+        noteProgress(unit, current, {...progress, lastRequestAt});
+        unit.enqueue(jobFor('push', target));
+      });
+      const afterMs = progress.lastSyncAt ? EVERY_MS : AFTER_FAILURE_MS;
+      return {afterMs, payload: target};
+    },
+  };
+}
