@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
+import {DataProvider} from './data';
 import {modules} from './modules';
 import {Shell} from './shell';
 
 export function App(): ReactElement {
-  return <Shell modules={modules} />;
+  return (
+    <DataProvider>
+      <Shell modules={modules} />
+    </DataProvider>
+  );
 }

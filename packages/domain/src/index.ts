@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './catalog';
 export * from './commands';
+export * from './conflicts';
 export * from './contacts';
 export * from './core';
 export * from './integrations';

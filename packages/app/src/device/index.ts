@@ -1,4 +1,5 @@
 export {BarcodeCamera} from './BarcodeCamera';
+export {databases} from './database';
 export {DatePicker, type DatePickerProps} from './DatePicker';
 export {files, type OutgoingFile, type PickedFile} from './files';
 export {keystore} from './keystore';
@@ -6,3 +7,4 @@ export {network} from './network';
 export {PdfView} from './PdfView';
 export {preferences} from './preferences';
 export type {CameraProblem} from './scanner';
+export {ownServer, tabs} from './tabs';

@@ -1,3 +1,4 @@
+import {Failure} from '@erp/client';
 import {Refusal, type RefusalBody} from '@erp/domain';
 import {currentLanguage} from './i18n/language';
 
@@ -6,5 +7,6 @@ export function describeFailure(
   error: unknown,
 ): Pick<RefusalBody, 'message' | 'fields'> {
   if (error instanceof Refusal) return error.toBody(currentLanguage());
+  if (error instanceof Failure) return error.body;
   return {message: error instanceof Error ? error.message : String(error)};
 }

@@ -12,6 +12,7 @@ import {
 } from '@erp/domain';
 import {useMemo} from 'react';
 import {getTimeZone} from 'react-native-localize';
+import {useOptionalWorkspace} from '../data/workspace';
 import {useLanguage} from './i18n/language';
 import {definePreference, usePreference} from './preference';
 
@@ -39,7 +40,8 @@ export interface Format {
 export function useFormat(): Format {
   const language = useLanguage();
   const display = usePreference(currencyDisplayPreference);
-  const {currency, timeZone} = {currency: 'TRY', timeZone: getTimeZone()};
+  const {currency = 'TRY', timeZone = getTimeZone()} =
+    useOptionalWorkspace()?.workspace ?? {};
   return useMemo(
     () => ({
       money: value => formatMoney(value, currency, language, display),

@@ -104,18 +104,22 @@ export function revise<Item extends {version: number; updatedAt: Instant}>(
   };
 }
 
+export function versionConflict(current: unknown): Refusal {
+  return new Refusal(
+    'VERSION_CONFLICT',
+    {
+      en: 'Someone else changed this record in the meantime',
+      tr: 'Bu kaydı bu arada başka biri değiştirdi',
+    },
+    {current},
+  );
+}
+
 export function expectVersion(
   current: {version: number},
   baseVersion: number | undefined,
 ): void {
   if (baseVersion !== undefined && baseVersion !== current.version) {
-    throw new Refusal(
-      'VERSION_CONFLICT',
-      {
-        en: 'Someone else changed this record in the meantime',
-        tr: 'Bu kaydı bu arada başka biri değiştirdi',
-      },
-      {current},
-    );
+    throw versionConflict(current);
   }
 }

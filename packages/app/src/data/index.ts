@@ -1,0 +1,30 @@
+export {Failure, isFailure, newId} from '@erp/client';
+export {
+  openConflict,
+  useCommand,
+  useRefresh,
+  useRun,
+  type Run,
+} from './commands';
+export {DataProvider} from './DataProvider';
+export {showFailure, withRetryToast} from './failures';
+export {
+  useIsPending,
+  useLocalQuery,
+  usePagedQuery,
+  useQueueQuery,
+  useRecord,
+  useServerQuery,
+  type Loaded,
+  type PagedList,
+  type ServerData,
+} from './queries';
+export {createSession, useSession, type SessionHandle} from './session';
+export {
+  useIsOnline,
+  useOptionalWorkspace,
+  useStore,
+  useSyncState,
+  useWorkspace,
+  type WorkspaceAccess,
+} from './workspace';

@@ -1,0 +1,49 @@
+import type {Topic, WorkspaceStore} from '@erp/client';
+import {QueryClient, type Query} from '@tanstack/react-query';
+
+/** A query's key starts with its workspace's file; `meta.reads` says what outdates it. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      staleTime: Infinity,
+      // Nothing is kept off screen: a form must never open on an outdated record.
+      gcTime: 0,
+      refetchOnWindowFocus: false,
+    },
+  },
+});
+
+const latestRefetch = new WeakMap<WorkspaceStore, Promise<unknown>>();
+
+/** Resolves once the single records on screen show the latest write. */
+export async function recordsShown(store: WorkspaceStore): Promise<void> {
+  await latestRefetch.get(store);
+}
+
+async function rerun(query: Query): Promise<void> {
+  const filter = {predicate: (each: Query) => each === query};
+  // Invalidating alone would let a first fetch that read older rows stand.
+  await queryClient.cancelQueries(filter, {revert: false, silent: true});
+  await queryClient.invalidateQueries(filter);
+}
+
+export function followChanges(store: WorkspaceStore): () => void {
+  const queryKey = [store.name];
+  const stop = store.local.changed.subscribe(topics => {
+    const outdated = queryClient
+      .getQueryCache()
+      .findAll({queryKey})
+      .filter(({meta}) =>
+        (meta?.reads as Topic[]).some(topic => topics.includes(topic)),
+      );
+    const isRecord = (query: Query): boolean => query.queryKey[1] === 'record';
+    latestRefetch.set(store, Promise.all(outdated.filter(isRecord).map(rerun)));
+    outdated.filter(query => !isRecord(query)).forEach(rerun);
+  });
+  return () => {
+    stop();
+    queryClient.removeQueries({queryKey});
+  };
+}

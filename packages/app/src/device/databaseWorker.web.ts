@@ -1,0 +1,89 @@
+import type {Statement} from '@erp/client';
+import initSqlite, {
+  type Database,
+  type SqlValue,
+} from '@sqlite.org/sqlite-wasm';
+import {expose} from 'comlink';
+import {hasLastingStorage, SharedFiles} from './databaseFiles.web';
+
+/** A database, its journal and SQLite's temporary files each take a slot of the pool. */
+const SPARE_SLOTS = 4;
+
+const connections = new Map<string, Database>();
+
+const ready = Promise.all([initSqlite(), hasLastingStorage()]).then(
+  ([sqlite, isDurable]) => ({
+    sqlite,
+    files: isDurable ? new SharedFiles(sqlite, handOver) : null,
+  }),
+);
+
+let lastTurn: Promise<unknown> = ready;
+
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const turn = lastTurn.then(work, work);
+  lastTurn = turn;
+  return turn;
+}
+
+function disconnect(name: string): void {
+  connections.get(name)?.close();
+  connections.delete(name);
+}
+
+function handOver(): void {
+  void inTurn(async () => {
+    [...connections.keys()].forEach(disconnect);
+    (await ready).files?.letGo();
+  });
+}
+
+async function connect(name: string): Promise<Database> {
+  const known = connections.get(name);
+  if (known) return known;
+  const {sqlite, files} = await ready;
+  const pool = await files?.take();
+  await pool?.reserveMinimumCapacity(pool.getFileCount() + SPARE_SLOTS);
+  const database = pool
+    ? new pool.OpfsSAHPoolDb(`/${name}`)
+    : new sqlite.oo1.DB(':memory:');
+  // This file system has no shared memory, so its write-ahead log needs the exclusive mode.
+  database.exec(`pragma locking_mode = exclusive; pragma journal_mode = wal;
+    pragma synchronous = full; pragma cache_size = -32000; pragma temp_store = memory`);
+  connections.set(name, database);
+  return database;
+}
+
+function execute(database: Database, {sql, parameters}: Statement): unknown[] {
+  const bind = parameters.length > 0 ? (parameters as SqlValue[]) : undefined;
+  return database.selectObjects(sql, bind);
+}
+
+const worker = {
+  /** Tells whether it will outlast the page. */
+  open: (name: string): Promise<boolean> =>
+    inTurn(async () => {
+      await connect(name);
+      return (await ready).files !== null;
+    }),
+  query: (name: string, statement: Statement): Promise<unknown[]> =>
+    inTurn(async () => execute(await connect(name), statement)),
+  batch: (name: string, statements: Statement[]): Promise<void> =>
+    inTurn(async () => {
+      (await connect(name)).transaction(database =>
+        statements.forEach(statement => execute(database, statement)),
+      );
+    }),
+  close: (name: string): Promise<void> => inTurn(async () => disconnect(name)),
+  remove: (name: string): Promise<void> =>
+    inTurn(async () => {
+      disconnect(name);
+      const pool = await (await ready).files?.take();
+      pool?.unlink(`/${name}`);
+      pool?.unlink(`/${name}-wal`);
+    }),
+};
+
+export type DatabaseWorker = typeof worker;
+
+expose(worker);

@@ -1,0 +1,64 @@
+import type {Credentials} from '../session/credentials';
+import type {ApiReply, Method} from './api';
+import {readJson, type CallOptions} from './call';
+
+const FILE_TIMEOUT_MS = 600_000;
+
+export interface DownloadedFile {
+  /** Null if the server named none. */
+  name: string | null;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+/** The signed-in user's calls on the server, within a workspace if one is given. */
+export class Remote {
+  constructor(
+    readonly credentials: Credentials,
+    readonly workspaceId?: string,
+  ) {}
+
+  async call<Answer>(
+    method: Method,
+    path: string,
+    options: CallOptions = {},
+  ): Promise<Answer> {
+    const reply = await this.send(method, path, options);
+    return readJson(this.credentials.platform, reply);
+  }
+
+  async download(
+    path: string,
+    query?: CallOptions['query'],
+  ): Promise<DownloadedFile> {
+    const options = {query, wantsBytes: true, timeoutMs: FILE_TIMEOUT_MS};
+    const reply = await this.send('GET', path, options);
+    const disposition = reply.header('content-disposition');
+    return {
+      name: disposition?.match(/filename="?([^";]+)/)?.[1] ?? null,
+      mimeType: reply.header('content-type')?.split(';')[0] ?? '',
+      bytes: reply.body as Uint8Array,
+    };
+  }
+
+  upload<Answer>(
+    path: string,
+    bytes: Uint8Array,
+    options: Pick<CallOptions, 'query' | 'headers' | 'onProgress'> = {},
+  ): Promise<Answer> {
+    const upload = {...options, body: bytes, timeoutMs: FILE_TIMEOUT_MS};
+    return this.call('POST', path, upload);
+  }
+
+  private send(
+    method: Method,
+    path: string,
+    options: CallOptions,
+  ): Promise<ApiReply> {
+    const headers = {
+      ...options.headers,
+      ...(this.workspaceId && {'x-workspace-id': this.workspaceId}),
+    };
+    return this.credentials.call(method, path, {...options, headers});
+  }
+}

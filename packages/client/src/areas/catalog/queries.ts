@@ -1,0 +1,89 @@
+import {
+  codeKey,
+  fromScaled,
+  isLive,
+  loadItems,
+  PLACES,
+  toPrice,
+  toQuantity,
+  type Decimal,
+  type Item,
+  type Product,
+} from '@erp/domain';
+import {sql} from 'kysely';
+import type {LocalQuery, PagedQuery} from '../../database/query';
+import {everyTerm, hasTerm} from '../../database/search';
+
+export interface ProductFilter {
+  search?: string;
+  lowStock?: boolean;
+  archived?: boolean;
+}
+
+export interface ProductSummary {
+  product: Product;
+  variantCount: number;
+  lowestPrice: Decimal;
+  highestPrice: Decimal;
+  available: Decimal;
+  isLow: boolean;
+}
+
+export const productList: PagedQuery<ProductFilter, ProductSummary> = {
+  name: 'productList',
+  reads: ['products', 'variants'],
+  async run({db}, {search, lowStock = false, archived = false, ...page}) {
+    const rows = await db
+      .selectFrom('product_list')
+      .selectAll()
+      .select(
+        sql<string>`(select data from products where id = product_list.id)`.as(
+          'data',
+        ),
+      )
+      .where('archived', '=', Number(archived))
+      .$if(lowStock, query => query.where('is_low', '=', 1))
+      .where(
+        everyTerm(
+          search,
+          term => sql`${hasTerm('product_list', term)} or id in (
+            select product_id from variant_list where ${hasTerm('variant_list', term)})`,
+        ),
+      )
+      .orderBy('sort_key')
+      .orderBy('id')
+      .limit(page.limit)
+      .offset(page.offset)
+      .execute();
+    return rows.map(row => ({
+      product: JSON.parse(row.data) as Product,
+      variantCount: row.variant_count,
+      lowestPrice: toPrice(fromScaled(row.lowest_price, PLACES.price)),
+      highestPrice: toPrice(fromScaled(row.highest_price, PLACES.price)),
+      available: toQuantity(fromScaled(row.available_milli, PLACES.quantity)),
+      isLow: row.is_low === 1,
+    }));
+  },
+};
+
+/** The items of those variant ids that exist, by variant id. */
+export const itemsById: LocalQuery<string[], Record<string, Item>> = {
+  name: 'itemsById',
+  reads: ['products', 'variants'],
+  run: async ({records}, ids) =>
+    Object.fromEntries(await loadItems(records, ids)),
+};
+
+/** The live item with exactly this barcode or, failing that, SKU. */
+export const itemByCode: LocalQuery<string, Item | null> = {
+  name: 'itemByCode',
+  reads: ['products', 'variants'],
+  async run({records}, code) {
+    const ids = [
+      ...(await records.find('variants', 'barcode', [code.trim()])),
+      ...(await records.find('variants', 'skuKey', [codeKey(code)])),
+    ].map(variant => variant.id);
+    const items = await loadItems(records, ids);
+    return ids.flatMap(id => items.get(id) ?? []).find(isLive) ?? null;
+  },
+};

@@ -1,0 +1,95 @@
+import {DEVICE_COLLECTIONS, type Change, type Collection} from '@erp/domain';
+import {SqlRecords, TABLE_OF, writeQueries} from '@erp/store';
+import {uniq} from 'es-toolkit';
+import type {Kysely} from 'kysely';
+import {AREAS} from '../areas';
+import {Signal} from '../observable';
+import type {DeviceDatabase, Platform, Statement, Tabs} from '../platform';
+import {kyselyOver, plain} from './kysely';
+import {migrate} from './migrations';
+import type {Reader} from './query';
+import type {DeviceTables} from './tables';
+
+/** What a write has changed: collections, or the queue. */
+export type Topic = Collection | 'queue';
+
+export interface Write {
+  /** Empties the records first. */
+  wipe?: boolean;
+  changes?: Change[];
+  statements?: Statement[];
+  changesQueue?: boolean;
+}
+
+const RECORD_TABLES = [
+  ...DEVICE_COLLECTIONS.map(collection => TABLE_OF[collection]),
+  'order_variants',
+  ...AREAS.flatMap(area => area.tables),
+];
+
+/** One workspace's file on this device. */
+export class LocalDatabase implements Reader {
+  readonly db: Kysely<DeviceTables>;
+  readonly records: SqlRecords;
+  /** Fires after each write, in this tab or another. */
+  readonly changed = new Signal<Topic[]>();
+  private readonly stopListening: () => void;
+
+  private constructor(
+    private readonly file: DeviceDatabase,
+    private readonly tabs: Tabs,
+    readonly name: string,
+    readonly workspaceId: string,
+  ) {
+    this.db = kyselyOver(statement => file.query(statement));
+    this.records = new SqlRecords(this.db, workspaceId);
+    this.stopListening = tabs.listen(name, topics =>
+      this.changed.emit(topics as Topic[]),
+    );
+  }
+
+  static async open(
+    {databases, tabs}: Platform,
+    name: string,
+    workspaceId: string,
+  ): Promise<LocalDatabase> {
+    const file = await databases.open(name);
+    const local = new LocalDatabase(file, tabs, name, workspaceId);
+    await local.exclusively(() => migrate(file));
+    return local;
+  }
+
+  get isDurable(): boolean {
+    return this.file.isDurable;
+  }
+
+  /** Whatever reads in order to write does both in here. */
+  exclusively<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.tabs.lock(`write ${this.name}`, work);
+  }
+
+  /** Stores records, their areas' rows and other statements, all or nothing. */
+  async write(write: Write): Promise<void> {
+    const {wipe = false, changes = [], statements = []} = write;
+    const all = [
+      ...(wipe ? RECORD_TABLES : []).map(name => plain(`delete from ${name}`)),
+      ...writeQueries(this.db, this.workspaceId, changes),
+      ...AREAS.flatMap(area => [...area.follow(changes, this)]),
+      ...statements,
+    ];
+    await this.file.batch(all.map(({sql, parameters}) => ({sql, parameters})));
+    const topics: Topic[] = [
+      ...(wipe ? DEVICE_COLLECTIONS : uniq(changes.map(c => c.collection))),
+      ...(write.changesQueue ? ['queue' as const] : []),
+    ];
+    if (topics.length > 0) {
+      this.changed.emit(topics);
+      this.tabs.announce(this.name, topics);
+    }
+  }
+
+  close(): Promise<void> {
+    this.stopListening();
+    return this.exclusively(() => this.file.close());
+  }
+}

@@ -1,0 +1,51 @@
+import {createRecordTables} from '@erp/store';
+import {AREAS} from '../areas';
+import type {DeviceDatabase, Statement} from '../platform';
+import {kyselyOver, plain} from './kysely';
+
+export type Migration = () => Promise<Statement[]>;
+
+const SYNC_TABLES = [
+  `create table pending_changes (position integer primary key,
+    id text not null unique, state text not null, subject_id text not null, data text not null)`,
+  'create index pending_changes_by_state on pending_changes (state)',
+  'create index pending_changes_by_subject on pending_changes (subject_id, state)',
+  `create table shadows (collection text not null, id text not null, data text,
+    primary key (id, collection))`,
+  `create table replaced_versions (position integer primary key,
+    id text not null, version integer not null, data text not null)`,
+  `create table answers (position integer primary key,
+    key text not null unique, data text not null)`,
+  'create table sync_position (cursor text, is_complete integer not null)',
+  'insert into sync_position values (null, 0)',
+];
+
+async function createTables(): Promise<Statement[]> {
+  const statements: Statement[] = [];
+  await createRecordTables(
+    kyselyOver(async statement => {
+      statements.push(statement);
+      return [];
+    }),
+  );
+  const ours = [...SYNC_TABLES, ...AREAS.flatMap(area => area.schema)];
+  return [...statements, ...ours.map(plain)];
+}
+
+/** A released migration never changes, and none may drop `pending_changes`. */
+export const MIGRATIONS: Migration[] = [createTables];
+
+/** Each migration is one batch with its number, so it is never half applied. */
+export async function migrate(
+  database: DeviceDatabase,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  const [row] = await database.query(plain('pragma user_version'));
+  const applied = (row as {user_version: number}).user_version;
+  for (const [index, migration] of migrations.entries()) {
+    if (index >= applied) {
+      const numbering = plain(`pragma user_version = ${index + 1}`);
+      await database.batch([...(await migration()), numbering]);
+    }
+  }
+}

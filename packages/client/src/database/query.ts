@@ -1,0 +1,35 @@
+import type {Collection, RecordReader} from '@erp/domain';
+import type {Kysely} from 'kysely';
+import type {DeviceTables} from './tables';
+
+/** What a query reads: the server's records with the pending changes on top. */
+export interface Reader {
+  /**
+   * The file holds one workspace, so queries need not name it; but the indexes
+   * of `@erp/store` start with `workspace_id`. A deleted record leaves a row of nulls.
+   */
+  db: Kysely<DeviceTables>;
+  records: RecordReader;
+  workspaceId: string;
+}
+
+export interface LocalQuery<Args, Result> {
+  /** Unique among all queries. */
+  name: string;
+  /** It runs again when one of these changes. */
+  reads: readonly Collection[];
+  run(reader: Reader, args: Args): Promise<Result>;
+}
+
+export interface Page {
+  limit: number;
+  offset: number;
+}
+
+export type PagedQuery<Args, Item> = LocalQuery<Args & Page, Item[]>;
+
+export function defineQuery<Args, Result>(
+  query: LocalQuery<Args, Result>,
+): LocalQuery<Args, Result> {
+  return query;
+}

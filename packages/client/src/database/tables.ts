@@ -1,0 +1,28 @@
+import type {Collection} from '@erp/domain';
+import type {RecordTables} from '@erp/store';
+import type {Generated} from 'kysely';
+
+/** Every table of the device. An area adds its own by declaration merging. */
+export interface DeviceTables extends RecordTables {
+  /** The queue. `data` is the rest of a `PendingChange`, as JSON. */
+  pending_changes: {
+    position: Generated<number>;
+    id: string;
+    state: string;
+    subject_id: string;
+    data: string;
+  };
+  /** The server's copy of each record that a pending change has altered. */
+  shadows: {collection: Collection; id: string; data: string | null};
+  /** Versions that a colleague replaced lately, for forms still open on them. */
+  replaced_versions: {
+    position: Generated<number>;
+    id: string;
+    version: number;
+    data: string;
+  };
+  /** The server's last answers to reads that have no table here. */
+  answers: {position: Generated<number>; key: string; data: string};
+  /** One row: how far this device has followed the server. */
+  sync_position: {cursor: string | null; is_complete: number};
+}

@@ -1,0 +1,91 @@
+import {
+  Refusal,
+  type Language,
+  type RefusalBody,
+  type RefusalCode,
+  type Shortage,
+  type Wording,
+} from '@erp/domain';
+
+const DEVICE_WORDING = {
+  OFFLINE: {en: 'Needs a connection', tr: 'Bağlantı gerekiyor'},
+  TIMEOUT: {
+    en: 'The server took too long to answer',
+    tr: 'Sunucu zamanında yanıt vermedi',
+  },
+  BAD_REPLY: {
+    en: 'The server is not answering properly',
+    tr: 'Sunucu düzgün yanıt vermiyor',
+  },
+  UNSENT_CHANGE: {
+    en: 'An earlier change to this record needs your attention first',
+    tr: 'Önce bu kayıttaki gönderilemeyen değişikliği çözün',
+  },
+} satisfies Record<string, Wording>;
+type DeviceCode = keyof typeof DEVICE_WORDING;
+
+export type FailureCode = RefusalCode | DeviceCode;
+export type FailureBody = Omit<RefusalBody, 'code'> & {code: FailureCode};
+
+const UNREACHABLE: FailureCode[] = ['OFFLINE', 'TIMEOUT', 'BAD_REPLY'];
+const PASSING: FailureCode[] = [
+  ...UNREACHABLE,
+  'SERVER_ERROR',
+  'UNAVAILABLE',
+  'TOO_MANY_REQUESTS',
+];
+
+/** A "no" from the device's rules, the server or the network, ready to show. */
+export class Failure extends Error {
+  readonly code: FailureCode;
+  declare readonly fields?: Record<string, string>;
+  declare readonly current?: unknown;
+  declare readonly shortages?: Shortage[];
+  declare readonly canOverride?: boolean;
+  declare readonly productId?: string;
+  declare readonly openAmount?: string;
+
+  /** `body` also holds what a route adds, such as an import's `errors`. */
+  constructor(readonly body: FailureBody) {
+    super(body.message);
+    this.code = body.code;
+    Object.assign(this, body);
+  }
+
+  get isUnreachable(): boolean {
+    return UNREACHABLE.includes(this.code);
+  }
+
+  /** The same request may succeed later. */
+  get isPassing(): boolean {
+    return PASSING.includes(this.code);
+  }
+}
+
+export function deviceFailure(code: DeviceCode, language: Language): Failure {
+  return new Failure({code, message: DEVICE_WORDING[code][language]});
+}
+
+export function isFailure(
+  error: unknown,
+  ...codes: FailureCode[]
+): error is Failure {
+  return (
+    error instanceof Failure &&
+    (codes.length === 0 || codes.includes(error.code))
+  );
+}
+
+/** Runs rules, and gives their refusals the form that the server's have. */
+export async function inLanguage<Result>(
+  language: Language,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    throw error instanceof Refusal
+      ? new Failure(error.toBody(language))
+      : error;
+  }
+}

@@ -1,0 +1,18 @@
+export {v7 as newId} from 'uuid';
+export type * from './api/api';
+export type {CallOptions} from './api/call';
+export {createHttpApi} from './api/http-api';
+export type {DownloadedFile, Remote} from './api/remote';
+export * from './areas';
+export type {Topic} from './database/local-database';
+export * from './database/query';
+export {Failure, isFailure, type FailureCode} from './failure';
+export {Observable} from './observable';
+export * from './platform';
+export type {Conflict} from './queue/conflict';
+export {inputKeepingMine} from './queue/outbox';
+export {isEdit, type Payload, type PendingChange} from './queue/pending-change';
+export {dependentsOf} from './queue/queue-edits';
+export {Session, type SessionState} from './session/session';
+export type {SyncState} from './sync/syncer';
+export {WorkspaceStore, type Loose} from './workspace-store';

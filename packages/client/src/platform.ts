@@ -1,0 +1,71 @@
+import type {Language} from '@erp/domain';
+import {memoize, Mutex} from 'es-toolkit';
+import type {Api} from './api/api';
+
+export interface Statement {
+  sql: string;
+  parameters: readonly unknown[];
+}
+
+/** One SQLite file. With no open transactions, tabs can take turns at it. */
+export interface DeviceDatabase {
+  /** False where it lives in memory only, so that nothing may be queued in it. */
+  isDurable: boolean;
+  query(statement: Statement): Promise<unknown[]>;
+  /** Applies all of the statements or none, and resolves once they are on disk. */
+  batch(statements: Statement[]): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface Databases {
+  open(name: string): Promise<DeviceDatabase>;
+  remove(name: string): Promise<void>;
+}
+
+/** The running copies of the app that share its storage: a browser's tabs. */
+export interface Tabs {
+  /** Runs the work while no tab runs other work under that name. */
+  lock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  /** Reaches the listeners of every other tab. */
+  announce(topic: string, message: unknown): void;
+  listen(topic: string, listener: (message: unknown) => void): () => void;
+}
+
+export function singleTab(): Tabs {
+  const mutexOf = memoize((_name: string) => new Mutex());
+  return {
+    async lock(name, work) {
+      const mutex = mutexOf(name);
+      await mutex.acquire();
+      try {
+        return await work();
+      } finally {
+        mutex.release();
+      }
+    },
+    announce: () => {},
+    listen: () => () => {},
+  };
+}
+
+export interface Keystore {
+  /** False in a browser, where the refresh token is a cookie instead. */
+  keepsSecrets: boolean;
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+/** All that the client needs of a phone, a browser or a test. */
+export interface Platform {
+  api: Api;
+  databases: Databases;
+  keystore: Keystore;
+  tabs: Tabs;
+  network: {watch(listener: (isConnected: boolean) => void): () => void};
+  language(): Language;
+  /** A browser's own origin. A phone is told its server at sign-in. */
+  fixedServer?: string;
+  /** Syncs only on `refresh()`, for tests that decide when things happen. */
+  manualSync?: boolean;
+}

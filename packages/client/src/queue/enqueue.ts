@@ -1,0 +1,183 @@
+import {
+  commandNamed,
+  loadSubject,
+  versionConflict,
+  WorkingSet,
+  type Change,
+  type CommandName,
+  type Order,
+  type Subject,
+} from '@erp/domain';
+import {isUndefined, omitBy} from 'es-toolkit';
+import {v7 as newId} from 'uuid';
+import type {LocalDatabase} from '../database/local-database';
+import type {Reader} from '../database/query';
+import {footprintOf, labelOf, targetOf} from './describe';
+import {
+  isEdit,
+  subjectCollectionOf,
+  type Payload,
+  type PendingChange,
+} from './pending-change';
+import {release} from './queue-edits';
+import {append, readQueue, rewrite} from './queue-table';
+import {rebase} from './rebase';
+import {keepVersion, replacedVersion} from './replaced-versions';
+import type {ReplayOptions} from './replay';
+import {align, runRule, type Based} from './rules';
+import {keepShadows} from './shadows';
+
+/** The command, with the version of its record that the user saw and the one that stands. */
+export async function basedOn(
+  reader: Reader,
+  command: CommandName,
+  payload: Payload,
+): Promise<Based & {current: Subject | null}> {
+  const {entity, entityId} = targetOf(command, payload);
+  const collection = subjectCollectionOf({entity});
+  const current =
+    collection && entityId
+      ? await loadSubject(reader.records, collection, entityId)
+      : null;
+  const {baseVersion = current?.version} = payload;
+  // Payments add up like stock, so they need no version unless given one.
+  const unversioned =
+    entity === 'invoices' && payload.baseVersion === undefined;
+  if (!current || baseVersion === undefined || unversioned) {
+    return {command, entity, payload, base: null, current};
+  }
+  const base =
+    baseVersion === current.version
+      ? current
+      : await replacedVersion(reader, current.id, baseVersion);
+  return {command, entity, payload: {...payload, baseVersion}, base, current};
+}
+
+/** A draft saves itself as it is typed, so its run of unsent edits is one change. */
+async function draftBeingTyped(
+  reader: Reader,
+  {command, entityId, base}: PendingChange,
+): Promise<PendingChange | null> {
+  if (command !== 'updateOrder' || (base as Order).status !== 'draft') {
+    return null;
+  }
+  const [last] = await readQueue(reader, {last: true});
+  return last?.state === 'queued' &&
+    last.entityId === entityId &&
+    (last.command === 'createOrder' || last.command === 'updateOrder')
+    ? last
+    : null;
+}
+
+async function joinEdits(
+  local: LocalDatabase,
+  earlier: PendingChange,
+  later: PendingChange,
+  edited: Order,
+): Promise<Order> {
+  const {baseVersion, override, ...edits} = later.payload;
+  const payload = {...earlier.payload, ...omitBy(edits, isUndefined)};
+  const before = later.base as Order;
+  // The server will see one command, and so count one version.
+  const {version, timeline, updatedAt} = before;
+  const record = {...edited, version, timeline, updatedAt};
+  const changes: Change[] = [
+    {collection: 'orders', id: record.id, record, before},
+  ];
+  await local.write({
+    changes,
+    changesQueue: true,
+    statements: [
+      ...keepShadows(changes),
+      rewrite({...earlier, payload, label: later.label}),
+    ],
+  });
+  return record;
+}
+
+/** The user is working on a record that has refused changes. */
+function amidRefusals(
+  queue: PendingChange[],
+  change: PendingChange,
+): PendingChange[] {
+  const isAside = (each: PendingChange): boolean =>
+    each.entityId === change.entityId &&
+    (each.state === 'refused' || each.state === 'waiting');
+  // A step on a record is taken only once, so doing it anew settles a refused one.
+  const redone = queue.find(
+    each =>
+      isAside(each) &&
+      each.state === 'refused' &&
+      each.command === change.command &&
+      each.entity === 'orders' &&
+      !isEdit(each.command),
+  );
+  const seen = queue.map(each =>
+    isAside(each) && !isEdit(each.command) ? {...each, adopts: true} : each,
+  );
+  return redone ? release(seen, redone.id, change) : [...seen, change];
+}
+
+/**
+ * Runs an admitted command on the view and queues it, in one batch whose size
+ * does not depend on the queue's. The caller holds the write lock.
+ */
+export async function enqueue(
+  local: LocalDatabase,
+  options: ReplayOptions,
+  command: CommandName,
+  input: Payload,
+): Promise<unknown> {
+  const records = new WorkingSet(local.records);
+  const reader = {db: local.db, workspaceId: local.workspaceId, records};
+  const {current, ...asked} = await basedOn(reader, command, input);
+  const based = current ? align(asked, current) : asked;
+  if (!based) {
+    throw versionConflict(current);
+  }
+  const createdAt = new Date().toISOString();
+  const {result, changes} = await runRule(
+    records,
+    options.seat,
+    command,
+    based.payload,
+    createdAt,
+  );
+  const {pin} = commandNamed(command);
+  const payload: Payload =
+    pin?.(based.payload as never, result as never) ?? based.payload;
+  const target = targetOf(command, payload);
+  const change: PendingChange = {
+    ...based,
+    ...footprintOf(command, changes),
+    id: newId(),
+    state: 'queued',
+    payload,
+    createdAt,
+    entityId: target.entityId ?? '',
+    label: await labelOf(records, target, changes),
+  };
+
+  const draft = await draftBeingTyped(reader, change);
+  if (draft) {
+    return joinEdits(local, draft, change, result as Order);
+  }
+  const {entityId} = change;
+  const aside = await readQueue(reader, {
+    entityId,
+    states: ['refused', 'waiting'],
+  });
+  const statements = current ? keepVersion(current) : [];
+  if (aside.length > 0) {
+    const editQueue = (queue: PendingChange[]): PendingChange[] =>
+      amidRefusals(queue, change);
+    await rebase(local, {...options, editQueue});
+  } else {
+    await local.write({
+      changes,
+      changesQueue: true,
+      statements: [...statements, ...keepShadows(changes), append(change)],
+    });
+  }
+  return result;
+}

@@ -1,0 +1,135 @@
+import {
+  admit,
+  commandNamed,
+  loadSubject,
+  type CommandName,
+  type Subject,
+} from '@erp/domain';
+import type {LocalDatabase} from '../database/local-database';
+import {inLanguage} from '../failure';
+import {conflictOf, type Conflict} from './conflict';
+import {basedOn} from './enqueue';
+import {
+  subjectCollectionOf,
+  type Payload,
+  type PendingChange,
+} from './pending-change';
+import {discard, release} from './queue-edits';
+import {readQueue} from './queue-table';
+import {rebase} from './rebase';
+import type {ReplayOptions} from './replay';
+import {align} from './rules';
+import {hasShadow} from './shadows';
+
+type Decision = (
+  queue: PendingChange[],
+  refused: PendingChange,
+) => PendingChange[];
+
+/** The changes that the server lacks, and the user's decisions about refused ones. */
+export class Outbox {
+  constructor(
+    private readonly local: LocalDatabase,
+    private readonly options: () => ReplayOptions,
+    private readonly onDecided: () => void,
+  ) {}
+
+  list(): Promise<PendingChange[]> {
+    return readQueue(this.local, {
+      states: ['queued', 'sending', 'refused', 'waiting'],
+    });
+  }
+
+  isPending(id: string): Promise<boolean> {
+    return hasShadow(this.local, id);
+  }
+
+  /** Null if the record is gone. */
+  async conflictOf(change: PendingChange): Promise<Conflict | null> {
+    const collection = subjectCollectionOf(change);
+    const {records} = this.local;
+    return conflictOf(
+      change,
+      collection && (await loadSubject(records, collection, change.entityId)),
+    );
+  }
+
+  /** For an input that `run` has just refused as out of date. */
+  async conflictOfInput(
+    name: CommandName,
+    input: unknown,
+  ): Promise<Conflict | null> {
+    const {role} = this.options().seat.actor;
+    const payload = admit(commandNamed(name), role, input) as Payload;
+    const {current, ...based} = await basedOn(this.local, name, payload);
+    return conflictOf(based, current);
+  }
+
+  /** `theirs` is the version that the user was shown; a still newer one conflicts again. */
+  keepMine(id: string, theirs: Subject): Promise<void> {
+    return this.decide(id, (queue, change) => {
+      const mine = {...change, base: change.base ?? theirs, adopts: true};
+      const merged = align(mine, theirs) ?? mine;
+      const own = queue.map(each =>
+        each.entityId === change.entityId && each.waitsFor?.includes(id)
+          ? {...each, adopts: true}
+          : each,
+      );
+      return release(own, id, requeued(merged));
+    });
+  }
+
+  /** Drops only this change. Those that waited for it each take their own chance. */
+  takeTheirs(id: string): Promise<void> {
+    return this.decide(id, queue => release(queue, id, null));
+  }
+
+  /** Sends it again, with corrected fields or `{override: true}` if given. */
+  retry(id: string, corrections: Payload = {}): Promise<void> {
+    return this.decide(id, (queue, change) => {
+      const payload = admit(
+        commandNamed(change.command),
+        this.options().seat.actor.role,
+        {...change.payload, ...corrections},
+      ) as Payload;
+      // What the user corrects here is their own edit, which later ones must not trip over.
+      const corrects = Object.keys(corrections).length > 0;
+      const own = queue.map(each =>
+        corrects &&
+        each.entityId === change.entityId &&
+        each.waitsFor?.includes(id)
+          ? {...each, adopts: true}
+          : each,
+      );
+      return release(own, id, requeued({...change, payload}));
+    });
+  }
+
+  /** Drops it, and the changes that wait for it. */
+  discard(id: string): Promise<void> {
+    return this.decide(id, queue => discard(queue, id));
+  }
+
+  private async decide(id: string, decision: Decision): Promise<void> {
+    const options = this.options();
+    const editQueue = (queue: PendingChange[]): PendingChange[] => {
+      const change = queue.find(each => each.id === id);
+      // Another tab may have decided already.
+      return change?.state === 'refused' ? decision(queue, change) : queue;
+    };
+    await inLanguage(options.language, () =>
+      this.local.exclusively(() => rebase(this.local, {...options, editQueue})),
+    );
+    this.onDecided();
+  }
+}
+
+function requeued(change: PendingChange): PendingChange {
+  return {...change, state: 'queued', refusal: undefined};
+}
+
+/** The input that puts my changes onto their version. */
+export function inputKeepingMine(conflict: Conflict): Payload {
+  const adopted = align({...conflict, adopts: true}, conflict.current);
+  return (adopted ?? conflict).payload;
+}

@@ -1,0 +1,63 @@
+// How refusals and the user's decisions rearrange the queue. Pure functions.
+import {partition} from 'es-toolkit';
+import type {FailureBody} from '../failure';
+import {Holdup, type PendingChange} from './pending-change';
+
+/** Sets a change aside, with the later ones that depend on it. */
+export function refuse(
+  queue: PendingChange[],
+  id: string,
+  refusal: FailureBody,
+): PendingChange[] {
+  const holdup = new Holdup();
+  return queue.map((change): PendingChange => {
+    if (change.id === id) {
+      holdup.add(change);
+      return {...change, state: 'refused', refusal};
+    }
+    const unsent = change.state === 'queued' || change.state === 'waiting';
+    if (!unsent || !holdup.holds(change)) {
+      return change;
+    }
+    holdup.add(change);
+    const waitsFor = [...(change.waitsFor ?? []), id];
+    return {...change, state: 'waiting', waitsFor};
+  });
+}
+
+export function dependentsOf(
+  queue: PendingChange[],
+  id: string,
+): PendingChange[] {
+  return queue.filter(change => change.waitsFor?.includes(id));
+}
+
+/**
+ * Lets a refused change's dependents go on, after its `successor` if it has
+ * one. They move to the end, since later changes were made without them.
+ */
+export function release(
+  queue: PendingChange[],
+  id: string,
+  successor: PendingChange | null,
+): PendingChange[] {
+  const [dependents, others] = partition(
+    queue.filter(change => change.id !== id),
+    change => change.waitsFor?.includes(id) ?? false,
+  );
+  const released = dependents.map((change): PendingChange => {
+    const waitsFor = change.waitsFor?.filter(each => each !== id) ?? [];
+    const adopts =
+      change.adopts ||
+      (successor?.adopts && successor.entityId === change.entityId);
+    const state = waitsFor.length > 0 ? 'waiting' : 'queued';
+    return {...change, state, waitsFor, adopts};
+  });
+  return [...others, ...(successor ? [successor] : []), ...released];
+}
+
+export function discard(queue: PendingChange[], id: string): PendingChange[] {
+  return queue.filter(
+    change => change.id !== id && !change.waitsFor?.includes(id),
+  );
+}

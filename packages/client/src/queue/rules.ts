@@ -1,0 +1,86 @@
+import {
+  commandNamed,
+  contentOf,
+  keepMine,
+  sameContent,
+  WorkingSet,
+  type Actor,
+  type Change,
+  type CommandName,
+  type Instant,
+  type RecordReader,
+  type Subject,
+  type Workspace,
+} from '@erp/domain';
+import {v7 as newId} from 'uuid';
+import {
+  isEdit,
+  subjectCollectionOf,
+  type Payload,
+  type PendingChange,
+} from './pending-change';
+
+export interface Seat {
+  workspace: Workspace;
+  actor: Actor;
+}
+
+/** Runs a command's rule in memory. Movements are left out: devices keep none. */
+export async function runRule(
+  base: RecordReader,
+  seat: Seat,
+  name: CommandName,
+  payload: Payload,
+  now: Instant,
+): Promise<{result: unknown; changes: Change[]}> {
+  const records = new WorkingSet(base);
+  const context = {...seat, records, now, newId, nextCount: () => null};
+  const result = await commandNamed(name).run(context, payload as never);
+  const changes = records.changes();
+  return {
+    result,
+    changes: changes.filter(change => change.collection !== 'movements'),
+  };
+}
+
+export type Based = Pick<
+  PendingChange,
+  'command' | 'payload' | 'entity' | 'base' | 'adopts'
+>;
+
+/**
+ * The change as it applies to the record's current version; null if someone
+ * else has changed the record. Contents decide, not version numbers: a
+ * colleague's edit can take the very number that this device predicted.
+ */
+export function align<Each extends Based>(
+  change: Each,
+  current: Subject,
+): Each | null {
+  const {base, payload} = change;
+  const collection = subjectCollectionOf(change);
+  if (!base || !collection) {
+    return change;
+  }
+  const unaltered = sameContent(collection, base, current);
+  if (unaltered && payload.baseVersion === current.version && !change.adopts) {
+    return change;
+  }
+  if (!unaltered && !change.adopts) {
+    return null;
+  }
+  const edit =
+    !unaltered && isEdit(change.command)
+      ? keepMine(
+          contentOf(collection, base),
+          payload,
+          contentOf(collection, current),
+        )
+      : payload;
+  return {
+    ...change,
+    payload: {...edit, baseVersion: current.version},
+    base: current,
+    adopts: false,
+  };
+}

@@ -1,0 +1,33 @@
+import type {Change, RecordState} from '@erp/domain';
+import {chunk} from 'es-toolkit';
+import type {Reader} from '../database/query';
+import type {Statement} from '../platform';
+
+const ROWS_PER_STATEMENT = 200;
+
+/** Keeps each record's `before`, unless an earlier change has kept the server's. */
+export function keepShadows(changes: Change[]): Statement[] {
+  return chunk(changes, ROWS_PER_STATEMENT).map(some => ({
+    sql: `insert or ignore into shadows (collection, id, data)
+      values ${some.map(() => '(?, ?, ?)').join(',')}`,
+    parameters: some.flatMap(({collection, id, before}) => [
+      collection,
+      id,
+      before && JSON.stringify(before),
+    ]),
+  }));
+}
+
+export async function readShadows({db}: Reader): Promise<RecordState[]> {
+  const rows = await db.selectFrom('shadows').selectAll().execute();
+  return rows.map(
+    ({collection, id, data}) =>
+      ({collection, id, record: JSON.parse(data ?? 'null')}) as RecordState,
+  );
+}
+
+/** Whether a change that the server has not confirmed shows in the record. */
+export async function hasShadow({db}: Reader, id: string): Promise<boolean> {
+  const query = db.selectFrom('shadows').select('id').where('id', '=', id);
+  return (await query.execute()).length > 0;
+}

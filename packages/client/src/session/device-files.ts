@@ -1,0 +1,22 @@
+import {v5 as uuidFromName} from 'uuid';
+import {LocalDatabase} from '../database/local-database';
+import type {Platform} from '../platform';
+import {countUnsent} from '../queue/queue-table';
+
+/** Cache and queue belong to one server, user and workspace, so each has its own file. */
+export function databaseName(
+  server: string,
+  userId: string,
+  workspaceId: string,
+): string {
+  const owner = `${server}/${userId}/${workspaceId}`;
+  return `${uuidFromName(owner, uuidFromName.URL)}.db`;
+}
+
+export async function unsentIn(
+  platform: Platform,
+  name: string,
+): Promise<number> {
+  const local = await LocalDatabase.open(platform, name, '');
+  return countUnsent(local).finally(() => local.close());
+}

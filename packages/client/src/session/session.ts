@@ -1,0 +1,286 @@
+import type {
+  JoinedWorkspace,
+  LoginInput,
+  Membership,
+  NewWorkspace,
+  RegisterInput,
+  ResetPasswordInput,
+  SignedIn,
+  User,
+  Workspace,
+} from '@erp/domain';
+import {noop, pick, sum} from 'es-toolkit';
+import {Remote} from '../api/remote';
+import {inLanguage} from '../failure';
+import {Observable} from '../observable';
+import type {Platform} from '../platform';
+import {WorkspaceStore} from '../workspace-store';
+import {callAuth, Credentials} from './credentials';
+import {databaseName, unsentIn} from './device-files';
+import {serverAddressOf} from './server-address';
+
+const MEMORY_KEY = 'session';
+const USER_TOPIC = 'user';
+
+export interface SessionState {
+  /** Signed out, signed in, or inside a workspace. */
+  stage: 'guest' | 'user' | 'member';
+  /** Empty on a phone that has not been given one. */
+  server: string;
+  user: User | null;
+  /** The user's workspaces, as last heard. */
+  workspaces: JoinedWorkspace[];
+  /** The open workspace. */
+  store: WorkspaceStore | null;
+  /** Whose sign-in has expired; their unsent changes wait for them. */
+  expired: {user: User; workspaceId: string | null} | null;
+  /** The name of the workspace that the user has just been removed from. */
+  removedFrom: string | null;
+}
+
+/** What lets the app open without a connection. It holds no secret. */
+type Memory = Pick<
+  SessionState,
+  'server' | 'user' | 'workspaces' | 'expired'
+> & {workspaceId: string | null};
+
+const SIGNED_OUT = {
+  stage: 'guest',
+  user: null,
+  workspaces: [],
+  store: null,
+  expired: null,
+  removedFrom: null,
+} satisfies Omit<SessionState, 'server'>;
+
+/** Who uses this device, on which server, and in which workspace. */
+export class Session {
+  readonly state: Observable<SessionState>;
+  private credentials: Credentials | null = null;
+  private stopListening = noop;
+
+  constructor(private readonly platform: Platform) {
+    const server = platform.fixedServer ?? '';
+    this.state = new Observable<SessionState>({...SIGNED_OUT, server});
+  }
+
+  /** Picks up where the device left off, without waiting for the network. */
+  async start(): Promise<void> {
+    this.stopListening = this.platform.tabs.listen(USER_TOPIC, userId => {
+      if (userId !== (this.state.get().user?.id ?? null)) {
+        void this.leave(SIGNED_OUT).then(() => this.recall());
+      }
+    });
+    await this.recall();
+  }
+
+  async stop(): Promise<void> {
+    this.stopListening();
+    await this.state.get().store?.close();
+  }
+
+  /** Calls that need no workspace. */
+  get remote(): Remote {
+    if (!this.credentials) {
+      throw new Error('Nobody is signed in.');
+    }
+    return new Remote(this.credentials);
+  }
+
+  /** A bad address is refused in the field `server`. */
+  readonly setServer = (typed: string): Promise<void> =>
+    inLanguage(this.platform.language(), async () => {
+      const server = this.platform.fixedServer ?? serverAddressOf(typed);
+      if (server !== this.state.get().server && !this.credentials) {
+        this.state.update({server, expired: null});
+        await this.remember();
+      }
+    });
+
+  readonly register = (input: RegisterInput): Promise<void> =>
+    this.signIn('register', input);
+
+  readonly login = (input: LoginInput): Promise<void> =>
+    this.signIn('login', input);
+
+  readonly requestReset = (email: string): Promise<void> =>
+    callAuth(this.platform, this.state.get().server, 'reset', {email});
+
+  readonly resetPassword = (input: ResetPasswordInput): Promise<void> =>
+    this.signIn('reset', input);
+
+  /** How many of the user's changes, in all workspaces, the server lacks. */
+  readonly countUnsent = async (): Promise<number> => {
+    const {store} = this.state.get();
+    const counts = [];
+    for (const name of this.databaseNames()) {
+      counts.push(
+        await (name === store?.name
+          ? store.countUnsent()
+          : unsentIn(this.platform, name)),
+      );
+    }
+    return sum(counts);
+  };
+
+  /** Erases the user's records here. Unsent changes wait for their next sign-in. */
+  readonly logout = async (): Promise<void> => {
+    const {server} = this.state.get();
+    const names = this.databaseNames();
+    const refreshToken = await this.credentials?.end();
+    await this.leave(SIGNED_OUT);
+    await this.remember();
+    await Promise.all([
+      callAuth(this.platform, server, 'logout', {refreshToken}).catch(noop),
+      this.erase(names),
+    ]);
+  };
+
+  readonly loadWorkspaces = async (): Promise<void> => {
+    const {remote} = this;
+    const {items} = await remote.call<{items: JoinedWorkspace[]}>(
+      'GET',
+      '/workspaces',
+    );
+    if (remote.credentials !== this.credentials) {
+      return;
+    }
+    const before = this.databaseNames();
+    const {store} = this.state.get();
+    const open = store?.access.get().workspace;
+    if (open && !items.some(({id}) => id === open.id)) {
+      await this.leave({stage: 'user', removedFrom: open.name});
+    }
+    this.state.update({workspaces: items});
+    await this.remember();
+    const after = this.databaseNames();
+    await this.erase(before.filter(name => !after.includes(name)));
+  };
+
+  readonly createWorkspace = async (input: NewWorkspace): Promise<void> => {
+    const {id} = await this.remote.call<Workspace>('POST', '/workspaces', {
+      body: input,
+    });
+    await this.loadWorkspaces();
+    await this.chooseWorkspace(id);
+  };
+
+  readonly joinWorkspace = async (inviteCode: string): Promise<void> => {
+    const {workspaceId} = await this.remote.call<Membership>(
+      'POST',
+      '/memberships/accept',
+      {body: {inviteCode}},
+    );
+    await this.loadWorkspaces();
+    await this.chooseWorkspace(workspaceId);
+  };
+
+  /** Null goes back to the picker. */
+  readonly chooseWorkspace = async (id: string | null): Promise<void> => {
+    const {server, user, workspaces, store: open} = this.state.get();
+    const workspace = workspaces.find(each => each.id === id);
+    if (!user || !workspace) {
+      await this.leave({stage: user ? 'user' : 'guest'});
+    } else if (open?.access.get().workspace.id !== id) {
+      const store = await WorkspaceStore.open({
+        platform: this.platform,
+        name: databaseName(server, user.id, workspace.id),
+        remote: new Remote(this.remote.credentials, workspace.id),
+        user,
+        workspace,
+        onForbidden: () => void this.loadWorkspaces().catch(noop),
+      });
+      this.state.update({stage: 'member', store, removedFrom: null});
+      await open?.close();
+    }
+    await this.remember();
+  };
+
+  private async signIn(route: string, input: object): Promise<void> {
+    const {server, expired} = this.state.get();
+    const answer: SignedIn = await callAuth(
+      this.platform,
+      server,
+      route,
+      input,
+    );
+    const {user} = answer;
+    const credentials = this.credentialsFor(server, user);
+    await credentials.keep(answer);
+    const {items: workspaces} = await new Remote(credentials).call<{
+      items: JoinedWorkspace[];
+    }>('GET', '/workspaces');
+    await this.leave({...SIGNED_OUT, user, workspaces});
+    this.credentials = credentials;
+    const wasIn = expired?.user.id === user.id ? expired.workspaceId : null;
+    const only = workspaces.length === 1 ? workspaces[0] : undefined;
+    await this.chooseWorkspace(only?.id ?? wasIn);
+  }
+
+  private credentialsFor(server: string, user: User): Credentials {
+    const credentials = new Credentials(this.platform, server, user.id, () => {
+      if (credentials === this.credentials) {
+        void this.expire(user);
+      }
+    });
+    return credentials;
+  }
+
+  private async expire(user: User): Promise<void> {
+    const expired = {user, workspaceId: this.openWorkspaceId()};
+    await this.credentials?.end();
+    await this.leave({...SIGNED_OUT, expired});
+    await this.remember();
+  }
+
+  private async leave(next: Partial<SessionState>): Promise<void> {
+    const {store} = this.state.get();
+    if (next.user === null) {
+      this.credentials = null;
+    }
+    this.state.update({...next, store: null});
+    await store?.close();
+  }
+
+  private async recall(): Promise<void> {
+    const stored = await this.platform.keystore.get(MEMORY_KEY);
+    if (!stored) {
+      return;
+    }
+    const {workspaceId, ...memory} = JSON.parse(stored) as Memory;
+    this.state.update(memory);
+    if (memory.user) {
+      this.credentials = this.credentialsFor(memory.server, memory.user);
+      await this.credentials.load();
+      await this.chooseWorkspace(workspaceId);
+    }
+  }
+
+  private async remember(): Promise<void> {
+    const memory: Memory = {
+      ...pick(this.state.get(), ['server', 'user', 'workspaces', 'expired']),
+      workspaceId: this.openWorkspaceId(),
+    };
+    await this.platform.keystore.set(MEMORY_KEY, JSON.stringify(memory));
+    this.platform.tabs.announce(USER_TOPIC, memory.user?.id ?? null);
+  }
+
+  private openWorkspaceId(): string | null {
+    return this.state.get().store?.access.get().workspace.id ?? null;
+  }
+
+  private databaseNames(): string[] {
+    const {server, user, workspaces} = this.state.get();
+    return user
+      ? workspaces.map(({id}) => databaseName(server, user.id, id))
+      : [];
+  }
+
+  private async erase(names: string[]): Promise<void> {
+    for (const name of names) {
+      if ((await unsentIn(this.platform, name)) === 0) {
+        await this.platform.databases.remove(name);
+      }
+    }
+  }
+}

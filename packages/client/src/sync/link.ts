@@ -1,0 +1,32 @@
+import {commandNamed, type CommandName} from '@erp/domain';
+import {omit} from 'es-toolkit';
+import type {Remote} from '../api/remote';
+import type {LocalDatabase} from '../database/local-database';
+import type {Payload} from '../queue/pending-change';
+import type {ReplayOptions} from '../queue/replay';
+
+/** The two ends of a sync. */
+export interface Link {
+  local: LocalDatabase;
+  remote: Remote;
+  options(): ReplayOptions;
+  isClosed(): boolean;
+}
+
+export function sendCommand(
+  remote: Remote,
+  name: CommandName,
+  payload: Payload,
+  idempotencyKey: string,
+): Promise<unknown> {
+  const {method, path} = commandNamed(name);
+  const inPath: string[] = [];
+  const url = path.replace(/:(\w+)/g, (_, field: string) => {
+    inPath.push(field);
+    return encodeURIComponent(String(payload[field]));
+  });
+  return remote.call(method, url, {
+    body: omit(payload, inPath),
+    headers: {'idempotency-key': idempotencyKey},
+  });
+}

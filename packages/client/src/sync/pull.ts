@@ -1,0 +1,100 @@
+import type {SyncPage} from '@erp/domain';
+import type {Reader} from '../database/query';
+import type {PendingChange} from '../queue/pending-change';
+import {release} from '../queue/queue-edits';
+import {oldestIn} from '../queue/queue-table';
+import {rebase} from '../queue/rebase';
+import type {Link} from './link';
+
+/** As many as fit in a URL that any proxy takes. */
+const MOST_KEYS = 80;
+const MOST_GATHERED = 10_000;
+
+export async function readPosition({
+  db,
+}: Reader): Promise<{cursor: string | null; isComplete: boolean}> {
+  const row = await db
+    .selectFrom('sync_position')
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  return {cursor: row.cursor, isComplete: row.is_complete === 1};
+}
+
+/** Changes whose effects the next page may hold. A refused one may have lost an earlier "yes". */
+async function keysToAsk(reader: Reader): Promise<string[]> {
+  const keys: string[] = [];
+  for (const state of ['sending', 'applied', 'refused'] as const) {
+    const changes = await oldestIn(reader, state, MOST_KEYS - keys.length);
+    keys.push(...changes.map(change => change.id));
+  }
+  return keys;
+}
+
+function withoutCovered(
+  queue: PendingChange[],
+  {appliedKeys, hasMore, reset}: SyncPage,
+): PendingChange[] {
+  const covered = new Set(appliedKeys);
+  const released = queue
+    .filter(({id, state}) => state === 'refused' && covered.has(id))
+    .reduce((rest, {id}) => release(rest, id, null), queue);
+  return released.flatMap(change => {
+    if (covered.has(change.id)) {
+      return [];
+    }
+    if (change.state !== 'applied') {
+      return change;
+    }
+    if (reset) {
+      // The backup may lack it, and sending it twice does no harm.
+      return {...change, state: 'sending' as const};
+    }
+    // It was acknowledged before this pull began, so the feed's end covers it.
+    return hasMore ? change : [];
+  });
+}
+
+/** Fetches the next changes and rebases on them. The caller holds the sync lock. */
+export async function pull(
+  {local, remote, options}: Link,
+  limit: number,
+): Promise<SyncPage> {
+  const {cursor, isComplete} = await readPosition(local);
+  const keys = (await keysToAsk(local)).join(',') || null;
+  const fetchAfter = (updatedSince: string | null): Promise<SyncPage> =>
+    remote.call('GET', '/sync', {query: {updatedSince, limit, keys}});
+
+  let page = await fetchAfter(cursor);
+  // Half of a command's effects under its own overlay would count twice.
+  while (
+    keys &&
+    isComplete &&
+    page.hasMore &&
+    !page.reset &&
+    page.changes.length < MOST_GATHERED
+  ) {
+    const next = await fetchAfter(page.cursor);
+    const earlier = next.reset ? [] : page.changes;
+    page = {...next, changes: [...earlier, ...next.changes]};
+  }
+
+  if (page.cursor !== cursor || keys || (!isComplete && !page.hasMore)) {
+    const complete = !page.hasMore || (isComplete && !page.reset);
+    await local.exclusively(() =>
+      rebase(local, {
+        ...options(),
+        isCurrent: !page.hasMore,
+        arrived: page.changes,
+        wipe: page.reset,
+        editQueue: queue => withoutCovered(queue, page),
+        statements: [
+          {
+            sql: 'update sync_position set cursor = ?, is_complete = ?',
+            parameters: [page.cursor, Number(complete)],
+          },
+        ],
+      }),
+    );
+  }
+  return page;
+}

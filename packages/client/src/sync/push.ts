@@ -1,0 +1,72 @@
+import type {Subject} from '@erp/domain';
+import {isFailure, type Failure} from '../failure';
+import type {PendingChange} from '../queue/pending-change';
+import {refuse} from '../queue/queue-edits';
+import {oldestIn, rewrite, setState} from '../queue/queue-table';
+import {rebase} from '../queue/rebase';
+import {align} from '../queue/rules';
+import {sendCommand, type Link} from './link';
+
+/** Notes on disk that the next change may reach the server, and that the last one did. */
+function takeNext(
+  {local}: Link,
+  applied: PendingChange | undefined,
+): Promise<PendingChange | undefined> {
+  return local.exclusively(async () => {
+    const [unanswered] = applied ? [] : await oldestIn(local, 'sending', 1);
+    const [next] = unanswered ? [] : await oldestIn(local, 'queued', 1);
+    const statements = [
+      ...(applied ? [setState(applied.id, 'applied')] : []),
+      ...(next ? [setState(next.id, 'sending')] : []),
+    ];
+    if (statements.length > 0) {
+      await local.write({statements, changesQueue: !!applied});
+    }
+    return unanswered ?? next;
+  });
+}
+
+async function setAside(
+  {local, options}: Link,
+  change: PendingChange,
+  {body, code, current}: Failure,
+): Promise<void> {
+  const aligned =
+    code === 'VERSION_CONFLICT' && align(change, current as Subject);
+  await local.exclusively(() =>
+    aligned && aligned !== change
+      ? local.write({statements: [rewrite({...aligned, state: 'queued'})]})
+      : rebase(local, {
+          ...options(),
+          isCurrent: false,
+          editQueue: queue =>
+            refuse(queue, change.id, {...body, current: undefined}),
+        }),
+  );
+}
+
+/** Sends the queue in order. Throws at the first change that got no verdict. */
+export async function push(link: Link): Promise<void> {
+  let change = await takeNext(link, undefined);
+  while (change && !link.isClosed()) {
+    const {command, payload, id} = change;
+    let applied: PendingChange | undefined = change;
+    try {
+      await sendCommand(link.remote, command, payload, id);
+    } catch (error) {
+      if (
+        !isFailure(error) ||
+        error.isPassing ||
+        error.code === 'UNAUTHENTICATED'
+      ) {
+        throw error;
+      }
+      // A reused key means that an earlier form of this change got through.
+      if (error.code !== 'IDEMPOTENCY_KEY_REUSED') {
+        await setAside(link, change, error);
+        applied = undefined;
+      }
+    }
+    change = await takeNext(link, applied);
+  }
+}

@@ -1,0 +1,194 @@
+import {noop} from 'es-toolkit';
+import {isFailure} from '../failure';
+import {Observable} from '../observable';
+import type {Platform} from '../platform';
+import {countByState} from '../queue/queue-table';
+import {Backoff} from './backoff';
+import type {Link} from './link';
+import {LiveStream} from './live';
+import {pull, readPosition} from './pull';
+import {push} from './push';
+
+const LARGEST_PAGE = 2000;
+const SMALLEST_PAGE = 50;
+/** Covers a live stream that has died without saying so. */
+const POLL_MS = 60_000;
+
+export interface SyncState {
+  /** False without a network, and when the server is out of reach. */
+  isOnline: boolean;
+  /** Changes on their way, or waiting for a connection. */
+  pending: number;
+  /** Changes that the server refused. */
+  needsAttention: number;
+  /** The first sync has finished, so that an empty list really is empty. */
+  isComplete: boolean;
+  /** From 0 to 1 while a sync takes several pages. */
+  progress: number | null;
+  /** Why the last sync failed, if not for the connection. */
+  error: string | null;
+}
+
+/** Keeps the device and the server in step: one round at a time, push and then pull. */
+export class Syncer {
+  readonly state = new Observable<SyncState>({
+    isOnline: true,
+    pending: 0,
+    needsAttention: 0,
+    isComplete: false,
+    progress: null,
+    error: null,
+  });
+  private readonly backoff = new Backoff();
+  private stops: Array<() => void> = [];
+  private running: Promise<unknown> = Promise.resolve();
+  private nextRound: Promise<void> | null = null;
+  private pageSize = LARGEST_PAGE;
+  private hasNetwork = true;
+  private isCounting = false;
+  private isCountStale = false;
+
+  constructor(
+    private readonly link: Link,
+    private readonly platform: Platform,
+    private readonly onForbidden: () => void,
+  ) {}
+
+  async start(): Promise<void> {
+    const recount = (): void => void this.recountSoon().catch(noop);
+    this.stops.push(this.link.local.changed.subscribe(recount));
+    await this.recount();
+    if (this.platform.manualSync) {
+      return;
+    }
+    const live = new LiveStream(this.link.remote, this.request);
+    const poll = setInterval(this.request, POLL_MS);
+    this.stops.push(
+      () => live.stop(),
+      () => clearInterval(poll),
+      this.platform.network.watch(isConnected => {
+        this.hasNetwork = isConnected;
+        live.stop();
+        if (isConnected) {
+          live.start();
+          this.request();
+        } else {
+          this.state.update({isOnline: false});
+        }
+      }),
+    );
+  }
+
+  stop(): void {
+    this.stops.splice(0).forEach(stop => stop());
+    this.backoff.reset();
+  }
+
+  /** Syncs in the background, as soon as it can. */
+  readonly request = (): void => {
+    if (!this.platform.manualSync && this.hasNetwork) {
+      this.sync().catch(noop);
+    }
+  };
+
+  /** Resolves after a round that began after this call. In a long sync that is one page. */
+  sync(): Promise<void> {
+    if (!this.nextRound) {
+      this.nextRound = this.running.then(() => {
+        this.nextRound = null;
+        return this.attempt();
+      });
+      this.running = this.nextRound.catch(noop);
+    }
+    return this.nextRound;
+  }
+
+  /** Syncs until the device has everything. */
+  async catchUp(): Promise<void> {
+    do {
+      await this.sync();
+    } while (this.state.get().progress !== null && !this.link.isClosed());
+  }
+
+  private async attempt(): Promise<void> {
+    if (this.link.isClosed()) {
+      return;
+    }
+    try {
+      const name = `sync ${this.link.local.name}`;
+      await this.platform.tabs.lock(name, () => this.round());
+      this.backoff.reset();
+    } catch (error) {
+      if (!this.link.isClosed()) {
+        this.noteFailure(error);
+      }
+      throw error;
+    }
+  }
+
+  private async round(): Promise<void> {
+    let stuck: unknown = null;
+    await push(this.link).catch((error: unknown) => {
+      // A change that the server chokes on must not keep colleagues' changes out.
+      if (!isFailure(error, 'SERVER_ERROR', 'TOO_MANY_REQUESTS')) {
+        throw error;
+      }
+      stuck = error;
+    });
+    const page = await pull(this.link, this.pageSize);
+    const progress = page.hasMore ? page.progress : null;
+    await this.recount();
+    this.state.update({isOnline: true, progress});
+    if (page.hasMore || page.reset) {
+      this.request();
+    }
+    if (stuck) {
+      throw stuck;
+    }
+    this.state.update({error: null});
+  }
+
+  private noteFailure(error: unknown): void {
+    const isUnreachable = isFailure(error) && error.isUnreachable;
+    this.state.update({
+      isOnline: !isUnreachable,
+      error: isUnreachable ? null : (error as Error).message,
+    });
+    if (isFailure(error, 'TIMEOUT')) {
+      this.pageSize = Math.max(SMALLEST_PAGE, Math.floor(this.pageSize / 4));
+    }
+    if (isFailure(error, 'FORBIDDEN')) {
+      this.onForbidden();
+    }
+    if (!this.platform.manualSync) {
+      this.backoff.schedule(this.request);
+    }
+  }
+
+  /** A burst of writes is counted once or twice, not once each. */
+  private async recountSoon(): Promise<void> {
+    this.isCountStale = true;
+    if (this.isCounting) {
+      return;
+    }
+    this.isCounting = true;
+    try {
+      while (this.isCountStale) {
+        this.isCountStale = false;
+        await this.recount();
+      }
+    } finally {
+      this.isCounting = false;
+    }
+  }
+
+  private async recount(): Promise<void> {
+    const {isComplete} = await readPosition(this.link.local);
+    const counts = await countByState(this.link.local);
+    this.state.update({
+      isComplete,
+      pending: counts.queued + counts.sending,
+      needsAttention: counts.refused,
+    });
+  }
+}
