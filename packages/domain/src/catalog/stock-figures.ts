@@ -1,4 +1,4 @@
-import {exact, sumOf, toQuantity, type Decimal} from '../core';
+import {exact, field, sumOf, toQuantity, type Decimal} from '../core';
 import {availableQty, isLowOnStock, type Item, type Variant} from './product';
 
 export interface StockFigures {
@@ -29,7 +29,20 @@ export function stockLevelOf(item: Item): StockLevel {
   return stockLevel(availableQty(item.variant), isLowOnStock(item));
 }
 
-export type AdjustmentKind = 'add' | 'remove' | 'count';
+export const ADJUSTMENT_KINDS = ['add', 'remove', 'count'] as const;
+export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
+
+/** An adjustment as a person states it. Only a count may be 0. */
+export const adjustmentForm = field.shape({
+  kind: field.choice(ADJUSTMENT_KINDS).required(),
+  figure: field
+    .stockLevel()
+    .required()
+    .when('kind', ([kind], figure) =>
+      kind === 'count' ? figure : field.quantity().required(),
+    ),
+  note: field.text(field.NOTE_LENGTH).required(),
+});
 
 export interface AdjustmentOutcome {
   /** The signed quantity to record. */

@@ -1,4 +1,7 @@
 import type {AppModule} from '../../shell';
+import {ProductFormScreen} from './screens/ProductFormScreen';
+import {ProductScreen} from './screens/ProductScreen';
+import {ProductsScreen} from './screens/ProductsScreen';
 import {en, tr} from './translations';
 
 export {OptionGrid, type OptionGridProps} from './components/OptionGrid';
@@ -26,19 +29,19 @@ export const catalogModule: AppModule = {
     Products: {
       path: 'products',
       title: 'catalog:titles.products',
-      component: () => null,
+      component: ProductsScreen,
       tab: {icon: 'tag-outline', activeIcon: 'tag'},
       detail: 'ProductDetail',
     },
     ProductDetail: {
       path: 'products/:id',
       title: 'catalog:titles.productDetail',
-      component: () => null,
+      component: ProductScreen,
     },
     ProductForm: {
       path: 'products/edit',
       title: 'catalog:titles.productForm',
-      component: () => null,
+      component: ProductFormScreen,
     },
     ProductImport: {
       path: 'products/import',

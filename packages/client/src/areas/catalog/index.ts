@@ -1,2 +1,3 @@
+export * from './product-queries';
 export * from './queries';
 export * from './tables';

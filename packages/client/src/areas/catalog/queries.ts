@@ -66,6 +66,20 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
   },
 };
 
+/** The length of the list with `lowStock`. */
+export const lowStockCount: LocalQuery<null, number> = {
+  name: 'lowStockCount',
+  reads: ['products', 'variants'],
+  async run({db}) {
+    const {count} = await db
+      .selectFrom('product_list')
+      .select(db.fn.countAll<number>().as('count'))
+      .where('is_low', '=', 1)
+      .executeTakeFirstOrThrow();
+    return count;
+  },
+};
+
 /** The items of those variant ids that exist, by variant id. */
 export const itemsById: LocalQuery<string[], Record<string, Item>> = {
   name: 'itemsById',

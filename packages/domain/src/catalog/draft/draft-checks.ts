@@ -1,4 +1,4 @@
-import {memoize} from 'es-toolkit';
+import {memoize, uniq} from 'es-toolkit';
 import type {Schema} from 'yup';
 import {
   codeKey,
@@ -90,8 +90,8 @@ function variantsLeftOut(draft: VariantDraft): Variant[] {
 
 export interface DraftClash extends Omit<CodeClash, 'path'> {
   code: string;
-  /** Another product has the code, not this one. */
-  elsewhere: boolean;
+  /** The name of the other product that has the code; absent if this one has it twice. */
+  ownerName?: string;
   /** Absent for the product's own SKU. */
   row?: DraftRow;
 }
@@ -117,10 +117,22 @@ async function clashesOf(
       ...(await variantsKeptOnDrop(records, leftOut)),
     ],
   });
+  const owners = await records.get(
+    'products',
+    uniq(clashes.map(clash => clash.productId)),
+  );
+  const names = new Map(owners.map(owner => [owner.id, owner.name]));
+  names.delete(id);
   return clashes.map(({path, kind, productId}) => {
     const at = Number(/\d+/.exec(path)?.[0] ?? -1);
     const code = variants[at]?.[kind] ?? sku;
-    return {kind, productId, code, elsewhere: productId !== id, row: rows[at]};
+    return {
+      kind,
+      productId,
+      code,
+      ownerName: names.get(productId),
+      row: rows[at],
+    };
   });
 }
 

@@ -31,7 +31,11 @@ export function useStockBadge(): (
   });
 }
 
-export function StockBadge({item}: {item: Item}): ReactElement {
+export function useItemBadge(): (item: Item) => BadgeProps {
   const badge = useStockBadge();
-  return <Badge {...badge(stockLevelOf(item), availableQty(item.variant))} />;
+  return item => badge(stockLevelOf(item), availableQty(item.variant));
+}
+
+export function StockBadge({item}: {item: Item}): ReactElement {
+  return <Badge {...useItemBadge()(item)} />;
 }

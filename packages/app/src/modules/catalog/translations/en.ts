@@ -58,6 +58,7 @@ export const en = {
     search: 'Search name, SKU or barcode',
     filter: 'Filter',
     new: 'New product',
+    add: 'Add a product',
     import: 'Import',
     importFile: 'Import from a file',
     empty: 'Add your first product',
@@ -100,9 +101,7 @@ export const en = {
     title: 'Stock movements',
     allVariants: 'All variants',
     empty: 'No stock has moved yet.',
-    offline: 'The history needs a connection.',
-    stale:
-      'As last seen. Newer movements will show once this device is in sync.',
+    stale: 'As of {{time}}. Newer movements need a connection.',
     balance: 'Balance {{qty}}',
     opening: 'Opening stock',
     adjustment: 'Adjustment',
@@ -120,6 +119,7 @@ export const en = {
     quantity: 'Quantity',
     counted: 'Counted quantity',
     reason: 'Reason',
+    usualReasons: 'Usual causes',
     reasons: {
       count: 'Stock count',
       received: 'Goods received',

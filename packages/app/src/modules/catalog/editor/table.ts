@@ -1,0 +1,45 @@
+import {makeStyles, radius, space} from '@erp/ui';
+import {useWindowDimensions} from 'react-native';
+
+const ROW_HEIGHT = 56;
+
+export function useRowHeight(): number {
+  return Math.ceil(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+}
+
+/** The columns that the variant table's head and rows share. */
+export const useTableStyles = makeStyles(palette => ({
+  row: {
+    justifyContent: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.surface,
+  },
+  bulk: {backgroundColor: palette.tones.primary.tint},
+  head: {
+    gap: space.xs,
+    paddingTop: space.md,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: palette.surface,
+  },
+  foot: {
+    height: radius.card,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    backgroundColor: palette.surface,
+  },
+  inset: {paddingHorizontal: space.md},
+  titles: {paddingLeft: 56, paddingRight: space.md},
+  label: {flex: 1, minWidth: 0, minHeight: 44, justifyContent: 'center'},
+  sku: {width: 190},
+  barcode: {width: 190},
+  price: {width: 88},
+  stock: {width: 64},
+  code: {paddingHorizontal: space.sm, fontSize: 14},
+  figure: {paddingHorizontal: space.sm, textAlign: 'right'},
+  invalid: {borderColor: palette.tones.error.solid},
+  fault: {paddingLeft: 52, paddingBottom: space.xs},
+}));

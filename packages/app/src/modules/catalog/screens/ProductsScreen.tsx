@@ -1,0 +1,174 @@
+import {codeOwner, lowStockCount, productList} from '@erp/client';
+import {
+  ChipRow,
+  Fab,
+  HeaderPanel,
+  Screen,
+  SearchField,
+  useIsWide,
+  type EmptyStateProps,
+} from '@erp/ui';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {
+  showFailure,
+  useLocalQuery,
+  useStore,
+  useWorkspace,
+} from '../../../data';
+import {ScanSheet, useFormat, useT} from '../../../shared';
+import {
+  useAppNavigation,
+  useHeader,
+  useSelectedId,
+  type ScreenProps,
+} from '../../../shell';
+import {ProductList} from '../list/ProductList';
+import {UnknownCode} from '../list/UnknownCode';
+
+/** Typed text that could be a barcode, rather than a word that was searched for. */
+const CODE_LIKE = /^(?=.*\d)\S{4,}$/;
+
+export function ProductsScreen({
+  params: {filter},
+}: ScreenProps<'Products'>): ReactElement {
+  const t = useT('catalog');
+  const format = useFormat();
+  const wide = useIsWide();
+  const {navigate, setParams} = useAppNavigation();
+  const mayEdit = useWorkspace().may('editProducts');
+  const store = useStore();
+  const lowCount = useLocalQuery(lowStockCount, null).data;
+  const [search, setSearch] = useState('');
+  const [scanning, setScanning] = useState(false);
+  const [unknownCode, setUnknownCode] = useState<string>();
+
+  // Opened from elsewhere, such as the dashboard's card, the list shows all that was counted there.
+  const chosenHere = useRef(filter);
+  useEffect(() => {
+    if (filter !== chosenHere.current) setSearch('');
+    chosenHere.current = filter;
+  }, [filter]);
+
+  const create = (): void => navigate('ProductForm');
+  const importFile = (): void => navigate('ProductImport');
+  const open = useCallback(
+    (id: string) => navigate('ProductDetail', {id}),
+    [navigate],
+  );
+
+  useHeader({
+    actions: [
+      mayEdit && {
+        icon: 'file-import-outline',
+        label: t('list.import'),
+        onPress: importFile,
+      },
+    ],
+  });
+
+  async function isStrayCode(typed: string): Promise<boolean> {
+    const firstMatch = {search: typed, limit: 1, offset: 0};
+    return (
+      CODE_LIKE.test(typed) &&
+      (await store.read(productList, firstMatch)).length === 0
+    );
+  }
+
+  /** A scanner types its code and presses Enter, so the field is emptied for the next one. */
+  async function follow(code: string, isScanned: boolean): Promise<void> {
+    try {
+      const owner = await store.read(codeOwner, code);
+      if (owner) {
+        const {productId: id, variantId} = owner;
+        navigate('ProductDetail', {id, variantId});
+      } else if (isScanned || (await isStrayCode(code))) setUnknownCode(code);
+      else return;
+      setSearch(typed => typed.replace(code, '').trim());
+    } catch (error) {
+      showFailure(error);
+    }
+  }
+
+  const empty: Record<NonNullable<typeof filter> | 'all', EmptyStateProps> = {
+    low: {icon: 'check', tone: 'success', message: t('list.noneLow')},
+    archived: {icon: 'archive-outline', message: t('list.noneArchived')},
+    all: mayEdit
+      ? {
+          icon: 'tag-outline',
+          message: t('list.empty'),
+          detail: t('list.emptyDetail'),
+          action: {icon: 'plus', label: t('list.add'), onPress: create},
+          secondaryAction: {label: t('list.importFile'), onPress: importFile},
+        }
+      : {icon: 'tag-outline', message: t('list.emptyReadOnly')},
+  };
+
+  return (
+    <Screen>
+      <HeaderPanel>
+        <SearchField
+          autoFocus={wide}
+          label={t('list.search')}
+          value={search}
+          onChangeText={setSearch}
+          onSubmit={typed => typed.trim() && void follow(typed.trim(), false)}
+          onScan={() => setScanning(true)}
+        />
+        <ChipRow
+          label={t('list.filter')}
+          value={filter}
+          options={[
+            {value: undefined, label: t('common:all')},
+            {
+              value: 'low' as const,
+              label: t('stock.low'),
+              tone: 'caution',
+              count: lowCount ? format.quantity(lowCount) : undefined,
+            },
+            {
+              value: 'archived' as const,
+              label: t('common:archived'),
+              tone: 'neutral',
+            },
+          ]}
+          onChange={next => {
+            chosenHere.current = next;
+            setParams<'Products'>({filter: next});
+          }}
+        />
+      </HeaderPanel>
+      <ProductList
+        key={filter}
+        filter={{
+          search,
+          lowStock: filter === 'low',
+          archived: filter === 'archived',
+        }}
+        empty={empty[filter ?? 'all'] ?? empty.all}
+        selectedId={useSelectedId()}
+        onPress={open}
+      />
+      {mayEdit && <Fab label={t('list.new')} onPress={create} />}
+      <ScanSheet
+        visible={scanning}
+        onClose={() => setScanning(false)}
+        onScan={code => {
+          setScanning(false);
+          void follow(code, true);
+        }}
+      />
+      {unknownCode !== undefined && (
+        <UnknownCode
+          code={unknownCode}
+          onClose={() => setUnknownCode(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
