@@ -13,6 +13,7 @@ import {
 import {createContact, deleteContact, updateContact} from './contacts';
 import type {Command} from './core';
 import {clearOrderFlag, mapOrderLine} from './integrations';
+import {saveEInvoiceProfile, sendEInvoice} from './integrations';
 import {
   cancelInvoice,
   createInvoice,
@@ -57,6 +58,8 @@ export const COMMANDS = {
   cancelInvoice,
   recordPayment,
   voidPayment,
+  saveEInvoiceProfile,
+  sendEInvoice,
 };
 
 export type CommandName = keyof typeof COMMANDS;

@@ -65,6 +65,13 @@ export const E_INVOICE_PROBLEMS: Record<EInvoiceProblem, Wording> = {
   },
 };
 
+/** What the provider said of the problem, if it said anything. */
+export function providerWordsOf({eProblem, eMessage}: Invoice): string | null {
+  return eProblem && eMessage !== E_INVOICE_PROBLEMS[eProblem].en
+    ? eMessage
+    : null;
+}
+
 export interface EInvoiceNews {
   problem?: EInvoiceProblem;
   /** The provider's own words. */

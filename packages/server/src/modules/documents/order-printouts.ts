@@ -27,10 +27,10 @@ export interface OrderSource {
 
 export async function loadOrderSource(
   records: RecordReader,
-  workspace: Workspace,
   orderId: string,
 ): Promise<OrderSource> {
   const order = await load(records, 'orders', orderId);
+  const workspace = await load(records, 'workspaces', order.workspaceId);
   return {
     order,
     workspace,

@@ -1,4 +1,8 @@
-import type {EDocument, EInvoiceProblem} from '@erp/domain';
+import type {
+  EDocument,
+  EInvoiceProblem,
+  InvoiceWithEDocument,
+} from '@erp/domain';
 
 export interface DocumentKey extends Pick<EDocument, 'type' | 'scenario'> {
   uuid: string;
@@ -30,5 +34,24 @@ export class GatewayError extends Error {
     options?: ErrorOptions,
   ) {
     super(detail || problem, options);
+  }
+}
+
+export function keyOf({eDocument, eUuid}: InvoiceWithEDocument): DocumentKey {
+  return {type: eDocument.type, scenario: eDocument.scenario, uuid: eUuid};
+}
+
+/** The gateway's failure as a value, or null for success. Any other error stays one. */
+export async function failureIn(
+  work: Promise<unknown>,
+): Promise<GatewayError | null> {
+  try {
+    await work;
+    return null;
+  } catch (error) {
+    if (error instanceof GatewayError) {
+      return error;
+    }
+    throw error;
   }
 }

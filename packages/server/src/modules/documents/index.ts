@@ -1,0 +1,69 @@
+import {load} from '@erp/domain';
+import {
+  idSchema,
+  memberRoute,
+  nameFile,
+  type MemberCall,
+  type ModuleFactory,
+  type Route,
+} from '../../platform';
+import {invoicePrintout} from './invoice-printout';
+import {
+  deliveryNotePrintout,
+  loadOrderSource,
+  orderPrintout,
+} from './order-printouts';
+import {PdfPrinter} from './pdf-printer';
+import type {Printout} from './printout';
+
+export const documents: ModuleFactory = () => {
+  const printer = new PdfPrinter();
+
+  function pdfRoute(
+    path: string,
+    summary: string,
+    describe: (call: MemberCall<{id: string}>) => Promise<Printout>,
+  ): Route {
+    return memberRoute({
+      method: 'GET',
+      path,
+      summary,
+      schema: idSchema,
+      produces: 'application/pdf',
+      async handle(call) {
+        const printout = await describe(call);
+        const pdf = await printer.print(printout);
+        nameFile(call.reply, `${printout.fileName}.pdf`);
+        return pdf;
+      },
+    });
+  }
+
+  return {
+    name: 'documents',
+    routes: [
+      pdfRoute(
+        '/invoices/:id/pdf',
+        'The invoice as a PDF',
+        async ({records, input, language}) =>
+          invoicePrintout(await load(records, 'invoices', input.id), language),
+      ),
+      pdfRoute(
+        '/orders/:id/pdf',
+        'The order as a PDF: a quotation while it is a draft',
+        async ({records, input, language}) =>
+          orderPrintout(await loadOrderSource(records, input.id), language),
+      ),
+      pdfRoute(
+        '/orders/:id/delivery-note',
+        "The order's delivery note as a PDF, without prices",
+        async ({records, input, language}) =>
+          deliveryNotePrintout(
+            await loadOrderSource(records, input.id),
+            language,
+          ),
+      ),
+    ],
+    attach: api => api.addHook('onClose', () => printer.close()),
+  };
+};

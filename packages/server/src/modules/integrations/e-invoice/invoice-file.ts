@@ -1,0 +1,108 @@
+import {
+  ANONYMOUS_TAX_NUMBER,
+  load,
+  withEInvoiceNews,
+  type Invoice,
+} from '@erp/domain';
+import {SqlRecords} from '@erp/store';
+import {systemActor, type Platform, type WriteUnit} from '../../../platform';
+import {GatewayError, type EInvoiceGateway} from './gateway';
+import {nilveraGateway} from './nilvera';
+
+export const API_KEY_REF = 'e-invoice';
+
+export interface InvoiceRef {
+  workspaceId: string;
+  invoiceId: string;
+}
+
+/** One invoice and its workspace's gateway, for work that happens outside the write lock. */
+export class InvoiceFile {
+  constructor(
+    private readonly platform: Platform,
+    private readonly ref: InvoiceRef,
+  ) {}
+
+  now(): number {
+    return this.platform.clock().getTime();
+  }
+
+  read(): Promise<Invoice> {
+    const {workspaceId, invoiceId} = this.ref;
+    const records = new SqlRecords(this.platform.database.reader, workspaceId);
+    return load(records, 'invoices', invoiceId);
+  }
+
+  /** `work` gets the invoice as it stands under the lock. */
+  change<Result>(
+    work: (unit: WriteUnit, invoice: Invoice) => Result | Promise<Result>,
+  ): Promise<Result> {
+    const {workspaceId, invoiceId} = this.ref;
+    return this.platform.writer.write(
+      {workspaceId, actor: systemActor('e-Arşiv')},
+      async unit => work(unit, await load(unit.records, 'invoices', invoiceId)),
+    );
+  }
+
+  /** Shows what holds the work up, without moving the status. */
+  async noteProblem(
+    seen: Invoice,
+    {problem, detail}: GatewayError,
+  ): Promise<void> {
+    if (seen.eProblem !== problem) {
+      await this.change((unit, invoice) =>
+        unit.records.put(
+          'invoices',
+          withEInvoiceNews(invoice, {problem, detail}),
+        ),
+      );
+    }
+  }
+
+  async gateway(): Promise<EInvoiceGateway> {
+    const {settings, credentials} = this.platform;
+    if (!settings.eInvoiceUrl) {
+      throw new GatewayError('unreachable', 'EINVOICE_URL is not set');
+    }
+    const apiKey = await credentials.read<string>(
+      this.ref.workspaceId,
+      API_KEY_REF,
+    );
+    if (!apiKey) {
+      throw new GatewayError('unauthorised');
+    }
+    return nilveraGateway(settings.eInvoiceUrl, apiKey);
+  }
+
+  /** The buyer's e-Fatura mailbox; null if the buyer gets an e-Arşiv invoice. */
+  async buyerAlias({party}: Invoice): Promise<string | null> {
+    return party.taxNumber && party.taxNumber !== ANONYMOUS_TAX_NUMBER
+      ? (await this.gateway()).aliasOf(party.taxNumber)
+      : null;
+  }
+
+  /** The invoice once it passes the test, or as it stands when the time is up. */
+  async waitFor(
+    isDone: (invoice: Invoice) => boolean,
+    limitMs: number,
+  ): Promise<Invoice> {
+    const limit = AbortSignal.timeout(limitMs);
+    let wake = (): void => {};
+    const stop = this.platform.signals.listen(this.ref.workspaceId, () =>
+      wake(),
+    );
+    limit.addEventListener('abort', () => wake());
+    try {
+      for (;;) {
+        const changed = new Promise<void>(resolve => (wake = resolve));
+        const invoice = await this.read();
+        if (isDone(invoice) || limit.aborted) {
+          return invoice;
+        }
+        await changed;
+      }
+    } finally {
+      stop();
+    }
+  }
+}
