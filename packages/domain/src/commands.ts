@@ -12,8 +12,12 @@ import {
 } from './catalog';
 import {createContact, deleteContact, updateContact} from './contacts';
 import type {Command} from './core';
-import {clearOrderFlag, mapOrderLine} from './integrations';
-import {saveEInvoiceProfile, sendEInvoice} from './integrations';
+import {
+  clearOrderFlag,
+  mapOrderLine,
+  saveEInvoiceProfile,
+  sendEInvoice,
+} from './integrations';
 import {
   cancelInvoice,
   createInvoice,

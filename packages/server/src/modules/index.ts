@@ -2,7 +2,8 @@ import type {ModuleFactory} from '../platform';
 import {accounts} from './accounts';
 import {catalog} from './catalog';
 import {contacts} from './contacts';
-import {marketplaces} from './integrations';
+import {documents} from './documents';
+import {eInvoices, marketplaces} from './integrations';
 import {invoices} from './invoices';
 import {orders} from './orders';
 import {reports} from './reports';
@@ -16,5 +17,7 @@ export const MODULES: ModuleFactory[] = [
   invoices,
   marketplaces,
   reports,
+  documents,
+  eInvoices,
   sync,
 ];

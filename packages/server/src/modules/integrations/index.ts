@@ -1,1 +1,2 @@
 export {marketplaces} from './marketplaces';
+export {cancellationOutcome, eInvoices} from './e-invoice';

@@ -6,6 +6,7 @@ import {
   voidPayment,
 } from '@erp/domain';
 import {commandRoute, readRoutes, type ModuleFactory} from '../../platform';
+import {cancellationOutcome} from '../integrations';
 
 export const invoices: ModuleFactory = platform => ({
   name: 'invoices',
@@ -13,7 +14,14 @@ export const invoices: ModuleFactory = platform => ({
     ...readRoutes(platform, '/invoices', 'invoices'),
     commandRoute(createInvoice),
     commandRoute(issueInvoice),
-    commandRoute(cancelInvoice),
+    commandRoute(cancelInvoice, {
+      async handle(call) {
+        const asked = await call.write(unit =>
+          cancelInvoice.run(unit, call.input),
+        );
+        return cancellationOutcome(platform, call, asked);
+      },
+    }),
     commandRoute(recordPayment),
     commandRoute(voidPayment),
   ],

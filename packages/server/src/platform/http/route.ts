@@ -80,3 +80,8 @@ export function takesQuery(route: Route): boolean {
 export function namesWorkspace(route: Route): boolean {
   return route.path.startsWith('/workspaces/:id');
 }
+
+/** Gives the answer a file name, which must be of our own making and in ASCII. */
+export function nameFile(reply: FastifyReply, name: string): void {
+  reply.header('content-disposition', `attachment; filename="${name}"`);
+}

@@ -11,13 +11,13 @@ import type {InvoiceFile} from './invoice-file';
 import {ublOf} from './ubl';
 
 const SECOND_MS = 1000;
-const RESEND_DELAYS_MS = [SECOND_MS, 3 * SECOND_MS];
+const RESEND_DELAYS_MS = [0.5 * SECOND_MS, 2.5 * SECOND_MS];
 const CLOSE_WATCH_MS = 600 * SECOND_MS;
 
 /** How long until the next question, for a document sent so long ago. */
 export function pollDelayMs(ageMs: number): number {
   return ageMs < CLOSE_WATCH_MS
-    ? clamp(ageMs / 2, SECOND_MS, 15 * SECOND_MS)
+    ? clamp(ageMs / 2, 0.5 * SECOND_MS, 15 * SECOND_MS)
     : Math.min(ageMs / 10, 3600 * SECOND_MS);
 }
 
@@ -62,7 +62,7 @@ export async function send(
     await file.change((unit, invoice) =>
       moveEInvoice(unit, invoice, 'sent', {document: {sentAt: unit.now}}),
     );
-    return pollDelayMs(0);
+    return 0;
   }
   const {problem, detail} = failure;
   if (problem === 'unreachable' && attempt < RESEND_DELAYS_MS.length) {

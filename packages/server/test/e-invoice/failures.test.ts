@@ -1,0 +1,259 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {fileURLToPath} from 'node:url';
+import {describe, expect, onTestFinished, test} from 'vitest';
+import {nilveraGateway} from '../../src/modules/integrations/e-invoice/nilvera';
+import {
+  COMPANY,
+  eventually,
+  invoiceTo,
+  PERSON,
+  PROFILE,
+  sceneForFile,
+  send,
+  sendUntil,
+  tryCancel,
+  until,
+} from './scene';
+
+const scene = sceneForFile();
+const heldUuids = () => [...scene.gateway.documents.keys()];
+
+describe('a send that goes wrong', () => {
+  test.each([
+    'loseReply',
+    'drop',
+    {status: 502},
+    {status: 429},
+    {status: 200},
+  ] as const)(
+    'once, with %j, is repeated and makes one document',
+    async fault => {
+      scene.gateway.fail('send', fault, 1);
+      const api = await scene.seller();
+      const invoice = await sendUntil(
+        api,
+        await invoiceTo(api, COMPANY),
+        'accepted',
+      );
+      expect(heldUuids()).toEqual([invoice.eUuid]);
+      expect(invoice.eDocument.number).toMatch(/000000001$/);
+    },
+  );
+
+  test('every time is failed and of unknown fate, and Retry keeps its UUID and number', async () => {
+    scene.gateway.fail('send', 'loseReply');
+    const api = await scene.seller();
+    const failed = await sendUntil(api, await invoiceTo(api, PERSON), 'failed');
+    expect((await tryCancel(api, failed)).body.message).toMatch(
+      /may have reached/,
+    );
+
+    scene.gateway.faults.clear();
+    expect(await sendUntil(api, failed, 'accepted')).toMatchObject({
+      eUuid: failed.eUuid,
+      eDocument: {number: failed.eDocument.number},
+      eMessage: null,
+    });
+    expect(heldUuids()).toEqual([failed.eUuid]);
+  });
+
+  test('is not rejected for the refusal of a repeat, when the first upload arrived', async () => {
+    scene.gateway.fail('send', 'loseReply');
+    const api = await scene.seller();
+    const invoice = await send(api, await invoiceTo(api, PERSON));
+    await eventually(() => expect(heldUuids()).toHaveLength(1));
+    scene.gateway.fail('send', {status: 409, code: 1004});
+    await until(api, invoice, {eStatus: 'accepted'});
+  });
+
+  test.each([
+    [{status: 422, code: 2015}, 'rejected', 'refused'],
+    [{status: 409, code: 1004}, 'rejected', 'refused'],
+    [{status: 422, code: 2000}, 'failed', 'account'],
+    [{status: 404, code: 3009}, 'failed', 'account'],
+    [{status: 403, code: 1}, 'failed', 'unauthorised'],
+  ])(
+    'with %j is %s, and the invoice can be cancelled',
+    async (fault, eStatus, eProblem) => {
+      scene.gateway.fail('send', {
+        ...fault,
+        description: `Hata ${PROFILE.apiKey}`,
+      });
+      const api = await scene.seller();
+      const invoice = await sendUntil(
+        api,
+        await invoiceTo(api, COMPANY),
+        eStatus,
+      );
+      expect(invoice).toMatchObject({eProblem, eMessage: 'Hata …'});
+      expect((await tryCancel(api, invoice)).status).toBe(200);
+    },
+  );
+
+  test('for a wrong API key takes no number, and goes through with the right one', async () => {
+    const api = await scene.seller({apiKey: 'wrong'});
+    const failed = await sendUntil(
+      api,
+      await invoiceTo(api, COMPANY),
+      'failed',
+    );
+    expect(failed).toMatchObject({eProblem: 'unauthorised', eDocument: null});
+    await api.put('/einvoice-profile', PROFILE);
+    await sendUntil(api, failed, 'accepted');
+  });
+
+  test("at the lookup never guesses the buyer's registration", async () => {
+    scene.gateway.fail('lookup', {status: 404});
+    const api = await scene.seller();
+    const failed = await sendUntil(
+      api,
+      await invoiceTo(api, COMPANY),
+      'failed',
+    );
+    expect(failed.eDocument).toBeNull();
+    expect(scene.gateway.calls).not.toContain('send');
+  });
+
+  test('between the tax authority and the buyer can be sent again', async () => {
+    scene.gateway.verdict = 'undelivered';
+    const api = await scene.seller();
+    const failed = await sendUntil(
+      api,
+      await invoiceTo(api, COMPANY),
+      'failed',
+    );
+    scene.gateway.verdict = 'accepted';
+    await sendUntil(api, failed, 'accepted');
+    expect(heldUuids()).toEqual([failed.eUuid]);
+  });
+
+  test('only in its status calls stays sent until they answer', async () => {
+    scene.gateway.fail('status', {status: 401});
+    const api = await scene.seller();
+    const invoice = await send(api, await invoiceTo(api, PERSON));
+    await until(api, invoice, {eStatus: 'sent', eProblem: 'unauthorised'});
+    scene.gateway.faults.clear();
+    await until(api, invoice, {eStatus: 'accepted', eProblem: null});
+  });
+
+  test('by never being answered times out', async () => {
+    scene.gateway.fail('lookup', 'stall');
+    const gateway = nilveraGateway(scene.gateway.url, PROFILE.apiKey, 50);
+    await expect(gateway.aliasOf(COMPANY.taxNumber)).rejects.toMatchObject({
+      problem: 'unreachable',
+    });
+  });
+
+  test(
+    'because the server is killed in mid-upload ends with one document',
+    {timeout: 150_000},
+    async () => {
+      const {server, gateway} = scene;
+      const api = await scene.seller();
+      const invoice = await invoiceTo(api, COMPANY);
+      await server.running.close();
+      const cli = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
+      const doomed = spawn(
+        process.execPath,
+        ['--import', 'tsx', cli, 'serve'],
+        {env: server.env, stdio: 'ignore'},
+      );
+      onTestFinished(() => void doomed.kill('SIGKILL'));
+      await eventually(() => api.get('/health'));
+
+      gateway.fail('send', 'stall', 1);
+      const {eUuid} = await send(api, invoice);
+      await eventually(() => expect(heldUuids()).toEqual([eUuid]));
+      doomed.kill('SIGKILL');
+      await once(doomed, 'close');
+
+      await server.start();
+      const accepted = await until(api, invoice, {eStatus: 'accepted'});
+      expect(heldUuids()).toEqual([eUuid]);
+      expect(accepted.eDocument.number).toBe(
+        gateway.documents.get(eUuid)!.number,
+      );
+    },
+  );
+});
+
+describe('cancelling an accepted', () => {
+  async function accepted(buyer: object) {
+    const api = await scene.seller();
+    const invoice = await sendUntil(
+      api,
+      await invoiceTo(api, buyer),
+      'accepted',
+    );
+    return {api, invoice, held: scene.gateway.documents.get(invoice.eUuid)!};
+  }
+
+  test('e-Fatura is refused', async () => {
+    const {api, invoice} = await accepted(COMPANY);
+    expect(await tryCancel(api, invoice)).toMatchObject({
+      status: 422,
+      body: {code: 'WRONG_STATE'},
+    });
+  });
+
+  test.each([0, 1])(
+    'e-Arşiv invoice happens at the provider, then here (%i replies lost)',
+    async lost => {
+      const {api, invoice, held} = await accepted(PERSON);
+      scene.gateway.fail('cancel', 'loseReply', lost);
+      expect(await tryCancel(api, invoice)).toMatchObject({
+        status: 200,
+        body: {status: 'cancelled', eDocument: {cancellation: 'done'}},
+      });
+      expect(held.cancelled).toBe(true);
+      expect((await api.get(`/orders/${invoice.orderId}`)).status).toBe(
+        'shipped',
+      );
+    },
+  );
+
+  test('e-Arşiv invoice that the provider refuses leaves it standing', async () => {
+    const {api, invoice} = await accepted(PERSON);
+    scene.gateway.fail('cancel', {
+      status: 400,
+      code: 400,
+      description: 'Süre doldu',
+    });
+    const {status, body} = await tryCancel(api, invoice);
+    expect([status, body.message]).toEqual([
+      422,
+      expect.stringContaining('Süre doldu'),
+    ]);
+    const paid = await api.post(`/invoices/${invoice.id}/payments`, {
+      amount: 324,
+      method: 'cash',
+    });
+    expect(paid).toMatchObject({status: 'paid', eStatus: 'accepted'});
+  });
+
+  test('e-Arşiv invoice waits for a provider that is down, and takes no payment meanwhile', async () => {
+    const {api, invoice, held} = await accepted(PERSON);
+    scene.gateway.fail('cancel', {status: 503});
+    expect(await tryCancel(api, invoice)).toMatchObject({
+      status: 202,
+      body: {status: 'issued'},
+    });
+    await expect(
+      api.post(`/invoices/${invoice.id}/payments`, {amount: 1, method: 'cash'}),
+    ).rejects.toThrow(/being cancelled/);
+    scene.gateway.faults.clear();
+    await until(api, invoice, {status: 'cancelled'});
+    expect(held.cancelled).toBe(true);
+  });
+
+  test('e-Arşiv invoice with a payment never reaches the provider', async () => {
+    const {api, invoice} = await accepted(PERSON);
+    await api.post(`/invoices/${invoice.id}/payments`, {
+      amount: 1,
+      method: 'cash',
+    });
+    expect((await tryCancel(api, invoice)).status).toBe(422);
+    expect(scene.gateway.calls).not.toContain('cancel');
+  });
+});
