@@ -17,7 +17,7 @@ export interface LocalQuery<Args, Result> {
   /** Unique among all queries. */
   name: string;
   /** It runs again when one of these changes. */
-  reads: readonly Collection[];
+  reads: ReadonlyArray<Collection | 'queue'>;
   run(reader: Reader, args: Args): Promise<Result>;
 }
 

@@ -1,3 +1,4 @@
+export * from './assortment';
 export * from './edit-order';
 export * from './margin';
 export * from './marketplace-details';

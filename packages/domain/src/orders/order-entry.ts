@@ -4,7 +4,8 @@ import {groupBy, isEqual, omit} from 'es-toolkit';
 import type {Item} from '../catalog';
 import {
   exact,
-  Refusal,
+  field,
+  fieldErrorsOf,
   sumOf,
   toAmount,
   toQuantity,
@@ -65,12 +66,12 @@ export interface EntryInput {
   lines: OrderLineInput[];
 }
 
-/** What saving the entry sends. */
-export function toEntryInput(entry: OrderEntry): EntryInput {
+/** What saving the entry sends. A stored order gives the same if nothing differs. */
+export function toEntryInput(entry: OrderEntry | Order): EntryInput {
   return {
     contactId: entry.contactId ?? undefined,
     date: entry.date,
-    note: entry.note.trim() || null,
+    note: entry.note?.trim() || null,
     lines: entry.lines.map(toLineInput),
   };
 }
@@ -82,17 +83,22 @@ export function typeInto(
   text: string,
 ): EntryLine {
   const typed = {...line.typed, [name]: text};
-  try {
-    const meant = name === 'discountPct' ? text || '0' : text;
-    const good = {...line, ...validate(orderLineSchema, {[name]: meant})};
-    const faults = omit(line.faults, [name]);
-    return {...good, typed, faults, lineNet: lineNetOf(good)};
-  } catch (error) {
-    if (!(error instanceof Refusal)) {
-      throw error;
-    }
-    return {...line, typed, faults: {...line.faults, ...error.fields}};
+  const input = {[name]: name === 'discountPct' ? text || '0' : text};
+  const fault = fieldErrorsOf(orderLineSchema, input)[name];
+  if (fault) {
+    return {...line, typed, faults: {...line.faults, [name]: fault}};
   }
+  const good = {...line, ...validate(orderLineSchema, input)};
+  const faults = omit(line.faults, [name]);
+  return {...good, typed, faults, lineNet: lineNetOf(good)};
+}
+
+const countSchema = field.shape({qty: field.stockLevel()});
+
+/** Reads a count that may be left empty, such as a grid's cell. With a fault it is 0. */
+export function readQuantity(text: string): {qty: Decimal; fault?: Wording} {
+  const fault = text ? fieldErrorsOf(countSchema, {qty: text}).qty : undefined;
+  return {qty: fault || !text ? '0' : toQuantity(text), fault};
 }
 
 export function hasFault(line: EntryLine): boolean {

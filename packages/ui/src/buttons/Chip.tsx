@@ -20,6 +20,7 @@ export interface ChipProps {
   disabled?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
   'aria-label'?: string;
+  tabIndex?: 0 | -1;
   testID?: string;
 }
 

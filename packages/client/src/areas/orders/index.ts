@@ -1,2 +1,4 @@
-export * from './queries';
+export * from './list-queries';
+export * from './order-editing';
+export * from './order-queries';
 export * from './tables';

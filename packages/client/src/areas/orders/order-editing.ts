@@ -1,0 +1,297 @@
+import {
+  addPicks,
+  cutToAvailable,
+  entryTotals,
+  followEntry,
+  loadItems,
+  MOST_LINES,
+  orderObstacle,
+  reservationShortages,
+  sharedDiscount,
+  toEntry,
+  toEntryInput,
+  typeInto,
+  type CalendarDate,
+  type EntryLine,
+  type Item,
+  type ItemPick,
+  type LineField,
+  type Order,
+  type OrderEntry,
+  type OrderKind,
+  type Shortage,
+  type Totals,
+} from '@erp/domain';
+import {debounce, isEqual, Mutex} from 'es-toolkit';
+import {v7 as newId} from 'uuid';
+import {Signal} from '../../observable';
+import type {WorkspaceStore} from '../../workspace-store';
+
+const SAVE_AFTER_MS = 400;
+
+export interface EditingState {
+  phase: 'loading' | 'open' | 'gone';
+  kind: OrderKind;
+  /** As stored; null until a new order has something to save. */
+  order: Order | null;
+  entry: OrderEntry;
+  /** Keeps its identity until a line comes or goes. */
+  lineIds: string[];
+  totals: Totals;
+  items: ReadonlyMap<string, Item>;
+  /** The entry has changes that are not stored. */
+  dirty: boolean;
+  /** Why the draft could not save itself, or the order could not be read. */
+  failure: Error | null;
+  /** The colleague whose change was taken in last. */
+  changedBy: string | null;
+}
+
+export interface EditingStart {
+  id?: string;
+  kind: OrderKind;
+  contactId?: string;
+  today: CalendarDate;
+}
+
+/**
+ * One order in the editor. A draft saves itself through the queue; any other
+ * order is saved on request. Colleagues' changes are taken in around what is typed.
+ */
+export class OrderEditing extends Signal<void> {
+  state: EditingState;
+  readonly id: string;
+  /** Reads and saves take turns, so that neither sees the other half done. */
+  private readonly turns = new Mutex();
+  private readonly saveSoon = debounce(() => void this.flush(), SAVE_AFTER_MS);
+
+  constructor(
+    private readonly workspace: Pick<WorkspaceStore, 'run' | 'local'>,
+    {id, kind, contactId, today}: EditingStart,
+  ) {
+    super();
+    this.id = id ?? newId();
+    this.state = {
+      phase: id ? 'loading' : 'open',
+      kind,
+      order: null,
+      entry: {contactId: contactId ?? null, date: today, note: '', lines: []},
+      lineIds: [],
+      totals: entryTotals([]),
+      items: new Map(),
+      dirty: false,
+      failure: null,
+      changedBy: null,
+    };
+  }
+
+  /** Follows the stored order until the returned function is called, which saves a last time. */
+  watch(): () => void {
+    const refresh = (withItems: boolean): void => {
+      this.inTurn(() => this.follow(withItems)).catch((failure: Error) =>
+        this.set({failure}),
+      );
+    };
+    refresh(true);
+    const stop = this.workspace.local.changed.subscribe(topics => {
+      const items = topics.includes('variants') || topics.includes('products');
+      if (items || topics.includes('orders')) {
+        refresh(items);
+      }
+    });
+    return () => {
+      stop();
+      void this.flush();
+    };
+  }
+
+  get savesItself(): boolean {
+    return (this.state.order?.status ?? 'draft') === 'draft';
+  }
+
+  /** What confirming or saving would be short of, counting all lines of the item. */
+  shortageOf({variant}: Item): Shortage | undefined {
+    const {kind, order, entry} = this.state;
+    const own = (line: {variantId: string | null}): boolean =>
+      line.variantId === variant.id;
+    const held = order?.status === 'confirmed' ? order.lines.filter(own) : [];
+    return kind === 'sales'
+      ? reservationShortages([variant], entry.lines.filter(own), held)[0]
+      : undefined;
+  }
+
+  describe(edits: Partial<Omit<OrderEntry, 'lines'>>): void {
+    this.edit(edits);
+  }
+
+  type(id: string, name: LineField, text: string): void {
+    this.editLines(line =>
+      line.id === id ? typeInto(line, name, text) : line,
+    );
+  }
+
+  discountAll(percent: number): void {
+    const text = percent ? String(percent) : '';
+    this.editLines(line => typeInto(line, 'discountPct', text));
+  }
+
+  /** The last line that it touched; nothing if the order has no room. */
+  add(picks: readonly ItemPick[]): EntryLine | undefined {
+    const {kind, entry, items} = this.state;
+    const discountPct =
+      entry.lines.length > 1 ? (sharedDiscount(entry.lines) ?? 0) : 0;
+    const start = {kind, discountPct, newId};
+    const lines = addPicks(entry.lines, picks, start);
+    if (lines.length > MOST_LINES) {
+      return undefined;
+    }
+    const picked = picks.map(({item}) => [item.variant.id, item] as const);
+    this.edit({lines}, {items: new Map([...picked, ...items])});
+    void this.flush();
+    return lines.filter((line, place) => line !== entry.lines[place]).pop();
+  }
+
+  /** Returns the undo. */
+  remove(id: string): () => void {
+    const {lines} = this.state.entry;
+    const place = lines.findIndex(line => line.id === id);
+    const removed = lines.filter(line => line.id === id);
+    this.edit({lines: lines.filter(line => line.id !== id)});
+    return () => {
+      const rest = this.state.entry.lines.filter(line => line.id !== id);
+      rest.splice(place, 0, ...removed);
+      this.edit({lines: rest});
+    };
+  }
+
+  cut(shortages: readonly Shortage[]): void {
+    const lines = cutToAvailable(this.state.entry.lines, shortages);
+    this.edit({
+      lines: lines.map(line =>
+        line.qty === line.typed.qty ? line : typeInto(line, 'qty', line.qty),
+      ),
+    });
+  }
+
+  /** Saves a draft now. A failure goes into the state. */
+  async flush(): Promise<void> {
+    this.saveSoon.cancel();
+    try {
+      await this.inTurn(async () => {
+        if (!this.state.dirty) {
+          return;
+        }
+        await this.follow(false);
+        if (this.savesItself && this.state.phase === 'open') {
+          await this.store();
+        }
+      });
+    } catch (error) {
+      this.set({failure: error as Error});
+    }
+  }
+
+  /** Stores what is on screen, against the version that is on screen. */
+  save(override?: boolean): Promise<Order> {
+    this.saveSoon.cancel();
+    return this.inTurn(() => this.store(override));
+  }
+
+  private async store(override?: boolean): Promise<Order> {
+    const {kind, order, entry} = this.state;
+    const input = {id: this.id, ...toEntryInput(entry)};
+    let stored = order;
+    if (!order) {
+      const contactId = input.contactId ?? '';
+      stored = await this.workspace.run('createOrder', {
+        ...input,
+        kind,
+        contactId,
+      });
+    } else if (!isEqual(toEntryInput(entry), toEntryInput(order))) {
+      const baseVersion = order.version;
+      stored = await this.workspace.run('updateOrder', {
+        ...input,
+        baseVersion,
+        override,
+      });
+    }
+    this.set({order: stored, failure: null, dirty: this.state.entry !== entry});
+    return stored as Order;
+  }
+
+  private async follow(withItems: boolean): Promise<void> {
+    const {records} = this.workspace.local;
+    const [order] = await records.get('orders', [this.id]);
+    const known = this.state.items;
+    const wanted = [...(order?.lines ?? []), ...this.state.entry.lines]
+      .flatMap(line => line.variantId ?? [])
+      .filter(id => withItems || !known.has(id));
+    const fresh = [...(await loadItems(records, wanted))].filter(
+      ([id, item]) => !isEqual(item, known.get(id)),
+    );
+    const {order: was, entry, phase, items} = this.state;
+    const edits: Partial<EditingState> =
+      fresh.length > 0 ? {items: new Map([...items, ...fresh])} : {};
+    if (!order) {
+      this.set({...edits, phase: was || phase !== 'open' ? 'gone' : 'open'});
+    } else if (!was) {
+      const opened = {order, kind: order.kind, entry: toEntry(order)};
+      this.set({...edits, ...opened, phase: 'open'});
+    } else if (isEqual(contentOf(was), contentOf(order))) {
+      this.set({...edits, order, phase: 'open'});
+    } else {
+      const theirs = toEntry(order);
+      const goodsMoved = orderObstacle(order, 'edit') !== null;
+      const restart = goodsMoved && order.status !== was.status;
+      this.set({
+        ...edits,
+        order,
+        phase: 'open',
+        entry: restart ? theirs : followEntry(toEntry(was), entry, theirs),
+        dirty: this.state.dirty && !restart,
+        changedBy: order.timeline[order.timeline.length - 1]?.userName ?? null,
+      });
+    }
+  }
+
+  private editLines(change: (line: EntryLine) => EntryLine): void {
+    this.edit({lines: this.state.entry.lines.map(change)});
+  }
+
+  private edit(
+    edits: Partial<OrderEntry>,
+    more: Partial<EditingState> = {},
+  ): void {
+    const entry = {...this.state.entry, ...edits};
+    // Choosing a customer alone stores nothing, and so uses up no number.
+    const blank = !this.state.order && !entry.lines.length && !entry.note;
+    this.set({...more, entry, dirty: !blank});
+    this.saveSoon();
+  }
+
+  private set(edits: Partial<EditingState>): void {
+    const before = this.state;
+    this.state = {...before, ...edits};
+    const {lines} = this.state.entry;
+    if (lines !== before.entry.lines) {
+      const ids = lines.map(line => line.id);
+      this.state.lineIds = isEqual(ids, before.lineIds) ? before.lineIds : ids;
+      this.state.totals = entryTotals(lines);
+    }
+    this.emit();
+  }
+
+  private async inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    await this.turns.acquire();
+    try {
+      return await work();
+    } finally {
+      this.turns.release();
+    }
+  }
+}
+
+function contentOf(order: Order): unknown {
+  return [order.status, toEntryInput(order)];
+}
