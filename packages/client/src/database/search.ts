@@ -2,7 +2,12 @@
 // `key` and a column `search`, which a trigram index follows through triggers.
 import {searchKey} from '@erp/domain';
 import {uniq} from 'es-toolkit';
-import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {
+  sql,
+  type QueryExecutorProvider,
+  type RawBuilder,
+  type SqlBool,
+} from 'kysely';
 
 const SHORTEST_INDEXED = 3;
 const MOST_TERMS = 12;
@@ -33,15 +38,43 @@ export function searchTerms(typed = ''): string[] {
   return uniq(words.filter(Boolean)).slice(0, MOST_TERMS);
 }
 
-/** Whether the row of a searchable table, under its own name, has the term. */
-export function hasTerm(table: string, term: string): RawBuilder<SqlBool> {
-  if ([...term].length < SHORTEST_INDEXED) {
-    return sql`instr(${sql.ref(`${table}.search`)}, ${term}) > 0`;
-  }
+const isIndexed = (term: string): boolean =>
+  [...term].length >= SHORTEST_INDEXED;
+
+function indexedKeys(table: string, term: string): RawBuilder<unknown> {
   const index = sql.table(`${table}_search`);
   // Quoted, so that nothing in it is read as FTS5 syntax.
   const phrase = `"${term.replaceAll('"', '""')}"`;
-  return sql`${sql.ref(`${table}.key`)} in (select rowid from ${index} where ${index} match ${phrase})`;
+  return sql`select rowid from ${index} where ${index} match ${phrase}`;
+}
+
+/** The same test as `hasTerm`, made on the row itself rather than through the index. */
+export function containsTerm(table: string, term: string): RawBuilder<SqlBool> {
+  return sql`instr(${sql.ref(`${table}.search`)}, ${term}) > 0`;
+}
+
+/** Whether the row of a searchable table, under its own name, has the term. */
+export function hasTerm(table: string, term: string): RawBuilder<SqlBool> {
+  return isIndexed(term)
+    ? sql`${sql.ref(`${table}.key`)} in (${indexedKeys(table, term)})`
+    : containsTerm(table, term);
+}
+
+/**
+ * Whether the index finds the term in fewer than `many` rows. For a commoner
+ * one it is quicker to walk the list in its order until a page is full.
+ */
+export async function isRareTerm(
+  db: QueryExecutorProvider,
+  table: string,
+  term: string,
+  many: number,
+): Promise<boolean> {
+  if (!isIndexed(term)) {
+    return false;
+  }
+  const beyond = sql`${indexedKeys(table, term)} limit 1 offset ${many}`;
+  return (await beyond.execute(db)).rows.length === 0;
 }
 
 /** Whether every typed word passes the test. True when nothing is typed. */

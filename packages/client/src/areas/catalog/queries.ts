@@ -10,9 +10,15 @@ import {
   type Item,
   type Product,
 } from '@erp/domain';
-import {sql} from 'kysely';
-import type {LocalQuery, PagedQuery} from '../../database/query';
-import {everyTerm, hasTerm} from '../../database/search';
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import type {LocalQuery, PagedQuery, Reader} from '../../database/query';
+import {
+  containsTerm,
+  everyTerm,
+  hasTerm,
+  isRareTerm,
+  searchTerms,
+} from '../../database/search';
 
 export interface ProductFilter {
   search?: string;
@@ -29,6 +35,29 @@ export interface ProductSummary {
   isLow: boolean;
 }
 
+const MANY_VARIANTS = 1000;
+
+/** Whether a row of `product_list` has each typed word in its own texts or in a variant's. */
+async function productMatches(
+  db: Reader['db'],
+  search: string | undefined,
+): Promise<RawBuilder<SqlBool>> {
+  const rare = new Set<string>();
+  for (const term of searchTerms(search)) {
+    if (await isRareTerm(db, 'variant_list', term, MANY_VARIANTS)) {
+      rare.add(term);
+    }
+  }
+  return everyTerm(search, term =>
+    rare.has(term)
+      ? sql`${hasTerm('product_list', term)} or id in (
+          select product_id from variant_list where ${hasTerm('variant_list', term)})`
+      : sql`${containsTerm('product_list', term)} or exists (
+          select 1 from variant_list where product_id = product_list.id
+            and ${containsTerm('variant_list', term)})`,
+  );
+}
+
 export const productList: PagedQuery<ProductFilter, ProductSummary> = {
   name: 'productList',
   reads: ['products', 'variants'],
@@ -43,13 +72,7 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
       )
       .where('archived', '=', Number(archived))
       .$if(lowStock, query => query.where('is_low', '=', 1))
-      .where(
-        everyTerm(
-          search,
-          term => sql`${hasTerm('product_list', term)} or id in (
-            select product_id from variant_list where ${hasTerm('variant_list', term)})`,
-        ),
-      )
+      .where(await productMatches(db, search))
       .orderBy('sort_key')
       .orderBy('id')
       .limit(page.limit)
