@@ -1,2 +1,3 @@
+export * from './device';
 export * from './e-invoice';
 export * from './marketplaces';

@@ -1,0 +1,330 @@
+import {describe, expect, test} from 'vitest';
+import {inputKeepingMine} from '../src';
+import {deviceOf, expectSettled, serverForFile, shopOn} from './support';
+
+const server = serverForFile();
+
+async function firstConflict(device) {
+  const [change] = await device.queue();
+  return {id: change.id, ...(await device.store.outbox.conflictOf(change))};
+}
+
+async function keepMine(device) {
+  const {id, current} = await firstConflict(device);
+  await device.store.outbox.keepMine(id, current);
+}
+
+describe('conflicts', () => {
+  async function contactInConflict() {
+    const shop = await shopOn(server);
+    const {id} = shop.contact;
+    await shop.device.run('updateContact', {
+      id,
+      baseVersion: 1,
+      name: 'Deniz Market',
+      phone: 'mine',
+    });
+    await shop.api.patch(`/contacts/${id}`, {
+      baseVersion: 1,
+      phone: 'theirs',
+      city: 'İzmir',
+    });
+    return {...shop, id, onServer: () => shop.api.get(`/contacts/${id}`)};
+  }
+
+  test('keep mine puts only my fields onto their version', async () => {
+    const {api, device, onServer} = await contactInConflict();
+    await device.sync();
+    expect((await firstConflict(device)).differences).toMatchObject([
+      {field: 'phone', mine: 'mine', theirs: 'theirs', isMine: true},
+      {field: 'city', mine: null, theirs: 'İzmir', isMine: false},
+    ]);
+    await keepMine(device);
+    await expectSettled(device, api);
+    expect(await onServer()).toMatchObject({phone: 'mine', city: 'İzmir'});
+  });
+
+  test('after take theirs, a later edit whose version happens to match is asked about too', async () => {
+    const {id, device, onServer} = await contactInConflict();
+    await device.run('updateContact', {
+      id,
+      baseVersion: 2,
+      phone: 'mine again',
+    });
+    await device.sync();
+    expect(await device.outline()).toEqual([
+      'updateContact: refused',
+      'updateContact: waiting',
+    ]);
+    await device.store.outbox.takeTheirs((await firstConflict(device)).id);
+    await device.sync();
+    expect(await onServer()).toMatchObject({version: 2, phone: 'theirs'});
+    expect(await device.outline()).toEqual(['updateContact: refused']);
+  });
+
+  test('one keep mine settles all of my edits of the record', async () => {
+    const {api, id, device, onServer} = await contactInConflict();
+    await device.run('updateContact', {
+      id,
+      baseVersion: 2,
+      email: 'a@b.co',
+      city: null,
+    });
+    await device.sync();
+    await keepMine(device);
+    await expectSettled(device, api);
+    expect(await onServer()).toMatchObject({
+      phone: 'mine',
+      email: 'a@b.co',
+      city: 'İzmir',
+    });
+  });
+
+  test('a colleague’s edit that changes nothing is no conflict', async () => {
+    const {
+      api,
+      contact: {id},
+      device,
+    } = await shopOn(server);
+    await device.run('updateContact', {id, baseVersion: 1, phone: 'one'});
+    await device.run('updateContact', {id, baseVersion: 2, phone: 'two'});
+    await api.patch(`/contacts/${id}`, {baseVersion: 1, name: 'Deniz Market'});
+    await expectSettled(device, api);
+    expect((await api.get(`/contacts/${id}`)).phone).toBe('two');
+  });
+
+  test('a colleague’s new line survives keep mine, and my confirmation follows', async () => {
+    const {api, small, medium, device, draft} = await shopOn(server);
+    const {
+      id,
+      lines: [line],
+    } = await draft(1);
+    await device.sync();
+    await device.run('updateOrder', {
+      id,
+      baseVersion: 1,
+      lines: [{id: line.id, qty: 4}],
+    });
+    await device.run('confirmOrder', {id});
+    await api.patch(`/orders/${id}`, {
+      baseVersion: 1,
+      lines: [
+        {id: line.id, discountPct: 10},
+        {variantId: medium.id, qty: 2},
+      ],
+    });
+    await device.sync();
+    await keepMine(device);
+    await expectSettled(device, api);
+    expect(await api.get(`/orders/${id}`)).toMatchObject({
+      status: 'confirmed',
+      lines: [
+        {variantId: small.id, qty: '4', discountPct: 10},
+        {variantId: medium.id, qty: '2'},
+      ],
+    });
+  });
+
+  test('an order that a colleague changed is not confirmed unseen', async () => {
+    const {api, small, device, draft} = await shopOn(server);
+    const {
+      id,
+      lines: [line],
+    } = await draft(1);
+    await device.sync();
+    await device.run('confirmOrder', {id});
+    await api.patch(`/orders/${id}`, {
+      baseVersion: 1,
+      lines: [{id: line.id, qty: 9}],
+    });
+    await device.sync();
+    expect(await api.stockOf(small)).toBe('10 / 0');
+    expect((await firstConflict(device)).differences).toMatchObject([
+      {field: 'qty', mine: '1', theirs: '9'},
+    ]);
+    await keepMine(device);
+    await expectSettled(device, api);
+    expect(await api.stockOf(small)).toBe('10 / 9');
+  });
+
+  test('saving an old product form does not undo a sale', async () => {
+    const {api, contact, product, small, device} = await shopOn(server);
+    await device.run('updateProduct', {
+      ...product,
+      baseVersion: 1,
+      name: 'Polo',
+    });
+    await device.run('adjustStock', {
+      variantId: small.id,
+      qty: 5,
+      note: 'Found',
+    });
+    await api.addOrder(
+      {contactId: contact.id, lines: [{variantId: small.id, qty: 3}]},
+      ['confirm', 'ship'],
+    );
+    await expectSettled(device, api);
+    expect((await api.get(`/products/${product.id}`)).name).toBe('Polo');
+    expect(await device.stockOf(small)).toBe('12 / 0');
+    const {items} = await api.get(`/stock-movements?variantId=${small.id}`);
+    expect(items.map(movement => movement.qty)).toEqual(['10', '-3', '5']);
+  });
+
+  test('a form that is saved after a colleague’s edit arrived keeps their new variant', async () => {
+    const {api, product, small, medium, device} = await shopOn(server);
+    const large = {options: {Size: 'L'}, sku: 'TS-L'};
+    await api.patch(`/products/${product.id}`, {
+      baseVersion: 1,
+      salePrice: 120,
+      variants: [small, medium, large],
+    });
+    await device.sync();
+    const form = {
+      ...product,
+      baseVersion: 1,
+      variants: [{...small, barcode: '007'}, medium],
+    };
+    await expect(device.run('updateProduct', form)).rejects.toMatchObject({
+      code: 'VERSION_CONFLICT',
+    });
+    const conflict = await device.store.outbox.conflictOfInput(
+      'updateProduct',
+      form,
+    );
+    await device.run('updateProduct', inputKeepingMine(conflict!) as never);
+    await expectSettled(device, api);
+    expect(await api.get(`/products/${product.id}`)).toMatchObject({
+      salePrice: '120.00',
+      variants: [{barcode: '007'}, {sku: 'TS-M'}, {sku: 'TS-L'}],
+    });
+  });
+});
+
+describe('needs attention', () => {
+  async function lastUnitGone() {
+    const shop = await shopOn(server, {stockQty: 1});
+    const {api, contact, small, device} = shop;
+    const order = await shop.draft(1);
+    await device.run('confirmOrder', {id: order.id});
+    await device.run('shipOrder', {id: order.id});
+    await device.run('createContact', {type: 'supplier', name: 'Unrelated'});
+    await api.addOrder(
+      {contactId: contact.id, lines: [{variantId: small.id, qty: 1}]},
+      ['confirm'],
+    );
+    await device.sync();
+    const [refused] = await device.queue();
+    return {...shop, order, refused};
+  }
+
+  test('a shortage holds back what depends on it, and nothing else', async () => {
+    const {api, small, device, order, refused} = await lastUnitGone();
+    expect(await device.outline()).toEqual([
+      'confirmOrder: refused',
+      'shipOrder: waiting',
+    ]);
+    expect(refused.refusal).toMatchObject({
+      code: 'INSUFFICIENT_STOCK',
+      canOverride: true,
+    });
+    expect(device.state).toMatchObject({pending: 0, needsAttention: 1});
+    expect((await device.record('orders', order.id)).status).toBe('draft');
+    expect(await device.stockOf(small)).toBe('1 / 1');
+    expect(await api.list('contacts')).toHaveLength(2);
+    await expect(
+      device.run('createInvoice', {orderId: order.id, issue: true}),
+    ).rejects.toMatchObject({code: 'UNSENT_CHANGE'});
+  });
+
+  test('override sends it, and the shipment after it', async () => {
+    const {api, small, device, refused} = await lastUnitGone();
+    await device.store.outbox.retry(refused.id, {override: true});
+    await expectSettled(device, api);
+    expect(await api.stockOf(small)).toBe('0 / 1');
+  });
+
+  test('discard drops its dependents and keeps the draft', async () => {
+    const {api, device, order, refused} = await lastUnitGone();
+    await device.store.outbox.discard(refused.id);
+    await expectSettled(device, api);
+    expect((await api.get(`/orders/${order.id}`)).status).toBe('draft');
+  });
+
+  test.each(['retry', 'confirm anew'])(
+    'after the order is fixed, %s settles it',
+    async way => {
+      const {
+        api,
+        medium,
+        device,
+        order: {id, lines},
+        refused,
+      } = await lastUnitGone();
+      await device.run('updateOrder', {
+        id,
+        baseVersion: 1,
+        lines: [{id: lines[0].id, variantId: medium.id}],
+      });
+      await (way === 'retry'
+        ? device.store.outbox.retry(refused.id)
+        : device.run('confirmOrder', {id}));
+      await expectSettled(device, api);
+      expect(await api.stockOf(medium)).toBe('0 / 0');
+    },
+  );
+
+  test('a SKU taken meanwhile is fixed, and the orders for the product follow', async () => {
+    const {api, device, draft} = await shopOn(server);
+    const cup = {
+      name: 'Cup',
+      sku: 'CUP',
+      unit: 'piece' as const,
+      salePrice: 40,
+    };
+    const {
+      id: productId,
+      variants: [variant],
+    } = await device.run('createProduct', {
+      ...cup,
+      variants: [{sku: 'CUP-1', stockQty: 5}],
+    });
+    await device.run('updateProduct', {
+      id: productId,
+      baseVersion: 1,
+      salePrice: 45,
+    });
+    await device.run('confirmOrder', {id: (await draft(2, variant.id)).id});
+    await api.post('/products', cup);
+    await device.sync();
+    const [refused, ...others] = await device.queue();
+    expect(refused.refusal!.fields).toEqual({sku: 'SKU already used'});
+    expect(others.map(change => change.state)).toEqual([
+      'waiting',
+      'waiting',
+      'waiting',
+    ]);
+    await expect(
+      device.store.outbox.retry(refused.id, {sku: ''}),
+    ).rejects.toMatchObject({fields: {sku: 'Required'}});
+    await device.store.outbox.retry(refused.id, {sku: 'MUG'});
+    await expectSettled(device, api);
+    expect(await api.stockOf(variant)).toBe('5 / 2');
+  });
+
+  test('a change that got through before its role was taken away needs no attention', async () => {
+    const {api} = await shopOn(server);
+    const seller = await api.addMember('sales');
+    const device = await deviceOf(seller);
+    await device.run('createContact', {type: 'customer', name: 'Saved'});
+    device.api.planWrites('replyLost');
+    await expect(device.sync()).rejects.toThrow();
+    await device.run('createContact', {type: 'customer', name: 'Too late'});
+    const {id} = (await api.list('memberships')).find(m => m.role === 'sales');
+    await api.patch(`/memberships/${id}`, {role: 'viewer'});
+    await device.sync();
+    expect(await device.queue()).toMatchObject([
+      {label: 'Too late', refusal: {code: 'FORBIDDEN'}},
+    ]);
+    expect(device.store.access.get().role).toBe('viewer');
+  });
+});
