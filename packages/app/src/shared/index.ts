@@ -25,3 +25,4 @@ export {
   useFormField,
 } from './forms/fields';
 export {Form, FormError, useForm, type FormState} from './forms/Form';
+export {NoRecord} from './NoRecord';

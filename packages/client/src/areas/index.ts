@@ -8,6 +8,7 @@ export * from './catalog';
 export * from './contacts';
 export * from './invoices';
 export * from './orders';
+export * from './reports';
 
 export const AREAS: Area[] = [
   contactsArea,

@@ -1,9 +1,17 @@
 import type {AppModule} from '../../shell';
+import {ContactFormScreen} from './screens/ContactFormScreen';
+import {ContactScreen} from './screens/ContactScreen';
+import {ContactsScreen} from './screens/ContactsScreen';
 import {en, tr} from './translations';
+
+export {
+  ContactPicker,
+  type ContactPickerProps,
+} from './components/ContactPicker';
 
 declare module '../../shell/module' {
   interface Routes {
-    Contacts: {type?: 'customer' | 'supplier'};
+    Contacts: {type?: 'customer' | 'supplier'; filter?: 'archived'};
     ContactDetail: {id: string};
     ContactForm: {id?: string; type?: 'customer' | 'supplier' | 'both'};
   }
@@ -22,19 +30,19 @@ export const contactsModule: AppModule = {
     Contacts: {
       path: 'contacts',
       title: 'contacts:titles.contacts',
-      component: () => null,
+      component: ContactsScreen,
       tab: {icon: 'account-group-outline', activeIcon: 'account-group'},
       detail: 'ContactDetail',
     },
     ContactDetail: {
       path: 'contacts/:id',
       title: 'contacts:titles.contactDetail',
-      component: () => null,
+      component: ContactScreen,
     },
     ContactForm: {
       path: 'contacts/edit',
       title: 'contacts:titles.contactForm',
-      component: () => null,
+      component: ContactFormScreen,
     },
   },
 };

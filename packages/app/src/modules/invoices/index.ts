@@ -1,5 +1,9 @@
 import type {AppModule} from '../../shell';
+import {InvoiceScreen} from './screens/InvoiceScreen';
+import {InvoicesScreen} from './screens/InvoicesScreen';
 import {en, tr} from './translations';
+
+export {InvoiceCard} from './components/InvoiceCard';
 
 declare module '../../shell/module' {
   interface Routes {
@@ -21,14 +25,14 @@ export const invoicesModule: AppModule = {
     Invoices: {
       path: 'invoices',
       title: 'invoices:titles.invoices',
-      component: () => null,
+      component: InvoicesScreen,
       rail: {icon: 'receipt-text-outline'},
       detail: 'InvoiceDetail',
     },
     InvoiceDetail: {
       path: 'invoices/:id',
       title: 'invoices:titles.invoiceDetail',
-      component: () => null,
+      component: InvoiceScreen,
     },
   },
 };

@@ -1,10 +1,12 @@
 import type {AppModule} from '../../shell';
+import {DashboardScreen} from './screens/DashboardScreen';
+import {ReportsScreen} from './screens/ReportsScreen';
 import {en, tr} from './translations';
 
 declare module '../../shell/module' {
   interface Routes {
     Dashboard: object;
-    Reports: object;
+    Reports: {from?: string; to?: string};
   }
 }
 
@@ -21,13 +23,13 @@ export const reportsModule: AppModule = {
     Dashboard: {
       path: '',
       title: 'reports:titles.dashboard',
-      component: () => null,
+      component: DashboardScreen,
       tab: {icon: 'view-dashboard-outline', activeIcon: 'view-dashboard'},
     },
     Reports: {
       path: 'reports',
       title: 'reports:titles.reports',
-      component: () => null,
+      component: ReportsScreen,
       rail: {icon: 'chart-box-outline'},
     },
   },

@@ -1,6 +1,8 @@
-import {sortKey} from '@erp/domain';
+import {sortKey, type Change} from '@erp/domain';
+import {compact, uniq} from 'es-toolkit';
 import {searchIndexOn, searchText} from '../../database/search';
-import {mirror, type Area} from '../area';
+import type {Statement} from '../../platform';
+import {changesOf, forIds, mirror, type Area} from '../area';
 
 declare module '../../database/tables' {
   interface DeviceTables {
@@ -11,21 +13,44 @@ declare module '../../database/tables' {
       archived: number;
       sort_key: string;
       search: string;
+      /** Sorts by its latest order; null with none. */
+      last_ordered: string | null;
     };
   }
+}
+
+/** New contacts count too, since the feed may bring one after its orders. */
+function noteLastOrders(changes: Change[]): Statement[] {
+  const ids = [
+    ...changesOf('contacts', changes).map(({id, before}) => !before && id),
+    ...changesOf('orders', changes).flatMap(({record, before}) =>
+      record?.contactId === before?.contactId && record?.date === before?.date
+        ? []
+        : [record?.contactId, before?.contactId],
+    ),
+  ];
+  return forIds(
+    uniq(compact(ids)),
+    list => `update contact_list set last_ordered = (
+        select date || created_at from orders where contact_id = contact_list.id
+        order by date desc, created_at desc limit 1)
+      where id in ${list}`,
+  );
 }
 
 export const contactsArea: Area = {
   schema: [
     'create index contacts_by_id on contacts (id)',
     `create table contact_list (key integer primary key, id text not null unique,
-      type text, archived integer, sort_key text, search text)`,
+      type text, archived integer, sort_key text, search text, last_ordered text)`,
     'create index contact_list_by_name on contact_list (archived, sort_key, id, type, search)',
+    `create index contact_list_by_recency
+      on contact_list (archived, last_ordered desc, sort_key, id, type, search)`,
     ...searchIndexOn('contact_list'),
   ],
   tables: ['contact_list'],
-  follow: changes =>
-    mirror('contact_list', 'contacts', changes, contact => ({
+  *follow(changes) {
+    yield* mirror('contact_list', 'contacts', changes, contact => ({
       type: contact.type,
       archived: Number(contact.archived),
       sort_key: sortKey(contact.name),
@@ -33,8 +58,11 @@ export const contactsArea: Area = {
         contact.name,
         contact.taxNumber,
         contact.email,
+        contact.phone,
         contact.phone?.replace(/\D/g, ''),
         contact.city,
       ),
-    })),
+    }));
+    yield* noteLastOrders(changes);
+  },
 };

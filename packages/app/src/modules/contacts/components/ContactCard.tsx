@@ -1,0 +1,54 @@
+import {exact, type Contact, type Decimal} from '@erp/domain';
+import {RecordCard, type RecordLine} from '@erp/ui';
+import {compact} from 'es-toolkit';
+import {memo, type ReactElement} from 'react';
+import {useIsPending} from '../../../data';
+import {useFormat, useT} from '../../../shared';
+import {placeOf} from './ContactFacts';
+
+export interface ContactCardProps {
+  contact: Contact;
+  balance: Decimal;
+  onPress: (contact: Contact) => void;
+  selected: boolean;
+  /** `useRecordHeight(1)`. */
+  height: number;
+}
+
+/** What best tells two contacts of one name apart. */
+function lineOf(contact: Contact): RecordLine | undefined {
+  const {phone, email, taxNumber} = contact;
+  const place = placeOf(contact);
+  const lines: Array<RecordLine | null | ''> = [
+    phone && {icon: 'phone-outline', text: compact([phone, place]).join(' · ')},
+    place && {icon: 'map-marker-outline', text: place},
+    email && {icon: 'email-outline', text: email},
+    taxNumber && {icon: 'card-account-details-outline', text: taxNumber},
+  ];
+  return compact(lines)[0];
+}
+
+export const ContactCard = memo(function ContactListCard({
+  contact,
+  balance,
+  onPress,
+  ...card
+}: ContactCardProps): ReactElement {
+  const t = useT('contacts');
+  const format = useFormat();
+  const pending = useIsPending(contact.id);
+  const kind = contact.type === 'both' ? t('both') : t(`types.${contact.type}`);
+  return (
+    <RecordCard
+      {...card}
+      tone={contact.archived ? 'neutral' : 'primary'}
+      title={contact.name}
+      amount={exact(balance).eq(0) ? undefined : format.money(balance)}
+      lines={[lineOf(contact) ?? {icon: 'account-outline', text: kind}]}
+      badges={[
+        pending && {label: t('common:pending'), icon: 'cloud-upload-outline'},
+      ]}
+      onPress={() => onPress(contact)}
+    />
+  );
+});

@@ -1,0 +1,120 @@
+import {hasValidChecksum, type Contact, type ContactType} from '@erp/domain';
+import {Row} from '@erp/ui';
+import type {ReactElement} from 'react';
+import {
+  FormDecimalField,
+  FormTextField,
+  useFormField,
+  useT,
+} from '../../../shared';
+
+export interface ContactValues {
+  type: ContactType;
+  name: string;
+  phone: string;
+  email: string;
+  address: string;
+  district: string;
+  city: string;
+  taxNumber: string;
+  taxOffice: string;
+  paymentTermsDays: string;
+}
+
+export function valuesOf(
+  contact: Partial<Contact> & Pick<Contact, 'type'>,
+): ContactValues {
+  return {
+    type: contact.type,
+    name: contact.name ?? '',
+    phone: contact.phone ?? '',
+    email: contact.email ?? '',
+    address: contact.address ?? '',
+    district: contact.district ?? '',
+    city: contact.city ?? '',
+    taxNumber: contact.taxNumber ?? '',
+    taxOffice: contact.taxOffice ?? '',
+    paymentTermsDays: String(contact.paymentTermsDays ?? 0),
+  };
+}
+
+/** Terms left blank mean none. */
+export function inputOf(values: ContactValues): ContactValues {
+  return {...values, paymentTermsDays: values.paymentTermsDays || '0'};
+}
+
+export function NameField({autoFocus}: {autoFocus: boolean}): ReactElement {
+  return (
+    <FormTextField
+      name="name"
+      label={useT('contacts')('fields.name')}
+      autoCapitalize="words"
+      autoComplete="off"
+      autoFocus={autoFocus}
+    />
+  );
+}
+
+export function PhoneField(): ReactElement {
+  return (
+    <FormTextField
+      name="phone"
+      label={useT('contacts')('fields.phone')}
+      inputMode="tel"
+      autoComplete="off"
+    />
+  );
+}
+
+export function TaxNumberField(): ReactElement {
+  const t = useT('contacts');
+  const typed = useFormField<string>('taxNumber').value.trim();
+  const suspect = /^\d{10,11}$/.test(typed) && !hasValidChecksum(typed);
+  return (
+    <FormTextField
+      name="taxNumber"
+      label={t('fields.taxNumber')}
+      hint={t(suspect ? 'form.checksumHint' : 'form.taxHint')}
+      inputMode="numeric"
+      autoComplete="off"
+    />
+  );
+}
+
+export function ReachFields(): ReactElement {
+  const t = useT('contacts');
+  return (
+    <>
+      <PhoneField />
+      <FormTextField
+        name="email"
+        label={t('fields.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+      />
+      <FormTextField name="address" label={t('fields.address')} />
+      <Row align="flex-start" gap="md">
+        <FormTextField grow name="district" label={t('fields.district')} />
+        <FormTextField grow name="city" label={t('fields.city')} />
+      </Row>
+    </>
+  );
+}
+
+export function BillingFields(): ReactElement {
+  const t = useT('contacts');
+  return (
+    <>
+      <TaxNumberField />
+      <FormTextField name="taxOffice" label={t('fields.taxOffice')} />
+      <FormDecimalField
+        name="paymentTermsDays"
+        label={t('fields.terms')}
+        hint={t('form.termsHint')}
+        suffix={t('form.daysSuffix')}
+        inputMode="numeric"
+      />
+    </>
+  );
+}

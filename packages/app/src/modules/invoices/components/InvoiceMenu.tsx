@@ -1,0 +1,57 @@
+import {invoiceObstacle, type Invoice} from '@erp/domain';
+import {ActionMenu, ConfirmSheet, showToast} from '@erp/ui';
+import {useState, type ReactElement} from 'react';
+import {useCommand, withRetryToast} from '../../../data';
+import {useFormat, useT} from '../../../shared';
+
+/** Cancelling, or the reason why it cannot be done yet. */
+export function InvoiceMenu({
+  invoice,
+  visible,
+  onClose,
+}: {
+  invoice: Invoice;
+  visible: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const t = useT('invoices');
+  const format = useFormat();
+  const cancelInvoice = useCommand('cancelInvoice');
+  const [asking, setAsking] = useState(false);
+  const obstacle = invoiceObstacle(invoice, 'cancel');
+
+  async function cancel(): Promise<void> {
+    await cancelInvoice({id: invoice.id, baseVersion: invoice.version});
+    setAsking(false);
+    showToast({message: t('cancel.done')});
+  }
+
+  return (
+    <>
+      <ActionMenu
+        {...{visible, onClose}}
+        title={invoice.number ?? t('draftTitle')}
+        actions={[
+          {
+            icon: 'close-circle-outline',
+            tone: 'error',
+            label: t('cancel.action'),
+            description: obstacle ? format.wording(obstacle) : undefined,
+            disabled: obstacle !== null,
+            onPress: () => setAsking(true),
+          },
+        ]}
+      />
+      <ConfirmSheet
+        visible={asking}
+        tone="error"
+        title={t('cancel.title')}
+        message={t('cancel.message')}
+        cancelLabel={t('cancel.keep')}
+        confirmLabel={t('cancel.action')}
+        onConfirm={() => withRetryToast(cancel)}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import {invoiceActions, type Invoice} from '@erp/domain';
+import {ActionBar, Button, Notice, ScrollScreen, Section} from '@erp/ui';
+import {useState, type ReactElement} from 'react';
+import {useRecord, useWorkspace} from '../../../data';
+import {NoRecord, useT} from '../../../shared';
+import {useHeader, type ScreenProps} from '../../../shell';
+import {TotalsBlock} from '../../orders';
+import {InvoiceLines} from '../components/InvoiceLines';
+import {InvoiceMenu} from '../components/InvoiceMenu';
+import {InvoiceLinks, InvoiceSummary} from '../components/InvoiceSummary';
+import {IssueBar} from '../components/IssueBar';
+import {PaymentSheet} from '../components/PaymentSheet';
+import {PaymentsSection} from '../components/PaymentsSection';
+
+function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
+  const t = useT('invoices');
+  const actions = invoiceActions(invoice, useWorkspace().role);
+  const [sheet, setSheet] = useState<'menu' | 'payment'>();
+  const close = (): void => setSheet(undefined);
+  const {number} = invoice;
+
+  useHeader({
+    title: number ?? t('draftTitle'),
+    subtitle: t(`kindTitles.${invoice.kind}`),
+    actions: [
+      actions.includes('cancel') && {
+        icon: 'dots-vertical',
+        label: t('common:more'),
+        onPress: () => setSheet('menu'),
+      },
+    ],
+  });
+
+  const nextStep = actions.includes('issue') ? (
+    <IssueBar invoice={invoice} />
+  ) : (
+    actions.includes('pay') && (
+      <ActionBar>
+        <Button
+          grow
+          icon="cash-plus"
+          label={t('payments.record')}
+          onPress={() => setSheet('payment')}
+        />
+      </ActionBar>
+    )
+  );
+
+  return (
+    <ScrollScreen footer={nextStep}>
+      <InvoiceSummary invoice={invoice} />
+      {actions.includes('issue') && <Notice message={t('issue.note')} />}
+      <InvoiceLinks invoice={invoice} />
+      {invoice.payments.length > 0 && (
+        <PaymentsSection
+          invoice={invoice}
+          mayVoid={actions.includes('voidPayment')}
+        />
+      )}
+      <Section title={t('lines.title')}>
+        <InvoiceLines lines={invoice.lines} />
+        <TotalsBlock totals={invoice} />
+      </Section>
+      {sheet === 'payment' && (
+        <PaymentSheet invoice={invoice} onClose={close} />
+      )}
+      <InvoiceMenu
+        invoice={invoice}
+        visible={sheet === 'menu'}
+        onClose={close}
+      />
+    </ScrollScreen>
+  );
+}
+
+export function InvoiceScreen({
+  params,
+}: ScreenProps<'InvoiceDetail'>): ReactElement {
+  const t = useT('invoices');
+  const record = useRecord('invoices', params.id);
+  return record.data ? (
+    <InvoiceView invoice={record.data} />
+  ) : (
+    <NoRecord record={record} missing={t('missing')} />
+  );
+}

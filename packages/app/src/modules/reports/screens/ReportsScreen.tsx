@@ -1,0 +1,114 @@
+import {
+  dateRangeSchema,
+  presetRange,
+  type DateRange,
+  type Report,
+} from '@erp/domain';
+import {
+  Column,
+  ErrorState,
+  LoadingState,
+  Notice,
+  Row,
+  ScrollScreen,
+  Text,
+  useIsWide,
+} from '@erp/ui';
+import type {ReactElement, ReactNode} from 'react';
+import {useServerQuery} from '../../../data';
+import {useFormat, useT} from '../../../shared';
+import {useAppNavigation, type ScreenProps} from '../../../shell';
+import {RangePanel} from '../components/RangePanel';
+import {
+  AgeingSection,
+  MarginSection,
+  PurchasesSection,
+  SalesSection,
+  StockSection,
+} from '../components/ReportSections';
+import {useToday} from '../useToday';
+
+/** Side by side on a wide window, and one under the other on a phone. */
+function Pair({
+  left,
+  right,
+}: Record<'left' | 'right', ReactNode>): ReactElement {
+  return useIsWide() ? (
+    <Row gap="md" align="flex-start">
+      <Column grow>{left}</Column>
+      <Column grow>{right}</Column>
+    </Row>
+  ) : (
+    <Column>
+      {left}
+      {right}
+    </Column>
+  );
+}
+
+function Figures({report}: {report: Report}): ReactElement {
+  const t = useT('reports');
+  const format = useFormat();
+  return (
+    <>
+      <Pair
+        left={<SalesSection report={report} />}
+        right={
+          <>
+            <MarginSection report={report} />
+            <PurchasesSection report={report} />
+          </>
+        }
+      />
+      <Text variant="label" align="center">
+        {t('asOf', {date: format.date(report.asOf)})}
+      </Text>
+      <Pair
+        left={<AgeingSection report={report} side="receivables" />}
+        right={<AgeingSection report={report} side="payables" />}
+      />
+      <StockSection report={report} />
+    </>
+  );
+}
+
+export function ReportsScreen({params}: ScreenProps<'Reports'>): ReactElement {
+  const t = useT('reports');
+  const format = useFormat();
+  const {setParams} = useAppNavigation();
+  const today = useToday();
+  const range: DateRange = dateRangeSchema.isValidSync(params)
+    ? dateRangeSchema.cast(params)
+    : presetRange('last30Days', today);
+  const {data, error, retry, staleSince} = useServerQuery<Report>(
+    '/reports',
+    {...range},
+    {reads: ['orders', 'invoices', 'products', 'variants']},
+  );
+  return (
+    <ScrollScreen
+      onRefresh={async () => retry()}
+      header={
+        <RangePanel
+          {...{range, today}}
+          onChange={chosen => setParams<'Reports'>(chosen)}
+        />
+      }
+    >
+      {staleSince ? (
+        <Notice
+          tone="caution"
+          icon="cloud-off-outline"
+          message={t('stale', {moment: format.dateTime(staleSince)})}
+        />
+      ) : null}
+      {error ? (
+        <ErrorState error={error} onRetry={retry} />
+      ) : data ? (
+        <Figures report={data} />
+      ) : (
+        <LoadingState />
+      )}
+    </ScrollScreen>
+  );
+}
