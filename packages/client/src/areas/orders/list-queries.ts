@@ -35,7 +35,8 @@ function orderHasTerm(term: string): RawBuilder<SqlBool> {
         select id from product_list where ${hasTerm('product_list', term)})))`;
 }
 
-function matching(filter: OrderFilter): RawBuilder<SqlBool> {
+/** The list's filter without its statuses. The Dashboard adds up by it too. */
+export function orderMatches(filter: OrderFilter): RawBuilder<SqlBool> {
   const {kind, needsMapping, contactId, from, to, search} = filter;
   const tests = [
     kind ? sql`kind = ${kind}` : sql`kind is not null`,
@@ -56,7 +57,7 @@ export const orderList: PagedQuery<OrderFilter, OrderSummary> = {
     // One arm for each status, which SQLite merges from their indexes instead of sorting them all.
     const arms = (statuses ?? [null]).map(
       status => sql`select rowid as place, date, created_at from orders
-        where ${matching(filter)} ${status ? sql`and status = ${status}` : sql``}`,
+        where ${orderMatches(filter)} ${status ? sql`and status = ${status}` : sql``}`,
     );
     const {rows} = await sql<{data: string; name: string; pending: number}>`
       select data,
@@ -95,7 +96,7 @@ export const orderTallies: LocalQuery<
     const {rows} = await (
       narrowed
         ? sql<Row>`select status, needs_mapping, count(*) as count from orders
-            where ${matching(filter)} group by +status, +needs_mapping`
+            where ${orderMatches(filter)} group by +status, +needs_mapping`
         : sql<Row>`select * from order_tallies where kind = ${filter.kind}`
     ).execute(db);
     return rows.map(({status, needs_mapping, count}) => ({

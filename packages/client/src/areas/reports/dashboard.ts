@@ -5,14 +5,19 @@ import {
   fromCents,
   OPEN_ORDER_STATUSES,
   presetRange,
+  totalOf,
   type CalendarDate,
   type DailySales,
+  type DateRange,
+  type OrderStatus,
 } from '@erp/domain';
 import {textSum} from '@erp/store';
-import {keyBy, range} from 'es-toolkit';
+import {range, sumBy} from 'es-toolkit';
+import {sql} from 'kysely';
 import type {LocalQuery, Reader} from '../../database/query';
 import {lowStockCount, productList} from '../catalog';
 import {openInvoiceSums, type Sums} from '../invoices';
+import {orderMatches} from '../orders';
 
 export interface DashboardFigures {
   todaySales: Sums;
@@ -24,43 +29,29 @@ export interface DashboardFigures {
   days: DailySales[];
 }
 
-async function salesByDay(
+/** The sales orders that the Orders list shows for these statuses and dates, added up by day. */
+async function sumsByDay(
   {db}: Reader,
-  today: CalendarDate,
+  statuses: OrderStatus[],
+  dates?: DateRange,
 ): Promise<Array<DailySales & Sums>> {
-  const dates = presetRange('last30Days', today);
   const rows = await db
     .selectFrom('orders')
-    .where('kind', '=', 'sales')
-    .where('status', 'in', BOOKED_ORDER_STATUSES)
-    .where('date', '>=', dates.from)
-    .where('date', '<=', dates.to)
+    .where(orderMatches({kind: 'sales', ...dates}))
+    .where('status', 'in', statuses)
     .select([
-      'date',
+      sql<CalendarDate>`date`.as('date'),
       db.fn.countAll<number>().as('count'),
       textSum('total_cents').as('cents'),
     ])
-    .groupBy('date')
+    // The plus keeps SQLite from walking every order by date, just to save a sort.
+    .groupBy(sql`+date`)
     .execute();
-  const sold = keyBy(rows, row => row.date ?? '');
-  return range(daysBetween(dates.from, dates.to) + 1).map(offset => {
-    const date = addDays(dates.from, offset);
-    const {count = 0, cents = 0} = sold[date] ?? {};
-    return {date, count, total: fromCents(cents)};
-  });
+  return rows.map(({cents, ...day}) => ({...day, total: fromCents(cents)}));
 }
 
-async function openOrders({db}: Reader): Promise<Sums> {
-  const {count, cents} = await db
-    .selectFrom('orders')
-    .where('kind', '=', 'sales')
-    .where('status', 'in', OPEN_ORDER_STATUSES)
-    .select([
-      db.fn.countAll<number>().as('count'),
-      textSum('total_cents').as('cents'),
-    ])
-    .executeTakeFirstOrThrow();
-  return {count, total: fromCents(cents)};
+function together(days: Sums[]): Sums {
+  return {count: sumBy(days, day => day.count), total: totalOf(days, 'total')};
 }
 
 /** Takes the workspace's today. Each figure goes through the filter of the list that its card opens. */
@@ -68,20 +59,25 @@ export const dashboardFigures: LocalQuery<CalendarDate, DashboardFigures> = {
   name: 'dashboardFigures',
   reads: ['orders', 'invoices', 'products', 'variants'],
   async run(reader, today) {
-    const [days, open, unpaidInvoices, lowStock, products] = await Promise.all([
-      salesByDay(reader, today),
-      openOrders(reader),
+    const dates = presetRange('last30Days', today);
+    const [sold, open, unpaidInvoices, lowStock, products] = await Promise.all([
+      sumsByDay(reader, BOOKED_ORDER_STATUSES, dates),
+      sumsByDay(reader, OPEN_ORDER_STATUSES),
       openInvoiceSums.run(reader, {kind: 'sales'}),
       lowStockCount.run(reader, null),
       productList.run(reader, {limit: 1, offset: 0}),
     ]);
+    const soldOn = (date: CalendarDate): Sums =>
+      together(sold.filter(day => day.date === date));
     return {
-      todaySales: days[days.length - 1] as Sums,
-      openOrders: open,
+      todaySales: soldOn(today),
+      openOrders: together(open),
       unpaidInvoices,
       lowStock,
       hasProducts: products.length > 0,
-      days,
+      days: range(daysBetween(dates.from, dates.to) + 1)
+        .map(offset => addDays(dates.from, offset))
+        .map(date => ({date, total: soldOn(date).total})),
     };
   },
 };
