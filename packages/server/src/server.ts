@@ -1,9 +1,9 @@
 import type {AddressInfo} from 'node:net';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import fastify, {LogController, type FastifyInstance} from 'fastify';
+import helmet from 'helmet';
 import {MODULES} from './modules';
 import type {Platform, Route, Settings} from './platform';
 import {housekeeping} from './platform/housekeeping';
@@ -24,7 +24,7 @@ export interface RunningServer {
 const BODY_LIMIT = 4 * 1024 * 1024;
 
 async function addPlugins(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // The device database and the barcode reader are WebAssembly.
@@ -39,6 +39,9 @@ async function addPlugins(app: FastifyInstance): Promise<void> {
     },
     strictTransportSecurity: {includeSubDomains: false},
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 8192,

@@ -1,21 +1,20 @@
 import type {Collection, Lookup, RecordOf, RecordReader} from '@erp/domain';
 import {chunk} from 'es-toolkit';
-import {sql, type QueryExecutorProvider, type RawBuilder} from 'kysely';
+import type {QueryExecutorProvider} from 'kysely';
+import {marks, selectRows} from './statement';
 import {LOOKUP_COLUMN, parseRows, TABLE_OF} from './tables';
 
 const KEYS_PER_QUERY = 500;
 
 /** Where a lookup's keys are, and the column there that holds the record's id. */
-function placeOf(
-  collection: Collection,
-  lookup: keyof typeof LOOKUP_COLUMN,
-): Record<'table' | 'key' | 'id', RawBuilder<unknown>> {
-  const linked = collection === 'orders' && lookup === 'variantId';
-  return {
-    table: sql.table(linked ? 'order_variants' : TABLE_OF[collection]),
-    key: sql.ref(LOOKUP_COLUMN[lookup]),
-    id: sql.ref(linked ? 'order_id' : 'id'),
-  };
+function placeOf<Name extends Collection>(
+  collection: Name,
+  lookup: Lookup<Name>,
+): {table: string; key: string; id: string} {
+  const key = LOOKUP_COLUMN[lookup as keyof typeof LOOKUP_COLUMN];
+  return collection === 'orders' && lookup === 'variantId'
+    ? {table: 'order_variants', key, id: 'order_id'}
+    : {table: TABLE_OF[collection], key, id: 'id'};
 }
 
 /** Reads one workspace's records, and can reach no other's. */
@@ -29,21 +28,25 @@ export class SqlRecords implements RecordReader {
     collection: Name,
     ids: readonly string[],
   ): Promise<Array<RecordOf<Name>>> {
-    return this.select(collection, ids, some => sql`id in (${some})`);
+    return this.select(collection, 'id', ids);
   }
 
-  find<Name extends Collection>(
+  async find<Name extends Collection>(
     collection: Name,
     lookup: Lookup<Name>,
     keys: readonly string[],
   ): Promise<Array<RecordOf<Name>>> {
-    const {table, key, id} = placeOf(collection, lookup as never);
-    return this.select(collection, keys, some =>
-      collection === 'orders' && lookup === 'variantId'
-        ? sql`id in (select ${id} from ${table}
-            where workspace_id = ${this.workspaceId} and ${key} in (${some}))`
-        : sql`${key} in (${some})`,
+    const {table, key, id} = placeOf(collection, lookup);
+    if (table === TABLE_OF[collection]) {
+      return this.select(collection, key, keys);
+    }
+    const links = await this.rowsBy<{id: string}>(
+      `${id} as id`,
+      table,
+      key,
+      keys,
     );
+    return this.get(collection, [...new Set(links.map(link => link.id))]);
   }
 
   async keysInUse<Name extends Collection>(
@@ -52,42 +55,52 @@ export class SqlRecords implements RecordReader {
     keys: readonly string[],
     exceptIds: readonly string[] = [],
   ): Promise<Set<string>> {
-    const {table, key, id} = placeOf(collection, lookup as never);
+    const {table, key, id} = placeOf(collection, lookup);
     const except =
       exceptIds.length > 0
-        ? sql`and ${id} not in (${sql.join(exceptIds)})`
-        : sql``;
-    // Both databases call the column of a VALUES list column1.
-    const rows = await this.inChunks<{column1: string}>(
-      keys,
-      some => sql`select column1
-        from (values ${sql.join(some.map(each => sql`(${each})`))}) as wanted
-        where exists (select 1 from ${table}
-          where workspace_id = ${this.workspaceId} and ${key} = column1 ${except})`,
-    );
-    return new Set(rows.map(row => row.column1));
+        ? `and ${id} not in (${marks(exceptIds.length)})`
+        : '';
+    const used = new Set<string>();
+    for (const some of chunk(keys, KEYS_PER_QUERY)) {
+      // Both databases call the column of a VALUES list column1.
+      const rows = await selectRows<{column1: string}>(
+        this.db,
+        `select column1 from (values ${marks(some.length, '(?)')}) as wanted
+          where exists (select 1 from ${table}
+            where workspace_id = ? and ${key} = column1 ${except})`,
+        [...some, this.workspaceId, ...exceptIds],
+      );
+      rows.forEach(row => used.add(row.column1));
+    }
+    return used;
   }
 
   private async select<Name extends Collection>(
     collection: Name,
+    column: string,
     keys: readonly string[],
-    matches: (keys: RawBuilder<unknown>) => RawBuilder<unknown>,
   ): Promise<Array<RecordOf<Name>>> {
-    const rows = await this.inChunks<{data: string | null}>(
-      keys,
-      some => sql`select data from ${sql.table(TABLE_OF[collection])}
-        where workspace_id = ${this.workspaceId} and ${matches(sql.join(some))}`,
+    return parseRows(
+      collection,
+      await this.rowsBy('data', TABLE_OF[collection], column, keys),
     );
-    return parseRows(collection, rows);
   }
 
-  private async inChunks<Row>(
+  private async rowsBy<Row>(
+    selection: string,
+    table: string,
+    column: string,
     keys: readonly string[],
-    query: (keys: string[]) => RawBuilder<Row>,
   ): Promise<Row[]> {
     const pages: Row[][] = [];
     for (const some of chunk(keys, KEYS_PER_QUERY)) {
-      pages.push((await query(some).execute(this.db)).rows);
+      const found = await selectRows<Row>(
+        this.db,
+        `select ${selection} from ${table}
+          where workspace_id = ? and ${column} in (${marks(some.length)})`,
+        [this.workspaceId, ...some],
+      );
+      pages.push(found);
     }
     return pages.flat();
   }

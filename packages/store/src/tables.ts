@@ -13,6 +13,7 @@ import {
   type Lookup,
   type RecordOf,
 } from '@erp/domain';
+import type {Cell} from './statement';
 
 export const TABLE_OF = {
   workspaces: 'workspaces',
@@ -29,7 +30,6 @@ export const TABLE_OF = {
   eInvoiceProfiles: 'e_invoice_profiles',
 } as const satisfies Record<Collection, string>;
 
-export type Cell = string | number | null;
 type Columns<Name extends Collection> = Record<
   string,
   (record: RecordOf<Name>) => Cell

@@ -5,28 +5,21 @@ import {
   type Order,
 } from '@erp/domain';
 import {chunk, difference, groupBy, uniq} from 'es-toolkit';
-import {
-  sql,
-  type CompiledQuery,
-  type QueryExecutorProvider,
-  type RawBuilder,
-} from 'kysely';
-import {columnsOf, TABLE_OF, type Cell} from './tables';
+import type {CompiledQuery, QueryExecutorProvider} from 'kysely';
+import {insertRows, marks, statement, type Cell} from './statement';
+import {columnsOf, TABLE_OF} from './tables';
 
 const ROWS_PER_QUERY = 200;
 
 /** A change, with its place in the change sequence if the server has given it one. */
 export type StoredChange = Change & {seq?: number};
 
-function tuples(rows: Cell[][]): RawBuilder<unknown> {
-  return sql.join(rows.map(row => sql`(${sql.join(row)})`));
-}
-
 function upsert(
+  db: QueryExecutorProvider,
   workspaceId: string,
   collection: Collection,
   changes: StoredChange[],
-): RawBuilder<unknown> {
+): CompiledQuery {
   const columns = Object.entries(columnsOf(collection));
   const differing = new Set(['seq', 'data']);
   const rows = changes.map(({id, seq = 0, record, before}) => [
@@ -47,9 +40,13 @@ function upsert(
   const updates = names
     .filter(name => differing.has(name))
     .map(name => `${name} = excluded.${name}`);
-  return sql`insert into ${sql.table(TABLE_OF[collection])}
-    (workspace_id, id, ${sql.raw(names.join(', '))}) values ${tuples(rows)}
-    on conflict (workspace_id, id) do update set ${sql.raw(updates.join(', '))}`;
+  return insertRows(
+    db,
+    TABLE_OF[collection],
+    ['workspace_id', 'id', ...names],
+    rows,
+    `on conflict (workspace_id, id) do update set ${updates.join(', ')}`,
+  );
 }
 
 function variantsOn(order: Order | null): string[] {
@@ -57,9 +54,10 @@ function variantsOn(order: Order | null): string[] {
 }
 
 function* relink(
+  db: QueryExecutorProvider,
   workspaceId: string,
   changes: StoredChange[],
-): Generator<RawBuilder<unknown>> {
+): Generator<CompiledQuery> {
   const added: Cell[][] = [];
   for (const change of changes) {
     if (change.collection === 'orders') {
@@ -69,14 +67,23 @@ function* relink(
         added.push([workspaceId, variantId, change.id]);
       }
       for (const gone of chunk(difference(was, is), ROWS_PER_QUERY)) {
-        yield sql`delete from order_variants where workspace_id = ${workspaceId}
-          and order_id = ${change.id} and variant_id in (${sql.join(gone)})`;
+        yield statement(
+          db,
+          `delete from order_variants where workspace_id = ?
+          and order_id = ? and variant_id in (${marks(gone.length)})`,
+          [workspaceId, change.id, ...gone],
+        );
       }
     }
   }
   for (const rows of chunk(added, ROWS_PER_QUERY)) {
-    yield sql`insert into order_variants (workspace_id, variant_id, order_id)
-      values ${tuples(rows)} on conflict do nothing`;
+    yield insertRows(
+      db,
+      'order_variants',
+      ['workspace_id', 'variant_id', 'order_id'],
+      rows,
+      'on conflict do nothing',
+    );
   }
 }
 
@@ -93,10 +100,8 @@ export function* writeQueries(
     groupBy(changes, change => change.collection),
   )) {
     for (const some of chunk(group, ROWS_PER_QUERY)) {
-      yield upsert(workspaceId, collection as Collection, some).compile(db);
+      yield upsert(db, workspaceId, collection as Collection, some);
     }
   }
-  for (const query of relink(workspaceId, changes)) {
-    yield query.compile(db);
-  }
+  yield* relink(db, workspaceId, changes);
 }

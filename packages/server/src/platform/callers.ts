@@ -1,6 +1,6 @@
 import {Refusal, type Actor, type Role, type User} from '@erp/domain';
+import {selectRows} from '@erp/store';
 import type {FastifyRequest} from 'fastify';
-import {sql} from 'kysely';
 import type {Db, Tables} from './database/tables';
 import {digest} from './secrets';
 
@@ -75,18 +75,20 @@ export class Callers {
     token: string,
     workspaceId: string,
   ): Promise<UserRow & {role: Role | null}> {
-    const {rows} = await sql<UserRow & {role: Role | null}>`
-      select users.id, email, display_name, locale, memberships.role
-      from tokens
-      join users on users.id = tokens.user_id
-      left join memberships on memberships.user_id = users.id
-        and workspace_id = ${workspaceId} and status = 'active'
-      where hash = ${digest(token)} and kind = 'access'
-        and expires_at > ${this.clock().getTime()}`.execute(this.reader);
-    if (!rows[0]) {
+    const [user] = await selectRows<UserRow & {role: Role | null}>(
+      this.reader,
+      `select users.id, email, display_name, locale, memberships.role
+        from tokens
+        join users on users.id = tokens.user_id
+        left join memberships on memberships.user_id = users.id
+          and workspace_id = ? and status = 'active'
+        where hash = ? and kind = 'access' and expires_at > ?`,
+      [workspaceId, digest(token), this.clock().getTime()],
+    );
+    if (!user) {
       throw unauthenticated();
     }
-    return rows[0];
+    return user;
   }
 
   private async apiKey(

@@ -6,7 +6,7 @@ import {
 } from '@erp/domain';
 import {commandRoute, getRoute, type ModuleFactory} from '../../platform';
 import {movementListRoute} from './movement-list';
-import {noteProductChanges, productReadRoutes} from './product-feed';
+import {productReadRoutes} from './product-feed';
 
 export const catalog: ModuleFactory = platform => ({
   name: 'catalog',
@@ -19,5 +19,4 @@ export const catalog: ModuleFactory = platform => ({
     getRoute('/stock-movements', 'movements'),
     commandRoute(adjustStock),
   ],
-  beforeCommit: noteProductChanges(platform),
 });

@@ -1,88 +1,119 @@
 // Outside clients read a product with its variants, so to them a variant's
-// change is its product's. Devices follow variants apart, through /sync.
+// change is its product's. That is worked out here, on reading, so that moving
+// stock writes nothing for it. Devices follow variants apart, through /sync.
 import {field, load, withVariants, type ProductWithVariants} from '@erp/domain';
 import {parseRows} from '@erp/store';
-import {chunk} from 'es-toolkit';
-import {sql} from 'kysely';
+import {chunk, uniqBy} from 'es-toolkit';
+import {sql, type RawBuilder} from 'kysely';
 import {
   idSchema,
   memberRoute,
   pageFields,
   toPage,
-  type CommitHook,
+  type Db,
   type FeedRow,
+  type MemberCall,
+  type Page,
+  type PageRequest,
   type Platform,
   type Route,
 } from '../../platform';
 
-const ROWS_PER_QUERY = 500;
+type ProductChange = Pick<FeedRow, 'id' | 'seq'>;
+
+const CHANGES_PER_PRODUCT = 10;
+/** Enough to reach the end of the largest product's changes. */
+const LEAST_CHANGES = 2500;
 const PRODUCTS_PER_READ = 25;
 /** A page ends early once it holds this many variants. */
 const VARIANTS_PER_PAGE = 10_000;
 
-export function noteProductChanges({database}: Platform): CommitHook {
-  return ({workspaceId, changes, execute}) => {
-    const latest = new Map<string, number>();
-    for (const change of changes) {
-      const variant =
-        change.collection === 'variants' && (change.record ?? change.before);
-      if (variant || change.collection === 'products') {
-        latest.set(variant ? variant.productId : change.id, change.seq);
-      }
-    }
-    for (const some of chunk([...latest], ROWS_PER_QUERY)) {
-      execute(
-        database.db
-          .insertInto('product_changes')
-          .values(
-            some.map(([id, seq]) => ({workspace_id: workspaceId, id, seq})),
-          )
-          .onConflict(conflict =>
-            conflict
-              .columns(['workspace_id', 'id'])
-              .doUpdateSet({seq: sql`excluded.seq`}),
-          )
-          .compile(),
-      );
-    }
-  };
+function changesAfter(
+  workspaceId: string,
+  since: number,
+  most: number,
+): RawBuilder<ProductChange> {
+  const next = (table: string, productId: string): RawBuilder<unknown> =>
+    sql`select * from (
+      select ${sql.ref(productId)} as id, seq from ${sql.table(table)}
+      where workspace_id = ${workspaceId} and seq > ${since}
+      order by seq limit ${most}) as own`;
+  return sql`${next('products', 'id')} union all ${next('variants', 'product_id')}
+    order by seq limit ${most}`;
 }
 
-export function productReadRoutes({feeds}: Platform): Route[] {
+/** Each product's row, with the latest change of it or of any of its variants. */
+async function latestRows(
+  reader: Db,
+  workspaceId: string,
+  changes: ProductChange[],
+): Promise<Map<string, FeedRow>> {
+  // "+ 0" keeps the planners from walking the whole change index to find the maximum.
+  const {rows} = await sql<FeedRow & {variant_seq: number | null}>`
+    select id, seq, data, (select max(seq + 0) from variants
+      where workspace_id = ${workspaceId} and product_id = products.id) as variant_seq
+    from products where workspace_id = ${workspaceId}
+      and id in (${sql.join(changes.map(change => change.id))})`.execute(
+    reader,
+  );
+  return new Map(
+    rows.map(row => [
+      row.id,
+      {...row, seq: Math.max(row.seq, row.variant_seq ?? 0)},
+    ]),
+  );
+}
+
+async function productPage(
+  {feeds, database}: Platform,
+  {workspaceId, input, records}: MemberCall<PageRequest>,
+): Promise<Page<ProductWithVariants>> {
+  const limit = LEAST_CHANGES + input.limit * CHANGES_PER_PRODUCT;
+  const feed = await feeds.follow(
+    workspaceId,
+    {...input, limit},
+    (since, most) => changesAfter(workspaceId, since, most),
+  );
+  // A deleted variant names no product, but its product changed in the same commit.
+  const named = feed.rows.filter(change => change.id);
+  const lastChanges = uniqBy(named.reverse(), change => change.id).reverse();
+
+  const items: ProductWithVariants[] = [];
+  const rows: FeedRow[] = [];
+  let variants = 0;
+  for (const some of chunk(lastChanges, PRODUCTS_PER_READ)) {
+    const latest = await latestRows(database.reader, workspaceId, some);
+    // One that changes again further on is left for that page.
+    const due = some.flatMap(({id, seq}) => {
+      const row = latest.get(id) as FeedRow;
+      return feed.hasMore && row.seq > seq ? [] : {...row, seq};
+    });
+    const room = variants < VARIANTS_PER_PAGE ? input.limit - rows.length : 0;
+    const taken = due.slice(0, room);
+    rows.push(...taken);
+    for (const product of await withVariants(
+      records,
+      parseRows('products', taken),
+    )) {
+      items.push(product);
+      variants += product.variants.length;
+    }
+    if (taken.length < due.length) {
+      const cursor = feeds.cursorAt(workspaceId, (rows.at(-1) as FeedRow).seq);
+      return toPage({...feed, rows, cursor, hasMore: true}, items);
+    }
+  }
+  return toPage({...feed, rows}, items);
+}
+
+export function productReadRoutes(platform: Platform): Route[] {
   return [
     memberRoute({
       method: 'GET',
       path: '/products',
       summary: 'List products with their variants, oldest change first',
       schema: field.shape(pageFields),
-      async handle({workspaceId, input, records}) {
-        const feed = await feeds.follow(
-          workspaceId,
-          input,
-          (since, most) => sql<FeedRow>`
-            select changes.id, changes.seq, products.data
-            from product_changes as changes
-            left join products using (workspace_id, id)
-            where changes.workspace_id = ${workspaceId} and changes.seq > ${since}
-            order by changes.seq limit ${most}`,
-        );
-        const items: ProductWithVariants[] = [];
-        const rows: FeedRow[] = [];
-        let variants = 0;
-        for (const some of chunk(feed.rows, PRODUCTS_PER_READ)) {
-          if (variants >= VARIANTS_PER_PAGE) {
-            const cursor = feeds.cursorAt(workspaceId, rows.at(-1)?.seq ?? 0);
-            return toPage({...feed, rows, cursor, hasMore: true}, items);
-          }
-          rows.push(...some);
-          const products = parseRows('products', some);
-          for (const product of await withVariants(records, products)) {
-            items.push(product);
-            variants += product.variants.length;
-          }
-        }
-        return toPage(feed, items);
-      },
+      handle: call => productPage(platform, call),
     }),
 
     memberRoute({

@@ -21,6 +21,11 @@ function connect(file: string, readonly: boolean): Db {
   connection.pragma('journal_mode = WAL');
   // In WAL mode anything less would answer before the commit is on disk.
   connection.pragma('synchronous = FULL');
+  // Orders rewrite the same pages, and a longer log copies each back less often.
+  connection.pragma('wal_autocheckpoint = 4000');
+  connection.pragma('journal_size_limit = 33554432');
+  // The system's file cache holds the rest.
+  connection.pragma('cache_size = -4000');
   const statements = new LRUCache<string, BetterSqlite.Statement>({
     max: 300,
     // A plain begin takes the write lock late, and fails if another process got in first.

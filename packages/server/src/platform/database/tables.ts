@@ -7,8 +7,6 @@ export interface Tables extends RecordTables {
   meta: {name: 'epoch' | 'key_fingerprint'; value: string};
   /** A workspace's write lock, change sequence and number series. */
   workspace_heads: {workspace_id: string; seq: number; counts: string};
-  /** The latest change of each product or of any of its variants. */
-  product_changes: {workspace_id: string; id: string; seq: number};
   idempotency_keys: {
     workspace_id: string;
     sender_id: string;

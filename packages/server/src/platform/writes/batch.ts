@@ -1,6 +1,6 @@
 import {setImmediate as yieldToOthers} from 'node:timers/promises';
 import {load, WorkingSet, type Change, type RecordReader} from '@erp/domain';
-import {writeQueries} from '@erp/store';
+import {statement, writeQueries} from '@erp/store';
 import {sql, type CompiledQuery} from 'kysely';
 import {v7 as newId} from 'uuid';
 import type {Db, Tables} from '../database/tables';
@@ -103,11 +103,11 @@ export class Batch {
     const counts = JSON.stringify(this.counts);
     if (seq !== this.head.seq || counts !== this.head.counts) {
       queries.push(
-        transaction
-          .updateTable('workspace_heads')
-          .set({seq, counts})
-          .where('workspace_id', '=', workspaceId)
-          .compile(),
+        statement(
+          transaction,
+          'update workspace_heads set seq = ?, counts = ? where workspace_id = ?',
+          [seq, counts, workspaceId],
+        ),
       );
     }
     await this.execute(writeQueries(transaction, workspaceId, changes));

@@ -1,4 +1,5 @@
 import {Refusal} from '@erp/domain';
+import {insertRows, marks, selectRows} from '@erp/store';
 import {groupBy} from 'es-toolkit';
 import type {CompiledQuery} from 'kysely';
 import type {Db, Tables} from '../database/tables';
@@ -22,17 +23,12 @@ export class FirstAnswers {
   async load(requests: Idempotency[]): Promise<void> {
     const bySender = groupBy(requests, request => request.senderId);
     for (const [senderId, own] of Object.entries(bySender)) {
-      const rows = await this.transaction
-        .selectFrom('idempotency_keys')
-        .select(['key', 'fingerprint', 'answer'])
-        .where('workspace_id', '=', this.workspaceId)
-        .where('sender_id', '=', senderId)
-        .where(
-          'key',
-          'in',
-          own.map(request => request.key),
-        )
-        .execute();
+      const rows = await selectRows<Known & Pick<Row, 'key'>>(
+        this.transaction,
+        `select key, fingerprint, answer from idempotency_keys
+          where workspace_id = ? and sender_id = ? and key in (${marks(own.length)})`,
+        [this.workspaceId, senderId, ...own.map(request => request.key)],
+      );
       rows.forEach(row => this.known.set(`${senderId}:${row.key}`, row));
     }
   }
@@ -69,13 +65,16 @@ export class FirstAnswers {
 
   storeQueries(seq: number): CompiledQuery[] {
     const rows = this.added.map(row => ({...row, seq}));
-    return rows.length === 0
-      ? []
-      : [
-          this.transaction
-            .insertInto('idempotency_keys')
-            .values(rows)
-            .compile(),
-        ];
+    const [first] = rows;
+    return first
+      ? [
+          insertRows(
+            this.transaction,
+            'idempotency_keys',
+            Object.keys(first),
+            rows.map(Object.values),
+          ),
+        ]
+      : [];
   }
 }

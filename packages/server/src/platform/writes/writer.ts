@@ -1,6 +1,6 @@
 import {setImmediate as afterOtherRequests} from 'node:timers/promises';
 import {notFound} from '@erp/domain';
-import {SqlRecords} from '@erp/store';
+import {selectRows, SqlRecords} from '@erp/store';
 import {LRUCache} from 'lru-cache';
 import type {Database, Db} from '../database/tables';
 import type {Jobs} from '../jobs';
@@ -130,11 +130,15 @@ export class Writer {
         .execute();
     }
     // On SQLite the transaction itself is the lock.
-    return transaction
-      .selectFrom('workspace_heads')
-      .select(['seq', 'counts'])
-      .where('workspace_id', '=', workspaceId)
-      .$if(this.parts.database.kind === 'postgres', query => query.forUpdate())
-      .executeTakeFirstOrThrow(notFound);
+    const lock = this.parts.database.kind === 'postgres' ? 'for update' : '';
+    const [head] = await selectRows<Head>(
+      transaction,
+      `select seq, counts from workspace_heads where workspace_id = ? ${lock}`,
+      [workspaceId],
+    );
+    if (!head) {
+      throw notFound();
+    }
+    return head;
   }
 }

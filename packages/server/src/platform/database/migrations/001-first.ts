@@ -6,7 +6,6 @@ import {sql, type Kysely} from 'kysely';
 const TABLES: Array<[name: string, keyLength: number, columns: string]> = [
   ['meta', 1, 'name text, value text'],
   ['workspace_heads', 1, 'workspace_id text, seq bigint, counts text'],
-  ['product_changes', 2, 'workspace_id text, id text, seq bigint'],
   [
     'idempotency_keys',
     3,
@@ -45,7 +44,6 @@ const FEEDS = [
   'memberships',
   'contacts',
   'products',
-  'product_changes',
   'variants',
   'movements',
   'orders',
