@@ -1,0 +1,57 @@
+import {inviteMember, type Invitation, type Role} from '@erp/domain';
+import {Button, Sheet, showToast, Text} from '@erp/ui';
+import type {ReactElement} from 'react';
+import {useCommand, useSession, useWorkspace, withRetryToast} from '../../../data';
+import {files} from '../../../device';
+import {Form, FormError, useForm, useT} from '../../../shared';
+import {CopyField} from './CopyField';
+import {EmailField} from './fields';
+import {RoleField} from './roles';
+
+/** Inviting runs only on the server, which adds the code to its answer. */
+export function useInvite(): (input: {email: string; role: Role}) => Promise<Invitation> {
+  return useCommand('inviteMember') as ReturnType<typeof useInvite>;
+}
+
+export function InviteSheet({onInvited, onClose}: {onInvited: (invitation: Invitation) => void; onClose: () => void}): ReactElement {
+  const t = useT('accounts');
+  const invite = useInvite();
+  const form = useForm({
+    schema: inviteMember.schema,
+    initialValues: {email: '', role: 'sales'},
+    onSubmit: async input => onInvited(await invite(input)),
+  });
+  return (
+    <Form form={form}>
+      <Sheet title={t('team.invite')} onClose={onClose} footer={<Button grow icon="send-outline" label={t('team.send')} busy={form.isSubmitting} onPress={form.submitForm} />}>
+        <EmailField own={false} />
+        <RoleField />
+        <FormError />
+      </Sheet>
+    </Form>
+  );
+}
+
+export function InvitationSheet({invitation: {email, inviteCode: code}, onClose}: {invitation: Invitation; onClose: () => void}): ReactElement {
+  const t = useT('accounts');
+  const {server} = useSession();
+  const {workspace} = useWorkspace();
+
+  async function share(): Promise<void> {
+    const outcome = await files.shareText(t('team.shareText', {workspace: workspace.name, link: `${server}/join?code=${code}`, email, code}));
+    if (outcome === 'copied') showToast({message: t('common:copied')});
+    if (outcome === 'unavailable') showToast({tone: 'info', message: t('team.cannotShare')});
+  }
+
+  return (
+    <Sheet title={t('team.ready')} onClose={onClose} footer={
+      <>
+        <Button grow variant="outlined" icon="share-variant-outline" label={t('common:share')} onPress={() => withRetryToast(share)} />
+        <Button grow label={t('common:done')} onPress={onClose} />
+      </>
+    }>
+      <Text>{t('team.readyHelp', {email})}</Text>
+      <CopyField label={t('fields.inviteCode')} value={code} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import {defineQuery} from '@erp/client';
+import type {Invitation, Membership} from '@erp/domain';
+import {Fab, RecordCard, Screen, VirtualList} from '@erp/ui';
+import {sortBy} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
+import {useLocalQuery, useRefresh, useWorkspace} from '../../../data';
+import {useT} from '../../../shared';
+import {InvitationSheet, InviteSheet} from '../components/InviteSheets';
+import {MemberSheet} from '../components/MemberSheet';
+import {ROLE_TONES} from '../components/roles';
+
+const team = defineQuery<null, Membership[]>({
+  name: 'team',
+  reads: ['memberships'],
+  run: async ({records}) => sortBy(await records.find('memberships', 'status', ['active', 'invited']), ['status', 'createdAt']),
+});
+
+type OpenSheet = {kind: 'invite'} | {kind: 'member'; member: Membership} | {kind: 'invitation'; invitation: Invitation};
+
+export function TeamScreen(): ReactElement {
+  const t = useT('accounts');
+  const {user} = useWorkspace();
+  const {data, error, retry} = useLocalQuery(team, null);
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const close = (): void => setSheet(undefined);
+  const invite = (): void => setSheet({kind: 'invite'});
+  const showCode = (invitation: Invitation): void => setSheet({kind: 'invitation', invitation});
+  return (
+    <Screen>
+      <VirtualList
+        items={data}
+        error={error}
+        onRetry={retry}
+        onRefresh={useRefresh()}
+        keyOf={member => member.id}
+        empty={{icon: 'account-multiple-outline', message: t('team.empty'), action: {label: t('team.invite'), onPress: invite}}}
+        renderItem={member => (
+          <RecordCard
+            tone={member.status === 'invited' ? 'progress' : ROLE_TONES[member.role]}
+            title={member.userId === user.id ? `${member.displayName} (${t('team.you')})` : (member.displayName ?? member.email)}
+            lines={[member.status === 'invited' ? {icon: 'clock-outline', tone: 'progress', text: t('team.invited')} : {icon: 'email-outline', text: member.email}]}
+            badges={[{label: t(`roles.${member.role}`), tone: ROLE_TONES[member.role]}]}
+            onPress={() => setSheet({kind: 'member', member})}
+          />
+        )}
+      />
+      <Fab icon="account-plus-outline" label={t('team.invite')} onPress={invite} />
+      {sheet?.kind === 'invite' && <InviteSheet onInvited={showCode} onClose={close} />}
+      {sheet?.kind === 'member' && <MemberSheet member={sheet.member} onInvited={showCode} onClose={close} />}
+      {sheet?.kind === 'invitation' && <InvitationSheet invitation={sheet.invitation} onClose={close} />}
+    </Screen>
+  );
+}

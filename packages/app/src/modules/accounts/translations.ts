@@ -1,3 +1,0 @@
-export const en = {titles: {settings: 'Settings'}};
-
-export const tr: typeof en = {titles: {settings: 'Ayarlar'}};
