@@ -91,3 +91,4 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
 export {ApiUser, expect, ServerProcess, signIn};
 export {DESKTOP, PHONE} from './screens';
+export {register, signUp} from './sign-in';

@@ -4,6 +4,7 @@ export {
   currentLanguage,
   deviceLanguage,
   i18n,
+  LANGUAGE_NAMES,
   languagePreference,
   useLanguage,
   useT,

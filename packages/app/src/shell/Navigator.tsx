@@ -13,11 +13,12 @@ import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useT} from '../shared';
 import {useAccess} from './access';
-import {existsAt, linkingOf, NOT_FOUND, TABS} from './linking';
+import {existsAt, homeOf, linkingOf, NOT_FOUND, TABS} from './linking';
 import {Rail} from './Rail';
 import {useRegistry} from './registry';
 import {RouteScreen} from './RouteScreen';
 import {Tabs} from './Tabs';
+import {useSeat} from './useSeat';
 
 const Stack = createNativeStackNavigator();
 
@@ -72,7 +73,9 @@ export function Navigator(): ReactElement {
   const registry = useRegistry();
   const {stage} = useAccess();
   const {dark, palette} = useTheme();
-  const linking = useMemo(() => linkingOf(registry), [registry]);
+  const seat = useSeat(registry);
+  const home = homeOf(registry, stage);
+  const linking = useMemo(() => linkingOf(registry, home), [registry, home]);
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     return {
@@ -90,6 +93,8 @@ export function Navigator(): ReactElement {
 
   return (
     <NavigationContainer
+      key={seat.key}
+      initialState={seat.initialState}
       linking={linking}
       theme={theme}
       documentTitle={{
@@ -97,9 +102,7 @@ export function Navigator(): ReactElement {
           [options?.title, t('appName')].filter(Boolean).join(' · '),
       }}
     >
-      {/* A link that is opened while signed out is followed after signing in. */}
       <Stack.Navigator
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         layout={renderLayout}
         screenOptions={{headerShown: false}}
       >

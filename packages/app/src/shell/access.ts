@@ -1,3 +1,4 @@
+import {useOptionalWorkspace, useSession} from '../data';
 import type {Stage} from './module';
 
 export interface Access {
@@ -6,5 +7,8 @@ export interface Access {
 }
 
 export function useAccess(): Access {
-  return {stage: 'member', isOwner: true};
+  return {
+    stage: useSession().stage,
+    isOwner: useOptionalWorkspace()?.may('administer') ?? false,
+  };
 }

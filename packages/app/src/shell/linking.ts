@@ -14,11 +14,19 @@ export const NOT_FOUND = 'NotFound';
 export const existsAt = (screen: RegisteredScreen, stage: Stage): boolean =>
   (screen.stages ?? ['member']).includes(stage);
 
+/** Where the app starts: on the tabs, or outside a workspace on the first screen that exists. */
+export function homeOf(registry: Registry, stage: Stage): string {
+  return stage === 'member'
+    ? TABS
+    : (registry.screens.find(screen => existsAt(screen, stage))?.name ?? TABS);
+}
+
 const pathsOf = (screens: RegisteredScreen[]): Record<string, string> =>
   Object.fromEntries(screens.map(screen => [screen.name, screen.path]));
 
 export function linkingOf(
   registry: Registry,
+  home: string,
 ): LinkingOptions<Record<string, NavigatorScreenParams<ParamListBase>>> {
   const [tabs, others] = partition(registry.screens, screen =>
     Boolean(screen.tab),
@@ -41,8 +49,8 @@ export function linkingOf(
         : state;
     },
     config: {
-      // A screen opened by its URL has the tabs underneath, so Back leads somewhere.
-      initialRouteName: TABS,
+      // A screen opened by its URL has the start underneath, so Back leads somewhere.
+      initialRouteName: home,
       screens: {
         [TABS]: {screens: pathsOf(tabs)},
         ...pathsOf(others),

@@ -1,12 +1,26 @@
 import {invalid} from '@erp/domain';
+import ipaddr from 'ipaddr.js';
 
-const ADDRESS = /^(https?:\/\/)?([^\s/?#@]+)((?:\/[^\s?#]*?)?)(?:\/api)?\/*$/i;
+const ADDRESS =
+  /^(https?:\/\/)?(\[[\da-f:.]+\]|[\p{L}\d._-]+)(:\d{1,5})?((?:\/[^\s?#]*)?)$/iu;
+const LOCAL_NAME = /^[^.]+$|\.(local|localhost|lan|internal|home\.arpa)$/;
+const LOCAL_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal'];
 
-/** The base URL for what a user typed. Without a scheme it is HTTPS. */
+function isOnLocalNetwork(host: string): boolean {
+  const bare = host.replace(/^\[|\]$/g, '');
+  return ipaddr.isValid(bare)
+    ? LOCAL_RANGES.includes(ipaddr.process(bare).range())
+    : LOCAL_NAME.test(host);
+}
+
+/**
+ * The base URL for what a user typed. Plain HTTP would show passwords to the internet, so it is for the local network
+ * only, where it is also the default.
+ */
 export function serverAddressOf(typed: string): string {
-  const [, scheme = 'https://', host, path = ''] =
+  const [, typedScheme, typedHost, port = '', path = ''] =
     ADDRESS.exec(typed.trim()) ?? [];
-  if (!host || host.endsWith(':')) {
+  if (!typedHost) {
     throw invalid({
       server: {
         en: 'Must be an address, such as https://erp.example.com',
@@ -14,5 +28,17 @@ export function serverAddressOf(typed: string): string {
       },
     });
   }
-  return `${scheme}${host}`.toLowerCase() + path.replace(/(\/api)?\/*$/, '');
+  const host = typedHost.toLowerCase();
+  const isLocal = isOnLocalNetwork(host);
+  const scheme =
+    typedScheme?.toLowerCase() ?? (isLocal ? 'http://' : 'https://');
+  if (scheme === 'http://' && !isLocal) {
+    throw invalid({
+      server: {
+        en: 'Must start with https://, unless the server is on your local network',
+        tr: 'Sunucu yerel ağınızda değilse https:// ile başlamalı',
+      },
+    });
+  }
+  return scheme + host + port + path.replace(/(\/api)?\/*$/, '');
 }

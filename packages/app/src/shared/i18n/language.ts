@@ -8,6 +8,12 @@ import type {Namespace, TextKey, Texts, Translate} from './types';
 
 export type {Language};
 
+/** Each in its own language, so that it can be found from the other. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  tr: 'Türkçe',
+};
+
 export const languagePreference = definePreference('language', [
   'device',
   'tr',

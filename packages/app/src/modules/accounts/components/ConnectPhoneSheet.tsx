@@ -13,7 +13,11 @@ const ON_THIS_COMPUTER = /^https?:\/\/(localhost|127\.|\[::1\])/;
 function QrCode({text}: {text: string}): ReactElement {
   const cells = toQR(text);
   const side = Math.sqrt(cells.length);
-  const squares = Array.from(cells, (isDark, at) => (isDark ? `M${(at % side) + QUIET_ZONE} ${Math.floor(at / side) + QUIET_ZONE}h1v1h-1z` : ''));
+  const squares = Array.from(cells, (isDark, at) =>
+    isDark
+      ? `M${(at % side) + QUIET_ZONE} ${Math.floor(at / side) + QUIET_ZONE}h1v1h-1z`
+      : '',
+  );
   const whole = side + 2 * QUIET_ZONE;
   return (
     <Svg width={220} height={220} viewBox={`0 0 ${whole} ${whole}`}>
@@ -23,13 +27,23 @@ function QrCode({text}: {text: string}): ReactElement {
   );
 }
 
-export function ConnectPhoneSheet({onClose}: {onClose: () => void}): ReactElement {
+export function ConnectPhoneSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement {
   const t = useT('accounts');
   const {server} = useSession();
   return (
     <Sheet title={t('settings.connectPhone')} onClose={onClose}>
-      {ON_THIS_COMPUTER.test(server) ? <Notice tone="caution" message={t('settings.connectPhoneLocal')} /> : <Text>{t('settings.connectPhoneHelp')}</Text>}
-      <Column align="center" role="img" aria-label={t('settings.qrCode')}><QrCode text={server} /></Column>
+      {ON_THIS_COMPUTER.test(server) ? (
+        <Notice tone="caution" message={t('settings.connectPhoneLocal')} />
+      ) : (
+        <Text>{t('settings.connectPhoneHelp')}</Text>
+      )}
+      <Column align="center" role="img" aria-label={t('settings.qrCode')}>
+        <QrCode text={server} />
+      </Column>
       <CopyField label={t('fields.server')} value={server} />
     </Sheet>
   );

@@ -1,7 +1,12 @@
 import {inviteMember, type Invitation, type Role} from '@erp/domain';
 import {Button, Sheet, showToast, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
-import {useCommand, useSession, useWorkspace, withRetryToast} from '../../../data';
+import {
+  useCommand,
+  useSession,
+  useWorkspace,
+  withRetryToast,
+} from '../../../data';
 import {files} from '../../../device';
 import {Form, FormError, useForm, useT} from '../../../shared';
 import {CopyField} from './CopyField';
@@ -9,11 +14,20 @@ import {EmailField} from './fields';
 import {RoleField} from './roles';
 
 /** Inviting runs only on the server, which adds the code to its answer. */
-export function useInvite(): (input: {email: string; role: Role}) => Promise<Invitation> {
+export function useInvite(): (input: {
+  email: string;
+  role: Role;
+}) => Promise<Invitation> {
   return useCommand('inviteMember') as ReturnType<typeof useInvite>;
 }
 
-export function InviteSheet({onInvited, onClose}: {onInvited: (invitation: Invitation) => void; onClose: () => void}): ReactElement {
+export function InviteSheet({
+  onInvited,
+  onClose,
+}: {
+  onInvited: (invitation: Invitation) => void;
+  onClose: () => void;
+}): ReactElement {
   const t = useT('accounts');
   const invite = useInvite();
   const form = useForm({
@@ -23,7 +37,19 @@ export function InviteSheet({onInvited, onClose}: {onInvited: (invitation: Invit
   });
   return (
     <Form form={form}>
-      <Sheet title={t('team.invite')} onClose={onClose} footer={<Button grow icon="send-outline" label={t('team.send')} busy={form.isSubmitting} onPress={form.submitForm} />}>
+      <Sheet
+        title={t('team.invite')}
+        onClose={onClose}
+        footer={
+          <Button
+            grow
+            icon="send-outline"
+            label={t('team.send')}
+            busy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        }
+      >
         <EmailField own={false} />
         <RoleField />
         <FormError />
@@ -32,24 +58,48 @@ export function InviteSheet({onInvited, onClose}: {onInvited: (invitation: Invit
   );
 }
 
-export function InvitationSheet({invitation: {email, inviteCode: code}, onClose}: {invitation: Invitation; onClose: () => void}): ReactElement {
+export function InvitationSheet({
+  invitation: {email, inviteCode: code},
+  onClose,
+}: {
+  invitation: Invitation;
+  onClose: () => void;
+}): ReactElement {
   const t = useT('accounts');
   const {server} = useSession();
   const {workspace} = useWorkspace();
 
   async function share(): Promise<void> {
-    const outcome = await files.shareText(t('team.shareText', {workspace: workspace.name, link: `${server}/join?code=${code}`, email, code}));
+    const outcome = await files.shareText(
+      t('team.shareText', {
+        workspace: workspace.name,
+        link: `${server}/join?code=${code}`,
+        email,
+        code,
+      }),
+    );
     if (outcome === 'copied') showToast({message: t('common:copied')});
-    if (outcome === 'unavailable') showToast({tone: 'info', message: t('team.cannotShare')});
+    if (outcome === 'unavailable')
+      showToast({tone: 'info', message: t('team.cannotShare')});
   }
 
   return (
-    <Sheet title={t('team.ready')} onClose={onClose} footer={
-      <>
-        <Button grow variant="outlined" icon="share-variant-outline" label={t('common:share')} onPress={() => withRetryToast(share)} />
-        <Button grow label={t('common:done')} onPress={onClose} />
-      </>
-    }>
+    <Sheet
+      title={t('team.ready')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            grow
+            variant="outlined"
+            icon="share-variant-outline"
+            label={t('common:share')}
+            onPress={() => withRetryToast(share)}
+          />
+          <Button grow label={t('common:done')} onPress={onClose} />
+        </>
+      }
+    >
       <Text>{t('team.readyHelp', {email})}</Text>
       <CopyField label={t('fields.inviteCode')} value={code} />
     </Sheet>

@@ -1,5 +1,13 @@
 import {changeRole, type Invitation, type Membership} from '@erp/domain';
-import {Button, Column, ConfirmSheet, Divider, ListRow, Sheet, showToast} from '@erp/ui';
+import {
+  Button,
+  Column,
+  ConfirmSheet,
+  Divider,
+  ListRow,
+  Sheet,
+  showToast,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRun, useWorkspace, withRetryToast} from '../../../data';
 import {Form, FormError, useForm, useT} from '../../../shared';
@@ -12,7 +20,11 @@ export interface MemberSheetProps {
   onClose: () => void;
 }
 
-export function MemberSheet({member, onInvited, onClose}: MemberSheetProps): ReactElement {
+export function MemberSheet({
+  member,
+  onInvited,
+  onClose,
+}: MemberSheetProps): ReactElement {
   const t = useT('accounts');
   const run = useRun();
   const invite = useInvite();
@@ -39,15 +51,59 @@ export function MemberSheet({member, onInvited, onClose}: MemberSheetProps): Rea
 
   return (
     <Form form={form}>
-      <Sheet title={name} subtitle={isInvited ? t('team.invited') : email} onClose={onClose} footer={<Button grow label={t('common:save')} disabled={!form.dirty} busy={form.isSubmitting} onPress={form.submitForm} />}>
+      <Sheet
+        title={name}
+        subtitle={isInvited ? t('team.invited') : email}
+        onClose={onClose}
+        footer={
+          <Button
+            grow
+            label={t('common:save')}
+            disabled={!form.dirty}
+            busy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        }
+      >
         <RoleField />
         <FormError />
         <Divider />
         <Column gap="xs">
-          {isInvited && <ListRow icon="email-sync-outline" title={t('team.newCode')} trailing={null} onPress={() => withRetryToast(async () => onInvited(await invite({email, role})))} />}
-          <ListRow icon="account-remove-outline" tone="error" title={t(isInvited ? 'team.withdraw' : 'team.remove')} trailing={null} onPress={() => setRemoving(true)} />
+          {isInvited && (
+            <ListRow
+              icon="email-sync-outline"
+              title={t('team.newCode')}
+              trailing={null}
+              onPress={() =>
+                withRetryToast(async () =>
+                  onInvited(await invite({email, role})),
+                )
+              }
+            />
+          )}
+          <ListRow
+            icon="account-remove-outline"
+            tone="error"
+            title={t(isInvited ? 'team.withdraw' : 'team.remove')}
+            trailing={null}
+            onPress={() => setRemoving(true)}
+          />
         </Column>
-        <ConfirmSheet visible={removing} tone="error" title={t('team.removeTitle', {name})} message={t(isInvited ? 'team.withdrawMessage' : isSelf ? 'team.removeSelfMessage' : 'team.removeMessage')} confirmLabel={t('common:remove')} onConfirm={() => withRetryToast(remove)} onClose={() => setRemoving(false)} />
+        <ConfirmSheet
+          visible={removing}
+          tone="error"
+          title={t('team.removeTitle', {name})}
+          message={t(
+            isInvited
+              ? 'team.withdrawMessage'
+              : isSelf
+                ? 'team.removeSelfMessage'
+                : 'team.removeMessage',
+          )}
+          confirmLabel={t('common:remove')}
+          onConfirm={() => withRetryToast(remove)}
+          onClose={() => setRemoving(false)}
+        />
       </Sheet>
     </Form>
   );

@@ -7,7 +7,13 @@ import {CopyField} from './CopyField';
 import {RoleField} from './roles';
 
 /** Asks for a key's name and role, then shows the key, which the server never gives again. */
-export function NewKeySheet({onCreated, onClose}: {onCreated: () => unknown; onClose: () => void}): ReactElement {
+export function NewKeySheet({
+  onCreated,
+  onClose,
+}: {
+  onCreated: () => unknown;
+  onClose: () => void;
+}): ReactElement {
   const t = useT('accounts');
   const {remote} = useStore();
   const [created, setCreated] = useState<NewApiKey>();
@@ -21,7 +27,12 @@ export function NewKeySheet({onCreated, onClose}: {onCreated: () => unknown; onC
   });
   if (created) {
     return (
-      <Sheet title={t('keys.ready')} subtitle={created.name} onClose={onClose} footer={<Button grow label={t('common:done')} onPress={onClose} />}>
+      <Sheet
+        title={t('keys.ready')}
+        subtitle={created.name}
+        onClose={onClose}
+        footer={<Button grow label={t('common:done')} onPress={onClose} />}
+      >
         <Notice tone="caution" message={t('keys.once')} />
         <CopyField label={t('keys.key')} value={created.key} />
       </Sheet>
@@ -29,8 +40,25 @@ export function NewKeySheet({onCreated, onClose}: {onCreated: () => unknown; onC
   }
   return (
     <Form form={form}>
-      <Sheet title={t('keys.create')} onClose={onClose} footer={<Button grow label={t('common:create')} busy={form.isSubmitting} onPress={form.submitForm} />}>
-        <FormTextField autoFocus name="name" label={t('keys.name')} hint={t('keys.nameHint')} autoComplete="off" />
+      <Sheet
+        title={t('keys.create')}
+        onClose={onClose}
+        footer={
+          <Button
+            grow
+            label={t('common:create')}
+            busy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        }
+      >
+        <FormTextField
+          autoFocus
+          name="name"
+          label={t('keys.name')}
+          hint={t('keys.nameHint')}
+          autoComplete="off"
+        />
         <RoleField />
         <FormError />
       </Sheet>

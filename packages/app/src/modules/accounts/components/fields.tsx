@@ -8,22 +8,57 @@ const verbatim = {autoCapitalize: 'none', autoCorrect: false} as const;
 /** `own` lets the device fill in the user's saved address. */
 export function EmailField({own = true}: {own?: boolean}): ReactElement {
   const t = useT('accounts');
-  return <FormTextField {...verbatim} name="email" label={t('fields.email')} inputMode="email" autoComplete={own ? 'username' : 'off'} autoFocus={!own} />;
+  return (
+    <FormTextField
+      {...verbatim}
+      name="email"
+      label={t('fields.email')}
+      inputMode="email"
+      autoComplete={own ? 'username' : 'off'}
+      autoFocus={!own}
+    />
+  );
 }
 
-export function PasswordField({label, isNew}: {label: string; isNew?: boolean}): ReactElement {
+export function PasswordField({
+  label,
+  isNew,
+}: {
+  label: string;
+  isNew?: boolean;
+}): ReactElement {
   const t = useT('accounts');
   const [shown, setShown] = useState(false);
   return (
-    <FormTextField {...verbatim} name="password" label={label} hint={isNew ? t('fields.passwordHint') : undefined} autoComplete={isNew ? 'new-password' : 'current-password'} secureTextEntry={!shown}
-      trailing={<IconButton icon={shown ? 'eye-off-outline' : 'eye-outline'} label={t(shown ? 'fields.hidePassword' : 'fields.showPassword')} onPress={() => setShown(!shown)} />}
+    <FormTextField
+      {...verbatim}
+      name="password"
+      label={label}
+      hint={isNew ? t('fields.passwordHint') : undefined}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      secureTextEntry={!shown}
+      trailing={
+        <IconButton
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          label={t(shown ? 'fields.hidePassword' : 'fields.showPassword')}
+          onPress={() => setShown(!shown)}
+        />
+      }
     />
   );
 }
 
 export function InviteCodeField(): ReactElement {
   const t = useT('accounts');
-  return <FormTextField name="inviteCode" label={t('fields.inviteCode')} autoCapitalize="characters" autoComplete="off" autoCorrect={false} />;
+  return (
+    <FormTextField
+      name="inviteCode"
+      label={t('fields.inviteCode')}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+    />
+  );
 }
 
 /** Only on phones: in a browser the server is the one that served the page. */
@@ -34,13 +69,31 @@ export function ServerField(): ReactElement | null {
   if (!useSession().asksForServer) return null;
   return (
     <>
-      <FormTextField {...verbatim} name="server" label={t('fields.server')} hint={t('fields.serverHint')} placeholder="erp.example.com" inputMode="url"
-        trailing={<IconButton icon="qrcode-scan" tone="primary" label={t('fields.scanServer')} onPress={() => setScanning(true)} />}
+      <FormTextField
+        {...verbatim}
+        name="server"
+        label={t('fields.server')}
+        hint={t('fields.serverHint')}
+        placeholder="erp.example.com"
+        inputMode="url"
+        trailing={
+          <IconButton
+            icon="qrcode-scan"
+            tone="primary"
+            label={t('fields.scanServer')}
+            onPress={() => setScanning(true)}
+          />
+        }
       />
-      <ScanSheet visible={scanning} title={t('fields.scanServer')} onClose={() => setScanning(false)} onScan={address => {
-        setScanning(false);
-        onChange(address);
-      }} />
+      <ScanSheet
+        visible={scanning}
+        title={t('fields.scanServer')}
+        onClose={() => setScanning(false)}
+        onScan={address => {
+          setScanning(false);
+          onChange(address);
+        }}
+      />
     </>
   );
 }

@@ -1,5 +1,13 @@
 import type {ApiKey} from '@erp/domain';
-import {ConfirmSheet, Fab, IconButton, RecordCard, Screen, showToast, VirtualList} from '@erp/ui';
+import {
+  ConfirmSheet,
+  Fab,
+  IconButton,
+  RecordCard,
+  Screen,
+  showToast,
+  VirtualList,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useServerQuery, useStore, withRetryToast} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -10,7 +18,11 @@ export function ApiKeysScreen(): ReactElement {
   const t = useT('accounts');
   const format = useFormat();
   const {remote} = useStore();
-  const {data, error, retry: reload} = useServerQuery<{items: ApiKey[]}>('/api-keys');
+  const {
+    data,
+    error,
+    retry: reload,
+  } = useServerQuery<{items: ApiKey[]}>('/api-keys');
   const [creating, setCreating] = useState(false);
   const [revoking, setRevoking] = useState<ApiKey>();
   const create = {label: t('keys.create'), onPress: () => setCreating(true)};
@@ -35,15 +47,37 @@ export function ApiKeysScreen(): ReactElement {
           <RecordCard
             tone={ROLE_TONES[key.role]}
             title={key.name}
-            lines={[{icon: 'calendar-outline', text: format.dateTime(key.createdAt)}]}
-            badges={[{label: t(`roles.${key.role}`), tone: ROLE_TONES[key.role]}]}
-            trailing={<IconButton icon="trash-can-outline" tone="error" label={t('keys.revokeNamed', {name: key.name})} onPress={() => setRevoking(key)} />}
+            lines={[
+              {icon: 'calendar-outline', text: format.dateTime(key.createdAt)},
+            ]}
+            badges={[
+              {label: t(`roles.${key.role}`), tone: ROLE_TONES[key.role]},
+            ]}
+            trailing={
+              <IconButton
+                icon="trash-can-outline"
+                tone="error"
+                label={t('keys.revokeNamed', {name: key.name})}
+                onPress={() => setRevoking(key)}
+              />
+            }
           />
         )}
       />
       {Boolean(data?.items.length) && <Fab {...create} />}
-      {creating && <NewKeySheet onCreated={reload} onClose={() => setCreating(false)} />}
-      {revoking && <ConfirmSheet tone="error" title={t('keys.revokeTitle', {name: revoking.name})} message={t('keys.revokeMessage')} confirmLabel={t('keys.revoke')} onConfirm={() => withRetryToast(() => revoke(revoking))} onClose={() => setRevoking(undefined)} />}
+      {creating && (
+        <NewKeySheet onCreated={reload} onClose={() => setCreating(false)} />
+      )}
+      {revoking && (
+        <ConfirmSheet
+          tone="error"
+          title={t('keys.revokeTitle', {name: revoking.name})}
+          message={t('keys.revokeMessage')}
+          confirmLabel={t('keys.revoke')}
+          onConfirm={() => withRetryToast(() => revoke(revoking))}
+          onClose={() => setRevoking(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,23 +2,39 @@ import {newWorkspaceSchema} from '@erp/domain';
 import {Button, Card, Column, ScrollScreen, Text} from '@erp/ui';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
-import {newId, useSession} from '../../../data';
+import {isFailure, newId, useSession} from '../../../data';
 import {Form, FormError, useForm, useT} from '../../../shared';
 import {PAGE_WIDTH} from '../components/layout';
 import {WorkspaceFields} from '../components/WorkspaceFields';
 
 const STANDARD_VAT = '20';
 
-export function CreateWorkspaceForm({above, below}: {above?: ReactNode; below?: ReactNode}): ReactElement {
+export function CreateWorkspaceForm({
+  above,
+  below,
+}: {
+  above?: ReactNode;
+  below?: ReactNode;
+}): ReactElement {
   const t = useT('accounts');
-  const {createWorkspace} = useSession();
+  const {createWorkspace, loadWorkspaces, chooseWorkspace} = useSession();
   // Kept across tries, so that trying again after a lost answer cannot create a second one.
   const [id] = useState(() => newId());
   const form = useForm({
     schema: newWorkspaceSchema,
-    initialValues: {name: '', taxNumber: '', currency: getCurrencies()[0] ?? 'TRY', defaultVat: STANDARD_VAT},
+    initialValues: {
+      name: '',
+      taxNumber: '',
+      currency: getCurrencies()[0] ?? 'TRY',
+      defaultVat: STANDARD_VAT,
+    },
     toInput: values => ({...values, id, timeZone: getTimeZone()}),
-    onSubmit: createWorkspace,
+    onSubmit: input =>
+      createWorkspace(input).catch(async (error: unknown) => {
+        if (!isFailure(error, 'ID_TAKEN')) throw error;
+        await loadWorkspaces();
+        await chooseWorkspace(id);
+      }),
   });
   return (
     <Form form={form}>
@@ -29,7 +45,11 @@ export function CreateWorkspaceForm({above, below}: {above?: ReactNode; below?: 
             <Text tone="muted">{t('workspaces.intro')}</Text>
             <WorkspaceFields />
             <FormError />
-            <Button label={t('titles.createWorkspace')} busy={form.isSubmitting} onPress={form.submitForm} />
+            <Button
+              label={t('titles.createWorkspace')}
+              busy={form.isSubmitting}
+              onPress={form.submitForm}
+            />
           </Column>
         </Card>
         {below}

@@ -22,17 +22,32 @@ export function ForgotPasswordScreen(): ReactElement {
   });
   return (
     <Form form={form}>
-      <GuestPage title={t('titles.forgotPassword')} links={
-        <>
-          <Button variant="text" label={t('reset.haveCode')} onPress={() => replace('ResetPassword')} />
-          <Button variant="text" label={t('reset.back')} onPress={() => replace('SignIn')} />
-        </>
-      }>
+      <GuestPage
+        title={t('titles.forgotPassword')}
+        links={
+          <>
+            <Button
+              variant="text"
+              label={t('reset.haveCode')}
+              onPress={() => replace('ResetPassword')}
+            />
+            <Button
+              variant="text"
+              label={t('reset.back')}
+              onPress={() => replace('SignIn')}
+            />
+          </>
+        }
+      >
         <Text tone="muted">{t('reset.intro')}</Text>
         <ServerField />
         <EmailField />
         <FormError />
-        <Button label={t('reset.send')} busy={form.isSubmitting} onPress={form.submitForm} />
+        <Button
+          label={t('reset.send')}
+          busy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
       </GuestPage>
     </Form>
   );

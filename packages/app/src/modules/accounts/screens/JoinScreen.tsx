@@ -7,7 +7,9 @@ import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {InviteCodeField} from '../components/fields';
 import {PAGE_WIDTH} from '../components/layout';
 
-export function JoinScreen({params: {code}}: ScreenProps<'Join'>): ReactElement | null {
+export function JoinScreen({
+  params: {code},
+}: ScreenProps<'Join'>): ReactElement | null {
   const t = useT('accounts');
   const {replace} = useAppNavigation();
   const {user, joinWorkspace} = useSession();
@@ -22,18 +24,26 @@ export function JoinScreen({params: {code}}: ScreenProps<'Join'>): ReactElement 
     if (!user) replace('Register', {code});
   }, [user, code, replace]);
 
-  return user && (
-    <Form form={form}>
-      <ScrollScreen maxWidth={PAGE_WIDTH}>
-        <Card>
-          <Column gap="lg">
-            <Text tone="muted">{t('workspaces.joinIntro', {email: user.email})}</Text>
-            <InviteCodeField />
-            <FormError />
-            <Button label={t('workspaces.joinSubmit')} busy={form.isSubmitting} onPress={form.submitForm} />
-          </Column>
-        </Card>
-      </ScrollScreen>
-    </Form>
+  return (
+    user && (
+      <Form form={form}>
+        <ScrollScreen maxWidth={PAGE_WIDTH}>
+          <Card>
+            <Column gap="lg">
+              <Text tone="muted">
+                {t('workspaces.joinIntro', {email: user.email})}
+              </Text>
+              <InviteCodeField />
+              <FormError />
+              <Button
+                label={t('workspaces.joinSubmit')}
+                busy={form.isSubmitting}
+                onPress={form.submitForm}
+              />
+            </Column>
+          </Card>
+        </ScrollScreen>
+      </Form>
+    )
   );
 }

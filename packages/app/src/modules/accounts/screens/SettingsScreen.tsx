@@ -1,4 +1,13 @@
-import {Badge, Button, Card, Column, KeyValue, ListRow, ScrollScreen, Section} from '@erp/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  KeyValue,
+  ListRow,
+  ScrollScreen,
+  Section,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useWorkspace} from '../../../data';
 import {useFormat, useT, useText} from '../../../shared';
@@ -16,29 +25,65 @@ export function SettingsScreen(): ReactElement {
   const {workspace, user, role, may} = useWorkspace();
   const {signOut, sheet} = useSignOut();
   const isOwner = may('administer');
-  const entries = useRegistry().screens.filter(screen => isOwner || !screen.ownerOnly);
+  const entries = useRegistry().screens.filter(
+    screen => isOwner || !screen.ownerOnly,
+  );
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH}>
       <Card>
-        <ListRow icon="account-outline" title={user.displayName} subtitle={user.email} trailing={<Badge label={t(`roles.${role}`)} tone={ROLE_TONES[role]} />} />
+        <ListRow
+          icon="account-outline"
+          title={user.displayName}
+          subtitle={user.email}
+          trailing={
+            <Badge label={t(`roles.${role}`)} tone={ROLE_TONES[role]} />
+          }
+        />
       </Card>
       <DeviceSettings />
       <Section title={workspace.name}>
         {!isOwner && (
           <Column gap="sm">
-            {workspace.taxNumber && <KeyValue label={t('fields.taxNumber')} value={workspace.taxNumber} />}
+            {workspace.taxNumber && (
+              <KeyValue
+                label={t('fields.taxNumber')}
+                value={workspace.taxNumber}
+              />
+            )}
             <KeyValue label={t('fields.currency')} value={workspace.currency} />
-            <KeyValue label={t('fields.defaultVat')} value={format.percent(workspace.defaultVat)} />
+            <KeyValue
+              label={t('fields.defaultVat')}
+              value={format.percent(workspace.defaultVat)}
+            />
           </Column>
         )}
         <Column gap="xs">
-          {entries.map(({name, title, settings}) => settings && (
-            <ListRow key={name} icon={settings.icon} title={text(title)} subtitle={settings.description && text(settings.description)} onPress={() => navigate(name, {})} />
-          ))}
-          <ListRow icon="swap-horizontal" title={t('settings.switchWorkspace')} onPress={() => navigate('Workspaces')} />
+          {entries.map(
+            ({name, title, settings}) =>
+              settings && (
+                <ListRow
+                  key={name}
+                  icon={settings.icon}
+                  title={text(title)}
+                  subtitle={settings.description && text(settings.description)}
+                  onPress={() => navigate(name, {})}
+                />
+              ),
+          )}
+          <ListRow
+            icon="swap-horizontal"
+            title={t('settings.switchWorkspace')}
+            onPress={() => navigate('Workspaces')}
+          />
         </Column>
       </Section>
-      <Button variant="outlined" tone="error" icon="logout" label={t('signOut.action')} onPress={signOut} />
+      <Button
+        variant="outlined"
+        tone="error"
+        icon="logout"
+        label={t('signOut.action')}
+        onPress={signOut}
+      />
       {sheet}
     </ScrollScreen>
   );

@@ -7,7 +7,9 @@ import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {EmailField, PasswordField, ServerField} from '../components/fields';
 import {GuestPage} from '../components/GuestPage';
 
-export function SignInScreen({params: {code}}: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({
+  params: {code},
+}: ScreenProps<'SignIn'>): ReactElement {
   const t = useT('accounts');
   const {navigate} = useAppNavigation();
   const {server, expired, setServer, login, joinWorkspace} = useSession();
@@ -22,19 +24,34 @@ export function SignInScreen({params: {code}}: ScreenProps<'SignIn'>): ReactElem
   });
   return (
     <Form form={form}>
-      <GuestPage title={t('titles.signIn')} links={
-        <>
-          <Button variant="outlined" label={t('signIn.register')} onPress={() => navigate('Register', {code})} />
-          <Button variant="text" label={t('titles.forgotPassword')} onPress={() => navigate('ForgotPassword')} />
-        </>
-      }>
+      <GuestPage
+        title={t('titles.signIn')}
+        links={
+          <>
+            <Button
+              variant="outlined"
+              label={t('signIn.register')}
+              onPress={() => navigate('Register', {code})}
+            />
+            <Button
+              variant="text"
+              label={t('titles.forgotPassword')}
+              onPress={() => navigate('ForgotPassword')}
+            />
+          </>
+        }
+      >
         {expired && <Notice tone="caution" message={t('signIn.expired')} />}
         {code ? <Notice message={t('signIn.invited')} /> : null}
         <ServerField />
         <EmailField />
         <PasswordField label={t('fields.password')} />
         <FormError />
-        <Button label={t('signIn.submit')} busy={form.isSubmitting} onPress={form.submitForm} />
+        <Button
+          label={t('signIn.submit')}
+          busy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
       </GuestPage>
     </Form>
   );

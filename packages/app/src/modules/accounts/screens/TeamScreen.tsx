@@ -12,10 +12,17 @@ import {ROLE_TONES} from '../components/roles';
 const team = defineQuery<null, Membership[]>({
   name: 'team',
   reads: ['memberships'],
-  run: async ({records}) => sortBy(await records.find('memberships', 'status', ['active', 'invited']), ['status', 'createdAt']),
+  run: async ({records}) =>
+    sortBy(await records.find('memberships', 'status', ['active', 'invited']), [
+      'status',
+      'createdAt',
+    ]),
 });
 
-type OpenSheet = {kind: 'invite'} | {kind: 'member'; member: Membership} | {kind: 'invitation'; invitation: Invitation};
+type OpenSheet =
+  | {kind: 'invite'}
+  | {kind: 'member'; member: Membership}
+  | {kind: 'invitation'; invitation: Invitation};
 
 export function TeamScreen(): ReactElement {
   const t = useT('accounts');
@@ -24,7 +31,8 @@ export function TeamScreen(): ReactElement {
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = (): void => setSheet(undefined);
   const invite = (): void => setSheet({kind: 'invite'});
-  const showCode = (invitation: Invitation): void => setSheet({kind: 'invitation', invitation});
+  const showCode = (invitation: Invitation): void =>
+    setSheet({kind: 'invitation', invitation});
   return (
     <Screen>
       <VirtualList
@@ -33,21 +41,55 @@ export function TeamScreen(): ReactElement {
         onRetry={retry}
         onRefresh={useRefresh()}
         keyOf={member => member.id}
-        empty={{icon: 'account-multiple-outline', message: t('team.empty'), action: {label: t('team.invite'), onPress: invite}}}
+        empty={{
+          icon: 'account-multiple-outline',
+          message: t('team.empty'),
+          action: {label: t('team.invite'), onPress: invite},
+        }}
         renderItem={member => (
           <RecordCard
-            tone={member.status === 'invited' ? 'progress' : ROLE_TONES[member.role]}
-            title={member.userId === user.id ? `${member.displayName} (${t('team.you')})` : (member.displayName ?? member.email)}
-            lines={[member.status === 'invited' ? {icon: 'clock-outline', tone: 'progress', text: t('team.invited')} : {icon: 'email-outline', text: member.email}]}
-            badges={[{label: t(`roles.${member.role}`), tone: ROLE_TONES[member.role]}]}
+            tone={
+              member.status === 'invited' ? 'progress' : ROLE_TONES[member.role]
+            }
+            title={
+              member.userId === user.id
+                ? `${member.displayName} (${t('team.you')})`
+                : (member.displayName ?? member.email)
+            }
+            lines={[
+              member.status === 'invited'
+                ? {
+                    icon: 'clock-outline',
+                    tone: 'progress',
+                    text: t('team.invited'),
+                  }
+                : {icon: 'email-outline', text: member.email},
+            ]}
+            badges={[
+              {label: t(`roles.${member.role}`), tone: ROLE_TONES[member.role]},
+            ]}
             onPress={() => setSheet({kind: 'member', member})}
           />
         )}
       />
-      <Fab icon="account-plus-outline" label={t('team.invite')} onPress={invite} />
-      {sheet?.kind === 'invite' && <InviteSheet onInvited={showCode} onClose={close} />}
-      {sheet?.kind === 'member' && <MemberSheet member={sheet.member} onInvited={showCode} onClose={close} />}
-      {sheet?.kind === 'invitation' && <InvitationSheet invitation={sheet.invitation} onClose={close} />}
+      <Fab
+        icon="account-plus-outline"
+        label={t('team.invite')}
+        onPress={invite}
+      />
+      {sheet?.kind === 'invite' && (
+        <InviteSheet onInvited={showCode} onClose={close} />
+      )}
+      {sheet?.kind === 'member' && (
+        <MemberSheet
+          member={sheet.member}
+          onInvited={showCode}
+          onClose={close}
+        />
+      )}
+      {sheet?.kind === 'invitation' && (
+        <InvitationSheet invitation={sheet.invitation} onClose={close} />
+      )}
     </Screen>
   );
 }

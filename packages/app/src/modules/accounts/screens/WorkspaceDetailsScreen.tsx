@@ -1,8 +1,22 @@
 import {updateWorkspace} from '@erp/domain';
-import {ActionBar, Button, Card, Column, ScrollScreen, showToast} from '@erp/ui';
+import {
+  ActionBar,
+  Button,
+  Card,
+  Column,
+  ScrollScreen,
+  showToast,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, useWorkspace} from '../../../data';
-import {Form, FormError, FormTextField, useForm, useLeaveGuard, useT} from '../../../shared';
+import {
+  Form,
+  FormError,
+  FormTextField,
+  useForm,
+  useLeaveGuard,
+  useT,
+} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {PAGE_WIDTH} from '../components/layout';
 import {WorkspaceFields} from '../components/WorkspaceFields';
@@ -12,10 +26,17 @@ export function WorkspaceDetailsScreen(): ReactElement {
   const {goBack} = useAppNavigation();
   const save = useCommand('updateWorkspace');
   // The version that the form started from, so that a colleague's edit meanwhile is noticed.
-  const [{id, version, name, taxNumber, currency, defaultVat, timeZone}] = useState(useWorkspace().workspace);
+  const [{id, version, name, taxNumber, currency, defaultVat, timeZone}] =
+    useState(useWorkspace().workspace);
   const form = useForm({
     schema: updateWorkspace.schema,
-    initialValues: {name, taxNumber: taxNumber ?? '', currency, defaultVat: String(defaultVat), timeZone},
+    initialValues: {
+      name,
+      taxNumber: taxNumber ?? '',
+      currency,
+      defaultVat: String(defaultVat),
+      timeZone,
+    },
     toInput: values => ({...values, id, baseVersion: version}),
     async onSubmit(input) {
       await save(input);
@@ -27,11 +48,29 @@ export function WorkspaceDetailsScreen(): ReactElement {
   const guard = useLeaveGuard(form.dirty);
   return (
     <Form form={form}>
-      <ScrollScreen maxWidth={PAGE_WIDTH} footer={<ActionBar summary={<FormError />}><Button grow label={t('common:save')} busy={form.isSubmitting} onPress={form.submitForm} /></ActionBar>}>
+      <ScrollScreen
+        maxWidth={PAGE_WIDTH}
+        footer={
+          <ActionBar summary={<FormError />}>
+            <Button
+              grow
+              label={t('common:save')}
+              busy={form.isSubmitting}
+              onPress={form.submitForm}
+            />
+          </ActionBar>
+        }
+      >
         <Card>
           <Column gap="lg">
             <WorkspaceFields />
-            <FormTextField name="timeZone" label={t('fields.timeZone')} hint={t('fields.timeZoneHint')} autoCapitalize="none" autoCorrect={false} />
+            <FormTextField
+              name="timeZone"
+              label={t('fields.timeZone')}
+              hint={t('fields.timeZoneHint')}
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
           </Column>
         </Card>
         {guard.sheet}

@@ -12,7 +12,15 @@ import {CreateWorkspaceForm} from './CreateWorkspaceScreen';
 export function WorkspacesScreen(): ReactElement {
   const t = useT('accounts');
   const {navigate} = useAppNavigation();
-  const {stage, user, store, workspaces, removedFrom, loadWorkspaces, chooseWorkspace} = useSession();
+  const {
+    stage,
+    user,
+    store,
+    workspaces,
+    removedFrom,
+    loadWorkspaces,
+    chooseWorkspace,
+  } = useSession();
   const {signOut, sheet} = useSignOut();
   const opening = useRef(false);
   const openId = store?.access.get().workspace.id;
@@ -23,7 +31,13 @@ export function WorkspacesScreen(): ReactElement {
   useHeader({
     title: workspaces.length === 0 ? t('titles.createWorkspace') : undefined,
     subtitle: user?.email,
-    actions: [stage === 'user' && {icon: 'logout', label: t('signOut.action'), onPress: signOut}],
+    actions: [
+      stage === 'user' && {
+        icon: 'logout',
+        label: t('signOut.action'),
+        onPress: signOut,
+      },
+    ],
   });
 
   async function open(id: string): Promise<void> {
@@ -34,22 +48,55 @@ export function WorkspacesScreen(): ReactElement {
     opening.current = false;
   }
 
-  const removal = removedFrom !== null && <Notice tone="caution" message={t('workspaces.removed', {name: removedFrom})} />;
+  const removal = removedFrom !== null && (
+    <Notice
+      tone="caution"
+      message={t('workspaces.removed', {name: removedFrom})}
+    />
+  );
   const join = (
     <>
-      <Button variant="text" icon="ticket-confirmation-outline" label={t('workspaces.join')} onPress={() => navigate('Join')} />
+      <Button
+        variant="text"
+        icon="ticket-confirmation-outline"
+        label={t('workspaces.join')}
+        onPress={() => navigate('Join')}
+      />
       {sheet}
     </>
   );
-  if (workspaces.length === 0) return <CreateWorkspaceForm above={removal} below={join} />;
+  if (workspaces.length === 0)
+    return <CreateWorkspaceForm above={removal} below={join} />;
   return (
-    <ScrollScreen maxWidth={PAGE_WIDTH} onRefresh={() => withRetryToast(loadWorkspaces)}>
+    <ScrollScreen
+      maxWidth={PAGE_WIDTH}
+      onRefresh={() => withRetryToast(loadWorkspaces)}
+    >
       {removal}
       <Text tone="muted">{t('workspaces.choose')}</Text>
       {workspaces.map(({id, name, role, currency}) => (
-        <RecordCard key={id} tone="primary" title={name} lines={[{icon: 'account-outline', text: `${t(`roles.${role}`)} · ${currency}`}]} badges={[id === openId && {label: t('workspaces.current'), tone: 'primary'}]} onPress={() => void open(id)} />
+        <RecordCard
+          key={id}
+          tone="primary"
+          title={name}
+          lines={[
+            {
+              icon: 'account-outline',
+              text: `${t(`roles.${role}`)} · ${currency}`,
+            },
+          ]}
+          badges={[
+            id === openId && {label: t('workspaces.current'), tone: 'primary'},
+          ]}
+          onPress={() => void open(id)}
+        />
       ))}
-      <Button variant="outlined" icon="plus" label={t('titles.createWorkspace')} onPress={() => navigate('CreateWorkspace')} />
+      <Button
+        variant="outlined"
+        icon="plus"
+        label={t('titles.createWorkspace')}
+        onPress={() => navigate('CreateWorkspace')}
+      />
       {join}
     </ScrollScreen>
   );

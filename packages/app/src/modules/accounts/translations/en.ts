@@ -39,8 +39,10 @@ export const en = {
     tagline: 'Orders, stock and invoices, with or without a signal.',
     submit: 'Sign in',
     register: 'Create an account',
-    expired: 'Your sign-in has expired. Sign in again; unsent changes are kept.',
-    invited: 'You have been invited to a workspace. Use the e-mail address that the invitation was sent to.',
+    expired:
+      'Your sign-in has expired. Sign in again; unsent changes are kept.',
+    invited:
+      'You have been invited to a workspace. Use the e-mail address that the invitation was sent to.',
   },
   register: {
     submit: 'Create account',
@@ -60,14 +62,20 @@ export const en = {
   },
   workspaces: {
     choose: 'Choose the company to work in.',
-    intro: 'A workspace holds one company’s contacts, products, orders and invoices. You will be its owner.',
+    intro:
+      'A workspace holds one company’s contacts, products, orders and invoices. You will be its owner.',
     current: 'Open',
     removed: 'You are no longer a member of {{name}}.',
     join: 'Join with an invitation code',
     joinIntro: 'Enter the code from the invitation that was sent to {{email}}.',
     joinSubmit: 'Join',
   },
-  roles: {owner: 'Owner', sales: 'Sales', purchasing: 'Purchasing', viewer: 'Viewer'},
+  roles: {
+    owner: 'Owner',
+    sales: 'Sales',
+    purchasing: 'Purchasing',
+    viewer: 'Viewer',
+  },
   roleDetails: {
     owner: 'Everything, including the team and integrations',
     sales: 'Contacts, products, sales orders and sales invoices',
@@ -84,15 +92,19 @@ export const en = {
     teamHint: 'Invitations and roles',
     apiKeysHint: 'Access for other systems',
     connectPhone: 'Connect a phone',
-    connectPhoneHelp: 'In the phone app, scan this code on the sign-in screen, or type the address.',
-    connectPhoneLocal: 'This address works only on this computer. Open the app at the server’s network address to get one that a phone can reach.',
+    connectPhoneHelp:
+      'In the phone app, scan this code on the sign-in screen, or type the address.',
+    connectPhoneLocal:
+      'This address works only on this computer. Open the app at the server’s network address to get one that a phone can reach.',
     qrCode: 'QR code of the server address',
   },
   signOut: {
     action: 'Sign out',
     title: 'Sign out with unsent changes?',
-    unsent_one: 'One change has not reached the server. It stays on this device, and nobody else will see it until you sign in here again.',
-    unsent_other: '{{count}} changes have not reached the server. They stay on this device, and nobody else will see them until you sign in here again.',
+    unsent_one:
+      'One change has not reached the server. It stays on this device, and nobody else will see it until you sign in here again.',
+    unsent_other:
+      '{{count}} changes have not reached the server. They stay on this device, and nobody else will see them until you sign in here again.',
     confirm: 'Sign out anyway',
   },
   team: {
@@ -102,8 +114,10 @@ export const en = {
     invited: 'Invited',
     send: 'Send invitation',
     ready: 'Invitation ready',
-    readyHelp: 'An e-mail to {{email}} carries this code, and you can also pass it on yourself. It works once, with that address, and is shown only now.',
-    shareText: 'Join {{workspace}}: open {{link}} and sign in or register as {{email}}. Invitation code: {{code}}',
+    readyHelp:
+      'An e-mail to {{email}} carries this code, and you can also pass it on yourself. It works once, with that address, and is shown only now.',
+    shareText:
+      'Join {{workspace}}: open {{link}} and sign in or register as {{email}}. Invitation code: {{code}}',
     cannotShare: 'This browser cannot share. Copy the code instead.',
     newCode: 'Send a new code',
     roleChanged: 'Role changed',
@@ -111,7 +125,8 @@ export const en = {
     withdraw: 'Withdraw the invitation',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'They lose access at once. What they entered stays.',
-    removeSelfMessage: 'You lose access to this workspace at once. Only another owner can invite you back.',
+    removeSelfMessage:
+      'You lose access to this workspace at once. Only another owner can invite you back.',
     withdrawMessage: 'The invitation code stops working.',
     removed: '{{name}} was removed',
   },

@@ -41,8 +41,10 @@ export const tr: typeof en = {
     tagline: 'Sipariş, stok ve fatura; internet olsa da olmasa da.',
     submit: 'Giriş yap',
     register: 'Hesap oluştur',
-    expired: 'Oturumunuzun süresi doldu. Yeniden giriş yapın; gönderilmemiş değişiklikleriniz saklanıyor.',
-    invited: 'Bir çalışma alanına davet edildiniz. Davetin gönderildiği e-posta adresini kullanın.',
+    expired:
+      'Oturumunuzun süresi doldu. Yeniden giriş yapın; gönderilmemiş değişiklikleriniz saklanıyor.',
+    invited:
+      'Bir çalışma alanına davet edildiniz. Davetin gönderildiği e-posta adresini kullanın.',
   },
   register: {
     submit: 'Kayıt ol',
@@ -50,7 +52,8 @@ export const tr: typeof en = {
     haveAccount: 'Zaten hesabım var',
   },
   reset: {
-    intro: 'Yeni şifre belirlemeniz için e-postanıza bir bağlantı göndereceğiz.',
+    intro:
+      'Yeni şifre belirlemeniz için e-postanıza bir bağlantı göndereceğiz.',
     send: 'Bağlantıyı gönder',
     sent: 'Bu adrese kayıtlı bir hesap varsa bağlantı gönderildi. Bağlantıyı açın ya da kodu buraya yapıştırın.',
     haveCode: 'Kodum zaten var',
@@ -62,14 +65,20 @@ export const tr: typeof en = {
   },
   workspaces: {
     choose: 'Çalışacağınız firmayı seçin.',
-    intro: 'Çalışma alanı bir firmanın carilerini, ürünlerini, siparişlerini ve faturalarını tutar. Sahibi siz olacaksınız.',
+    intro:
+      'Çalışma alanı bir firmanın carilerini, ürünlerini, siparişlerini ve faturalarını tutar. Sahibi siz olacaksınız.',
     current: 'Açık',
     removed: 'Artık {{name}} ekibinde değilsiniz.',
     join: 'Davet koduyla katıl',
     joinIntro: '{{email}} adresine gönderilen davetteki kodu girin.',
     joinSubmit: 'Katıl',
   },
-  roles: {owner: 'Sahip', sales: 'Satış', purchasing: 'Satın alma', viewer: 'Görüntüleyici'},
+  roles: {
+    owner: 'Sahip',
+    sales: 'Satış',
+    purchasing: 'Satın alma',
+    viewer: 'Görüntüleyici',
+  },
   roleDetails: {
     owner: 'Ekip ve entegrasyonlar dahil her şey',
     sales: 'Cariler, ürünler, satış siparişleri ve satış faturaları',
@@ -86,15 +95,19 @@ export const tr: typeof en = {
     teamHint: 'Davetler ve roller',
     apiKeysHint: 'Başka sistemler için erişim',
     connectPhone: 'Telefon bağla',
-    connectPhoneHelp: 'Telefon uygulamasının giriş ekranında bu karekodu okutun ya da adresi yazın.',
-    connectPhoneLocal: 'Bu adres yalnızca bu bilgisayarda çalışır. Telefonun erişebileceği bir adres için uygulamayı sunucunun ağ adresinden açın.',
+    connectPhoneHelp:
+      'Telefon uygulamasının giriş ekranında bu karekodu okutun ya da adresi yazın.',
+    connectPhoneLocal:
+      'Bu adres yalnızca bu bilgisayarda çalışır. Telefonun erişebileceği bir adres için uygulamayı sunucunun ağ adresinden açın.',
     qrCode: 'Sunucu adresinin karekodu',
   },
   signOut: {
     action: 'Çıkış yap',
     title: 'Gönderilmemiş değişiklikler var',
-    unsent_one: 'Bir değişiklik sunucuya ulaşmadı. Bu cihazda saklanır; siz burada yeniden giriş yapana kadar kimse göremez.',
-    unsent_other: '{{count}} değişiklik sunucuya ulaşmadı. Bu cihazda saklanır; siz burada yeniden giriş yapana kadar kimse göremez.',
+    unsent_one:
+      'Bir değişiklik sunucuya ulaşmadı. Bu cihazda saklanır; siz burada yeniden giriş yapana kadar kimse göremez.',
+    unsent_other:
+      '{{count}} değişiklik sunucuya ulaşmadı. Bu cihazda saklanır; siz burada yeniden giriş yapana kadar kimse göremez.',
     confirm: 'Yine de çık',
   },
   team: {
@@ -104,8 +117,10 @@ export const tr: typeof en = {
     invited: 'Davetli',
     send: 'Daveti gönder',
     ready: 'Davet hazır',
-    readyHelp: 'Bu kod {{email}} adresine e-postayla gider; kendiniz de iletebilirsiniz. Yalnızca o adresle, bir kez kullanılır ve bir daha gösterilmez.',
-    shareText: '{{workspace}} ekibine katılın: {{link}} adresini açıp {{email}} ile giriş yapın ya da kayıt olun. Davet kodu: {{code}}',
+    readyHelp:
+      'Bu kod {{email}} adresine e-postayla gider; kendiniz de iletebilirsiniz. Yalnızca o adresle, bir kez kullanılır ve bir daha gösterilmez.',
+    shareText:
+      '{{workspace}} ekibine katılın: {{link}} adresini açıp {{email}} ile giriş yapın ya da kayıt olun. Davet kodu: {{code}}',
     cannotShare: 'Bu tarayıcı paylaşamıyor. Kodu kopyalayın.',
     newCode: 'Yeni kod gönder',
     roleChanged: 'Rol değiştirildi',
@@ -113,13 +128,15 @@ export const tr: typeof en = {
     withdraw: 'Daveti geri çek',
     removeTitle: '{{name}} çıkarılsın mı?',
     removeMessage: 'Erişimi hemen kapanır. Girdiği kayıtlar kalır.',
-    removeSelfMessage: 'Bu çalışma alanına erişiminiz hemen kapanır. Sizi yalnızca başka bir sahip yeniden davet edebilir.',
+    removeSelfMessage:
+      'Bu çalışma alanına erişiminiz hemen kapanır. Sizi yalnızca başka bir sahip yeniden davet edebilir.',
     withdrawMessage: 'Davet kodu geçersiz olur.',
     removed: '{{name}} ekipten çıkarıldı',
   },
   keys: {
     create: 'Anahtar oluştur',
-    empty: 'Anahtar, e-ticaret siteniz gibi başka bir sistemin bu çalışma alanını kullanmasını sağlar.',
+    empty:
+      'Anahtar, e-ticaret siteniz gibi başka bir sistemin bu çalışma alanını kullanmasını sağlar.',
     name: 'Ad',
     nameHint: 'Nerede kullanılacağı; örneğin “E-ticaret sitesi”',
     ready: 'Yeni anahtarınız',

@@ -1,0 +1,299 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import {ApiUser, expect, register, signIn, signUp, test} from './support';
+
+const button = (page, name) => page.getByRole('button', {name, exact: true});
+const field = (page, name) => page.getByRole('textbox', {name});
+const heading = (page, name) => page.getByRole('heading', {name, exact: true});
+
+/** The path of the link in the last mail to this address. */
+async function mailedLink(server, to) {
+  const folder = path.join(server.dataDir, 'mail');
+  const find = () =>
+    (fs.existsSync(folder) ? fs.readdirSync(folder).sort() : [])
+      .map(name => fs.readFileSync(path.join(folder, name), 'utf8'))
+      .findLast(mail => mail.startsWith(`To: ${to}`))
+      ?.match(/http:\/\/[^/]+(\S+)/)?.[1];
+  await expect.poll(find).toBeDefined();
+  return find();
+}
+
+test('a newcomer registers, creates a workspace and stays signed in', async ({
+  page,
+  server,
+}) => {
+  const email = await signUp(page);
+  await page.reload();
+  await expect(heading(page, 'Dashboard')).toBeVisible();
+
+  const api = new ApiUser(server.url);
+  Object.assign(
+    api,
+    await api.post('/auth/login', {email, password: api.password}),
+  );
+  expect((await api.get('/workspaces')).items).toMatchObject([
+    {
+      name: 'Test Ltd',
+      role: 'owner',
+      currency: 'USD',
+      defaultVat: 20,
+      timeZone: 'Europe/Istanbul',
+    },
+  ]);
+});
+
+test('bad input is named beside its field, and what was typed stays', async ({
+  page,
+  api,
+}) => {
+  await page.goto('/register');
+  await button(page, 'Create account').click();
+  await expect(field(page, 'Your name')).toHaveAccessibleDescription(
+    'Required',
+  );
+  await expect(field(page, 'Your name')).toBeFocused();
+  await field(page, 'Password').fill('short');
+  await expect(field(page, 'Password')).toHaveAttribute('aria-invalid', 'true');
+
+  await register(page, api.email);
+  await expect(page.getByRole('alert')).toContainText(/already/i);
+  await expect(field(page, 'Your name')).toHaveValue('Zeynep Kaya');
+
+  await button(page, 'I already have an account').click();
+  await field(page, 'E-mail').fill(api.email);
+  await field(page, 'Password').fill('not the password');
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText(/password/i);
+});
+
+test('a link opened while signed out is followed after signing in', async ({
+  page,
+  api,
+}) => {
+  await page.goto('/settings/team');
+  await field(page, 'E-mail').fill(api.email);
+  await field(page, 'Password').fill(api.password);
+  await button(page, 'Sign in').click();
+  await page.getByRole('button', {name: 'Test Ltd'}).click();
+  await expect(heading(page, 'Team')).toBeVisible();
+  await expect(page).toHaveURL('/settings/team');
+});
+
+test('a forgotten password is replaced through the mailed link, once', async ({
+  page,
+  api,
+  server,
+}) => {
+  await page.goto('/');
+  await button(page, 'Forgot your password?').click();
+  await field(page, 'E-mail').fill(api.email);
+  await button(page, 'Send the link').click();
+  await expect(page.getByText('a link is on its way')).toBeVisible();
+
+  const link = await mailedLink(server, api.email);
+  await page.goto(link);
+  await field(page, 'New password').fill('a brand new password');
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByRole('button', {name: 'Test Ltd'})).toBeVisible();
+  await api.post('/auth/login', {
+    email: api.email,
+    password: 'a brand new password',
+  });
+
+  await page.goto(link);
+  await field(page, 'New password').fill('yet another password');
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByRole('alert')).toContainText(/expired|used/);
+});
+
+test.describe('on a Turkish device', () => {
+  test.use({locale: 'tr-TR'});
+
+  test('acceptance check 11: the app starts in Turkish, and Settings switches it to English for good', async ({
+    page,
+    api,
+  }) => {
+    await page.goto('/');
+    await expect(button(page, 'Giriş yap')).toBeVisible();
+    await signIn(page, api);
+    await expect(page.getByRole('tab', {name: 'Siparişler'})).toBeVisible();
+
+    await button(page, 'Ayarlar').click();
+    await expect(page.getByRole('radio', {name: '₺1.250,00'})).toBeChecked();
+    await page.getByRole('radio', {name: 'English'}).click();
+    await expect(heading(page, 'Settings')).toBeVisible();
+    await expect(page.getByRole('radio', {name: '₺1,250.00'})).toBeChecked();
+
+    await page.reload();
+    await button(page, 'Back').click();
+    await expect(page.getByRole('tab', {name: 'Orders'})).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  });
+});
+
+test('an owner invites a colleague, changes their role and removes them', async ({
+  app,
+  api,
+  browser,
+  server,
+}) => {
+  const email = `colleague-${api.email}`;
+  await button(app, 'Settings').click();
+  await app.getByRole('button', {name: 'Team'}).click();
+  await button(app, 'Invite someone').click();
+  await field(app, 'E-mail').fill(email);
+  await app.getByRole('radio', {name: 'Viewer'}).click();
+  await button(app, 'Send invitation').click();
+  const code = await field(app, 'Invitation code').inputValue();
+  await button(app, 'Done').click();
+  const link = await mailedLink(server, email);
+  expect(link).toBe(`/join?code=${code}`);
+
+  const colleague = await browser.newPage();
+  await colleague.goto(server.url + link);
+  await register(colleague, email);
+  await button(colleague, 'Settings').click();
+  await expect(colleague.getByText('Viewer', {exact: true})).toBeVisible();
+  await expect(
+    colleague.getByRole('button', {name: /Team|API keys|Workspace details/}),
+  ).toHaveCount(0);
+  await colleague.goto(`${server.url}/settings/team`);
+  await expect(
+    colleague.getByText('Your role does not allow this.'),
+  ).toBeVisible();
+
+  await app.getByRole('button', {name: 'Zeynep Kaya'}).click();
+  await app.getByRole('radio', {name: 'Owner'}).click();
+  await button(app, 'Save').click();
+  await expect(button(colleague, 'Invite someone')).toBeVisible();
+
+  await app.getByRole('button', {name: 'Zeynep Kaya'}).click();
+  await button(app, 'Remove from the team').click();
+  await button(app, 'Remove').click();
+  await expect(
+    colleague.getByText('You are no longer a member of Test Ltd.'),
+  ).toBeVisible();
+  await colleague.close();
+});
+
+test('the last owner cannot step down', async ({app}) => {
+  await app.goto('/settings/team');
+  await app.getByRole('button', {name: '(You)'}).click();
+  await app.getByRole('radio', {name: 'Viewer'}).click();
+  await button(app, 'Save').click();
+  await expect(app.getByRole('alert')).toHaveText(
+    /A workspace must keep one owner/,
+  );
+});
+
+test('a member joins a second workspace by its code, and switches between the two', async ({
+  app,
+  api,
+  server,
+}) => {
+  const other = await ApiUser.owner(server.url, {name: 'Öteki A.Ş.'});
+  const {inviteCode} = await other.post('/memberships', {
+    email: api.email,
+    role: 'sales',
+  });
+  await button(app, 'Settings').click();
+  await button(app, 'Switch workspace').click();
+  await button(app, 'Join with an invitation code').click();
+  await field(app, 'Invitation code').fill('WRONG');
+  await button(app, 'Join').click();
+  await expect(field(app, 'Invitation code')).toHaveAccessibleDescription(
+    /wrong/,
+  );
+  await field(app, 'Invitation code').fill(inviteCode.toLowerCase());
+  await field(app, 'Invitation code').press('Enter');
+
+  await button(app, 'Settings').click();
+  await expect(heading(app, 'Öteki A.Ş.')).toBeVisible();
+  await button(app, 'Switch workspace').click();
+  await app.getByRole('button', {name: 'Test Ltd'}).click();
+  await button(app, 'Settings').click();
+  await expect(heading(app, 'Test Ltd')).toBeVisible();
+});
+
+test("workspace details are saved, and the browser's Back asks before dropping an edit", async ({
+  app,
+  api,
+}) => {
+  await button(app, 'Settings').click();
+  await app.getByRole('button', {name: 'Workspace details'}).click();
+  await field(app, 'Company name').fill('Yeni Ad Ltd');
+  await field(app, 'Default VAT rate').fill('12,5');
+  await app.goBack();
+  await button(app, 'Keep editing').click();
+  await button(app, 'Save').click();
+  await expect(heading(app, 'Yeni Ad Ltd')).toBeVisible();
+  expect(await api.get(`/workspaces/${api.workspace.id}`)).toMatchObject({
+    name: 'Yeni Ad Ltd',
+    defaultVat: 12.5,
+  });
+
+  await app.getByRole('button', {name: 'Workspace details'}).click();
+  await field(app, 'Company name').fill('Dropped');
+  await app.goBack();
+  await button(app, 'Discard').click();
+  await expect(heading(app, 'Yeni Ad Ltd')).toBeVisible();
+  await expect(app).toHaveURL('/settings');
+});
+
+test('an API key is shown once, works, and stops when revoked', async ({
+  app,
+  api,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.goto('/settings/api-keys');
+  await button(app, 'Create a key').click();
+  await field(app, 'Name').fill('Web shop');
+  await button(app, 'Create').click();
+  await button(app, 'Copy').click();
+  const key = await app.evaluate(() => navigator.clipboard.readText());
+  await expect(field(app, 'API key')).toHaveValue(key);
+  await button(app, 'Done').click();
+  await expect(field(app, 'API key')).toBeHidden();
+
+  const status = async () =>
+    (
+      await api.fetch('GET', '/contacts', undefined, {
+        authorization: `Bearer ${key}`,
+      })
+    ).status;
+  expect(await status()).toBe(200);
+  await button(app, 'Revoke Web shop').click();
+  await button(app, 'Revoke').click();
+  await expect(app.getByText('A key lets another system')).toBeVisible();
+  expect(await status()).toBe(401);
+});
+
+test('signing out lasts over a reload', async ({app}) => {
+  await button(app, 'Settings').click();
+  await button(app, 'Sign out').click();
+  await expect(heading(app, 'Sign in')).toBeVisible();
+  await app.reload();
+  await expect(heading(app, 'Sign in')).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the account screens pass axe in ${colorScheme} mode`, async ({
+    page,
+    api,
+  }) => {
+    await page.emulateMedia({colorScheme});
+    async function check(url, title) {
+      await page.goto(url);
+      await expect(heading(page, title)).toBeVisible();
+      expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
+    }
+    await check('/', 'Sign in');
+    await check('/register', 'Create your account');
+    await signIn(page, api);
+    await check('/workspaces/new', 'Create workspace');
+    await check('/settings', 'Settings');
+    await check('/settings/team', 'Team');
+  });
+}
