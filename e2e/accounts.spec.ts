@@ -75,7 +75,6 @@ test('a link opened while signed out is followed after signing in', async ({
   await field(page, 'E-mail').fill(api.email);
   await field(page, 'Password').fill(api.password);
   await button(page, 'Sign in').click();
-  await page.getByRole('button', {name: 'Test Ltd'}).click();
   await expect(heading(page, 'Team')).toBeVisible();
   await expect(page).toHaveURL('/settings/team');
 });
@@ -95,7 +94,7 @@ test('a forgotten password is replaced through the mailed link, once', async ({
   await page.goto(link);
   await field(page, 'New password').fill('a brand new password');
   await button(page, 'Save and sign in').click();
-  await expect(page.getByRole('button', {name: 'Test Ltd'})).toBeVisible();
+  await expect(heading(page, 'Dashboard')).toBeVisible();
   await api.post('/auth/login', {
     email: api.email,
     password: 'a brand new password',

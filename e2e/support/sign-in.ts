@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, type Page} from '@playwright/test';
 import type {ApiUser} from '../../packages/server/test/support/api-user';
 
-/** Signs in through the real form, in either language, and opens the user's workspace. */
+/** Signs in through the real form, in either language, and waits for the user's workspace to open. */
 export async function signIn(page: Page, user: ApiUser) {
   await page.goto(user.serverUrl);
   await page.getByRole('textbox', {name: /^e-?(mail|posta)/i}).fill(user.email);
@@ -10,9 +10,8 @@ export async function signIn(page: Page, user: ApiUser) {
   await password.fill(user.password);
   await password.press('Enter');
   await expect(password).toBeHidden();
-  if (!user.workspace) return;
-  await page.getByRole('button', {name: user.workspace.name}).first().click();
-  await expect(page.getByRole('tablist').first()).toBeVisible();
+  if (user.workspace)
+    await expect(page.getByRole('tablist').first()).toBeVisible();
 }
 
 /** Fills the open Register form, in English, and sends it. */
