@@ -178,11 +178,9 @@ export class HepsiburadaStandIn extends Loopback {
   private routeList(path: string, most: number, all: () => object[]): void {
     this.app.get(path, ({query}: Request, reply) => {
       if (query.offset === undefined || query.limit === undefined) {
-        return reply
-          .code(400)
-          .send({
-            message: 'Bad Request limit and offset parameters are required',
-          });
+        return reply.code(400).send({
+          message: 'Bad Request limit and offset parameters are required',
+        });
       }
       if (query.begindate ?? query.enddate) {
         return reply.code(400).send({message: 'WrongDateFormat'});

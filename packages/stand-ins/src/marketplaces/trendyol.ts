@@ -22,13 +22,11 @@ function refuse(
     status === 401
       ? 'TrendyolAuthorizationException'
       : 'ClientApiBusinessException';
-  return reply
-    .code(status)
-    .send({
-      timestamp: Date.now(),
-      exception,
-      errors: [{key, message, errorCode: ''}],
-    });
+  return reply.code(status).send({
+    timestamp: Date.now(),
+    exception,
+    errors: [{key, message, errorCode: ''}],
+  });
 }
 
 /** One Trendyol seller, with the real API's paths, authentication, paging, limits and errors. */
@@ -132,6 +130,11 @@ export class TrendyolStandIn extends Loopback {
     return parts.map(lines =>
       this.sell({orderNumber: parent.orderNumber, lines}, origin),
     );
+  }
+
+  /** As if the 15 minutes had passed in which a repeated stock body is refused. */
+  forgetRepeats(): void {
+    this.sentBodies.clear();
   }
 
   private page({query}: Request): object {

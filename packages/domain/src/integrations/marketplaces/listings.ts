@@ -26,7 +26,7 @@ export function rememberListing(
   {records, workspace}: RuleContext,
   marketplace: Marketplace,
   codes: ListingCodes,
-  match: Pick<Listing, 'variantId' | 'chosen'>,
+  match: Pick<Listing, 'variantId' | 'chosen' | 'pushedQty'>,
 ): void {
   records.put('listings', {
     id: scopedId(marketplace, codes.key),
@@ -34,8 +34,6 @@ export function rememberListing(
     marketplace,
     ...codes,
     ...match,
-    // A sale has just moved the marketplace's own figure.
-    pushedQty: null,
   });
 }
 
@@ -70,7 +68,13 @@ export async function matchListing(
   });
   if (variantId) {
     const chosen = choice.includes(variantId);
-    rememberListing(context, marketplace, codes, {variantId, chosen});
+    // The sale has lowered the marketplace's own figure, unless that was 0.
+    const pushedQty = known?.pushedQty === 0 ? 0 : null;
+    rememberListing(context, marketplace, codes, {
+      variantId,
+      chosen,
+      pushedQty,
+    });
   }
   return variantId ?? null;
 }

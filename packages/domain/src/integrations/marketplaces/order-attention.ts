@@ -100,7 +100,11 @@ export const mapOrderLine = defineCommand({
         variantId: item ? fieldMessages.archived : NO_SUCH_RECORD,
       });
     }
-    rememberListing(context, order.channel, listing, {variantId, chosen: true});
+    rememberListing(context, order.channel, listing, {
+      variantId,
+      chosen: true,
+      pushedQty: null,
+    });
     await withVariants(context, order, line =>
       line.listing?.key === listing.key ? variantId : line.variantId,
     );
