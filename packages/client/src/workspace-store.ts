@@ -153,13 +153,22 @@ export class WorkspaceStore {
   }
 
   /** Reads from the server. Out of reach, it gives the last answer with `isStale` set. */
-  async ask<Data>(
+  ask<Data>(
     path: string,
     query?: CallOptions['query'],
   ): Promise<ServerAnswer<Data> & {isStale: boolean}> {
-    const key = JSON.stringify([path, query]);
+    return this.keeping(JSON.stringify([path, query]), () =>
+      this.remote.call<Data>('GET', path, {query}),
+    );
+  }
+
+  /** Keeps the JSON that `read` gets from the server, and falls back on it as `ask` does. */
+  async keeping<Data>(
+    key: string,
+    read: () => Promise<Data>,
+  ): Promise<ServerAnswer<Data> & {isStale: boolean}> {
     try {
-      const data = await this.remote.call<Data>('GET', path, {query});
+      const data = await read();
       const answer = {data, fetchedAt: new Date().toISOString()};
       await keepAnswer(this.local, key, answer);
       return {...answer, isStale: false};

@@ -14,6 +14,7 @@ export {
   usePagedQuery,
   useQueueQuery,
   useRecord,
+  useServerFile,
   useServerQuery,
   type Loaded,
   type PagedList,

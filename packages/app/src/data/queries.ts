@@ -11,6 +11,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {fromByteArray, toByteArray} from 'base64-js';
 import {useEffect, useMemo, useRef} from 'react';
 import {useRefresh} from './commands';
 import {useIsOnline, useStore, useSyncField} from './workspace';
@@ -178,6 +179,28 @@ export function useServerQuery<Data>(
   );
   const {refetch, data: answer} = result;
   useWhenTurnsTrue(isOnline && isSettled && options.enabled !== false, refetch);
+  return {
+    ...loaded(result),
+    data: answer?.data,
+    staleSince: answer?.isStale ? answer.fetchedAt : null,
+  };
+}
+
+/** A file that the server makes from its records, once this device's changes have reached it. */
+export function useServerFile(
+  path: string,
+  language: string,
+): ServerData<Uint8Array> {
+  const store = useStore();
+  const result = useRead(['file', path, language], [], async () => {
+    const answer = await store.keeping(`file ${path}`, async () => {
+      if ((await store.countUnsent()) > 0) await store.syncer.sync();
+      return fromByteArray((await store.remote.download(path)).bytes);
+    });
+    return {...answer, data: toByteArray(answer.data)};
+  });
+  const {refetch, data: answer} = result;
+  useWhenTurnsTrue(useIsOnline(), refetch);
   return {
     ...loaded(result),
     data: answer?.data,

@@ -2,7 +2,8 @@ import type {AppModule} from '../shell';
 import {accountsModule} from './accounts';
 import {catalogModule} from './catalog';
 import {contactsModule} from './contacts';
-import {integrationsModule} from './integrations';
+import {documentsModule} from './documents';
+import {eInvoiceModule, integrationsModule} from './integrations';
 import {invoicesModule} from './invoices';
 import {ordersModule} from './orders';
 import {reportsModule} from './reports';
@@ -17,5 +18,7 @@ export const modules: readonly AppModule[] = [
   invoicesModule,
   accountsModule,
   integrationsModule,
+  eInvoiceModule,
+  documentsModule,
   syncModule,
 ];

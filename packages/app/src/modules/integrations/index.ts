@@ -4,7 +4,6 @@ import {en, tr} from './translations';
 declare module '../../shell/module' {
   interface Routes {
     Integrations: object;
-    EInvoiceProfile: object;
   }
 }
 
@@ -25,12 +24,7 @@ export const integrationsModule: AppModule = {
       settings: {icon: 'storefront-outline'},
       ownerOnly: true,
     },
-    EInvoiceProfile: {
-      path: 'settings/e-invoice',
-      title: 'integrations:titles.eInvoiceProfile',
-      component: () => null,
-      settings: {icon: 'file-certificate-outline'},
-      ownerOnly: true,
-    },
   },
 };
+
+export {eInvoiceModule, EInvoiceSection, useEInvoiceBadge} from './e-invoice';

@@ -1,7 +1,7 @@
 export const en = {
-  titles: {integrations: 'Integrations', eInvoiceProfile: 'E-invoice profile'},
+  titles: {integrations: 'Integrations'},
 };
 
 export const tr: typeof en = {
-  titles: {integrations: 'Entegrasyonlar', eInvoiceProfile: 'E-fatura profili'},
+  titles: {integrations: 'Entegrasyonlar'},
 };

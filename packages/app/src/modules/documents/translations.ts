@@ -1,0 +1,17 @@
+export const en = {
+  title: 'Document',
+  pages: 'Pages of {{name}}',
+  download: 'Download',
+  stale: 'No connection. This copy is from {{time}} and may be out of date.',
+  unshown:
+    'The pages cannot be shown here. Download or share the file instead.',
+};
+
+export const tr: typeof en = {
+  title: 'Belge',
+  pages: '{{name}} sayfaları',
+  download: 'İndir',
+  stale: 'Bağlantı yok. Bu kopya {{time}} tarihlidir, güncel olmayabilir.',
+  unshown:
+    'Sayfalar burada gösterilemiyor. Dosyayı indirebilir ya da paylaşabilirsiniz.',
+};
