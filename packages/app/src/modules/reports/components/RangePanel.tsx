@@ -12,13 +12,18 @@ import {DateField, useT} from '../../../shared';
 export interface RangePanelProps {
   range: DateRange;
   today: CalendarDate;
+  /** Why the last day cannot be taken. */
+  error: string | undefined;
   onChange: (range: DateRange) => void;
 }
 
-/** Moving one end past the other takes the other along, so the range is never backwards. */
+/** A year that is half typed, such as 0020, falls outside these and is ignored. */
+const BOUNDS = {min: '1900-01-01', max: '2999-12-31'};
+
 export function RangePanel({
   range,
   today,
+  error,
   onChange,
 }: RangePanelProps): ReactElement {
   const t = useT('reports');
@@ -36,20 +41,23 @@ export function RangePanel({
         )}
         onChange={preset => onChange(presetRange(preset, today))}
       />
-      <Row>
+      <Row align="flex-start">
         <DateField
           grow
           hideLabel
           label={t('range.from')}
           value={from}
-          onChange={day => onChange({from: day, to: day > to ? day : to})}
+          {...BOUNDS}
+          onChange={day => onChange({from: day, to})}
         />
         <DateField
           grow
           hideLabel
           label={t('range.to')}
           value={to}
-          onChange={day => onChange({from: day < from ? day : from, to: day})}
+          error={error}
+          {...BOUNDS}
+          onChange={day => onChange({from, to: day})}
         />
       </Row>
     </HeaderPanel>

@@ -1,7 +1,8 @@
 import {
   dateRangeSchema,
+  fieldErrorsOf,
+  isCalendarDate,
   presetRange,
-  type DateRange,
   type Report,
 } from '@erp/domain';
 import {
@@ -77,13 +78,16 @@ export function ReportsScreen({params}: ScreenProps<'Reports'>): ReactElement {
   const format = useFormat();
   const {setParams} = useAppNavigation();
   const today = useToday();
-  const range: DateRange = dateRangeSchema.isValidSync(params)
-    ? dateRangeSchema.cast(params)
-    : presetRange('last30Days', today);
+  const {from = '', to = ''} = params;
+  const range =
+    isCalendarDate(from) && isCalendarDate(to)
+      ? {from, to}
+      : presetRange('last30Days', today);
+  const fault = fieldErrorsOf(dateRangeSchema, range).to;
   const {data, error, retry, staleSince} = useServerQuery<Report>(
     '/reports',
     {...range},
-    {reads: ['orders', 'invoices', 'products', 'variants']},
+    {enabled: !fault, reads: ['orders', 'invoices', 'products', 'variants']},
   );
   return (
     <ScrollScreen
@@ -91,6 +95,7 @@ export function ReportsScreen({params}: ScreenProps<'Reports'>): ReactElement {
       header={
         <RangePanel
           {...{range, today}}
+          error={fault && format.wording(fault)}
           onChange={chosen => setParams<'Reports'>(chosen)}
         />
       }
@@ -107,7 +112,7 @@ export function ReportsScreen({params}: ScreenProps<'Reports'>): ReactElement {
       ) : data ? (
         <Figures report={data} />
       ) : (
-        <LoadingState />
+        !fault && <LoadingState />
       )}
     </ScrollScreen>
   );
