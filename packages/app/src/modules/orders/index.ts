@@ -1,4 +1,8 @@
 import type {AppModule} from '../../shell';
+import {OrderEditorScreen} from './screens/OrderEditorScreen';
+import {OrderScreen} from './screens/OrderScreen';
+import {OrdersScreen} from './screens/OrdersScreen';
+import {PackingScreen} from './screens/PackingScreen';
 import {en, tr} from './translations';
 
 export {OrderCard, type OrderCardProps} from './components/OrderCard';
@@ -7,7 +11,14 @@ export {ORDER_STATUS_TONES, useOrderBadges} from './status';
 
 declare module '../../shell/module' {
   interface Routes {
-    Orders: {kind?: 'sales' | 'purchase'; filter?: string};
+    Orders: {
+      kind?: 'sales' | 'purchase';
+      filter?: string;
+      from?: string;
+      to?: string;
+    };
+    OrderPacking: {id: string};
+    Document: {path: string; name: string};
     OrderDetail: {id: string};
     OrderEditor: {id?: string; kind?: 'sales' | 'purchase'; contactId?: string};
   }
@@ -26,19 +37,24 @@ export const ordersModule: AppModule = {
     Orders: {
       path: 'orders',
       title: 'orders:titles.orders',
-      component: () => null,
+      component: OrdersScreen,
       tab: {icon: 'clipboard-text-outline', activeIcon: 'clipboard-text'},
       detail: 'OrderDetail',
     },
     OrderDetail: {
       path: 'orders/:id',
       title: 'orders:titles.orderDetail',
-      component: () => null,
+      component: OrderScreen,
     },
     OrderEditor: {
       path: 'orders/edit',
       title: 'orders:titles.orderEditor',
-      component: () => null,
+      component: OrderEditorScreen,
+    },
+    OrderPacking: {
+      path: 'orders/:id/pack',
+      title: 'orders:pack.title',
+      component: PackingScreen,
     },
   },
 };

@@ -1,4 +1,4 @@
-import type {Channel, OrderStatus} from '@erp/domain';
+import {MARKETPLACE_NAMES, type Channel, type OrderStatus} from '@erp/domain';
 import type {BadgeProps, Tone} from '@erp/ui';
 import {useMemo} from 'react';
 import {useT} from '../../shared';
@@ -30,7 +30,7 @@ export function useOrderBadges(): OrderBadges {
       channel: channel =>
         channel === 'direct'
           ? null
-          : {label: t(`channel.${channel}`), tone: 'accent'},
+          : {label: MARKETPLACE_NAMES[channel], tone: 'accent'},
     }),
     [t],
   );

@@ -37,11 +37,6 @@ export const tr: typeof en = {
     invoiced: 'Faturalandı',
     cancelled: 'İptal edildi',
   },
-  channel: {
-    direct: 'Doğrudan',
-    marketplaceA: 'Trendyol',
-    marketplaceB: 'Hepsiburada',
-  },
   units: {piece: 'adet', kg: 'kg', m: 'm', box: 'koli'},
   totals: {net: 'Net', vat: 'KDV', vatAt: 'KDV {{rate}}', total: 'Toplam'},
   list: {
@@ -57,6 +52,7 @@ export const tr: typeof en = {
     lastDays: 'Son {{count}} gün',
     onlyToday: 'Bugün',
     yesterday: 'Dün',
+    first: 'Sipariş oluştur',
     clearFilters: 'Filtreleri temizle',
   },
   actions: {
@@ -75,6 +71,7 @@ export const tr: typeof en = {
     quotation: 'Teklifi paylaş',
     confirmation: 'Sipariş formunu paylaş',
     deliveryNote: 'Teslimat fişini paylaş',
+    deliveryFile: 'teslimat',
     notSent: 'Sipariş sunucuya ulaşınca hazır olur',
   },
   again: {
@@ -106,8 +103,8 @@ export const tr: typeof en = {
     removed: '{{name}} kaldırıldı',
     added: '{{name}}: siparişte {{qty}}',
     unknownCode: '{{code}} kodlu bir ürün yok',
-    archivedCode: '{{name}} arşivde',
     tooManyLines: 'Bir sipariş en fazla {{count}} kalem alır.',
+    fixLine: 'Önce şu kalemi düzeltin: {{name}}',
     scanTitle: 'Ürünleri okutun',
     scanHint: 'Her okutma bir tane ekler. Fazlası için aynı kodu yine okutun.',
     discountAll: 'Tüm kalemlere iskonto',
@@ -132,7 +129,6 @@ export const tr: typeof en = {
     gridHint: 'Hücrenin altındaki sayı kullanılabilir stoktur.',
     fill: 'Hepsinden birer ekle',
     fillLine: 'Hepsinden birer ekle: {{value}}',
-    sum: '{{qty}} · {{amount}}',
   },
   shortage: {
     title: 'Stok yetersiz',
@@ -173,6 +169,9 @@ export const tr: typeof en = {
     shipped: 'Sevk edildi',
     received: 'Teslim alındı',
     invoiced: 'Faturalandı',
+    mapped: 'Kalem eşleştirildi',
+    flagged: 'Pazaryeri değişiklik bildirdi',
+    flagCleared: 'Pazaryeri değişikliği ele alındı',
     invoiceCancelled: 'Fatura iptal edildi',
     cancelled: 'İptal edildi',
   },

@@ -1,0 +1,176 @@
+import {shortageFacts, type Holder} from '@erp/client';
+import {
+  exact,
+  itemName,
+  toQuantity,
+  type Item,
+  type Shortage,
+} from '@erp/domain';
+import {
+  Button,
+  Column,
+  Divider,
+  ListRow,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+  type TextTone,
+} from '@erp/ui';
+import {Fragment, type ReactElement} from 'react';
+import {useLocalQuery} from '../../../data';
+import {useFormat, useT} from '../../../shared';
+import {useAppNavigation} from '../../../shell';
+
+export type ShortStep = 'confirm' | 'save' | 'ship' | 'cancel';
+
+export interface ShortageSheetProps {
+  step: ShortStep;
+  orderId: string;
+  shortages: Shortage[];
+  canOverride: boolean;
+  onOverride: () => Promise<void>;
+  onCut?: () => Promise<void>;
+  onClose: () => void;
+}
+
+function Figure(props: {
+  label: string;
+  qty: string;
+  tone?: TextTone;
+}): ReactElement {
+  return (
+    <Column grow gap="none">
+      <Text variant="small" tone="muted">
+        {props.label}
+      </Text>
+      <Text variant="title" tone={props.tone}>
+        {useFormat().quantity(props.qty)}
+      </Text>
+    </Column>
+  );
+}
+
+function ShortVariant({
+  shortage: {wanted, available},
+  item,
+  holders,
+  onHand,
+  onOpen,
+}: {
+  shortage: Shortage;
+  item: Item | undefined;
+  holders: Holder[];
+  onHand: boolean;
+  onOpen: (orderId: string) => void;
+}): ReactElement {
+  const t = useT('orders');
+  const format = useFormat();
+  const shown = holders.slice(0, 5);
+  return (
+    <Column gap="xs" testID="shortage">
+      <Text variant="strong">{item && itemName(item)}</Text>
+      <Row>
+        <Figure label={t('shortage.wanted')} qty={wanted} />
+        <Figure
+          label={t(onHand ? 'shortage.onHand' : 'shortage.available')}
+          qty={available}
+        />
+        <Figure
+          label={t('shortage.missing')}
+          qty={toQuantity(exact(wanted).minus(available))}
+          tone="error"
+        />
+      </Row>
+      {shown.length > 0 && <Text variant="label">{t('shortage.heldBy')}</Text>}
+      {shown.map(holder => (
+        <ListRow
+          key={holder.orderId}
+          title={holder.contactName}
+          subtitle={holder.number ?? t('unnumbered')}
+          value={format.quantity(holder.qty)}
+          onPress={() => onOpen(holder.orderId)}
+        />
+      ))}
+      {holders.length > shown.length && (
+        <Text variant="caption">
+          {t('shortage.moreHolders', {count: holders.length - shown.length})}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** What is short, who holds the rest, and the ways on that the role has. */
+export function ShortageSheet({
+  step,
+  orderId,
+  shortages,
+  canOverride,
+  onOverride,
+  onCut,
+  onClose,
+}: ShortageSheetProps): ReactElement {
+  const t = useT('orders');
+  const {navigate} = useAppNavigation();
+  const onHand = step === 'ship' || step === 'cancel';
+  const {data: facts} = useLocalQuery(
+    shortageFacts,
+    shortages.map(shortage => shortage.variantId),
+  );
+  const holdersOf = (variantId: string): Holder[] =>
+    (onHand ? [] : (facts?.holders[variantId] ?? [])).filter(
+      holder => holder.orderId !== orderId,
+    );
+  return (
+    <Sheet
+      title={t('shortage.title')}
+      onClose={onClose}
+      footer={
+        canOverride ? (
+          <>
+            {onCut && (
+              <Button
+                grow
+                variant="outlined"
+                label={t('shortage.cut')}
+                onPress={onCut}
+              />
+            )}
+            <Button
+              grow
+              tone="caution"
+              label={t(`shortage.${step}`)}
+              onPress={onOverride}
+            />
+          </>
+        ) : (
+          <Button
+            grow
+            variant="outlined"
+            tone="neutral"
+            label={t('common:back')}
+            onPress={onClose}
+          />
+        )
+      }
+    >
+      {!canOverride && <Notice tone="error" message={t('shortage.refused')} />}
+      {shortages.map((shortage, index) => (
+        <Fragment key={shortage.variantId}>
+          {index > 0 && <Divider />}
+          <ShortVariant
+            shortage={shortage}
+            item={facts?.items[shortage.variantId]}
+            holders={holdersOf(shortage.variantId)}
+            onHand={onHand}
+            onOpen={id => {
+              onClose();
+              navigate('OrderDetail', {id});
+            }}
+          />
+        </Fragment>
+      ))}
+    </Sheet>
+  );
+}

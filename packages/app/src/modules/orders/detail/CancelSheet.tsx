@@ -1,0 +1,48 @@
+import type {OrderView} from '@erp/client';
+import {
+  cancelEffectOf,
+  itemName,
+  quantitiesByVariant,
+  toQuantity,
+} from '@erp/domain';
+import {ConfirmSheet, KeyValue} from '@erp/ui';
+import type {ReactElement} from 'react';
+import {useFormat, useT} from '../../../shared';
+
+/** Says what cancelling will release or return before it is done. */
+export function CancelSheet({
+  view: {order, items},
+  ...sheet
+}: {
+  view: OrderView;
+  onConfirm: () => unknown;
+  onClose: () => void;
+}): ReactElement {
+  const t = useT('orders');
+  const format = useFormat();
+  const effect = cancelEffectOf(order);
+  const moved = effect === 'none' ? [] : [...quantitiesByVariant(order.lines)];
+  return (
+    <ConfirmSheet
+      {...sheet}
+      tone="error"
+      title={t('cancel.title')}
+      message={t(`cancel.${moved.length > 0 ? effect : 'none'}`)}
+      cancelLabel={t('cancel.keep')}
+      confirmLabel={t('actions.cancel')}
+    >
+      {moved.map(([variantId, qty]) => {
+        const item = items[variantId];
+        return (
+          item && (
+            <KeyValue
+              key={variantId}
+              label={itemName(item)}
+              value={`${format.quantity(toQuantity(qty))} ${t(`units.${item.product.unit}`)}`}
+            />
+          )
+        );
+      })}
+    </ConfirmSheet>
+  );
+}

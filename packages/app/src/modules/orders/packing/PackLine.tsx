@@ -1,0 +1,90 @@
+import {
+  exact,
+  itemName,
+  readQuantity,
+  type Item,
+  type OrderLine,
+} from '@erp/domain';
+import {Card, Column, Icon, Row, size, space, Text, Touchable} from '@erp/ui';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {DecimalStepper, useFormat, useT} from '../../../shared';
+
+export const PackLine = memo(function PackLine({
+  line,
+  item,
+  text,
+  onChange,
+}: {
+  line: OrderLine;
+  item: Item | undefined;
+  text: string;
+  onChange: (lineId: string, text: string) => void;
+}): ReactElement {
+  const t = useT('orders');
+  const format = useFormat();
+  const name = item ? itemName(item) : (line.description ?? '');
+  const {qty, fault} = readQuantity(text);
+  const ordered = format.quantity(line.qty);
+  const full = exact(qty).eq(line.qty);
+  const error = fault
+    ? format.wording(fault)
+    : exact(qty).gt(line.qty) && t('pack.tooMany', {qty: ordered});
+  const begun = qty === '0' ? 'neutral' : 'progress';
+  return (
+    <Card
+      testID="pack-line"
+      tone={error ? 'error' : full ? 'success' : begun}
+      style={styles.card}
+    >
+      <Row>
+        <Touchable
+          role="checkbox"
+          aria-checked={full}
+          aria-label={name}
+          style={styles.check}
+          onPress={() => onChange(line.id, full ? '0' : line.qty)}
+        >
+          <Icon
+            name={full ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            tone={full ? 'success' : 'muted'}
+            size={26}
+          />
+          <Column grow gap="none">
+            <Text bold>{name}</Text>
+            <Text variant="caption">
+              {t('pack.ordered', {
+                qty: `${ordered} ${t(`units.${item?.product.unit ?? 'piece'}`)}`,
+              })}
+            </Text>
+          </Column>
+        </Touchable>
+        <DecimalStepper
+          hideLabel
+          label={`${t('pack.qty')}: ${name}`}
+          value={text}
+          max={line.qty}
+          style={styles.stepper}
+          onChange={next => onChange(line.id, next)}
+        />
+      </Row>
+      {error && (
+        <Text role="alert" variant="caption" tone="error">
+          {error}
+        </Text>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {paddingLeft: space.lg, paddingRight: space.md},
+  check: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+  },
+  stepper: {width: 148},
+});

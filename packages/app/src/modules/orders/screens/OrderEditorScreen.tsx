@@ -1,0 +1,131 @@
+import {OrderEditing} from '@erp/client';
+import {
+  may,
+  ORDER_KIND_RULES,
+  orderActions,
+  type Order,
+  type OrderKind,
+  type Role,
+} from '@erp/domain';
+import {EmptyState, ErrorState, LoadingState, Screen} from '@erp/ui';
+import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {AppState, Keyboard} from 'react-native';
+import {useWorkspace, useStore} from '../../../data';
+import {useFormat, useT} from '../../../shared';
+import {useAppNavigation, type ScreenProps} from '../../../shell';
+import {ContactPicker} from '../../contacts';
+import {OrderGone} from '../components/WithOrder';
+import {EditorBar} from '../editor/EditorBar';
+import {EditorBody} from '../editor/EditorBody';
+import {LineList} from '../editor/LineList';
+import {useEditing} from '../editor/useEditing';
+
+type Reach = 'edit' | 'editPrices' | undefined;
+
+/** How much of the order this role may change now. */
+function reachOf(order: Order | null, kind: OrderKind, role: Role): Reach {
+  if (!order)
+    return may(role, ORDER_KIND_RULES[kind].permission) ? 'edit' : undefined;
+  const actions = orderActions(order, role);
+  return (['edit', 'editPrices'] as const).find(name => actions.includes(name));
+}
+
+function OpenEditor({editing}: {editing: OrderEditing}): ReactElement {
+  const t = useT('orders');
+  const {role} = useWorkspace();
+  const {replace} = useAppNavigation();
+  const {kind} = editing.state;
+  const reach = useEditing(editing, ({order}) => reachOf(order, kind, role));
+  const hasContact = useEditing(editing, ({entry}) => entry.contactId !== null);
+  const [choosing, setChoosing] = useState(!hasContact);
+  const chooseContact = useCallback(() => setChoosing(true), []);
+
+  if (!reach) {
+    const permitted = may(role, ORDER_KIND_RULES[kind].permission);
+    return (
+      <EmptyState
+        icon="lock-outline"
+        tone="neutral"
+        message={t(permitted ? 'editor.locked' : 'common:shell.notAllowed')}
+        action={
+          editing.state.order !== null && {
+            label: t('editor.openOrder'),
+            onPress: () => replace('OrderDetail', {id: editing.id}),
+          }
+        }
+      />
+    );
+  }
+  if (reach === 'editPrices')
+    return (
+      <Screen>
+        <LineList pricesOnly editing={editing} onLineDone={Keyboard.dismiss} />
+        <EditorBar editing={editing} />
+      </Screen>
+    );
+  return (
+    <>
+      {hasContact ? (
+        <EditorBody
+          editing={editing}
+          choosingContact={choosing}
+          onChooseContact={chooseContact}
+        />
+      ) : (
+        <EmptyState
+          icon="account-search-outline"
+          message={t(`${kind}.contactFirst`)}
+          action={{label: t(`${kind}.chooseContact`), onPress: chooseContact}}
+        />
+      )}
+      <ContactPicker
+        visible={choosing}
+        type={kind === 'sales' ? 'customer' : 'supplier'}
+        onClose={() => setChoosing(false)}
+        onPick={contact => {
+          editing.describe({contactId: contact.id});
+          setChoosing(false);
+        }}
+      />
+    </>
+  );
+}
+
+export function OrderEditorScreen({
+  params,
+}: ScreenProps<'OrderEditor'>): ReactElement {
+  const store = useStore();
+  const format = useFormat();
+  const {setParams} = useAppNavigation();
+  const begin = (): OrderEditing =>
+    new OrderEditing(store, {
+      ...params,
+      kind: params.kind === 'purchase' ? 'purchase' : 'sales',
+      today: format.today(),
+    });
+  const [editing, setEditing] = useState(begin);
+  if (params.id && params.id !== editing.id) setEditing(begin());
+  const phase = useEditing(editing, state => state.phase);
+  const failure = useEditing(editing, state => state.failure);
+  const stored = useEditing(editing, state => state.order !== null);
+
+  useEffect(() => editing.watch(), [editing]);
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () => editing.flush());
+    return () => listener.remove();
+  }, [editing]);
+  // With its id in the URL, a reload opens the same draft.
+  useEffect(() => {
+    if (stored && !params.id)
+      setParams<'OrderEditor'>({
+        id: editing.id,
+        kind: undefined,
+        contactId: undefined,
+      });
+  }, [stored, params.id, editing, setParams]);
+
+  if (phase === 'open')
+    return <OpenEditor key={editing.id} editing={editing} />;
+  if (phase === 'gone') return <OrderGone />;
+  return failure ? <ErrorState error={failure} /> : <LoadingState />;
+}

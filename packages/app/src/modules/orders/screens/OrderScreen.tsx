@@ -1,0 +1,88 @@
+import type {OrderView} from '@erp/client';
+import {
+  Badge,
+  Card,
+  CollapsibleSection,
+  Column,
+  HeaderPanel,
+  Notice,
+  Row,
+  ScrollScreen,
+  Text,
+} from '@erp/ui';
+import type {ReactElement} from 'react';
+import {useFormat, useT} from '../../../shared';
+import type {ScreenProps} from '../../../shell';
+import {TotalsBlock} from '../components/TotalsBlock';
+import {WithOrder} from '../components/WithOrder';
+import {LinesSection} from '../detail/LinesSection';
+import {OrderActionBar} from '../detail/OrderActionBar';
+import {OrderLinks} from '../detail/OrderLinks';
+import {OrderProgress} from '../detail/OrderProgress';
+import {Timeline} from '../detail/Timeline';
+import {useOrderBadges} from '../status';
+
+function OrderDetail({view}: {view: OrderView}): ReactElement {
+  const t = useT('orders');
+  const format = useFormat();
+  const badges = useOrderBadges();
+  const {order} = view;
+  const channel = badges.channel(order.channel);
+  return (
+    <ScrollScreen
+      testID="order"
+      footer={<OrderActionBar view={view} />}
+      header={
+        <HeaderPanel>
+          <Row>
+            <Column grow>
+              <Text variant="label">
+                {`${t(`${order.kind}.name`)} · ${format.date(order.date)}`}
+              </Text>
+            </Column>
+            {view.pending && (
+              <Badge icon="cloud-upload-outline" label={t('common:pending')} />
+            )}
+            {channel && <Badge {...channel} />}
+            <Row testID="order-status">
+              <Badge {...badges.status(order.status)} />
+            </Row>
+          </Row>
+          <OrderProgress order={order} />
+        </HeaderPanel>
+      }
+    >
+      {channel && (
+        <Notice
+          tone="accent"
+          icon="storefront-outline"
+          title={t('detail.externalId', {
+            id: order.marketplace?.orderNumber ?? order.externalId,
+          })}
+          message={t('detail.readOnly')}
+        />
+      )}
+      <Card>
+        <TotalsBlock totals={order} />
+      </Card>
+      <OrderLinks view={view} />
+      <LinesSection view={view} />
+      {order.note !== null && (
+        <CollapsibleSection
+          initiallyOpen
+          icon="note-text-outline"
+          title={t('editor.note')}
+        >
+          <Text selectable>{order.note}</Text>
+        </CollapsibleSection>
+      )}
+      <Timeline events={order.timeline} />
+    </ScrollScreen>
+  );
+}
+
+export function OrderScreen({
+  params,
+}: ScreenProps<'OrderDetail'>): ReactElement {
+  return <WithOrder id={params.id} Content={OrderDetail} />;
+}

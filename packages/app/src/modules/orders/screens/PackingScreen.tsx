@@ -1,0 +1,167 @@
+import type {OrderView} from '@erp/client';
+import {orderActions, orderObstacle} from '@erp/domain';
+import {
+  ActionBar,
+  Button,
+  EmptyState,
+  HeaderPanel,
+  ProgressBar,
+  Screen,
+  SearchField,
+  Text,
+  useIsWide,
+  VirtualList,
+} from '@erp/ui';
+import {useState, type ReactElement} from 'react';
+import {useWorkspace, useRun} from '../../../data';
+import {ScanSheet, useFormat, useLeaveGuard, useT} from '../../../shared';
+import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
+import {ScanResult} from '../components/ScanResult';
+import {WithOrder} from '../components/WithOrder';
+import {PackLine} from '../packing/PackLine';
+import {usePacking} from '../packing/usePacking';
+import {useKeys} from '../useKeys';
+import {useOrderStep} from '../useOrderStep';
+
+function PackingList({view}: {view: OrderView}): ReactElement {
+  const t = useT('orders');
+  const run = useRun();
+  const wide = useIsWide();
+  const {replace} = useAppNavigation();
+  const {attempt, sheet} = useOrderStep();
+  const packing = usePacking(view);
+  const [code, setCode] = useState('');
+  const [scanning, setScanning] = useState(false);
+  const {order, items} = view;
+  const {picks, fullLines, outcome} = packing;
+  const guard = useLeaveGuard(picks?.length !== 0);
+
+  const total = order.lines.length;
+  const partial = fullLines < total;
+  const direct = order.channel === 'direct';
+  const ready = picks !== null && picks.length > 0 && (direct || !partial);
+  const ship = (): Promise<void> =>
+    attempt(
+      async override => {
+        const seen = {id: order.id, baseVersion: order.version};
+        await run('shipOrder', {...seen, override, lines: picks ?? []});
+        guard.release();
+        replace('OrderDetail', {id: order.id});
+      },
+      {step: 'ship', orderId: order.id},
+    );
+  useKeys({'Ctrl+Enter': ready && ship});
+
+  const progress = t('pack.progress', {done: fullLines, total});
+  const meter = (
+    <>
+      <Text variant="label">{progress}</Text>
+      <ProgressBar label={progress} value={fullLines / total} tone="success" />
+    </>
+  );
+  return (
+    <Screen>
+      <HeaderPanel>
+        <SearchField
+          autoFocus={wide}
+          icon="barcode"
+          label={t('pack.search')}
+          value={code}
+          onChangeText={setCode}
+          onScan={() => setScanning(true)}
+          onSubmit={text => {
+            setCode('');
+            if (text.trim()) void packing.scan(text.trim());
+          }}
+        />
+        {outcome && !scanning && <ScanResult outcome={outcome} />}
+      </HeaderPanel>
+      <VirtualList
+        items={order.lines}
+        keyOf={line => line.id}
+        extraData={packing.texts}
+        clearFab={false}
+        empty={{message: t('detail.noLines')}}
+        renderItem={line => (
+          <PackLine
+            line={line}
+            item={items[line.variantId ?? '']}
+            text={packing.texts[line.id] ?? '0'}
+            onChange={packing.type}
+          />
+        )}
+      />
+      <ActionBar
+        summary={
+          <>
+            {meter}
+            {partial && (
+              <Text variant="caption">
+                {t(direct ? 'pack.rest' : 'pack.whole')}
+              </Text>
+            )}
+          </>
+        }
+      >
+        <Button
+          variant="outlined"
+          label={t('pack.all')}
+          disabled={!partial}
+          onPress={packing.packAll}
+        />
+        <Button grow label={t('pack.ship')} disabled={!ready} onPress={ship} />
+      </ActionBar>
+      <ScanSheet
+        visible={scanning}
+        title={t('pack.search')}
+        onScan={packing.scan}
+        onClose={() => setScanning(false)}
+        footer={
+          <Button
+            grow
+            label={t('common:done')}
+            onPress={() => setScanning(false)}
+          />
+        }
+      >
+        {outcome && <ScanResult outcome={outcome} />}
+        {meter}
+      </ScanSheet>
+      {sheet}
+      {guard.sheet}
+    </Screen>
+  );
+}
+
+function Packing({view}: {view: OrderView}): ReactElement {
+  const t = useT('orders');
+  const format = useFormat();
+  const {role} = useWorkspace();
+  const {replace} = useAppNavigation();
+  const {order, contact} = view;
+  useHeader({
+    subtitle: [order.number, contact?.name].filter(Boolean).join(' · '),
+  });
+  if (orderActions(order, role).includes('ship'))
+    return <PackingList view={view} />;
+  const obstacle = orderObstacle(order, 'ship');
+  return (
+    <EmptyState
+      icon="lock-outline"
+      tone="neutral"
+      message={
+        obstacle ? format.wording(obstacle) : t('common:shell.notAllowed')
+      }
+      action={{
+        label: t('editor.openOrder'),
+        onPress: () => replace('OrderDetail', {id: order.id}),
+      }}
+    />
+  );
+}
+
+export function PackingScreen({
+  params,
+}: ScreenProps<'OrderPacking'>): ReactElement {
+  return <WithOrder id={params.id} Content={Packing} />;
+}

@@ -1,0 +1,30 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent} from 'react';
+import {Platform} from 'react-native';
+
+/**
+ * Keyboard shortcuts of the screen in front, in a browser. They pause while a sheet is open. `Ctrl+` also stands for
+ * ⌘, and a key without it is left to any field that has the cursor.
+ */
+export function useKeys(
+  handlers: Record<string, (() => unknown) | false | undefined>,
+): void {
+  const focused = useIsFocused();
+  const handle = useEffectEvent((event: KeyboardEvent): void => {
+    const chord = event.ctrlKey || event.metaKey;
+    const handler = handlers[`${chord ? 'Ctrl+' : ''}${event.key}`];
+    const typing = (event.target as Element).matches('input, textarea');
+    if (!handler || event.repeat || event.altKey || (typing && !chord)) return;
+    if (document.querySelector('[aria-modal=true]')) return;
+    event.preventDefault();
+    event.stopPropagation();
+    handler();
+  });
+  useEffect(() => {
+    if (!focused || Platform.OS !== 'web') return;
+    const listener = (event: KeyboardEvent): void => handle(event);
+    // Text fields stop their keys from bubbling.
+    window.addEventListener('keydown', listener, true);
+    return () => window.removeEventListener('keydown', listener, true);
+  }, [focused]);
+}
