@@ -3,7 +3,7 @@ import {ActionBar, Button, Notice, ScrollScreen, Section} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord, useWorkspace} from '../../../data';
 import {NoRecord, useT} from '../../../shared';
-import {useHeader, type ScreenProps} from '../../../shell';
+import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {TotalsBlock} from '../../orders';
 import {InvoiceLines} from '../components/InvoiceLines';
 import {InvoiceMenu} from '../components/InvoiceMenu';
@@ -14,15 +14,25 @@ import {PaymentsSection} from '../components/PaymentsSection';
 
 function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
   const t = useT('invoices');
+  const {navigate} = useAppNavigation();
   const actions = invoiceActions(invoice, useWorkspace().role);
   const [sheet, setSheet] = useState<'menu' | 'payment'>();
   const close = (): void => setSheet(undefined);
-  const {number} = invoice;
+  const {id, number} = invoice;
 
   useHeader({
     title: number ?? t('draftTitle'),
     subtitle: t(`kindTitles.${invoice.kind}`),
     actions: [
+      number !== null && {
+        icon: 'file-pdf-box',
+        label: t('pdf'),
+        onPress: () =>
+          navigate('Document', {
+            path: `/invoices/${id}/pdf`,
+            name: `${number}.pdf`,
+          }),
+      },
       actions.includes('cancel') && {
         icon: 'dots-vertical',
         label: t('common:more'),
