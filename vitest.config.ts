@@ -1,5 +1,5 @@
 import {defineConfig, type TestProjectInlineConfiguration} from 'vitest/config';
-import {noSkipsReporter} from './scripts/lib/no-skips-reporter';
+import {noSkipsReporter} from './scripts/lib/no-skips-reporter.ts';
 import {isAvailable, postgres} from './scripts/lib/programs.js';
 
 function project(

@@ -1,28 +1,99 @@
+import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {program} from 'commander';
-import {mailFolder} from './platform';
-import {readSettings} from './platform/settings';
-import {startServer} from './server';
+import {newBackupPath, writeBackup} from './operations/backup';
+import {checkBooks} from './operations/check';
+import {usingExisting} from './operations/databases';
+import {explain} from './operations/explain';
+import {settingsHelp} from './operations/help';
+import {moveToPostgres} from './operations/move-to-postgres';
+import {restore} from './operations/restore';
+import {serve} from './operations/serve';
+import {readSettings, type Settings} from './platform/settings';
 
-async function serve(): Promise<void> {
-  const settings = readSettings(process.env);
-  settings.webDir ??= fileURLToPath(new URL('../web', import.meta.url));
-  const server = await startServer(settings);
-  console.log(`Erp Order Management is running at ${server.url}`);
-  if (!settings.smtpUrl) {
-    console.log(`SMTP_URL is not set, so mail goes to ${mailFolder(settings)}`);
-  }
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => server.close());
-  }
-}
+const settings = (): Settings => readSettings(process.env);
 
-program.name('erp').description('The server of Erp Order Management');
+program
+  .name('erp')
+  .description('The server of Erp Order Management')
+  .version(process.env.npm_package_version ?? 'source')
+  .showHelpAfterError('See "erp --help".')
+  .addHelpText('afterAll', settingsHelp);
+
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(serve);
+  .action(() =>
+    serve(settings(), fileURLToPath(new URL('../web', import.meta.url))),
+  );
+
+program
+  .command('backup')
+  .description(
+    'write the database and its key to one file; servers may keep running',
+  )
+  .argument('[file]', 'a new file (default: one in DATA_DIR/backups)')
+  .action(async (name?: string) => {
+    const file = path.resolve(name ?? newBackupPath(settings(), 'manual'));
+    const {hasKey} = await usingExisting(settings(), database =>
+      writeBackup(database, settings(), file),
+    );
+    console.log(`Backed up to ${file}`);
+    console.log(
+      hasKey
+        ? 'It holds the secret key. Keep it private, and on another disk.'
+        : 'The secret key is neither in DATA_DIR nor in SECRET_KEY here, so the backup lacks it. Restoring will need SECRET_KEY.',
+    );
+  });
+
+program
+  .command('restore')
+  .description(
+    'bring a backup back, into SQLite or PostgreSQL; stop all servers first',
+  )
+  .argument('<file>', 'a file from "erp backup" or from DATA_DIR/backups')
+  .option('--replace', 'replace an existing database, keeping a copy of it')
+  .action(async (file: string, {replace = false}: {replace?: boolean}) => {
+    const kept = await restore(settings(), path.resolve(file), replace);
+    console.log(
+      'Restored. Devices will fetch everything afresh and keep their unsent changes.',
+    );
+    console.log(
+      'Invoices issued after the backup was made are gone, and their numbers will be given again.',
+    );
+    if (kept) {
+      console.log(`The replaced database is kept in ${kept}`);
+    }
+  });
+
+program
+  .command('check')
+  .description(
+    'verify stock, reservations, payments and invoice numbers; exits with 1 on a fault',
+  )
+  .action(async () => {
+    const {workspaces, faults} = await usingExisting(settings(), checkBooks);
+    faults.forEach(fault => console.log(fault));
+    console.log(
+      `Workspaces checked: ${workspaces}. Faults: ${faults.length || 'none'}.`,
+    );
+    process.exitCode = faults.length > 0 ? 1 : 0;
+  });
+
+program
+  .command('migrate-to-postgres')
+  .description(
+    'move everything from DATA_DIR to the empty database at DATABASE_URL; stop the server first',
+  )
+  .action(async () => {
+    const {rows, kept} = await moveToPostgres(settings());
+    console.log(
+      `Moved ${rows} rows. From now on, serve with DATABASE_URL set and the same key.`,
+    );
+    console.log(`The SQLite database is kept as ${kept}`);
+  });
 
 await program.parseAsync().catch((error: Error) => {
-  program.error(`erp: ${error.message}`);
+  console.error(`erp: ${explain(error)}`);
+  process.exitCode = 1;
 });

@@ -5,10 +5,15 @@ import websocket from '@fastify/websocket';
 import fastify, {LogController, type FastifyInstance} from 'fastify';
 import helmet from 'helmet';
 import {MODULES} from './modules';
+import {
+  backUpBeforeMigration,
+  dailyBackup,
+} from './operations/automatic-backups';
 import type {Platform, Route, Settings} from './platform';
 import {housekeeping} from './platform/housekeeping';
 import {serveApi} from './platform/http/api';
 import {sendError} from './platform/http/errors';
+import {gracefulClose} from './platform/http/graceful-close';
 import {serveWeb} from './platform/http/web';
 import {openPlatform} from './platform/platform';
 
@@ -62,12 +67,20 @@ export async function startServer(
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 300_000,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  const platform = await openPlatform(settings, app.log, clock);
+  const platform = await openPlatform(
+    settings,
+    app.log,
+    clock,
+    backUpBeforeMigration,
+  );
   app.addHook('onClose', () => platform.close());
   try {
-    const modules = [...MODULES, housekeeping].map(make => make(platform));
+    const modules = [...MODULES, housekeeping, dailyBackup].map(make =>
+      make(platform),
+    );
     platform.writer.hooks.push(...modules.flatMap(m => m.beforeCommit ?? []));
     app.setErrorHandler(sendError);
     await addPlugins(app);
@@ -83,7 +96,7 @@ export async function startServer(
       url: app.listeningOrigin,
       platform,
       routes: modules.flatMap(module => module.routes),
-      close: () => app.close(),
+      close: gracefulClose(app),
     };
   } catch (error) {
     await app.close();

@@ -49,7 +49,11 @@ export function takeNumber(
 ): string | null {
   const series = `${prefix}-${date.slice(0, 4)}`;
   const count = context.nextCount(series);
-  return count === null ? null : `${series}-${String(count).padStart(6, '0')}`;
+  return count === null ? null : numberIn(series, count);
+}
+
+export function numberIn(series: string, count: number): string {
+  return `${series}-${String(count).padStart(6, '0')}`;
 }
 
 /** Reads a record. `field` is the input's field that named it, if one did. */

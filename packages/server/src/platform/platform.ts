@@ -33,9 +33,11 @@ export async function openPlatform(
   settings: Settings,
   log: FastifyBaseLogger,
   clock: () => Date,
+  beforeMigration: (database: Database, settings: Settings) => Promise<void>,
 ): Promise<Platform> {
   const database = await openDatabase(settings);
   try {
+    await beforeMigration(database, settings);
     await migrate(database);
     const {db, reader} = database;
     const secrets = await loadSecrets(db, settings);

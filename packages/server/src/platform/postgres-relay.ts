@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {throttle} from 'es-toolkit';
 import pg from 'pg';
+import {SERVING_LOCK} from './database/tables';
 import type {Relay, Signal, Signals} from './signals';
 
 const CHANNEL = 'erp_signals';
@@ -30,6 +31,7 @@ export class PostgresRelay implements Relay {
     const client = new pg.Client({
       connectionString: this.url,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
       pipeline: true,
     } as pg.ClientConfig);
     this.client = client;
@@ -51,6 +53,7 @@ export class PostgresRelay implements Relay {
     });
     try {
       await client.connect();
+      await client.query(`select pg_advisory_lock_shared(${SERVING_LOCK})`);
       await client.query(`listen ${CHANNEL}`);
     } catch {
       return client.end();

@@ -55,39 +55,83 @@ export class Secrets {
   }
 }
 
+type KeySettings = Pick<Settings, 'dataDir' | 'secretKey'>;
+
+export function keyFile({dataDir}: KeySettings): string {
+  return path.join(dataDir, KEY_FILE_NAME);
+}
+
+const fingerprintOf = (key: string): string => digest(`fingerprint:${key}`);
+
+function givenKey(settings: KeySettings): string | undefined {
+  const file = keyFile(settings);
+  return (
+    settings.secretKey ??
+    (fs.existsSync(file) ? fs.readFileSync(file, 'utf8').trim() : undefined)
+  );
+}
+
+async function knownFingerprint(db: Db): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('meta')
+    .select('value')
+    .where('name', '=', 'key_fingerprint')
+    .executeTakeFirst();
+  return row?.value;
+}
+
+/** The key in SECRET_KEY or the data folder, if it is this database's. */
+export async function findKey(
+  db: Db,
+  settings: KeySettings,
+): Promise<string | undefined> {
+  const key = givenKey(settings);
+  return key && fingerprintOf(key) === (await knownFingerprint(db))
+    ? key
+    : undefined;
+}
+
+/** Whole or not at all, and the first one stays, since two processes may start on one folder together. */
+function generateKey(file: string): void {
+  const draft = `${file}.${process.pid}`;
+  fs.writeFileSync(draft, newToken(), {mode: 0o600, flush: true});
+  try {
+    fs.linkSync(draft, file);
+  } catch (error) {
+    if (!fs.existsSync(file)) {
+      throw error;
+    }
+  } finally {
+    fs.rmSync(draft);
+  }
+}
+
 /**
  * Takes the key from SECRET_KEY or the data folder, generating one for a new
  * database. The database remembers its fingerprint and refuses any other key.
  */
 export async function loadSecrets(
   db: Db,
-  {dataDir, secretKey}: Pick<Settings, 'dataDir' | 'secretKey'>,
+  settings: KeySettings,
 ): Promise<Secrets> {
-  const file = path.join(dataDir, KEY_FILE_NAME);
-  const knownFingerprint = (): Promise<{value: string} | undefined> =>
-    db
-      .selectFrom('meta')
-      .select('value')
-      .where('name', '=', 'key_fingerprint')
-      .executeTakeFirst();
-
-  if (!secretKey && !(await knownFingerprint()) && !fs.existsSync(file)) {
-    fs.writeFileSync(file, newToken(), {flag: 'wx', mode: 0o600, flush: true});
-  }
-  const key =
-    secretKey ?? (fs.existsSync(file) && fs.readFileSync(file, 'utf8').trim());
-  if (key) {
-    const value = digest(`fingerprint:${key}`);
+  if (!(await knownFingerprint(db))) {
+    if (!givenKey(settings)) {
+      generateKey(keyFile(settings));
+    }
     await db
       .insertInto('meta')
-      .values({name: 'key_fingerprint', value})
+      .values({
+        name: 'key_fingerprint',
+        value: fingerprintOf(givenKey(settings) as string),
+      })
       .onConflict(conflict => conflict.doNothing())
       .execute();
-    if ((await knownFingerprint())?.value === value) {
-      return new Secrets(key);
-    }
   }
-  throw new Error(
-    `This database was set up with a secret key that this server does not have. Set SECRET_KEY to the contents of the first server's ${KEY_FILE_NAME}, or copy that file to ${file}.`,
-  );
+  const key = await findKey(db, settings);
+  if (!key) {
+    throw new Error(
+      `This database was set up with a secret key that this server does not have. Set SECRET_KEY to the contents of the first server's ${KEY_FILE_NAME}, or copy that file to ${keyFile(settings)}.`,
+    );
+  }
+  return new Secrets(key);
 }

@@ -1,6 +1,8 @@
+import {isIP} from 'node:net';
 import path from 'node:path';
-import {field, validate} from '@erp/domain';
+import {field, validate, type Wording} from '@erp/domain';
 import {pickBy} from 'es-toolkit';
+import type {InferType} from 'yup';
 
 export interface Settings {
   host: string;
@@ -45,8 +47,30 @@ function url(...protocols: string[]): ReturnType<typeof field.text> {
 
 const webAddress = url('http', 'https');
 
+function hostFault(host: string): Wording | false {
+  return (
+    !isIP(host) &&
+    !/^[\w.-]+$/.test(host) && {
+      en: 'Must be an IP address or a host name, without a port',
+      tr: 'Port içermeyen bir IP adresi veya makine adı olmalı',
+    }
+  );
+}
+
+function proxyListFault(list: string): Wording | false {
+  const isProxy = (entry: string): boolean =>
+    /^(loopback|linklocal|uniquelocal)$/.test(entry) ||
+    isIP(entry.replace(/\/\d+$/, '')) > 0;
+  return (
+    !list.split(/ *, */).every(isProxy) && {
+      en: 'Must be "loopback", or IP addresses or ranges with commas between',
+      tr: '"loopback" ya da virgülle ayrılmış IP adresleri veya aralıkları olmalı',
+    }
+  );
+}
+
 const environmentSchema = field.shape({
-  HOST: field.text().default('127.0.0.1'),
+  HOST: field.text(LONGEST_SETTING, hostFault).default('127.0.0.1'),
   PORT: field.wholeNumber(0, 65_535).default(3000),
   DATA_DIR: field.text(LONGEST_SETTING).default('data'),
   DATABASE_URL: url('postgres', 'postgresql'),
@@ -55,7 +79,7 @@ const environmentSchema = field.shape({
     tr: `En az ${SHORTEST_KEY} karakter`,
   }),
   PUBLIC_URL: webAddress,
-  TRUST_PROXY: field.text(LONGEST_SETTING),
+  TRUST_PROXY: field.text(LONGEST_SETTING, proxyListFault),
   REGISTRATION: field.choice(['open', 'closed']).default('open'),
   SMTP_URL: url('smtp', 'smtps'),
   MAIL_FROM: field.text().default('erp@localhost'),
@@ -69,6 +93,8 @@ const environmentSchema = field.shape({
   MARKETPLACE_PAUSE_MS: field.wholeNumber(0, 60_000).default(5000),
   EINVOICE_URL: webAddress,
 });
+
+export type SettingName = keyof InferType<typeof environmentSchema>;
 
 const withoutLastSlash = (address?: string): string | undefined =>
   address?.replace(/\/$/, '');

@@ -1,12 +1,28 @@
 import {Kysely, PostgresDialect, type PostgresPoolClient} from 'kysely';
 import pg from 'pg';
 import type {Database, Db} from './tables';
+import {DatabaseUnavailable} from './unavailable';
 
 const MOST_PREPARED = 400;
 
 // Columns of this type are within the safe range; sums are read as text.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** PostgreSQL's codes for a broken connection, a shutdown and having no room for another client. */
+const OUTAGE = /^(08|57P|53300|25P03)/;
+const DISK_FULL = '53100';
+
+/** An error that PostgreSQL did not send comes from the connection to it. */
+function rethrow(error: Error): never {
+  const code = error instanceof pg.DatabaseError ? error.code : undefined;
+  if (code === DISK_FULL) {
+    throw new DatabaseUnavailable('disk', error);
+  }
+  throw !code || OUTAGE.test(code)
+    ? new DatabaseUnavailable('connection', error)
+    : error;
+}
 
 /** Prepares each statement that has parameters once on a connection. */
 function preparing(client: pg.PoolClient): PostgresPoolClient {
@@ -15,7 +31,7 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
     if (values.length > 0 && !names.has(text) && names.size < MOST_PREPARED) {
       names.set(text, `s${names.size}`);
     }
-    return client.query({name: names.get(text), text, values});
+    return client.query({name: names.get(text), text, values}).catch(rethrow);
   };
   // A broken connection fails its queries; unheard, the event would end the process.
   client.on('error', () => {});
@@ -33,6 +49,9 @@ function connect(url: string, size: number): Db {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A machine that vanishes mid-write must not hold its workspace's lock for ever.
+    idle_in_transaction_session_timeout: 120_000,
   });
   // The pool drops an idle connection that breaks, and opens another when needed.
   pool.on('error', () => {});
@@ -41,7 +60,7 @@ function connect(url: string, size: number): Db {
     dialect: new PostgresDialect({
       pool: {
         async connect() {
-          const client = await pool.connect();
+          const client = await pool.connect().catch(rethrow);
           const prepared = clients.get(client) ?? preparing(client);
           clients.set(client, prepared);
           return prepared;

@@ -3,6 +3,9 @@ import BetterSqlite from 'better-sqlite3';
 import {Kysely, SqliteAdapter, SqliteDialect} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import type {Database, Db} from './tables';
+import {DatabaseUnavailable} from './unavailable';
+
+const BUSY_MS = 10_000;
 
 class TransactionalDdlAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
@@ -16,8 +19,8 @@ class Dialect extends SqliteDialect {
   }
 }
 
-function connect(file: string, readonly: boolean): Db {
-  const connection = new BetterSqlite(file, {readonly, timeout: 10_000});
+function connect(connection: BetterSqlite.Database): Db {
+  const {readonly} = connection;
   connection.pragma('journal_mode = WAL');
   // In WAL mode anything less would answer before the commit is on disk.
   connection.pragma('synchronous = FULL');
@@ -34,10 +37,25 @@ function connect(file: string, readonly: boolean): Db {
         sql === 'begin' && !readonly ? 'begin immediate' : sql,
       ),
   });
+  // On a full disk SQLite may roll a transaction back by itself. The
+  // statements that were to follow must not then commit one by one.
+  let wasInTransaction = false;
+  const prepare = (sql: string): BetterSqlite.Statement => {
+    const {inTransaction} = connection;
+    if (sql === 'rollback' && !inTransaction) {
+      wasInTransaction = false;
+      return statements.memo('select 1');
+    }
+    if (wasInTransaction && !inTransaction) {
+      throw new DatabaseUnavailable('disk');
+    }
+    wasInTransaction = inTransaction && sql !== 'commit' && sql !== 'rollback';
+    return statements.memo(sql);
+  };
   return new Kysely({
     dialect: new Dialect({
       database: {
-        prepare: sql => statements.memo(sql),
+        prepare,
         close: () => connection.close(),
       },
     }),
@@ -51,15 +69,21 @@ export function openSqlite(file: string): Database {
   if (!fs.existsSync(file)) {
     fs.writeFileSync(file, '', {flag: 'a', mode: 0o600});
   }
-  const db = connect(file, false);
-  const reader = connect(file, true);
+  const writing = new BetterSqlite(file, {timeout: BUSY_MS});
+  const db = connect(writing);
+  const reading = new BetterSqlite(file, {timeout: BUSY_MS, readonly: true});
+  const reader = connect(reading);
   return {
     kind: 'sqlite',
     db,
     reader,
     async close() {
+      // Kysely closes only a connection that it has used. The writing one
+      // goes last, because it then folds the log into the file.
       await reader.destroy();
+      reading.close();
       await db.destroy();
+      writing.close();
     },
   };
 }

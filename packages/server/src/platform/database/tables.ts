@@ -61,6 +61,9 @@ export interface Tables extends RecordTables {
   };
 }
 
+/** Every running server shares this advisory lock of PostgreSQL's, which is how a restore knows of them. */
+export const SERVING_LOCK = 1_163_022_337;
+
 export type Db = Kysely<Tables>;
 
 export interface Database {

@@ -1,5 +1,6 @@
 import {Refusal, REFUSAL_STATUS} from '@erp/domain';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {outageOf} from '../database/unavailable';
 import {RateLimited} from '../rate-limits';
 import {languageOf} from './language';
 
@@ -20,6 +21,10 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
     });
   }
   request.log.error({err: error}, 'A request failed');
+  const outage = outageOf(error);
+  if (outage) {
+    return new Refusal('UNAVAILABLE', outage.wording);
+  }
   return new Refusal('SERVER_ERROR', {
     en: 'Something went wrong on the server. Try again',
     tr: 'Sunucuda bir sorun oluştu. Yeniden deneyin',

@@ -1,0 +1,182 @@
+import {
+  exact,
+  numberIn,
+  statusAfterPaying,
+  sumOf,
+  type Collection,
+  type Decimal,
+  type Invoice,
+  type RecordOf,
+  type Workspace,
+} from '@erp/domain';
+import {parseRows, TABLE_OF} from '@erp/store';
+import {sql} from 'kysely';
+import type {Database} from '../platform/database/tables';
+import {inSnapshot, type Snapshot} from './snapshot';
+
+/** One workspace's records, read one collection at a time. */
+type Records = <Name extends Collection>(
+  collection: Name,
+) => AsyncGenerator<RecordOf<Name>>;
+type Faults = AsyncGenerator<string>;
+
+class Tally {
+  private readonly sums = new Map<string, Decimal>();
+
+  add(id: string, qty: Decimal): void {
+    this.sums.set(id, exact(this.of(id)).plus(qty).toFixed());
+  }
+
+  of(id: string): Decimal {
+    return this.sums.get(id) ?? '0';
+  }
+}
+
+async function* stockFaults(records: Records): Faults {
+  const moved = new Tally();
+  const ordered = new Tally();
+  for await (const {variantId, qty} of records('movements')) {
+    moved.add(variantId, qty);
+  }
+  for await (const {kind, status, lines} of records('orders')) {
+    if (kind === 'sales' && status === 'confirmed') {
+      lines.forEach(
+        ({variantId, qty}) => variantId && ordered.add(variantId, qty),
+      );
+    }
+  }
+  for await (const {id, sku, stockQty, reservedQty} of records('variants')) {
+    if (!exact(stockQty).eq(moved.of(id))) {
+      yield `${sku} has ${stockQty} in stock, but its movements add up to ${moved.of(id)}`;
+    }
+    if (!exact(reservedQty).eq(ordered.of(id))) {
+      yield `${sku} has ${reservedQty} reserved, but confirmed orders hold ${ordered.of(id)}`;
+    }
+  }
+}
+
+function* paymentFaults(invoice: Invoice): Generator<string> {
+  const {status, grandTotal, paidAmount, payments} = invoice;
+  const name = invoice.number ?? `The draft invoice of ${invoice.orderNumber}`;
+  const paid = sumOf(
+    payments.filter(each => !each.voidedAt).map(each => each.amount),
+  );
+  if (!paid.eq(paidAmount)) {
+    yield `${name} shows ${paidAmount} paid, but its payments add up to ${paid.toFixed(2)}`;
+  }
+  if (paid.gt(grandTotal)) {
+    yield `${name} is overpaid: ${paid.toFixed(2)} of ${grandTotal}`;
+  }
+  const fitsStatus =
+    status === 'draft' || status === 'cancelled'
+      ? paid.eq(0)
+      : status === statusAfterPaying(grandTotal, paidAmount);
+  if (!fitsStatus) {
+    yield `${name} is ${status} with ${paidAmount} of ${grandTotal} paid`;
+  }
+}
+
+/** Each series must hold every count from 1 to its counter exactly once. */
+function* numberFaults(
+  numbers: string[],
+  counters: Record<string, number>,
+): Generator<string> {
+  const uses = new Map<string, number>();
+  numbers.forEach(number => uses.set(number, (uses.get(number) ?? 0) + 1));
+  for (const [series, last] of Object.entries(counters)) {
+    for (
+      let count = 1;
+      /^P?INV-\d{4}$/.test(series) && count <= last;
+      count++
+    ) {
+      const number = numberIn(series, count);
+      const times = uses.get(number) ?? 0;
+      if (times !== 1) {
+        yield times === 0
+          ? `${number} is missing`
+          : `${number} is on ${times} invoices`;
+      }
+      uses.delete(number);
+    }
+  }
+  for (const number of uses.keys()) {
+    yield `${number} is past the counter of its series, and would be given again`;
+  }
+}
+
+async function* invoiceFaults(
+  records: Records,
+  counters: Record<string, number>,
+): Faults {
+  const numbers: string[] = [];
+  const liveByOrder = new Tally();
+  for await (const invoice of records('invoices')) {
+    yield* paymentFaults(invoice);
+    if (invoice.number) {
+      numbers.push(invoice.number);
+    }
+    if (invoice.status !== 'cancelled') {
+      liveByOrder.add(invoice.orderId, '1');
+    }
+  }
+  yield* numberFaults(numbers, counters);
+  for await (const {id, number, status} of records('orders')) {
+    if (liveByOrder.of(id) !== (status === 'invoiced' ? '1' : '0')) {
+      yield `${number} is ${status}, and has ${liveByOrder.of(id)} live invoices`;
+    }
+  }
+}
+
+function recordsOf(snapshot: Snapshot, workspaceId: string): Records {
+  return async function* (collection) {
+    const query = sql<{
+      data: string | null;
+    }>`select data from ${sql.table(TABLE_OF[collection])} where workspace_id = ${workspaceId}`;
+    for await (const rows of snapshot.batches(query)) {
+      yield* parseRows(collection, rows);
+    }
+  };
+}
+
+async function fileFaults({kind, db}: Snapshot): Promise<string[]> {
+  if (kind !== 'sqlite') {
+    return [];
+  }
+  const {rows} = await sql<{
+    integrity_check: string;
+  }>`pragma integrity_check`.execute(db);
+  return rows
+    .filter(row => row.integrity_check !== 'ok')
+    .map(row => `The database file is damaged: ${row.integrity_check}`);
+}
+
+/** Verifies the identities that every write must keep. It only reads, so servers may go on running. */
+export function checkBooks(
+  database: Database,
+): Promise<{workspaces: number; faults: string[]}> {
+  return inSnapshot(database, async snapshot => {
+    const faults = await fileFaults(snapshot);
+    const workspaces = await snapshot.db
+      .selectFrom('workspace_heads')
+      .innerJoin(
+        'workspaces',
+        'workspaces.workspace_id',
+        'workspace_heads.workspace_id',
+      )
+      .select(['data', 'counts'])
+      .execute();
+    for (const {data, counts} of workspaces) {
+      const {id, name} = JSON.parse(data as string) as Workspace;
+      const records = recordsOf(snapshot, id);
+      for (const found of [
+        stockFaults(records),
+        invoiceFaults(records, JSON.parse(counts)),
+      ]) {
+        for await (const fault of found) {
+          faults.push(`${name}: ${fault}`);
+        }
+      }
+    }
+    return {workspaces: workspaces.length, faults};
+  });
+}
