@@ -71,6 +71,9 @@ export const en = {
     title: 'Cancel this invoice?',
     message:
       'Its order reopens, so that it can be corrected and invoiced again. Stock does not change.',
+    messageAtProvider:
+      'Its e-Arşiv invoice is cancelled at the provider first, which cannot be undone. Then its order reopens. Stock does not change.',
+    asked: 'The provider is being asked to cancel it',
     keep: 'Keep it',
     done: 'The invoice was cancelled',
   },
@@ -152,6 +155,9 @@ export const tr: typeof en = {
     message:
       'Siparişi yeniden açılır; düzeltip tekrar faturalayabilirsiniz. Stok değişmez.',
     keep: 'Vazgeç',
+    messageAtProvider:
+      'Önce e-Arşiv faturası entegratörde iptal edilir; bu işlem geri alınamaz. Ardından siparişi yeniden açılır. Stok değişmez.',
+    asked: 'İptal isteği entegratöre iletiliyor',
     done: 'Fatura iptal edildi',
   },
   pdf: 'PDF olarak paylaş',

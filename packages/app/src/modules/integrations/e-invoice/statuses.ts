@@ -27,7 +27,7 @@ export function useEInvoiceBadge(invoice: Invoice): BadgeProps | null {
   return status === 'none'
     ? null
     : {
-        label: t('chip', {status: t(`status.${status}`)}),
+        label: t(`chip.${status}`),
         tone: E_INVOICE_TONES[status],
       };
 }

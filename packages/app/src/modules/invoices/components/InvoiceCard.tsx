@@ -4,6 +4,7 @@ import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
+import {useEInvoiceBadge} from '../../integrations';
 import {INVOICE_TONES, lateness} from '../statuses';
 
 export interface InvoiceCardProps {
@@ -25,6 +26,7 @@ export const InvoiceCard = memo(function InvoiceListCard({
   const format = useFormat();
   const {navigate} = useAppNavigation();
   const pending = useIsPending(invoice.id);
+  const eInvoice = useEInvoiceBadge(invoice);
   const {status, issueDate, dueDate} = invoice;
   const tone = INVOICE_TONES[status];
   const number = invoice.number ?? t('draftTitle');
@@ -63,7 +65,9 @@ export const InvoiceCard = memo(function InvoiceListCard({
       ]}
       badges={[
         {label: t(`status.${status}`), tone},
-        pending && {label: t('common:pending'), icon: 'cloud-upload-outline'},
+        pending
+          ? {label: t('common:pending'), icon: 'cloud-upload-outline'}
+          : eInvoice,
       ]}
       onPress={() => navigate('InvoiceDetail', {id: invoice.id})}
     />

@@ -1,4 +1,8 @@
-import {invoiceObstacle, type Invoice} from '@erp/domain';
+import {
+  invoiceObstacle,
+  needsCancellingAtProvider,
+  type Invoice,
+} from '@erp/domain';
 import {ActionMenu, ConfirmSheet, showToast} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, withRetryToast} from '../../../data';
@@ -20,10 +24,12 @@ export function InvoiceMenu({
   const [asking, setAsking] = useState(false);
   const obstacle = invoiceObstacle(invoice, 'cancel');
 
+  const atProvider = needsCancellingAtProvider(invoice);
+
   async function cancel(): Promise<void> {
     await cancelInvoice({id: invoice.id, baseVersion: invoice.version});
     setAsking(false);
-    showToast({message: t('cancel.done')});
+    showToast({message: t(atProvider ? 'cancel.asked' : 'cancel.done')});
   }
 
   return (
@@ -46,7 +52,7 @@ export function InvoiceMenu({
         visible={asking}
         tone="error"
         title={t('cancel.title')}
-        message={t('cancel.message')}
+        message={t(atProvider ? 'cancel.messageAtProvider' : 'cancel.message')}
         cancelLabel={t('cancel.keep')}
         confirmLabel={t('cancel.action')}
         onConfirm={() => withRetryToast(cancel)}

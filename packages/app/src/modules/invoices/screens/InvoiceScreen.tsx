@@ -4,6 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {useRecord, useWorkspace} from '../../../data';
 import {NoRecord, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
+import {EInvoiceSection} from '../../integrations';
 import {TotalsBlock} from '../../orders';
 import {InvoiceLines} from '../components/InvoiceLines';
 import {InvoiceMenu} from '../components/InvoiceMenu';
@@ -61,6 +62,7 @@ function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
       <InvoiceSummary invoice={invoice} />
       {actions.includes('issue') && <Notice message={t('issue.note')} />}
       <InvoiceLinks invoice={invoice} />
+      <EInvoiceSection invoice={invoice} />
       {invoice.payments.length > 0 && (
         <PaymentsSection
           invoice={invoice}
