@@ -1,0 +1,219 @@
+// Several users act at random, at the same time, through the real API. A model
+// is fed only the answers that said yes, and the server must agree with it.
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {serverForFile, type ApiUser} from './support';
+
+const server = serverForFile();
+const OPENING_STOCK = 12;
+const STEPS = 60;
+
+const choices = fc.record({
+  kind: fc.constantFrom(
+    ...([
+      'create',
+      'create',
+      'advance',
+      'advance',
+      'advance',
+      'advance',
+      'advance',
+    ] as const),
+    ...([
+      'shipPart',
+      'edit',
+      'cancel',
+      'cancelInvoice',
+      'pay',
+      'adjust',
+    ] as const),
+  ),
+  pick: fc.nat(1000),
+  override: fc.boolean(),
+  twice: fc.boolean(),
+  lines: fc.array(
+    fc.record({variant: fc.nat(1), qty: fc.integer({min: 1, max: 5})}),
+    {minLength: 1, maxLength: 3},
+  ),
+});
+
+async function scene() {
+  const owner = await server.owner();
+  const users = [
+    owner,
+    ...(await Promise.all(
+      ['owner', 'sales', 'purchasing'].map(role => owner.addMember(role)),
+    )),
+  ];
+  const contact = await owner.addContact({type: 'both'});
+  const product = await owner.addProduct({
+    stockQty: OPENING_STOCK,
+    purchasePrice: 40,
+  });
+  return {
+    owner,
+    users,
+    contactId: contact.id,
+    variantIds: product.variants.map(({id}) => id),
+  };
+}
+
+const sum = (values: Array<string | number>) =>
+  values.reduce<number>((total, value) => total + Number(value), 0);
+
+test.each([1, 2, 3, 4])('seed %i leaves stock and money right', async seed => {
+  const {owner, users, contactId, variantIds} = await scene();
+  const orders = new Map();
+  const adjustments: Array<{variantId: string; qty: string}> = [];
+  const issued = new Set<string>();
+  const paid: number[] = [];
+  const refusals = new Set<string>();
+  const learn = order =>
+    order.version > (orders.get(order.id)?.version ?? 0) &&
+    orders.set(order.id, order);
+
+  async function act(user: ApiUser, step, key: string) {
+    const send = async (method: string, route: string, body: object) => {
+      const attempt = () =>
+        user.attempt(method, route, body, {'idempotency-key': key});
+      const replies = await Promise.all(
+        step.twice ? [attempt(), attempt()] : [attempt()],
+      );
+      expect(replies.filter(({status}) => status >= 500)).toEqual([]);
+      replies.forEach(
+        ({body: answer}) => answer.code && refusals.add(answer.code),
+      );
+      return replies.find(({status}) => status < 300)?.body;
+    };
+    const {override, pick} = step;
+    const lines = step.lines.map(({variant, qty}) => ({
+      variantId: variantIds[variant],
+      qty,
+    }));
+    const recent = [...orders.values()]
+      .filter(({status}) => status !== 'cancelled')
+      .slice(-4);
+    const order = recent[pick % recent.length];
+
+    if (step.kind === 'adjust') {
+      const change = {
+        variantId: lines[0].variantId,
+        qty: lines[0].qty * (override ? 1 : -1),
+        note: 'Sayım',
+      };
+      if (await send('POST', '/stock-movements', change))
+        adjustments.push({...change, qty: String(change.qty)});
+      return;
+    }
+    if (step.kind === 'create' || !order) {
+      const created = await send('POST', '/orders', {
+        kind: pick % 4 ? 'sales' : 'purchase',
+        contactId,
+        lines,
+      });
+      return created && learn(created);
+    }
+    const route = `/orders/${order.id}`;
+    if (order.invoiceId && step.kind === 'cancelInvoice') {
+      await send('POST', `/invoices/${order.invoiceId}/cancel`, {});
+    } else if (order.invoiceId) {
+      const payment = {amount: 150, method: 'cash'};
+      if (await send('POST', `/invoices/${order.invoiceId}/payments`, payment))
+        paid.push(payment.amount);
+    } else if (step.kind === 'edit') {
+      await send('PATCH', route, {baseVersion: order.version, lines, override});
+    } else if (step.kind === 'cancel') {
+      await send('POST', `${route}/cancel`, {override});
+    } else if (step.kind === 'shipPart' && order.status === 'confirmed') {
+      const shipped = await send('POST', `${route}/ship`, {
+        override,
+        lines: [{id: order.lines[0].id, qty: '0.5'}],
+      });
+      if (shipped?.backorderId)
+        learn(await user.get(`/orders/${shipped.backorderId}`));
+    } else if (['shipped', 'received'].includes(order.status)) {
+      const invoice = await send('POST', '/invoices', {
+        orderId: order.id,
+        issue: true,
+      });
+      if (invoice) issued.add(invoice.number);
+    } else {
+      const fulfil = order.kind === 'sales' ? 'ship' : 'receive';
+      await send(
+        'POST',
+        `${route}/${order.status === 'draft' ? 'confirm' : fulfil}`,
+        {override},
+      );
+    }
+    learn(await user.get(route));
+  }
+
+  await Promise.all(
+    users.map(async (user, number) => {
+      const steps = fc.sample(choices, {
+        seed: seed * 100 + number,
+        numRuns: STEPS,
+        unbiased: true,
+      });
+      for (const [index, step] of steps.entries())
+        await act(user, step, String(index));
+    }),
+  );
+
+  const [{variants}] = await owner.list('products');
+  const movements = await owner.list('stock-movements');
+  const invoices = await owner.list('invoices');
+  expect(
+    new Map((await owner.list('orders')).map(order => [order.id, order])),
+  ).toEqual(orders);
+
+  for (const {id, stockQty, reservedQty} of variants) {
+    const own = (rows: Array<{variantId: string; qty: string}>) =>
+      sum(rows.filter(row => row.variantId === id).map(row => row.qty));
+    const onOrders = (kind: string, ...statuses: string[]) =>
+      own(
+        [...orders.values()]
+          .filter(
+            order => order.kind === kind && statuses.includes(order.status),
+          )
+          .flatMap(order => order.lines),
+      );
+    expect(Number(reservedQty)).toBe(onOrders('sales', 'confirmed'));
+    expect(Number(stockQty)).toBe(own(movements));
+    expect(Number(stockQty)).toBe(
+      OPENING_STOCK +
+        own(adjustments) +
+        onOrders('purchase', 'received', 'invoiced') -
+        onOrders('sales', 'shipped', 'invoiced'),
+    );
+  }
+  expect(new Set(invoices.map(invoice => invoice.number))).toEqual(issued);
+  for (const kind of ['sales', 'purchase']) {
+    const counts = invoices
+      .filter(invoice => invoice.kind === kind)
+      .map(({number}) => Number(number.slice(-6)));
+    expect(counts.sort((a, b) => a - b)).toEqual(
+      counts.map((_, index) => index + 1),
+    );
+  }
+  for (const order of orders.values()) {
+    const live = invoices.filter(
+      ({orderId, status}) => orderId === order.id && status !== 'cancelled',
+    );
+    expect(live.map(invoice => invoice.grandTotal)).toEqual(
+      order.status === 'invoiced' ? [order.grandTotal] : [],
+    );
+  }
+  expect(sum(invoices.map(invoice => invoice.paidAmount))).toBe(sum(paid));
+  expect(
+    invoices.filter(
+      invoice => Number(invoice.paidAmount) > Number(invoice.grandTotal),
+    ),
+  ).toEqual([]);
+
+  // The run is worth something only if it got this far.
+  expect(issued.size).toBeGreaterThan(1);
+  expect([...refusals]).toEqual(
+    expect.arrayContaining(['INSUFFICIENT_STOCK', 'FORBIDDEN']),
+  );
+});
