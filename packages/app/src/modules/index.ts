@@ -3,7 +3,7 @@ import {accountsModule} from './accounts';
 import {catalogModule} from './catalog';
 import {contactsModule} from './contacts';
 import {documentsModule} from './documents';
-import {eInvoiceModule, integrationsModule} from './integrations';
+import {eInvoiceModule, marketplacesModule} from './integrations';
 import {invoicesModule} from './invoices';
 import {ordersModule} from './orders';
 import {reportsModule} from './reports';
@@ -17,7 +17,7 @@ export const modules: readonly AppModule[] = [
   ordersModule,
   invoicesModule,
   accountsModule,
-  integrationsModule,
+  marketplacesModule,
   eInvoiceModule,
   documentsModule,
   syncModule,

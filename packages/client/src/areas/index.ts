@@ -6,6 +6,7 @@ import {ordersArea} from './orders';
 
 export * from './catalog';
 export * from './contacts';
+export * from './integrations';
 export * from './invoices';
 export * from './orders';
 export * from './reports';

@@ -21,6 +21,8 @@ export interface Workspace {
   defaultVat: number;
   timeZone: string;
   eInvoiceAlias: string | null;
+  /** Marks the sample company of `npm run demo`. No request can set it. */
+  demo?: true;
   version: number;
   createdAt: Instant;
   updatedAt: Instant;

@@ -5,6 +5,8 @@ import {ProductsScreen} from './screens/ProductsScreen';
 import {en, tr} from './translations';
 
 export {OptionGrid, type OptionGridProps} from './components/OptionGrid';
+export {ProductCard, useProductCardHeight} from './components/ProductCard';
+export {VariantPicker} from './components/VariantPicker';
 export {STOCK_TONE, StockBadge, useStockBadge} from './components/StockBadge';
 
 declare module '../../shell/module' {

@@ -1,4 +1,4 @@
-import type {Order} from '@erp/domain';
+import {attentionOf, type Order} from '@erp/domain';
 import {RecordCard} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
@@ -30,6 +30,7 @@ export const OrderCard = memo(function OrderCard({
   const status = badges.status(order.status);
   const number = order.number ?? t('unnumbered');
   const size = t('lineCount', {count: order.lines.length});
+  const attention = attentionOf(order);
   const date = format.date(order.date);
   return (
     <RecordCard
@@ -39,8 +40,12 @@ export const OrderCard = memo(function OrderCard({
       amount={format.money(order.grandTotal)}
       lines={[
         {icon: 'tag-outline', text: contactName === undefined ? size : number},
-        order.needsMapping && order.status !== 'cancelled'
-          ? {icon: 'alert-outline', text: t('needsMapping'), tone: 'caution'}
+        attention
+          ? {
+              icon: 'alert-outline',
+              text: t(attention === 'flag' ? 'flagged' : 'needsMapping'),
+              tone: 'caution',
+            }
           : {
               icon: 'calendar-outline',
               text: contactName === undefined ? date : `${date} · ${size}`,

@@ -8,6 +8,7 @@ import {
 import {ConfirmSheet, KeyValue} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
+import {CancelWarning} from '../../integrations';
 
 /** Says what cancelling will release or return before it is done. */
 export function CancelSheet({
@@ -31,6 +32,7 @@ export function CancelSheet({
       cancelLabel={t('cancel.keep')}
       confirmLabel={t('actions.cancel')}
     >
+      <CancelWarning order={order} />
       {moved.map(([variantId, qty]) => {
         const item = items[variantId];
         return (

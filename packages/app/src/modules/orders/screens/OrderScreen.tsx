@@ -5,7 +5,6 @@ import {
   CollapsibleSection,
   Column,
   HeaderPanel,
-  Notice,
   Row,
   ScrollScreen,
   Text,
@@ -13,6 +12,7 @@ import {
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import type {ScreenProps} from '../../../shell';
+import {MarketplaceNotices} from '../../integrations';
 import {TotalsBlock} from '../components/TotalsBlock';
 import {WithOrder} from '../components/WithOrder';
 import {LinesSection} from '../detail/LinesSection';
@@ -52,16 +52,7 @@ function OrderDetail({view}: {view: OrderView}): ReactElement {
         </HeaderPanel>
       }
     >
-      {channel && (
-        <Notice
-          tone="accent"
-          icon="storefront-outline"
-          title={t('detail.externalId', {
-            id: order.marketplace?.orderNumber ?? order.externalId,
-          })}
-          message={t('detail.readOnly')}
-        />
-      )}
+      <MarketplaceNotices order={order} items={view.items} />
       <Card>
         <TotalsBlock totals={order} />
       </Card>

@@ -5,6 +5,7 @@ export const en = {
   lineCount_one: '{{count}} line',
   lineCount_other: '{{count}} lines',
   needsMapping: 'Needs mapping',
+  flagged: 'Check this order',
   sales: {
     name: 'Sales',
     new: 'New sales order',
@@ -150,8 +151,6 @@ export const en = {
     invoiceDraft: 'Draft invoice',
     backorder: 'Backorder with the rest',
     backorderOf: 'The rest of order',
-    externalId: 'Marketplace order {{id}}',
-    readOnly: 'Only its status can change here.',
     showAll: 'Show all {{count}} lines',
     noLines: 'No lines yet.',
     override: 'Stock shortage overridden',

@@ -11,6 +11,7 @@ export const tr: typeof en = {
   lineCount_one: '{{count}} kalem',
   lineCount_other: '{{count}} kalem',
   needsMapping: 'Eşleştirme gerekli',
+  flagged: 'Kontrol edilmeli',
   sales: {
     name: 'Satış',
     new: 'Yeni satış siparişi',
@@ -155,8 +156,6 @@ export const tr: typeof en = {
     invoiceDraft: 'Taslak fatura',
     backorder: 'Kalanlar için bakiye sipariş',
     backorderOf: 'Bakiyesi olduğu sipariş',
-    externalId: 'Pazaryeri siparişi {{id}}',
-    readOnly: 'Burada yalnızca durumu değişebilir.',
     showAll: '{{count}} kalemin tümünü göster',
     noLines: 'Henüz kalem yok.',
     override: 'Stok yetersizliğine rağmen',

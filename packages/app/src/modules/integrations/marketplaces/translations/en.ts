@@ -1,0 +1,102 @@
+export const en = {
+  title: 'Integrations',
+  settingsHint: 'Trendyol and Hepsiburada',
+  pitch:
+    'Its orders arrive by themselves and reserve stock, and your available stock is sent back.',
+  state: {
+    off: 'Not connected',
+    on: 'Connected',
+    paused: 'Paused',
+    failing: 'Has an error',
+  },
+  connect: 'Connect',
+  connectTo: 'Connect {{name}}',
+  sellerId: {marketplaceA: 'Seller ID', marketplaceB: 'Merchant ID'},
+  fields: {
+    apiKey: 'API key',
+    apiSecret: 'API secret',
+    serviceKey: 'Service key',
+    integratorName: 'Integrator name',
+  },
+  whereToFind: {
+    marketplaceA:
+      'You will find these under the integration details of your account in Trendyol’s seller panel.',
+    marketplaceB:
+      'You will find these under the integration details in Hepsiburada’s seller panel. Type the integrator name exactly as it is authorised there.',
+  },
+  keptSafe:
+    'They are checked now, stored encrypted on the server, and never shown again.',
+  renew: 'Change credentials',
+  lastSync: 'Last sync',
+  never: 'Not yet',
+  autoSync: 'Automatic sync',
+  autoSyncHint: 'Orders every 15 minutes, stock as it changes',
+  syncNow: 'Sync now',
+  synced: '{{name}} is up to date.',
+  stillSyncing:
+    'There is a lot to fetch. Orders keep arriving in the background.',
+  syncFailed: 'The last sync had a problem',
+  stockRefused: 'Stock was refused',
+  stockRefusedHint:
+    'Fix these in the seller panel, then sync to send them again.',
+  andMore: 'And {{count}} more',
+  disconnect: 'Disconnect',
+  disconnectTitle: 'Disconnect {{name}}?',
+  disconnectMessage:
+    'Orders stop arriving and stock is no longer sent. Imported orders stay; the credentials and your product mappings are deleted.',
+  attention: 'Orders that need you',
+  needsMapping: 'Needs mapping',
+  order: {
+    title: '{{name}} order {{number}}',
+    oneWay:
+      'Shipping, cancelling or invoicing here does not reach {{name}}; do that in its seller panel too.',
+    cancelWarning:
+      'This does not cancel it on {{name}}. Cancel it there too, or the buyer keeps waiting.',
+  },
+  flags: {
+    cancelled: {
+      title: 'Cancelled on {{name}}',
+      message:
+        'It had already shipped here. Once the goods are back, cancel its invoice and this order.',
+    },
+    split: {
+      title: 'Split on {{name}}',
+      message:
+        'It had already shipped here, so its new packages are held back. If you cancel this order, the next sync brings them in.',
+    },
+    changed: {
+      title: 'Changed on {{name}}',
+      message:
+        'Its lines changed there after it shipped here. Compare the two, and correct the stock and the invoice.',
+    },
+    returned: {
+      title: 'Returned or undelivered on {{name}}',
+      message:
+        'Stock has not changed. Once the goods are back, cancel this order or adjust the stock.',
+    },
+    shipped: {
+      title: 'Shipped on {{name}}',
+      message:
+        'It is cancelled here, so its goods still count as in stock. Enter the sale again, or adjust the stock.',
+    },
+  },
+  clearFlag: 'Mark as handled',
+  mapping: {
+    message_one:
+      'One line matches none of your products. The order can ship once you have picked it.',
+    message_other:
+      '{{count}} lines match none of your products. The order can ship once you have picked them.',
+    start: 'Pick the product',
+    section: 'Product mapping',
+    title: 'Which product is this?',
+    search: 'Search by name, SKU or barcode',
+    noProducts: 'There are no products yet. Add this one under Products first.',
+    confirmTitle: 'Map to this product?',
+    remembered:
+      'Other {{name}} orders of it are mapped the same way, and its stock is sent to {{name}}.',
+    yours: 'Your product',
+    confirm: 'Map',
+    done: 'Mapped to {{item}}',
+  },
+  demo: 'Demo: sample data, nothing here is real or kept',
+};
