@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import {inRoot} from './project.js';
 
 const onPath = names =>
   (process.env.PATH ?? '')
@@ -67,3 +68,20 @@ export function isAvailable(program) {
   console.warn(`Skipping the suites that need it: ${message}`);
   return false;
 }
+
+export const pdfTools = {
+  name: 'pdftotext',
+  howToGet:
+    'Install Poppler (Debian: apt install poppler-utils; macOS: brew install poppler).',
+  find: () => onPath(['pdftotext']).find(file => fs.existsSync(file)),
+};
+
+export const ublValidator = {
+  name: 'The UBL-TR validator',
+  howToGet:
+    "Set UBL_VALIDATOR to a program that checks the files it is given against the tax authority's schema and rules.",
+  find: () =>
+    locate('UBL_VALIDATOR', file => file, [
+      inRoot('../shared/e-invoice/validate-ubl'),
+    ]),
+};

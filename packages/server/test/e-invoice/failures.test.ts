@@ -1,9 +1,9 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {fileURLToPath} from 'node:url';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {nilveraGateway} from '../../src/modules/integrations/e-invoice/nilvera';
+import {ServerProcess} from '../support/server-process';
+import {ApiUser, newDatabaseUrl} from '../support';
 import {
+  SELLER_TAX_NUMBER,
   COMPANY,
   eventually,
   invoiceTo,
@@ -149,26 +149,23 @@ describe('a send that goes wrong', () => {
     'because the server is killed in mid-upload ends with one document',
     {timeout: 150_000},
     async () => {
-      const {server, gateway} = scene;
-      const api = await scene.seller();
+      const {gateway} = scene;
+      const server = await ServerProcess.start({
+        DATABASE_URL: await newDatabaseUrl(),
+        EINVOICE_URL: gateway.url,
+      });
+      onTestFinished(() => server.remove());
+      const api = await ApiUser.owner(server.url, {
+        taxNumber: SELLER_TAX_NUMBER,
+      });
+      await api.put('/einvoice-profile', PROFILE);
       const invoice = await invoiceTo(api, COMPANY);
-      await server.running.close();
-      const cli = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
-      const doomed = spawn(
-        process.execPath,
-        ['--import', 'tsx', cli, 'serve'],
-        {env: server.env, stdio: 'ignore'},
-      );
-      onTestFinished(() => void doomed.kill('SIGKILL'));
-      await eventually(() => api.get('/health'));
 
       gateway.fail('send', 'stall', 1);
       const {eUuid} = await send(api, invoice);
       await eventually(() => expect(heldUuids()).toEqual([eUuid]));
-      doomed.kill('SIGKILL');
-      await once(doomed, 'close');
+      await server.restart();
 
-      await server.start();
       const accepted = await until(api, invoice, {eStatus: 'accepted'});
       expect(heldUuids()).toEqual([eUuid]);
       expect(accepted.eDocument.number).toBe(
