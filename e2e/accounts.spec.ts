@@ -277,6 +277,25 @@ test('signing out lasts over a reload', async ({app}) => {
   await expect(heading(app, 'Sign in')).toBeVisible();
 });
 
+test('signing out warns about a change that has not been sent', async ({
+  app,
+  context,
+}) => {
+  await app.goto('/contacts/edit');
+  await field(app, 'Name').fill('Deniz Market');
+  await context.setOffline(true);
+  await button(app, 'Save').click();
+  await expect(heading(app, 'Deniz Market').first()).toBeVisible();
+  await button(app, 'Back').click();
+  await button(app, 'Settings').click();
+  await button(app, 'Sign out').click();
+  await expect(app.getByRole('dialog')).toContainText(
+    'One change has not reached the server.',
+  );
+  await button(app, 'Sign out anyway').click();
+  await expect(heading(app, 'Sign in')).toBeVisible();
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the account screens pass axe in ${colorScheme} mode`, async ({
     page,

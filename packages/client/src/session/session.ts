@@ -128,11 +128,11 @@ export class Session {
     const {server} = this.state.get();
     const names = this.databaseNames();
     const refreshToken = await this.credentials?.end();
-    await this.leave(SIGNED_OUT);
-    await this.remember();
+    // All at once: the page may be closed as soon as it looks signed out.
     await Promise.all([
+      this.leave(SIGNED_OUT).then(() => this.erase(names)),
+      this.remember(),
       callAuth(this.platform, server, 'logout', {refreshToken}).catch(noop),
-      this.erase(names),
     ]);
   };
 

@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import {countInput} from './inputCount';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -34,12 +35,16 @@ export function Touchable({
   resting,
   ...rest
 }: TouchableProps): ReactElement {
+  function press(): void {
+    countInput();
+    onPress?.();
+  }
   // react-native-web lets Space press buttons only; checkboxes, radios and switches need it too.
   const spaceKey = role !== 'button' && {
     onKeyDown: (event: WebKeyEvent): void => {
       if (event.key !== ' ' || disabled) return;
       event.preventDefault();
-      onPress?.();
+      press();
     },
   };
   return (
@@ -48,7 +53,7 @@ export function Touchable({
       {...rest}
       role={role}
       disabled={disabled || resting}
-      onPress={() => onPress?.()}
+      onPress={press}
       style={({pressed, hovered}: {pressed: boolean; hovered?: boolean}) => [
         style,
         hovered && styles.hovered,

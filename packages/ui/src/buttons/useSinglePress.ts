@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {inputCount} from '../basics/inputCount';
 
 export const DOUBLE_TAP_MS = 400;
 
@@ -11,11 +12,15 @@ export function useSinglePress(onPress: (() => unknown) | undefined): {
   working: boolean;
 } {
   const [working, setWorking] = useState(false);
-  const last = useRef({at: -Infinity, open: false});
+  const last = useRef({at: -Infinity, input: 0, open: false});
 
   function press(): void {
     const now = performance.now();
-    if (last.current.open || now - last.current.at < DOUBLE_TAP_MS) return;
+    const isRepeat =
+      inputCount() - last.current.input <= 1 &&
+      now - last.current.at < DOUBLE_TAP_MS;
+    last.current.input = inputCount();
+    if (last.current.open || isRepeat) return;
     last.current.at = now;
     const result = onPress?.();
     if (!(result instanceof Promise)) return;

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: 48,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
     borderRadius: radius.control,
   },
   value: {maxWidth: '50%'},

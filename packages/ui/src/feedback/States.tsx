@@ -1,12 +1,12 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {useEffect, useState, type ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {IconName} from '../basics/Icon';
 import {IconTile} from '../basics/IconTile';
 import {Text} from '../basics/Text';
 import {Button} from '../buttons/Button';
 import {space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
+import {usePalette} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
 
 export interface Action {
@@ -51,10 +51,23 @@ export function EmptyState({
   );
 }
 
+/** Most loads are over before this, and a spinner would only flicker. */
+const SPINNER_DELAY_MS = 200;
+
 export function LoadingState(): ReactElement {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={useLabels().loading} size={28} />
+      <ActivityIndicator
+        aria-label={useLabels().loading}
+        animating={isSlow}
+        size="large"
+        color={usePalette().tones.primary.solid}
+      />
     </View>
   );
 }

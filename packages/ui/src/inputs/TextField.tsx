@@ -14,6 +14,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {Icon, type IconName} from '../basics/Icon';
+import {countInput} from '../basics/inputCount';
 import {Text} from '../basics/Text';
 import {usePalette} from '../theme/theme';
 import {FieldFrame, useInputStyles, type FieldProps} from './FieldFrame';
@@ -45,6 +46,7 @@ export function TextField({
   boxStyle,
   onFocus,
   onBlur,
+  onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useInputStyles();
@@ -76,6 +78,10 @@ export function TextField({
           placeholderTextColor={palette.muted}
           {...described}
           {...input}
+          onChangeText={text => {
+            countInput();
+            onChangeText?.(text);
+          }}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

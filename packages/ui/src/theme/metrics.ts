@@ -1,4 +1,5 @@
-import {useWindowDimensions} from 'react-native';
+import {useSyncExternalStore} from 'react';
+import {Dimensions} from 'react-native';
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 export type Space = keyof typeof space;
@@ -22,7 +23,14 @@ export const size = {
   wideWindow: 900,
 } as const;
 
-/** Whether there is room for a side rail, and for a list beside its detail. */
+function onResize(listener: () => void): () => void {
+  const subscription = Dimensions.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+const isWide = (): boolean => Dimensions.get('window').width >= size.wideWindow;
+
+/** Whether there is room for a side rail, and for a list beside its detail. Other changes of size render nothing again. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= size.wideWindow;
+  return useSyncExternalStore(onResize, isWide);
 }

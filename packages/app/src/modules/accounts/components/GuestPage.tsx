@@ -52,7 +52,9 @@ export function GuestPage({
           </Text>
           {children}
         </Card>
-        <Column gap="xs">{links}</Column>
+        <Column gap="xs" style={styles.links}>
+          {links}
+        </Column>
       </Column>
     </ScrollScreen>
   );
@@ -60,5 +62,6 @@ export function GuestPage({
 
 const styles = StyleSheet.create({
   page: {flexGrow: 1, paddingBottom: space.xl},
+  links: {paddingHorizontal: 20, marginTop: -space.sm},
   card: {gap: space.lg, paddingHorizontal: 20, paddingVertical: 20},
 });
