@@ -67,7 +67,12 @@ export async function backUpBeforeMigration(
 }
 
 /** One backup of the default database on each day, by UTC, that the server runs. */
-export const dailyBackup: ModuleFactory = ({database, settings, clock, log}) => {
+export const dailyBackup: ModuleFactory = ({
+  database,
+  settings,
+  clock,
+  log,
+}) => {
   const hasTodays = (): boolean => {
     const today = `daily-${clock().toISOString().slice(0, 10)}`;
     return filesOf(settings, 'daily').some(
@@ -86,7 +91,10 @@ export const dailyBackup: ModuleFactory = ({database, settings, clock, log}) => 
           }
           if (!hasTodays() && (await hasAccounts(database.reader))) {
             // Caught, so that the job is never given up: backups must resume once there is space.
-            await backUp(database, settings, 'daily', clock(), stopping).catch(err => stopping.aborted || log.error({err}, 'The daily backup failed'));
+            await backUp(database, settings, 'daily', clock(), stopping).catch(
+              err =>
+                stopping.aborted || log.error({err}, 'The daily backup failed'),
+            );
           }
           return {afterMs: HOUR_MS};
         },

@@ -11,4 +11,6 @@ export type {Platform} from './platform';
 export type {RateLimit} from './rate-limits';
 export {digest, newToken} from './secrets';
 export type {Settings} from './settings';
+export * from './turns';
+export * from './work-thread';
 export * from './writes/unit';

@@ -3,6 +3,7 @@ import {
   idSchema,
   memberRoute,
   nameFile,
+  WorkThread,
   type MemberCall,
   type ModuleFactory,
   type Route,
@@ -13,11 +14,14 @@ import {
   loadOrderSource,
   orderPrintout,
 } from './order-printouts';
-import {PdfPrinter} from './pdf-printer';
 import type {Printout} from './printout';
 
 export const documents: ModuleFactory = () => {
-  const printer = new PdfPrinter();
+  const printer = new WorkThread<Printout, Uint8Array>({
+    beside: import.meta.url,
+    name: 'pdf-worker',
+    mostWaiting: 200,
+  });
 
   function pdfRoute(
     path: string,
@@ -32,7 +36,7 @@ export const documents: ModuleFactory = () => {
       produces: 'application/pdf',
       async handle(call) {
         const printout = await describe(call);
-        const pdf = await printer.print(printout);
+        const pdf = Buffer.from(await printer.run(printout));
         nameFile(call.reply, `${printout.fileName}.pdf`);
         return pdf;
       },

@@ -1,10 +1,10 @@
-import {setImmediate as yieldToOthers} from 'node:timers/promises';
 import {load, WorkingSet, type Change, type RecordReader} from '@erp/domain';
 import {statement, writeQueries} from '@erp/store';
 import {sql, type CompiledQuery} from 'kysely';
 import {v7 as newId} from 'uuid';
 import type {Db, Tables} from '../database/tables';
 import type {JobRequest, Jobs} from '../jobs';
+import {takingTurns} from '../turns';
 import type {FirstAnswers} from './first-answers';
 import type {CommitHook, WriteOrigin, WriteUnit} from './unit';
 
@@ -16,8 +16,6 @@ export interface Stored {
   changes: Change[];
   hasJobs: boolean;
 }
-
-const LONGEST_TURN_MS = 20;
 
 /**
  * The writes that share one transaction. Each sees those before it, and a
@@ -117,14 +115,10 @@ export class Batch {
   }
 
   private async execute(queries: Iterable<CompiledQuery>): Promise<void> {
-    let turnEnds = performance.now() + LONGEST_TURN_MS;
+    const letOthersIn = takingTurns();
     for (const query of queries) {
       await this.transaction.executeQuery(query);
-      // SQLite never waits, so a large import would keep every reader out.
-      if (performance.now() > turnEnds) {
-        await yieldToOthers();
-        turnEnds = performance.now() + LONGEST_TURN_MS;
-      }
+      await letOthersIn();
     }
   }
 }
