@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
 import {usedIconsOnly} from '../../scripts/lib/used-icons-plugin.js';
 
 const here = (file: string): string =>
@@ -16,9 +17,34 @@ const webTwinsFirst = [
 // Some React Native libraries ship JSX in .js files.
 const moduleTypes = {'.js': 'jsx'} as const;
 
+// A new version waits for the user's tap, so that it never reloads a form.
+const installable = VitePWA({
+  registerType: 'prompt',
+  injectRegister: false,
+  manifest: {
+    name: 'Erp Orders',
+    short_name: 'Erp Orders',
+    description: 'Orders, stock and invoices for small businesses',
+    display: 'standalone',
+    theme_color: '#ffffff',
+    background_color: '#F8F9FA',
+    icons: [192, 512].map(size => ({
+      src: `/icon-${size}.png`,
+      sizes: `${size}x${size}`,
+      type: 'image/png',
+    })),
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,js,mjs,css,wasm,ttf,woff2,svg}'],
+    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+    navigateFallbackDenylist: [/^\/api(\/|$)/],
+    clientsClaim: true,
+  },
+});
+
 export default defineConfig(({mode}) => ({
   root: here('web'),
-  plugins: [react(), usedIconsOnly()],
+  plugins: [react(), usedIconsOnly(), installable],
   define: {
     __DEV__: String(mode !== 'production'),
     global: 'globalThis',

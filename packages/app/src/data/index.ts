@@ -1,4 +1,5 @@
 export {Failure, isFailure, newId} from '@erp/client';
+export {useAppUpdate} from './appUpdate';
 export {
   openConflict,
   useCommand,

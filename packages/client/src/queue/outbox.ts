@@ -14,9 +14,10 @@ import {
   type Payload,
   type PendingChange,
 } from './pending-change';
-import {discard, release} from './queue-edits';
+import {discard, release, resend} from './queue-edits';
 import {readQueue} from './queue-table';
 import {rebase} from './rebase';
+import {faultyFields, recreation} from './remedies';
 import type {ReplayOptions} from './replay';
 import {align} from './rules';
 import {hasShadow} from './shadows';
@@ -38,6 +39,10 @@ export class Outbox {
     return readQueue(this.local, {
       states: ['queued', 'sending', 'refused', 'waiting'],
     });
+  }
+
+  refused(): Promise<PendingChange[]> {
+    return readQueue(this.local, {states: ['refused']});
   }
 
   isPending(id: string): Promise<boolean> {
@@ -65,17 +70,15 @@ export class Outbox {
     return conflictOf(based, current);
   }
 
+  faultyFields(change: PendingChange): Promise<string[]> {
+    return faultyFields(this.local.records, change);
+  }
+
   /** `theirs` is the version that the user was shown; a still newer one conflicts again. */
   keepMine(id: string, theirs: Subject): Promise<void> {
     return this.decide(id, (queue, change) => {
       const mine = {...change, base: change.base ?? theirs, adopts: true};
-      const merged = align(mine, theirs) ?? mine;
-      const own = queue.map(each =>
-        each.entityId === change.entityId && each.waitsFor?.includes(id)
-          ? {...each, adopts: true}
-          : each,
-      );
-      return release(own, id, requeued(merged));
+      return resend(queue, align(mine, theirs) ?? mine, true);
     });
   }
 
@@ -85,29 +88,32 @@ export class Outbox {
   }
 
   /** Sends it again, with corrected fields or `{override: true}` if given. */
-  retry(id: string, corrections: Payload = {}): Promise<void> {
+  retry(id: string, corrections?: Payload): Promise<void> {
     return this.decide(id, (queue, change) => {
-      const payload = admit(
-        commandNamed(change.command),
-        this.options().seat.actor.role,
-        {...change.payload, ...corrections},
-      ) as Payload;
-      // What the user corrects here is their own edit, which later ones must not trip over.
-      const corrects = Object.keys(corrections).length > 0;
-      const own = queue.map(each =>
-        corrects &&
-        each.entityId === change.entityId &&
-        each.waitsFor?.includes(id)
-          ? {...each, adopts: true}
-          : each,
-      );
-      return release(own, id, requeued({...change, payload}));
+      const payload = {...change.payload, ...corrections};
+      return resend(queue, this.admitted({...change, payload}), !!corrections);
     });
+  }
+
+  /** Makes the deleted record anew, as this edit left it. */
+  recreate(id: string): Promise<void> {
+    return this.decide(id, (queue, change) =>
+      resend(queue, this.admitted(recreation(change) ?? change), true),
+    );
   }
 
   /** Drops it, and the changes that wait for it. */
   discard(id: string): Promise<void> {
     return this.decide(id, queue => discard(queue, id));
+  }
+
+  private admitted(change: PendingChange): PendingChange {
+    const {role} = this.options().seat.actor;
+    const command = commandNamed(change.command);
+    return {
+      ...change,
+      payload: admit(command, role, change.payload) as Payload,
+    };
   }
 
   private async decide(id: string, decision: Decision): Promise<void> {
@@ -122,10 +128,6 @@ export class Outbox {
     );
     this.onDecided();
   }
-}
-
-function requeued(change: PendingChange): PendingChange {
-  return {...change, state: 'queued', refusal: undefined};
 }
 
 /** The input that puts my changes onto their version. */

@@ -56,6 +56,28 @@ export function release(
   return [...others, ...(successor ? [successor] : []), ...released];
 }
 
+/**
+ * Queues a refused change again. If the user has altered it, that is their own
+ * doing, which their later changes to the record must not trip over.
+ */
+export function resend(
+  queue: PendingChange[],
+  change: PendingChange,
+  isAltered: boolean,
+): PendingChange[] {
+  const {id, entityId} = change;
+  const informed = queue.map(each =>
+    isAltered && each.entityId === entityId && each.waitsFor?.includes(id)
+      ? {...each, adopts: true}
+      : each,
+  );
+  return release(informed, id, {
+    ...change,
+    state: 'queued',
+    refusal: undefined,
+  });
+}
+
 export function discard(queue: PendingChange[], id: string): PendingChange[] {
   return queue.filter(
     change => change.id !== id && !change.waitsFor?.includes(id),

@@ -1,5 +1,14 @@
 import type {AppModule} from '../../shell';
+import {SyncBand} from './components/SyncBand';
+import {SyncOverlay} from './components/SyncOverlay';
+import {PendingChangesScreen} from './screens/PendingChangesScreen';
 import {en, tr} from './translations';
+
+declare module '../../shell/module' {
+  interface Routes {
+    PendingChanges: object;
+  }
+}
 
 declare module '../../shared/i18n/types' {
   interface Namespaces {
@@ -10,4 +19,14 @@ declare module '../../shared/i18n/types' {
 export const syncModule: AppModule = {
   name: 'sync',
   translations: {en, tr},
+  screens: {
+    PendingChanges: {
+      path: 'pending',
+      title: 'sync:titles.sync',
+      component: PendingChangesScreen,
+      settings: {icon: 'cloud-sync-outline', description: 'sync:description'},
+    },
+  },
+  band: SyncBand,
+  overlay: SyncOverlay,
 };

@@ -1,0 +1,131 @@
+import type {Payload, PendingChange} from '@erp/client';
+import {commandNamed, type Content, type PartList} from '@erp/domain';
+import {Button, Notice, Sheet} from '@erp/ui';
+import {getIn} from 'formik';
+import {useState, type ReactElement} from 'react';
+import {useStore, withRetryToast} from '../../../data';
+import {
+  Form,
+  FormDecimalField,
+  FormError,
+  FormTextField,
+  useForm,
+  useT,
+} from '../../../shared';
+import {ContactPicker} from '../../contacts';
+import {isFigure, usePartName, useSyncWords} from '../wording';
+
+const PATH = /^(?:(lines|variants)\[(\d+)\]\.)?(\w+)$/;
+const TYPED = ['sku', 'barcode', 'name', 'note'];
+
+function parsePath(path: string): {list?: PartList; at: number; field: string} {
+  const [, list, at, field = ''] = PATH.exec(path) ?? [];
+  return {list: list as PartList | undefined, at: Number(at), field};
+}
+
+/** Whether this sheet has a way to correct the field. */
+export function canFix({payload}: PendingChange, path: string): boolean {
+  const {list, field} = parsePath(path);
+  return (
+    getIn(payload, path) !== undefined &&
+    (isFigure(field) ||
+      TYPED.includes(field) ||
+      field === 'contactId' ||
+      (list === 'lines' && field === 'variantId'))
+  );
+}
+
+function Remedy({
+  change: {payload, base},
+  path,
+  onCorrect,
+}: {
+  change: PendingChange;
+  path: string;
+  onCorrect(corrections: Payload): Promise<void>;
+}): ReactElement {
+  const t = useT('sync');
+  const words = useSyncWords();
+  const [isPicking, setPicking] = useState(false);
+  const {list, at, field} = parsePath(path);
+  const parts = (list ? payload[list] : []) as Content[];
+  const name = usePartName(list ? {list, content: parts[at] ?? {}} : null);
+
+  if (field === 'variantId')
+    return (
+      <Button
+        variant="outlined"
+        label={t('refused.removeLine', {name})}
+        onPress={() => onCorrect({lines: parts.filter((_, i) => i !== at)})}
+      />
+    );
+  if (field === 'contactId') {
+    const {kind} = {...base, ...payload} as Content;
+    return (
+      <>
+        <Button
+          variant="outlined"
+          label={t('refused.chooseContact')}
+          onPress={() => setPicking(true)}
+        />
+        {isPicking && (
+          <ContactPicker
+            type={kind === 'sales' ? 'customer' : 'supplier'}
+            onPick={contact => onCorrect({contactId: contact.id})}
+            onClose={() => setPicking(false)}
+          />
+        )}
+      </>
+    );
+  }
+  const label = [name, words.field(field)].filter(Boolean).join(' · ');
+  return isFigure(field) ? (
+    <FormDecimalField name={path} label={label} />
+  ) : (
+    <FormTextField name={path} label={label} />
+  );
+}
+
+/** Corrects the fields that a refusal blames, and sends the change again. */
+export function FixSheet({
+  change,
+  paths,
+  onClose,
+}: {
+  change: PendingChange;
+  paths: string[];
+  onClose(): void;
+}): ReactElement {
+  const t = useT('sync');
+  const {outbox} = useStore();
+  const send = (corrections: Payload): Promise<void> =>
+    outbox.retry(change.id, corrections).then(onClose);
+  const form = useForm<Payload, unknown>({
+    schema: commandNamed(change.command).schema as never,
+    initialValues: change.payload,
+    onSubmit: input => send(input as Payload),
+  });
+  return (
+    <Form form={form}>
+      <Sheet
+        title={t('refused.fixTitle')}
+        subtitle={change.label}
+        onClose={onClose}
+        footer={
+          <Button grow label={t('refused.send')} onPress={form.submitForm} />
+        }
+      >
+        <Notice tone="caution" message={change.refusal?.message ?? ''} />
+        {paths.map(path => (
+          <Remedy
+            key={path}
+            change={change}
+            path={path}
+            onCorrect={corrections => withRetryToast(() => send(corrections))}
+          />
+        ))}
+        <FormError />
+      </Sheet>
+    </Form>
+  );
+}

@@ -1,3 +1,0 @@
-export const en = {titles: {}};
-
-export const tr: typeof en = {titles: {}};
