@@ -10,6 +10,7 @@ export {
 export {DataProvider} from './DataProvider';
 export {showFailure, withRetryToast} from './failures';
 export {
+  useIsArriving,
   useIsPending,
   useLocalQuery,
   usePagedQuery,

@@ -89,7 +89,7 @@ export function useRecord<Name extends Collection>(
 }
 
 /** During the first sync, what is missing may still be on its way. */
-function useIsArriving(): boolean {
+export function useIsArriving(): boolean {
   const isOnline = useIsOnline();
   return !useSyncField('isComplete') && isOnline;
 }

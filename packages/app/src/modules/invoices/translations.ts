@@ -37,7 +37,12 @@ export const en = {
     paid: 'Paid',
     open: 'Open',
   },
-  lines: {title: 'Lines', discount: '{{rate}} off', vat: 'VAT {{rate}}'},
+  lines: {
+    title: 'Lines',
+    showAll: 'Show all {{total}} lines',
+    discount: '{{rate}} off',
+    vat: 'VAT {{rate}}',
+  },
   issue: {
     action: 'Issue invoice',
     note: 'Issuing gives it a number. After that it cannot be changed.',
@@ -120,7 +125,12 @@ export const tr: typeof en = {
     paid: 'Ödenen',
     open: 'Kalan',
   },
-  lines: {title: 'Kalemler', discount: '{{rate}} iskonto', vat: 'KDV {{rate}}'},
+  lines: {
+    title: 'Kalemler',
+    showAll: '{{total}} kalemin tümünü göster',
+    discount: '{{rate}} iskonto',
+    vat: 'KDV {{rate}}',
+  },
   issue: {
     action: 'Faturayı kes',
     note: 'Fatura kesilince numarasını alır ve artık değiştirilemez.',

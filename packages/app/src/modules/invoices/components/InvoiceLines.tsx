@@ -1,13 +1,17 @@
 import type {InvoiceLine} from '@erp/domain';
-import {Column, Divider, Row, Text} from '@erp/ui';
+import {Button, Column, Divider, Row, Text} from '@erp/ui';
 import {compact} from 'es-toolkit';
-import {Fragment, type ReactElement} from 'react';
+import {Fragment, useState, type ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 
-export function InvoiceLines({lines}: {lines: InvoiceLine[]}): ReactElement[] {
+/** A long invoice opens as fast as a short one, and keeps its totals near. */
+const FIRST_LINES = 20;
+
+export function InvoiceLines({lines}: {lines: InvoiceLine[]}): ReactElement {
   const t = useT('invoices');
   const format = useFormat();
-  return lines.map(line => (
+  const [shown, setShown] = useState(FIRST_LINES);
+  const rows = lines.slice(0, shown).map(line => (
     <Fragment key={line.id}>
       <Row align="flex-start" gap="md">
         <Column grow gap="none">
@@ -26,4 +30,16 @@ export function InvoiceLines({lines}: {lines: InvoiceLine[]}): ReactElement[] {
       <Divider />
     </Fragment>
   ));
+  return (
+    <>
+      {rows}
+      {lines.length > shown && (
+        <Button
+          variant="text"
+          label={t('lines.showAll', {total: format.number(lines.length)})}
+          onPress={() => setShown(lines.length)}
+        />
+      )}
+    </>
+  );
 }

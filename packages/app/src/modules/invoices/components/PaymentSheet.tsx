@@ -4,7 +4,7 @@ import {
   recordPayment,
   type Invoice,
 } from '@erp/domain';
-import {Button, Sheet, showToast} from '@erp/ui';
+import {Button, Sheet, showToast, useIsWide} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {newId, useCommand} from '../../../data';
 import {
@@ -29,6 +29,7 @@ export function PaymentSheet({
   const t = useT('invoices');
   const format = useFormat();
   const record = useCommand('recordPayment');
+  const wide = useIsWide();
   const open = openAmountOf(invoice);
   const today = format.today();
   // One id for the sheet, so that saving twice cannot pay twice.
@@ -63,6 +64,7 @@ export function PaymentSheet({
           name="amount"
           label={t('payments.amount')}
           suffix={format.currency}
+          autoFocus={wide}
         />
         <FormChoiceField
           name="method"

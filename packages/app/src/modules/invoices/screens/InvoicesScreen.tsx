@@ -124,7 +124,9 @@ export function InvoicesScreen({
             })
           }
         />
-        {filter.unpaid && <OpenSum filter={filter} />}
+        {filter.unpaid && Boolean(list.items?.length) && (
+          <OpenSum filter={filter} />
+        )}
       </HeaderPanel>
       <VirtualList
         {...list}

@@ -23,8 +23,8 @@ export interface FigureCardProps {
   testID: string;
 }
 
-/** A bold digit's width, as a share of the font size. */
-const DIGIT_WIDTH = 0.62;
+/** The mean width of an amount's digits and marks, as a share of the font size. */
+const DIGIT_WIDTH = 0.57;
 
 /** One figure of the Dashboard. The type shrinks so that `longest` characters fit: an amount is never cut. */
 export function FigureCard({

@@ -9,7 +9,15 @@ import {
   type Decimal,
   type Report,
 } from '@erp/domain';
-import {Column, KeyValue, Notice, Section, Text, type Tone} from '@erp/ui';
+import {
+  Column,
+  Divider,
+  KeyValue,
+  Notice,
+  Section,
+  Text,
+  type Tone,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import {useOrderBadges} from '../../orders';
@@ -51,12 +59,14 @@ export function SalesSection({report}: Props): ReactElement {
     <Section title={t('sales.title')} icon="storefront-outline" testID="sales">
       <Headline
         amount={net}
-        note={
-          channels.length > 0
-            ? t('netOf', {gross: format.money(gross)})
-            : t('sales.none')
-        }
+        note={channels.length > 0 ? t('net') : t('sales.none')}
       />
+      {channels.length > 0 && (
+        <>
+          <KeyValue label={t('gross')} value={format.money(gross)} />
+          <Divider />
+        </>
+      )}
       {channels.map(sold => (
         <ShareRow
           key={sold.channel}
@@ -65,7 +75,10 @@ export function SalesSection({report}: Props): ReactElement {
           amount={sold.net}
           whole={net}
           tone={sold.channel === 'direct' ? 'primary' : 'accent'}
-          note={t('grossOf', {amount: format.money(sold.gross)})}
+          note={
+            channels.length > 1 &&
+            t('grossOf', {amount: format.money(sold.gross)})
+          }
         />
       ))}
     </Section>
@@ -82,7 +95,8 @@ export function PurchasesSection({report}: Props): ReactElement {
       icon="truck-delivery-outline"
       testID="purchases"
     >
-      <Headline amount={net} note={t('netOf', {gross: format.money(gross)})} />
+      <Headline amount={net} note={t('net')} />
+      <KeyValue label={t('gross')} value={format.money(gross)} />
     </Section>
   );
 }

@@ -33,7 +33,7 @@ export default function SalesBars({
       noOfSections={2}
       barWidth={slot - gap}
       spacing={gap}
-      initialSpacing={gap / 2}
+      initialSpacing={0}
       endSpacing={0}
       barBorderTopLeftRadius={3}
       barBorderTopRightRadius={3}

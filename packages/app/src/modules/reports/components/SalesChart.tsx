@@ -16,7 +16,7 @@ import {useFormat, useT} from '../../../shared';
 
 const SalesBars = lazy(() => import('./SalesBars'));
 
-const ROUND_TOPS = [1, 2, 3, 4, 5, 6, 8, 10];
+const ROUND_TOPS = [1, 1.2, 1.6, 2, 3, 4, 5, 6, 8, 10];
 const LABEL_HEIGHT = 16;
 
 /** The smallest round figure that the best day fits under. */

@@ -8,7 +8,7 @@ export interface ShareRowProps {
   amount: Decimal;
   whole: Decimal;
   tone: Tone;
-  note?: string;
+  note?: string | false;
   testID: string;
 }
 

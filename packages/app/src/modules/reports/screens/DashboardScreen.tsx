@@ -14,9 +14,9 @@ import {
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
+  useIsArriving,
   useLocalQuery,
   useRefresh,
-  useSyncState,
   useWorkspace,
 } from '../../../data';
 import {useT} from '../../../shared';
@@ -26,11 +26,9 @@ import {SalesChart} from '../components/SalesChart';
 import {PAGE_WIDTH} from '../layout';
 import {useToday} from '../useToday';
 
-function FirstProduct(): ReactElement | null {
+function FirstProduct(): ReactElement {
   const t = useT('reports');
   const {navigate} = useAppNavigation();
-  // During the first sync, the products may still be on their way.
-  if (!useSyncState().isComplete) return null;
   return (
     <Card>
       <Row wrap gap="md">
@@ -59,13 +57,16 @@ export function DashboardScreen(): ReactElement {
   const {navigate} = useAppNavigation();
   const {workspace, may} = useWorkspace();
   const refresh = useRefresh();
+  // Half of the records would add up to wrong figures.
+  const arriving = useIsArriving();
   const {data, error, retry} = useLocalQuery(dashboardFigures, useToday(), {
+    enabled: !arriving,
     keepPrevious: true,
   });
   useHeader({subtitle: workspace.name});
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (!data) return <LoadingState />;
+  if (arriving || !data) return <LoadingState />;
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH} onRefresh={refresh}>
       {!data.hasProducts && may('editProducts') && <FirstProduct />}
