@@ -2,7 +2,6 @@ const shipsEsModules = [
   '@?react-native',
   '@react-navigation',
   'standard-navigation',
-  '@gorhom',
   'gifted-charts-core',
   'expo',
 ];
