@@ -18,7 +18,6 @@ declare module '../../shell/module' {
       to?: string;
     };
     OrderPacking: {id: string};
-    Document: {path: string; name: string};
     OrderDetail: {id: string};
     OrderEditor: {id?: string; kind?: 'sales' | 'purchase'; contactId?: string};
   }

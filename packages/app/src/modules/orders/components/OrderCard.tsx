@@ -17,7 +17,7 @@ export interface OrderCardProps {
 }
 
 /** Opens its order. */
-export const OrderCard = memo(function OrderCard({
+export const OrderCard = memo(function MemoOrderCard({
   order,
   contactName,
   pending,

@@ -182,7 +182,7 @@ function LineCard({
 }
 
 /** Follows its own line only, so a keystroke redraws no other. */
-export const LineEditor = memo(function LineEditor(
+export const LineEditor = memo(function MemoLineEditor(
   props: LineEditorProps,
 ): ReactElement | null {
   const {editing, id} = props;

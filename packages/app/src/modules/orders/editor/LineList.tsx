@@ -55,7 +55,7 @@ export interface LineListProps {
 }
 
 /** The order itself: its contact and date, its lines, and its note. */
-export const LineList = memo(function LineList({
+export const LineList = memo(function MemoLineList({
   editing,
   pricesOnly,
   added,

@@ -10,7 +10,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {DecimalStepper, useFormat, useT} from '../../../shared';
 
-export const PackLine = memo(function PackLine({
+export const PackLine = memo(function MemoPackLine({
   line,
   item,
   text,

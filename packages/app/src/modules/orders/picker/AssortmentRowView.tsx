@@ -23,7 +23,7 @@ interface GridProps {
   onSubmit: () => void;
 }
 
-const Cell = memo(function Cell({
+const Cell = memo(function MemoCell({
   item,
   text,
   autoFocus,
