@@ -6,6 +6,7 @@ import {
   type Ref,
 } from 'react';
 import {
+  Platform,
   TextInput,
   View,
   type StyleProp,
@@ -31,6 +32,21 @@ export interface TextFieldProps
   ref?: Ref<TextInput>;
 }
 
+/** react-native-web selects only after a delay, by when a quick typist's first key is in, and the second replaces it. */
+function selectAll(target: unknown): void {
+  const input = target as {
+    value: string;
+    select(): void;
+    matches(selector: string): boolean;
+  };
+  const {value} = input;
+  input.select();
+  // Safari drops a selection that is made during a click.
+  setTimeout(
+    () => input.value === value && input.matches(':focus') && input.select(),
+  );
+}
+
 /** Choose the keypad with `inputMode`. */
 export function TextField({
   label,
@@ -46,6 +62,7 @@ export function TextField({
   boxStyle,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
@@ -82,7 +99,10 @@ export function TextField({
             countInput();
             onChangeText?.(text);
           }}
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
           onFocus={event => {
+            if (selectTextOnFocus && Platform.OS === 'web')
+              selectAll(event.target);
             setFocused(true);
             onFocus?.(event);
           }}
