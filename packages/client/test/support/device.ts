@@ -8,6 +8,8 @@ import {sortBy} from 'es-toolkit';
 import type {ApiUser} from '../../../server/test/support/api-user';
 import {Session, type Platform, type WorkspaceStore} from '../../src';
 
+export class Killed extends Error {}
+
 /** The real client on files of its own. It syncs only when told to, unless `manualSync` is off. */
 export class Device {
   readonly folder = fs.mkdtempSync(path.join(os.tmpdir(), 'erp-device-'));
@@ -15,6 +17,8 @@ export class Device {
   readonly keystore = memoryKeystore();
   readonly newTab = tabGroup();
   language: Language = 'en';
+  /** After so many more writes the disk takes none, as if the app had been killed. */
+  writesUntilKilled = Infinity;
   session!: Session;
   private sessions: Session[] = [];
 
@@ -61,7 +65,7 @@ export class Device {
   async openTab() {
     const session = new Session({
       api: this.api,
-      databases: nodeDatabases(this.folder),
+      databases: this.databases(),
       keystore: this.keystore,
       tabs: this.newTab(),
       network: {watch: listener => (listener(true), () => {})},
@@ -74,9 +78,23 @@ export class Device {
     return session;
   }
 
+  private databases(): Platform['databases'] {
+    const real = nodeDatabases(this.folder);
+    const open = async (name: string) => {
+      const file = await real.open(name);
+      const batch = statements =>
+        this.writesUntilKilled-- > 0
+          ? file.batch(statements)
+          : Promise.reject(new Killed());
+      return {...file, batch};
+    };
+    return {...real, open};
+  }
+
   /** Only what is on disk survives. */
   async restart() {
     await this.stop();
+    this.writesUntilKilled = Infinity;
     this.session = await this.openTab();
   }
 

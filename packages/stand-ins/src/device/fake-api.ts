@@ -29,6 +29,8 @@ export class FakeApi implements Api {
   fateOf: (request: ApiRequest) => Fate = () => 'delivered';
   /** Off shows what idempotency keys prevent. */
   sendsIdempotencyKeys = true;
+  /** Makes a small workspace's feed take several pages. */
+  pageLimit: number | null = null;
   /** Every request that reached the server. */
   readonly delivered: ApiRequest[] = [];
 
@@ -133,8 +135,13 @@ export class FakeApi implements Api {
   private deliver(request: ApiRequest): Promise<ApiReply> {
     const {'idempotency-key': key, ...withoutKey} = request.headers;
     this.delivered.push(request);
-    return this.real.request(
-      this.sendsIdempotencyKeys ? request : {...request, headers: withoutKey},
-    );
+    return this.real.request({
+      ...request,
+      url: request.url.replace(
+        /(?<=limit=)\d+/,
+        asked => `${this.pageLimit ?? asked}`,
+      ),
+      headers: this.sendsIdempotencyKeys ? request.headers : withoutKey,
+    });
   }
 }

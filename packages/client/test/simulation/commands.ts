@@ -1,0 +1,150 @@
+import type {CommandName} from '@erp/domain';
+import type {Random} from '../../../../bench/support/random';
+
+type Maker = (view, random: Random) => object | undefined;
+
+const STEPS = {
+  confirmOrder: ['draft'],
+  shipOrder: ['confirmed'],
+  receiveOrder: ['confirmed'],
+  cancelOrder: ['draft', 'confirmed', 'shipped', 'received'],
+  deleteOrder: ['draft'],
+};
+
+const anyOf = (random: Random, items) =>
+  items.length > 0 ? random.pick(items) : undefined;
+const live = records => records.filter(record => !record.archived);
+const inStates = (records, states: string[]) =>
+  records.filter(record => states.includes(record.status));
+const edit = record => record && {id: record.id, baseVersion: record.version};
+
+/** Few enough codes that devices pick the same one. */
+const sku = (random: Random) => `K${random.between(1, 12)}`;
+
+const line = (view, random: Random) => ({
+  variantId: anyOf(random, live(view.variants))?.id,
+  qty: random.between(1, 4),
+});
+
+const step =
+  (name: keyof typeof STEPS): Maker =>
+  (view, random) => {
+    const order = anyOf(random, inStates(view.orders, STEPS[name]));
+    const inPart = name === 'shipOrder' && order && random.chance(0.4);
+    return {
+      ...edit(order),
+      override: random.chance(0.15),
+      ...(inPart && {lines: [{id: order.lines[0].id, qty: 1}]}),
+    };
+  };
+
+/** Each command with its weight, and an input drawn from what the device shows. Some inputs are refused. */
+export const MAKERS: Array<[CommandName, number, Maker]> = [
+  ['createContact', 2, () => ({type: 'both', name: 'Contact'})],
+  [
+    'updateContact',
+    4,
+    (view, random) => ({
+      ...edit(anyOf(random, view.contacts)),
+      [random.pick(['phone', 'city', 'name'])]: `${random.between(1, 3)}`,
+    }),
+  ],
+  [
+    'deleteContact',
+    1,
+    (view, random) => edit(anyOf(random, live(view.contacts))),
+  ],
+  [
+    'createProduct',
+    2,
+    (_view, random) => ({
+      name: 'Product',
+      sku: sku(random),
+      unit: 'piece',
+      salePrice: 10,
+      variants: [{sku: sku(random), stockQty: random.between(0, 6)}],
+    }),
+  ],
+  [
+    'updateProduct',
+    3,
+    (view, random) => {
+      const product = anyOf(random, view.products);
+      const own = live(view.variants).filter(v => v.productId === product?.id);
+      const added = {
+        sku: sku(random),
+        options: {Size: `${random.between(1, 5)}`},
+        stockQty: 2,
+      };
+      return {
+        ...edit(product),
+        salePrice: random.between(1, 99),
+        variants: random.pick([undefined, [...own, added], own.slice(0, 1)]),
+      };
+    },
+  ],
+  [
+    'deleteProduct',
+    1,
+    (view, random) => edit(anyOf(random, live(view.products))),
+  ],
+  [
+    'adjustStock',
+    4,
+    (view, random) => ({
+      ...line(view, random),
+      qty: random.pick([-3, -1, 2, 5]),
+      note: 'Count',
+    }),
+  ],
+  [
+    'createOrder',
+    7,
+    (view, random) => ({
+      kind: random.chance(0.8) ? 'sales' : 'purchase',
+      contactId: anyOf(random, live(view.contacts))?.id,
+      lines: [line(view, random), line(view, random)],
+    }),
+  ],
+  [
+    'updateOrder',
+    6,
+    (view, random) => {
+      const order = anyOf(
+        random,
+        inStates(view.orders, ['draft', 'confirmed']),
+      );
+      const kept = order?.lines.slice(random.between(0, 1)) ?? [];
+      return {...edit(order), lines: [...kept, line(view, random)]};
+    },
+  ],
+  ['confirmOrder', 8, step('confirmOrder')],
+  ['shipOrder', 7, step('shipOrder')],
+  ['receiveOrder', 3, step('receiveOrder')],
+  ['cancelOrder', 2, step('cancelOrder')],
+  ['deleteOrder', 1, step('deleteOrder')],
+  [
+    'createInvoice',
+    2,
+    (view, random) => ({
+      orderId: anyOf(random, inStates(view.orders, ['shipped', 'received']))
+        ?.id,
+    }),
+  ],
+  [
+    'recordPayment',
+    2,
+    (view, random) => ({
+      id: anyOf(random, view.invoices)?.id,
+      amount: random.between(20, 70),
+      method: 'cash',
+    }),
+  ],
+];
+
+const WEIGHTED = MAKERS.flatMap(maker => Array(maker[1]).fill(maker));
+
+export function randomCommand(view, random: Random): [CommandName, unknown] {
+  const [name, , make] = random.pick(WEIGHTED);
+  return [name, make(view, random) ?? {}];
+}
