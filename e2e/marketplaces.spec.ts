@@ -1,0 +1,158 @@
+import {
+  HepsiburadaStandIn,
+  TrendyolStandIn,
+} from '../packages/stand-ins/src/marketplaces';
+import {DESKTOP, expect, signIn, test as base} from './support';
+
+const test = base.extend<{
+  standIns: {trendyol: TrendyolStandIn; hepsiburada: HepsiburadaStandIn};
+}>({
+  // Automatic, so that the server has restarted before anyone signs in.
+  standIns: [
+    async ({server}, use) => {
+      const trendyol = await new TrendyolStandIn(0).start();
+      const hepsiburada = await new HepsiburadaStandIn().start();
+      await server.restart({
+        TRENDYOL_URL: trendyol.url,
+        HEPSIBURADA_ORDERS_URL: hepsiburada.url,
+        HEPSIBURADA_LISTINGS_URL: hepsiburada.url,
+        MARKETPLACE_PAUSE_MS: '0',
+      });
+      await use({trendyol, hepsiburada});
+      await Promise.all([trendyol.close(), hepsiburada.close()]);
+    },
+    {auto: true},
+  ],
+});
+
+const button = (within, name: string | RegExp) =>
+  within.getByRole('button', {name}).filter({visible: true});
+const text = (within, words: string | RegExp) =>
+  within.getByText(words).filter({visible: true});
+
+async function connected(api, standIn) {
+  const {id} = await api.post('/integrations', standIn.connection);
+  return () => api.post(`/integrations/${id}/sync`);
+}
+
+test('acceptance check 10: an order that the marketplace returns twice is created once, with a channel badge', async ({
+  api,
+  app,
+  standIns: {trendyol},
+}) => {
+  await api.addProduct();
+  await connected(api, trendyol);
+  trendyol.packages.push(trendyol.sell({lines: [{sku: 'TS-S', price: 99.99}]}));
+
+  await app.goto('/settings/integrations');
+  await button(app, 'Sync now').click();
+  await expect(text(app, 'Trendyol is up to date.')).toBeVisible();
+  await app.goto('/orders');
+  const card = button(app, /Elif Örnekoğlu/);
+  await expect(card).toHaveCount(1);
+  await expect(card).toContainText('Trendyol');
+  await expect(card).toContainText('99.99');
+  expect(await api.list('orders')).toHaveLength(1);
+});
+
+test('an owner connects, sees a failure in plain words, pauses and disconnects', async ({
+  api,
+  app,
+  standIns: {hepsiburada},
+}) => {
+  hepsiburada.sell({lines: [{sku: 'TS-S'}]});
+  await app.goto('/settings/integrations');
+  await button(app, 'Connect Hepsiburada').click();
+  const sheet = app.getByRole('dialog');
+  await sheet.getByLabel('Merchant ID').fill(hepsiburada.sellerId);
+  await sheet.getByLabel('Service key').fill('wrong');
+  await sheet
+    .getByLabel('Integrator name')
+    .fill(hepsiburada.credentials.integratorName);
+  await button(sheet, /^Connect$/).click();
+  await expect(sheet.getByRole('alert')).toContainText('did not accept');
+  await sheet
+    .getByLabel('Service key')
+    .fill(hepsiburada.credentials.serviceKey);
+  await button(sheet, /^Connect$/).click();
+  await expect(text(app, 'Hepsiburada is up to date.')).toBeVisible();
+  await expect(button(app, /Needs mapping/)).toBeVisible();
+
+  const card = app.getByTestId('marketplaceB');
+  hepsiburada.fail({status: 429});
+  await button(card, 'Sync now').click();
+  await expect(card.getByRole('alert')).toContainText('too many requests');
+  await card.getByRole('switch').click();
+  await expect(card).toContainText('Paused');
+
+  await button(card, 'More actions').click();
+  await button(app, 'Disconnect').click();
+  await button(
+    app.getByRole('dialog', {name: 'Disconnect Hepsiburada?'}),
+    'Disconnect',
+  ).click();
+  await expect(card).toContainText('Not connected');
+  expect(await api.list('orders')).toHaveLength(1);
+});
+
+test('a line is mapped without a connection, and the next order remembers it', async ({
+  api,
+  page,
+  context,
+  standIns: {trendyol},
+}) => {
+  const [, medium] = (await api.addProduct()).variants;
+  const sync = await connected(api, trendyol);
+  const sale = {lines: [{sku: 'TY-77', name: 'Basic Tişört', qty: 2}]};
+  trendyol.sell(sale);
+  await sync();
+  await signIn(page, api);
+  await page.goto('/orders');
+  await page.getByRole('radio', {name: /Needs mapping/}).click();
+  await button(page, /Elif Örnekoğlu/).click();
+  await expect(text(page, /does not reach Trendyol/)).toBeVisible();
+  await expect(button(page, /^Ship$/)).toBeHidden();
+
+  await context.setOffline(true);
+  await button(page, 'Pick the product').click();
+  await button(page.getByRole('dialog'), /T-shirt/).click();
+  await button(page.getByRole('dialog'), /TS-M/).click();
+  await button(page, /^Map$/).click();
+  await expect(button(page, /^Ship$/)).toBeVisible();
+  await context.setOffline(false);
+  await expect.poll(() => api.stockOf(medium)).toBe('10 / 2');
+
+  trendyol.sell(sale);
+  await sync();
+  expect(await api.stockOf(medium)).toBe('10 / 4');
+  await button(page, 'More actions').click();
+  await button(page, 'Cancel order').click();
+  await expect(text(page, /does not cancel it on Trendyol/)).toBeVisible();
+});
+
+test.describe('in Turkish, on a desktop', () => {
+  test.use({locale: 'tr-TR', viewport: DESKTOP});
+
+  test('an order that is cancelled after it shipped is flagged until someone handles it', async ({
+    api,
+    app,
+    standIns: {trendyol},
+  }) => {
+    await api.addProduct();
+    const sync = await connected(api, trendyol);
+    const parcel = trendyol.sell({lines: [{sku: 'TS-S'}]});
+    await sync();
+    const [{id}] = await api.list('orders');
+    await api.post(`/orders/${id}/ship`);
+    trendyol.setStatus(parcel, 'Cancelled');
+    await sync();
+
+    await app.goto('/settings/integrations');
+    await button(app, /Trendyol tarafında iptal edildi/).click();
+    await button(app, 'İlgilenildi olarak işaretle').click();
+    await expect(text(app, 'Trendyol tarafında iptal edildi')).toBeHidden();
+    await expect
+      .poll(async () => (await api.get(`/orders/${id}`)).marketplace.flag)
+      .toBeNull();
+  });
+});
