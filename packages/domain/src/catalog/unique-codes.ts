@@ -1,4 +1,5 @@
 import {codeKey, load, Refusal, type RecordReader, type Wording} from '../core';
+import type {Variant} from './product';
 
 export const SKU_ALREADY_USED: Wording = {
   en: 'SKU already used',
@@ -95,4 +96,25 @@ export async function refuseCodeClashes(
       : barcodeAlreadyUsed((await load(records, 'products', productId)).name);
   const code = kind === 'sku' ? 'SKU_TAKEN' : 'BARCODE_TAKEN';
   throw new Refusal(code, wording, {productId}, {[path]: wording});
+}
+
+/** Scanners disagree on whether a UPC-A has a leading 0, so it has two spellings. */
+function otherSpelling(barcode: string): string[] {
+  if (/^\d{12}$/.test(barcode)) {
+    return [`0${barcode}`];
+  }
+  return /^0\d{12}$/.test(barcode) ? [barcode.slice(1)] : [];
+}
+
+/** The variants that a scanned or typed code may mean, the likeliest first. */
+export async function variantsWithCode(
+  records: RecordReader,
+  code: string,
+): Promise<Variant[]> {
+  const barcode = code.trim();
+  return [
+    ...(await records.find('variants', 'barcode', [barcode])),
+    ...(await records.find('variants', 'skuKey', [codeKey(code)])),
+    ...(await records.find('variants', 'barcode', otherSpelling(barcode))),
+  ];
 }

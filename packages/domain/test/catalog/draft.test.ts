@@ -167,6 +167,17 @@ test("taking back a new option's value or the option itself loses no variant", a
   );
 });
 
+test('a new option leaves the missing combinations missing', async () => {
+  const sparse = editRow(withOptions({B: ['S', 'M'], R: ['a', 'b']}), 3, {
+    on: false,
+  });
+  const stored = await openShop().save(sparse);
+  const draft = withOptions({Kol: ['Uzun', 'Kısa']}, draftOf(stored));
+  expect(labelsOf({...draft, rows: draft.rows.filter(row => !row.on)})).toEqual(
+    ['M / b / Uzun', 'M / b / Kısa'],
+  );
+});
+
 test('variants that an API client left uneven or sparse survive a save', async () => {
   const shop = openShop();
   const sets = [

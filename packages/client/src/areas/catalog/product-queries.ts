@@ -2,6 +2,7 @@ import {
   codeKey,
   sumOf,
   toQuantity,
+  variantsWithCode,
   variantsWithPast,
   type CalendarDate,
   type Decimal,
@@ -34,10 +35,7 @@ export const codeOwner: LocalQuery<string, CodeOwner | null> = {
   name: 'codeOwner',
   reads: ['products', 'variants'],
   async run({records}, code) {
-    const [variant] = [
-      ...(await records.find('variants', 'barcode', [code.trim()])),
-      ...(await records.find('variants', 'skuKey', [codeKey(code)])),
-    ];
+    const [variant] = await variantsWithCode(records, code);
     if (variant) {
       return {productId: variant.productId, variantId: variant.id};
     }

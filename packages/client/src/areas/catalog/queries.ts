@@ -1,11 +1,11 @@
 import {
-  codeKey,
   fromScaled,
   isLive,
   loadItems,
   PLACES,
   toPrice,
   toQuantity,
+  variantsWithCode,
   type Decimal,
   type Item,
   type Product,
@@ -116,10 +116,9 @@ export const itemByCode: LocalQuery<string, Item | null> = {
   name: 'itemByCode',
   reads: ['products', 'variants'],
   async run({records}, code) {
-    const ids = [
-      ...(await records.find('variants', 'barcode', [code.trim()])),
-      ...(await records.find('variants', 'skuKey', [codeKey(code)])),
-    ].map(variant => variant.id);
+    const ids = (await variantsWithCode(records, code)).map(
+      variant => variant.id,
+    );
     const items = await loadItems(records, ids);
     return ids.flatMap(id => items.get(id) ?? []).find(isLive) ?? null;
   },

@@ -10,7 +10,12 @@ import {
   type RecordReader,
   type Wording,
 } from '../../core';
-import {MOST_VARIANTS, variantLabel, type Variant} from '../product';
+import {
+  inDisplayOrder,
+  MOST_VARIANTS,
+  variantLabel,
+  type Variant,
+} from '../product';
 import {findCodeClashes, type CodeClash} from '../unique-codes';
 import {variantsKeptOnDrop} from '../variant-set';
 import {
@@ -189,7 +194,13 @@ export async function effectsOfSaving(
     label(row.picks) || (product?.name ?? '');
   const sorted = (text: string): string => text.split(' / ').sort().join();
   const rows = liveRows(draft);
-  const dropped = variantsLeftOut(draft).filter(variant => !variant.archived);
+  // Read again, since stock may have moved while the form was open.
+  const dropped = inDisplayOrder(
+    await records.get(
+      'variants',
+      variantsLeftOut(draft).flatMap(each => (each.archived ? [] : each.id)),
+    ),
+  );
   const kept = new Set(await variantsKeptOnDrop(records, dropped));
   return {
     added: rows.filter(row => !row.saved).map(now),

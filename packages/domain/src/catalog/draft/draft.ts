@@ -118,7 +118,10 @@ function combinationsOf(options: DraftOption[]): Picks[] {
  * comes back finds the variant that it was. Rows that fit no combination, as
  * an API client may have left them, stay at the end.
  */
-export function arranged(draft: VariantDraft, newRowsOn = true): VariantDraft {
+export function arranged(
+  draft: VariantDraft,
+  startsOn: (picks: Picks) => boolean = () => true,
+): VariantDraft {
   // A new array of options tells the editor that its rows have moved.
   const options = [...draft.options];
   if (combinationCount(options) > MOST_COMBINATIONS) {
@@ -141,7 +144,9 @@ export function arranged(draft: VariantDraft, newRowsOn = true): VariantDraft {
     const row = left.get(key);
     left.delete(key);
     const saved = row?.saved ? undefined : formerly(picks);
-    return row && !saved ? row : rowOf(picks, row?.on ?? newRowsOn, saved);
+    return row && !saved
+      ? row
+      : rowOf(picks, row?.on ?? startsOn(picks), saved);
   });
   return {...draft, options, rows: [...rows, ...left.values()]};
 }
@@ -169,7 +174,7 @@ export function draftOf(product?: ProductWithVariants): VariantDraft {
   const rows = (product?.variants ?? [])
     .filter(variant => !variant.archived)
     .map(variant => rowOf(picksOf(variant.options), true, variant));
-  return arranged({options, rows, product, nextKey}, !product);
+  return arranged({options, rows, product, nextKey}, () => !product);
 }
 
 /** A new product's draft with another's options and prices, and none of its codes or stock. */

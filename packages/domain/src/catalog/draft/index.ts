@@ -3,4 +3,5 @@ export * from './draft';
 export * from './draft-checks';
 export * from './edit-options';
 export * from './edit-rows';
+export * from './edit-values';
 export * from './suggested-skus';

@@ -40,6 +40,7 @@ export const ProductCard = memo(
         height={useProductCardHeight()}
         tone={status ? (status.tone ?? 'neutral') : stock.tone}
         selected={selected}
+        testID="product-card"
         title={product.name}
         lines={[
           {

@@ -65,7 +65,11 @@ function Outcome({
     <>
       <Column role="status" gap="xs" testID="adjust-outcome">
         <KeyValue strong label={t('stock.onHand')} value={change('onHand')} />
-        <KeyValue label={t('stock.available')} value={change('available')} />
+        <KeyValue
+          tone={short.length > 0 ? 'error' : undefined}
+          label={t('stock.available')}
+          value={change('available')}
+        />
       </Column>
       {outcome?.qty === '0' && (
         <Notice tone="success" message={t('adjust.matches')} />

@@ -1,4 +1,3 @@
-import type {StockHold} from '@erp/client';
 import {
   itemName,
   liveVariants,
@@ -6,11 +5,13 @@ import {
   type ProductWithVariants,
   type Variant,
 } from '@erp/domain';
-import {RecordCard, Sheet, useRecordHeight, VirtualList} from '@erp/ui';
-import type {ReactElement} from 'react';
+import {Button, ErrorState, ListRow, LoadingState, Sheet, Text} from '@erp/ui';
+import {useState, type ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {useStockHolds} from './useStockHolds';
+
+const PAGE = 30;
 
 interface HoldersSheetProps {
   product: ProductWithVariants;
@@ -27,50 +28,49 @@ export function HoldersSheet({
 }: HoldersSheetProps): ReactElement {
   const t = useT('catalog');
   const format = useFormat();
-  const height = useRecordHeight(2);
   const {navigate} = useAppNavigation();
+  const [count, setCount] = useState(PAGE);
   const variants = variant ? [variant] : liveVariants(product);
-  const {data, error, retry} = useStockHolds(variants);
-  const labelOf = (hold: StockHold): string => {
-    const held = variants.find(each => each.id === hold.variantId);
-    return (held && variantLabel({product, variant: held})) || product.name;
+  const {data: holds, loading, error, retry} = useStockHolds(variants);
+  const labelOf = (variantId: string): string | undefined => {
+    const held = variants.find(each => each.id === variantId);
+    return held && !variant
+      ? variantLabel({product, variant: held})
+      : undefined;
   };
 
   return (
     <Sheet
-      fill
       title={t('stock.holders')}
       subtitle={variant ? itemName({product, variant}) : product.name}
       onClose={onClose}
     >
-      <VirtualList
-        items={data}
-        error={error}
-        onRetry={retry}
-        keyOf={hold => hold.orderId + hold.variantId}
-        itemHeight={height}
-        clearFab={false}
-        empty={{message: t('stock.noHolders')}}
-        renderItem={hold => (
-          <RecordCard
-            height={height}
-            tone="progress"
-            title={hold.contactName}
-            amount={`${format.quantity(hold.qty)} ${t(`shortUnits.${product.unit}`)}`}
-            lines={[
-              {
-                icon: 'clipboard-text-outline',
-                text: `${hold.number ?? t('stock.unnumbered')} · ${format.date(hold.date)}`,
-              },
-              {icon: 'tag-outline', text: labelOf(hold)},
-            ]}
-            onPress={() => {
-              onClose();
-              navigate('OrderDetail', {id: hold.orderId});
-            }}
-          />
-        )}
-      />
+      {loading && <LoadingState />}
+      {error && <ErrorState error={error} onRetry={retry} />}
+      {holds?.length === 0 && <Text tone="muted">{t('stock.noHolders')}</Text>}
+      {holds?.slice(0, count).map(hold => (
+        <ListRow
+          key={hold.orderId + hold.variantId}
+          icon="clipboard-text-outline"
+          tone="progress"
+          title={[hold.contactName, labelOf(hold.variantId)]
+            .filter(Boolean)
+            .join(' · ')}
+          subtitle={`${hold.number ?? t('stock.unnumbered')} · ${format.date(hold.date)}`}
+          value={`${format.quantity(hold.qty)} ${t(`shortUnits.${product.unit}`)}`}
+          onPress={() => {
+            onClose();
+            navigate('OrderDetail', {id: hold.orderId});
+          }}
+        />
+      ))}
+      {holds && holds.length > count && (
+        <Button
+          variant="text"
+          label={t('showMore')}
+          onPress={() => setCount(count + PAGE)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -66,7 +66,9 @@ export const EditorBody = memo((): ReactElement => {
           {plain ? <PlainVariant /> : <TableHead />}
         </Column>
       }
-      ListFooterComponent={plain ? null : <View style={table.foot} />}
+      ListFooterComponent={
+        plain ? null : <View style={[table.foot, table.edged]} />
+      }
       initialNumToRender={12}
       windowSize={3}
       // On Android, clipping takes the focus from a field that scrolls.

@@ -119,14 +119,14 @@ export const TableHead = memo((): ReactElement => {
       ...values.map(({key, name}) => ({value: key, label: name})),
     ],
   };
-  const title = (text: string, style: object): ReactElement => (
-    <Text variant="small" tone="muted" style={style}>
+  const title = (text: string, ...style: object[]): ReactElement => (
+    <Text variant="small" tone="muted" numberOfLines={1} style={style}>
       {text}
     </Text>
   );
 
   return (
-    <View style={styles.head}>
+    <View style={[styles.head, styles.edged]}>
       <Row justify="space-between" style={styles.inset}>
         <Text variant="strong" heading={2}>
           {t('variantCount', {count, figure: format.quantity(count)})}
@@ -152,10 +152,14 @@ export const TableHead = memo((): ReactElement => {
         </View>
       )}
       <Row aria-hidden gap="xs" justify="flex-end" style={styles.titles}>
-        {wide && title(t('fields.sku'), styles.sku)}
-        {wide && title(t('fields.barcode'), styles.barcode)}
-        {title(`${t('fields.price')} (${format.currency})`, styles.price)}
-        {title(t('fields.stock'), styles.stock)}
+        {wide && title(t('fields.sku'), styles.sku, styles.title)}
+        {wide && title(t('fields.barcode'), styles.barcode, styles.title)}
+        {title(
+          `${t('fields.price')} (${format.currency})`,
+          styles.price,
+          styles.figure,
+        )}
+        {title(t('fields.stock'), styles.stock, styles.figure)}
       </Row>
       <BulkRow
         label={scopeName ? t('rows.allOf', {value: scopeName}) : t('rows.all')}

@@ -5,16 +5,9 @@ import {
   splitValues,
   type DraftOption,
 } from '@erp/domain';
-import {
-  Chip,
-  FieldFrame,
-  Row,
-  space,
-  useInputStyles,
-  usePalette,
-} from '@erp/ui';
+import {Chip, FieldFrame, space, useInputStyles, usePalette} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, TextInput} from 'react-native';
+import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
 import {useFormat, useT} from '../../../shared';
 import {useEditor, useEditorStore} from './store';
 import {ValueSheet} from './ValueSheet';
@@ -69,8 +62,7 @@ export function ValuesField({
         label={label}
         error={fault ? format.wording(fault) : undefined}
       >
-        <Row
-          wrap
+        <View
           style={[
             input.box,
             styles.box,
@@ -119,7 +111,7 @@ export function ValuesField({
               take();
             }}
           />
-        </Row>
+        </View>
       </FieldFrame>
       {option.isNew && offered.length > 0 && (
         <ScrollView
@@ -153,7 +145,7 @@ export function ValuesField({
 }
 
 const styles = StyleSheet.create({
-  box: {gap: 0, columnGap: 6, paddingHorizontal: 6},
+  box: {flexWrap: 'wrap', columnGap: 6, paddingHorizontal: 6},
   input: {flexBasis: 96, minWidth: 96, paddingHorizontal: space.xs},
   offers: {gap: 6},
 });

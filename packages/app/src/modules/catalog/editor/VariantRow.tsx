@@ -70,7 +70,7 @@ function Cells({
     : t(row.saved ? 'rows.leaving' : 'rows.off');
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.edged]}>
       <Row gap="xs" style={{height}}>
         <Checkbox
           hideLabel
@@ -130,7 +130,7 @@ function Cells({
             {...fields.salePrice}
             {...cell('salePrice')}
             style={styles.price}
-            inputStyle={styles.figure}
+            inputStyle={[styles.figure, row.salePrice !== '' && styles.own]}
           />
         )}
         {row.on &&
@@ -143,7 +143,7 @@ function Cells({
               {...fields.stockQty}
               {...cell('stockQty')}
               style={styles.stock}
-              inputStyle={styles.figure}
+              inputStyle={[styles.figure, row.stockQty !== '' && styles.own]}
             />
           ))}
       </Row>

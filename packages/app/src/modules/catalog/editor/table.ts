@@ -9,6 +9,12 @@ export function useRowHeight(): number {
 
 /** The columns that the variant table's head and rows share. */
 export const useTableStyles = makeStyles(palette => ({
+  // A shadow cannot span separately drawn rows, so the table's card has an edge instead.
+  edged: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.divider,
+  },
   row: {
     justifyContent: 'center',
     paddingLeft: space.xs,
@@ -21,12 +27,14 @@ export const useTableStyles = makeStyles(palette => ({
   head: {
     gap: space.xs,
     paddingTop: space.md,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: palette.surface,
   },
   foot: {
     height: radius.card,
+    borderBottomWidth: 1,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
     backgroundColor: palette.surface,
@@ -38,8 +46,10 @@ export const useTableStyles = makeStyles(palette => ({
   barcode: {width: 190},
   price: {width: 88},
   stock: {width: 64},
+  title: {paddingHorizontal: space.sm},
   code: {paddingHorizontal: space.sm, fontSize: 14},
   figure: {paddingHorizontal: space.sm, textAlign: 'right'},
+  own: {fontWeight: '700'},
   invalid: {borderColor: palette.tones.error.solid},
   fault: {paddingLeft: 52, paddingBottom: space.xs},
 }));

@@ -155,7 +155,7 @@ export const en = {
     copyName: '{{name}} (copy)',
     withVat: '{{price}} with VAT',
     withoutVat: 'Without VAT',
-    reorderHint: 'Low at or below this',
+    reorderHint: 'Warns at this quantity',
     openOwner: 'Open {{name}}',
     variantSku: "Variant's SKU",
     variantPrice: "Variant's price",

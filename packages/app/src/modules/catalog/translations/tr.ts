@@ -159,7 +159,7 @@ export const tr: typeof en = {
     copyName: '{{name}} (kopya)',
     withVat: 'KDV dahil {{price}}',
     withoutVat: 'KDV hariç',
-    reorderHint: 'Bu ve altı az stoktur',
+    reorderHint: 'Bu miktarda uyarır',
     openOwner: 'Ürünü aç: {{name}}',
     variantSku: 'Varyantın stok kodu',
     variantPrice: 'Varyantın fiyatı',
