@@ -43,6 +43,8 @@ export default [
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
+      // It objects to `const Row = memo(function Row() {…})`.
+      '@typescript-eslint/no-shadow': 'off',
       '@typescript-eslint/no-unused-vars': [
         'error',
         {

@@ -62,7 +62,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const settings = {...given};
   const app = fastify({
-    logger: {level: settings.logLevel},
+    logger: {level: settings.logLevel, stream: process.stdout},
     logController: new LogController({disableRequestLogging: true}),
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: BODY_LIMIT,

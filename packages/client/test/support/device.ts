@@ -68,7 +68,12 @@ export class Device {
       databases: this.databases(),
       keystore: this.keystore,
       tabs: this.newTab(),
-      network: {watch: listener => (listener(true), () => {})},
+      network: {
+        watch: listener => {
+          listener(true);
+          return () => {};
+        },
+      },
       language: () => this.language,
       manualSync: true,
       ...this.parts,

@@ -70,6 +70,8 @@ export async function serve(
   ) {
     throw new Error(`WEB_DIR: There is no index.html in ${settings.webDir}`);
   }
+  // A log file on a full disk loses lines, and must not stop the server.
+  process.stdout.on('error', () => {});
   const server = await startServer({
     ...settings,
     webDir: settings.webDir ?? builtInWebDir,

@@ -1,4 +1,6 @@
+import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import fs from 'node:fs';
 import http from 'node:http';
 import {json} from 'node:stream/consumers';
 import {sql} from 'kysely';
@@ -6,7 +8,14 @@ import {expect, onTestFinished, test} from 'vitest';
 import {ApiUser} from '../support/api-user';
 import {startPostgresCluster} from '../support/postgres-cluster';
 import {TestServer} from '../support/test-server';
-import {Load, onPostgres, openShop, startProcess, until} from './support';
+import {
+  Load,
+  newProcess,
+  onPostgres,
+  openShop,
+  startProcess,
+  until,
+} from './support';
 
 test(
   'killed under load again and again, it keeps every answered write and no half of one',
@@ -146,5 +155,22 @@ test.skipIf(onPostgres)(
     expect(
       (await sql`select * from meta where name = 'small'`.execute(db)).rows,
     ).toEqual([]);
+  },
+);
+
+test.runIf(!onPostgres && process.platform === 'linux')(
+  'a log file on a full disk does not stop the server',
+  async () => {
+    const server = await newProcess();
+    const child = spawn(process.execPath, [server.program, 'serve'], {
+      env: server.env,
+      stdio: ['ignore', fs.openSync('/dev/full', 'w'), 'ignore'],
+    });
+    onTestFinished(() => void child.kill('SIGKILL'));
+
+    const api = await until(() =>
+      ApiUser.owner(server.url).catch(() => undefined),
+    );
+    expect(await api.list('contacts')).toEqual([]);
   },
 );
