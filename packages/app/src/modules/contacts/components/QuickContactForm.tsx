@@ -1,24 +1,25 @@
 import {createContact, type Contact, type ContactType} from '@erp/domain';
-import {Button, Sheet} from '@erp/ui';
+import {Button, Card, Column, Row, space} from '@erp/ui';
 import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useCommand} from '../../../data';
 import {Form, FormError, useForm, useT} from '../../../shared';
 import {NameField, PhoneField, TaxNumberField, valuesOf} from './ContactFields';
 
-export interface QuickContactSheetProps {
+export interface QuickContactFormProps {
   type: Exclude<ContactType, 'both'>;
   name: string;
   onCreated: (contact: Contact) => void;
-  onClose: () => void;
+  onBack: () => void;
 }
 
 /** Only what an order needs while the customer waits. */
-export function QuickContactSheet({
+export function QuickContactForm({
   type,
   name,
   onCreated,
-  onClose,
-}: QuickContactSheetProps): ReactElement {
+  onBack,
+}: QuickContactFormProps): ReactElement {
   const t = useT('contacts');
   const create = useCommand('createContact');
   const form = useForm({
@@ -28,22 +29,34 @@ export function QuickContactSheet({
   });
   return (
     <Form form={form}>
-      <Sheet
-        title={t(`${type}.create`)}
-        onClose={onClose}
-        footer={
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Card>
+          <Column>
+            <NameField autoFocus />
+            <PhoneField />
+            <TaxNumberField />
+            <FormError />
+          </Column>
+        </Card>
+        <Row>
+          <Button
+            variant="outlined"
+            tone="neutral"
+            label={t('common:back')}
+            onPress={onBack}
+          />
           <Button
             grow
             label={t('form.saveAndChoose')}
             onPress={form.submitForm}
           />
-        }
-      >
-        <NameField autoFocus />
-        <PhoneField />
-        <TaxNumberField />
-        <FormError />
-      </Sheet>
+        </Row>
+      </ScrollView>
     </Form>
   );
 }
+
+const styles = StyleSheet.create({content: {gap: space.md, padding: space.md}});
