@@ -17,6 +17,10 @@ const DEVICE_WORDING = {
     en: 'The server is not answering properly',
     tr: 'Sunucu düzgün yanıt vermiyor',
   },
+  TOO_LARGE: {
+    en: 'This is too large for the server to take',
+    tr: 'Bu, sunucunun kabul edebileceğinden büyük',
+  },
   UNSENT_CHANGE: {
     en: 'An earlier change to this record needs your attention first',
     tr: 'Önce bu kayıttaki gönderilemeyen değişikliği çözün',

@@ -6,6 +6,7 @@ import {
   type JoinedWorkspace,
   type ResultOf,
   type Role,
+  type Subject,
   type User,
   type Workspace,
 } from '@erp/domain';
@@ -111,10 +112,14 @@ export class WorkspaceStore {
     return countUnsent(this.local);
   }
 
-  /** Resolves once the change is on disk or on the server; otherwise throws a `Failure`. */
+  /**
+   * Resolves once the change is on disk or on the server; otherwise throws a
+   * `Failure`. `seen` is the record that a form was filled from.
+   */
   run<Name extends CommandName>(
     name: Name,
     input: Loose<InputOf<Name>>,
+    seen?: Subject,
   ): Promise<ResultOf<Name>> {
     const command = commandNamed(name);
     return inLanguage(this.platform.language(), async () => {
@@ -124,7 +129,7 @@ export class WorkspaceStore {
         return this.runOnServer(name, payload);
       }
       const result = await this.local.exclusively(() =>
-        enqueue(this.local, this.replayOptions(), name, payload),
+        enqueue(this.local, this.replayOptions(), name, payload, seen),
       );
       this.syncer.request();
       return result;

@@ -62,6 +62,20 @@ describe('conflicts', () => {
     expect(await device.outline()).toEqual(['updateContact: refused']);
   });
 
+  test('a form filled from my refused edit does not overwrite their version of the same number', async () => {
+    const {id, device} = await contactInConflict();
+    const form = await device.record('contacts', id);
+    await device.sync();
+    await device.store.outbox.takeTheirs((await firstConflict(device)).id);
+    const input = {...form, baseVersion: form.version, name: 'Renamed'};
+    await expect(
+      device.run('updateContact', input, form),
+    ).rejects.toMatchObject({
+      code: 'VERSION_CONFLICT',
+      current: {version: form.version},
+    });
+  });
+
   test('one keep mine settles all of my edits of the record', async () => {
     const {api, id, device, onServer} = await contactInConflict();
     await device.run('updateContact', {
@@ -184,12 +198,15 @@ describe('conflicts', () => {
       baseVersion: 1,
       variants: [{...small, barcode: '007'}, medium],
     };
-    await expect(device.run('updateProduct', form)).rejects.toMatchObject({
+    await expect(
+      device.run('updateProduct', form, product),
+    ).rejects.toMatchObject({
       code: 'VERSION_CONFLICT',
     });
     const conflict = await device.store.outbox.conflictOfInput(
       'updateProduct',
       form,
+      product,
     );
     await device.run('updateProduct', inputKeepingMine(conflict!) as never);
     await expectSettled(device, api);

@@ -7,7 +7,7 @@ import {
   type Loose,
   type WorkspaceStore,
 } from '@erp/client';
-import type {CommandName, InputOf, ResultOf} from '@erp/domain';
+import type {CommandName, InputOf, ResultOf, Subject} from '@erp/domain';
 import {useCallback} from 'react';
 import {withRetryToast} from './failures';
 import {recordsShown} from './queryClient';
@@ -16,6 +16,8 @@ import {useStore} from './workspace';
 export type Run = <Name extends CommandName>(
   name: Name,
   input: Loose<InputOf<Name>>,
+  /** The record that a form was filled from, which tells what its user changed. */
+  seen?: Subject,
 ) => Promise<ResultOf<Name>>;
 
 export interface ConflictQuestion {
@@ -47,20 +49,21 @@ async function runAndResolve(
   store: WorkspaceStore,
   name: CommandName,
   input: unknown,
+  seen?: Subject,
 ): Promise<unknown> {
   try {
-    return await store.run(name, input as never);
+    return await store.run(name, input as never, seen);
   } catch (error) {
     const conflict =
       isFailure(error, 'VERSION_CONFLICT') &&
       isEdit(name) &&
-      (await store.outbox.conflictOfInput(name, input));
+      (await store.outbox.conflictOfInput(name, input, seen));
     if (!conflict) throw error;
     const choice =
       conflict.differences.length > 0 ? await askAbout(conflict) : 'theirs';
     if (choice === null) throw error;
     return choice === 'mine'
-      ? runAndResolve(store, name, inputKeepingMine(conflict))
+      ? runAndResolve(store, name, inputKeepingMine(conflict), conflict.current)
       : conflict.current;
   }
 }
@@ -72,8 +75,8 @@ async function runAndResolve(
 export function useRun(): Run {
   const store = useStore();
   return useCallback(
-    async (name, input) => {
-      const result = await runAndResolve(store, name, input);
+    async (name, input, seen) => {
+      const result = await runAndResolve(store, name, input, seen);
       await recordsShown(store);
       return result as never;
     },

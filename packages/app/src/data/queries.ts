@@ -91,7 +91,8 @@ export function useRecord<Name extends Collection>(
 /** During the first sync, what is missing may still be on its way. */
 export function useIsArriving(): boolean {
   const isOnline = useIsOnline();
-  return !useSyncField('isComplete') && isOnline;
+  const isFailing = useSyncField('error') !== null;
+  return !useSyncField('isComplete') && isOnline && !isFailing;
 }
 
 /** Made to be spread onto a `VirtualList`. */

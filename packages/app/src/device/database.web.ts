@@ -9,6 +9,10 @@ const worker = wrap<DatabaseWorker>(
   }),
 );
 
+const reportVisibility = (): void => void worker.setHidden(document.hidden);
+document.addEventListener('visibilitychange', reportVisibility);
+reportVisibility();
+
 export const databases: Databases = {
   async open(name) {
     const isDurable = await worker.open(name);

@@ -4,10 +4,15 @@ import initSqlite, {
   type SqlValue,
 } from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
+import {debounce} from 'es-toolkit';
 import {hasLastingStorage, SharedFiles} from './databaseFiles.web';
 
 /** A database, its journal and SQLite's temporary files each take a slot of the pool. */
 const SPARE_SLOTS = 4;
+
+const HIDDEN_HOLD_MS = 200;
+
+let isHidden = false;
 
 const connections = new Map<string, Database>();
 
@@ -38,7 +43,13 @@ function handOver(): void {
   });
 }
 
+/** A phone's browser may suspend a hidden tab, which could then never hand the files over. */
+const handOverIfHidden = debounce(() => {
+  if (isHidden) void ready.then(({files}) => files && handOver());
+}, HIDDEN_HOLD_MS);
+
 async function connect(name: string): Promise<Database> {
+  if (isHidden) handOverIfHidden();
   const known = connections.get(name);
   if (known) return known;
   const {sqlite, files} = await ready;
@@ -60,6 +71,11 @@ function execute(database: Database, {sql, parameters}: Statement): unknown[] {
 }
 
 const worker = {
+  setHidden(hidden: boolean): void {
+    isHidden = hidden;
+    handOverIfHidden();
+    handOverIfHidden.flush();
+  },
   /** Tells whether it will outlast the page. */
   open: (name: string): Promise<boolean> =>
     inTurn(async () => {
@@ -79,6 +95,7 @@ const worker = {
     inTurn(async () => {
       disconnect(name);
       const pool = await (await ready).files?.take();
+      handOverIfHidden();
       pool?.unlink(`/${name}`);
       pool?.unlink(`/${name}-wal`);
     }),

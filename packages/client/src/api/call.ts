@@ -1,3 +1,4 @@
+import {REFUSAL_STATUS} from '@erp/domain';
 import {attempt, isNil} from 'es-toolkit';
 import {deviceFailure, Failure, type FailureBody} from '../failure';
 import type {Platform} from '../platform';
@@ -81,8 +82,13 @@ export async function callServer(
   if (reply.status < 300) {
     return reply;
   }
-  const refusal = readJson<Partial<FailureBody> | undefined>(platform, reply);
-  throw refusal?.code && refusal.message
-    ? new Failure(refusal as FailureBody)
-    : deviceFailure('BAD_REPLY', language);
+  const [, refusal] = attempt(
+    () => JSON.parse(reply.body as string) as Partial<FailureBody> | null,
+  );
+  if (refusal?.code && refusal.message) {
+    throw new Failure(refusal as FailureBody);
+  }
+  // A proxy's size limit is final: taken for an outage, it would block the queue for good.
+  const isTooLarge = reply.status === REFUSAL_STATUS.TOO_LARGE;
+  throw deviceFailure(isTooLarge ? 'TOO_LARGE' : 'BAD_REPLY', language);
 }

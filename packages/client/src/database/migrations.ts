@@ -12,8 +12,6 @@ const SYNC_TABLES = [
   'create index pending_changes_by_subject on pending_changes (subject_id, state)',
   `create table shadows (collection text not null, id text not null, data text,
     primary key (id, collection))`,
-  `create table replaced_versions (position integer primary key,
-    id text not null, version integer not null, data text not null)`,
   `create table answers (position integer primary key,
     key text not null unique, data text not null)`,
   'create table sync_position (cursor text, is_complete integer not null)',

@@ -14,13 +14,6 @@ export interface DeviceTables extends RecordTables {
   };
   /** The server's copy of each record that a pending change has altered. */
   shadows: {collection: Collection; id: string; data: string | null};
-  /** Versions that a colleague replaced lately, for forms still open on them. */
-  replaced_versions: {
-    position: Generated<number>;
-    id: string;
-    version: number;
-    data: string;
-  };
   /** The server's last answers to reads that have no table here. */
   answers: {position: Generated<number>; key: string; data: string};
   /** One row: how far this device has followed the server. */

@@ -6,6 +6,7 @@ import {
   type Change,
   type CommandName,
   type Order,
+  type RecordReader,
   type Subject,
 } from '@erp/domain';
 import {isUndefined, omitBy} from 'es-toolkit';
@@ -22,22 +23,22 @@ import {
 import {release} from './queue-edits';
 import {append, readQueue, rewrite} from './queue-table';
 import {rebase} from './rebase';
-import {keepVersion, replacedVersion} from './replaced-versions';
 import type {ReplayOptions} from './replay';
 import {align, runRule, type Based} from './rules';
 import {keepShadows} from './shadows';
 
 /** The command, with the version of its record that the user saw and the one that stands. */
 export async function basedOn(
-  reader: Reader,
+  records: RecordReader,
   command: CommandName,
   payload: Payload,
+  seen?: Subject,
 ): Promise<Based & {current: Subject | null}> {
   const {entity, entityId} = targetOf(command, payload);
   const collection = subjectCollectionOf({entity});
   const current =
     collection && entityId
-      ? await loadSubject(reader.records, collection, entityId)
+      ? await loadSubject(records, collection, entityId)
       : null;
   const {baseVersion = current?.version} = payload;
   // Payments add up like stock, so they need no version unless given one.
@@ -46,10 +47,7 @@ export async function basedOn(
   if (!current || baseVersion === undefined || unversioned) {
     return {command, entity, payload, base: null, current};
   }
-  const base =
-    baseVersion === current.version
-      ? current
-      : await replacedVersion(reader, current.id, baseVersion);
+  const base = seen ?? (baseVersion === current.version ? current : null);
   return {command, entity, payload: {...payload, baseVersion}, base, current};
 }
 
@@ -127,10 +125,10 @@ export async function enqueue(
   options: ReplayOptions,
   command: CommandName,
   input: Payload,
+  seen?: Subject,
 ): Promise<unknown> {
   const records = new WorkingSet(local.records);
-  const reader = {db: local.db, workspaceId: local.workspaceId, records};
-  const {current, ...asked} = await basedOn(reader, command, input);
+  const {current, ...asked} = await basedOn(records, command, input, seen);
   const based = current ? align(asked, current) : asked;
   if (!based) {
     throw versionConflict(current);
@@ -158,16 +156,15 @@ export async function enqueue(
     label: await labelOf(records, target, changes),
   };
 
-  const draft = await draftBeingTyped(reader, change);
+  const draft = await draftBeingTyped(local, change);
   if (draft) {
     return joinEdits(local, draft, change, result as Order);
   }
   const {entityId} = change;
-  const aside = await readQueue(reader, {
+  const aside = await readQueue(local, {
     entityId,
     states: ['refused', 'waiting'],
   });
-  const statements = current ? keepVersion(current) : [];
   if (aside.length > 0) {
     const editQueue = (queue: PendingChange[]): PendingChange[] =>
       amidRefusals(queue, change);
@@ -176,7 +173,7 @@ export async function enqueue(
     await local.write({
       changes,
       changesQueue: true,
-      statements: [...statements, ...keepShadows(changes), append(change)],
+      statements: [...keepShadows(changes), append(change)],
     });
   }
   return result;

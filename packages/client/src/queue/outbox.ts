@@ -63,10 +63,16 @@ export class Outbox {
   async conflictOfInput(
     name: CommandName,
     input: unknown,
+    seen?: Subject,
   ): Promise<Conflict | null> {
     const {role} = this.options().seat.actor;
     const payload = admit(commandNamed(name), role, input) as Payload;
-    const {current, ...based} = await basedOn(this.local, name, payload);
+    const {current, ...based} = await basedOn(
+      this.local.records,
+      name,
+      payload,
+      seen,
+    );
     return conflictOf(based, current);
   }
 

@@ -11,7 +11,7 @@ import type {LocalDatabase} from '../database/local-database';
 import type {Statement} from '../platform';
 import type {PendingChange} from './pending-change';
 import {queueStatements, readQueue} from './queue-table';
-import {keepReplacedVersions} from './replaced-versions';
+
 import {replay, type ReplayOptions} from './replay';
 import {keepShadows, readShadows} from './shadows';
 
@@ -50,8 +50,7 @@ export async function rebase(
   local: LocalDatabase,
   {arrived = [], wipe = false, editQueue, statements = [], ...options}: Rebase,
 ): Promise<void> {
-  const view = new WorkingSet(wipe ? NO_RECORDS : local.records);
-  const server = new WorkingSet(view);
+  const server = new WorkingSet(wipe ? NO_RECORDS : local.records);
   const shadows = await readShadows(local);
   await lay(server, [...(wipe ? [] : shadows), ...arrived]);
 
@@ -72,7 +71,7 @@ export async function rebase(
       plain('delete from shadows'),
       ...keepShadows(overlay),
       ...queueEdits,
-      ...(await keepReplacedVersions(view, changes)),
+
       ...statements,
     ],
   });

@@ -1,10 +1,12 @@
 import {Refusal, TOKEN_STORAGE_HEADER, type SignedIn} from '@erp/domain';
+import {noop} from 'es-toolkit';
 import type {ApiReply, Method} from '../api/api';
 import {callServer, readJson, type CallOptions} from '../api/call';
 import {Failure, isFailure} from '../failure';
 import type {Platform} from '../platform';
 
 const TOKENS_KEY = 'tokens';
+const UNREVOKED_KEY = 'unrevoked';
 
 type Tokens = Partial<Pick<SignedIn, 'accessToken' | 'refreshToken'>>;
 
@@ -30,6 +32,32 @@ export async function callAuth<Answer = SignedIn>(
   );
 }
 
+/** Ends a sign-in on the server. Offline, that is owed until `revokeOwed` gets through. */
+export async function revoke(
+  platform: Platform,
+  server: string,
+  refreshToken: string | undefined,
+): Promise<void> {
+  const owed = JSON.stringify({server, refreshToken});
+  await platform.keystore.set(UNREVOKED_KEY, owed);
+  await revokeOwed(platform);
+}
+
+/** Until this has run, a browser's cookie still opens the last user's account. */
+export function revokeOwed(platform: Platform): Promise<void> {
+  return platform.tabs.lock('revoke', async () => {
+    const owed = await platform.keystore.get(UNREVOKED_KEY);
+    if (owed) {
+      const {server, refreshToken} = JSON.parse(owed) as Tokens & {
+        server: string;
+      };
+      await callAuth(platform, server, 'logout', {refreshToken})
+        .then(() => platform.keystore.remove(UNREVOKED_KEY))
+        .catch(noop);
+    }
+  });
+}
+
 /** One user's tokens for one server. */
 export class Credentials {
   private tokens: Tokens = {};
@@ -52,6 +80,9 @@ export class Credentials {
     this.tokens = {accessToken, refreshToken};
     if (this.platform.keystore.keepsSecrets) {
       await this.platform.keystore.set(TOKENS_KEY, JSON.stringify(this.tokens));
+    } else {
+      // The cookie that was to be revoked has just been replaced.
+      await this.platform.keystore.remove(UNREVOKED_KEY);
     }
   }
 

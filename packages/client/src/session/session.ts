@@ -15,7 +15,7 @@ import {inLanguage} from '../failure';
 import {Observable} from '../observable';
 import type {Platform} from '../platform';
 import {WorkspaceStore} from '../workspace-store';
-import {callAuth, Credentials} from './credentials';
+import {callAuth, Credentials, revoke, revokeOwed} from './credentials';
 import {databaseName, unsentIn} from './device-files';
 import {serverAddressOf} from './server-address';
 
@@ -57,7 +57,7 @@ const SIGNED_OUT = {
 export class Session {
   readonly state: Observable<SessionState>;
   private credentials: Credentials | null = null;
-  private stopListening = noop;
+  private stops: Array<() => void> = [];
 
   constructor(private readonly platform: Platform) {
     const server = platform.fixedServer ?? '';
@@ -66,16 +66,24 @@ export class Session {
 
   /** Picks up where the device left off, without waiting for the network. */
   async start(): Promise<void> {
-    this.stopListening = this.platform.tabs.listen(USER_TOPIC, userId => {
-      if (userId !== (this.state.get().user?.id ?? null)) {
-        void this.leave(SIGNED_OUT).then(() => this.recall());
-      }
-    });
+    const {platform} = this;
+    this.stops = [
+      platform.tabs.listen(USER_TOPIC, userId => {
+        if (userId !== (this.state.get().user?.id ?? null)) {
+          void this.leave(SIGNED_OUT).then(() => this.recall());
+        }
+      }),
+      platform.network.watch(isConnected => {
+        if (isConnected) {
+          void revokeOwed(platform);
+        }
+      }),
+    ];
     await this.recall();
   }
 
   async stop(): Promise<void> {
-    this.stopListening();
+    this.stops.forEach(stop => stop());
     await this.state.get().store?.close();
   }
 
@@ -132,7 +140,7 @@ export class Session {
     await Promise.all([
       this.leave(SIGNED_OUT).then(() => this.erase(names)),
       this.remember(),
-      callAuth(this.platform, server, 'logout', {refreshToken}).catch(noop),
+      revoke(this.platform, server, refreshToken),
     ]);
   };
 
@@ -198,6 +206,9 @@ export class Session {
 
   private async signIn(route: string, input: object): Promise<void> {
     const {server, expired} = this.state.get();
+    if (!this.platform.keystore.keepsSecrets) {
+      await revokeOwed(this.platform);
+    }
     const answer: SignedIn = await callAuth(
       this.platform,
       server,

@@ -41,7 +41,7 @@ export class Device {
     return this.store.syncer.state.get();
   }
 
-  run: WorkspaceStore['run'] = (name, input) => this.store.run(name, input);
+  run: WorkspaceStore['run'] = (...args) => this.store.run(...args);
 
   sync() {
     return this.store.syncer.catchUp();

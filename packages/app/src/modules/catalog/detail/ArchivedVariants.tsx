@@ -44,7 +44,11 @@ export function RestoreVariantSheet({
 
   async function restore(): Promise<void> {
     try {
-      await run('updateProduct', variantEdit(product, variant.id, {options}));
+      await run(
+        'updateProduct',
+        variantEdit(product, variant.id, {options}),
+        product,
+      );
       onClose();
     } catch (error) {
       const {message, fields = {}} = describeFailure(error);

@@ -104,15 +104,19 @@ export function SavingFrame({
     if (product && !(await isAgreed())) return;
     const fields = {...typed, sku: productSku};
     const {id} = product
-      ? await run('updateProduct', {
-          ...pickBy(
-            fields,
-            (value, name) => !isEqual(value, product[name as 'name']),
-          ),
-          ...(store.state.edited && draftInput(draft)),
-          id: product.id,
-          baseVersion: product.version,
-        })
+      ? await run(
+          'updateProduct',
+          {
+            ...pickBy(
+              fields,
+              (value, name) => !isEqual(value, product[name as 'name']),
+            ),
+            ...(store.state.edited && draftInput(draft)),
+            id: product.id,
+            baseVersion: product.version,
+          },
+          product,
+        )
       : await run('createProduct', {...fields, ...draftInput(draft)});
     guard.release();
     showToast({tone: 'success', message: t('common:saved')});

@@ -43,7 +43,11 @@ function AttachCode({code, onClose}: UnknownCodeProps): ReactElement {
     {id}: Variant,
   ): Promise<void> {
     try {
-      await run('updateProduct', variantEdit(product, id, {barcode: code}));
+      await run(
+        'updateProduct',
+        variantEdit(product, id, {barcode: code}),
+        product,
+      );
       onClose();
       showToast({tone: 'success', message: t('scan.attached')});
       navigate('ProductDetail', {id: product.id, variantId: id});

@@ -47,11 +47,15 @@ function ContactForm({
     toInput: inputOf,
     async onSubmit(input) {
       const {id} = await (base
-        ? run('updateContact', {
-            ...input,
-            id: base.id,
-            baseVersion: base.version,
-          })
+        ? run(
+            'updateContact',
+            {
+              ...input,
+              id: base.id,
+              baseVersion: base.version,
+            },
+            base,
+          )
         : run('createContact', input));
       guard.release();
       replace('ContactDetail', {id});

@@ -1,0 +1,136 @@
+import path from 'node:path';
+import {range} from 'es-toolkit';
+import {describe, expect, onTestFinished, test} from 'vitest';
+import {readSettings} from '../../server/src';
+import {writeBackup} from '../../server/src/operations/backup';
+import {restore} from '../../server/src/operations/restore';
+import {TestServer} from '../../server/test/support/test-server';
+import {contactList} from '../src';
+import {
+  Device,
+  deviceOf,
+  eventually,
+  expectSettled,
+  serverForFile,
+  shopOn,
+} from './support';
+
+const server = serverForFile();
+const newContact = {type: 'customer', name: 'Mavi Market'} as const;
+
+describe('in the background', () => {
+  test('one device’s change reaches another without being asked for', async () => {
+    const {api, small, device, draft} = await shopOn(server, {
+      manualSync: false,
+    });
+    const other = await deviceOf(await api.addMember('viewer'), {
+      manualSync: false,
+    });
+    await device.run('confirmOrder', {id: (await draft(3)).id});
+    await eventually(() => other.stockOf(small)).toBe('10 / 3');
+  });
+
+  test('an unreachable server shows as offline, and the queue goes when it is back', async () => {
+    const {api, device} = await shopOn(server, {manualSync: false});
+    device.api.setOffline(true);
+    await device.run('createContact', newContact);
+    await eventually(() => device.state).toMatchObject({
+      isOnline: false,
+      pending: 1,
+    });
+    device.api.setOffline(false);
+    await eventually(() => device.state).toMatchObject({
+      isOnline: true,
+      pending: 0,
+    });
+    expect(await api.list('contacts')).toHaveLength(2);
+  });
+});
+
+describe('the feed', () => {
+  test('a first sync goes in pages, takes changes meanwhile, and resumes after a break', async () => {
+    const api = await server.owner();
+    for (const number of range(20)) await api.addContact({name: `C${number}`});
+    const device = new Device();
+    onTestFinished(() => device.remove());
+    device.api.pageLimit = 5;
+    await device.restart();
+    await device.signIn(api);
+
+    await device.store.syncer.sync();
+    const first = device.state.progress!;
+    const {id} = await device.run('createContact', newContact);
+    await device.store.syncer.sync();
+    expect(device.state.isComplete).toBe(false);
+    expect(device.state.progress).toBeGreaterThan(first);
+    expect(await device.record('contacts', id)).toEqual(
+      expect.objectContaining(newContact),
+    );
+    expect((await api.get(`/contacts/${id}`)).name).toBe(newContact.name);
+
+    await device.restart();
+    await expectSettled(device, api);
+    expect(device.state).toMatchObject({isComplete: true, progress: null});
+    const pulls = device.api.delivered.filter(({url}) =>
+      url.includes('/sync?'),
+    );
+    expect(pulls).toHaveLength(Math.ceil(23 / 5));
+  });
+
+  test('shipping one variant does not bring its whole product again', async () => {
+    const {api, contact, device} = await shopOn(server);
+    const variants = range(300).map(size => ({
+      options: {Size: `${size}`},
+      sku: `B${size}`,
+      stockQty: 5,
+    }));
+    const product = await api.addProduct({sku: 'BIG', variants});
+    await device.sync();
+    const arrived: string[] = [];
+    const request = device.api.request.bind(device.api);
+    device.api.request = async each => {
+      const reply = await request(each);
+      arrived.push(
+        ...JSON.parse(reply.body as string).changes.map(c => c.collection),
+      );
+      return reply;
+    };
+    await api.addOrder(
+      {
+        contactId: contact.id,
+        lines: [{variantId: product.variants[7].id, qty: 1}],
+      },
+      ['confirm', 'ship'],
+    );
+    await device.sync();
+    expect(arrived.sort()).toEqual(['orders', 'variants']);
+  });
+
+  test('after a restore the device fetches afresh, and keeps its queue', async () => {
+    const own = await new TestServer().start();
+    onTestFinished(() => own.remove());
+    const {api, device} = await shopOn(own);
+    const settings = readSettings(own.env);
+    const backup = path.join(settings.dataDir, 'monday.backup');
+    await writeBackup(own.platform.database, settings, backup);
+    await api.addContact({name: 'Lost Market'});
+    await device.sync();
+    await device.run('createContact', newContact);
+
+    await own.running.close();
+    await restore(settings, backup, true);
+    await own.start();
+    await eventually(() => api.get('/health')).toBeDefined();
+    await eventually(() => device.sync()).toBeUndefined();
+    await expectSettled(device, api);
+    const found = await device.store.read(contactList, {
+      search: 'market',
+      limit: 9,
+      offset: 0,
+    });
+    expect(JSON.stringify(found).match(/\w+ Market/g)).toEqual([
+      'Deniz Market',
+      'Mavi Market',
+    ]);
+  });
+});
