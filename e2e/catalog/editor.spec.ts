@@ -68,7 +68,7 @@ test('a shirt in 3 sizes and 4 colours gets its stock on one screen, with no SKU
 }) => {
   await startProduct(app);
   await button(app, 'Add option: Size').click();
-  for (const size of ['S', 'M', 'L']) await button(app, `Add ${size}`).click();
+  for (const size of ['L', 'S', 'M']) await button(app, `Add ${size}`).click();
   await button(app, 'Add option: Colour').click();
   await field(app, 'Add values: Colour').pressSequentially(
     'Siyah, Beyaz, Açık Mavi, Kırmızı\n',

@@ -170,3 +170,20 @@ export function removeValue(
     withOption({...draft, rows: left}, optionKey, () => ({values})),
   );
 }
+
+/** Adds one of a series at its place: XS goes before S, whenever it is tapped. */
+export function addUsualValue(
+  draft: VariantDraft,
+  optionKey: string,
+  name: string,
+  series: string[],
+): VariantDraft {
+  const added = addValues(draft, optionKey, [name]);
+  const values = valuesOf(added, optionKey);
+  const later = series.slice(series.indexOf(name) + 1);
+  const place = values.findIndex(value => later.includes(value.name));
+  const last = values.at(-1);
+  return added === draft || place < 0 || !last
+    ? added
+    : moveValue(added, optionKey, last.key, place - values.length + 1);
+}

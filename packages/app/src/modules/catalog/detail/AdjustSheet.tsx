@@ -19,6 +19,7 @@ import {
   SegmentedControl,
   Sheet,
   showToast,
+  useIsWide,
 } from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useRun} from '../../../data';
@@ -100,6 +101,7 @@ export function AdjustSheet({
   const t = useT('catalog');
   const format = useFormat();
   const run = useRun();
+  const wide = useIsWide();
   const {variant} = item;
   const form = useForm({
     schema: adjustmentForm,
@@ -161,6 +163,7 @@ export function AdjustSheet({
         />
         <DecimalStepper
           label={t(kind === 'count' ? 'adjust.counted' : 'adjust.quantity')}
+          autoFocus={wide}
           placeholder="0"
           value={figure}
           error={error}

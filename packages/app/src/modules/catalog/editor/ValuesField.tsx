@@ -1,5 +1,5 @@
 import {
-  addValues,
+  addUsualValue,
   codeKey,
   newValuesFault,
   splitValues,
@@ -127,7 +127,9 @@ export function ValuesField({
               label={name}
               aria-label={t('options.addValue', {value: name})}
               onPress={() =>
-                store.rearrange(draft => addValues(draft, option.key, [name]))
+                store.rearrange(draft =>
+                  addUsualValue(draft, option.key, name, usual),
+                )
               }
             />
           ))}

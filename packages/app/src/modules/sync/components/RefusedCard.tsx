@@ -38,6 +38,7 @@ export function RefusedCard({
   const {navigate} = useAppNavigation();
   const [sheet, setSheet] = useState<'conflict' | 'fix' | 'discard'>();
   const {id, entity, entityId, refusal} = change;
+  const ownerId = refusal?.productId;
   const exists = !!useRecord(entity, entityId).data;
   const faulty = useQueueQuery(
     ['faulty', id],
@@ -63,6 +64,11 @@ export function RefusedCard({
                 label: t(refusal?.shortages ? 'refused.fix' : 'refused.open'),
                 onPress: () => navigate(detail, {id: entityId}),
               },
+          !!ownerId &&
+            ownerId !== entityId && {
+              label: t('refused.openOwner'),
+              onPress: () => navigate('ProductDetail', {id: ownerId}),
+            },
           refusal?.canOverride && {
             label: t('refused.override'),
             onPress: act(() => outbox.retry(id, {override: true})),

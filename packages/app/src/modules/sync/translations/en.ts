@@ -52,6 +52,7 @@ export const en = {
     compare: 'Compare',
     fix: 'Fix',
     open: 'Open',
+    openOwner: 'Open the product that has it',
     override: 'Override',
     recreate: 'Create again',
     discard: 'Discard',

@@ -54,6 +54,7 @@ export const tr: typeof en = {
     compare: 'Karşılaştır',
     fix: 'Düzelt',
     open: 'Aç',
+    openOwner: 'Kodu kullanan ürünü aç',
     override: 'Yine de uygula',
     recreate: 'Yeniden oluştur',
     discard: 'Sil',
