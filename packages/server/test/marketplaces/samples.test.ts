@@ -74,6 +74,7 @@ describe.runIf(fs.existsSync(FOLDER))('the sample bodies', () => {
       buyer: {
         customerId: '60000002',
         name: 'Murat Denemeci',
+        address: 'Örnek Mahallesi Deneme Sokak No: 3',
         district: 'Bornova',
       },
       lines: [

@@ -1,3 +1,4 @@
+import {chunk, range, uniq} from 'es-toolkit';
 import {expect, test} from 'vitest';
 import {eventually, openShop} from './shop';
 
@@ -130,4 +131,19 @@ test('nothing is sent while sync is off, and switching it on catches up', async 
   await eventually(listed).toEqual([8, 13]);
   await owner.patch(ty.route, {enabled: true});
   await eventually(listed).toEqual([13, 13]);
+});
+
+test('more than 1,000 listings go to Trendyol in several batches', async () => {
+  const {owner, trendyol, connect} = await openShop();
+  const skus = range(1100).map(size => `BIG-${size}`);
+  await owner.addProduct({
+    sku: 'BIG',
+    variants: skus.map(sku => ({options: {Size: sku}, sku, stockQty: 3})),
+  });
+  chunk(skus, 550).forEach(some =>
+    trendyol.sell({lines: some.map(sku => ({sku}))}),
+  );
+  await (await connect(trendyol)).sync();
+  await eventually(() => uniq([...trendyol.stock.values()])).toEqual([2]);
+  expect(pushes(trendyol).map(body => body.items.length)).toEqual([1000, 100]);
 });

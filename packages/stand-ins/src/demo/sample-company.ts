@@ -126,7 +126,7 @@ function product(
 
 const COLOURS = ['Beyaz', 'Antrasit', 'Pudra'];
 
-/** The last three start near their reorder level, so that some stock is always low. */
+/** The last three start at or below their reorder level, so that some stock is low. */
 export const PRODUCTS = [
   product(['Pamuk Havlu', 'HVL', 10, 95, 189], [140, 15], {
     Renk: COLOURS,
@@ -146,7 +146,7 @@ export const PRODUCTS = [
   product(['Seramik Kupa 330 ml', 'KUPA', 20, 70, 165], [180, 24], {
     Renk: ['Krem', 'Zeytin'],
   }),
-  product(['Müslin Bebek Battaniyesi', 'BTN', 10, 180, 365], [12, 10], {
+  product(['Müslin Bebek Battaniyesi', 'BTN', 10, 180, 365], [9, 10], {
     Renk: ['Ekru', 'Mint'],
   }),
   product(['Zeytinyağlı Sabun', 'SBN', 20, 22, 55], [28, 30]),

@@ -66,7 +66,7 @@ const orderSchema = yup.object({
   items: yup.array(lineSchema).required().min(1),
 });
 
-type Body = Record<string, unknown>;
+export type Body = Record<string, unknown>;
 
 /** A package's lines under the names that every other list gives them. */
 export function linesOfPackage(parcel: Body): Body[] {

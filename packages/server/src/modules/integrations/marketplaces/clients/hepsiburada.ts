@@ -1,19 +1,9 @@
 import {MARKETPLACE_NAMES, type CredentialsOf} from '@erp/domain';
-import {
-  chunk,
-  groupBy,
-  isPlainObject,
-  mapAsync,
-  range,
-  uniq,
-  uniqBy,
-} from 'es-toolkit';
+import {chunk, groupBy, mapAsync, uniq, uniqBy} from 'es-toolkit';
 import * as yup from 'yup';
 import {
   DAY_MS,
   HOUR_MS,
-  TURKISH_OFFSET_MS,
-  windowsOf,
   type MarketplaceClient,
   type PullRequest,
   type PushResult,
@@ -21,26 +11,16 @@ import {
   type StockLevel,
 } from './client';
 import {MarketplaceError} from './failures';
-import {
-  instantOf,
-  linesOfPackage,
-  readLines,
-  type Tracking,
-} from './hepsiburada-orders';
+import {HepsiburadaLists, pageSchema, TOGETHER} from './hepsiburada-lists';
+import {readLines, type Body, type Tracking} from './hepsiburada-orders';
 import {Caller, type Patience} from './http';
-import {items, text} from './reading';
+import {text} from './reading';
 
-const PAGE_SIZES = {open: 100, packages: 10, events: 50};
-const TOGETHER = {concurrency: 8};
 const ORDERS_PER_STEP = 48;
 /** Its lists of what has ended go back a month. */
 const HISTORY_MS = 31 * DAY_MS;
 const OVERLAP_MS = 3 * HOUR_MS;
 
-const pageSchema = yup.object({
-  items: items(),
-  totalCount: yup.number().nullable(),
-});
 const uploadSchema = yup.object({id: text(), message: text()});
 const resultSchema = yup.object({
   status: text(),
@@ -55,22 +35,11 @@ const resultSchema = yup.object({
     .nullable(),
 });
 
-type Body = Record<string, unknown>;
-const bodiesIn = (list: unknown[]): Body[] => list.filter(isPlainObject);
-
-/** Any other spelling gets an empty list instead of an error. */
-function filterDate(epochMs: number): string {
-  return new Date(epochMs + TURKISH_OFFSET_MS)
-    .toISOString()
-    .slice(0, 16)
-    .replace('T', ' ');
-}
-
 export class HepsiburadaClient implements MarketplaceClient {
   readonly mostPerPush = 4000;
   private readonly caller: Caller;
   private readonly orders: string;
-  private readonly packages: string;
+  private readonly lists: HepsiburadaLists;
   private readonly listings: string;
 
   constructor(
@@ -81,7 +50,6 @@ export class HepsiburadaClient implements MarketplaceClient {
   ) {
     const merchant = `merchantid/${encodeURIComponent(merchantId)}`;
     this.orders = `${urls.orders}/orders/${merchant}`;
-    this.packages = `${urls.orders}/packages/${merchant}`;
     this.listings = `${urls.listings}/listings/${merchant}`;
     this.caller = new Caller({
       ...patience,
@@ -90,6 +58,11 @@ export class HepsiburadaClient implements MarketplaceClient {
       password: serviceKey,
       userAgent: integratorName,
     });
+    this.lists = new HepsiburadaLists(
+      this.caller,
+      this.orders,
+      `${urls.orders}/packages/${merchant}`,
+    );
   }
 
   async checkCredentials(): Promise<void> {
@@ -111,8 +84,8 @@ export class HepsiburadaClient implements MarketplaceClient {
       until - HISTORY_MS,
     );
     // In this order, since lines only move from the first list to the second.
-    const open = await this.list(this.orders, PAGE_SIZES.open);
-    const packed = await this.packedLines(
+    const open = await this.lists.openLines();
+    const packed = await this.lists.packedLines(
       Math.min(since, until - DAY_MS),
       until,
     );
@@ -124,7 +97,7 @@ export class HepsiburadaClient implements MarketplaceClient {
     );
     const events = request.isFirst
       ? new Map<string, Tracking>()
-      : await this.events(since);
+      : await this.lists.events(since);
     const unshipped = await request.unshipped();
     const isUnchanged = (number: string): boolean => {
       const held = unshipped.get(number);
@@ -217,91 +190,5 @@ export class HepsiburadaClient implements MarketplaceClient {
         ? readLines(number, listed)
         : {label: number, fault: error.wording};
     }
-  }
-
-  /** These lists refuse date filters, so each is read whole. */
-  private async list(url: string, limit: number): Promise<Body[]> {
-    const page = async (
-      offset: number,
-    ): Promise<yup.InferType<typeof pageSchema>> =>
-      (await this.caller.call(url, pageSchema, {query: {offset, limit}})).body;
-    const first = await page(0);
-    const offsets = range(limit, Math.max(limit, first.totalCount ?? 0), limit);
-    const rest = await mapAsync(offsets, page, TOGETHER);
-    return bodiesIn([first, ...rest].flatMap(each => each.items));
-  }
-
-  private async packedLines(since: number, until: number): Promise<Body[]> {
-    // A longer window is cut to a day without a word. The last reaches past now, for a clock that is off.
-    const days = windowsOf(since, until + HOUR_MS, DAY_MS);
-    const parcels = await mapAsync(
-      days,
-      ([from, to]) => this.parcels(from, to),
-      TOGETHER,
-    );
-    return parcels.flat().flatMap(linesOfPackage);
-  }
-
-  private async parcels(from: number, to: number): Promise<Body[]> {
-    const limit = PAGE_SIZES.packages;
-    const found: Body[] = [];
-    for (let offset = 0; ; offset += limit) {
-      const {body, headers} = await this.caller.call(this.packages, items(), {
-        // Only here is it `Offset`; in lower case every page is the first.
-        query: {
-          begindate: filterDate(from),
-          enddate: filterDate(to),
-          Offset: offset,
-          limit,
-        },
-      });
-      const page = bodiesIn(body);
-      if (offset > 0 && page.length > 0 && page[0]?.id === found[0]?.id) {
-        throw this.caller.failure('unreadable', 'Offset');
-      }
-      found.push(...page);
-      if (
-        body.length < limit ||
-        offset + limit >= Number(headers.get('totalcount') ?? Infinity)
-      ) {
-        return found;
-      }
-    }
-  }
-
-  /** The orders that were cancelled, shipped, delivered or brought back since then. */
-  private async events(since: number): Promise<Map<string, Tracking>> {
-    const lists = [
-      [`${this.orders}/cancelled`, 'cancelDate'],
-      [`${this.packages}/shipped`, 'ShippedDate'],
-      [`${this.packages}/delivered`, 'DeliveredDate'],
-      [`${this.packages}/undelivered`, 'UndeliveredDate'],
-    ] as const;
-    const pages = await Promise.all(
-      lists.map(([url]) => this.list(url, PAGE_SIZES.events)),
-    );
-    const events = new Map<string, Tracking>();
-    lists.forEach(([, dateField], index) => {
-      for (const entry of pages[index] ?? []) {
-        const at = instantOf(String(entry[dateField]));
-        const numbers = [
-          entry.orderNumber,
-          entry.OrderNumber,
-          entry.OrderNumbers,
-        ]
-          .flat()
-          .filter(Boolean);
-        for (const number of at && Date.parse(at) < since
-          ? []
-          : numbers.map(String)) {
-          events.set(number, {
-            ...events.get(number),
-            ...(dateField === 'ShippedDate' && {shippedAt: at}),
-            ...(dateField === 'UndeliveredDate' && {undelivered: true}),
-          });
-        }
-      }
-    });
-    return events;
   }
 }

@@ -164,6 +164,10 @@ function buyerOf(sale: Sale): ReportedBuyer {
   const billed = sale.invoiceAddress;
   const account = [sale.customerFirstName, sale.customerLastName];
   const person = billed?.fullName ?? account.filter(Boolean).join(' ');
+  // The full address ends with the district and city, which have fields of their own.
+  const town = ` ${billed?.district} ${billed?.city}`;
+  const full = billed?.fullAddress;
+  const street = full?.endsWith(town) ? full.slice(0, -town.length) : full;
   return {
     customerId: sale.customerId,
     name:
@@ -174,7 +178,7 @@ function buyerOf(sale: Sale): ReportedBuyer {
       (sale.commercial && (billed?.taxNumber ?? sale.taxNumber)) ||
       sale.identityNumber,
     taxOffice: billed?.taxOffice ?? null,
-    address: billed?.fullAddress ?? null,
+    address: street ?? null,
     district: billed?.district ?? null,
     city: billed?.city ?? null,
   };

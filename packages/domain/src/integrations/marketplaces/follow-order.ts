@@ -1,0 +1,158 @@
+// What becomes of an imported order when the marketplace reports on it again.
+import {isEqual, pick, sortBy} from 'es-toolkit';
+import {localMoment, type RuleContext} from '../../core';
+import {
+  cancelOrder,
+  recordStep,
+  type Marketplace,
+  type MarketplaceDetails,
+  type MarketplaceFlag,
+  type MarketplaceState,
+  type OrderLine,
+} from '../../orders';
+import {
+  followDispatch,
+  linesOf,
+  replaceLines,
+  type ImportedOrder,
+} from './order-goods';
+import type {ReportedLine, ReportedOrder, SaleReport} from './reported-order';
+
+const SITES: Record<Marketplace, string> = {
+  marketplaceA: 'https://www.trendyol.com',
+  marketplaceB: 'https://www.hepsiburada.com',
+};
+
+/** An order only moves forward, so a reply with a lower state is an old one. */
+const PROGRESS: Record<MarketplaceState, number> = {
+  unpaid: 0,
+  open: 1,
+  shipped: 2,
+  returned: 3,
+  cancelled: 4,
+  split: 4,
+};
+
+export function isOutdated(
+  report: ReportedOrder,
+  {marketplace}: ImportedOrder,
+): boolean {
+  return (
+    report.changedAt < marketplace.changedAt ||
+    PROGRESS[report.state] < PROGRESS[marketplace.state]
+  );
+}
+
+export function detailsOf(
+  {workspace}: RuleContext,
+  marketplace: Marketplace,
+  report: SaleReport,
+): MarketplaceDetails {
+  const dayOf = (moment: string): string =>
+    localMoment(moment, workspace.timeZone).date;
+  return {
+    ...pick(report, [
+      'orderNumber',
+      'paymentMethod',
+      'carrier',
+      'state',
+      'changedAt',
+    ]),
+    site: SITES[marketplace],
+    paymentDate: dayOf(report.placedAt),
+    dispatchDate:
+      report.state === 'open'
+        ? null
+        : dayOf(report.dispatchedAt ?? report.changedAt),
+    flag: null,
+  };
+}
+
+function sameGoods(held: OrderLine[], reported: ReportedLine[]): boolean {
+  const essence = (lines: Array<OrderLine | ReportedLine>): object[] =>
+    sortBy(
+      lines.map(line => pick(line, ['externalId', 'qty', 'gross', 'vatRate'])),
+      ['externalId'],
+    );
+  return isEqual(essence(held), essence(reported));
+}
+
+export function raiseFlag(
+  context: RuleContext,
+  order: ImportedOrder,
+  flag: MarketplaceFlag,
+): void {
+  const marketplace = {...order.marketplace, flag};
+  recordStep(context, order, 'flagged', {marketplace});
+}
+
+/** Stores what the marketplace now says, which is no edit by anyone. */
+function withDetails(
+  {records}: RuleContext,
+  order: ImportedOrder,
+  details: Partial<MarketplaceDetails>,
+): ImportedOrder {
+  const marketplace = {...order.marketplace, ...details};
+  return isEqual(marketplace, order.marketplace)
+    ? order
+    : (records.put('orders', {...order, marketplace}) as ImportedOrder);
+}
+
+export async function followEnd(
+  context: RuleContext,
+  held: ImportedOrder,
+  state: 'cancelled' | 'split',
+): Promise<void> {
+  if (PROGRESS[held.marketplace.state] === PROGRESS[state]) {
+    return;
+  }
+  const order = withDetails(context, held, {state});
+  if (order.status === 'confirmed') {
+    await cancelOrder.run(context, {id: order.id});
+  } else if (order.status !== 'cancelled') {
+    raiseFlag(context, order, state);
+  }
+}
+
+export async function followSale(
+  context: RuleContext,
+  held: ImportedOrder,
+  report: SaleReport,
+): Promise<void> {
+  const was = held.marketplace;
+  const sent = detailsOf(context, held.channel, report);
+  let order = withDetails(context, held, {
+    ...sent,
+    carrier: sent.carrier ?? was.carrier,
+    dispatchDate: was.dispatchDate ?? sent.dispatchDate,
+    flag: was.flag,
+  });
+  const moved = report.state !== was.state;
+  if (order.status === 'cancelled') {
+    if (moved && report.state === 'shipped') {
+      raiseFlag(context, order, 'shipped');
+    }
+    return;
+  }
+  const differs = !sameGoods(order.lines, report.lines);
+  const canFollow = order.status === 'confirmed';
+  if (differs && canFollow) {
+    const lines = await linesOf(
+      context,
+      order.channel,
+      report.lines,
+      order.lines,
+    );
+    order = await replaceLines(context, order, lines, 'edited');
+  }
+  order = await followDispatch(context, order);
+  if (moved && report.state === 'returned') {
+    raiseFlag(context, order, 'returned');
+  } else if (
+    differs &&
+    !canFollow &&
+    !order.timeline.some(event => event.type === 'flagged')
+  ) {
+    raiseFlag(context, order, 'changed');
+  }
+}
