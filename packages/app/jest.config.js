@@ -4,6 +4,7 @@ const shipsEsModules = [
   'standard-navigation',
   'gifted-charts-core',
   'expo',
+  'uuid',
 ];
 
 module.exports = {

@@ -42,12 +42,12 @@ const PASSING: FailureCode[] = [
 /** A "no" from the device's rules, the server or the network, ready to show. */
 export class Failure extends Error {
   readonly code: FailureCode;
-  declare readonly fields?: Record<string, string>;
-  declare readonly current?: unknown;
-  declare readonly shortages?: Shortage[];
-  declare readonly canOverride?: boolean;
-  declare readonly productId?: string;
-  declare readonly openAmount?: string;
+  readonly fields?: Record<string, string>;
+  readonly current?: unknown;
+  readonly shortages?: Shortage[];
+  readonly canOverride?: boolean;
+  readonly productId?: string;
+  readonly openAmount?: string;
 
   /** `body` also holds what a route adds, such as an import's `errors`. */
   constructor(readonly body: FailureBody) {

@@ -3,8 +3,9 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {Platform, View, type ViewStyle} from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -49,22 +50,31 @@ function TabBar({
   );
 }
 
-/** The tab bar already keeps clear of the home bar, so the screens above it need not. */
-function AboveTabBar({children}: {children: ReactNode}): ReactElement {
+// A browser stacks the tabs, where the keyboard would reach the covered ones. Unlike `display`, this keeps their layout.
+const covered = Platform.select({web: {visibility: 'hidden'} as ViewStyle});
+
+function TabScene({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  const isOpen = useIsFocused();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  // The tab bar already keeps clear of the home bar, so the screens above it need not.
   const left = useMemo(
     () => (wide ? insets : {...insets, bottom: 0}),
     [insets, wide],
   );
-  return <SafeAreaInsetsContext value={left}>{children}</SafeAreaInsetsContext>;
+  return (
+    <View style={[styles.scene, !isOpen && covered]}>
+      <SafeAreaInsetsContext value={left}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
 }
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
 const renderScreen = ({children}: {children: ReactNode}): ReactElement => (
-  <AboveTabBar>{children}</AboveTabBar>
+  <TabScene>{children}</TabScene>
 );
 
 export function Tabs(): ReactElement {
@@ -85,6 +95,7 @@ export function Tabs(): ReactElement {
 }
 
 const useStyles = makeStyles(palette => ({
+  scene: {flex: 1},
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,

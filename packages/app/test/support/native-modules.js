@@ -72,3 +72,8 @@ jest.mock('expo-sqlite/kv-store', () => {
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
+
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: jest.fn(),
+  deleteDatabaseAsync: jest.fn(),
+}));
