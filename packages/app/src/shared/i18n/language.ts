@@ -1,6 +1,7 @@
 import {LANGUAGES, type Language} from '@erp/domain';
 import {createInstance} from 'i18next';
 import {initReactI18next, useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
 import {findBestLanguageTag} from 'react-native-localize';
 import {definePreference} from '../preference';
 import {en, tr} from './common';
@@ -21,7 +22,7 @@ export const languagePreference = definePreference('language', [
 ]);
 
 export function deviceLanguage(): Language {
-  return findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
+  return findBestLanguageTag(LANGUAGES)?.languageTag === 'tr' ? 'tr' : 'en';
 }
 
 export function currentLanguage(): Language {
@@ -42,7 +43,14 @@ void i18n.use(initReactI18next).init({
   react: {useSuspense: false},
 });
 
-languagePreference.subscribe(() => void i18n.changeLanguage(currentLanguage()));
+function followLanguage(): void {
+  if (i18n.language !== currentLanguage())
+    void i18n.changeLanguage(currentLanguage());
+}
+
+languagePreference.subscribe(followLanguage);
+// Android keeps the app running while the device's language is changed.
+AppState.addEventListener('change', followLanguage);
 
 export function addTranslations(
   namespace: Namespace,
