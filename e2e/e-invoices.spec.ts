@@ -63,8 +63,7 @@ test('acceptance check 8: without a tax number, Send as e-invoice is disabled an
   await button(page, 'Edit the customer').click();
   await field(page, /^Tax.* number/).fill(PERSON.taxNumber);
   await button(page, 'Save').click();
-  await page.getByRole('button', {name: /INV-/}).click();
-  await expect(send.last()).toBeEnabled();
+  await expect(send).toBeEnabled();
 });
 
 test('an owner fills in the profile and follows an e-Fatura to accepted, then shares its PDF', async ({
@@ -91,7 +90,7 @@ test('an owner fills in the profile and follows an e-Fatura to accepted, then sh
   };
   for (const [label, value] of Object.entries(typed))
     await field(page, label).fill(value);
-  await button(page, 'Save').click();
+  await field(page, /^Internet sales series/).press('Enter');
   await expect(
     page.getByText('Must differ from the e-Fatura series'),
   ).toBeVisible();

@@ -13,6 +13,8 @@ type Channel = HeldDocument['channel'];
 export type EInvoiceFault =
   /** Refuses in the provider's error shape, or without a `code` as a proxy would. */
   | {status: number; code?: number; description?: string}
+  /** Answers with this JSON in place of doing the work. */
+  | {body: object}
   /** Does the work, then drops the connection. */
   | 'loseReply'
   /** Does the work, and never answers. */
@@ -143,6 +145,9 @@ export class EInvoiceStandIn {
     }
     const {fault} = switched;
     if (typeof fault === 'object') {
+      if ('body' in fault) {
+        return fault.body;
+      }
       if (fault.code === undefined) {
         return reply
           .status(fault.status)

@@ -13,7 +13,12 @@ declare module '../../shell/module' {
   interface Routes {
     Contacts: {type?: 'customer' | 'supplier'; filter?: 'archived'};
     ContactDetail: {id: string};
-    ContactForm: {id?: string; type?: 'customer' | 'supplier' | 'both'};
+    /** `after: 'back'` returns to the screen that asked for the edit. */
+    ContactForm: {
+      id?: string;
+      after?: 'back';
+      type?: 'customer' | 'supplier' | 'both';
+    };
   }
 }
 

@@ -32,13 +32,15 @@ import {
 function ContactForm({
   contact,
   initialValues,
+  returns,
 }: {
   contact?: Contact;
   initialValues: ContactValues;
+  returns?: boolean;
 }): ReactElement {
   const t = useT('contacts');
   const run = useRun();
-  const {replace} = useAppNavigation();
+  const {goBack, replace} = useAppNavigation();
   // The version that the fields were filled from, whatever arrives meanwhile.
   const [base] = useState(contact);
   const form = useForm({
@@ -58,7 +60,8 @@ function ContactForm({
           )
         : run('createContact', input));
       guard.release();
-      replace('ContactDetail', {id});
+      if (returns) goBack();
+      else replace('ContactDetail', {id});
     },
   });
   const guard = useLeaveGuard(form.dirty);
@@ -112,7 +115,11 @@ export function ContactFormScreen({
     return <ContactForm initialValues={valuesOf({type})} />;
   }
   return record.data ? (
-    <ContactForm contact={record.data} initialValues={valuesOf(record.data)} />
+    <ContactForm
+      contact={record.data}
+      initialValues={valuesOf(record.data)}
+      returns={params.after === 'back'}
+    />
   ) : (
     <NoRecord record={record} missing={t('missing')} />
   );

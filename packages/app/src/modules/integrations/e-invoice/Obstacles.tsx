@@ -20,7 +20,7 @@ export function Obstacles({
   const {navigate} = useAppNavigation();
   const {may} = useWorkspace();
   const open = {
-    contact: () => navigate('ContactForm', {id: contactId}),
+    contact: () => navigate('ContactForm', {id: contactId, after: 'back'}),
     profile: () => navigate('EInvoiceProfile'),
     workspace: () => navigate('WorkspaceDetails'),
   };

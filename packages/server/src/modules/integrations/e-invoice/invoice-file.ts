@@ -21,6 +21,7 @@ export class InvoiceFile {
   constructor(
     private readonly platform: Platform,
     private readonly ref: InvoiceRef,
+    private readonly stopping?: AbortSignal,
   ) {}
 
   now(): number {
@@ -71,7 +72,9 @@ export class InvoiceFile {
     if (!apiKey) {
       throw new GatewayError('unauthorised');
     }
-    return nilveraGateway(settings.eInvoiceUrl, apiKey);
+    return nilveraGateway(settings.eInvoiceUrl, apiKey, {
+      stopping: this.stopping,
+    });
   }
 
   /** The buyer's e-Fatura mailbox; null if the buyer gets an e-Arşiv invoice. */

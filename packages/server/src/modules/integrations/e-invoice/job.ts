@@ -34,8 +34,9 @@ async function takeStep(
 /** One job for each invoice. It does what the stored state calls for, so repeating it is harmless. */
 export function eInvoiceJob(platform: Platform): JobHandler<Payload> {
   return {
-    async run({attempt, ...ref}) {
-      const afterMs = await takeStep(new InvoiceFile(platform, ref), attempt);
+    async run({attempt, ...ref}, stopping) {
+      const file = new InvoiceFile(platform, ref, stopping);
+      const afterMs = await takeStep(file, attempt);
       return afterMs === undefined
         ? undefined
         : {afterMs, payload: {...ref, attempt: attempt + 1}};

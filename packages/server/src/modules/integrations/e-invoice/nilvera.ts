@@ -145,13 +145,21 @@ function archiveState(reply: Reply): DocumentState {
 export function nilveraGateway(
   baseUrl: string,
   apiKey: string,
-  timeoutMs = TIMEOUT_MS,
+  {
+    stopping,
+    timeoutMs = TIMEOUT_MS,
+  }: {stopping?: AbortSignal; timeoutMs?: number} = {},
 ): EInvoiceGateway {
   async function call(
     method: string,
     path: string,
     body?: FormData,
   ): Promise<Reply> {
+    stopping?.throwIfAborted();
+    const limit = new AbortController();
+    const abort = (): void => limit.abort();
+    const timer = setTimeout(abort, timeoutMs);
+    stopping?.addEventListener('abort', abort);
     try {
       const response = await fetch(baseUrl.replace(/\/+$/, '') + path, {
         method,
@@ -161,7 +169,7 @@ export function nilveraGateway(
           authorization: `Bearer ${apiKey}`,
         },
         redirect: 'manual',
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: limit.signal,
       });
       // Members read the provider's messages, so one that echoes the key must not show it.
       const text = await response.text();
@@ -169,7 +177,12 @@ export function nilveraGateway(
       const [, json] = attempt((): unknown => JSON.parse(shown));
       return {status: response.status, body: json ?? undefined};
     } catch (cause) {
+      // A server that is stopping has not failed to send: its job goes on after the restart.
+      stopping?.throwIfAborted();
       throw new GatewayError('unreachable', '', {cause});
+    } finally {
+      clearTimeout(timer);
+      stopping?.removeEventListener('abort', abort);
     }
   }
 
