@@ -10,6 +10,8 @@ async function bundleServer() {
     absWorkingDir: root,
     entryPoints: {
       cli: 'packages/server/src/cli.ts',
+      'sheet-worker':
+        'packages/server/src/modules/catalog/sheet/sheet-worker.ts',
       'pdf-worker': 'packages/server/src/modules/documents/pdf-worker.ts',
     },
     outdir: 'dist/server',

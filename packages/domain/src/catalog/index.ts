@@ -7,3 +7,4 @@ export * from './stock-figures';
 export * from './unique-codes';
 export * from './variant-edits';
 export * from './variant-set';
+export * from './sheet';

@@ -17,6 +17,7 @@ export const REFUSAL_STATUS = {
   INSUFFICIENT_STOCK: 422,
   OVERPAYMENT: 422,
   LAST_OWNER: 422,
+  WRONG_ENCODING: 422,
   MARKETPLACE_UNAVAILABLE: 422,
   IDEMPOTENCY_KEY_REUSED: 422,
   TOO_MANY_REQUESTS: 429,
@@ -38,6 +39,8 @@ export interface RefusalFacts {
   canOverride?: boolean;
   /** SKU_TAKEN, BARCODE_TAKEN: the product that has the code. */
   productId?: string;
+  /** A refused import: its bad rows. */
+  errors?: Array<{row: number; message: string}>;
   /** OVERPAYMENT: what may still be paid. */
   openAmount?: string;
 }

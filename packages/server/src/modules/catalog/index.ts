@@ -7,16 +7,25 @@ import {
 import {commandRoute, getRoute, type ModuleFactory} from '../../platform';
 import {movementListRoute} from './movement-list';
 import {productReadRoutes} from './product-feed';
+import {exportRoute} from './sheet/export-route';
+import {importRoute} from './sheet/import-route';
+import {SheetFiles} from './sheet/sheet-files';
 
-export const catalog: ModuleFactory = platform => ({
-  name: 'catalog',
-  routes: [
-    ...productReadRoutes(platform),
-    commandRoute(createProduct),
-    commandRoute(updateProduct),
-    commandRoute(deleteProduct),
-    movementListRoute(platform),
-    getRoute('/stock-movements', 'movements'),
-    commandRoute(adjustStock),
-  ],
-});
+export const catalog: ModuleFactory = platform => {
+  const files = new SheetFiles();
+  return {
+    name: 'catalog',
+    routes: [
+      ...productReadRoutes(platform),
+      commandRoute(createProduct),
+      commandRoute(updateProduct),
+      commandRoute(deleteProduct),
+      movementListRoute(platform),
+      getRoute('/stock-movements', 'movements'),
+      commandRoute(adjustStock),
+      importRoute(platform, files),
+      exportRoute(platform, files),
+    ],
+    attach: api => api.addHook('onClose', () => files.close()),
+  };
+};

@@ -1,0 +1,119 @@
+import {
+  fieldMessages,
+  readNumber,
+  searchKey,
+  toQuantity,
+  type Decimal,
+  type DecimalMark,
+  type Wording,
+} from '../../core';
+import {UNITS, type Unit} from '../product';
+import {cellText, type SheetCell} from './columns';
+
+/** What a cell says, or why it cannot be read. */
+export type Reading = string | Wording;
+
+export const AMBIGUOUS_NUMBER: Wording = {
+  en: "Could be thousands or decimals, and the column's other values do not tell. Choose the decimal mark",
+  tr: 'Binlik de ondalık da olabilir; sütundaki diğer değerlerden anlaşılmıyor. Ondalık ayırıcıyı seçin',
+};
+
+const CURRENCY =
+  /^([₺$€£]|[a-z]{2,3}(?![a-z]))|([₺$€£]|(?<![a-z])[a-z]{2,3})$/i;
+const CURRENCY_CODES: Record<string, string> = {
+  '₺': 'TRY',
+  TL: 'TRY',
+  $: 'USD',
+  '€': 'EUR',
+  '£': 'GBP',
+};
+const SPACED_THOUSANDS = /(?<=\d)[\s'’](?=\d{3}(\D|$))/g;
+const LONGEST_NUMBER = 50;
+/** All that a spreadsheet shows; a formula's result has noise beyond. */
+const SHEET_DIGITS = 15;
+
+function withoutSigns(text: string, currency: string): string {
+  return text
+    .slice(0, LONGEST_NUMBER)
+    .replace(CURRENCY, sign => {
+      const code = sign.toUpperCase();
+      return (CURRENCY_CODES[code] ?? code) === currency ? '' : sign;
+    })
+    .replace(SPACED_THOUSANDS, '');
+}
+
+/** Reads a column of numbers by the decimal mark that its own values show. */
+export function numberReader(
+  column: Array<SheetCell | undefined>,
+  options: {currency: string; decimalMark?: DecimalMark; isPercent: boolean},
+): (cell: string | number) => Reading {
+  const readings = (text: string): Array<Decimal | null> => {
+    const bare = options.isPercent
+      ? text.replace(/^%|%$/, '')
+      : withoutSigns(text.trim(), options.currency);
+    return [readNumber(bare, '.'), readNumber(bare, ',')];
+  };
+  const shown = new Set<DecimalMark>();
+  for (const cell of column) {
+    const [dot, comma] = typeof cell === 'string' ? readings(cell.trim()) : [];
+    if (Boolean(dot) !== Boolean(comma)) {
+      shown.add(dot ? '.' : ',');
+    }
+  }
+  const mark = shown.size === 1 ? [...shown][0] : options.decimalMark;
+
+  return cell => {
+    if (typeof cell === 'number') {
+      // A cell shown as 20% holds 0.2.
+      const value = options.isPercent && cell < 1 ? cell * 100 : cell;
+      return toQuantity(value.toPrecision(SHEET_DIGITS));
+    }
+    const [dot, comma] = readings(cell.trim());
+    if (dot && comma && dot !== comma && !mark) {
+      return AMBIGUOUS_NUMBER;
+    }
+    const value = mark === ',' ? (comma ?? dot) : (dot ?? comma);
+    if (options.isPercent && value?.startsWith('0.') && !cell.includes('%')) {
+      return {
+        en: 'Write 20 or 20% for twenty percent',
+        tr: 'Yüzde yirmi için 20 ya da %20 yazın',
+      };
+    }
+    return value ?? fieldMessages.notNumber;
+  };
+}
+
+const UNIT_WORDS: Record<Unit, RegExp> = {
+  piece: /^(pieces?|pcs?|each|ea|unit|adet|adt?|tane)$/,
+  kg: /^(kg|kilo|kilograms?)$/,
+  m: /^(m|mt|metres?|meters?)$/,
+  box: /^(box|boxes|kutu|koli)$/,
+};
+
+export const UNIT_NAMES: Record<Unit, Wording> = {
+  piece: {en: 'piece', tr: 'adet'},
+  kg: {en: 'kg', tr: 'kg'},
+  m: {en: 'm', tr: 'm'},
+  box: {en: 'box', tr: 'kutu'},
+};
+
+export function readUnit(cell: SheetCell): Reading {
+  const word = searchKey(cellText(cell)).replace(/\.$/, '');
+  return (
+    UNITS.find(unit => UNIT_WORDS[unit].test(word)) ?? {
+      en: 'Must be piece, kg, m or box',
+      tr: 'Adet, kg, m ya da kutu olmalı',
+    }
+  );
+}
+
+/** A code that a spreadsheet saved as 8.69E+12 has lost its digits for good. */
+export function readCode(cell: SheetCell): Reading {
+  const code = cellText(cell);
+  return /^\d([.,]\d+)?e\+\d+$/i.test(code)
+    ? {
+        en: 'The spreadsheet has shortened this code. Format the column as text and enter it again',
+        tr: 'Hesap tablosu bu kodu kısaltmış. Sütunu metin olarak biçimlendirip yeniden girin',
+      }
+    : code;
+}

@@ -1,0 +1,96 @@
+import {range} from 'es-toolkit';
+import type {Decimal, Language} from '../../core';
+import {MOST_OPTIONS, type ProductWithVariants} from '../product';
+import {UNIT_NAMES} from './cells';
+import {FIELD_NAMES} from './columns';
+
+export type ExportCell = string | {figure: Decimal} | null;
+
+const figure = (value: Decimal | number | null): ExportCell =>
+  value === null ? null : {figure: String(value)};
+
+/** The import matches every one of these headers. */
+export function exportHeader(language: Language): string[] {
+  const named = (...fields: Array<keyof typeof FIELD_NAMES>): string[] =>
+    fields.map(name => FIELD_NAMES[name][language]);
+  const options = range(1, MOST_OPTIONS + 1).flatMap(
+    nth =>
+      ({
+        en: [`Option ${nth} name`, `Option ${nth} value`],
+        tr: [`Seçenek ${nth} Adı`, `Seçenek ${nth} Değeri`],
+      })[language],
+  );
+  return [
+    ...named('name', 'productSku', 'sku', 'barcode'),
+    ...options,
+    ...named(
+      'unit',
+      'vatRate',
+      'purchasePrice',
+      'salePrice',
+      'variantPrice',
+      'stockQty',
+      'reorderLevel',
+    ),
+  ];
+}
+
+/** A row for each live variant. */
+export function exportRows(
+  product: ProductWithVariants,
+  language: Language,
+): ExportCell[][] {
+  const {vatRate} = product;
+  return product.variants
+    .filter(variant => !variant.archived)
+    .map(variant => {
+      const values = new Map(Object.entries(variant.options));
+      return [
+        product.name,
+        product.sku,
+        variant.sku,
+        variant.barcode,
+        ...range(MOST_OPTIONS).flatMap(nth => {
+          const name = product.options[nth]?.name ?? '';
+          return values.has(name)
+            ? [name, values.get(name) ?? null]
+            : [null, null];
+        }),
+        UNIT_NAMES[product.unit][language],
+        // Bare, a rate below 1 would be taken for a fraction.
+        vatRate > 0 && vatRate < 1 ? `${vatRate}%` : figure(vatRate),
+        figure(product.purchasePrice),
+        figure(product.salePrice),
+        figure(variant.salePrice),
+        figure(variant.stockQty),
+        figure(product.reorderLevel),
+      ];
+    });
+}
+
+/** Rows that show how to fill the template in: a shirt in two sizes, and a mug. */
+export function templateRows(language: Language): ExportCell[][] {
+  const [shirt, size, mug] = {
+    en: ['Example shirt', 'Size', 'Example mug'],
+    tr: ['Örnek gömlek', 'Beden', 'Örnek kupa'],
+  }[language] as [string, string, string];
+  const row = (
+    name: string,
+    sku: string,
+    value: string,
+    price: Decimal,
+  ): ExportCell[] => [
+    name,
+    sku,
+    value ? `${sku}-${value}` : sku,
+    null,
+    ...[value && size, value, '', '', '', ''],
+    UNIT_NAMES.piece[language],
+    ...[20, null, price, null, 10, 2].map(figure),
+  ];
+  return [
+    row(shirt, 'GM', 'S', '499.90'),
+    row(shirt, 'GM', 'M', '499.90'),
+    row(mug, 'KP', '', '120.00'),
+  ];
+}

@@ -1,0 +1,97 @@
+import {
+  DECIMAL_MARK,
+  findHeader,
+  HEADER_WITHIN_ROWS,
+  Refusal,
+  type ExportCell,
+  type Language,
+  type SheetRow,
+} from '@erp/domain';
+import {CsvError, parse, type Options} from 'csv-parse/sync';
+import {stringify} from 'csv-stringify/sync';
+import {maxBy} from 'es-toolkit';
+
+const SEPARATORS = [',', ';', '\t'];
+
+/**
+ * Text that a spreadsheet would run as a formula gets an apostrophe in front,
+ * and so does text whose own apostrophe the import would take for that guard.
+ * Shopify guards its barcodes' zeros the same way.
+ */
+const NEEDS_GUARD = /^('*[=+\-@\t\r]|'+\d)/;
+const GUARD = /^'(?='*[=+\-@\t\r\d])/;
+
+function decode(file: Uint8Array, encoding: string): string {
+  try {
+    return new TextDecoder(encoding, {fatal: true}).decode(file);
+  } catch {
+    const name = encoding.toUpperCase();
+    throw new Refusal('WRONG_ENCODING', {
+      en: `The file is not ${name} text. Save it as "CSV UTF-8" or XLSX, or choose its encoding, such as Windows Turkish (windows-1254)`,
+      tr: `Dosya ${name} metni değil. "CSV UTF-8" ya da XLSX olarak kaydedin veya kodlamasını seçin, örneğin Windows Türkçe (windows-1254)`,
+    });
+  }
+}
+
+/** Reads at most `mostRows`, with the separator that gives the best header. */
+export function readCsv(
+  file: Uint8Array,
+  encoding: string,
+  mostRows: number,
+): SheetRow[] {
+  const text = Buffer.from(decode(file, encoding));
+  const read = (options: Options): string[][] =>
+    parse(text, {
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      ...options,
+    });
+  const delimiter = maxBy(SEPARATORS, separator => {
+    const trial = {
+      delimiter: separator,
+      to: HEADER_WITHIN_ROWS,
+      skip_records_with_error: true,
+    };
+    return findHeader(read(trial)).score;
+  });
+  try {
+    return read({delimiter, to: mostRows}).map(cells =>
+      cells.map(cell => cell.replace(GUARD, '')),
+    );
+  } catch (error) {
+    if (!(error instanceof CsvError)) {
+      throw error;
+    }
+    const row = Number(error.records) + 1;
+    throw new Refusal('INVALID', {
+      en: `Row ${row} has a quotation mark that is never closed, or is out of place`,
+      tr: `${row}. satırda kapanmayan ya da yanlış yerde bir tırnak işareti var`,
+    });
+  }
+}
+
+/** As a spreadsheet in that language opens it by a double click. */
+export function writeCsv(rows: ExportCell[][], language: Language): Uint8Array {
+  const text = (cell: ExportCell): string | null =>
+    typeof cell === 'string'
+      ? cell.replace(NEEDS_GUARD, "'$&")
+      : cell &&
+        cell.figure
+          // A fourth decimal keeps 1.250 from reading as thousands.
+          .replace(/\.\d{3}$/, '$&0')
+          .replace('.', DECIMAL_MARK[language]);
+  return Buffer.from(
+    stringify(
+      rows.map(cells => cells.map(text)),
+      {
+        bom: true,
+        delimiter: DECIMAL_MARK[language] === ',' ? ';' : ',',
+        record_delimiter: 'windows',
+        // Opened with another separator, no part of a text may start a cell.
+        quoted_match: /[;\t\r\n]|,\s*[=+\-@]/,
+      },
+    ),
+  );
+}

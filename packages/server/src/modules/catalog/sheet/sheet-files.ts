@@ -1,0 +1,42 @@
+import {Refusal, type ReadSheet} from '@erp/domain';
+import {WorkThread} from '../../../platform';
+import type {ReadTask, SheetAnswer, SheetTask, WriteTask} from './sheet-tasks';
+
+/** Reads and writes catalogue files off the main thread, under a memory cap. */
+export class SheetFiles {
+  private readonly thread = new WorkThread<SheetTask, SheetAnswer>({
+    beside: import.meta.url,
+    name: 'sheet-worker',
+    mostWaiting: 8,
+  });
+
+  read(task: ReadTask): Promise<ReadSheet> {
+    return this.run(task) as Promise<ReadSheet>;
+  }
+
+  async write(task: WriteTask): Promise<Buffer> {
+    return Buffer.from((await this.run(task)) as Uint8Array);
+  }
+
+  close(): Promise<void> {
+    return this.thread.close();
+  }
+
+  private async run(task: SheetTask): Promise<unknown> {
+    const answer = await this.thread
+      .run(task)
+      .catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') {
+          throw error;
+        }
+        throw new Refusal('TOO_LARGE', {
+          en: 'The file has too many cells. Split it, or remove unused rows and columns',
+          tr: 'Dosyada çok fazla hücre var. Dosyayı bölün ya da kullanılmayan satır ve sütunları silin',
+        });
+      });
+    if ('code' in answer) {
+      throw new Refusal(answer.code, answer.wording);
+    }
+    return answer.result;
+  }
+}
