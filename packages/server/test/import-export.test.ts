@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import {once} from 'es-toolkit';
 import {strToU8, zipSync} from 'fflate';
 import {describe, expect, test} from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
@@ -9,7 +10,11 @@ const server = serverForFile();
 async function upload(user: ApiUser, file: string | Uint8Array, query = '') {
   const reply = await fetch(`${server.url}/api/imports/products?${query}`, {
     method: 'POST',
-    headers: {authorization: `Bearer ${user.accessToken}`, 'x-workspace-id': user.workspace.id, 'content-type': 'text/csv'},
+    headers: {
+      authorization: `Bearer ${user.accessToken}`,
+      'x-workspace-id': user.workspace.id,
+      'content-type': 'text/csv',
+    },
     body: file,
   });
   return {status: reply.status, ...(await reply.json())};
@@ -20,19 +25,33 @@ async function catalogue(user: ApiUser) {
   return (await user.list('products'))
     .flatMap(product =>
       product.variants.map(variant =>
-        [product.sku, product.name, variant.sku, Object.values(variant.options), variant.salePrice ?? product.salePrice, variant.stockQty].join(' | '),
+        [
+          product.sku,
+          product.name,
+          variant.sku,
+          Object.values(variant.options),
+          variant.salePrice ?? product.salePrice,
+          variant.stockQty,
+        ].join(' | '),
       ),
     )
     .sort();
 }
 
 const sumOf = (lines: string[], column: number) =>
-  lines.reduce((total, line) => total + Number(line.split(' | ').at(column)), 0);
+  lines.reduce(
+    (total, line) => total + Number(line.split(' | ').at(column)),
+    0,
+  );
 
 describe('field case 17: comma prices', () => {
-  const text = 'SKU;Ürün Adı;Satış Fiyatı;Stok\n00125;Şeker Kasesi;1.249,90;3\n00126;"Zeytinyağı; 0,5 L";89,5;12\n00127;Çay Kaşığı;abc;4\n';
+  const text =
+    'SKU;Ürün Adı;Satış Fiyatı;Stok\n00125;Şeker Kasesi;1.249,90;3\n00126;"Zeytinyağı; 0,5 L";89,5;12\n00127;Çay Kaşığı;abc;4\n';
   const turkishBytes = {Ş: 0xde, ş: 0xfe, ı: 0xfd, ğ: 0xf0};
-  const windows = Uint8Array.from(text, letter => turkishBytes[letter] ?? letter.charCodeAt(0));
+  const windows = Uint8Array.from(
+    text,
+    letter => turkishBytes[letter] ?? letter.charCodeAt(0),
+  );
 
   test.each([
     ['UTF-8 with a byte-order mark', `\ufeff${text}`, ''],
@@ -40,10 +59,17 @@ describe('field case 17: comma prices', () => {
   ])('in %s', async (_name, file, query) => {
     const owner = await server.owner();
     const errors = [{row: 4, message: 'Satış Fiyatı "abc": Must be a number'}];
-    expect(await upload(owner, file, query)).toMatchObject({status: 422, errors});
-    expect(await upload(owner, file, `${query}&skipInvalid=true&dryRun=true`)).toMatchObject({created: 2, errors});
+    expect(await upload(owner, file, query)).toMatchObject({
+      status: 422,
+      errors,
+    });
+    expect(
+      await upload(owner, file, `${query}&skipInvalid=true&dryRun=true`),
+    ).toMatchObject({created: 2, errors});
     expect(await catalogue(owner)).toEqual([]);
-    expect(await upload(owner, file, `${query}&skipInvalid=true`)).toMatchObject({created: 2, updated: 0});
+    expect(
+      await upload(owner, file, `${query}&skipInvalid=true`),
+    ).toMatchObject({created: 2, updated: 0});
     expect(await catalogue(owner)).toEqual([
       '00125 | Şeker Kasesi | 00125 |  | 1249.90 | 3',
       '00126 | Zeytinyağı; 0,5 L | 00126 |  | 89.50 | 12',
@@ -51,71 +77,133 @@ describe('field case 17: comma prices', () => {
   });
 
   test('the encoding is never guessed', async () => {
-    expect(await upload(await server.owner(), windows)).toMatchObject({status: 422, message: expect.stringContaining('not UTF-8')});
+    expect(await upload(await server.owner(), windows)).toMatchObject({
+      status: 422,
+      message: expect.stringContaining('not UTF-8'),
+    });
   });
 });
 
 test.each([
   ['woocommerce_sample_products.csv', 17, 22, 0, 693.05],
   ['shopify_jewelery.csv', 20, 23, 20, 980.74],
-])('%s imports with the right counts, and again with no change', async (name, products, variants, units, prices) => {
-  const file = fs.readFileSync(new URL(`../../../../shared/import-samples/${name}`, import.meta.url));
-  const owner = await server.owner();
-  expect(await upload(owner, file)).toMatchObject({created: products, errors: []});
-  const lines = await catalogue(owner);
-  expect([lines.length, sumOf(lines, -1), sumOf(lines, -2).toFixed(2)]).toEqual([variants, units, prices.toFixed(2)]);
-  expect(await upload(owner, file)).toMatchObject({created: 0, updated: 0, unchanged: products});
-});
+])(
+  '%s imports with the right counts, and again with no change',
+  async (name, products, variants, units, prices) => {
+    const file = fs.readFileSync(
+      new URL(`../../../../shared/import-samples/${name}`, import.meta.url),
+    );
+    const owner = await server.owner();
+    expect(await upload(owner, file)).toMatchObject({
+      created: products,
+      errors: [],
+    });
+    const lines = await catalogue(owner);
+    expect([
+      lines.length,
+      sumOf(lines, -1),
+      sumOf(lines, -2).toFixed(2),
+    ]).toEqual([variants, units, prices.toFixed(2)]);
+    expect(await upload(owner, file)).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: products,
+    });
+  },
+);
 
 test.each([
-  ['csv', 'en'], ['csv', 'tr'], ['xlsx', 'en'], ['xlsx', 'tr'],
-])('field case 18: the %s export in %s imports back unchanged', async (format, language) => {
-  const [owner, newcomer] = await Promise.all([server.owner(), server.owner()]);
-  const names = ['Raf, 12" "Meşe"', '=1+1', "'=quoted", '@SUM(A1); -2', 'Toplam', 'İki\nsatır', '<b>&amp;</b>', "'90s"];
-  for (let n = 0; n < 20; n++) {
-    await owner.addProduct({
-      name: names[n] ?? `Ürün ${n}`,
-      sku: `00${n}`,
-      salePrice: '33.61',
-      unit: ['kg', 'box'][n % 2],
-      vatRate: [0.5, 8.5, 0, 20][n % 4],
-      purchasePrice: n % 2 ? '1.125' : null,
-      variants: ['S', 'M', '+1'].map((size, at) => ({
-        options: {Beden: size, Renk: 'Gri'},
-        sku: `-${n}${size}`,
-        barcode: `0${n}0${at}`,
-        salePrice: [null, '33.61', 0][at],
-        stockQty: n === 0 ? '1.125' : 5,
-      })),
-    });
-  }
-  const content = async (user: ApiUser) =>
-    JSON.stringify(
-      (await user.list('products')).sort((a, b) => a.sku.localeCompare(b.sku)),
-      (key, value) => (/^(id|workspaceId|productId|createdAt|updatedAt)$/.test(key) ? undefined : value),
-      1,
+  ['csv', 'en'],
+  ['csv', 'tr'],
+  ['xlsx', 'en'],
+  ['xlsx', 'tr'],
+])(
+  'field case 18: the %s export in %s imports back unchanged',
+  async (format, language) => {
+    const [owner, newcomer] = await Promise.all([
+      server.owner(),
+      server.owner(),
+    ]);
+    const names = [
+      'Raf, 12" "Meşe"',
+      '=1+1',
+      "'=quoted",
+      '@SUM(A1); -2',
+      'Toplam',
+      'İki\nsatır',
+      '<b>&amp;</b>',
+      "'90s",
+    ];
+    for (let n = 0; n < 20; n++) {
+      await owner.addProduct({
+        name: names[n] ?? `Ürün ${n}`,
+        sku: `00${n}`,
+        salePrice: '33.61',
+        unit: ['kg', 'box'][n % 2],
+        vatRate: [0.5, 8.5, 0, 20][n % 4],
+        purchasePrice: n % 2 ? '1.125' : null,
+        variants: ['S', 'M', '+1'].map((size, at) => ({
+          options: {Beden: size, Renk: 'Gri'},
+          sku: `-${n}${size}`,
+          barcode: `0${n}0${at}`,
+          salePrice: [null, '33.61', 0][at],
+          stockQty: n === 0 ? '1.125' : 5,
+        })),
+      });
+    }
+    const content = async (user: ApiUser) =>
+      JSON.stringify(
+        (await user.list('products')).sort((a, b) =>
+          a.sku.localeCompare(b.sku),
+        ),
+        (key, value) =>
+          /^(id|workspaceId|productId|createdAt|updatedAt)$/.test(key)
+            ? undefined
+            : value,
+        1,
+      );
+    const before = await content(owner);
+    const reply = await owner.fetch(
+      'GET',
+      `/exports/products?format=${format}`,
+      undefined,
+      {'accept-language': language},
     );
-  const before = await content(owner);
-  const reply = await owner.fetch('GET', `/exports/products?format=${format}`, undefined, {'accept-language': language});
-  const file = Buffer.from(await reply.arrayBuffer());
-  if (format === 'csv') expect(String(file)).not.toMatch(language === 'en' ? /(^|,)"?[=+@-]/m : /(^|;)"?[=+@-]/m);
+    const file = Buffer.from(await reply.arrayBuffer());
+    if (format === 'csv')
+      expect(String(file)).not.toMatch(
+        language === 'en' ? /(^|,)"?[=+@-]/m : /(^|;)"?[=+@-]/m,
+      );
 
-  expect(await upload(owner, file, 'setStock=true')).toMatchObject({created: 0, updated: 0, unchanged: 20});
-  expect(await upload(newcomer, file)).toMatchObject({created: 20});
-  expect(await upload(newcomer, file)).toMatchObject({created: 0});
-  expect(await content(owner)).toBe(before);
-  expect(await content(newcomer)).toBe(before);
-  expect(await owner.list('stock-movements')).toHaveLength(60);
-});
+    expect(await upload(owner, file, 'setStock=true')).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: 20,
+    });
+    expect(await upload(newcomer, file)).toMatchObject({created: 20});
+    expect(await upload(newcomer, file)).toMatchObject({created: 0});
+    expect(await content(owner)).toBe(before);
+    expect(await content(newcomer)).toBe(before);
+    expect(await owner.list('stock-movements')).toHaveLength(60);
+  },
+);
 
 test.each(['csv', 'xlsx'])('the %s template imports as it is', async format => {
   const owner = await server.owner();
-  const reply = await owner.fetch('GET', `/exports/products?template=true&format=${format}`);
-  expect(await upload(owner, Buffer.from(await reply.arrayBuffer()))).toMatchObject({created: 2, errors: []});
+  const reply = await owner.fetch(
+    'GET',
+    `/exports/products?template=true&format=${format}`,
+  );
+  expect(
+    await upload(owner, Buffer.from(await reply.arrayBuffer())),
+  ).toMatchObject({created: 2, errors: []});
 });
 
 describe('a file as people save it', () => {
-  const expected = ['A | Çay | A |  | 1250.50 | 3', 'B | Kupa | B |  | 7.00 | 0'];
+  const expected = [
+    'A | Çay | A |  | 1250.50 | 3',
+    'B | Kupa | B |  | 7.00 | 0',
+  ];
   test.each([
     'sku,name,price,stock\nA,Çay,"1,250.50",3\nB,Kupa,7,',
     'Fiyat listesi, Ocak\r\n\r\n STOK\tÜRÜN ADI \tSatis_Fiyati (TL)\tSTOK KODU\r\n3\t Çay \t₺1.250,50\tA\r\n\t\t\t\r\n\tKupa\t7 TL\tB\r\n',
@@ -129,10 +217,27 @@ describe('a file as people save it', () => {
 
   test("a workbook's own numbers, percentages and later sheets", async () => {
     const owner = await server.owner();
-    const data = [['Liste'], [], ['Stok Kodu', 'Ürün Adı', 'Fiyat', 'KDV', 'Barkod'], [125, 'Çay', 0.1 + 0.2, 0.1, 8690000000012], ['B', 'Kupa', 1.125, 20]];
-    await upload(owner, await writeXlsxFile([{sheet: 'Not', data: [['Okuyun']]}, {sheet: 'Ürünler', data}]).toBuffer());
+    const data = [
+      ['Liste'],
+      [],
+      ['Stok Kodu', 'Ürün Adı', 'Fiyat', 'KDV', 'Barkod'],
+      [125, 'Çay', 0.1 + 0.2, 0.1, 8690000000012],
+      ['B', 'Kupa', 1.125, 20],
+    ];
+    await upload(
+      owner,
+      await writeXlsxFile([
+        {sheet: 'Not', data: [['Okuyun']]},
+        {sheet: 'Ürünler', data},
+      ]).toBuffer(),
+    );
     expect(await owner.list('products')).toMatchObject([
-      {sku: '125', salePrice: '0.30', vatRate: 10, variants: [{barcode: '8690000000012'}]},
+      {
+        sku: '125',
+        salePrice: '0.30',
+        vatRate: 10,
+        variants: [{barcode: '8690000000012'}],
+      },
       {salePrice: '1.125', vatRate: 20},
     ]);
   });
@@ -141,22 +246,36 @@ describe('a file as people save it', () => {
     const rows = ['Gömlek;S;Mavi;100;1', ';M;Mavi;110;2'];
     const [owner, other] = await Promise.all([server.owner(), server.owner()]);
     await upload(owner, ['Ürün Adı;Beden;Renk;Fiyat;Stok', ...rows].join('\n'));
-    await upload(other, 'Ürün Adı;Beden;Renk;Fiyat;Stok\nKupa;;;5;0\nGömlek;M;Mavi;110;2');
+    await upload(
+      other,
+      'Ürün Adı;Beden;Renk;Fiyat;Stok\nKupa;;;5;0\nGömlek;M;Mavi;110;2',
+    );
     const lines = await catalogue(owner);
-    expect(lines.map(line => line.split(' | ').slice(3))).toEqual([['M,Mavi', '110.00', '2'], ['S,Mavi', '100.00', '1']]);
+    expect(lines.map(line => line.split(' | ').slice(3))).toEqual([
+      ['M,Mavi', '110.00', '2'],
+      ['S,Mavi', '100.00', '1'],
+    ]);
     expect(await owner.list('products')).toHaveLength(1);
     expect(await catalogue(other)).toContain(lines[0]);
   });
 });
 
 test.each([
-  ['SKU,Name,Price\nA,Çay,1.250', 2, 'Price "1.250": Could be thousands or decimals'],
+  [
+    'SKU,Name,Price\nA,Çay,1.250',
+    2,
+    'Price "1.250": Could be thousands or decimals',
+  ],
   ['SKU,Name,Price\nA,Çay,12,5', 2, 'more cells than the header'],
   ['SKU,Name,Price\n\nA,Çay,', 3, 'Sale price: Required'],
   ['SKU,Name,Price\nA,,5', 2, 'Name: Required'],
   ['SKU,Name,Price\nA,Çay,$5', 2, 'Must be a number'],
   ['SKU,Name,Price\nA,"Çay\nBardağı",5\n a ,Kupa,6', 3, 'already in row 2'],
-  ['SKU,Name,Price,Barcode\nA,Çay,5,1\nB,Kupa,6,1', 3, 'Barcode already used by Çay'],
+  [
+    'SKU,Name,Price,Barcode\nA,Çay,5,1\nB,Kupa,6,1',
+    3,
+    'Barcode already used by Çay',
+  ],
   ['SKU,Name,Price,Barcode\nA,Çay,5,8.69E+12', 2, 'shortened this code'],
   ['SKU,Name,Price,VAT\nA,Çay,5,0.2', 2, 'Write 20 or 20%'],
   ['SKU,Name,Price,Unit\nA,Çay,5,litre', 2, 'piece, kg, m or box'],
@@ -166,13 +285,20 @@ test.each([
   ['', 1, 'No column is named'],
 ])('%j is refused at row %i: %s', async (file, row, message) => {
   const owner = await server.owner();
-  expect(await upload(owner, file)).toMatchObject({status: 422, errors: [{row, message: expect.stringContaining(message)}]});
+  expect(await upload(owner, file)).toMatchObject({
+    status: 422,
+    errors: [{row, message: expect.stringContaining(message)}],
+  });
   expect(await catalogue(owner)).toEqual([]);
 });
 
 test('the user settles the decimal mark and the columns', async () => {
   const owner = await server.owner();
-  await upload(owner, 'Foo;Bar;Baz\nA;Çay;1.250', 'columns=sku,name,salePrice&decimalMark=,');
+  await upload(
+    owner,
+    'Foo;Bar;Baz\nA;Çay;1.250',
+    'columns=sku,name,salePrice&decimalMark=,',
+  );
   expect(await catalogue(owner)).toEqual(['A | Çay | A |  | 1250.00 | 0']);
 });
 
@@ -181,14 +307,29 @@ test('a list of some variants changes only those, and sets stock only when asked
   await owner.addProduct();
   const file = 'SKU,Name,Price,Stock\nts-m,T-shirt M,120,4';
   expect(await upload(owner, file)).toMatchObject({created: 0, updated: 1});
-  expect(await catalogue(owner)).toEqual(['TS | T-shirt | TS-M | M | 120.00 | 10', 'TS | T-shirt | TS-S | S | 100.00 | 10']);
-  expect((await upload(await owner.addMember('sales'), file, 'setStock=true')).status).toBe(403);
+  expect(await catalogue(owner)).toEqual([
+    'TS | T-shirt | TS-M | M | 120.00 | 10',
+    'TS | T-shirt | TS-S | S | 100.00 | 10',
+  ]);
+  expect(
+    (await upload(await owner.addMember('sales'), file, 'setStock=true'))
+      .status,
+  ).toBe(403);
   await upload(owner, file, 'setStock=true');
-  expect((await owner.list('stock-movements')).at(-1)).toMatchObject({qty: '-6', balance: '4', reason: 'adjustment'});
+  expect((await owner.list('stock-movements')).at(-1)).toMatchObject({
+    qty: '-6',
+    balance: '4',
+    reason: 'adjustment',
+  });
 });
 
 describe('past the limits', () => {
-  const workbook = () => zipSync({'xl/worksheets/sheet1.xml': new Uint8Array(201 * 1024 * 1024)}, {level: 1});
+  const workbook = once(() =>
+    zipSync(
+      {'xl/worksheets/sheet1.xml': new Uint8Array(201 * 1024 * 1024)},
+      {level: 1},
+    ),
+  );
   const understated = () => {
     const file = Buffer.from(workbook());
     file.writeUInt32LE(1000, file.lastIndexOf('PK\x01\x02') + 24);
@@ -196,12 +337,35 @@ describe('past the limits', () => {
   };
 
   test.each([
-    ['too many rows', () => `SKU,Name,Price\n${'A,B,1\n'.repeat(100_001)}`, 413, '100,000 rows'],
+    [
+      'too many rows',
+      () => `SKU,Name,Price\n${'A,B,1\n'.repeat(100_001)}`,
+      413,
+      '100,000 rows',
+    ],
     ['a workbook that unpacks too far', workbook, 413, 'more than 200 MB'],
-    ['a workbook that understates its size', understated, 422, 'not a readable XLSX'],
-    ['another kind of archive', () => zipSync({'a.txt': strToU8('a')}), 422, 'not a readable XLSX'],
-    ['an unclosed quote', () => 'SKU,Name,Price\nA,"Çay,5\nB,Kupa,6', 422, 'Row 2'],
+    [
+      'a workbook that understates its size',
+      understated,
+      422,
+      'not a readable XLSX',
+    ],
+    [
+      'another kind of archive',
+      () => zipSync({'a.txt': strToU8('a')}),
+      422,
+      'not a readable XLSX',
+    ],
+    [
+      'an unclosed quote',
+      () => 'SKU,Name,Price\nA,"Çay,5\nB,Kupa,6',
+      422,
+      'Row 2',
+    ],
   ])('%s is refused with the cause', async (_name, make, status, cause) => {
-    expect(await upload(await server.owner(), make())).toMatchObject({status, message: expect.stringContaining(cause)});
+    expect(await upload(await server.owner(), make())).toMatchObject({
+      status,
+      message: expect.stringContaining(cause),
+    });
   });
 });

@@ -242,10 +242,9 @@ export function list<Item>(
 export function shape<Fields extends yup.ObjectShape>(
   fields: Fields,
 ): ReturnType<typeof yup.object<yup.AnyObject, Fields>> {
-  const names = Object.keys(fields);
   return yup
     .object(fields)
-    .transform((value: unknown) =>
-      isPlainObject(value) ? pick(value, names) : value,
+    .transform((value: unknown, _, schema) =>
+      isPlainObject(value) ? pick(value, Object.keys(schema.fields)) : value,
     );
 }

@@ -1,4 +1,5 @@
 import type {AppModule} from '../../shell';
+import {ImportScreen} from './import/ImportScreen';
 import {ProductFormScreen} from './screens/ProductFormScreen';
 import {ProductScreen} from './screens/ProductScreen';
 import {ProductsScreen} from './screens/ProductsScreen';
@@ -48,7 +49,7 @@ export const catalogModule: AppModule = {
     ProductImport: {
       path: 'products/import',
       title: 'catalog:titles.productImport',
-      component: () => null,
+      component: ImportScreen,
     },
   },
 };

@@ -239,15 +239,24 @@ class LineReader {
   }
 }
 
-/** A header repeated on each printed page, or the sum under the table. */
-function isFurniture(cells: SheetRow, headers: string[]): boolean {
-  const first = cells.findIndex(cellText);
-  return (
-    first < 0 ||
-    /^(grand |genel )?(totals?|toplam):?$/.test(
-      searchKey(shown(cells[first])),
-    ) ||
+/** The word "Total" among nothing but figures. */
+function isSum(cells: SheetRow): boolean {
+  const words = cells.map(shown).filter(cell => /\p{L}{3}/u.test(cell));
+  return /^(grand |genel )?(totals?|toplam):?$/.test(
+    searchKey(words.join(' ')),
+  );
+}
+
+/** The rows in their places, emptied of titles, repeated headers and the sum below. */
+function tableBody(rows: SheetRow[], headerIndex: number): SheetRow[] {
+  const headers = (rows[headerIndex] ?? []).map(cellText);
+  const last = rows.findLastIndex(cells => cells.some(cellText));
+  return rows.map((cells, index) =>
+    index <= headerIndex ||
+    (index === last && isSum(cells)) ||
     headers.every((header, at) => header === cellText(cells[at]))
+      ? []
+      : cells,
   );
 }
 
@@ -258,9 +267,7 @@ export function readSheet(rows: SheetRow[], options: SheetOptions): ReadSheet {
   const match = headers.map(
     (_, at) => (options.match ?? automatic)[at] ?? null,
   );
-  const body = rows.map((cells, at) =>
-    at <= index || isFurniture(cells, headers) ? [] : cells,
-  );
+  const body = tableBody(rows, index);
   const columns = headers.map((header, at) => ({
     header: shown(header),
     field: match[at] ?? null,

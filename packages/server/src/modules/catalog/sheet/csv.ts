@@ -45,7 +45,7 @@ export function readCsv(
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
-      ltrim: true,
+      trim: true,
       ...options,
     });
   const delimiter = maxBy(SEPARATORS, separator => {
