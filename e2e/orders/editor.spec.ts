@@ -226,3 +226,19 @@ test.describe('on a wide window', () => {
     await expectStatus(app, 'Shipped');
   });
 });
+
+test('browsing stays open and counts, and a scan after a tap goes to the search', async ({
+  api,
+  app,
+}) => {
+  const {customer} = await shop(api);
+  await app.goto(`/orders/edit?contactId=${customer.id}`);
+  await button(app, 'Browse products').first().click();
+  const mug = shown(app, 'product-results').getByRole('button', {name: 'Mug'});
+  await mug.click();
+  await expect(mug).toContainText('1 on the order');
+  await scan(app, 'TS-S');
+  await expect(shown(app, 'live-total')).toHaveText('₺168.00');
+  await button(app, 'Back to the lines').click();
+  await expect(field(app, 'Quantity: Mug')).toHaveValue('1');
+});

@@ -104,7 +104,7 @@ test('a double tap does one step, also where the next button takes its place', a
   const {id} = await order([[small, 3]]);
   await app.goto(`/orders/edit?id=${id}`);
 
-  /** Taps a button, and its successor at the moment that it appears. */
+  /** Taps a button, and its successor at the moment that it appears or is uncovered. */
   async function doubleTap(name: string, next: string) {
     await expect(button(app, name)).toBeEnabled();
     const second = await app.evaluateHandle(
@@ -114,7 +114,7 @@ test('a double tap does one step, also where the next button takes its place', a
             const target = [...document.querySelectorAll('button')].find(
               each => each.lastElementChild?.textContent === label,
             );
-            if (!target) return;
+            if (!target || document.querySelector('[aria-modal=true]')) return;
             watcher.disconnect();
             target.click();
             resolve();
@@ -133,6 +133,8 @@ test('a double tap does one step, also where the next button takes its place', a
     await expect(button(app, next)).toBeEnabled();
   }
 
+  await button(app, 'Scan a barcode').click();
+  await doubleTap('Done', 'Confirm');
   await doubleTap('Confirm', 'Ship');
   await doubleTap('Ship', 'Create invoice');
   await doubleTap('Create invoice', 'Issue invoice');

@@ -36,8 +36,14 @@ export function linkingOf(
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const opened = state?.routes[1];
-      const list = opened && tabs.find(tab => tab.detail === opened.name);
-      // Back from a record that was opened by its URL leads to its list.
+      const list =
+        opened &&
+        tabs.find(
+          tab =>
+            tab.path &&
+            registry.find(opened.name)?.path.startsWith(`${tab.path}/`),
+        );
+      // Back from a record or a form that was opened by its URL leads to its list.
       return list
         ? {
             ...state,

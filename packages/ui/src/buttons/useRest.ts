@@ -4,17 +4,25 @@ import {DOUBLE_TAP_MS} from './useSinglePress';
 /** True in action bars and sheet footers, where each step's button takes the place of the last one. */
 export const StepButtonsContext = createContext(false);
 
-/** How long after a step a button that appears is taken to be the next step. */
+/** How long after a step a button that shows up is taken to be the next step. */
 const FOLLOWS_MS = 1000;
 let lastStepAt = -Infinity;
+/** One for each step button that is mounted. */
+const sleepers = new Set<() => void>();
 
-function markStep(): void {
+/** Also for a tap that is no step button but gives way to one, such as a menu's entry. */
+export function markStep(): void {
   lastStepAt = performance.now();
 }
 
+/** For a closing sheet, which uncovers the buttons under it. */
+export function restUncovered(): void {
+  sleepers.forEach(rest => rest());
+}
+
 /**
- * Keeps the second half of a double tap off the next step: a step button that appears just after another was pressed,
- * on any screen, rests for a moment.
+ * Keeps the second half of a double tap off the next step: a step button that appears or is uncovered just after
+ * another was pressed, on any screen, rests for a moment.
  */
 export function useRest(
   label: string,
@@ -23,11 +31,20 @@ export function useRest(
   const isStep = useContext(StepButtonsContext);
   const [resting, setResting] = useState(false);
   useLayoutEffect(() => {
-    const follows = isStep && performance.now() - lastStepAt < FOLLOWS_MS;
-    setResting(follows);
-    if (!follows) return;
-    const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
+    if (!isStep) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function rest(): void {
+      const follows = performance.now() - lastStepAt < FOLLOWS_MS;
+      setResting(follows);
+      clearTimeout(timer);
+      if (follows) timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
+    }
+    rest();
+    sleepers.add(rest);
+    return () => {
+      sleepers.delete(rest);
+      clearTimeout(timer);
+    };
   }, [isStep, label]);
 
   function step(): unknown {

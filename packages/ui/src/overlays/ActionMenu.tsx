@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Column} from '../basics/Stack';
+import {markStep} from '../buttons/useRest';
 import {ListRow} from '../cards/ListRow';
 import type {Action} from '../feedback/States';
 import type {Tone} from '../theme/palette';
@@ -37,6 +38,7 @@ export function ActionMenu({actions, ...sheet}: ActionMenuProps): ReactElement {
                 disabled={action.disabled}
                 trailing={null}
                 onPress={() => {
+                  markStep();
                   sheet.onClose();
                   action.onPress();
                 }}

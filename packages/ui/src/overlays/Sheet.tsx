@@ -1,4 +1,9 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -20,7 +25,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {IconButton} from '../buttons/IconButton';
-import {StepButtonsContext} from '../buttons/useRest';
+import {restUncovered, StepButtonsContext} from '../buttons/useRest';
 import {radius, space, useIsWide} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
@@ -74,6 +79,7 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(wide ? 0 : RISE);
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
+  useLayoutEffect(() => restUncovered, []);
   const slide = useAnimatedStyle(
     () => ({transform: [{translateY: offset.value}]}),
     [offset],

@@ -4,18 +4,24 @@ import {Platform} from 'react-native';
 
 /**
  * Keyboard shortcuts of the screen in front, in a browser. They pause while a sheet is open. `Ctrl+` also stands for
- * ⌘, and a key without it is left to any field that has the cursor.
+ * ⌘, and a key without it is left to any field that has the cursor. `onStrayText` hears any other character that is typed
+ * outside a field, in time to give one the cursor: a scanner's Enter would otherwise press the last button again.
  */
 export function useKeys(
   handlers: Record<string, (() => unknown) | false | undefined>,
+  onStrayText?: () => void,
 ): void {
   const focused = useIsFocused();
   const handle = useEffectEvent((event: KeyboardEvent): void => {
     const chord = event.ctrlKey || event.metaKey;
     const handler = handlers[`${chord ? 'Ctrl+' : ''}${event.key}`];
     const typing = (event.target as Element).matches('input, textarea');
-    if (!handler || event.repeat || event.altKey || (typing && !chord)) return;
+    if (event.repeat || event.altKey || (typing && !chord)) return;
     if (document.querySelector('[aria-modal=true]')) return;
+    if (!handler) {
+      if (!chord && /^\S$/u.test(event.key)) onStrayText?.();
+      return;
+    }
     event.preventDefault();
     event.stopPropagation();
     handler();

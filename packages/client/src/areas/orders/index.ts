@@ -1,3 +1,4 @@
+export type {EditingState} from './editing-state';
 export * from './list-queries';
 export * from './order-editing';
 export * from './order-queries';

@@ -11,48 +11,26 @@ import {
   toEntry,
   toEntryInput,
   typeInto,
-  type CalendarDate,
+  versionConflict,
   type EntryLine,
   type Item,
   type ItemPick,
   type LineField,
   type Order,
   type OrderEntry,
-  type OrderKind,
   type Shortage,
-  type Totals,
 } from '@erp/domain';
 import {debounce, isEqual, Mutex} from 'es-toolkit';
 import {v7 as newId} from 'uuid';
 import {Signal} from '../../observable';
 import type {WorkspaceStore} from '../../workspace-store';
+import {
+  firstState,
+  type EditingStart,
+  type EditingState,
+} from './editing-state';
 
 const SAVE_AFTER_MS = 400;
-
-export interface EditingState {
-  phase: 'loading' | 'open' | 'gone';
-  kind: OrderKind;
-  /** As stored; null until a new order has something to save. */
-  order: Order | null;
-  entry: OrderEntry;
-  /** Keeps its identity until a line comes or goes. */
-  lineIds: string[];
-  totals: Totals;
-  items: ReadonlyMap<string, Item>;
-  /** The entry has changes that are not stored. */
-  dirty: boolean;
-  /** Why the draft could not save itself, or the order could not be read. */
-  failure: Error | null;
-  /** The colleague whose change was taken in last. */
-  changedBy: string | null;
-}
-
-export interface EditingStart {
-  id?: string;
-  kind: OrderKind;
-  contactId?: string;
-  today: CalendarDate;
-}
 
 /**
  * One order in the editor. A draft saves itself through the queue; any other
@@ -67,22 +45,11 @@ export class OrderEditing extends Signal<void> {
 
   constructor(
     private readonly workspace: Pick<WorkspaceStore, 'run' | 'local'>,
-    {id, kind, contactId, today}: EditingStart,
+    start: EditingStart,
   ) {
     super();
-    this.id = id ?? newId();
-    this.state = {
-      phase: id ? 'loading' : 'open',
-      kind,
-      order: null,
-      entry: {contactId: contactId ?? null, date: today, note: '', lines: []},
-      lineIds: [],
-      totals: entryTotals([]),
-      items: new Map(),
-      dirty: false,
-      failure: null,
-      changedBy: null,
-    };
+    this.id = start.id ?? newId();
+    this.state = firstState(start);
   }
 
   /** Follows the stored order until the returned function is called, which saves a last time. */
@@ -191,10 +158,18 @@ export class OrderEditing extends Signal<void> {
     }
   }
 
-  /** Stores what is on screen, against the version that is on screen. */
-  save(override?: boolean): Promise<Order> {
-    this.saveSoon.cancel();
-    return this.inTurn(() => this.store(override));
+  /** Stores what is on screen and confirms a draft, unless a colleague's change came in since `seen`. */
+  finish(seen: EditingState, override?: boolean): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.state.takenIn !== seen.takenIn) {
+        throw versionConflict(this.state.order);
+      }
+      const order = await this.store(override);
+      const step = {id: order.id, baseVersion: order.version, override};
+      if (order.status === 'draft') {
+        this.set({order: await this.workspace.run('confirmOrder', step)});
+      }
+    });
   }
 
   private async store(override?: boolean): Promise<Order> {
@@ -250,6 +225,7 @@ export class OrderEditing extends Signal<void> {
         phase: 'open',
         entry: restart ? theirs : followEntry(toEntry(was), entry, theirs),
         dirty: this.state.dirty && !restart,
+        takenIn: this.state.takenIn + 1,
         changedBy: order.timeline[order.timeline.length - 1]?.userName ?? null,
       });
     }

@@ -1,14 +1,10 @@
 import {
   loadItems,
-  quantitiesByVariant,
-  toQuantity,
   type Contact,
-  type Decimal,
   type Invoice,
   type Item,
   type Order,
 } from '@erp/domain';
-import {sql} from 'kysely';
 import type {LocalQuery} from '../../database/query';
 
 export interface OrderView {
@@ -52,41 +48,5 @@ export const orderView: LocalQuery<string, OrderView | null> = {
       ]);
     const related = {contact, invoice, backorder, origin, pending: !!shadow};
     return {order, items: Object.fromEntries(items), ...related};
-  },
-};
-
-export interface Holder {
-  orderId: string;
-  number: string | null;
-  contactName: string;
-  qty: Decimal;
-}
-
-export interface ShortageFacts {
-  items: Record<string, Item>;
-  /** The confirmed sales orders that reserve each variant, oldest first. */
-  holders: Record<string, Holder[]>;
-}
-
-export const shortageFacts: LocalQuery<string[], ShortageFacts> = {
-  name: 'shortageFacts',
-  reads: ['orders', 'contacts', 'products', 'variants'],
-  async run({db, records, workspaceId}, variantIds) {
-    const {rows} = await sql<{data: string; name: string}>`
-      select data, (select data ->> 'name' from contacts where id = orders.contact_id) as name
-      from orders where kind = 'sales' and status = 'confirmed' and exists (
-        select 1 from order_variants where workspace_id = ${workspaceId}
-          and variant_id in (${sql.join(variantIds)}) and order_id = orders.id)
-      order by date, created_at`.execute(db);
-    const holders: ShortageFacts['holders'] = {};
-    for (const {data, name: contactName} of rows) {
-      const {id: orderId, number, lines} = JSON.parse(data) as Order;
-      for (const [variantId, qty] of quantitiesByVariant(lines)) {
-        const holder = {orderId, number, contactName, qty: toQuantity(qty)};
-        (holders[variantId] ??= []).push(holder);
-      }
-    }
-    const items = Object.fromEntries(await loadItems(records, variantIds));
-    return {items, holders};
   },
 };

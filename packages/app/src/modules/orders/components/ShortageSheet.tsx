@@ -1,4 +1,4 @@
-import {shortageFacts, type Holder} from '@erp/client';
+import {itemsById, stockHolds, type StockHold} from '@erp/client';
 import {
   exact,
   itemName,
@@ -60,7 +60,7 @@ function ShortVariant({
 }: {
   shortage: Shortage;
   item: Item | undefined;
-  holders: Holder[];
+  holders: StockHold[];
   onHand: boolean;
   onOpen: (orderId: string) => void;
 }): ReactElement {
@@ -114,13 +114,12 @@ export function ShortageSheet({
   const t = useT('orders');
   const {navigate} = useAppNavigation();
   const onHand = step === 'ship' || step === 'cancel';
-  const {data: facts} = useLocalQuery(
-    shortageFacts,
-    shortages.map(shortage => shortage.variantId),
-  );
-  const holdersOf = (variantId: string): Holder[] =>
-    (onHand ? [] : (facts?.holders[variantId] ?? [])).filter(
-      holder => holder.orderId !== orderId,
+  const variantIds = shortages.map(shortage => shortage.variantId);
+  const items = useLocalQuery(itemsById, variantIds).data;
+  const holds = useLocalQuery(stockHolds, variantIds, {enabled: !onHand}).data;
+  const holdersOf = (variantId: string): StockHold[] =>
+    (holds ?? []).filter(
+      hold => hold.variantId === variantId && hold.orderId !== orderId,
     );
   return (
     <Sheet
@@ -161,7 +160,7 @@ export function ShortageSheet({
           {index > 0 && <Divider />}
           <ShortVariant
             shortage={shortage}
-            item={facts?.items[shortage.variantId]}
+            item={items?.[shortage.variantId]}
             holders={holdersOf(shortage.variantId)}
             onHand={onHand}
             onOpen={id => {

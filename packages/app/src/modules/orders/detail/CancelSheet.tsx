@@ -7,8 +7,9 @@ import {
 } from '@erp/domain';
 import {ConfirmSheet, KeyValue} from '@erp/ui';
 import type {ReactElement} from 'react';
-import {useFormat, useT} from '../../../shared';
+import {useT} from '../../../shared';
 import {CancelWarning} from '../../integrations';
+import {useUnits} from '../useUnits';
 
 /** Says what cancelling will release or return before it is done. */
 export function CancelSheet({
@@ -20,7 +21,7 @@ export function CancelSheet({
   onClose: () => void;
 }): ReactElement {
   const t = useT('orders');
-  const format = useFormat();
+  const units = useUnits();
   const effect = cancelEffectOf(order);
   const moved = effect === 'none' ? [] : [...quantitiesByVariant(order.lines)];
   return (
@@ -40,7 +41,7 @@ export function CancelSheet({
             <KeyValue
               key={variantId}
               label={itemName(item)}
-              value={`${format.quantity(toQuantity(qty))} ${t(`units.${item.product.unit}`)}`}
+              value={units.measure(toQuantity(qty), item.product.unit)}
             />
           )
         );

@@ -8,6 +8,7 @@ import {
 import {Button, CollapsibleSection, Column, Divider, Row, Text} from '@erp/ui';
 import {Fragment, useState, type ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
+import {useUnits} from '../useUnits';
 
 const FIRST_LINES = 25;
 
@@ -23,9 +24,9 @@ function LineRow({
 }): ReactElement {
   const t = useT('orders');
   const format = useFormat();
-  const unit = t(`units.${item?.product.unit ?? 'piece'}`);
+  const units = useUnits();
   const figures = [
-    `${format.quantity(line.qty)} ${unit} × ${format.money(line.unitPrice)}`,
+    `${units.measure(line.qty, item?.product.unit)} × ${format.money(line.unitPrice)}`,
     line.discountPct > 0 &&
       t('line.off', {percent: format.percent(line.discountPct)}),
     t('totals.vatAt', {rate: format.percent(line.vatRate)}),

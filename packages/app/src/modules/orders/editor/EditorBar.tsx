@@ -1,9 +1,8 @@
 import type {OrderEditing} from '@erp/client';
 import {hasFault, itemName, type Shortage} from '@erp/domain';
-import {ActionBar, Button, Notice, showToast} from '@erp/ui';
+import {ActionBar, Button, hideToast, Notice, showToast} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useRun} from '../../../data';
 import {describeFailure, useLeaveGuard, useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
 import {useKeys} from '../useKeys';
@@ -33,7 +32,8 @@ function EditorHeader({
       stored &&
         editing.savesItself && {
           icon: 'file-document-outline',
-          label: t('editor.openOrder'),
+          label: t('editor.details'),
+          showLabel: true,
           onPress: onLeave,
         },
     ],
@@ -44,7 +44,6 @@ function EditorHeader({
 /** The live totals, and Confirm for a draft or Save for any other order. */
 export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
   const t = useT('orders');
-  const run = useRun();
   const {replace} = useAppNavigation();
   const {attempt, sheet} = useOrderStep();
   const isDraft = useEditing(editing, () => editing.savesItself);
@@ -59,22 +58,22 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
   const guard = useLeaveGuard(atRisk);
   const showOrder = (): void => replace('OrderDetail', {id: editing.id});
 
-  async function finish(override?: true): Promise<void> {
-    const {id, version} = await editing.save(override);
-    if (isDraft)
-      await run('confirmOrder', {id, baseVersion: version, override});
-    guard.release();
-    showOrder();
-  }
-
   function submit(): Promise<void> | void {
-    const {entry, items} = editing.state;
+    const seen = editing.state;
+    const {entry, items} = seen;
     const item = items.get(entry.lines.find(hasFault)?.variantId ?? '');
     if (item)
       return showToast({
         tone: 'error',
         message: t('editor.fixLine', {name: itemName(item)}),
       });
+    // An Undo that is still on offer would come too late.
+    hideToast();
+    const finish = async (override?: true): Promise<void> => {
+      await editing.finish(seen, override);
+      guard.release();
+      showOrder();
+    };
     return attempt(finish, {
       step: isDraft ? 'confirm' : 'save',
       orderId: editing.id,

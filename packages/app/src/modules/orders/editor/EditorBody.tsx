@@ -26,6 +26,7 @@ import {ScanResult} from '../components/ScanResult';
 import {ProductResults} from '../picker/ProductResults';
 import {useItemPicker} from '../picker/useItemPicker';
 import {VariantSheet} from '../picker/VariantSheet';
+import {useKeys} from '../useKeys';
 import {EditorBar} from './EditorBar';
 import {LineList} from './LineList';
 import {LiveTotal} from './LiveTotals';
@@ -49,10 +50,7 @@ export function EditorBody({
   const [browsing, setBrowsing] = useState(false);
   const [scanning, setScanning] = useState(false);
   const search = useRef<TextInput>(null);
-  const picker = useItemPicker(editing, {
-    keyboard: wide,
-    onAdded: () => setBrowsing(false),
-  });
+  const picker = useItemPicker(editing, wide);
   const products = usePagedQuery(productList, {search: picker.term});
 
   const toSearch = useCallback(() => {
@@ -64,6 +62,7 @@ export function EditorBody({
     const timer = covered ? undefined : setTimeout(toSearch);
     return () => clearTimeout(timer);
   }, [covered, toSearch]);
+  useKeys({}, () => search.current?.focus());
   const scan = useCallback(() => setScanning(true), []);
   const browse = useCallback(() => setBrowsing(true), []);
 
@@ -114,7 +113,7 @@ export function EditorBody({
     </HeaderPanel>
   );
   const results = (
-    <ProductResults list={products} {...{kind, picker, highlighted}} />
+    <ProductResults list={products} {...{editing, picker, highlighted}} />
   );
 
   return (

@@ -23,6 +23,7 @@ import {memo, useEffect, useRef, useState, type ReactElement} from 'react';
 import type {TextInput} from 'react-native';
 import {DecimalField, DecimalStepper, useFormat, useT} from '../../../shared';
 import {useEditing} from './useEditing';
+import {useUnits} from '../useUnits';
 
 export interface LineEditorProps {
   editing: OrderEditing;
@@ -74,6 +75,7 @@ function LineCard({
 }: LineEditorProps & {line: EntryLine; item: Item}): ReactElement {
   const t = useT('orders');
   const format = useFormat();
+  const units = useUnits();
   const styles = useStyles();
   const [focused, setFocused] = useState<LineField>();
   const quantity = useRef<TextInput>(null);
@@ -122,7 +124,7 @@ function LineCard({
   const fields = (
     <Row align="flex-start" style={roomy && styles.fields}>
       <Column gap="none" style={styles.qty}>
-        {caption(`${t('line.qty')} (${t(`units.${item.product.unit}`)})`)}
+        {caption(`${t('line.qty')} (${units.nameOf(item.product.unit)})`)}
         <DecimalStepper
           {...fieldOf('qty')}
           ref={quantity}

@@ -9,6 +9,7 @@ import {Card, Column, Icon, Row, size, space, Text, Touchable} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {DecimalStepper, useFormat, useT} from '../../../shared';
+import {useUnits} from '../useUnits';
 
 export const PackLine = memo(function MemoPackLine({
   line,
@@ -23,6 +24,7 @@ export const PackLine = memo(function MemoPackLine({
 }): ReactElement {
   const t = useT('orders');
   const format = useFormat();
+  const units = useUnits();
   const name = item ? itemName(item) : (line.description ?? '');
   const {qty, fault} = readQuantity(text);
   const ordered = format.quantity(line.qty);
@@ -54,7 +56,7 @@ export const PackLine = memo(function MemoPackLine({
             <Text bold>{name}</Text>
             <Text variant="caption">
               {t('pack.ordered', {
-                qty: `${ordered} ${t(`units.${item?.product.unit ?? 'piece'}`)}`,
+                qty: units.measure(line.qty, item?.product.unit),
               })}
             </Text>
           </Column>

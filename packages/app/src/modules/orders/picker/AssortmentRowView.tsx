@@ -17,6 +17,8 @@ import {useItemText} from './useItemText';
 /** What each cell holds, by variant id. */
 export type Cells = Readonly<Record<string, string>>;
 
+const CELLS_THAT_FIT = 6;
+
 interface GridProps {
   kind: OrderKind;
   onChange: (changed: Cells) => void;
@@ -104,7 +106,13 @@ export function AssortmentRowView({
       </Row>
       <Row wrap gap="xs" align="flex-start">
         {row.cells.map(({value, item}) => (
-          <View key={value} style={styles.cell}>
+          <View
+            key={value}
+            style={[
+              styles.cell,
+              row.cells.length <= CELLS_THAT_FIT && styles.stretched,
+            ]}
+          >
             <Text aria-hidden variant="small" align="center" numberOfLines={1}>
               {value}
             </Text>
@@ -129,6 +137,7 @@ const useStyles = makeStyles(palette => ({
   title: {flexShrink: 1},
   price: {flexGrow: 1},
   cell: {width: 56, gap: 2},
+  stretched: {width: undefined, flex: 1, maxWidth: 88},
   gap: {height: 46, borderRadius: 7, backgroundColor: palette.sunken},
   figure: {paddingHorizontal: space.xs, textAlign: 'center', fontWeight: '700'},
   filled: {

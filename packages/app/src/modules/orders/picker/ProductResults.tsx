@@ -1,5 +1,5 @@
-import type {ProductSummary} from '@erp/client';
-import type {OrderKind} from '@erp/domain';
+import type {OrderEditing, ProductSummary} from '@erp/client';
+import {sumOf, toQuantity} from '@erp/domain';
 import {
   Icon,
   RecordCard,
@@ -9,19 +9,65 @@ import {
 } from '@erp/ui';
 import {useEffect, useRef, type ReactElement} from 'react';
 import type {FlatList} from 'react-native';
-import {useT} from '../../../shared';
+import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
+import {useEditing} from '../editor/useEditing';
 import type {ItemPicker} from './useItemPicker';
 import {useItemText} from './useItemText';
 
+function ProductResult({
+  summary: {product, variantCount, lowestPrice, highestPrice, available},
+  editing,
+  ...card
+}: {
+  summary: ProductSummary;
+  editing: OrderEditing;
+  height: number;
+  selected: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const t = useT('orders');
+  const {quantity} = useFormat();
+  const {kind} = editing.state;
+  const itemText = useItemText(kind);
+  const onOrder = useEditing(editing, ({entry, items}) => {
+    const own = entry.lines.filter(
+      line => items.get(line.variantId ?? '')?.product.id === product.id,
+    );
+    return own.length > 0 && toQuantity(sumOf(own.map(line => line.qty)));
+  });
+  const prices =
+    kind === 'sales'
+      ? [lowestPrice, highestPrice]
+      : [product.purchasePrice ?? '0'];
+  return (
+    <RecordCard
+      {...card}
+      title={product.name}
+      lines={[
+        {text: `${itemText.prices(prices)} · ${product.sku}`},
+        itemText.available(available),
+      ]}
+      badges={[
+        variantCount > 1 && {label: t('line.variants', {count: variantCount})},
+        onOrder && {
+          tone: 'primary',
+          label: t('line.onOrder', {qty: quantity(onOrder)}),
+        },
+      ]}
+      trailing={<Icon name="plus-circle-outline" tone="primary" size={26} />}
+    />
+  );
+}
+
 /** The live products that match the search, with their price and available stock. */
 export function ProductResults({
-  kind,
+  editing,
   list,
   picker,
   highlighted,
 }: {
-  kind: OrderKind;
+  editing: OrderEditing;
   list: Omit<
     VirtualListProps<ProductSummary>,
     'keyOf' | 'renderItem' | 'empty'
@@ -31,7 +77,6 @@ export function ProductResults({
   highlighted: number | undefined;
 }): ReactElement {
   const t = useT('orders');
-  const itemText = useItemText(kind);
   const {navigate} = useAppNavigation();
   const height = useRecordHeight(2);
   const scroller = useRef<FlatList<ProductSummary>>(null);
@@ -63,30 +108,11 @@ export function ProductResults({
           onPress: () => navigate('ProductForm'),
         },
       }}
-      renderItem={({product, variantCount, ...figures}, index) => (
-        <RecordCard
-          height={height}
-          title={product.name}
+      renderItem={(summary, index) => (
+        <ProductResult
+          {...{summary, editing, height}}
           selected={index === highlighted}
-          lines={[
-            {
-              text: `${itemText.prices(
-                kind === 'sales'
-                  ? [figures.lowestPrice, figures.highestPrice]
-                  : [product.purchasePrice ?? '0'],
-              )} · ${product.sku}`,
-            },
-            itemText.available(figures.available),
-          ]}
-          badges={[
-            variantCount > 1 && {
-              label: t('line.variants', {count: variantCount}),
-            },
-          ]}
-          trailing={
-            <Icon name="plus-circle-outline" tone="primary" size={26} />
-          }
-          onPress={() => picker.choose(product.id)}
+          onPress={() => picker.choose(summary.product.id)}
         />
       )}
     />

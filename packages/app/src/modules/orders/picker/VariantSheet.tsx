@@ -42,6 +42,7 @@ import {
 import {AssortmentRowView, type Cells} from './AssortmentRowView';
 import {itemsWith, OptionChooser} from './OptionChooser';
 import {useItemText} from './useItemText';
+import {useUnits} from '../useUnits';
 
 const lastMode = definePreference('variantPicker', ['single', 'grid']);
 /** Past this many variants the grid draws only the rows in view. */
@@ -63,6 +64,7 @@ export function VariantSheet({
 }: VariantSheetProps): ReactElement {
   const t = useT('orders');
   const format = useFormat();
+  const units = useUnits();
   const itemText = useItemText(kind);
   const wide = useIsWide();
   const [mode, setMode] = useState(wide ? 'grid' : lastMode.get());
@@ -145,7 +147,10 @@ export function VariantSheet({
             ) : (
               <>
                 <Text variant="small" tone="muted">
-                  {`${format.quantity(toQuantity(sumOf(picks.map(pick => pick.qty))))} ${t(`units.${product.unit}`)}`}
+                  {units.measure(
+                    toQuantity(sumOf(picks.map(pick => pick.qty))),
+                    product.unit,
+                  )}
                 </Text>
                 <Text variant="title">{format.money(toAmount(net))}</Text>
               </>

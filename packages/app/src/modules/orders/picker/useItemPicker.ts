@@ -49,7 +49,7 @@ export interface ItemPicker {
 /** The ways of getting an item onto the order. With `keyboard`, Enter takes the first of several results. */
 export function useItemPicker(
   editing: OrderEditing,
-  {keyboard, onAdded}: {keyboard: boolean; onAdded: () => void},
+  keyboard: boolean,
 ): ItemPicker {
   const t = useT('orders');
   const format = useFormat();
@@ -87,7 +87,6 @@ export function useItemPicker(
       turn: (last?.turn ?? 0) + 1,
       wantsCount,
     }));
-    onAdded();
   }
 
   async function open(

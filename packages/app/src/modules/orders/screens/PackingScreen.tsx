@@ -12,7 +12,8 @@ import {
   useIsWide,
   VirtualList,
 } from '@erp/ui';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
+import type {TextInput} from 'react-native';
 import {useWorkspace, useRun} from '../../../data';
 import {ScanSheet, useFormat, useLeaveGuard, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
@@ -50,7 +51,8 @@ function PackingList({view}: {view: OrderView}): ReactElement {
       },
       {step: 'ship', orderId: order.id},
     );
-  useKeys({'Ctrl+Enter': ready && ship});
+  const search = useRef<TextInput>(null);
+  useKeys({'Ctrl+Enter': ready && ship}, () => search.current?.focus());
 
   const progress = t('pack.progress', {done: fullLines, total});
   const meter = (
@@ -63,6 +65,7 @@ function PackingList({view}: {view: OrderView}): ReactElement {
     <Screen>
       <HeaderPanel>
         <SearchField
+          ref={search}
           autoFocus={wide}
           icon="barcode"
           label={t('pack.search')}

@@ -32,7 +32,6 @@ export const en = {
     invoiced: 'Invoiced',
     cancelled: 'Cancelled',
   },
-  units: {piece: 'pcs', kg: 'kg', m: 'm', box: 'box'},
   totals: {net: 'Net', vat: 'VAT', vatAt: 'VAT {{rate}}', total: 'Total'},
   list: {
     kind: 'Kind of order',
@@ -80,7 +79,7 @@ export const en = {
     browse: 'Browse products',
     showLines: 'Back to the lines',
     empty: 'Search, scan or browse to add the first product.',
-    keys: '↑ ↓ choose · Enter adds · 5*code adds five · Ctrl+Enter confirms',
+    keys: '↑ ↓ choose · Enter adds · 5*code adds five\nCtrl+Enter finishes the order',
     noProducts: 'There are no products yet.',
     newProduct: 'Add a product',
     date: 'Order date',
@@ -94,6 +93,7 @@ export const en = {
     pricesOnly:
       'The goods have moved, so only prices and discounts can change.',
     locked: 'This order can no longer be edited.',
+    details: 'Details',
     openOrder: 'Open the order',
     changedBy: '{{name}} changed this order. What you typed is kept.',
     removed: '{{name}} removed',

@@ -38,7 +38,6 @@ export const tr: typeof en = {
     invoiced: 'Faturalandı',
     cancelled: 'İptal edildi',
   },
-  units: {piece: 'adet', kg: 'kg', m: 'm', box: 'koli'},
   totals: {net: 'Net', vat: 'KDV', vatAt: 'KDV {{rate}}', total: 'Toplam'},
   list: {
     kind: 'Sipariş türü',
@@ -85,7 +84,7 @@ export const tr: typeof en = {
     browse: 'Ürünlere göz at',
     showLines: 'Kalemlere dön',
     empty: 'İlk ürünü eklemek için arayın, okutun ya da listeden seçin.',
-    keys: '↑ ↓ seçer · Enter ekler · 5*kod beş tane ekler · Ctrl+Enter onaylar',
+    keys: '↑ ↓ seçer · Enter ekler · 5*kod beş tane ekler\nCtrl+Enter siparişi tamamlar',
     noProducts: 'Henüz ürün yok.',
     newProduct: 'Ürün ekle',
     date: 'Sipariş tarihi',
@@ -99,6 +98,7 @@ export const tr: typeof en = {
     pricesOnly:
       'Mal hareketi yapıldığı için yalnızca fiyat ve iskonto değişebilir.',
     locked: 'Bu sipariş artık düzenlenemez.',
+    details: 'Ayrıntılar',
     openOrder: 'Siparişi aç',
     changedBy: '{{name}} bu siparişi değiştirdi. Yazdıklarınız korundu.',
     removed: '{{name}} kaldırıldı',
