@@ -236,6 +236,20 @@ test('sums stay exact where a float would round', async () => {
   expect(report.stockValue).toBe('999999999998900000.00');
 });
 
+test('goods whose cost is past the limit of a total are not shipped', async () => {
+  const api = await server.owner();
+  const {id: contactId} = await api.addContact();
+  const item = await addItem(api, 'ITEM', 999999999, {
+    purchasePrice: 999999999,
+  });
+  const lines = [line(item, 999999999, 1)];
+  const {id} = await api.addOrder({contactId, lines}, ['confirm']);
+  const {status, body} = await api.attempt('POST', `/orders/${id}/ship`, {});
+  expect(status).toBe(422);
+  expect(body.message).toContain('purchase prices');
+  expect(await api.stockOf(item)).toBe('999999999 / 999999999');
+});
+
 test.each([
   ['', 'from'],
   ['?from=2027-03-01', 'to'],

@@ -1,9 +1,16 @@
 import {partition} from 'es-toolkit';
-import {exact, sumOf, toAmount, type Decimal} from '../core';
+import {
+  exact,
+  sumOf,
+  toAmount,
+  TOTAL_LIMIT,
+  wrongState,
+  type Decimal,
+} from '../core';
 import type {Order} from './order';
 
 /** What a shipped order's goods cost, and the net of lines with no known cost. */
-export function costOf({lines}: Order): {
+export function costOf({lines}: Pick<Order, 'lines'>): {
   cost: Decimal;
   netWithoutCost: Decimal;
 } {
@@ -14,4 +21,14 @@ export function costOf({lines}: Order): {
     ),
     netWithoutCost: toAmount(sumOf(uncosted.map(line => line.lineNet))),
   };
+}
+
+/** Reports add costs up in whole cents, so a cost keeps to the limit of any other total. */
+export function refuseHugeCost(order: Pick<Order, 'lines'>): void {
+  if (exact(costOf(order).cost).gte(TOTAL_LIMIT)) {
+    throw wrongState({
+      en: 'The cost of these goods is too large. Check their purchase prices',
+      tr: 'Bu ürünlerin maliyeti çok yüksek. Alış fiyatlarını kontrol edin',
+    });
+  }
 }

@@ -13,6 +13,7 @@ import {
   type Decimal,
 } from '../core';
 import {needsLine} from './edit-order';
+import {refuseHugeCost} from './margin';
 import {MOST_LINES, type Order, type OrderLine} from './order';
 import {fromLines, insertOrder, openOrder, recordStep} from './order-record';
 import {stepFields} from './order-steps';
@@ -141,6 +142,7 @@ export const shipOrder = defineCommand({
       ...line,
       unitCost: items.get(line.variantId ?? '')?.product.purchasePrice ?? null,
     }));
+    refuseHugeCost({lines: costed});
     const edits = {
       ...fromLines(costed),
       status: 'shipped' as const,
