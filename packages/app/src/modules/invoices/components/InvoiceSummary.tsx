@@ -19,6 +19,7 @@ import type {ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
+import {useEInvoiceBadge} from '../../integrations';
 import {useOrderBadges} from '../../orders';
 import {INVOICE_TONES, lateness} from '../statuses';
 
@@ -28,6 +29,7 @@ export function InvoiceSummary({invoice}: {invoice: Invoice}): ReactElement {
   const format = useFormat();
   const pending = useIsPending(invoice.id);
   const channel = useOrderBadges().channel(invoice.channel);
+  const eInvoice = useEInvoiceBadge(invoice);
   const {status, issueDate, dueDate, supplierNumber} = invoice;
   const tone = INVOICE_TONES[status];
   const unpaid = UNPAID_INVOICE_STATUSES.includes(status);
@@ -46,6 +48,7 @@ export function InvoiceSummary({invoice}: {invoice: Invoice}): ReactElement {
         <Column gap="xs" align="flex-end">
           <Badge label={t(`status.${status}`)} tone={tone} />
           {late && <Badge label={late.text} tone="error" />}
+          {eInvoice && <Badge {...eInvoice} />}
           {channel && <Badge {...channel} />}
           {pending && (
             <Badge label={t('common:pending')} icon="cloud-upload-outline" />

@@ -62,7 +62,6 @@ function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
       <InvoiceSummary invoice={invoice} />
       {actions.includes('issue') && <Notice message={t('issue.note')} />}
       <InvoiceLinks invoice={invoice} />
-      <EInvoiceSection invoice={invoice} />
       {invoice.payments.length > 0 && (
         <PaymentsSection
           invoice={invoice}
@@ -73,6 +72,7 @@ function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
         <InvoiceLines lines={invoice.lines} />
         <TotalsBlock totals={invoice} />
       </Section>
+      <EInvoiceSection invoice={invoice} />
       {sheet === 'payment' && (
         <PaymentSheet invoice={invoice} onClose={close} />
       )}

@@ -17,7 +17,7 @@ export default function SalesBars({
   width,
   height,
 }: SalesBarsProps): ReactElement {
-  const {solid, fill} = usePalette().tones.primary;
+  const {solid, text} = usePalette().tones.primary;
   const slot = width / shares.length;
   const gap = slot * (1 - BAR_SHARE);
   return (
@@ -25,7 +25,7 @@ export default function SalesBars({
       data={shares.map((share, index) => ({
         // A day with any sale at all keeps a visible bar.
         value: share > 0 ? Math.max(2, share * height) : 0,
-        frontColor: index === shares.length - 1 ? solid : fill,
+        frontColor: index === shares.length - 1 ? text : solid,
       }))}
       width={width}
       height={height}
