@@ -10,6 +10,11 @@ body,
   height: 100%;
 }
 
+/* The page before the app has drawn, and the browser's own scroll bars and pickers. */
+:root {
+  color-scheme: light dark;
+}
+
 body {
   margin: 0;
   overflow: hidden;

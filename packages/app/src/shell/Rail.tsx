@@ -8,7 +8,7 @@ import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useT} from '../shared';
-import {TABS} from './linking';
+import {isUnder, TABS} from './linking';
 import {Logo} from './Logo';
 import {NavItem} from './NavItem';
 import {useRegistry, type RegisteredScreen} from './registry';
@@ -24,13 +24,15 @@ export function Rail({
   const styles = useStyles();
   const t = useT();
   const registry = useRegistry();
-  const {top} = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const tabs = registry.screens.filter(screen => screen.tab);
   const entries = [...tabs, ...registry.screens.filter(screen => screen.rail)];
 
   const [base] = state.routes;
   const tabRoutes = base?.state?.routes;
+  const top = registry.find(state.routes[state.index]?.name ?? TABS);
   const activeName =
+    entries.find(entry => entry === top || isUnder(top, entry))?.name ??
     state.routes.findLast(route => registry.find(route.name)?.rail)?.name ??
     tabRoutes?.[base?.state?.index ?? 0]?.name ??
     tabs[0]?.name;
@@ -58,7 +60,10 @@ export function Rail({
     <ScrollView
       role="navigation"
       style={styles.rail}
-      contentContainerStyle={[styles.content, {paddingTop: top + space.sm}]}
+      contentContainerStyle={[
+        styles.content,
+        {paddingTop: insets.top + space.sm},
+      ]}
     >
       <View style={styles.logo}>
         <Logo size={40} />

@@ -21,6 +21,12 @@ export function homeOf(registry: Registry, stage: Stage): string {
     : (registry.screens.find(screen => existsAt(screen, stage))?.name ?? TABS);
 }
 
+/** Whether a screen's URL lies under a section's, as `orders/:id` does under `orders`. */
+export const isUnder = (
+  screen: RegisteredScreen | undefined,
+  section: RegisteredScreen,
+): boolean => screen?.path.startsWith(`${section.path}/`) ?? false;
+
 const pathsOf = (screens: RegisteredScreen[]): Record<string, string> =>
   Object.fromEntries(screens.map(screen => [screen.name, screen.path]));
 
@@ -37,12 +43,7 @@ export function linkingOf(
       const state = getStateFromPath(path, config);
       const opened = state?.routes[1];
       const list =
-        opened &&
-        tabs.find(
-          tab =>
-            tab.path &&
-            registry.find(opened.name)?.path.startsWith(`${tab.path}/`),
-        );
+        opened && tabs.find(tab => isUnder(registry.find(opened.name), tab));
       // Back from a record or a form that was opened by its URL leads to its list.
       return list
         ? {

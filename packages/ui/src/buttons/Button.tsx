@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: {minHeight: size.target, paddingHorizontal: space.md, gap: 6},
-  grow: {flexGrow: 1, flexShrink: 1},
+  grow: {flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm},
   label: {flexShrink: 1},
 });
