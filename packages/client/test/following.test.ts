@@ -30,6 +30,17 @@ describe('in the background', () => {
     await eventually(() => other.stockOf(small)).toBe('10 / 3');
   });
 
+  test('a device that reports no network still syncs with a server that it can reach', async () => {
+    const network = {watch: listener => (listener(false), () => {})};
+    const {api, device} = await shopOn(server, {
+      manualSync: false,
+      network,
+    } as {});
+    await device.run('createContact', newContact);
+    await eventually(() => api.list('contacts')).toHaveLength(2);
+    await eventually(() => device.state.isOnline).toBe(true);
+  });
+
   test('an unreachable server shows as offline, and the queue goes when it is back', async () => {
     const {api, device} = await shopOn(server, {manualSync: false});
     device.api.setOffline(true);

@@ -2,7 +2,7 @@ import {noop} from 'es-toolkit';
 import {isFailure} from '../failure';
 import {Observable} from '../observable';
 import type {Platform} from '../platform';
-import {countByState} from '../queue/queue-table';
+import {countByState, countUnsent} from '../queue/queue-table';
 import {Backoff} from './backoff';
 import type {Link} from './link';
 import {LiveStream} from './live';
@@ -44,7 +44,8 @@ export class Syncer {
   private running: Promise<unknown> = Promise.resolve();
   private nextRound: Promise<void> | null = null;
   private pageSize = LARGEST_PAGE;
-  private hasNetwork = true;
+  /** The server was out of reach, or the device says that it has no network. */
+  private wasCutOff = false;
   private isCounting = false;
   private isCountStale = false;
 
@@ -67,14 +68,14 @@ export class Syncer {
       () => live.stop(),
       () => clearInterval(poll),
       this.platform.network.watch(isConnected => {
-        this.hasNetwork = isConnected;
-        live.stop();
-        if (isConnected) {
-          live.start();
-          this.request();
-        } else {
+        // Only a request tells for sure: a server on this very machine needs no network.
+        if (!isConnected) {
+          this.wasCutOff = true;
           this.state.update({isOnline: false});
         }
+        live.stop();
+        live.start();
+        this.request();
       }),
     );
   }
@@ -86,7 +87,7 @@ export class Syncer {
 
   /** Syncs in the background, as soon as it can. */
   readonly request = (): void => {
-    if (!this.platform.manualSync && this.hasNetwork) {
+    if (!this.platform.manualSync) {
       this.sync().catch(noop);
     }
   };
@@ -127,6 +128,11 @@ export class Syncer {
   }
 
   private async round(): Promise<void> {
+    if (this.wasCutOff && (await countUnsent(this.link.local)) > 0) {
+      // Until the server answers, the queue stays untouched and so can still be joined.
+      await pull(this.link, this.pageSize);
+    }
+    this.wasCutOff = false;
     let stuck: unknown = null;
     await push(this.link).catch((error: unknown) => {
       // A change that the server chokes on must not keep colleagues' changes out.
@@ -150,6 +156,7 @@ export class Syncer {
 
   private noteFailure(error: unknown): void {
     const isUnreachable = isFailure(error) && error.isUnreachable;
+    this.wasCutOff ||= isUnreachable;
     this.state.update({
       isOnline: !isUnreachable,
       error: isUnreachable ? null : (error as Error).message,

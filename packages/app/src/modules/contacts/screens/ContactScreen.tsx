@@ -21,6 +21,7 @@ import {
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {
+  useIsPending,
   useLocalQuery,
   usePagedQuery,
   useRecord,
@@ -79,9 +80,11 @@ function ContactView({contact}: {contact: Contact}): ReactElement {
     invoices: usePagedQuery(invoiceList, own),
   }[shown];
 
+  const type = contact.type === 'both' ? t('both') : t(`types.${contact.type}`);
+  const isPending = useIsPending(contact.id);
   useHeader({
     title: contact.name,
-    subtitle: contact.type === 'both' ? t('both') : t(`types.${contact.type}`),
+    subtitle: isPending ? `${type} · ${t('common:pending')}` : type,
     actions: [
       mayEdit && {
         icon: 'pencil-outline',

@@ -23,11 +23,22 @@ function parsePath(path: string): {list?: PartList; at: number; field: string} {
   return {list: list as PartList | undefined, at: Number(at), field};
 }
 
+/** A variant may share its product's SKU. The user then corrects both as one. */
+function withSharedSku(before: Payload, after: Payload): Payload {
+  const variants = (after.variants as Content[] | undefined)?.map(variant =>
+    variant.sku === before.sku ? {...variant, sku: after.sku} : variant,
+  );
+  return variants ? {...after, variants} : after;
+}
+
 /** Whether this sheet has a way to correct the field. */
 export function canFix({payload}: PendingChange, path: string): boolean {
   const {list, field} = parsePath(path);
+  const value: unknown = getIn(payload, path);
+  const followsProduct = list && field === 'sku' && value === payload.sku;
   return (
-    getIn(payload, path) !== undefined &&
+    value !== undefined &&
+    !followsProduct &&
     (isFigure(field) ||
       TYPED.includes(field) ||
       field === 'contactId' ||
@@ -103,7 +114,7 @@ export function FixSheet({
   const form = useForm<Payload, unknown>({
     schema: commandNamed(change.command).schema as never,
     initialValues: change.payload,
-    onSubmit: input => send(input as Payload),
+    onSubmit: input => send(withSharedSku(change.payload, input as Payload)),
   });
   return (
     <Form form={form}>
