@@ -38,7 +38,11 @@ export async function openShop(workspace = {}) {
     return {
       id,
       route,
-      sync: () => owner.post(`${route}/sync`),
+      sync: async function sync() {
+        const answer = await owner.post(`${route}/sync`);
+        // On a slow machine a long pull outlasts the answer.
+        return answer.syncing ? sync() : answer;
+      },
       read: () => owner.get(route),
     };
   }
