@@ -119,7 +119,7 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
           <FilterChips
             kind={kind}
             value={filter}
-            tallies={tallies.data}
+            tallies={tallies.data ?? undefined}
             onChange={next =>
               change({filter: next === 'all' ? undefined : next, ...dates})
             }
