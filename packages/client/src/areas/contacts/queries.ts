@@ -1,6 +1,6 @@
 import {fromCents, type Contact, type Decimal} from '@erp/domain';
 import {textSum} from '@erp/store';
-import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {LocalQuery, PagedQuery} from '../../database/query';
 import {everyTerm, hasTerm} from '../../database/search';
 
@@ -17,14 +17,6 @@ export interface ContactSummary {
   contact: Contact;
   /** Above zero the contact owes us. */
   balance: Decimal;
-}
-
-/** Whether the contact that a column names has the search term. */
-export function contactHasTerm(
-  column: string,
-  term: string,
-): RawBuilder<SqlBool> {
-  return sql`${sql.ref(column)} in (select id from contact_list where ${hasTerm('contact_list', term)})`;
 }
 
 /** Open sales invoices minus open purchase invoices, in cents. */
