@@ -29,7 +29,10 @@ const newPassword = field
     tr: `En az ${SHORTEST_PASSWORD} karakter`,
   });
 
-export const accountEmail = field.email().lowercase().required();
+export const accountEmail = field
+  .email()
+  .transform(field.inCase('toLowerCase'))
+  .required();
 
 export const registerSchema = field.shape({
   email: accountEmail,

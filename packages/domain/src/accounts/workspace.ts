@@ -45,9 +45,7 @@ const workspaceFields = {
           tr: 'TRY gibi üç harfli bir para birimi kodu olmalı',
         },
     )
-    .transform((code: unknown) =>
-      typeof code === 'string' ? code.toUpperCase() : code,
-    ),
+    .transform(field.inCase('toUpperCase')),
   defaultVat: field.percent(),
   timeZone: field.text(
     field.NAME_LENGTH,

@@ -1,5 +1,4 @@
-// The Yup building blocks of every schema. Yup's own casts are too willing
-// ("1 2" becomes 12, true becomes "true"), so each starts again from the original.
+// The Yup building blocks of every schema.
 import type Big from 'big.js';
 import {isPlainObject, pick} from 'es-toolkit';
 import * as yup from 'yup';
@@ -51,13 +50,23 @@ export function check<Value>(faultOf: Check<Value>): yup.TestConfig {
   };
 }
 
+/**
+ * Replaces Yup's own cast, which is too willing ("1 2" becomes 12, true becomes
+ * "true") and turns whatever it is given into text, however deep. Only strings
+ * are cleaned; any other value meets the type check as it came.
+ */
+function casting<Field extends yup.Schema>(
+  fresh: Field,
+  clean: (typed: string) => unknown,
+): Field {
+  fresh.transforms = [
+    (value: unknown) => (typeof value === 'string' ? clean(value) : value),
+  ];
+  return fresh;
+}
+
 function stringFrom(clean: (typed: string) => string | null): Text {
-  return yup
-    .string()
-    .typeError(says.notText)
-    .transform((_, original: unknown) =>
-      typeof original === 'string' ? clean(original) : original,
-    );
+  return casting(yup.string(), clean).typeError(says.notText);
 }
 
 export function textFault(value: string, limit: number): Wording | false {
@@ -94,6 +103,13 @@ export function id(): Text {
     .test(check<string>(value => !isId(value) && says.notId));
 }
 
+/** A transform for text whose letter case carries no meaning. */
+export function inCase(
+  change: 'toLowerCase' | 'toUpperCase',
+): (value: unknown) => unknown {
+  return value => (typeof value === 'string' ? value[change]() : value);
+}
+
 export function email(): Text {
   return text(254).email(says.notEmail);
 }
@@ -115,7 +131,7 @@ export function choice<Value extends string>(
 }
 
 export function flag(): yup.BooleanSchema<boolean | undefined> {
-  return yup.boolean().transform((_, original: unknown) => original);
+  return casting(yup.boolean(), typed => typed);
 }
 
 /** A flag in a query string, where it is text: true, false, 1 or 0. */
@@ -131,18 +147,17 @@ function decimal(
   write: (value: Big) => Decimal,
   faultOf: Check<Big>,
 ): Text {
-  return yup
-    .string()
+  const normalized = (given: string): string | null => {
+    const typed = given.trim();
+    const value = PLAIN_DECIMAL.test(typed) && exact(typed);
+    return value && placesOf(value) <= places ? write(value) : typed || null;
+  };
+  return stringFrom(normalized)
     .typeError(says.notNumber)
     .meta({jsonSchema: {type: ['string', 'number']}})
-    .transform((_, original: unknown) => {
-      if (typeof original !== 'string' && typeof original !== 'number') {
-        return original;
-      }
-      const typed = String(original).trim();
-      const value = PLAIN_DECIMAL.test(typed) && exact(typed);
-      return value && placesOf(value) <= places ? write(value) : typed || null;
-    })
+    .transform((value: unknown) =>
+      typeof value === 'number' ? normalized(String(value)) : value,
+    )
     .test(
       check<string>(typed => {
         if (!PLAIN_DECIMAL.test(typed)) {
@@ -182,17 +197,11 @@ export function stockChange(): Text {
 }
 
 function figure(least: number, most: number, faultOf: Check<number>): Figure {
-  return yup
-    .number()
+  const read = (typed: string): unknown =>
+    PLAIN_DECIMAL.test(typed) ? Number(typed) : typed || null;
+  return casting(yup.number(), typed => read(typed.trim()))
     .typeError(says.notNumber)
     .meta({jsonSchema: {minimum: least, maximum: most}})
-    .transform((_, original: unknown) => {
-      if (typeof original !== 'string') {
-        return original;
-      }
-      const typed = original.trim();
-      return PLAIN_DECIMAL.test(typed) ? Number(typed) : typed || null;
-    })
     .test(
       check<number>(value =>
         value < least || value > most

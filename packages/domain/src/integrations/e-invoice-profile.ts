@@ -57,9 +57,7 @@ const series = field
         tr: 'ABC gibi üç harf (A–Z) ya da rakam olmalı',
       },
   )
-  .transform((code: unknown) =>
-    typeof code === 'string' ? code.toUpperCase() : code,
-  );
+  .transform(field.inCase('toUpperCase'));
 
 export const eInvoiceProfileSchema = field.shape({
   baseVersion: field.version(),

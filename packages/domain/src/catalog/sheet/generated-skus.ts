@@ -9,7 +9,10 @@ const PREFIX_LENGTH = 140;
 const NAMESPACE = '6f1d4c0e-5a53-4b1e-9d0a-2c7e8b3f4a61';
 
 function withMark(prefix: string, identity: string, length: number): string {
-  const mark = derivedId(identity, NAMESPACE).slice(0, length).toUpperCase();
+  // A doubled or non-breaking space makes no other product.
+  const mark = derivedId(identity.replace(/\s+/g, ' '), NAMESPACE)
+    .slice(0, length)
+    .toUpperCase();
   return [prefix, mark].filter(Boolean).join('-');
 }
 

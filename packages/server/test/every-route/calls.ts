@@ -1,0 +1,232 @@
+// A good call of every route, with the roles that may make it. The roles are
+// written out here from the rules, not read from the code under test.
+import {randomUUID} from 'node:crypto';
+import {PROFILE} from '../support/e-invoice-scene';
+import {openShop} from '../marketplaces/shop';
+
+export const ROLES = ['owner', 'sales', 'purchasing', 'viewer'];
+const STAFF = ['owner', 'sales', 'purchasing'];
+const SELLERS = ['owner', 'sales'];
+const BUYERS = ['owner', 'purchasing'];
+const OWNER = ['owner'];
+
+export interface Call {
+  method: string;
+  /** As the server declares it. */
+  path: string;
+  url: string;
+  body?: object;
+  /** "anyone" needs no sign-in, and "user" no workspace. */
+  roles: string[] | 'anyone' | 'user';
+}
+
+export async function sceneWithEveryRoute() {
+  const {server, owner, small, trendyol, hepsiburada} = await openShop();
+  const contactId = (await owner.addContact({type: 'both'})).id;
+  const line = {
+    variantId: small.id,
+    qty: 1,
+    unitPrice: '10',
+    discountPct: 5,
+    vatRate: 20,
+  };
+  const invitation = await owner.post('/memberships', {
+    email: 'guest@example.com',
+    role: 'viewer',
+  });
+  const apiKey = await owner.post('/api-keys', {name: 'Shop', role: 'viewer'});
+  const integration = await owner.post('/integrations', {
+    ...trendyol.connection,
+    enabled: false,
+  });
+  const [movement] = await owner.list('stock-movements');
+  await owner.put('/einvoice-profile', PROFILE);
+
+  const calls: Call[] = [];
+  const add = (
+    roles: Call['roles'],
+    route: string,
+    ids: string[] = [],
+    body?: object,
+  ) => {
+    const [method, target] = route.split(' ');
+    const unused = [...ids];
+    const url = target.replace(/:\w+/g, () => unused.shift()!);
+    calls.push({method, path: target.split('?')[0], url, body, roles});
+  };
+  const readable = (resource: string, id: string) => {
+    add(ROLES, `GET /${resource}?limit=5`);
+    add(ROLES, `GET /${resource}/:id`, [id]);
+  };
+
+  const account = {email: 'someone@example.com', password: 'long enough'};
+  const workspace = {
+    name: 'A',
+    taxNumber: '1234567890',
+    currency: 'TRY',
+    defaultVat: 20,
+    timeZone: 'UTC',
+  };
+  add('anyone', 'GET /health');
+  add('anyone', 'POST /auth/register', [], {...account, displayName: 'A'});
+  add('anyone', 'POST /auth/login', [], account);
+  add('anyone', 'POST /auth/refresh', [], {refreshToken: 'x'});
+  add('anyone', 'POST /auth/logout', [], {refreshToken: 'x'});
+  add('anyone', 'POST /auth/reset', [], {email: account.email});
+  add('user', 'GET /workspaces');
+  add('user', 'POST /workspaces', [], workspace);
+  add('user', 'POST /memberships/accept', [], {
+    inviteCode: invitation.inviteCode,
+  });
+  add(ROLES, 'GET /workspaces/:id', [owner.workspace.id]);
+  add(OWNER, 'PATCH /workspaces/:id', [owner.workspace.id], {
+    baseVersion: 1,
+    ...workspace,
+  });
+  readable('memberships', invitation.id);
+  add(OWNER, 'POST /memberships', [], {email: account.email, role: 'sales'});
+  add(OWNER, 'PATCH /memberships/:id', [invitation.id], {role: 'sales'});
+  add(OWNER, 'DELETE /memberships/:id', [invitation.id]);
+  add(OWNER, 'GET /api-keys');
+  add(OWNER, 'POST /api-keys', [], {name: 'A', role: 'sales'});
+  add(OWNER, 'DELETE /api-keys/:id', [apiKey.id]);
+  add(ROLES, 'GET /sync?limit=5');
+  add(ROLES, 'GET /reports?from=2027-01-01&to=2027-01-31');
+
+  const contact = {
+    type: 'customer',
+    name: 'A',
+    taxNumber: '1234567890',
+    email: account.email,
+    phone: '1',
+    address: 'A',
+    city: 'A',
+    paymentTermsDays: 30,
+  };
+  readable('contacts', contactId);
+  add(STAFF, 'POST /contacts', [], contact);
+  add(STAFF, 'PATCH /contacts/:id', [contactId], {
+    baseVersion: 1,
+    ...contact,
+    type: 'both',
+    archived: false,
+  });
+  add(STAFF, 'DELETE /contacts/:id', [(await owner.addContact()).id]);
+
+  const product = (sku: string) => ({
+    name: 'A',
+    sku,
+    unit: 'kg',
+    vatRate: 1,
+    purchasePrice: '1',
+    salePrice: '2',
+    reorderLevel: 1,
+    variants: [
+      {options: {Size: 'S'}, sku, barcode: sku, salePrice: '3', stockQty: 4},
+    ],
+  });
+  const spare = await owner.addProduct({sku: 'SPARE'});
+  readable('products', spare.id);
+  add(STAFF, 'POST /products', [], product('NEW'));
+  add(STAFF, 'PATCH /products/:id', [spare.id], {
+    baseVersion: 1,
+    ...product('EDITED'),
+  });
+  add(STAFF, 'DELETE /products/:id', [spare.id]);
+  add(STAFF, 'POST /imports/products?skipInvalid=true&encoding=utf-8');
+  add(ROLES, 'GET /exports/products?format=csv');
+  readable('stock-movements', movement.id);
+  add(BUYERS, 'POST /stock-movements', [], {
+    variantId: small.id,
+    qty: 1,
+    note: 'A',
+  });
+
+  for (const [kind, fulfil, orderRoles, invoiceRoles] of [
+    ['sales', 'ship', STAFF, SELLERS],
+    ['purchase', 'receive', BUYERS, BUYERS],
+  ] as Array<[string, string, string[], string[]]>) {
+    const order = async (...steps: string[]) =>
+      (await owner.addOrder({kind, contactId, lines: [line]}, steps)).id;
+    const invoice = async (issue: boolean) =>
+      (
+        await owner.post('/invoices', {
+          orderId: await order('confirm', fulfil),
+          issue,
+        })
+      ).id;
+    const [draft, draftInvoice, issued] = [
+      await order(),
+      await invoice(false),
+      await invoice(true),
+    ];
+    const payment = {amount: '1', method: 'cash', date: '2027-01-01'};
+    const {payments} = await owner.post(
+      `/invoices/${issued}/payments`,
+      payment,
+    );
+    const fields = {contactId, date: '2027-01-01', note: 'A', lines: [line]};
+
+    readable('orders', draft);
+    add(ROLES, 'GET /orders/:id/pdf', [draft]);
+    add(orderRoles, 'POST /orders', [], {kind, ...fields});
+    add(orderRoles, 'PATCH /orders/:id', [draft], {baseVersion: 1, ...fields});
+    add(orderRoles, 'POST /orders/:id/confirm', [draft], {override: false});
+    add(orderRoles, 'POST /orders/:id/cancel', [draft], {override: false});
+    add(orderRoles, 'DELETE /orders/:id', [await order()]);
+    const picks = kind === 'sales' && {
+      lines: [{variantId: small.id, qty: 1}],
+      backorderId: randomUUID(),
+    };
+    add(orderRoles, `POST /orders/:id/${fulfil}`, [await order('confirm')], {
+      override: false,
+      ...picks,
+    });
+    readable('invoices', issued);
+    add(ROLES, 'GET /invoices/:id/pdf', [issued]);
+    add(invoiceRoles, 'POST /invoices', [], {
+      orderId: await order('confirm', fulfil),
+      issue: true,
+      issueDate: '2020-01-01',
+    });
+    add(invoiceRoles, 'POST /invoices/:id/issue', [draftInvoice], {
+      issueDate: '2020-01-01',
+    });
+    add(invoiceRoles, 'POST /invoices/:id/cancel', [draftInvoice], {});
+    add(invoiceRoles, 'POST /invoices/:id/payments', [issued], payment);
+    add(invoiceRoles, 'DELETE /invoices/:id/payments/:paymentId', [
+      issued,
+      payments[0].id,
+    ]);
+    if (kind === 'sales') {
+      add(ROLES, 'GET /orders/:id/delivery-note', [await order('confirm')]);
+      add(STAFF, 'POST /orders/:id/map', [draft], {
+        lineId: randomUUID(),
+        variantId: small.id,
+      });
+      add(STAFF, 'POST /orders/:id/clear-flag', [draft], {});
+      add(SELLERS, 'POST /invoices/:id/einvoice/send', [issued], {});
+      add(ROLES, 'GET /invoices/:id/einvoice/xml', [issued]);
+    }
+  }
+
+  add(ROLES, 'GET /einvoice-gateway');
+  add(ROLES, 'GET /einvoice-profile');
+  add(OWNER, 'PUT /einvoice-profile', [], PROFILE);
+  readable('integrations', integration.id);
+  add(OWNER, 'POST /integrations', [], hepsiburada.connection);
+  add(OWNER, 'PATCH /integrations/:id', [integration.id], {
+    baseVersion: 1,
+    enabled: false,
+    credentials: trendyol.credentials,
+  });
+  add(OWNER, 'POST /integrations/:id/sync', [integration.id], {});
+  add(OWNER, 'DELETE /integrations/:id', [integration.id]);
+
+  /** Equal for as long as nothing in the workspace changes. */
+  const state = async () => [
+    (await owner.get('/contacts')).cursor,
+    await owner.list('api-keys'),
+  ];
+  return {server, owner, calls, state};
+}
