@@ -27,3 +27,4 @@ export {
 } from './forms/fields';
 export {Form, FormError, useForm, type FormState} from './forms/Form';
 export {NoRecord} from './NoRecord';
+export {SaveBar} from './forms/SaveBar';

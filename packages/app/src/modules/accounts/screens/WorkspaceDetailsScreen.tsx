@@ -1,17 +1,10 @@
 import {updateWorkspace} from '@erp/domain';
-import {
-  ActionBar,
-  Button,
-  Card,
-  Column,
-  ScrollScreen,
-  showToast,
-} from '@erp/ui';
+import {Card, Column, ScrollScreen, showToast} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, useWorkspace} from '../../../data';
 import {
   Form,
-  FormError,
+  SaveBar,
   FormTextField,
   useForm,
   useLeaveGuard,
@@ -48,19 +41,7 @@ export function WorkspaceDetailsScreen(): ReactElement {
   const guard = useLeaveGuard(form.dirty);
   return (
     <Form form={form}>
-      <ScrollScreen
-        maxWidth={PAGE_WIDTH}
-        footer={
-          <ActionBar summary={<FormError />}>
-            <Button
-              grow
-              label={t('common:save')}
-              busy={form.isSubmitting}
-              onPress={form.submitForm}
-            />
-          </ActionBar>
-        }
-      >
+      <ScrollScreen maxWidth={PAGE_WIDTH} footer={<SaveBar />}>
         <Card>
           <Column gap="lg">
             <WorkspaceFields />

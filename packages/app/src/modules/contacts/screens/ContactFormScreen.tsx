@@ -1,19 +1,11 @@
 import {CONTACT_TYPES, createContact, type Contact} from '@erp/domain';
-import {
-  ActionBar,
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  ScrollScreen,
-  Section,
-} from '@erp/ui';
+import {Card, Column, EmptyState, ScrollScreen, Section} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord, useRun, useWorkspace} from '../../../data';
 import {
   Form,
   FormChoiceField,
-  FormError,
+  SaveBar,
   NoRecord,
   useForm,
   useLeaveGuard,
@@ -67,13 +59,7 @@ function ContactForm({
   const guard = useLeaveGuard(form.dirty);
   return (
     <Form form={form}>
-      <ScrollScreen
-        footer={
-          <ActionBar summary={<FormError />}>
-            <Button grow label={t('common:save')} onPress={form.submitForm} />
-          </ActionBar>
-        }
-      >
+      <ScrollScreen footer={<SaveBar />}>
         <Card>
           <Column>
             <NameField autoFocus={!base} />

@@ -6,8 +6,6 @@ import {
   type EInvoiceProfile,
 } from '@erp/domain';
 import {
-  ActionBar,
-  Button,
   ErrorState,
   ListRow,
   LoadingState,
@@ -23,7 +21,7 @@ import {useCommand, useRecord, useWorkspace} from '../../../data';
 import {
   Form,
   FormChoiceField,
-  FormError,
+  SaveBar,
   FormTextField,
   useForm,
   useLeaveGuard,
@@ -148,13 +146,7 @@ function ProfileForm({
   const guard = useLeaveGuard(form.dirty);
   return (
     <Form form={form}>
-      <ScrollScreen
-        footer={
-          <ActionBar summary={<FormError />}>
-            <Button grow label={t('common:save')} onPress={form.submitForm} />
-          </ActionBar>
-        }
-      >
+      <ScrollScreen footer={<SaveBar />}>
         {!hasGateway && <Notice message={t('profile.noGateway')} />}
         <CompanyFields />
         <Section title={t('profile.provider')}>
