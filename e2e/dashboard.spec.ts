@@ -114,6 +114,23 @@ test('offline, the Dashboard follows what is done, and its chart has a table', a
   await expect(chart).toContainText(/\d{4}₺1,320\.00$/);
 });
 
+test.describe('with nothing stored for offline use', () => {
+  test.use({serviceWorkers: 'block'});
+
+  test('a chart that cannot be fetched gives way to its table', async ({
+    page,
+    api,
+  }) => {
+    await addTrade(api);
+    await page.route('**/SalesBars*', route => route.abort());
+    await signIn(page, api);
+    await expect(page.getByTestId('sales-chart')).toContainText(
+      /\d{4}₺1,200\.00$/,
+    );
+    await expect(figures(page)).toHaveCount(4);
+  });
+});
+
 test('Reports follow the range, and keep their last answer offline', async ({
   page,
   api,

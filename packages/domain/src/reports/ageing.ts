@@ -1,20 +1,21 @@
-import {daysBetween, type CalendarDate, type Decimal} from '../core';
+import {addDays, type CalendarDate, type Decimal} from '../core';
 
 export const AGEING_BUCKETS = ['0-30', '31-60', '61-90', '90+'] as const;
 export type AgeingBucket = (typeof AGEING_BUCKETS)[number];
 export type Ageing = Record<AgeingBucket, Decimal>;
 
-/** By days past due. What is not yet due counts in the first bucket. */
-export function ageingBucket(
-  dueDate: CalendarDate,
+export const OLDEST_BUCKET: AgeingBucket = '90+';
+
+/**
+ * Each bucket's earliest due date. An invoice is in the first that it fits, so
+ * what is not yet due counts in 0-30; if it fits none, it is in the oldest.
+ */
+export function ageingEdges(
   today: CalendarDate,
-): AgeingBucket {
-  const late = daysBetween(dueDate, today);
-  if (late <= 30) {
-    return '0-30';
-  }
-  if (late <= 60) {
-    return '31-60';
-  }
-  return late <= 90 ? '61-90' : '90+';
+): Array<{bucket: AgeingBucket; dueFrom: CalendarDate}> {
+  return [
+    {bucket: '0-30', dueFrom: addDays(today, -30)},
+    {bucket: '31-60', dueFrom: addDays(today, -60)},
+    {bucket: '61-90', dueFrom: addDays(today, -90)},
+  ];
 }

@@ -6,7 +6,7 @@ import {
   type OrderKind,
   type OrderStatus,
 } from '../orders';
-import {AGEING_BUCKETS, ageingBucket, type Ageing} from './ageing';
+import {AGEING_BUCKETS, type Ageing, type AgeingBucket} from './ageing';
 import type {DateRange} from './ranges';
 
 export interface NetAndGross {
@@ -49,7 +49,7 @@ export interface OrderSums extends NetAndGross {
 
 export interface DueSum {
   kind: OrderKind;
-  dueDate: CalendarDate;
+  bucket: AgeingBucket;
   open: Decimal;
 }
 
@@ -101,19 +101,17 @@ export function marginPercent({net, margin}: GrossMargin): number | null {
     : null;
 }
 
-function ageingOf(
-  dues: DueSum[],
-  kind: OrderKind,
-  today: CalendarDate,
-): Ageing {
-  const ageing = Object.fromEntries(
-    AGEING_BUCKETS.map(bucket => [bucket, toAmount(0)]),
+function ageingOf(dues: DueSum[], kind: OrderKind): Ageing {
+  const own = dues.filter(due => due.kind === kind);
+  return Object.fromEntries(
+    AGEING_BUCKETS.map(bucket => [
+      bucket,
+      totalOf(
+        own.filter(due => due.bucket === bucket),
+        'open',
+      ),
+    ]),
   ) as Ageing;
-  for (const due of dues.filter(each => each.kind === kind)) {
-    const bucket = ageingBucket(due.dueDate, today);
-    ageing[bucket] = toAmount(exact(ageing[bucket]).plus(due.open));
-  }
-  return ageing;
 }
 
 export function buildReport(
@@ -135,8 +133,8 @@ export function buildReport(
     }),
     purchases: netAndGross(booked.filter(sums => sums.kind === 'purchase')),
     grossMargin: marginOf(sales),
-    receivables: ageingOf(dues, 'sales', today),
-    payables: ageingOf(dues, 'purchase', today),
+    receivables: ageingOf(dues, 'sales'),
+    payables: ageingOf(dues, 'purchase'),
     stockValue: toAmount(
       sumOf(stock.map(held => exact(held.qty).times(held.purchasePrice))),
     ),

@@ -59,7 +59,6 @@ export const invoiceList: PagedQuery<InvoiceFilter, Invoice> = {
   async run({db}, {limit, offset, ...filter}) {
     const rows = await matching(db, filter)
       .select('data')
-      .where('created_at', 'is not', null)
       .orderBy('created_at', 'desc')
       .limit(limit)
       .offset(offset)

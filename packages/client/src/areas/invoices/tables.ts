@@ -10,7 +10,7 @@ declare module '../../database/tables' {
 export const invoicesArea: Area = {
   schema: [
     'create index invoices_by_id on invoices (id)',
-    'create index invoices_by_age on invoices (kind, created_at)',
+    'create index invoices_by_age on invoices (kind, created_at, id)',
     'create index invoices_by_status on invoices (kind, status, created_at)',
     'create index invoices_by_contact on invoices (contact_id, created_at)',
     // Few invoices are open, however many there have been.

@@ -5,14 +5,13 @@ import {
   fromCents,
   OPEN_ORDER_STATUSES,
   presetRange,
-  totalOf,
   type CalendarDate,
   type DailySales,
   type DateRange,
   type OrderStatus,
 } from '@erp/domain';
 import {textSum} from '@erp/store';
-import {range, sumBy} from 'es-toolkit';
+import {range} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {LocalQuery, Reader} from '../../database/query';
 import {lowStockCount, productList} from '../catalog';
@@ -29,29 +28,33 @@ export interface DashboardFigures {
   days: DailySales[];
 }
 
-/** The sales orders that the Orders list shows for these statuses and dates, added up by day. */
-async function sumsByDay(
+const NO_SALES: Sums = {count: 0, total: fromCents(0)};
+
+/** The sales orders that the Orders list shows for these statuses and dates, added up by `key`. */
+async function salesBy(
   {db}: Reader,
+  key: 'date' | 'kind',
   statuses: OrderStatus[],
   dates?: DateRange,
-): Promise<Array<DailySales & Sums>> {
+): Promise<Map<string | null, Sums>> {
   const rows = await db
     .selectFrom('orders')
     .where(orderMatches({kind: 'sales', ...dates}))
     .where('status', 'in', statuses)
     .select([
-      sql<CalendarDate>`date`.as('date'),
+      key,
       db.fn.countAll<number>().as('count'),
       textSum('total_cents').as('cents'),
     ])
-    // The plus keeps SQLite from walking every order by date, just to save a sort.
-    .groupBy(sql`+date`)
+    // The plus keeps SQLite from choosing a worse index just to save a sort.
+    .groupBy(sql`+${sql.ref(key)}`)
     .execute();
-  return rows.map(({cents, ...day}) => ({...day, total: fromCents(cents)}));
-}
-
-function together(days: Sums[]): Sums {
-  return {count: sumBy(days, day => day.count), total: totalOf(days, 'total')};
+  return new Map(
+    rows.map(row => [
+      row[key],
+      {count: row.count, total: fromCents(row.cents)},
+    ]),
+  );
 }
 
 /** Takes the workspace's today. Each figure goes through the filter of the list that its card opens. */
@@ -61,17 +64,16 @@ export const dashboardFigures: LocalQuery<CalendarDate, DashboardFigures> = {
   async run(reader, today) {
     const dates = presetRange('last30Days', today);
     const [sold, open, unpaidInvoices, lowStock, products] = await Promise.all([
-      sumsByDay(reader, BOOKED_ORDER_STATUSES, dates),
-      sumsByDay(reader, OPEN_ORDER_STATUSES),
+      salesBy(reader, 'date', BOOKED_ORDER_STATUSES, dates),
+      salesBy(reader, 'kind', OPEN_ORDER_STATUSES),
       openInvoiceSums.run(reader, {kind: 'sales'}),
       lowStockCount.run(reader, null),
       productList.run(reader, {limit: 1, offset: 0}),
     ]);
-    const soldOn = (date: CalendarDate): Sums =>
-      together(sold.filter(day => day.date === date));
+    const soldOn = (date: CalendarDate): Sums => sold.get(date) ?? NO_SALES;
     return {
       todaySales: soldOn(today),
-      openOrders: together(open),
+      openOrders: open.get('sales') ?? NO_SALES,
       unpaidInvoices,
       lowStock,
       hasProducts: products.length > 0,

@@ -13,8 +13,14 @@ export const reports: ModuleFactory = ({database, clock}) => ({
       schema: dateRangeSchema,
       async handle({workspaceId, records, input}) {
         const {timeZone} = await load(records, 'workspaces', workspaceId);
-        const ledger = await readLedger(database.reader, workspaceId, input);
-        return buildReport(ledger, input, localMoment(clock(), timeZone).date);
+        const today = localMoment(clock(), timeZone).date;
+        const ledger = await readLedger(
+          database.reader,
+          workspaceId,
+          input,
+          today,
+        );
+        return buildReport(ledger, input, today);
       },
     }),
   ],

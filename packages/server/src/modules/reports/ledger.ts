@@ -1,7 +1,10 @@
 import {
+  ageingEdges,
   fromCents,
   fromScaled,
+  OLDEST_BUCKET,
   PLACES,
+  type CalendarDate,
   type DateRange,
   type DueSum,
   type Ledger,
@@ -34,12 +37,21 @@ async function orderSums(
   }));
 }
 
-async function dueSums(db: Db, workspaceId: string): Promise<DueSum[]> {
+async function dueSums(
+  db: Db,
+  workspaceId: string,
+  today: CalendarDate,
+): Promise<DueSum[]> {
+  const fits = ageingEdges(today).map(
+    ({bucket, dueFrom}) =>
+      sql`when due_date >= ${dueFrom} then ${sql.lit(bucket)}`,
+  );
   const {rows} = await sql<DueSum>`
-    select kind, due_date as "dueDate", ${textSum('open_cents')} as open
+    select kind, ${textSum('open_cents')} as open,
+      case ${sql.join(fits, sql` `)} else ${sql.lit(OLDEST_BUCKET)} end as bucket
     from invoices
     where workspace_id = ${workspaceId} and open_cents > 0
-    group by kind, due_date`.execute(db);
+    group by kind, bucket`.execute(db);
   return rows.map(row => ({...row, open: fromCents(row.open)}));
 }
 
@@ -67,10 +79,11 @@ export async function readLedger(
   db: Db,
   workspaceId: string,
   range: DateRange,
+  today: CalendarDate,
 ): Promise<Ledger> {
   const [orders, dues, stock] = await Promise.all([
     orderSums(db, workspaceId, range),
-    dueSums(db, workspaceId),
+    dueSums(db, workspaceId, today),
     stockByPrice(db, workspaceId),
   ]);
   return {orders, dues, stock};

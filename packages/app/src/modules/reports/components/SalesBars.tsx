@@ -12,7 +12,7 @@ export interface SalesBarsProps {
 const BAR_SHARE = 0.62;
 
 /** The bars alone. It is the only importer of the chart library, which loads with it. */
-export default function SalesBars({
+export function SalesBars({
   shares,
   width,
   height,

@@ -10,11 +10,10 @@ import {
   useIsWide,
 } from '@erp/ui';
 import {maxBy} from 'es-toolkit';
-import {lazy, Suspense, useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useFormat, useT} from '../../../shared';
-
-const SalesBars = lazy(() => import('./SalesBars'));
+import type * as Bars from './SalesBars';
 
 const ROUND_TOPS = [1, 1.2, 1.6, 2, 3, 4, 5, 6, 8, 10];
 const LABEL_HEIGHT = 16;
@@ -25,11 +24,22 @@ function axisTop(highest: number): number {
   return unit * (ROUND_TOPS.find(top => top * unit >= highest) ?? 10);
 }
 
+/** Loads the chart library once there is something to draw. A browser that is offline may fail to fetch it. */
+function useBars(wanted: boolean): typeof Bars | 'loading' | 'failed' {
+  const [bars, setBars] = useState<ReturnType<typeof useBars>>('loading');
+  useEffect(() => {
+    if (wanted) import('./SalesBars').then(setBars, () => setBars('failed'));
+  }, [wanted]);
+  return bars;
+}
+
 function Plot({
+  bars,
   days,
   highest,
   description,
 }: {
+  bars: typeof Bars | 'loading';
   days: DailySales[];
   highest: number;
   description: string;
@@ -59,14 +69,12 @@ function Plot({
             <View key={mark} style={styles.rule} />
           ))}
           <View style={styles.bars} testID="sales-bars">
-            <Suspense>
-              {width > 0 && (
-                <SalesBars
-                  shares={days.map(day => Number(day.total) / top)}
-                  {...{width, height}}
-                />
-              )}
-            </Suspense>
+            {width > 0 && bars !== 'loading' && (
+              <bars.SalesBars
+                shares={days.map(day => Number(day.total) / top)}
+                {...{width, height}}
+              />
+            )}
           </View>
         </View>
         <Row justify="space-between">
@@ -89,6 +97,7 @@ export function SalesChart({days}: {days: DailySales[]}): ReactElement {
   const [asTable, setAsTable] = useState(false);
   const sold = days.filter(day => exact(day.total).gt(0));
   const best = maxBy(sold, day => Number(day.total));
+  const bars = useBars(best !== undefined);
   const total = format.money(totalOf(days, 'total'));
   const remark = best
     ? t('chart.best', {
@@ -103,7 +112,7 @@ export function SalesChart({days}: {days: DailySales[]}): ReactElement {
           <Text variant="display">{total}</Text>
           <Text variant="caption">{remark}</Text>
         </Column>
-        {best && (
+        {best && bars !== 'failed' && (
           <IconButton
             icon={asTable ? 'chart-bar' : 'table'}
             label={t(asTable ? 'chart.showChart' : 'chart.showTable')}
@@ -111,7 +120,7 @@ export function SalesChart({days}: {days: DailySales[]}): ReactElement {
           />
         )}
       </Row>
-      {asTable
+      {asTable || bars === 'failed'
         ? sold
             .reverse()
             .map(day => (
@@ -123,7 +132,7 @@ export function SalesChart({days}: {days: DailySales[]}): ReactElement {
             ))
         : best && (
             <Plot
-              days={days}
+              {...{bars, days}}
               highest={Number(best.total)}
               description={t('chart.description', {total, best: remark})}
             />
