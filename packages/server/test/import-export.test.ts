@@ -8,15 +8,10 @@ import {serverForFile, type ApiUser} from './support';
 const server = serverForFile();
 
 async function upload(user: ApiUser, file: string | Uint8Array, query = '') {
-  const reply = await fetch(`${server.url}/api/imports/products?${query}`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${user.accessToken}`,
-      'x-workspace-id': user.workspace.id,
-      'content-type': 'text/csv',
-    },
-    body: file,
-  });
+  const reply = await user.upload(
+    `/imports/products?${query}`,
+    Buffer.from(file),
+  );
   return {status: reply.status, ...(await reply.json())};
 }
 

@@ -75,7 +75,7 @@ test('every route lets in exactly the roles of the table, and no other workspace
 
 test('the OpenAPI document describes every route', async () => {
   const {server, owner} = await sceneWithEveryRoute();
-  const {paths} = await owner.get('/openapi.json');
+  const {paths, components} = await owner.get('/openapi.json');
   const described = Object.entries(paths).flatMap(([path, item]) =>
     Object.keys(item as object).map(
       method => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`,
@@ -90,6 +90,14 @@ test('the OpenAPI document describes every route', async () => {
     required: expect.arrayContaining(['kind', 'contactId']),
     properties: {lines: {maxItems: 1000}},
   });
+  const answers = Object.values(paths)
+    .flatMap(item => Object.values(item as object))
+    .flatMap(({responses}) => Object.values(responses))
+    .flatMap(({content}) => content['application/json'] ?? []);
+  expect(answers.filter(({schema}) => !schema)).toEqual([]);
+  expect(Object.keys(await owner.addContact()).sort()).toEqual(
+    components.schemas.Contact.required.sort(),
+  );
   expect(await (await owner.fetch('GET', '/docs')).text()).toContain(
     'swagger-ui',
   );

@@ -46,7 +46,13 @@ export class ApiUser {
         ...(this.workspace && {'x-workspace-id': this.workspace.id}),
         ...headers,
       },
-      body: JSON.stringify(body),
+      body: body instanceof Uint8Array ? body : JSON.stringify(body),
+    });
+  }
+
+  upload(route: string, file: Uint8Array) {
+    return this.fetch('POST', route, file, {
+      'content-type': 'application/octet-stream',
     });
   }
 

@@ -100,6 +100,12 @@ export class ServerProcess {
     return {status, output};
   }
 
+  /** The most memory that it has held since it started. Linux only. */
+  peakMemoryMb() {
+    const status = fs.readFileSync(`/proc/${this.process!.pid}/status`, 'utf8');
+    return Math.round(Number(/VmHWM:\s+(\d+)/.exec(status)![1]) / 1024);
+  }
+
   private isHealthy() {
     return fetch(`${this.url}/api/health`).then(
       reply => reply.ok,

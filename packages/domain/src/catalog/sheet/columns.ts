@@ -33,13 +33,7 @@ const HEADERS = {
 export type SingleField = keyof typeof HEADERS;
 
 /** `option` is a column such as Size, whose header is the option's name. */
-export const IMPORT_FIELDS = [
-  ...(Object.keys(HEADERS) as SingleField[]),
-  'option',
-  'optionName',
-  'optionValue',
-] as const;
-export type ImportField = (typeof IMPORT_FIELDS)[number];
+export type ImportField = SingleField | 'option' | 'optionName' | 'optionValue';
 
 /** Each column's field; null for one that is not imported. */
 export type ColumnMatch = Array<ImportField | null>;
@@ -66,6 +60,8 @@ export const FIELD_NAMES: Record<ImportField, Wording> = {
   optionName: {en: "An option's name", tr: 'Seçenek adı'},
   optionValue: {en: "An option's value", tr: 'Seçenek değeri'},
 };
+
+export const IMPORT_FIELDS = Object.keys(FIELD_NAMES) as ImportField[];
 
 const OPTION = /^(size|beden|numara|boyut|ebat|colou?r|renk|material|malzeme)$/;
 const OPTION_NAME = /^(option|attribute|secenek|nitelik)\d*(name|adi|ismi)$/;

@@ -1,12 +1,18 @@
-import {REFUSAL_STATUS} from '@erp/domain';
 import {convertSchema} from '@sodaru/yup-to-json-schema';
 import {omit} from 'es-toolkit';
 import type {ServerModule} from '../module';
+import generated from './answers.schema.json';
 import {namesWorkspace, takesQuery, type Route} from './route';
 
 type Json = Record<string, unknown>;
 
 const json = (schema: unknown): Json => ({'application/json': {schema}});
+
+const answers: Json = generated.answers;
+
+function answerOf({method, path}: Route): unknown {
+  return answers[`${method} ${path}`] ?? answers[`/${path.split('/')[1]}`];
+}
 
 function header(name: string, required: boolean, description: string): Json {
   return {name, in: 'header', required, description, schema: {type: 'string'}};
@@ -63,11 +69,11 @@ function operationOf(route: Route, tag: string): Json {
         description: 'Success',
         content: route.produces
           ? {[route.produces]: {}}
-          : json({type: 'object'}),
+          : json(answerOf(route)),
       },
       default: {
         description: 'A refusal',
-        content: json({$ref: '#/components/schemas/Refusal'}),
+        content: json(answers.refusal),
       },
     },
   };
@@ -92,17 +98,7 @@ export function openApiDocument(modules: ServerModule[]): Json {
     paths,
     components: {
       securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}},
-      schemas: {
-        Refusal: {
-          type: 'object',
-          required: ['code', 'message'],
-          properties: {
-            code: {type: 'string', enum: Object.keys(REFUSAL_STATUS)},
-            message: {type: 'string'},
-            fields: {type: 'object', additionalProperties: {type: 'string'}},
-          },
-        },
-      },
+      schemas: generated.schemas,
     },
   };
 }
