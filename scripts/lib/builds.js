@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
+import {precompress} from './precompress.js';
 import {appFolder, inRoot, readJson, root, runTool} from './project.js';
 
 async function bundleServer() {
@@ -30,6 +31,14 @@ async function bundleServer() {
   });
 }
 
+async function bundleWeb() {
+  await runTool('vite', ['build', '--logLevel', 'warn'], {
+    cwd: appFolder,
+    env: {...process.env, NODE_ENV: 'production'},
+  });
+  await precompress(inRoot('dist/web/assets'));
+}
+
 const shared = [
   'package-lock.json',
   'scripts/lib',
@@ -51,11 +60,7 @@ const targets = {
       'packages/app/web',
       'packages/app/vite.config.mts',
     ],
-    build: () =>
-      runTool('vite', ['build', '--logLevel', 'warn'], {
-        cwd: appFolder,
-        env: {...process.env, NODE_ENV: 'production'},
-      }),
+    build: bundleWeb,
   },
 };
 

@@ -13,6 +13,7 @@ export async function serveWeb(
     await app.register(staticFiles, {
       root: webDir,
       cacheControl: false,
+      preCompressed: true,
       setHeaders: (reply, file) =>
         reply.header(
           'cache-control',
