@@ -110,3 +110,25 @@ test.describe('on a wide window', () => {
     await expect(member).toBeFocused();
   });
 });
+
+test('a long drag down closes a sheet and a short one does not', async ({
+  app,
+}) => {
+  await app.goto('/settings/team');
+  await app.getByRole('button', {name: '(You)'}).click();
+  const sheet = app.getByRole('dialog');
+  async function dragDown(distance: number) {
+    await sheet.getByRole('heading').first().hover();
+    const {x, y, height} = await sheet
+      .getByRole('heading')
+      .first()
+      .boundingBox();
+    await app.mouse.down();
+    await app.mouse.move(x, y + height / 2 + distance, {steps: 20});
+    await app.mouse.up();
+  }
+  await dragDown(40);
+  await expect(sheet).toBeVisible();
+  await dragDown(120);
+  await expect(sheet).toBeHidden();
+});

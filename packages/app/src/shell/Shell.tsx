@@ -1,7 +1,6 @@
 import {ToastHost, UiProvider, type UiLabels} from '@erp/ui';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
-import {Platform, StatusBar, StyleSheet, useColorScheme} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Platform, StatusBar, useColorScheme} from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -48,20 +47,16 @@ export function Shell({
   }, [language]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <UiProvider labels={useUiLabels()}>
-          <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-          <RegistryContext value={registry}>
-            <ErrorBoundary>
-              <Navigator />
-            </ErrorBoundary>
-          </RegistryContext>
-          <ToastHost />
-        </UiProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <UiProvider labels={useUiLabels()}>
+        <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+        <RegistryContext value={registry}>
+          <ErrorBoundary>
+            <Navigator />
+          </ErrorBoundary>
+        </RegistryContext>
+        <ToastHost />
+      </UiProvider>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({root: {flex: 1}});

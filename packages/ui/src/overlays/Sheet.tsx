@@ -1,9 +1,4 @@
-import {
-  useEffect,
-  useLayoutEffect,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -11,16 +6,6 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-} from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../basics/Stack';
 import {Text} from '../basics/Text';
@@ -29,6 +14,7 @@ import {restUncovered, StepButtonsContext} from '../buttons/useRest';
 import {radius, space, useIsWide} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
+import {GestureRoot, SlidingPanel} from './SlidingPanel';
 import {ToastHost} from './toast';
 
 export interface SheetProps {
@@ -49,10 +35,6 @@ export interface SheetProps {
   width?: number;
   testID?: string;
 }
-
-const RISE = 48;
-const DISMISS_DISTANCE = 90;
-const SLIDE = {duration: 160};
 
 /** Rises from the bottom on a phone, and is a centred dialog on a wide window. Put a second sheet inside the first. */
 export function Sheet({
@@ -77,22 +59,7 @@ function OpenSheet({
   const labels = useLabels();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(wide ? 0 : RISE);
-  useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
   useLayoutEffect(() => restUncovered, []);
-  const slide = useAnimatedStyle(
-    () => ({transform: [{translateY: offset.value}]}),
-    [offset],
-  );
-  const drag = Gesture.Pan()
-    .enabled(!wide)
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate(event => offset.set(Math.max(0, event.translationY)))
-    .onEnd(event => {
-      offset.set(withTiming(0, SLIDE));
-      if (event.translationY > DISMISS_DISTANCE) onClose();
-    });
 
   return (
     <Modal
@@ -102,7 +69,7 @@ function OpenSheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureRoot style={styles.fill}>
         <View
           style={styles.backdrop}
           onStartShouldSetResponder={() => true}
@@ -116,17 +83,17 @@ function OpenSheet({
             {paddingTop: insets.top},
           ]}
         >
-          <Animated.View
+          <SlidingPanel
+            slides={!wide}
+            onDismiss={onClose}
             testID={testID}
             style={[
               styles.sheet,
               wide ? [styles.dialog, {width}] : {paddingBottom: insets.bottom},
               fill && styles.tall,
-              slide,
             ]}
-          >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
+            handle={
+              <>
                 {!wide && <View style={styles.grip} />}
                 <Row style={[styles.heading, wide && styles.dialogHeading]}>
                   <View style={styles.fill}>
@@ -143,8 +110,9 @@ function OpenSheet({
                     onPress={onClose}
                   />
                 </Row>
-              </View>
-            </GestureDetector>
+              </>
+            }
+          >
             {header ? <View style={styles.header}>{header}</View> : null}
             {fill ? (
               <View style={styles.well}>{children}</View>
@@ -159,10 +127,10 @@ function OpenSheet({
             <StepButtonsContext value>
               {footer ? <Row style={styles.footer}>{footer}</Row> : null}
             </StepButtonsContext>
-          </Animated.View>
+          </SlidingPanel>
         </KeyboardAvoidingView>
         <ToastHost />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
