@@ -259,5 +259,13 @@ test.describe('on a wide window', () => {
     await button(app, 'Save').click();
     await expect(app.getByTestId('product-available')).toHaveText('4,000');
     await onServer(api, ([product]) => product?.variants.length).toBe(2000);
+
+    // On a small screen the fields above the table are taller than the list's window.
+    await app.setViewportSize({width: 390, height: 600});
+    await button(app, 'Edit').click();
+    await field(app, 'Name').pressSequentially(' yazlık, uzun kollu', {
+      delay: 50,
+    });
+    expect(await app.getByRole('checkbox').count()).toBeLessThan(30);
   });
 });

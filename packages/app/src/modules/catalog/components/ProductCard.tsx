@@ -1,6 +1,7 @@
 import type {ProductSummary} from '@erp/client';
 import {stockLevel} from '@erp/domain';
 import {RecordCard, useRecordHeight, type BadgeProps} from '@erp/ui';
+import {isEqual} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -59,4 +60,6 @@ export const ProductCard = memo(
       />
     );
   },
+  // Each keystroke of a search reads most of the same products again.
+  isEqual,
 );

@@ -50,11 +50,13 @@ export const EditorBody = memo((): ReactElement => {
       renderItem={({item}) => (
         <VariantRow index={item.index} label={item.label} />
       )}
-      getItemLayout={(_, index) => ({
-        index,
-        length: rowHeight,
-        offset: space.md + headerHeight.current + index * rowHeight,
-      })}
+      getItemLayout={(_, index) => {
+        const end = space.md + headerHeight.current + (index + 1) * rowHeight;
+        // The header counts as part of the first row: a window that ends
+        // before every row makes FlatList mount them all.
+        const offset = index === 0 ? 0 : end - rowHeight;
+        return {index, offset, length: end - offset};
+      }}
       ListHeaderComponent={
         <Column
           onLayout={({nativeEvent}) => {

@@ -9,13 +9,10 @@ import {Checkbox, ChipRow, ChoiceField, Row, Text, useIsWide} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {DecimalField, useFormat, useT} from '../../../shared';
-import {useEditor, useEditorStore, type EditorState} from './store';
+import {useEditor, useEditorStore} from './store';
 import {useRowHeight, useTableStyles} from './table';
 
 const MOST_CHIPS = 16;
-
-const rowsInScope = ({draft, scope}: EditorState): DraftRow[] =>
-  draft.rows.filter(row => rowHasValue(row, scope));
 
 /** What the rows have in common: null where they differ, undefined where there are none. */
 function shared(
@@ -31,21 +28,18 @@ function BulkRow({label}: {label: string}): ReactElement {
   const t = useT('catalog');
   const styles = useTableStyles();
   const store = useEditorStore();
-  const allOn = useEditor(state => rowsInScope(state).every(row => row.on));
-  const price = useEditor(state =>
-    shared(
-      rowsInScope(state).filter(row => row.on),
-      'salePrice',
-    ),
-  );
-  const stock = useEditor(state =>
-    shared(
-      rowsInScope(state).filter(row => row.on && !row.saved),
-      'stockQty',
-    ),
+  const scope = useEditor(state => state.scope);
+  const rows = useEditor(state => state.draft.rows);
+  const shown = scope ? rows.filter(row => rowHasValue(row, scope)) : rows;
+  const live = shown.filter(row => row.on);
+  const allOn = live.length === shown.length;
+  const price = shared(live, 'salePrice');
+  const stock = shared(
+    live.filter(row => !row.saved),
+    'stockQty',
   );
   const setAll = (edit: Parameters<typeof editRows>[2]): void =>
-    store.change(draft => editRows(draft, store.state.scope, edit));
+    store.change(draft => editRows(draft, scope, edit));
 
   return (
     <View style={[styles.row, styles.bulk, {minHeight: useRowHeight()}]}>

@@ -1,6 +1,11 @@
-import {productList, type ProductFilter} from '@erp/client';
+import {
+  productList,
+  type ProductFilter,
+  type ProductSummary,
+} from '@erp/client';
 import {VirtualList, type EmptyStateProps} from '@erp/ui';
-import type {ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
+import type {FlatList} from 'react-native';
 import {usePagedQuery} from '../../../data';
 import {useT} from '../../../shared';
 import {ProductCard, useProductCardHeight} from '../components/ProductCard';
@@ -20,8 +25,13 @@ export function ProductList({
   onPress,
 }: ProductListProps): ReactElement {
   const t = useT('catalog');
+  const list = useRef<FlatList<ProductSummary>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filter.search]);
   return (
     <VirtualList
+      ref={list}
       {...usePagedQuery(productList, filter)}
       keyOf={({product}) => product.id}
       itemHeight={useProductCardHeight()}
