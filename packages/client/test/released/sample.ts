@@ -1,0 +1,29 @@
+import type {ApiUser} from '../../../server/test/support/api-user';
+import {databaseName} from '../../src/session/device-files';
+
+export const SECRET_KEY = 'the key of the stored samples, and of nothing else';
+export const SERVER_FILE = 'server.sqlite.gz';
+export const DEVICE_FILE = 'device.sqlite.gz';
+export const FACTS_FILE = 'facts.json';
+
+const RESOURCES = [
+  'memberships',
+  'contacts',
+  'products',
+  'stock-movements',
+  'orders',
+  'invoices',
+  'api-keys',
+];
+
+export async function everythingIn(api: ApiUser) {
+  const lists = await Promise.all(
+    RESOURCES.map(resource => api.list(resource)),
+  );
+  return Object.fromEntries(
+    RESOURCES.map((resource, at) => [resource, lists[at]]),
+  );
+}
+
+export const deviceFileOf = ({serverUrl, user, workspace}: ApiUser) =>
+  databaseName(serverUrl, user.id, workspace.id);
