@@ -17,6 +17,8 @@ async function addInvoice(api, line = {}) {
 }
 
 async function pay(page, amount?: string) {
+  // The button rests for a moment after a sheet closes, and a click waits for that only if it starts later.
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await button(page, 'Record payment').click();
   if (amount) await page.getByRole('textbox', {name: 'Amount'}).fill(amount);
   await button(page, 'Save payment').click();

@@ -3,6 +3,9 @@ import {render, screen} from '@testing-library/react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import {SalesBars} from '../src/modules/reports/components/SalesBars';
 
+// The chart starts timers that would outlive the test.
+jest.useFakeTimers();
+
 test('the native chart draws each day to scale, and keeps a tiny sale visible', () => {
   render(
     <UiProvider labels={{} as never}>
