@@ -78,7 +78,7 @@ export default defineConfig(({mode}) => ({
     chunkSizeWarningLimit: 2500,
     rolldownOptions: {
       moduleTypes,
-      checks: {pluginTimings: false},
+      checks: {bundlerTimings: false},
       onLog(level, log, print) {
         // Reanimated's 'worklet' directive means nothing in a browser.
         if (log.code !== 'MODULE_LEVEL_DIRECTIVE') print(level, log);
