@@ -70,7 +70,7 @@ export default defineConfig(({mode}) => ({
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: {moduleTypes, resolve: {extensions: webTwinsFirst}},
   },
-  worker: {format: 'es'},
+  worker: {format: 'es', rolldownOptions: {checks: {bundlerTimings: false}}},
   build: {
     outDir: here('../../dist/web'),
     emptyOutDir: true,

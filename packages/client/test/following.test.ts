@@ -31,7 +31,12 @@ describe('in the background', () => {
   });
 
   test('a device that reports no network still syncs with a server that it can reach', async () => {
-    const network = {watch: listener => (listener(false), () => {})};
+    const network = {
+      watch: listener => {
+        listener(false);
+        return () => {};
+      },
+    };
     const {api, device} = await shopOn(server, {
       manualSync: false,
       network,
