@@ -15,7 +15,7 @@ import {View} from 'react-native';
 import {DecimalField, useFormat, useT} from '../../../shared';
 import {OwnerLink} from './OwnerLink';
 import {useEditor, useEditorStore} from './store';
-import {useRowHeight, useTableStyles} from './table';
+import {useLabelRoom, useRowHeight, useTableStyles} from './table';
 import {useRowFields} from './useRowFields';
 
 interface VariantRowProps {
@@ -60,8 +60,15 @@ function Cells({
     onSubmitEditing: () => goDown(name),
   });
 
+  // A long name takes both lines; the SKU under it is the lesser loss.
+  const isLong = label.length > useLabelRoom();
   const name = (
-    <Text bold={row.on} tone={row.on ? 'plain' : 'muted'} numberOfLines={1}>
+    <Text
+      variant={isLong ? 'label' : 'body'}
+      bold={row.on}
+      tone={row.on ? 'plain' : 'muted'}
+      numberOfLines={isLong ? 2 : 1}
+    >
       {label}
     </Text>
   );
@@ -87,16 +94,18 @@ function Cells({
             onPress={() => store.set({open: {index}})}
           >
             {name}
-            <Row gap="xs">
-              <Icon
-                name={row.barcode ? 'barcode' : 'pencil-outline'}
-                size={14}
-                tone="primary"
-              />
-              <Text variant="small" tone="muted" numberOfLines={1}>
-                {skuOf(row)}
-              </Text>
-            </Row>
+            {!isLong && (
+              <Row gap="xs">
+                <Icon
+                  name={row.barcode ? 'barcode' : 'pencil-outline'}
+                  size={14}
+                  tone="primary"
+                />
+                <Text variant="small" tone="muted" numberOfLines={1}>
+                  {skuOf(row)}
+                </Text>
+              </Row>
+            )}
           </Touchable>
         )}
         {!row.on && <Text variant="caption">{absence}</Text>}

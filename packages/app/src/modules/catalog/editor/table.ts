@@ -1,10 +1,22 @@
-import {makeStyles, radius, space} from '@erp/ui';
+import {makeStyles, radius, space, useIsWide} from '@erp/ui';
 import {useWindowDimensions} from 'react-native';
 
 const ROW_HEIGHT = 56;
 
 export function useRowHeight(): number {
   return Math.ceil(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+}
+
+const BESIDE_LABEL = 246;
+const LETTER_WIDTH = 8.5;
+const LETTERS_WHEN_WIDE = 18;
+
+/** About how many letters of a variant's name fit on one line. */
+export function useLabelRoom(): number {
+  const {width, fontScale} = useWindowDimensions();
+  return useIsWide()
+    ? LETTERS_WHEN_WIDE
+    : (width - BESIDE_LABEL) / (LETTER_WIDTH * fontScale);
 }
 
 /** The columns that the variant table's head and rows share. */
@@ -44,8 +56,8 @@ export const useTableStyles = makeStyles(palette => ({
   label: {flex: 1, minWidth: 0, minHeight: 44, justifyContent: 'center'},
   sku: {width: 210},
   barcode: {width: 190},
-  price: {width: 96},
-  stock: {width: 64},
+  price: {width: 88},
+  stock: {width: 60},
   title: {paddingHorizontal: space.sm},
   code: {paddingHorizontal: space.sm, fontSize: 14},
   figure: {paddingHorizontal: 6, textAlign: 'right'},
