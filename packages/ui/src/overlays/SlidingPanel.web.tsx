@@ -11,7 +11,12 @@ import {
 
 export const GestureRoot = View;
 
-const HANDLE = {touchAction: 'none', userSelect: 'none'} as const;
+const HANDLE = {
+  display: 'flex',
+  flexDirection: 'column',
+  touchAction: 'none',
+  userSelect: 'none',
+} as const;
 
 export function SlidingPanel({
   slides,
