@@ -49,6 +49,7 @@ export default [
         'error',
         {
           argsIgnorePattern: '^_',
+          varsIgnorePattern: '^_$',
           destructuredArrayIgnorePattern: '^_',
           ignoreRestSiblings: true,
         },
