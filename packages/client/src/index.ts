@@ -5,6 +5,7 @@ export {createHttpApi} from './api/http-api';
 export type {DownloadedFile, Remote} from './api/remote';
 export * from './areas';
 export type {Topic} from './database/local-database';
+export * from './database/pragmas';
 export * from './database/query';
 export {Failure, isFailure, type FailureCode} from './failure';
 export {Observable} from './observable';

@@ -1,4 +1,4 @@
-import type {Databases} from '@erp/client';
+import {CONNECTION_PRAGMAS, type Databases} from '@erp/client';
 import {Mutex} from 'es-toolkit';
 import {
   deleteDatabaseAsync,
@@ -13,9 +13,7 @@ export const databases: Databases = {
       // It would also finalize FTS5's own statements, which FTS5 then frees again.
       finalizeUnusedStatementsBeforeClosing: false,
     });
-    await file.execAsync(
-      'pragma journal_mode = wal; pragma synchronous = full',
-    );
+    await file.execAsync(CONNECTION_PRAGMAS);
     // A query on this connection must not see a batch half done.
     const mutex = new Mutex();
     const inTurn = async <Result>(

@@ -1,4 +1,4 @@
-import type {Databases} from '@erp/client';
+import {CONNECTION_PRAGMAS, type Databases} from '@erp/client';
 import {wrap} from 'comlink';
 import type {DatabaseWorker} from './databaseWorker.web';
 
@@ -15,7 +15,7 @@ reportVisibility();
 
 export const databases: Databases = {
   async open(name) {
-    const isDurable = await worker.open(name);
+    const isDurable = await worker.open(name, CONNECTION_PRAGMAS);
     // Asks the browser not to clear unsent changes when its disk runs low.
     if (isDurable) void navigator.storage.persist?.();
     return {

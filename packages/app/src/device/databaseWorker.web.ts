@@ -13,6 +13,8 @@ const SPARE_SLOTS = 4;
 const HIDDEN_HOLD_MS = 200;
 
 let isHidden = false;
+/** The page sends them, which keeps the client out of this worker's bundle. */
+let pragmas = '';
 
 const connections = new Map<string, Database>();
 
@@ -59,8 +61,7 @@ async function connect(name: string): Promise<Database> {
     ? new pool.OpfsSAHPoolDb(`/${name}`)
     : new sqlite.oo1.DB(':memory:');
   // This file system has no shared memory, so its write-ahead log needs the exclusive mode.
-  database.exec(`pragma locking_mode = exclusive; pragma journal_mode = wal;
-    pragma synchronous = full; pragma cache_size = -32000; pragma temp_store = memory`);
+  database.exec(`pragma locking_mode = exclusive; ${pragmas}`);
   connections.set(name, database);
   return database;
 }
@@ -77,8 +78,9 @@ const worker = {
     handOverIfHidden.flush();
   },
   /** Tells whether it will outlast the page. */
-  open: (name: string): Promise<boolean> =>
+  open: (name: string, withPragmas: string): Promise<boolean> =>
     inTurn(async () => {
+      pragmas = withPragmas;
       await connect(name);
       return (await ready).files !== null;
     }),

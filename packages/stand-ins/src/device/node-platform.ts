@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {
+  CONNECTION_PRAGMAS,
   singleTab,
   type Databases,
   type Keystore,
@@ -14,7 +15,7 @@ export function nodeDatabases(folder?: string): Databases {
   return {
     async open(name) {
       const file = new Sqlite(folder ? path.join(folder, name) : ':memory:');
-      file.pragma('journal_mode = wal');
+      file.exec(CONNECTION_PRAGMAS);
       const execute = ({sql, parameters}: Statement): unknown[] => {
         const statement = file.prepare(sql);
         return statement.reader
