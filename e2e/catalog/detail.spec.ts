@@ -29,6 +29,13 @@ test('acceptance check 12: deleting a product that is on an order archives it', 
   );
   expect(await api.get(`/orders/${order.id}`)).toEqual(order);
 
+  await app.goto(`/orders/edit?kind=sales&contactId=${order.contactId}`);
+  await app
+    .getByRole('searchbox', {name: 'Search or scan a product'})
+    .fill('s');
+  await expect(app.getByText('T-shirt')).toBeVisible();
+  await expect(app.getByText('Keten Gömlek')).toBeHidden();
+
   await app.goto('/products');
   await expect(app.getByText('T-shirt')).toBeVisible();
   await expect(app.getByText('Keten Gömlek')).toBeHidden();
