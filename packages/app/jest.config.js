@@ -16,6 +16,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/support/native-modules.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/patience.js'],
   transformIgnorePatterns: [`node_modules/(?!(${shipsEsModules.join('|')}))`],
   moduleNameMapper: {'\\.ttf$': '<rootDir>/web/shims/empty.ts'},
 };
