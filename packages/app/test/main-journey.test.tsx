@@ -1,6 +1,5 @@
 import {
   act,
-  configure,
   fireEvent,
   render,
   screen,
@@ -34,8 +33,6 @@ jest.mock('expo-sqlite', () => ({
     };
   },
 }));
-
-configure({asyncUtilTimeout: 60_000});
 
 let server;
 beforeAll(async () => {
