@@ -203,6 +203,7 @@ describe('a file as people save it', () => {
     'sku,name,price,stock\nA,Çay,"1,250.50",3\nB,Kupa,7,',
     'Fiyat listesi, Ocak\r\n\r\n STOK\tÜRÜN ADI \tSatis_Fiyati (TL)\tSTOK KODU\r\n3\t Çay \t₺1.250,50\tA\r\n\t\t\t\r\n\tKupa\t7 TL\tB\r\n',
     'sep=;\n;SKU;Name;Price;Stock;\n;A;Çay;1 250,50;3;\n;SKU;Name;Price;Stock;\n;B;Kupa;7;0;\n;Toplam;;1257,50;3;',
+    'SKU;Name;Price;KDV (TL);Stock\nA;Çay;1250,50;250,10;3\n;Ara Toplam;1250,50;;3\nB;Kupa;7;1,40;0\n;TOPLAM;1257,50;;3\n;;;;',
     'SKU, Name, Price, Stock\rA, "Çay" , 1250.5, 3.0\rB, Kupa, 7, 0',
   ])('%j', async file => {
     const owner = await server.owner();
@@ -234,6 +235,34 @@ describe('a file as people save it', () => {
         variants: [{barcode: '8690000000012'}],
       },
       {salePrice: '1.125', vatRate: 20},
+    ]);
+  });
+
+  test('a workbook with products on several sheets is refused, not read in part', async () => {
+    const sheet = (name: string) => ({
+      sheet: name,
+      data: [
+        ['SKU', 'Name', 'Price'],
+        [name, name, 5],
+      ],
+    });
+    const file = await writeXlsxFile([sheet('Çay'), sheet('Kahve')]).toBuffer();
+    expect(await upload(await server.owner(), file)).toMatchObject({
+      status: 422,
+      message: expect.stringContaining('(Çay, Kahve)'),
+    });
+  });
+
+  test("Shopify's product type is not WooCommerce's row type, and a product may be called Total", async () => {
+    const owner = await server.owner();
+    await upload(
+      owner,
+      'Handle,Title,Type,Size,Variant SKU,Variant Price\nd,Disk,External drives,1TB,D1,5\nd,,,2TB,D2,6\nt,Total,,,T1,7',
+    );
+    expect(await catalogue(owner)).toEqual([
+      'd | Disk | D1 | 1TB | 5.00 | 0',
+      'd | Disk | D2 | 2TB | 6.00 | 0',
+      't | Total | T1 |  | 7.00 | 0',
     ]);
   });
 
@@ -274,7 +303,22 @@ test.each([
   ['SKU,Name,Price,Barcode\nA,Çay,5,8.69E+12', 2, 'shortened this code'],
   ['SKU,Name,Price,VAT\nA,Çay,5,0.2', 2, 'Write 20 or 20%'],
   ['SKU,Name,Price,Unit\nA,Çay,5,litre', 2, 'piece, kg, m or box'],
-  ['SKU,Name,Fiyat (KDV dahil)\nA,Çay,5', 2, 'Sale price: Required'],
+  ['SKU,Name,Fiyat (KDV dahil)\nA,Çay,5', 1, 'must be without VAT'],
+  ["SKU,Name,Fiyat (KDV'li)\nA,Çay,5", 1, 'must be without VAT'],
+  ['SKU,Name,Price (with VAT)\nA,Çay,5', 1, 'must be without VAT'],
+  [
+    'SKU,Name,Fiyat,KDV Dahil\nA,Çay,5,Hayır\nB,Kupa,6,Evet',
+    3,
+    'must be without VAT',
+  ],
+  ['SKU,Name,Satış Fiyatı (USD)\nA,Çay,5', 1, 'must be in TRY'],
+  [
+    'SKU,Name,Fiyat,Para Birimi\nA,Çay,5,Türk Lirası\nB,Kupa,6,EUR',
+    3,
+    'must be in TRY',
+  ],
+  ['SKU,Name,Price\n\nA,Çay,5\n\nB,"Kupa,6', 5, 'never closed'],
+  ['SKU,Name,Price\nA\0,Çay,5', 2, 'control character'],
   ['SKU,Name,Price (USD),Price (EUR)\nA,Çay,5,6', 1, 'More than one column'],
   ['Foo,Bar\nA,Çay', 1, 'No column is named'],
   ['', 1, 'No column is named'],
@@ -338,6 +382,7 @@ describe('past the limits', () => {
       413,
       '100,000 rows',
     ],
+    ['one endless row', () => ','.repeat(2_000_000), 413, '500 columns'],
     ['a workbook that unpacks too far', workbook, 413, 'more than 200 MB'],
     [
       'a workbook that understates its size',

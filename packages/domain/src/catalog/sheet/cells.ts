@@ -23,6 +23,11 @@ const CURRENCY =
 const CURRENCY_CODES: Record<string, string> = {
   '₺': 'TRY',
   TL: 'TRY',
+  TRL: 'TRY',
+  'TURK LIRASI': 'TRY',
+  DOLAR: 'USD',
+  EURO: 'EUR',
+  AVRO: 'EUR',
   $: 'USD',
   '€': 'EUR',
   '£': 'GBP',
@@ -32,13 +37,16 @@ const LONGEST_NUMBER = 50;
 /** All that a spreadsheet shows; a formula's result has noise beyond. */
 const SHEET_DIGITS = 15;
 
+/** The ISO code that a sign or a common name stands for. */
+export function currencyOf(sign: string): string {
+  const code = searchKey(sign).toUpperCase();
+  return CURRENCY_CODES[code] ?? code;
+}
+
 function withoutSigns(text: string, currency: string): string {
   return text
     .slice(0, LONGEST_NUMBER)
-    .replace(CURRENCY, sign => {
-      const code = sign.toUpperCase();
-      return (CURRENCY_CODES[code] ?? code) === currency ? '' : sign;
-    })
+    .replace(CURRENCY, sign => (currencyOf(sign) === currency ? '' : sign))
     .replace(SPACED_THOUSANDS, '');
 }
 

@@ -67,7 +67,10 @@ const OPTION = /^(size|beden|numara|boyut|ebat|colou?r|renk|material|malzeme)$/;
 const OPTION_NAME = /^(option|attribute|secenek|nitelik)\d*(name|adi|ismi)$/;
 const OPTION_VALUE = /^(option|attribute|secenek|nitelik)\d*(values?|degeri?)$/;
 /** Our prices are without VAT, so such a column is for the user to decide on. */
-const WITH_VAT = /dahil|\binc(l|luding|luded)?\b|gross|brut/;
+const WITH_VAT =
+  /dahil|kdv\W?li\b|vergili|with (vat|tax)|\binc(l|luding|luded|lusive)?\b|gross|brut/;
+/** The VAT as money, which is no rate. */
+const VAT_AMOUNT = /^(kdv|vat)\W*([₺$€£]|tl|try|tutari?|amount)\W*$/;
 const LONGEST_HEADER = 100;
 
 function headerKey(header: string): string {
@@ -91,11 +94,17 @@ export function cellText(cell: SheetCell | undefined): string {
   return String(cell ?? '').trim();
 }
 
+export function includesVat(header: string): boolean {
+  return WITH_VAT.test(searchKey(header));
+}
+
 export function matchColumns(row: SheetRow): ColumnMatch {
   const keys = row
     .map(cellText)
     .map(header =>
-      header.length > LONGEST_HEADER || WITH_VAT.test(searchKey(header))
+      header.length > LONGEST_HEADER ||
+      includesVat(header) ||
+      VAT_AMOUNT.test(searchKey(header))
         ? ''
         : headerKey(header),
     );

@@ -1,11 +1,10 @@
 // From a sheet's rows to clean lines, each of which is a variant or a product's own row.
-import {sortBy} from 'es-toolkit';
+import {omit, pick, sortBy} from 'es-toolkit';
 import type {InferType} from 'yup';
 import {
   field,
   inEveryLanguage,
   Refusal,
-  searchKey,
   validate,
   type DecimalMark,
   type Wording,
@@ -29,6 +28,8 @@ import {
   type SheetCell,
   type SheetRow,
 } from './columns';
+import {priceHeaderFault, priceRowCheck} from './price-terms';
+import {tableBody} from './table-body';
 
 const valuesSchema = newProductSchema
   .pick([
@@ -91,6 +92,9 @@ const NUMBER_FIELDS: ImportField[] = [
   'stockQty',
   'reorderLevel',
 ];
+/** Shopify has a "Type" column too, of free text such as "External drives". */
+const WOOCOMMERCE_TYPE =
+  /^(simple|variable|external|grouped)(, ?(downloadable|virtual))*$/;
 const SHOWN_LENGTH = 60;
 const shown = (cell: SheetCell | undefined): string =>
   cellText(cell).slice(0, SHOWN_LENGTH);
@@ -119,6 +123,7 @@ class LineReader {
     [ImportField, number, (cell: string | number) => Reading]
   >;
   private readonly optionColumns: Array<{name?: number; value: number}>;
+  private readonly checkPrices: (cells: SheetRow) => Wording[];
   /** Shopify names the options on a product's first row only. */
   private optionNames = new Map<number, string>();
 
@@ -128,6 +133,7 @@ class LineReader {
     body: SheetRow[],
     options: SheetOptions,
   ) {
+    this.checkPrices = priceRowCheck(headers, match, options.currency);
     const readerFor = (
       name: ImportField,
       at: number,
@@ -183,32 +189,25 @@ class LineReader {
     }
 
     const {rowType = '', rowId, ...values} = read;
-    const isParent = /^variable\b/i.test(rowType);
+    const [, type] = WOOCOMMERCE_TYPE.exec(rowType.toLowerCase()) ?? [];
+    const isParent = type === 'variable';
     // The attributes of WooCommerce's other rows describe, and make no variants.
-    const hasOptions = !/^(simple|variable|external)\b/i.test(rowType);
-    const options = hasOptions ? this.optionsOf(cells) : {};
+    const options = type ? {} : this.optionsOf(cells);
     const said = Object.keys({...values, ...options}).filter(
       key => key !== 'productSku',
     );
     // A WooCommerce group is no product, and a Shopify row may only add a picture.
-    if (
-      /^grouped\b/i.test(rowType) ||
-      (said.length === 0 && faults.length === 0)
-    ) {
+    if (type === 'grouped' || (said.length === 0 && faults.length === 0)) {
       return null;
     }
+    faults.push(...this.checkPrices(cells));
     if (cells.slice(this.headers.length).some(cellText)) {
       faults.push({
         en: 'The row has more cells than the header. Put quotes around text that holds the separator',
         tr: 'Satırda başlıktan fazla hücre var. Ayırıcı içeren metni tırnak içine alın',
       });
     }
-    let clean: LineValues = {
-      name: values.name,
-      sku: values.sku,
-      productSku: values.productSku,
-      options,
-    };
+    let clean: LineValues;
     try {
       clean = validate(valuesSchema, {...values, options});
     } catch (error) {
@@ -216,6 +215,12 @@ class LineReader {
         throw error;
       }
       Object.entries(error.fields ?? {}).forEach(entry => blame(...entry));
+      // What a bad line names is still looked up and may be stored, so it must be sound.
+      const names = pick(values, ['name', 'sku', 'productSku']);
+      clean = {
+        ...omit(names, Object.keys(error.fields ?? {}) as 'sku'[]),
+        options,
+      };
     }
     return {
       line: {...clean, row, rowId, isParent, isBad: faults.length > 0},
@@ -239,27 +244,6 @@ class LineReader {
   }
 }
 
-/** The word "Total" among nothing but figures. */
-function isSum(cells: SheetRow): boolean {
-  const words = cells.map(shown).filter(cell => /\p{L}{3}/u.test(cell));
-  return /^(grand |genel )?(totals?|toplam):?$/.test(
-    searchKey(words.join(' ')),
-  );
-}
-
-/** The rows in their places, emptied of titles, repeated headers and the sum below. */
-function tableBody(rows: SheetRow[], headerIndex: number): SheetRow[] {
-  const headers = (rows[headerIndex] ?? []).map(cellText);
-  const last = rows.findLastIndex(cells => cells.some(cellText));
-  return rows.map((cells, index) =>
-    index <= headerIndex ||
-    (index === last && isSum(cells)) ||
-    headers.every((header, at) => header === cellText(cells[at]))
-      ? []
-      : cells,
-  );
-}
-
 export function readSheet(rows: SheetRow[], options: SheetOptions): ReadSheet {
   const {index} = findHeader(rows);
   const headers = (rows[index] ?? []).map(cellText);
@@ -267,13 +251,15 @@ export function readSheet(rows: SheetRow[], options: SheetOptions): ReadSheet {
   const match = headers.map(
     (_, at) => (options.match ?? automatic)[at] ?? null,
   );
-  const body = tableBody(rows, index);
+  const body = tableBody(rows, index, match);
   const columns = headers.map((header, at) => ({
     header: shown(header),
     field: match[at] ?? null,
     example: shown(body.find(cells => cellText(cells[at]))?.[at]),
   }));
-  const fault = headerFault(match);
+  const fault =
+    headerFault(match) ??
+    priceHeaderFault(headers, match, options.currency, Boolean(options.match));
   if (fault) {
     return {
       columns,

@@ -2,6 +2,7 @@ import {
   DECIMAL_MARK,
   findHeader,
   HEADER_WITHIN_ROWS,
+  IMPORT_LIMITS,
   Refusal,
   type ExportCell,
   type Language,
@@ -10,6 +11,8 @@ import {
 import {CsvError, parse, type Options} from 'csv-parse/sync';
 import {stringify} from 'csv-stringify/sync';
 import {maxBy} from 'es-toolkit';
+import {MOST_ROWS_READ, tooManyCells} from './limits';
+import {UnreadableRow} from './sheet-tasks';
 
 const SEPARATORS = [',', ';', '\t'];
 
@@ -33,39 +36,64 @@ function decode(file: Uint8Array, encoding: string): string {
   }
 }
 
-/** Reads at most `mostRows`, with the separator that gives the best header. */
-export function readCsv(
-  file: Uint8Array,
-  encoding: string,
-  mostRows: number,
-): SheetRow[] {
-  const text = Buffer.from(decode(file, encoding));
-  const read = (options: Options): string[][] =>
-    parse(text, {
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      trim: true,
-      ...options,
-    });
-  const delimiter = maxBy(SEPARATORS, separator => {
-    const trial = {
-      delimiter: separator,
+const HEADER_WITHIN_BYTES = 1024 * 1024;
+const DIALECT: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  trim: true,
+  skip_empty_lines: true,
+  // One cell past the limit shows that a row is too wide, so the rest is not split.
+  ignore_last_delimiters: IMPORT_LIMITS.columns + 1,
+};
+
+function separatorOf(text: Buffer): string | undefined {
+  return maxBy(SEPARATORS, delimiter => {
+    const trial = parse(text.subarray(0, HEADER_WITHIN_BYTES), {
+      ...DIALECT,
+      delimiter,
       to: HEADER_WITHIN_ROWS,
       skip_records_with_error: true,
-    };
-    return findHeader(read(trial)).score;
+    });
+    return findHeader(trial).score;
   });
+}
+
+/** Reads with the separator that gives the best header, and stops at the first row past a limit. */
+export function readCsv(file: Uint8Array, encoding: string): SheetRow[] {
+  const text = Buffer.from(decode(file, encoding));
+  const rows: SheetRow[] = [];
+  let filled = 0;
   try {
-    return read({delimiter, to: mostRows}).map(cells =>
-      cells.map(cell => cell.replace(GUARD, '')),
-    );
+    parse(text, {
+      ...DIALECT,
+      delimiter: separatorOf(text),
+      on_record(cells, {records, empty_lines, invalid_field_length}) {
+        const row = records + empty_lines;
+        filled += Number(cells.some(Boolean));
+        // The parser is slow on rows of uneven length, so those count even when empty.
+        if (
+          Math.max(filled, invalid_field_length) >
+            IMPORT_LIMITS.rows + HEADER_WITHIN_ROWS ||
+          row > MOST_ROWS_READ ||
+          cells.length > IMPORT_LIMITS.columns
+        ) {
+          throw tooManyCells();
+        }
+        while (rows.length < row - 1) {
+          rows.push([]);
+        }
+        rows.push(cells.map(cell => cell.replace(GUARD, '')));
+        return null;
+      },
+    });
+    return rows;
   } catch (error) {
     if (!(error instanceof CsvError)) {
       throw error;
     }
-    const row = Number(error.records) + 1;
-    throw new Refusal('INVALID', {
+    const row = Number(error.records) + Number(error.empty_lines) + 1;
+    throw new UnreadableRow(row, {
       en: `Row ${row} has a quotation mark that is never closed, or is out of place`,
       tr: `${row}. satırda kapanmayan ya da yanlış yerde bir tırnak işareti var`,
     });

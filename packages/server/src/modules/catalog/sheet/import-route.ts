@@ -74,13 +74,16 @@ export function importRoute({clock}: Platform, files: SheetFiles): Route {
         demand(actor.role, 'adjustStock');
       }
       const workspace = await load(records, 'workspaces', workspaceId);
-      const sheet = await files.read({
-        file: (request.body as Buffer | undefined) ?? new Uint8Array(),
-        encoding: input.encoding ?? 'utf-8',
-        currency: workspace.currency,
-        decimalMark: input.decimalMark,
-        match: input.columns ? toMatch(input.columns) : undefined,
-      });
+      const sheet = await files.read(
+        {
+          file: (request.body as Buffer | undefined) ?? new Uint8Array(),
+          encoding: input.encoding ?? 'utf-8',
+          currency: workspace.currency,
+          decimalMark: input.decimalMark,
+          match: input.columns ? toMatch(input.columns) : undefined,
+        },
+        language,
+      );
       const apply = async (context: RuleContext): Promise<ImportReport> => {
         const options = {setStock, language, pause: takingTurns()};
         const report = await importCatalogue(context, sheet, options);

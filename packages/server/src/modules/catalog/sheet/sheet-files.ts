@@ -1,4 +1,4 @@
-import {Refusal, type ReadSheet} from '@erp/domain';
+import {Refusal, type Language, type ReadSheet} from '@erp/domain';
 import {WorkThread} from '../../../platform';
 import type {ReadTask, SheetAnswer, SheetTask, WriteTask} from './sheet-tasks';
 
@@ -10,19 +10,19 @@ export class SheetFiles {
     mostWaiting: 8,
   });
 
-  read(task: ReadTask): Promise<ReadSheet> {
-    return this.run(task) as Promise<ReadSheet>;
+  read(task: ReadTask, language: Language): Promise<ReadSheet> {
+    return this.run(task, language) as Promise<ReadSheet>;
   }
 
   async write(task: WriteTask): Promise<Buffer> {
-    return Buffer.from((await this.run(task)) as Uint8Array);
+    return Buffer.from((await this.run(task, task.language)) as Uint8Array);
   }
 
   close(): Promise<void> {
     return this.thread.close();
   }
 
-  private async run(task: SheetTask): Promise<unknown> {
+  private async run(task: SheetTask, language: Language): Promise<unknown> {
     const answer = await this.thread
       .run(task)
       .catch((error: NodeJS.ErrnoException) => {
@@ -35,7 +35,10 @@ export class SheetFiles {
         });
       });
     if ('code' in answer) {
-      throw new Refusal(answer.code, answer.wording);
+      const {code, wording, row} = answer;
+      throw new Refusal(code, wording, {
+        errors: [{row, message: wording[language]}],
+      });
     }
     return answer.result;
   }

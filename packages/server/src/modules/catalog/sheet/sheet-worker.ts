@@ -3,20 +3,23 @@ import {parentPort} from 'node:worker_threads';
 import {
   cellText,
   findHeader,
-  formatQuantity,
   IMPORT_LIMITS,
   readSheet,
   Refusal,
   type ReadSheet,
 } from '@erp/domain';
 import {readCsv, writeCsv} from './csv';
-import type {ReadTask, SheetAnswer, SheetTask} from './sheet-tasks';
+import {MOST_ROWS_READ, tooManyCells} from './limits';
+import {
+  UnreadableRow,
+  type ReadTask,
+  type SheetAnswer,
+  type SheetTask,
+} from './sheet-tasks';
 import {readXlsx, writeXlsx} from './xlsx';
 
 const ZIP = '504b0304';
 const OLD_EXCEL = 'd0cf11e0';
-/** A spreadsheet's own limit; a saved one may be padded with empty rows up to it. */
-const MOST_ROWS_READ = 1_048_576;
 
 async function read(task: ReadTask): Promise<ReadSheet> {
   const signature = Buffer.from(task.file.subarray(0, 4)).toString('hex');
@@ -29,7 +32,7 @@ async function read(task: ReadTask): Promise<ReadSheet> {
   const rows =
     signature === ZIP
       ? await readXlsx(task.file)
-      : readCsv(task.file, task.encoding, MOST_ROWS_READ + 1);
+      : readCsv(task.file, task.encoding);
   const {rows: mostRows, columns} = IMPORT_LIMITS;
   if (
     rows.length > MOST_ROWS_READ ||
@@ -37,10 +40,7 @@ async function read(task: ReadTask): Promise<ReadSheet> {
     rows.slice(findHeader(rows).index + 1).filter(cells => cells.some(cellText))
       .length > mostRows
   ) {
-    throw new Refusal('TOO_LARGE', {
-      en: `A file may have at most ${formatQuantity(mostRows, 'en')} rows and ${columns} columns`,
-      tr: `Bir dosyada en fazla ${formatQuantity(mostRows, 'tr')} satır ve ${columns} sütun olabilir`,
-    });
+    throw tooManyCells();
   }
   return readSheet(rows, task);
 }
@@ -57,7 +57,8 @@ async function answer(task: SheetTask): Promise<SheetAnswer> {
     };
   } catch (error) {
     if (error instanceof Refusal) {
-      return {code: error.code, wording: error.wording};
+      const row = error instanceof UnreadableRow ? error.row : 1;
+      return {code: error.code, wording: error.wording, row};
     }
     throw error;
   }

@@ -1,6 +1,8 @@
 import {finished} from 'node:stream/promises';
 import {
+  cellText,
   findHeader,
+  matchColumns,
   Refusal,
   type ExportCell,
   type SheetCell,
@@ -37,7 +39,33 @@ function toCell(value: unknown): SheetCell {
   return typeof value === 'boolean' ? String(value) : (value as SheetCell);
 }
 
-/** The rows of the sheet that looks most like a catalogue. */
+/** The sheet that looks most like a catalogue. Taking one of several such would lose the others' products. */
+function catalogueSheet(
+  sheets: Array<{name: string; rows: SheetRow[]}>,
+): SheetRow[] {
+  const tables = sheets.map(({name, rows}) => {
+    const {index, score} = findHeader(rows);
+    const fields = matchColumns(rows[index] ?? [])
+      .filter(Boolean)
+      .sort()
+      .join();
+    const isFilled = rows.slice(index + 1).some(cells => cells.some(cellText));
+    return {name, rows, score, fields, isFilled};
+  });
+  const best = maxBy(tables, table => table.score);
+  const alike = tables.filter(
+    ({fields, isFilled}) => isFilled && fields && fields === best?.fields,
+  );
+  if (alike.length > 1) {
+    const names = alike.map(({name}) => name).join(', ');
+    throw new Refusal('INVALID', {
+      en: `Several sheets have products (${names}). Put them on one sheet, or import each as a file of its own`,
+      tr: `Birden çok sayfada ürün var (${names}). Tek sayfada toplayın ya da her birini ayrı dosya olarak içe aktarın`,
+    });
+  }
+  return (alike[0] ?? best)?.rows ?? [];
+}
+
 export async function readXlsx(file: Uint8Array): Promise<SheetRow[]> {
   try {
     await refuseOversized(
@@ -46,8 +74,12 @@ export async function readXlsx(file: Uint8Array): Promise<SheetRow[]> {
     const sheets = await readXlsxFile(
       new Blob([file as Uint8Array<ArrayBuffer>]),
     );
-    const tables = sheets.map(({data}) => data.map(cells => cells.map(toCell)));
-    return maxBy(tables, rows => findHeader(rows).score) ?? [];
+    return catalogueSheet(
+      sheets.map(({sheet, data}) => ({
+        name: sheet,
+        rows: data.map(cells => cells.map(toCell)),
+      })),
+    );
   } catch (error) {
     if (error instanceof Refusal) {
       throw error;
