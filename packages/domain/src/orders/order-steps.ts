@@ -3,7 +3,12 @@ import {actionFields, defineCommand, field} from '../core';
 import {needsLine} from './edit-order';
 import type {Order} from './order';
 import {openOrder, recordStep} from './order-record';
-import {moveGoods, moveReservation, onHandShortages} from './order-stock';
+import {
+  moveGoods,
+  moveReservation,
+  onHandShortages,
+  refuseHugeStock,
+} from './order-stock';
 
 export const stepFields = {...actionFields, override: field.flag()};
 
@@ -36,6 +41,7 @@ export const receiveOrder = defineCommand({
   schema: field.shape(stepFields),
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'receive');
+    await refuseHugeStock(context, order.lines);
     await moveGoods(context, order, order.lines, 'in', 'purchase');
     return recordStep(context, order, 'received', {status: 'received'});
   },

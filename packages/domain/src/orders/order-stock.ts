@@ -8,6 +8,8 @@ import {
 } from '../catalog';
 import {
   exact,
+  FIGURE_LIMIT,
+  wrongState,
   toQuantity,
   type Decimal,
   type RuleContext,
@@ -110,6 +112,23 @@ export async function onHandShortages(
       wanted: toQuantity(qty),
       available: variant.stockQty,
     }));
+}
+
+/** Stock is a quantity like any other, and one past the limit could not be sent back or exported. */
+export async function refuseHugeStock(
+  context: RuleContext,
+  lines: Lines,
+): Promise<void> {
+  const received = await withQuantities(context, lines);
+  const huge = received.find(({variant, qty}) =>
+    qty.plus(variant.stockQty).gte(FIGURE_LIMIT),
+  );
+  if (huge) {
+    throw wrongState({
+      en: `The stock of ${huge.variant.sku} would be too large. Check the quantity`,
+      tr: `${huge.variant.sku} stoku sınırı aşıyor. Miktarı kontrol edin`,
+    });
+  }
 }
 
 /** Writes one movement for each variant on the lines. */

@@ -25,7 +25,6 @@ export interface JobHandler<Payload = never> {
   run(payload: Payload, stopping: AbortSignal): Promise<Repeat | void>;
   /** The wait after each failure in a row. When they run out, the job is given up. */
   retryDelaysMs?: number[];
-  giveUp?(payload: Payload, error: unknown): Promise<void>;
 }
 
 type JobRow = Selectable<Tables['jobs']>;
@@ -154,10 +153,7 @@ export class Jobs {
       const afterMs = signal.aborted ? 0 : delays[job.failures];
       // Only the message: an error from an outside call may carry its credentials.
       this.log.warn({job: job.kind, reason: String(error)}, 'A job failed');
-      repeat =
-        afterMs === undefined
-          ? await handler.giveUp?.(payload, error)
-          : {afterMs};
+      repeat = afterMs === undefined ? undefined : {afterMs};
     }
     await this.settle(job, repeat, failures);
   }

@@ -30,10 +30,10 @@ export class RateLimits {
   ) {}
 
   /** Counts an attempt before it is made, so parallel ones cannot slip past. */
-  async spend(limit: RateLimit, subject: string): Promise<void> {
+  async spend(limit: RateLimit, subject: string, db = this.db): Promise<void> {
     const now = this.clock().getTime();
     const over = sql`rate_windows.ends_at <= ${now}`;
-    const window = await this.db
+    const window = await db
       .insertInto('rate_windows')
       .values({
         key: keyOf(limit, subject),

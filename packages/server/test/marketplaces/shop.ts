@@ -38,11 +38,7 @@ export async function openShop(workspace = {}) {
     return {
       id,
       route,
-      sync: async function sync() {
-        const answer = await owner.post(`${route}/sync`);
-        // On a slow machine a long pull outlasts the answer.
-        return answer.syncing ? sync() : answer;
-      },
+      sync: () => owner.post(`${route}/sync`),
       read: () => owner.get(route),
     };
   }

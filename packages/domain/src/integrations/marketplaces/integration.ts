@@ -22,7 +22,7 @@ export interface SyncProgress {
   lastSyncAt: Instant | null;
   /** Every change up to here has been taken; the next pull starts from it. */
   syncedUntil: Instant | null;
-  /** The time of the last “Sync now” that has run, well or badly. */
+  /** Every “Sync now” up to this time has run, well or badly. */
   lastRequestAt: Instant | null;
   syncError: Wording | null;
   stockError: Wording | null;

@@ -89,21 +89,25 @@ export function invitationRoutes(platform: Platform): Route[] {
     commandRoute(inviteMember, {
       secretAnswer: true,
       async handle({input, actor, workspaceId, language, write}) {
-        await rateLimits.spend(LIMITS.mailsFromSender, actor.userId);
-        await rateLimits.spend(
-          LIMITS.mailsToMailbox,
-          `${workspaceId} ${input.email}`,
-        );
         return write(async (unit): Promise<Invitation> => {
           const membership = await inviteMember.run(unit, input);
+          // Counted in the write, so that a repeat under its idempotency key is free.
+          // New API keys and new workspaces cost nothing, so neither gives a fresh allowance.
+          const transaction = await unit.transaction();
+          for (const [limit, subject] of [
+            [LIMITS.mailsFromSender, workspaceId],
+            [LIMITS.mailsFromSender, actor.userId],
+            [LIMITS.mailsToMailbox, `${workspaceId} ${input.email}`],
+            [LIMITS.invitationsFromAnywhere, input.email],
+          ] as const) {
+            await rateLimits.spend(limit, subject, transaction);
+          }
           const code = newCode();
           const fresh = {
             hash: codeDigest(code),
             expires_at: Date.parse(unit.now) + LIFETIME_MS,
           };
-          await (
-            await unit.transaction()
-          )
+          await transaction
             .insertInto('invitations')
             .values({
               ...fresh,

@@ -6,5 +6,6 @@ export const LIMITS = {
   guessesFromAnywhere: {name: 'guess-anywhere', most: 50, minutes: 15},
   attemptsFromAddress: {name: 'attempt', most: 300, minutes: 1},
   mailsToMailbox: {name: 'mail-to', most: 5, minutes: 15},
+  invitationsFromAnywhere: {name: 'invite-anywhere', most: 20, minutes: 15},
   mailsFromSender: {name: 'mail-from', most: 200, minutes: 60},
 } satisfies Record<string, RateLimit>;

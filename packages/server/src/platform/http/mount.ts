@@ -8,7 +8,7 @@ import {
   type User,
 } from '@erp/domain';
 import {SqlRecords} from '@erp/store';
-import {isPlainObject} from 'es-toolkit';
+import {isPlainObject, pickBy} from 'es-toolkit';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {bearerOf, type Member} from '../callers';
 import type {Platform} from '../platform';
@@ -51,7 +51,8 @@ function inputOf(route: Route, request: FastifyRequest): unknown {
   if (!Object.values(params).every(id => field.isId(id.toLowerCase()))) {
     throw notFound();
   }
-  const query = {...(request.query as Params)};
+  // `?limit=` gives no limit.
+  const query = pickBy({...(request.query as Params)}, value => value !== '');
   const given = takesQuery(route) ? query : (request.body ?? {});
   if (!isPlainObject(given)) {
     throw invalid({body: fieldMessages.wrongType});

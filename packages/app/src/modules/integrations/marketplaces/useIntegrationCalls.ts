@@ -7,6 +7,9 @@ import {showToast} from '@erp/ui';
 import {useStore, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
 
+/** A request is given up after 20 seconds. */
+const SYNC_WAIT_SECONDS = 17;
+
 interface IntegrationCalls {
   /** Throws a refusal, for the form to show. */
   save(input: ConnectionInput, existing?: Integration): Promise<Integration>;
@@ -37,7 +40,7 @@ export function useIntegrationCalls(): IntegrationCalls {
       withRetryToast(async () => {
         const {syncing, syncError} = await call<
           Integration & {syncing: boolean}
-        >('POST', `/${id}/sync`, {});
+        >('POST', `/${id}/sync`, {waitSeconds: SYNC_WAIT_SECONDS});
         // An error stays on the card, which a toast would only cover.
         if (syncing) {
           showToast({message: t('stillSyncing')});

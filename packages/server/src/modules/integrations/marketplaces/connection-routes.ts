@@ -24,12 +24,14 @@ import {jobFor} from './link';
 /** The app asks for the first sync at once; this one is for other clients. */
 const FIRST_PULL_MS = 60_000;
 
-async function checkCredentials(
+/** For the write to throw: a repeat under its idempotency key gets the first answer, whatever the marketplace says now. */
+async function credentialsRefusal(
   {settings}: Platform,
   input: ConnectionInput,
-): Promise<void> {
+): Promise<Refusal | null> {
   try {
     await clientFor(settings, input, input.credentials).checkCredentials();
+    return null;
   } catch (error) {
     if (!(error instanceof MarketplaceError)) {
       throw error;
@@ -37,7 +39,7 @@ async function checkCredentials(
     const isTheirNo = ['credentials', 'blocked', 'refused'].includes(
       error.kind,
     );
-    throw new Refusal(
+    return new Refusal(
       isTheirNo ? 'INVALID' : 'MARKETPLACE_UNAVAILABLE',
       error.wording,
     );
@@ -71,8 +73,11 @@ export function connectionRoutes(platform: Platform): Route[] {
       permissions: ['administer'],
       schema: connectionSchema,
       async handle({input, write}) {
-        await checkCredentials(platform, input);
+        const refusal = await credentialsRefusal(platform, input);
         return write(async (unit): Promise<Integration> => {
+          if (refusal) {
+            throw refusal;
+          }
           await demandUnconnected(unit.records, input);
           const integration = unit.records.put('integrations', {
             ...(await begin(unit, 'integrations', input.id)),
@@ -115,10 +120,12 @@ export function connectionRoutes(platform: Platform): Route[] {
             sellerId,
             credentials: input.credentials,
           });
-        if (renewed) {
-          await checkCredentials(platform, renewed);
-        }
+        const refusal =
+          renewed && (await credentialsRefusal(platform, renewed));
         return write(async (unit): Promise<Integration> => {
+          if (refusal) {
+            throw refusal;
+          }
           const current = await load(unit.records, 'integrations', input.id);
           expectVersion(current, input.baseVersion);
           if (renewed) {

@@ -140,6 +140,8 @@ export function pullOrders(platform: Platform): JobHandler<PullJob> {
       if (!link || !(link.integration.enabled || requestedAt)) {
         return undefined;
       }
+      // Two requests at once share one job, which may carry the earlier one's time.
+      const startedAt = platform.clock().toISOString();
       const progress = await pull(platform, link).catch(
         (error): Partial<SyncProgress> => {
           stopping.throwIfAborted();
@@ -151,7 +153,8 @@ export function pullOrders(platform: Platform): JobHandler<PullJob> {
         if (requestedAt) {
           await retryRefusedStock(unit, current);
         }
-        const lastRequestAt = requestedAt ?? current.lastRequestAt;
+        const lastRequestAt =
+          requestedAt && requestedAt > startedAt ? requestedAt : startedAt;
         noteProgress(unit, current, {...progress, lastRequestAt});
         unit.enqueue(jobFor('push', target));
       });

@@ -1,15 +1,10 @@
-import {load, type Integration} from '@erp/domain';
+import {field, load, type Integration} from '@erp/domain';
 import {delay} from 'es-toolkit';
-import {
-  idSchema,
-  memberRoute,
-  type Platform,
-  type Route,
-} from '../../../platform';
+import {memberRoute, type Platform, type Route} from '../../../platform';
 import {jobFor} from './link';
 
-/** The app gives up after 20 seconds. */
-const LONGEST_WAIT_MS = 17_000;
+/** Below the five minutes after which many HTTP clients give up. */
+const LONGEST_WAIT_SECONDS = 280;
 const LOOK_EVERY_MS = 50;
 
 /** The pull runs as the integration's one job, in whichever process; this only waits for it. */
@@ -18,11 +13,16 @@ export function syncRoute({jobs, clock}: Platform): Route {
     method: 'POST',
     path: '/integrations/:id/sync',
     summary:
-      'Pull orders now. `syncing` is true if a long pull is still going on in the background',
+      'Pull orders now. It answers once they are in or, with `syncing: true`, after `waitSeconds`',
     permissions: ['administer'],
-    schema: idSchema,
+    schema: field.shape({
+      id: field.id().required(),
+      waitSeconds: field
+        .wholeNumber(0, LONGEST_WAIT_SECONDS)
+        .default(LONGEST_WAIT_SECONDS),
+    }),
     async handle({input, records}): Promise<Integration & {syncing: boolean}> {
-      const deadline = Date.now() + LONGEST_WAIT_MS;
+      const deadline = Date.now() + input.waitSeconds * 1000;
       const requestedAt = clock().toISOString();
       let integration = await load(records, 'integrations', input.id);
       await jobs.enqueue(jobFor('pull', integration, 0, {requestedAt}));
