@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {once} from 'es-toolkit';
-import {strToU8, zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {describe, expect, test} from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import {serverForFile, type ApiUser} from './support';
@@ -266,6 +266,26 @@ describe('a file as people save it', () => {
     ]);
   });
 
+  test('a failed formula is an error, not an empty cell', async () => {
+    const parts = unzipSync(
+      await writeXlsxFile([
+        ['SKU', 'Name', 'Price', 'Stock'],
+        ['A', 'Çay', 5, 3],
+      ]).toBuffer(),
+    );
+    const sheet = 'xl/worksheets/sheet1.xml';
+    parts[sheet] = strToU8(
+      strFromU8(parts[sheet]!).replace(
+        /<c r="D2".*?<\/c>/,
+        '<c r="D2" t="e"><f>NA()</f><v>#N/A</v></c>',
+      ),
+    );
+    expect(await upload(await server.owner(), zipSync(parts))).toMatchObject({
+      status: 422,
+      errors: [{row: 2, message: expect.stringContaining('Stock "#N/A"')}],
+    });
+  });
+
   test('size and colour columns make variants, with the same SKUs every time', async () => {
     const rows = ['Keten Gömlek;S;Mavi;100;1', ';M;Mavi;110;2'];
     const [owner, other] = await Promise.all([server.owner(), server.owner()]);
@@ -320,6 +340,7 @@ test.each([
   ['SKU,Name,Price\n\nA,Çay,5\n\nB,"Kupa,6', 5, 'never closed'],
   ['SKU,Name,Price\nA\0,Çay,5', 2, 'control character'],
   ['SKU,Name,Price (USD),Price (EUR)\nA,Çay,5,6', 1, 'More than one column'],
+  ['SKU,Name,Price,Barcode\nA,Çay,5,#YOK', 2, 'formula has failed'],
   ['Foo,Bar\nA,Çay', 1, 'No column is named'],
   ['', 1, 'No column is named'],
 ])('%j is refused at row %i: %s', async (file, row, message) => {

@@ -1,4 +1,5 @@
 // What a client that was written from the API's description alone relies on.
+import {randomUUID} from 'node:crypto';
 import {range} from 'es-toolkit';
 import {expect, test} from 'vitest';
 import {openShop} from './marketplaces/shop';
@@ -64,6 +65,23 @@ test('receiving cannot take stock past the limit of a quantity', async () => {
     body: {code: 'WRONG_STATE'},
   });
   expect(await owner.stockOf(variant)).toBe('10 / 0');
+});
+
+test('a payment keeps the id that it brings, so sending it twice pays once', async () => {
+  const owner = await server.owner();
+  const [variant] = (await owner.addProduct()).variants;
+  const contact = await owner.addContact();
+  const invoice = await owner.addInvoice({
+    contactId: contact.id,
+    lines: [{variantId: variant.id, qty: 1}],
+  });
+  const payment = {id: randomUUID(), amount: '10.00', method: 'cash'};
+  const route = `/invoices/${invoice.id}/payments`;
+  expect((await owner.post(route, payment)).payments).toMatchObject([payment]);
+  expect(await owner.attempt('POST', route, payment)).toMatchObject({
+    status: 422,
+    body: {code: 'ID_TAKEN'},
+  });
 });
 
 test('a sync answers before the orders are in only when it is asked to', async () => {

@@ -115,6 +115,19 @@ export function readUnit(cell: SheetCell): Reading {
   );
 }
 
+const FORMULA_ERROR =
+  /^#(N\/A|YOK|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|BAŞV|DEĞER|SAYI|SAYI\/0|BÖL\/0|BOŞ)!|(NAME|AD)\?)$/;
+
+/** A failed formula leaves its error in the cell, in the spreadsheet's language. */
+export function formulaFault(text: string): Wording | false {
+  return (
+    FORMULA_ERROR.test(text) && {
+      en: "The cell's formula has failed. Correct it, or empty the cell",
+      tr: 'Hücredeki formül hata veriyor. Düzeltin ya da hücreyi boşaltın',
+    }
+  );
+}
+
 /** A code that a spreadsheet saved as 8.69E+12 has lost its digits for good. */
 export function readCode(cell: SheetCell): Reading {
   const code = cellText(cell);

@@ -12,6 +12,7 @@ import {
 import {newProductSchema, variantSchema} from '../product-schemas';
 import {
   AMBIGUOUS_NUMBER,
+  formulaFault,
   numberReader,
   readCode,
   readUnit,
@@ -178,8 +179,9 @@ class LineReader {
     };
     const read: Partial<Record<ImportField, string>> = {};
     for (const [name, at, reader] of this.readers) {
+      const text = cellText(cells[at]);
       const reading =
-        cellText(cells[at]) && reader(cells[at] as string | number);
+        text && (formulaFault(text) || reader(cells[at] as string | number));
       if (typeof reading !== 'string') {
         this.needsDecimalMark ||= reading === AMBIGUOUS_NUMBER;
         blame(name, reading);

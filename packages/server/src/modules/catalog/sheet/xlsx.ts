@@ -9,6 +9,7 @@ import {
   type SheetRow,
 } from '@erp/domain';
 import {maxBy} from 'es-toolkit';
+import {unzipSync, zipSync} from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import writeXlsxFile, {type Cell} from 'write-excel-file/node';
 import {fromBufferPromise} from 'yauzl';
@@ -30,6 +31,25 @@ async function refuseOversized(file: Buffer): Promise<void> {
     }
     await finished((await archive.openReadStreamPromise(entry)).resume());
   }
+}
+
+/** The reader takes a failed formula for an empty cell, which would import as no stock or the default VAT. */
+function withErrorsAsText(file: Uint8Array): Uint8Array {
+  const parts = unzipSync(file, {
+    filter: ({name}) => /\.(xml|rels)$/.test(name),
+  });
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+    if (name.includes('worksheets/') && xml.includes(' t="e"')) {
+      parts[name] = Buffer.from(
+        String(xml).replace(
+          /(<(?:\w{1,9}:)?c [^<>]{0,99})\bt="e"/g,
+          '$1t="str"',
+        ),
+      );
+    }
+  }
+  return zipSync(parts, {level: 0});
 }
 
 function toCell(value: unknown): SheetCell {
@@ -72,7 +92,7 @@ export async function readXlsx(file: Uint8Array): Promise<SheetRow[]> {
       Buffer.from(file.buffer, file.byteOffset, file.length),
     );
     const sheets = await readXlsxFile(
-      new Blob([file as Uint8Array<ArrayBuffer>]),
+      new Blob([withErrorsAsText(file) as Uint8Array<ArrayBuffer>]),
     );
     return catalogueSheet(
       sheets.map(({sheet, data}) => ({
