@@ -242,3 +242,50 @@ test('browsing stays open and counts, and a scan after a tap goes to the search'
   await button(app, 'Back to the lines').click();
   await expect(field(app, 'Quantity: Mug')).toHaveValue('1');
 });
+
+test('in a long order, a scan brings its line into view and a large grid takes quantities', async ({
+  api,
+  app,
+}) => {
+  const {order} = await shop(api);
+  const {variants} = await api.addProduct({
+    name: 'Sock',
+    sku: 'SK',
+    variants: Array.from({length: 120}, (_, at) => ({
+      options: {
+        Size: `${36 + (at % 10)}`,
+        Colour: `Shade ${Math.floor(at / 10)}`,
+      },
+      sku: `SK-${at}`,
+      stockQty: 5,
+    })),
+  });
+  const {id} = await order(variants.map(variant => [variant, 1]));
+  await app.goto(`/orders/edit?id=${id}`);
+  await search(app).click();
+  await scan(app, 'TS-S');
+  await expect(field(app, 'Quantity: T-shirt (S)')).toBeInViewport();
+  await scan(app, 'SK-40');
+  await expect(field(app, 'Quantity: Sock (36 / Shade 4)')).toBeInViewport();
+  await expect(field(app, 'Quantity: Sock (36 / Shade 4)')).toHaveValue('2');
+
+  await scan(app, 'sock');
+  await app.getByRole('radio', {name: 'Grid'}).click();
+  await field(app, '45 / Shade 1').fill('3');
+  await button(app, 'Add').click();
+  await expect(field(app, 'Quantity: Sock (45 / Shade 1)')).toHaveValue('4');
+  await expect(shown(app, 'live-total')).toHaveText('₺15,000.00');
+});
+
+test('a viewer gets no editor, and an unknown order says so', async ({
+  api,
+  openDevice,
+}) => {
+  const {small, order} = await shop(api);
+  const {id} = await order([[small, 1]]);
+  const viewer = await openDevice(await api.addMember('viewer'));
+  await viewer.goto(`${api.serverUrl}/orders/edit?id=${id}`);
+  await expect(viewer.getByText('Your role does not allow this')).toBeVisible();
+  await api.delete(`/orders/${id}`);
+  await expect(viewer.getByText('This order does not exist')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
   addPicks,
+  assortmentOf,
   checkOff,
   computeTotals,
   cutToAvailable,
@@ -164,4 +165,28 @@ test('a scan fills one line of its variant after another', () => {
   });
   expect(checkOff(lines, {1: '1.5', 2: '1'}, 'v').outcome).toBe('complete');
   expect(checkOff(lines, {}, 'other').outcome).toBe('notOnOrder');
+});
+
+test('an assortment runs sizes across, and keeps the column of a missing variant', () => {
+  const product = {
+    options: [
+      {name: 'Size', values: ['S', 'M']},
+      {name: 'Colour', values: ['White', 'Black']},
+    ],
+    variants: [
+      {id: 'bm', options: {Size: 'M', Colour: 'Black'}},
+      {id: 'bs', options: {Size: 'S', Colour: 'Black'}, archived: true},
+      {id: 'ws', options: {Size: 'S', Colour: 'White'}},
+      {id: 'wm', options: {Size: 'M', Colour: 'White'}},
+    ],
+  };
+  expect(
+    assortmentOf(product).map(row => [
+      row.title,
+      ...row.cells.map(cell => cell.item?.variant.id),
+    ]),
+  ).toEqual([
+    ['White', 'ws', 'wm'],
+    ['Black', undefined, 'bm'],
+  ]);
 });

@@ -5,7 +5,7 @@ import {
   quantitiesByVariant,
   toQuantity,
 } from '@erp/domain';
-import {ConfirmSheet, KeyValue} from '@erp/ui';
+import {Column, ConfirmSheet, ListRow} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useT} from '../../../shared';
 import {CancelWarning} from '../../integrations';
@@ -34,18 +34,20 @@ export function CancelSheet({
       confirmLabel={t('actions.cancel')}
     >
       <CancelWarning order={order} />
-      {moved.map(([variantId, qty]) => {
-        const item = items[variantId];
-        return (
-          item && (
-            <KeyValue
-              key={variantId}
-              label={itemName(item)}
-              value={units.measure(toQuantity(qty), item.product.unit)}
-            />
-          )
-        );
-      })}
+      <Column gap="none">
+        {moved.map(([variantId, qty]) => {
+          const item = items[variantId];
+          return (
+            item && (
+              <ListRow
+                key={variantId}
+                title={itemName(item)}
+                value={units.measure(toQuantity(qty), item.product.unit)}
+              />
+            )
+          );
+        })}
+      </Column>
     </ConfirmSheet>
   );
 }

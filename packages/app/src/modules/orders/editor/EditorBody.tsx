@@ -128,6 +128,7 @@ export function EditorBody({
             <View
               style={[styles.fill, seeking && styles.unseen]}
               aria-hidden={seeking}
+              {...{inert: seeking}}
             >
               <LineList
                 editing={editing}

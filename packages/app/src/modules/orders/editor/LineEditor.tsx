@@ -122,7 +122,7 @@ function LineCard({
   }
 
   const fields = (
-    <Row align="flex-start" style={roomy && styles.fields}>
+    <Row wrap align="flex-start" style={roomy && styles.fields}>
       <Column gap="none" style={styles.qty}>
         {caption(`${t('line.qty')} (${units.nameOf(item.product.unit)})`)}
         <DecimalStepper
@@ -153,7 +153,7 @@ function LineCard({
           <Text variant="strong" numberOfLines={2}>
             {item.product.name}
           </Text>
-          <Row wrap style={styles.facts}>
+          <Row wrap gap="none" style={styles.facts}>
             <Text variant="label">
               {variantLabel(item) || item.variant.sku}
             </Text>
@@ -204,11 +204,11 @@ const useStyles = makeStyles(palette => ({
     paddingTop: space.sm,
   },
   marked: {boxShadow: `0 0 0 2px ${palette.tones.primary.fill}`},
-  facts: {rowGap: 0},
+  facts: {columnGap: space.sm},
   fields: {width: 350},
-  qty: {flex: 15, minWidth: 140},
-  price: {flex: 10},
-  discount: {flex: 7},
+  qty: {flexGrow: 1, width: 140},
+  price: {flexGrow: 3, width: 88},
+  discount: {flexGrow: 1, width: 66},
   figure: {paddingHorizontal: space.sm, textAlign: 'right'},
   faulty: {borderColor: palette.tones.error.solid},
   net: {minWidth: 96},

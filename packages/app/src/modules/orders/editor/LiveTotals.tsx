@@ -1,5 +1,5 @@
 import type {OrderEditing} from '@erp/client';
-import {Column, Row, Text} from '@erp/ui';
+import {Column, Row, space, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormat, useT} from '../../../shared';
@@ -26,7 +26,7 @@ export function LiveBreakdown({editing}: Props): ReactElement {
   const {money, percent} = useFormat();
   const totals = useEditing(editing, state => state.totals);
   return (
-    <Row wrap gap="lg" testID="live-breakdown" style={styles.breakdown}>
+    <Row wrap gap="none" testID="live-breakdown" style={styles.breakdown}>
       <Figure label={t('totals.net')} value={money(totals.subtotal)} />
       {totals.vatByRate.map(({rate, vat}) => (
         <Figure
@@ -63,4 +63,6 @@ export function LiveTotal({
   );
 }
 
-const styles = StyleSheet.create({breakdown: {rowGap: 0, marginVertical: -4}});
+const styles = StyleSheet.create({
+  breakdown: {columnGap: space.lg, marginVertical: -4},
+});

@@ -39,7 +39,7 @@ export const PackLine = memo(function MemoPackLine({
       tone={error ? 'error' : full ? 'success' : begun}
       style={styles.card}
     >
-      <Row>
+      <Row wrap justify="flex-end">
         <Touchable
           role="checkbox"
           aria-checked={full}
@@ -82,7 +82,8 @@ export const PackLine = memo(function MemoPackLine({
 const styles = StyleSheet.create({
   card: {paddingLeft: space.lg, paddingRight: space.md},
   check: {
-    flex: 1,
+    flexGrow: 1,
+    width: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -171,6 +171,7 @@ export function VariantSheet({
           <OptionChooser
             product={product}
             chosen={only?.variant.options ?? chosen}
+            marksSoldOut={kind === 'sales'}
             onChange={setChosen}
           />
           <Row justify="space-between">

@@ -19,7 +19,8 @@ import {
   useRecordHeight,
   VirtualList,
 } from '@erp/ui';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
+import type {TextInput} from 'react-native';
 import {usePagedQuery, useLocalQuery, useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {
@@ -68,7 +69,8 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
     label: t(`${kind}.new`),
     onPress: () => navigate('OrderEditor', {kind}),
   };
-  useKeys({n: create && create.onPress});
+  const field = useRef<TextInput>(null);
+  useKeys({n: create && create.onPress}, () => field.current?.focus());
   useHeader({
     actions: [
       {
@@ -97,6 +99,7 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
         />
         <Row>
           <SearchField
+            ref={field}
             grow
             label={t(`${kind}.search`)}
             value={search}

@@ -193,7 +193,7 @@ export const tr: typeof en = {
     progress: '{{total}} kalemden {{done}} tanesi hazır',
     rest: 'Kalanlar bakiye siparişte rezerve kalır.',
     whole: 'Pazaryeri siparişi bütün olarak sevk edilir.',
-    ship: 'Hazırları sevk et',
+    ship: 'Sevk et',
     packed: '{{name}}: {{qty}} / {{total}}',
     notOnOrder: 'Yanlış ürün: {{name}} bu siparişte yok',
     complete: 'Fazla: {{name}} zaten tamamlandı',
