@@ -153,8 +153,8 @@ function LineCard({
           <Text variant="strong" numberOfLines={2}>
             {item.product.name}
           </Text>
-          <Row wrap gap="none" style={styles.facts}>
-            <Text variant="label">
+          <Row wrap gap="none">
+            <Text variant="label" style={styles.variant}>
               {variantLabel(item) || item.variant.sku}
             </Text>
             {!pricesOnly && <Availability editing={editing} item={item} />}
@@ -204,7 +204,7 @@ const useStyles = makeStyles(palette => ({
     paddingTop: space.sm,
   },
   marked: {boxShadow: `0 0 0 2px ${palette.tones.primary.fill}`},
-  facts: {columnGap: space.sm},
+  variant: {marginRight: space.sm},
   fields: {width: 350},
   qty: {flexGrow: 1, width: 140},
   price: {flexGrow: 3, width: 88},

@@ -2,8 +2,8 @@ import type {OrderEditing} from '@erp/client';
 import {Button, Column, EmptyState, Notice, Row, space} from '@erp/ui';
 import {
   memo,
+  useCallback,
   useEffect,
-  useEffectEvent,
   useRef,
   useState,
   type ReactElement,
@@ -72,21 +72,20 @@ export const LineList = memo(function MemoLineList({
   const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   // A new line is not measured yet, and a far one not even drawn: get near it, then try again.
-  function reveal(): void {
+  const reveal = useCallback(() => {
     const index = editing.state.lineIds.indexOf(added?.lineId ?? '');
-    if (index >= 0 && index < ids.length)
+    if (index >= 0 && index < (list.current?.props.data?.length ?? 0))
       list.current?.scrollToIndex({
         index,
         viewPosition: 1,
         viewOffset: -space.md,
         animated: false,
       });
-  }
-  const revealNow = useEffectEvent(reveal);
+  }, [editing, added]);
   useEffect(() => {
-    revealNow();
+    reveal();
     return () => clearTimeout(retry.current);
-  }, [added]);
+  }, [reveal]);
 
   return (
     <>

@@ -11,7 +11,7 @@ interface Props {
 
 function Figure({label, value}: {label: string; value: string}): ReactElement {
   return (
-    <Text variant="caption">
+    <Text variant="caption" style={styles.figure}>
       {`${label} `}
       <Text variant="label" tone="plain">
         {value}
@@ -64,5 +64,6 @@ export function LiveTotal({
 }
 
 const styles = StyleSheet.create({
-  breakdown: {columnGap: space.lg, marginVertical: -4},
+  breakdown: {marginVertical: -space.xs},
+  figure: {marginRight: space.md},
 });
