@@ -18,6 +18,9 @@ async function bundleServer() {
     outdir: 'dist/server',
     bundle: true,
     splitting: true,
+    // The source stays in memory. Names are kept, so stack traces still read.
+    minifyWhitespace: true,
+    lineLimit: 160,
     format: 'esm',
     platform: 'node',
     target: 'node20',

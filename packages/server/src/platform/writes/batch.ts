@@ -93,7 +93,6 @@ export class Batch {
           workspaceId,
           changes,
           records,
-          execute: query => queries.push(query),
           enqueue: job => this.jobs.push(job),
         });
       }

@@ -1,6 +1,5 @@
 import type {Actor, RecordReader, RuleContext, Workspace} from '@erp/domain';
 import type {StoredChange} from '@erp/store';
-import type {CompiledQuery} from 'kysely';
 import type {Db} from '../database/tables';
 import type {JobRequest} from '../jobs';
 
@@ -42,7 +41,6 @@ export interface Commit {
   changes: Array<Required<StoredChange>>;
   /** The workspace with the changes applied. */
   records: RecordReader;
-  execute(query: CompiledQuery): void;
   enqueue(job: JobRequest): void;
 }
 
