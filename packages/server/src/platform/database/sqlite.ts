@@ -21,11 +21,13 @@ class Dialect extends SqliteDialect {
 
 function connect(connection: BetterSqlite.Database): Db {
   const {readonly} = connection;
+  // A commit writes whole pages for the few bytes that it changes in each index.
+  connection.pragma('page_size = 2048');
   connection.pragma('journal_mode = WAL');
   // In WAL mode anything less would answer before the commit is on disk.
   connection.pragma('synchronous = FULL');
   // Orders rewrite the same pages, and a longer log copies each back less often.
-  connection.pragma('wal_autocheckpoint = 4000');
+  connection.pragma('wal_autocheckpoint = 8000');
   connection.pragma('journal_size_limit = 33554432');
   // The system's file cache holds the rest.
   connection.pragma('cache_size = -4000');
