@@ -57,7 +57,11 @@ function inputOf(route: Route, request: FastifyRequest): unknown {
   if (!isPlainObject(given)) {
     throw invalid({body: fieldMessages.wrongType});
   }
-  return route.schema && validate(route.schema, {...given, ...params});
+  const newId = route.newIdField &&
+    given.id !== params.id && {[route.newIdField]: given.id};
+  return (
+    route.schema && validate(route.schema, {...newId, ...given, ...params})
+  );
 }
 
 function idempotencyOf(

@@ -9,6 +9,7 @@ interface CommandRouteOptions<Input> {
   /** For a command that does more on the server than its rule, or first waits for something. */
   handle?(call: MemberCall<Input>): Promise<unknown>;
   secretAnswer?: boolean;
+  newIdField?: string;
 }
 
 export function commandRoute<Input, Result>(

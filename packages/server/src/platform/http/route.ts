@@ -37,6 +37,8 @@ interface Declaration<Input> {
   produces?: string;
   /** Takes a file of at most this many bytes as `request.body`; the input is then the query. */
   uploadLimit?: number;
+  /** It creates a record below the one that its path names: the body's own `id` is this field. */
+  newIdField?: string;
   /** The answer holds a secret, so its stored copy is sealed. */
   secretAnswer?: boolean;
 }
