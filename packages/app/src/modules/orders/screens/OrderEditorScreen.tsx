@@ -9,7 +9,7 @@ import {
 } from '@erp/domain';
 import {EmptyState, ErrorState, LoadingState, Screen} from '@erp/ui';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
-import {AppState, Keyboard} from 'react-native';
+import {Keyboard} from 'react-native';
 import {useWorkspace, useStore} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
@@ -19,6 +19,7 @@ import {EditorBar} from '../editor/EditorBar';
 import {EditorBody} from '../editor/EditorBody';
 import {LineList} from '../editor/LineList';
 import {useEditing} from '../editor/useEditing';
+import {useSaveOnLeaving} from '../editor/useSaveOnLeaving';
 
 type Reach = 'edit' | 'editPrices' | undefined;
 
@@ -110,10 +111,7 @@ export function OrderEditorScreen({
   const stored = useEditing(editing, state => state.order !== null);
 
   useEffect(() => editing.watch(), [editing]);
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', () => editing.flush());
-    return () => listener.remove();
-  }, [editing]);
+  useSaveOnLeaving(editing);
   // With its id in the URL, a reload opens the same draft.
   useEffect(() => {
     if (stored && !params.id)
