@@ -27,6 +27,7 @@ import type {Payload} from './queue/pending-change';
 import {readQueue, countUnsent} from './queue/queue-table';
 import type {ReplayOptions} from './queue/replay';
 import {sendCommand} from './sync/link';
+import {readPosition} from './sync/pull';
 import {Syncer} from './sync/syncer';
 
 /** A command's input before it is cleaned: a figure may be text or a number. */
@@ -203,7 +204,8 @@ export class WorkspaceStore {
         throw deviceFailure('UNSENT_CHANGE', this.platform.language());
       }
       this.unanswered.set(intent, key);
-      return sendCommand(remote, name, payload, key);
+      const {cursor} = await readPosition(this.local);
+      return sendCommand(remote, name, payload, key, cursor);
     });
     this.unanswered.delete(intent);
     return result;

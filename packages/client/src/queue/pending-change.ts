@@ -43,6 +43,8 @@ export interface PendingChange {
   waitsFor?: string[];
   /** The user has seen what its record has become, so that is no conflict. */
   adopts?: boolean;
+  /** Made before a restore, so it is not sent until the restored records are all here. */
+  predatesRestore?: boolean;
 }
 
 const EDITS: CommandName[] = ['updateContact', 'updateProduct', 'updateOrder'];

@@ -13,11 +13,13 @@ export interface Link {
   isClosed(): boolean;
 }
 
+/** `cursor` lets a restored server turn away what was based on the records that it has lost. */
 export function sendCommand(
   remote: Remote,
   name: CommandName,
   payload: Payload,
   idempotencyKey: string,
+  cursor: string | null,
 ): Promise<unknown> {
   const {method, path} = commandNamed(name);
   const inPath: string[] = [];
@@ -27,6 +29,9 @@ export function sendCommand(
   });
   return remote.call(method, url, {
     body: omit(payload, inPath),
-    headers: {'idempotency-key': idempotencyKey},
+    headers: {
+      'idempotency-key': idempotencyKey,
+      ...(cursor && {'x-sync-cursor': cursor}),
+    },
   });
 }

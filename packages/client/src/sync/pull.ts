@@ -30,6 +30,17 @@ async function keysToAsk(reader: Reader): Promise<string[]> {
   return keys;
 }
 
+/**
+ * The backup may lack a change that was sent, or what a change was based on.
+ * Once the feed has ended without it, it is compared with its record like any unsent one.
+ */
+function afterRestore(change: PendingChange, hasMore: boolean): PendingChange {
+  const wasSent = change.state === 'sending' || change.state === 'applied';
+  const resent = hasMore ? 'sending' : 'queued';
+  const state = wasSent ? resent : change.state;
+  return {...change, state, predatesRestore: hasMore};
+}
+
 function withoutCovered(
   queue: PendingChange[],
   {appliedKeys, hasMore, reset}: SyncPage,
@@ -42,12 +53,11 @@ function withoutCovered(
     if (covered.has(change.id)) {
       return [];
     }
+    if (reset || change.predatesRestore) {
+      return afterRestore(change, hasMore);
+    }
     if (change.state !== 'applied') {
       return change;
-    }
-    if (reset) {
-      // The backup may lack it, and sending it twice does no harm.
-      return {...change, state: 'sending' as const};
     }
     // It was acknowledged before this pull began, so the feed's end covers it.
     return hasMore ? change : [];

@@ -6,6 +6,7 @@ import {oldestIn, rewrite, setState} from '../queue/queue-table';
 import {rebase} from '../queue/rebase';
 import {align} from '../queue/rules';
 import {sendCommand, type Link} from './link';
+import {readPosition} from './pull';
 
 /** Notes on disk that the next change may reach the server, and that the last one did. */
 function takeNext(
@@ -14,7 +15,9 @@ function takeNext(
 ): Promise<PendingChange | undefined> {
   return local.exclusively(async () => {
     const [unanswered] = applied ? [] : await oldestIn(local, 'sending', 1);
-    const [next] = unanswered ? [] : await oldestIn(local, 'queued', 1);
+    const [unsent] = unanswered ? [] : await oldestIn(local, 'queued', 1);
+    const isHeld = (unanswered ?? unsent)?.predatesRestore;
+    const next = isHeld ? undefined : unsent;
     const statements = [
       ...(applied ? [setState(applied.id, 'applied')] : []),
       ...(next ? [setState(next.id, 'sending')] : []),
@@ -22,11 +25,11 @@ function takeNext(
     if (statements.length > 0) {
       await local.write({statements, changesQueue: !!applied});
     }
-    return unanswered ?? next;
+    return isHeld ? undefined : (unanswered ?? next);
   });
 }
 
-async function setAside(
+export async function setAside(
   {local, options}: Link,
   change: PendingChange,
   {body, code, current}: Failure,
@@ -47,17 +50,19 @@ async function setAside(
 
 /** Sends the queue in order. Throws at the first change that got no verdict. */
 export async function push(link: Link): Promise<void> {
+  const {cursor} = await readPosition(link.local);
   let change = await takeNext(link, undefined);
   while (change && !link.isClosed()) {
     const {command, payload, id} = change;
     let applied: PendingChange | undefined = change;
     try {
-      await sendCommand(link.remote, command, payload, id);
+      await sendCommand(link.remote, command, payload, id, cursor);
     } catch (error) {
       if (
         !isFailure(error) ||
         error.isPassing ||
-        error.code === 'UNAUTHENTICATED'
+        error.code === 'UNAUTHENTICATED' ||
+        error.code === 'RESTORED'
       ) {
         throw error;
       }

@@ -1,18 +1,21 @@
+import type {SyncPage} from '@erp/domain';
 import {noop} from 'es-toolkit';
-import {isFailure} from '../failure';
+import {isFailure, type Failure} from '../failure';
 import {Observable} from '../observable';
 import type {Platform} from '../platform';
-import {countByState, countUnsent} from '../queue/queue-table';
+import {countByState, countUnsent, oldestIn} from '../queue/queue-table';
 import {Backoff} from './backoff';
 import type {Link} from './link';
 import {LiveStream} from './live';
 import {pull, readPosition} from './pull';
-import {push} from './push';
+import {push, setAside} from './push';
 
 const LARGEST_PAGE = 2000;
 const SMALLEST_PAGE = 50;
 /** Covers a live stream that has died without saying so. */
 const POLL_MS = 60_000;
+/** So many server errors, about half a minute of them, put a change under Needs attention. */
+const MOST_TRIES = 8;
 
 export interface SyncState {
   /** False without a network, and when the server is out of reach. */
@@ -46,6 +49,8 @@ export class Syncer {
   private pageSize = LARGEST_PAGE;
   /** The server was out of reach, or the device says that it has no network. */
   private wasCutOff = false;
+  /** The change that the server answers with an error. */
+  private failing: {id: string; tries: number} | null = null;
   private isCounting = false;
   private isCountStale = false;
 
@@ -133,15 +138,17 @@ export class Syncer {
       await pull(this.link, this.pageSize);
     }
     this.wasCutOff = false;
-    let stuck: unknown = null;
-    await push(this.link).catch((error: unknown) => {
+    const stuck = await push(this.link).catch((error: unknown) => {
       // A change that the server chokes on must not keep colleagues' changes out.
-      if (!isFailure(error, 'SERVER_ERROR', 'TOO_MANY_REQUESTS')) {
+      if (!isFailure(error, 'SERVER_ERROR', 'TOO_MANY_REQUESTS', 'RESTORED')) {
         throw error;
       }
-      stuck = error;
+      return error;
     });
     const page = await pull(this.link, this.pageSize);
+    if (stuck && (await this.clearsTheWay(stuck, page))) {
+      return this.round();
+    }
     const progress = page.hasMore ? page.progress : null;
     await this.recount();
     this.state.update({isOnline: true, progress});
@@ -152,6 +159,28 @@ export class Syncer {
       throw stuck;
     }
     this.state.update({error: null});
+  }
+
+  /** Whether pushing can go on, now that `page` has been pulled after the failure. */
+  private async clearsTheWay(
+    failure: Failure,
+    page: SyncPage,
+  ): Promise<boolean> {
+    if (failure.code === 'RESTORED') {
+      return page.reset;
+    }
+    // The pull has dropped it if the server applied it, but only the feed's end says that it did not.
+    const [change] = await oldestIn(this.link.local, 'sending', 1);
+    if (failure.code !== 'SERVER_ERROR' || page.hasMore || !change) {
+      return false;
+    }
+    const tries = this.failing?.id === change.id ? this.failing.tries + 1 : 1;
+    this.failing = tries < MOST_TRIES ? {id: change.id, tries} : null;
+    if (this.failing) {
+      return false;
+    }
+    await setAside(this.link, change, failure);
+    return true;
   }
 
   private noteFailure(error: unknown): void {

@@ -1,4 +1,10 @@
-import {field, invalid, type Collection, type RecordOf} from '@erp/domain';
+import {
+  field,
+  invalid,
+  Refusal,
+  type Collection,
+  type RecordOf,
+} from '@erp/domain';
 import {parseRows, TABLE_OF} from '@erp/store';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from './database/tables';
@@ -70,6 +76,16 @@ export class Feeds {
       });
     }
     return tag === this.tagOf(workspaceId) ? Number(seq) : null;
+  }
+
+  /** Versions read before a restore mean nothing after it: the same number may be another edit. */
+  refuseIfRestoredSince(workspaceId: string, cursor: string): void {
+    if (this.seqOf(workspaceId, cursor, 'X-Sync-Cursor') === null) {
+      throw new Refusal('RESTORED', {
+        en: 'The server was restored from a backup. Check the record and try again',
+        tr: 'Sunucu yedekten geri yüklendi. Kaydı kontrol edip yeniden deneyin',
+      });
+    }
   }
 
   /** `query` must give at most `most` rows after `since`, in the order of `seq`. */

@@ -102,6 +102,10 @@ function handle(
     return route.handle({...call, user, idempotency});
   }
   const {workspaceId, actor} = request.caller as Member;
+  const cursor = request.headers['x-sync-cursor'] as string | undefined;
+  if (cursor) {
+    platform.feeds.refuseIfRestoredSince(workspaceId, cursor);
+  }
   const idempotency = idempotencyOf(route, request, actor.userId, input);
   return route.handle({
     ...call,

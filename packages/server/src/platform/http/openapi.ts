@@ -32,6 +32,15 @@ function headersOf(route: Route): Json[] {
       ),
     );
   }
+  if (route.access === 'member' && route.method !== 'GET') {
+    headers.push(
+      header(
+        'X-Sync-Cursor',
+        false,
+        'Your latest cursor. One from before a restore gets 409',
+      ),
+    );
+  }
   return headers;
 }
 
