@@ -315,3 +315,17 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await check('/settings/team', 'Team');
   });
 }
+
+test('a tap outside a sheet asks before typed text is dropped', async ({
+  app,
+}) => {
+  await app.goto('/settings/team');
+  await app.getByRole('button', {name: /^Invite/}).click();
+  await field(app, 'E-mail').fill('ali@example.com');
+  await app.mouse.click(10, 10);
+  await button(app, 'Keep editing').click();
+  await expect(field(app, 'E-mail')).toHaveValue('ali@example.com');
+  await app.mouse.click(10, 10);
+  await button(app, 'Discard').click();
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+});

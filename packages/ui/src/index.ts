@@ -42,7 +42,7 @@ export {ActionBar, HeaderPanel} from './layout/Panels';
 export {Screen, ScrollScreen} from './layout/Screen';
 export {VirtualList, type VirtualListProps} from './layout/VirtualList';
 export {ActionMenu, type MenuAction} from './overlays/ActionMenu';
-export {ConfirmSheet} from './overlays/ConfirmSheet';
+export {ConfirmSheet, type ConfirmSheetProps} from './overlays/ConfirmSheet';
 export {Sheet, type SheetProps} from './overlays/Sheet';
 export {
   hideToast,

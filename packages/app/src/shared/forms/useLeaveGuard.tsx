@@ -3,10 +3,9 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {ConfirmSheet} from '@erp/ui';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {Platform} from 'react-native';
-import {useT} from '../i18n/language';
+import {DiscardSheet} from './DiscardSheet';
 
 export interface LeaveGuard {
   /** The question. Render it anywhere in the screen. */
@@ -17,7 +16,6 @@ export interface LeaveGuard {
 
 /** Asks before a form with unsaved changes is left: by Back, a gesture, the rail, or the browser's Back and reload. */
 export function useLeaveGuard(dirty: boolean): LeaveGuard {
-  const t = useT();
   const navigation = useNavigation();
   const released = useRef(false);
   const [wanted, setWanted] = useState<NavigationAction>();
@@ -43,13 +41,8 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
       released.current = true;
     },
     sheet: (
-      <ConfirmSheet
+      <DiscardSheet
         visible={wanted !== undefined}
-        tone="error"
-        title={t('unsaved.title')}
-        message={t('unsaved.message')}
-        cancelLabel={t('unsaved.keep')}
-        confirmLabel={t('unsaved.discard')}
         onClose={() => setWanted(undefined)}
         onConfirm={() => {
           setWanted(undefined);

@@ -8,7 +8,7 @@ import {
   withRetryToast,
 } from '../../../data';
 import {files} from '../../../device';
-import {Form, FormError, useForm, useT} from '../../../shared';
+import {Form, FormError, FormSheet, useForm, useT} from '../../../shared';
 import {CopyField} from './CopyField';
 import {EmailField} from './fields';
 import {RoleField} from './roles';
@@ -37,7 +37,7 @@ export function InviteSheet({
   });
   return (
     <Form form={form}>
-      <Sheet
+      <FormSheet
         title={t('team.invite')}
         onClose={onClose}
         footer={
@@ -53,7 +53,7 @@ export function InviteSheet({
         <EmailField own={false} />
         <RoleField />
         <FormError />
-      </Sheet>
+      </FormSheet>
     </Form>
   );
 }

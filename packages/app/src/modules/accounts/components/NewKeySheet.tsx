@@ -2,7 +2,14 @@ import {apiKeySchema, type NewApiKey} from '@erp/domain';
 import {Button, Notice, Sheet} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useStore} from '../../../data';
-import {Form, FormError, FormTextField, useForm, useT} from '../../../shared';
+import {
+  Form,
+  FormError,
+  FormSheet,
+  FormTextField,
+  useForm,
+  useT,
+} from '../../../shared';
 import {CopyField} from './CopyField';
 import {RoleField} from './roles';
 
@@ -40,7 +47,7 @@ export function NewKeySheet({
   }
   return (
     <Form form={form}>
-      <Sheet
+      <FormSheet
         title={t('keys.create')}
         onClose={onClose}
         footer={
@@ -61,7 +68,7 @@ export function NewKeySheet({
         />
         <RoleField />
         <FormError />
-      </Sheet>
+      </FormSheet>
     </Form>
   );
 }

@@ -1,0 +1,84 @@
+import AxeBuilder from '@axe-core/playwright';
+import {shop} from './orders/scene';
+import {DESKTOP, expect, PHONE, signIn, test, type ApiUser} from './support';
+import {declaredPaths} from './support/declared-paths';
+
+const SIGNED_OUT = ['/sign-in', '/register', '/forgot-password', '/reset'];
+const WITHOUT_PARAMETERS = [
+  '/',
+  '/reports',
+  '/contacts',
+  '/contacts/edit',
+  '/products',
+  '/products/import',
+  '/orders',
+  '/invoices',
+  '/pending',
+  '/join',
+  '/workspaces',
+  '/workspaces/new',
+  '/settings',
+  '/settings/workspace',
+  '/settings/team',
+  '/settings/api-keys',
+  '/settings/integrations',
+  '/settings/e-invoice',
+];
+
+/** Fills the workspace, and gives the URL of each screen that shows a record. */
+async function recordScreens(api: ApiUser) {
+  const {customer, shirt, small, order} = await shop(api);
+  const draft = await order([[small, 1]]);
+  const confirmed = await order([[small, 2]], ['confirm']);
+  const invoice = await api.addInvoice({
+    contactId: customer.id,
+    lines: [{variantId: small.id, qty: 1}],
+  });
+  return {
+    '/contacts/:id': `/contacts/${customer.id}`,
+    '/products/:id': `/products/${shirt.id}`,
+    '/products/edit': `/products/edit?id=${shirt.id}`,
+    '/orders/:id': `/orders/${confirmed.id}`,
+    '/orders/:id/pack': `/orders/${confirmed.id}/pack`,
+    '/orders/edit': `/orders/edit?id=${draft.id}`,
+    '/invoices/:id': `/invoices/${invoice.id}`,
+    '/document': `/document?path=/invoices/${invoice.id}/pdf`,
+  };
+}
+
+for (const [locale, viewport, loading] of [
+  ['tr-TR', PHONE, 'Yükleniyor'],
+  ['en-US', DESKTOP, 'Loading'],
+] as const) {
+  test.describe(`${locale}, ${viewport.width} wide`, () => {
+    test.use({locale, viewport});
+
+    test('no screen has a serious accessibility fault', async ({page, api}) => {
+      test.setTimeout(400_000);
+      const records = await recordScreens(api);
+      expect(
+        [...SIGNED_OUT, ...WITHOUT_PARAMETERS, ...Object.keys(records)].sort(),
+      ).toEqual(declaredPaths().sort());
+
+      const faults: string[] = [];
+      async function audit(url: string) {
+        await page.goto(url);
+        await expect(page.getByRole('heading').first()).toBeVisible();
+        await expect(
+          page.getByRole('progressbar', {name: loading}),
+        ).toHaveCount(0);
+        const {violations} = await new AxeBuilder({page})
+          .options({resultTypes: ['violations']})
+          .analyze();
+        for (const {id, impact, nodes} of violations)
+          if (impact === 'serious' || impact === 'critical')
+            faults.push(`${url}: ${id}: ${nodes[0].html}`);
+      }
+      for (const url of SIGNED_OUT) await audit(url);
+      await signIn(page, api);
+      for (const url of [...WITHOUT_PARAMETERS, ...Object.values(records)])
+        await audit(url);
+      expect(faults).toEqual([]);
+    });
+  });
+}
