@@ -10,11 +10,9 @@ const auth = (route, body, headers = {}) =>
   server.stranger().attempt('POST', `/auth/${route}`, body, headers);
 const statusFor = async ({accessToken}) =>
   (
-    await server
-      .stranger()
-      .fetch('GET', '/workspaces', undefined, {
-        authorization: `Bearer ${accessToken}`,
-      })
+    await server.stranger().fetch('GET', '/workspaces', undefined, {
+      authorization: `Bearer ${accessToken}`,
+    })
   ).status;
 const mailTo = email =>
   vi.waitFor(() => {
@@ -252,13 +250,11 @@ describe('the team', () => {
     });
     const register = async fields =>
       (
-        await closed
-          .stranger()
-          .fetch('POST', '/auth/register', {
-            password: 'long enough',
-            displayName: 'G',
-            ...fields,
-          })
+        await closed.stranger().fetch('POST', '/auth/register', {
+          password: 'long enough',
+          displayName: 'G',
+          ...fields,
+        })
       ).status;
     expect(await register({email: 'guest@example.com'})).toBe(403);
     expect(await register({email: 'other@example.com', inviteCode})).toBe(422);
@@ -296,7 +292,13 @@ test('an API key carries its role, stays in its workspace, and can be revoked', 
     ).status,
   ).toBe(403);
   expect(await owner.list('api-keys')).toEqual([
-    {id, name: 'Web shop', role: 'sales', createdAt: expect.any(String)},
+    {
+      id,
+      name: 'Web shop',
+      role: 'sales',
+      createdAt: expect.any(String),
+      grantedBy: owner.user.id,
+    },
   ]);
 
   const {reader} = server.platform.database;

@@ -11,6 +11,7 @@ import {
   ROLES,
   wrongState,
   type Instant,
+  type RecordReader,
   type Role,
   type RuleContext,
   type Versioned,
@@ -36,6 +37,8 @@ export interface ApiKey {
   name: string;
   role: Role;
   createdAt: Instant;
+  /** The user id of the owner who made it. It is revoked when they stop being one. */
+  grantedBy: string | null;
 }
 
 /** The answer to creating a key: the only place where the key is shown. */
@@ -57,8 +60,25 @@ const alreadyMember = (): Refusal =>
     tr: 'Bu kişi zaten ekipte',
   });
 
-function activeMembers(context: RuleContext): Promise<Membership[]> {
-  return context.records.find('memberships', 'status', ['active']);
+function activeMembers(records: RecordReader): Promise<Membership[]> {
+  return records.find('memberships', 'status', ['active']);
+}
+
+export const isActiveOwner = ({status, role}: Membership): boolean =>
+  status === 'active' && role === 'owner';
+
+export async function activeOwners(
+  records: RecordReader,
+): Promise<Membership[]> {
+  return (await activeMembers(records)).filter(isActiveOwner);
+}
+
+/** A workspace keeps one owner, so this member can neither leave nor take another role. */
+export function isLastOwner(
+  member: Membership,
+  team: readonly Membership[],
+): boolean {
+  return isActiveOwner(member) && team.filter(isActiveOwner).length === 1;
 }
 
 async function changeMember(
@@ -70,7 +90,7 @@ async function changeMember(
   expectVersion(member, input.baseVersion);
   const changed = revise(context, member, edits);
   context.records.put('memberships', changed);
-  if (!(await activeMembers(context)).some(each => each.role === 'owner')) {
+  if ((await activeOwners(context.records)).length === 0) {
     throw new Refusal('LAST_OWNER', {
       en: 'A workspace must keep one owner',
       tr: 'Çalışma alanının en az bir sahibi olmalı',
@@ -85,7 +105,9 @@ export async function admitMember(
   user: User,
   invitation: Membership | null,
 ): Promise<Membership> {
-  if ((await activeMembers(context)).some(each => each.userId === user.id)) {
+  if (
+    (await activeMembers(context.records)).some(each => each.userId === user.id)
+  ) {
     throw alreadyMember();
   }
   const joined = {

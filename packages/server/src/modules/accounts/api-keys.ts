@@ -15,9 +15,12 @@ import {
   type Route,
   type Tables,
 } from '../../platform';
+import {grantorOf} from './grants';
 
-function toApiKey({id, name, role, created_at}: Tables['api_keys']): ApiKey {
-  return {id, name, role, createdAt: new Date(created_at).toISOString()};
+function toApiKey(row: Tables['api_keys']): ApiKey {
+  const {id, name, role} = row;
+  const createdAt = new Date(row.created_at).toISOString();
+  return {id, name, role, createdAt, grantedBy: row.granted_by};
 }
 
 export function apiKeyRoutes({database}: Platform): Route[] {
@@ -55,6 +58,7 @@ export function apiKeyRoutes({database}: Platform): Route[] {
             id: unit.newId(),
             hash: digest(key),
             created_at: Date.parse(unit.now),
+            granted_by: await grantorOf(unit),
           };
           const transaction = await unit.transaction();
           await transaction.insertInto('api_keys').values(row).execute();
@@ -70,9 +74,8 @@ export function apiKeyRoutes({database}: Platform): Route[] {
       schema: idSchema,
       handle: ({input, workspaceId, write}) =>
         write(async (unit): Promise<Removal> => {
-          await (
-            await unit.transaction()
-          )
+          const transaction = await unit.transaction();
+          await transaction
             .deleteFrom('api_keys')
             .where('workspace_id', '=', workspaceId)
             .where('id', '=', input.id)

@@ -1,6 +1,7 @@
 import {changeRole, removeMember} from '@erp/domain';
-import {commandRoute, readRoutes, type ModuleFactory} from '../../platform';
+import {readRoutes, type ModuleFactory} from '../../platform';
 import {apiKeyRoutes} from './api-keys';
+import {memberChangeRoute} from './grants';
 import {invitationRoutes, sealedMailJob} from './invitations';
 import {resetMailJob, resetRoute} from './password-reset';
 import {signInRoutes} from './sign-in';
@@ -14,8 +15,8 @@ export const accounts: ModuleFactory = platform => ({
     ...workspaceRoutes(platform),
     ...readRoutes(platform, '/memberships', 'memberships'),
     ...invitationRoutes(platform),
-    commandRoute(changeRole),
-    commandRoute(removeMember),
+    memberChangeRoute(changeRole),
+    memberChangeRoute(removeMember),
     ...apiKeyRoutes(platform),
   ],
   jobs: {

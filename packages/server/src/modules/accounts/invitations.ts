@@ -21,6 +21,7 @@ import {
   type Platform,
   type Route,
 } from '../../platform';
+import {grantorOf} from './grants';
 import {LIMITS} from './limits';
 import {invitationMail} from './mails';
 
@@ -106,6 +107,7 @@ export function invitationRoutes(platform: Platform): Route[] {
           const fresh = {
             hash: codeDigest(code),
             expires_at: Date.parse(unit.now) + LIFETIME_MS,
+            granted_by: await grantorOf(unit),
           };
           await transaction
             .insertInto('invitations')

@@ -1,8 +1,12 @@
 import {Migrator, sql, type Migration} from 'kysely';
 import * as first from './migrations/001-first';
+import * as grantors from './migrations/002-grantors';
 import type {Database} from './tables';
 
-export const MIGRATIONS: Record<string, Migration> = {'001-first': first};
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-first': first,
+  '002-grantors': grantors,
+};
 
 export const MIGRATIONS_TABLE = 'kysely_migration';
 

@@ -50,6 +50,7 @@ export interface Tables extends RecordTables {
     workspace_id: string;
     hash: string;
     expires_at: number;
+    granted_by: string | null;
   };
   api_keys: {
     workspace_id: string;
@@ -58,6 +59,8 @@ export interface Tables extends RecordTables {
     name: string;
     role: Role;
     created_at: number;
+    /** The owner's user id. Null on rows from before it was recorded. */
+    granted_by: string | null;
   };
 }
 
