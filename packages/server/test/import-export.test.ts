@@ -33,6 +33,19 @@ async function catalogue(user: ApiUser) {
     .sort();
 }
 
+/** A workbook of one product, with a part of its sheet's XML replaced. */
+async function editedWorkbook(part: string | RegExp, replacement: string) {
+  const parts = unzipSync(
+    await writeXlsxFile([
+      ['SKU', 'Name', 'Price', 'Stock'],
+      ['A', 'Çay', 5, 3],
+    ]).toBuffer(),
+  );
+  const sheet = 'xl/worksheets/sheet1.xml';
+  parts[sheet] = strToU8(strFromU8(parts[sheet]!).replace(part, replacement));
+  return zipSync(parts);
+}
+
 const sumOf = (lines: string[], column: number) =>
   lines.reduce(
     (total, line) => total + Number(line.split(' | ').at(column)),
@@ -266,21 +279,33 @@ describe('a file as people save it', () => {
     ]);
   });
 
+  test('a WooCommerce variation whose parent keeps the stock has none of its own', async () => {
+    const owner = await server.owner();
+    const file =
+      'Type,SKU,Name,Stock,Regular price,Parent,Attribute 1 name,Attribute 1 value(s)\nvariable,K,Kupa,30,,,Boy,"S, M"\nvariation,K-S,Kupa - S,parent,5,K,Boy,S\nvariation,K-M,Kupa - M,4,6,K,Boy,M';
+    expect(await upload(owner, file)).toMatchObject({created: 1, errors: []});
+    expect(await catalogue(owner)).toEqual([
+      'K | Kupa | K-M | M | 6.00 | 4',
+      'K | Kupa | K-S | S | 5.00 | 0',
+    ]);
+  });
+
+  test('formatting in the last cell of a sheet is not content', async () => {
+    const file = await editedWorkbook(
+      '</sheetData>',
+      '<row r="1048576"><c r="XFD1048576" s="0"/></row>$&',
+    );
+    expect(await upload(await server.owner(), file)).toMatchObject({
+      created: 1,
+    });
+  });
+
   test('a failed formula is an error, not an empty cell', async () => {
-    const parts = unzipSync(
-      await writeXlsxFile([
-        ['SKU', 'Name', 'Price', 'Stock'],
-        ['A', 'Çay', 5, 3],
-      ]).toBuffer(),
+    const file = await editedWorkbook(
+      /<c r="D2".*?<\/c>/,
+      '<c r="D2" t="e"><f>NA()</f><v>#N/A</v></c>',
     );
-    const sheet = 'xl/worksheets/sheet1.xml';
-    parts[sheet] = strToU8(
-      strFromU8(parts[sheet]!).replace(
-        /<c r="D2".*?<\/c>/,
-        '<c r="D2" t="e"><f>NA()</f><v>#N/A</v></c>',
-      ),
-    );
-    expect(await upload(await server.owner(), zipSync(parts))).toMatchObject({
+    expect(await upload(await server.owner(), file)).toMatchObject({
       status: 422,
       errors: [{row: 2, message: expect.stringContaining('Stock "#N/A"')}],
     });
@@ -390,6 +415,7 @@ describe('past the limits', () => {
       {level: 1},
     ),
   );
+  const withRow = (row: string) => editedWorkbook('</sheetData>', `${row}$&`);
   const understated = () => {
     const file = Buffer.from(workbook());
     file.writeUInt32LE(1000, file.lastIndexOf('PK\x01\x02') + 24);
@@ -404,6 +430,18 @@ describe('past the limits', () => {
       '100,000 rows',
     ],
     ['one endless row', () => ','.repeat(2_000_000), 413, '500 columns'],
+    [
+      'a workbook with a stray cell far from its table',
+      () => withRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
+      413,
+      'column XFD and row 1,048,576',
+    ],
+    [
+      'a workbook with a row that no spreadsheet has',
+      () => withRow('<row r="99999999999"></row>'),
+      413,
+      '100,000 rows',
+    ],
     ['a workbook that unpacks too far', workbook, 413, 'more than 200 MB'],
     [
       'a workbook that understates its size',
@@ -424,7 +462,7 @@ describe('past the limits', () => {
       'Row 2',
     ],
   ])('%s is refused with the cause', async (_name, make, status, cause) => {
-    expect(await upload(await server.owner(), make())).toMatchObject({
+    expect(await upload(await server.owner(), await make())).toMatchObject({
       status,
       message: expect.stringContaining(cause),
     });

@@ -96,6 +96,8 @@ const NUMBER_FIELDS: ImportField[] = [
 /** Shopify has a "Type" column too, of free text such as "External drives". */
 const WOOCOMMERCE_TYPE =
   /^(simple|variable|external|grouped)(, ?(downloadable|virtual))*$/;
+/** WooCommerce's stock for a variation that has none of its own. */
+const STOCK_OF_PARENT = 'parent';
 const SHOWN_LENGTH = 60;
 const shown = (cell: SheetCell | undefined): string =>
   cellText(cell).slice(0, SHOWN_LENGTH);
@@ -180,6 +182,9 @@ class LineReader {
     const read: Partial<Record<ImportField, string>> = {};
     for (const [name, at, reader] of this.readers) {
       const text = cellText(cells[at]);
+      if (name === 'stockQty' && text.toLowerCase() === STOCK_OF_PARENT) {
+        continue;
+      }
       const reading =
         text && (formulaFault(text) || reader(cells[at] as string | number));
       if (typeof reading !== 'string') {

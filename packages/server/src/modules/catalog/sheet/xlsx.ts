@@ -1,4 +1,3 @@
-import {finished} from 'node:stream/promises';
 import {
   cellText,
   findHeader,
@@ -12,41 +11,32 @@ import {maxBy} from 'es-toolkit';
 import {unzipSync, zipSync} from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import writeXlsxFile, {type Cell} from 'write-excel-file/node';
-import {fromBufferPromise} from 'yauzl';
+import {refuseOversized, sprawlCheck} from './xlsx-limits';
 
-const MOST_UNPACKED_MB = 200;
 const COLUMN_WIDTH = 18;
 
-/** Unpacks into nothing, which also proves that the archive's stated sizes are true. */
-async function refuseOversized(file: Buffer): Promise<void> {
-  const archive = await fromBufferPromise(file);
-  let bytes = 0;
-  for await (const entry of archive.eachEntry()) {
-    bytes += entry.uncompressedSize;
-    if (bytes > MOST_UNPACKED_MB * 1024 * 1024) {
-      throw new Refusal('TOO_LARGE', {
-        en: `The workbook unpacks to more than ${MOST_UNPACKED_MB} MB`,
-        tr: `Çalışma kitabı açıldığında ${MOST_UNPACKED_MB} MB sınırını aşıyor`,
-      });
-    }
-    await finished((await archive.openReadStreamPromise(entry)).resume());
-  }
-}
+const asBuffer = (bytes: Uint8Array): Buffer =>
+  Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** The reader takes a failed formula for an empty cell, which would import as no stock or the default VAT. */
-function withErrorsAsText(file: Uint8Array): Uint8Array {
+function withErrorsAsText(xml: string): string {
+  return xml.replace(/(<(?:\w{1,9}:)?c [^<>]{0,99})\bt="e"/g, '$1t="str"');
+}
+
+/** The workbook as it is safe to hand to the reader. */
+function prepared(file: Uint8Array): Uint8Array {
   const parts = unzipSync(file, {
     filter: ({name}) => /\.(xml|rels)$/.test(name),
   });
+  const refuseSprawl = sprawlCheck();
   for (const [name, part] of Object.entries(parts)) {
-    const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
-    if (name.includes('worksheets/') && xml.includes(' t="e"')) {
-      parts[name] = Buffer.from(
-        String(xml).replace(
-          /(<(?:\w{1,9}:)?c [^<>]{0,99})\bt="e"/g,
-          '$1t="str"',
-        ),
-      );
+    if (name.includes('worksheets/')) {
+      // One character for each byte, so that writing it back changes no text.
+      const xml = asBuffer(part).toString('latin1');
+      refuseSprawl(xml);
+      if (xml.includes(' t="e"')) {
+        parts[name] = Buffer.from(withErrorsAsText(xml), 'latin1');
+      }
     }
   }
   return zipSync(parts, {level: 0});
@@ -88,11 +78,9 @@ function catalogueSheet(
 
 export async function readXlsx(file: Uint8Array): Promise<SheetRow[]> {
   try {
-    await refuseOversized(
-      Buffer.from(file.buffer, file.byteOffset, file.length),
-    );
+    await refuseOversized(asBuffer(file));
     const sheets = await readXlsxFile(
-      new Blob([withErrorsAsText(file) as Uint8Array<ArrayBuffer>]),
+      new Blob([prepared(file) as Uint8Array<ArrayBuffer>]),
     );
     return catalogueSheet(
       sheets.map(({sheet, data}) => ({
