@@ -3,6 +3,7 @@ import {
   addValues,
   adjustmentOutcome,
   checkDraftCodes,
+  codeKey,
   draftCopyOf,
   draftInput,
   draftOf,
@@ -52,6 +53,16 @@ test('suggested SKUs are ASCII, and differ where the folded values do not', () =
   ]);
   expect(suggestProductSku('Keten Gömlek')).toBe('KET-GOM');
   expect(suggestProductSku('Çay', new Set(['cay']))).toBe('CAY-2');
+});
+
+test('2,000 rows whose values all shorten alike still get a SKU each', () => {
+  const alike = count => numbers(count).map(at => `Kartela numarası ${at}`);
+  const draft = withOptions({Renk: alike(50), Desen: alike(40)});
+  const base = 'K-KARTELANUMAR-KARTELANUMAR';
+  const taken = new Set([codeKey(`${base}-3`)]);
+  const skus = withSuggestedSkus(draft, 'K', taken).rows.map(skuOf);
+  expect(skus.slice(0, 3)).toEqual([base, `${base}-2`, `${base}-4`]);
+  expect(new Set(skus).size).toBe(2000);
 });
 
 test('a suggested SKU gives way to another product, and a typed one is reported', async () => {

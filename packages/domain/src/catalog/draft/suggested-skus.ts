@@ -12,13 +12,21 @@ function asciiWords(text: string): string[] {
   );
 }
 
-/** The first of `base`, `base-2`, `base-3`… whose key is not taken. */
-function firstFree(base: string, taken: ReadonlySet<string>): string {
-  let code = base;
-  for (let count = 2; taken.has(codeKey(code)); count++) {
-    code = `${base}-${count}`;
-  }
-  return code;
+/**
+ * A function that gives the next of `base`, `base-2`, `base-3`… whose key is not
+ * taken. It resumes each base's count, since thousands of rows may share one.
+ */
+function freeCodes(taken: ReadonlySet<string>): (base: string) => string {
+  const counts = new Map<string, number>();
+  return base => {
+    for (let count = counts.get(base) ?? 1; ; count++) {
+      const code = count === 1 ? base : `${base}-${count}`;
+      if (!taken.has(codeKey(code))) {
+        counts.set(base, count + 1);
+        return code;
+      }
+    }
+  };
 }
 
 /** "Keten Gömlek" gives KET-GOM. `taken` holds code keys. */
@@ -30,7 +38,7 @@ export function suggestProductSku(
   const base = words
     .map(word => word.slice(0, words.length === 1 ? 8 : 3))
     .join('-');
-  return base && firstFree(base, taken);
+  return base && freeCodes(taken)(base);
 }
 
 /**
@@ -48,6 +56,7 @@ export function withSuggestedSkus(
     ...(product?.variants ?? []).map(variant => codeKey(variant.sku)),
     ...draft.rows.map(row => codeKey(row.sku ?? '')),
   ]);
+  const nextFree = freeCodes(used);
   const prefix = asciiWords(productSku).join('-').slice(0, PREFIX_LENGTH);
   const codes = new Map(
     options.flatMap(({values}) =>
@@ -72,7 +81,7 @@ export function withSuggestedSkus(
       return productSku.trim();
     }
     const parts = options.map(option => codes.get(picks[option.key] ?? ''));
-    const code = firstFree([prefix, ...parts].filter(Boolean).join('-'), used);
+    const code = nextFree([prefix, ...parts].filter(Boolean).join('-'));
     used.add(codeKey(code));
     return code;
   }
