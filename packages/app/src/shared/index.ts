@@ -26,6 +26,6 @@ export {
   useFormField,
 } from './forms/fields';
 export {Form, FormError, useForm, type FormState} from './forms/Form';
-export {FormSheet} from './forms/FormSheet';
+export {FormSheet, GuardedSheet} from './forms/FormSheet';
 export {NoRecord} from './NoRecord';
 export {SaveBar} from './forms/SaveBar';

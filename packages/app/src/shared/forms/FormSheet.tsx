@@ -3,13 +3,13 @@ import {useFormikContext} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {DiscardSheet} from './DiscardSheet';
 
-/** A sheet inside a `Form`, which asks before closing drops what was entered. */
-export function FormSheet({
+/** A sheet that asks before closing drops what was entered. */
+export function GuardedSheet({
+  dirty,
   onClose,
   children,
   ...sheet
-}: SheetProps): ReactElement {
-  const {dirty} = useFormikContext();
+}: SheetProps & {dirty: boolean}): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
     <Sheet {...sheet} onClose={dirty ? () => setAsking(true) : onClose}>
@@ -21,4 +21,9 @@ export function FormSheet({
       />
     </Sheet>
   );
+}
+
+/** A `GuardedSheet` for the `Form` around it. */
+export function FormSheet(sheet: SheetProps): ReactElement {
+  return <GuardedSheet {...sheet} dirty={useFormikContext().dirty} />;
 }

@@ -9,6 +9,7 @@ import {
   RecordCard,
   SearchField,
   Sheet,
+  useIsWide,
   useRecordHeight,
   VirtualList,
 } from '@erp/ui';
@@ -30,6 +31,7 @@ export function VariantPicker({
 }: VariantPickerProps): ReactElement {
   const t = useT('catalog');
   const badgeOf = useItemBadge();
+  const wide = useIsWide();
   const height = useRecordHeight(1);
   const [search, setSearch] = useState('');
   const entries = useMemo(
@@ -56,6 +58,7 @@ export function VariantPicker({
       onClose={onClose}
       header={
         <SearchField
+          autoFocus={wide}
           label={t('picker.search')}
           value={search}
           onChangeText={setSearch}

@@ -17,7 +17,6 @@ import {
   KeyValue,
   Notice,
   SegmentedControl,
-  Sheet,
   showToast,
   useIsWide,
 } from '@erp/ui';
@@ -27,6 +26,7 @@ import {
   DecimalStepper,
   Form,
   FormError,
+  FormSheet,
   FormTextField,
   useForm,
   useFormat,
@@ -138,7 +138,7 @@ export function AdjustSheet({
 
   return (
     <Form form={form}>
-      <Sheet
+      <FormSheet
         title={t('adjust.title')}
         subtitle={itemName(item)}
         onClose={onClose}
@@ -183,7 +183,7 @@ export function AdjustSheet({
         </Column>
         <Outcome item={item} outcome={outcome} />
         <FormError />
-      </Sheet>
+      </FormSheet>
     </Form>
   );
 }

@@ -12,7 +12,7 @@ export function FileOffers({
 }): ReactElement {
   const t = useT('catalog');
   const {remote, syncer} = useStore();
-  const {may} = useWorkspace();
+  const mayImport = useWorkspace().may('editProducts');
 
   const download = (format: 'csv' | 'xlsx', template = false): Promise<void> =>
     withRetryToast(async () => {
@@ -26,7 +26,7 @@ export function FileOffers({
 
   return (
     <>
-      {may('editProducts') && (
+      {mayImport && (
         <Section title={t('import.title')} icon="file-import-outline">
           <Column>
             <Text tone="muted">{t('import.intro')}</Text>
@@ -46,7 +46,10 @@ export function FileOffers({
       )}
       <Section title={t('import.exportTitle')} icon="file-export-outline">
         <Column>
-          <Text tone="muted">{t('import.exportIntro')}</Text>
+          <Text tone="muted">
+            {t('import.exportIntro')}
+            {mayImport && ` ${t('import.roundTrip')}`}
+          </Text>
           <Row>
             <Button
               grow

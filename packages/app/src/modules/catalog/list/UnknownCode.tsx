@@ -13,6 +13,7 @@ import {
   Sheet,
   showToast,
   Text,
+  useIsWide,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {showFailure, useRun, useStore, useWorkspace} from '../../../data';
@@ -32,6 +33,7 @@ function AttachCode({code, onClose}: UnknownCodeProps): ReactElement {
   const run = useRun();
   const {records} = useStore().local;
   const {navigate} = useAppNavigation();
+  const wide = useIsWide();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<{
     product: ProductWithVariants;
@@ -81,6 +83,7 @@ function AttachCode({code, onClose}: UnknownCodeProps): ReactElement {
       onClose={onClose}
       header={
         <SearchField
+          autoFocus={wide}
           label={t('list.search')}
           value={search}
           onChangeText={setSearch}

@@ -64,9 +64,9 @@ export function ProductsScreen({
 
   useHeader({
     actions: [
-      mayEdit && {
-        icon: 'file-import-outline',
-        label: t('list.import'),
+      {
+        icon: mayEdit ? 'file-import-outline' : 'file-export-outline',
+        label: t(mayEdit ? 'list.import' : 'import.exportTitle'),
         onPress: importFile,
       },
     ],

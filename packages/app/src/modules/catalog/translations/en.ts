@@ -14,8 +14,8 @@ export const en = {
     another: 'Another file',
     template: 'Download the template',
     exportTitle: 'Export',
-    exportIntro:
-      'All products that are not archived. You can edit the file and import it again.',
+    exportIntro: 'All products that are not archived.',
+    roundTrip: 'You can edit the file and import it again.',
     asXlsx: 'Export as Excel',
     asCsv: 'Export as CSV',
     tooLarge:

@@ -16,8 +16,8 @@ export const tr: typeof en = {
     another: 'Başka dosya',
     template: 'Şablonu indir',
     exportTitle: 'Dışa aktar',
-    exportIntro:
-      'Arşivlenmemiş tüm ürünler. Dosyayı düzenleyip yeniden içe aktarabilirsiniz.',
+    exportIntro: 'Arşivlenmemiş tüm ürünler.',
+    roundTrip: 'Dosyayı düzenleyip yeniden içe aktarabilirsiniz.',
     asXlsx: 'Excel olarak indir',
     asCsv: 'CSV olarak indir',
     tooLarge:
@@ -42,7 +42,7 @@ export const tr: typeof en = {
     example: 'Örnek: {{example}}',
     skipColumn: 'Aktarılmasın',
     allColumns: 'Tüm sütunları göster',
-    setStock: 'Mevcut varyantların stokunu ayarla',
+    setStock: 'Mevcut varyantların stoğunu ayarla',
     setStockHint: 'Her fark bir stok düzeltmesi olarak kaydedilir.',
     skipInvalid: 'Hatalı satırları atla',
     blocked: 'Hatalı satırları düzeltin ya da atlamayı seçin.',

@@ -9,6 +9,7 @@ import {
   FormTextField,
   useForm,
   useFormat,
+  useLeaveGuard,
   useT,
 } from '../../../shared';
 
@@ -30,6 +31,9 @@ export function IssueBar({invoice}: {invoice: Invoice}): ReactElement {
       showToast({message: t('issue.done', {number})});
     },
   });
+  const guard = useLeaveGuard(
+    form.values.supplierNumber !== form.initialValues.supplierNumber,
+  );
   return (
     <Form form={form}>
       <ActionBar
@@ -71,6 +75,7 @@ export function IssueBar({invoice}: {invoice: Invoice}): ReactElement {
           onPress={form.submitForm}
         />
       </ActionBar>
+      {guard.sheet}
     </Form>
   );
 }

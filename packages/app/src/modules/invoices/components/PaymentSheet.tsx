@@ -4,7 +4,7 @@ import {
   recordPayment,
   type Invoice,
 } from '@erp/domain';
-import {Button, Sheet, showToast, useIsWide} from '@erp/ui';
+import {Button, showToast, useIsWide} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {newId, useCommand} from '../../../data';
 import {
@@ -13,6 +13,7 @@ import {
   FormDateField,
   FormDecimalField,
   FormError,
+  FormSheet,
   useForm,
   useFormat,
   useT,
@@ -52,7 +53,7 @@ export function PaymentSheet({
   });
   return (
     <Form form={form}>
-      <Sheet
+      <FormSheet
         title={t('payments.record')}
         subtitle={t('openAmount', {amount: format.money(open)})}
         onClose={onClose}
@@ -76,7 +77,7 @@ export function PaymentSheet({
         />
         <FormDateField name="date" label={t('payments.date')} />
         <FormError />
-      </Sheet>
+      </FormSheet>
     </Form>
   );
 }

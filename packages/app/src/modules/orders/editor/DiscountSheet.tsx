@@ -1,16 +1,17 @@
 import {field, sharedDiscount} from '@erp/domain';
 import type {OrderEditing} from '@erp/client';
-import {Button, Chip, Row, Sheet} from '@erp/ui';
+import {Button, Chip, Row, useIsWide} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {
   Form,
   FormDecimalField,
+  FormSheet,
   useForm,
   useFormat,
   useT,
 } from '../../../shared';
 
-const USUAL_DISCOUNTS = [0, 5, 10, 15, 20, 25, 50];
+const USUAL_DISCOUNTS = [0, 5, 10, 15, 20, 25];
 const schema = field.shape({discountPct: field.percent().required()});
 
 export function DiscountSheet({
@@ -22,6 +23,7 @@ export function DiscountSheet({
 }): ReactElement {
   const t = useT('orders');
   const format = useFormat();
+  const wide = useIsWide();
   function apply(percent: number): void {
     editing.discountAll(percent);
     onClose();
@@ -35,7 +37,7 @@ export function DiscountSheet({
   });
   return (
     <Form form={form}>
-      <Sheet
+      <FormSheet
         title={t('editor.discountAll')}
         onClose={onClose}
         footer={
@@ -55,9 +57,9 @@ export function DiscountSheet({
           name="discountPct"
           label={t('line.discountPct')}
           suffix="%"
-          onSubmitEditing={form.submitForm}
+          autoFocus={wide}
         />
-      </Sheet>
+      </FormSheet>
     </Form>
   );
 }

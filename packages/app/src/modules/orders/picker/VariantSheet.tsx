@@ -20,7 +20,6 @@ import {
   Column,
   Row,
   SegmentedControl,
-  Sheet,
   Text,
   useIsWide,
   VirtualList,
@@ -36,6 +35,7 @@ import {
 import {
   DecimalStepper,
   definePreference,
+  GuardedSheet,
   useFormat,
   useT,
 } from '../../../shared';
@@ -118,7 +118,8 @@ export function VariantSheet({
   const hint = <Text variant="caption">{t('variants.gridHint')}</Text>;
   const stock = itemText.stockOf(matching);
   return (
-    <Sheet
+    <GuardedSheet
+      dirty={single !== '1' || Object.values(cells).some(Boolean)}
       title={product.name}
       subtitle={product.sku}
       onClose={onClose}
@@ -205,6 +206,6 @@ export function VariantSheet({
           {hint}
         </Column>
       )}
-    </Sheet>
+    </GuardedSheet>
   );
 }
