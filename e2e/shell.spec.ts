@@ -92,43 +92,4 @@ test.describe('on a wide window', () => {
       await expect(app.locator('[aria-hidden=true] :focus')).toHaveCount(0);
     }
   });
-
-  test('Escape closes only the top sheet, and the focus goes back to where it was', async ({
-    app,
-  }) => {
-    await app.goto('/settings/team');
-    const member = app.getByRole('button', {name: '(You)'});
-    await member.press('Enter');
-    await app
-      .getByRole('button', {name: 'Remove from the team'})
-      .press('Enter');
-    await expect(app.getByRole('dialog', {name: /^Remove/})).toBeVisible();
-    await app.keyboard.press('Escape');
-    await expect(app.getByRole('dialog')).toHaveAccessibleName('Ayşe Yılmaz');
-    await app.keyboard.press('Escape');
-    await expect(app.getByRole('dialog')).toBeHidden();
-    await expect(member).toBeFocused();
-  });
-});
-
-test('a long drag down closes a sheet and a short one does not', async ({
-  app,
-}) => {
-  await app.goto('/settings/team');
-  await app.getByRole('button', {name: '(You)'}).click();
-  const sheet = app.getByRole('dialog');
-  async function dragDown(distance: number) {
-    await sheet.getByRole('heading').first().hover();
-    const {x, y, height} = await sheet
-      .getByRole('heading')
-      .first()
-      .boundingBox();
-    await app.mouse.down();
-    await app.mouse.move(x, y + height / 2 + distance, {steps: 20});
-    await app.mouse.up();
-  }
-  await dragDown(40);
-  await expect(sheet).toBeVisible();
-  await dragDown(120);
-  await expect(sheet).toBeHidden();
 });

@@ -36,13 +36,14 @@ export {
   type QuantityStepperProps,
 } from './inputs/QuantityStepper';
 export {SearchField, type SearchFieldProps} from './inputs/SearchField';
-export {TextField, type TextFieldProps} from './inputs/TextField';
+export {TextField, VERBATIM, type TextFieldProps} from './inputs/TextField';
 export {Checkbox, RadioList, SwitchRow, type Choice} from './inputs/Toggles';
 export {ActionBar, HeaderPanel} from './layout/Panels';
 export {Screen, ScrollScreen} from './layout/Screen';
 export {VirtualList, type VirtualListProps} from './layout/VirtualList';
 export {ActionMenu, type MenuAction} from './overlays/ActionMenu';
 export {ConfirmSheet, type ConfirmSheetProps} from './overlays/ConfirmSheet';
+export {Covered} from './overlays/Covered';
 export {Sheet, type SheetProps} from './overlays/Sheet';
 export {
   hideToast,

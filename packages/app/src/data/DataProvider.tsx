@@ -13,7 +13,8 @@ import {createSession, SessionContext, useSession} from './session';
 import {StoreContext} from './workspace';
 
 function StoreProvider({children}: PropsWithChildren): ReactElement {
-  const {store} = useSession();
+  const session = useSession();
+  const store = session.store ?? session.held;
   // Screens of a workspace that is closing may draw once more on their way out.
   const [latest, setLatest] = useState<WorkspaceStore | null>(store);
   if (store && store !== latest) setLatest(store);

@@ -29,3 +29,6 @@ export {Form, FormError, useForm, type FormState} from './forms/Form';
 export {FormSheet, GuardedSheet} from './forms/FormSheet';
 export {NoRecord} from './NoRecord';
 export {SaveBar} from './forms/SaveBar';
+export {SubmitButton} from './forms/SubmitButton';
+export {NotAllowed} from './NotAllowed';
+export {TaxNumberField} from './forms/TaxNumberField';

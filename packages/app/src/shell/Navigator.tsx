@@ -1,82 +1,22 @@
-import {EmptyState, Screen, useIsWide, useTheme} from '@erp/ui';
+import {Covered, useTheme} from '@erp/ui';
 import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  useNavigation,
-  CommonActions,
-  type NavigationAction,
-  type NavigationState,
+  type Theme,
 } from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSession} from '../data';
 import {useT} from '../shared';
-import {useAccess} from './access';
-import {existsAt, homeOf, linkingOf, NOT_FOUND, TABS} from './linking';
-import {Rail} from './Rail';
+import {homeOf, linkingOf} from './linking';
 import {useRegistry} from './registry';
-import {RouteScreen} from './RouteScreen';
-import {Tabs} from './Tabs';
+import {Screens} from './Screens';
 import {useSeat} from './useSeat';
 
-const Stack = createNativeStackNavigator();
-
-interface LayoutProps {
-  state: NavigationState;
-  navigation: {dispatch: (action: NavigationAction) => void};
-  children: ReactNode;
-}
-
-function Layout({state, navigation, children}: LayoutProps): ReactElement {
-  const wide = useIsWide();
-  const inside = useAccess().stage === 'member';
-  const {modules} = useRegistry();
-  return (
-    <View style={styles.layout}>
-      {wide && inside && <Rail state={state} dispatch={navigation.dispatch} />}
-      <View role="main" style={styles.main}>
-        {children}
-      </View>
-      {inside &&
-        modules.map(
-          ({name, overlay: Overlay}) => Overlay && <Overlay key={name} />,
-        )}
-    </View>
-  );
-}
-
-const renderLayout = (props: LayoutProps): ReactElement => (
-  <Layout {...props} />
-);
-
-function NotFound(): ReactElement {
-  const t = useT();
-  const navigation = useNavigation();
-  return (
-    <Screen>
-      <EmptyState
-        icon="map-marker-question-outline"
-        message={t('shell.notFound')}
-        action={{
-          label: t('shell.goHome'),
-          onPress: () =>
-            navigation.dispatch(CommonActions.reset({routes: [{name: TABS}]})),
-        }}
-      />
-    </Screen>
-  );
-}
-
-export function Navigator(): ReactElement {
-  const t = useT();
-  const registry = useRegistry();
-  const {stage} = useAccess();
+function useNavigationTheme(): Theme {
   const {dark, palette} = useTheme();
-  const seat = useSeat(registry);
-  const home = homeOf(registry, stage);
-  const linking = useMemo(() => linkingOf(registry, home), [registry, home]);
-  const theme = useMemo(() => {
+  return useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     return {
       ...base,
@@ -90,37 +30,47 @@ export function Navigator(): ReactElement {
       },
     };
   }, [dark, palette]);
+}
 
+export function Navigator(): ReactElement {
+  const t = useT();
+  const registry = useRegistry();
+  const theme = useNavigationTheme();
+  const {key, stage, initialState} = useSeat(registry);
+  const home = homeOf(registry, stage);
+  const linking = useMemo(() => linkingOf(registry, home), [registry, home]);
+  // An expired sign-in is renewed on top of the workspace's screens, which keep their URL and what was typed.
+  const expired = useSession().held !== null;
   return (
-    <NavigationContainer
-      key={seat.key}
-      initialState={seat.initialState}
-      linking={linking}
-      theme={theme}
-      documentTitle={{
-        formatter: options =>
-          [options?.title, t('appName')].filter(Boolean).join(' · '),
-      }}
-    >
-      <Stack.Navigator
-        layout={renderLayout}
-        screenOptions={{headerShown: false}}
-      >
-        {stage === 'member' && <Stack.Screen name={TABS} component={Tabs} />}
-        {registry.screens
-          .filter(screen => !screen.tab && existsAt(screen, stage))
-          .map(({name}) => (
-            <Stack.Screen key={name} name={name} component={RouteScreen} />
-          ))}
-        {stage === 'member' && (
-          <Stack.Screen name={NOT_FOUND} component={NotFound} />
-        )}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <>
+      <Covered when={expired}>
+        <NavigationContainer
+          key={key}
+          initialState={initialState}
+          linking={linking}
+          theme={theme}
+          documentTitle={{
+            formatter: options =>
+              [options?.title, t('appName')].filter(Boolean).join(' · '),
+          }}
+        >
+          <Screens stage={stage} />
+        </NavigationContainer>
+      </Covered>
+      {expired && (
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={t('appName')}
+          style={styles.cover}
+        >
+          <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+            <Screens stage="guest" />
+          </NavigationContainer>
+        </View>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  layout: {flex: 1, flexDirection: 'row'},
-  main: {flex: 1, minWidth: 0},
-});
+const styles = StyleSheet.create({cover: {flex: 1}});

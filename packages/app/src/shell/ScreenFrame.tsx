@@ -1,4 +1,4 @@
-import {EmptyState, makeStyles, useIsWide} from '@erp/ui';
+import {makeStyles, useIsWide} from '@erp/ui';
 import {useNavigation} from '@react-navigation/native';
 import {
   useContext,
@@ -8,8 +8,8 @@ import {
   type ReactNode,
 } from 'react';
 import {View} from 'react-native';
-import {useT, useText} from '../shared';
-import {useAccess} from './access';
+import {useOptionalWorkspace} from '../data';
+import {NotAllowed, useT, useText} from '../shared';
 import {ErrorBoundary} from './ErrorBoundary';
 import {
   Header,
@@ -20,6 +20,7 @@ import {
 import {useAppNavigation} from './navigation';
 import {useRegistry, type RegisteredScreen} from './registry';
 import {InPaneContext} from './selection';
+import {useStage} from './stage';
 
 function Bands(): ReactElement[] {
   return useRegistry().modules.flatMap(({name, band: Band}) =>
@@ -40,7 +41,8 @@ export function ScreenFrame({
   const text = useText();
   const wide = useIsWide();
   const inPane = useContext(InPaneContext);
-  const {stage, isOwner} = useAccess();
+  const stage = useStage();
+  const isOwner = useOptionalWorkspace()?.may('administer');
   const {navigate, goBack} = useAppNavigation();
   const navigator = useNavigation();
   const [options, setOptions] = useState<HeaderOptions>({});
@@ -79,11 +81,7 @@ export function ScreenFrame({
       {stage === 'member' && !inPane && <Bands />}
       <SetHeaderContext value={setOptions}>
         <ErrorBoundary>
-          {screen.ownerOnly && !isOwner ? (
-            <EmptyState icon="lock-outline" message={t('shell.notAllowed')} />
-          ) : (
-            children
-          )}
+          {screen.ownerOnly && !isOwner ? <NotAllowed /> : children}
         </ErrorBoundary>
       </SetHeaderContext>
     </View>

@@ -3,11 +3,13 @@ import {useState} from 'react';
 import {Platform} from 'react-native';
 import {useSession} from '../data';
 import {homeOf, linkingOf, TABS} from './linking';
+import type {Stage} from './module';
 import type {Registry} from './registry';
 
 /** Who is in which workspace. The screens start afresh whenever that changes, so nothing of the last one stays. */
-export interface Seat {
+interface Seat {
   key: string;
+  stage: Stage;
   /** Undefined at first, when the URL decides. */
   initialState?: InitialState;
   /** The page that was asked for before a workspace was open. */
@@ -27,13 +29,15 @@ function workspacePageInUrl(registry: Registry): InitialState | undefined {
 }
 
 export function useSeat(registry: Registry): Seat {
-  const {stage, user, store} = useSession();
-  const key = store?.name ?? user?.id ?? 'guest';
-  const [seat, setSeat] = useState<Seat>(() => ({
+  const session = useSession();
+  const store = session.store ?? session.held;
+  const stage = store ? 'member' : session.stage;
+  const key = store?.name ?? session.user?.id ?? 'guest';
+  const [seat, setSeat] = useState<Omit<Seat, 'stage'>>(() => ({
     key,
     waiting: stage === 'member' ? undefined : workspacePageInUrl(registry),
   }));
-  if (seat.key === key) return seat;
+  if (seat.key === key) return {...seat, stage};
 
   const home = {routes: [{name: homeOf(registry, stage)}]};
   const next =
@@ -41,5 +45,5 @@ export function useSeat(registry: Registry): Seat {
       ? {key, initialState: seat.waiting ?? home}
       : {key, initialState: home, waiting: seat.waiting};
   setSeat(next);
-  return next;
+  return {...next, stage};
 }

@@ -14,7 +14,8 @@ export interface DownloadedFile {
 /** The signed-in user's calls on the server, within a workspace if one is given. */
 export class Remote {
   constructor(
-    readonly credentials: Credentials,
+    /** Replaced when the same user signs in again. */
+    public credentials: Credentials,
     readonly workspaceId?: string,
   ) {}
 

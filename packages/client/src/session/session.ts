@@ -34,6 +34,8 @@ export interface SessionState {
   store: WorkspaceStore | null;
   /** Whose sign-in has expired; their unsent changes wait for them. */
   expired: {user: User; workspaceId: string | null} | null;
+  /** The workspace that was open when it expired. It stays open, so that its screens keep what was typed. */
+  held: WorkspaceStore | null;
   /** The name of the workspace that the user has just been removed from. */
   removedFrom: string | null;
 }
@@ -50,6 +52,7 @@ const SIGNED_OUT = {
   workspaces: [],
   store: null,
   expired: null,
+  held: null,
   removedFrom: null,
 } satisfies Omit<SessionState, 'server'>;
 
@@ -70,7 +73,10 @@ export class Session {
     this.stops = [
       platform.tabs.listen(USER_TOPIC, userId => {
         if (userId !== (this.state.get().user?.id ?? null)) {
-          void this.leave(SIGNED_OUT).then(() => this.recall());
+          const {store, held} = this.state.get();
+          void this.leave({...SIGNED_OUT, held: store ?? held}).then(() =>
+            this.recall(),
+          );
         }
       }),
       platform.network.watch(isConnected => {
@@ -84,7 +90,8 @@ export class Session {
 
   async stop(): Promise<void> {
     this.stops.forEach(stop => stop());
-    await this.state.get().store?.close();
+    const {store, held} = this.state.get();
+    await (store ?? held)?.close();
   }
 
   /** Calls that need no workspace. */
@@ -100,7 +107,7 @@ export class Session {
     inLanguage(this.platform.language(), async () => {
       const server = this.platform.fixedServer ?? serverAddressOf(typed);
       if (server !== this.state.get().server && !this.credentials) {
-        this.state.update({server, expired: null});
+        await this.leave({server, expired: null});
         await this.remember();
       }
     });
@@ -185,10 +192,14 @@ export class Session {
 
   /** Null goes back to the picker. */
   readonly chooseWorkspace = async (id: string | null): Promise<void> => {
-    const {server, user, workspaces, store: open} = this.state.get();
+    const {server, user, workspaces, store: open, held} = this.state.get();
     const workspace = workspaces.find(each => each.id === id);
     if (!user || !workspace) {
       await this.leave({stage: user ? 'user' : 'guest'});
+    } else if (held?.name === databaseName(server, user.id, workspace.id)) {
+      held.remote.credentials = this.remote.credentials;
+      this.state.update({stage: 'member', store: held, held: null});
+      await held.syncer.start();
     } else if (open?.access.get().workspace.id !== id) {
       const store = await WorkspaceStore.open({
         platform: this.platform,
@@ -198,8 +209,13 @@ export class Session {
         workspace,
         onForbidden: () => void this.loadWorkspaces().catch(noop),
       });
-      this.state.update({stage: 'member', store, removedFrom: null});
-      await open?.close();
+      this.state.update({
+        stage: 'member',
+        store,
+        held: null,
+        removedFrom: null,
+      });
+      await (open ?? held)?.close();
     }
     await this.remember();
   };
@@ -221,7 +237,8 @@ export class Session {
     const {items: workspaces} = await new Remote(credentials).call<{
       items: JoinedWorkspace[];
     }>('GET', '/workspaces');
-    await this.leave({...SIGNED_OUT, user, workspaces});
+    const {held} = this.state.get();
+    await this.leave({...SIGNED_OUT, user, workspaces, held});
     this.credentials = credentials;
     const wasIn = expired?.user.id === user.id ? expired.workspaceId : null;
     const only = workspaces.length === 1 ? workspaces[0] : undefined;
@@ -240,17 +257,21 @@ export class Session {
   private async expire(user: User): Promise<void> {
     const expired = {user, workspaceId: this.openWorkspaceId()};
     await this.credentials?.end();
-    await this.leave({...SIGNED_OUT, expired});
+    await this.leave({...SIGNED_OUT, expired, held: this.state.get().store});
     await this.remember();
   }
 
   private async leave(next: Partial<SessionState>): Promise<void> {
-    const {store} = this.state.get();
+    const {store, held} = this.state.get();
     if (next.user === null) {
       this.credentials = null;
     }
-    this.state.update({...next, store: null});
-    await store?.close();
+    this.state.update({held: null, ...next, store: null});
+    if (next.held) {
+      next.held.syncer.stop();
+    } else {
+      await (store ?? held)?.close();
+    }
   }
 
   private async recall(): Promise<void> {
@@ -264,6 +285,8 @@ export class Session {
       this.credentials = this.credentialsFor(memory.server, memory.user);
       await this.credentials.load();
       await this.chooseWorkspace(workspaceId);
+    } else if (!memory.expired) {
+      await this.leave({});
     }
   }
 

@@ -31,3 +31,9 @@ export function hasValidChecksum(taxNumber: string): boolean {
     : digits.length === 11 &&
         (taxNumber === ANONYMOUS_TAX_NUMBER || isCitizenNumber(digits));
 }
+
+/** Long enough to be accepted, but with a check digit that does not match. */
+export function looksMistyped(typed: string): boolean {
+  const taxNumber = typed.trim();
+  return /^\d{10,11}$/.test(taxNumber) && !hasValidChecksum(taxNumber);
+}

@@ -182,6 +182,14 @@ export function eDocumentObstacles(facts: EInvoiceFacts): EInvoiceObstacle[] {
   });
 }
 
+/** Only an issued sales invoice that still stands can become an e-invoice. */
+export function takesEInvoice({
+  kind,
+  status,
+}: EInvoiceFacts['invoice']): boolean {
+  return kind === 'sales' && status !== 'draft' && status !== 'cancelled';
+}
+
 /** Every reason why the invoice cannot be sent. */
 export function eInvoiceObstacles(
   facts: EInvoiceFacts,

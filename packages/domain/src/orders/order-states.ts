@@ -6,6 +6,7 @@ import {
   type Role,
   type Wording,
 } from '../core';
+import type {ContactType} from '../contacts';
 import type {Order, OrderKind, OrderStatus} from './order';
 
 export type OrderAction =
@@ -47,6 +48,13 @@ export const ORDER_KIND_RULES = {
     invoicePermission: 'purchases',
   },
 } as const satisfies Record<OrderKind, object>;
+
+/** The kinds of order that a contact is offered for. */
+export const ORDER_KINDS_OF: Record<ContactType, OrderKind[]> = {
+  customer: ['sales'],
+  supplier: ['purchase'],
+  both: ['purchase', 'sales'],
+};
 
 /** The sales orders that count as open, and the orders that count as business done. */
 export const OPEN_ORDER_STATUSES: OrderStatus[] = [

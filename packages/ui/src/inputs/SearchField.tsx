@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {IconButton} from '../buttons/IconButton';
 import {makeStyles} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
-import {TextField, type TextFieldProps} from './TextField';
+import {TextField, VERBATIM, type TextFieldProps} from './TextField';
 
 export interface SearchFieldProps extends Omit<
   TextFieldProps,
@@ -29,9 +29,7 @@ export function SearchField({
       icon="magnify"
       placeholder={field.label}
       enterKeyHint="search"
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
+      {...VERBATIM}
       blurOnSubmit={false}
       boxStyle={useStyles().box}
       onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}

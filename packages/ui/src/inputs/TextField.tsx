@@ -1,5 +1,7 @@
 import {
   useId,
+  useImperativeHandle,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -17,6 +19,7 @@ import {
 import {Icon, type IconName} from '../basics/Icon';
 import {countInput} from '../basics/inputCount';
 import {Text} from '../basics/Text';
+import {useFocusWhenShown} from '../overlays/sheetFocus';
 import {usePalette} from '../theme/theme';
 import {FieldFrame, useInputStyles, type FieldProps} from './FieldFrame';
 
@@ -31,6 +34,13 @@ export interface TextFieldProps
   boxStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
+
+/** For codes, addresses and secrets, which a keyboard must not correct. */
+export const VERBATIM = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
 
 /** react-native-web selects only after a delay, by when a quick typist's first key is in, and the second replaces it. */
 function selectAll(target: unknown): void {
@@ -64,12 +74,16 @@ export function TextField({
   onBlur,
   selectTextOnFocus,
   onChangeText,
+  ref,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useInputStyles();
   const palette = usePalette();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
+  const own = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => own.current as TextInput, []);
+  useFocusWhenShown(own, input.autoFocus);
   const described = {
     'aria-invalid': Boolean(error),
     'aria-describedby': error || hint ? noteId : undefined,
@@ -95,6 +109,7 @@ export function TextField({
           placeholderTextColor={palette.muted}
           {...described}
           {...input}
+          ref={own}
           onChangeText={text => {
             countInput();
             onChangeText?.(text);

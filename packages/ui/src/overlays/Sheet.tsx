@@ -1,4 +1,10 @@
-import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
+import {
+  use,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -14,6 +20,8 @@ import {restUncovered, StepButtonsContext} from '../buttons/useRest';
 import {radius, space, useIsWide} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
+import {CoveredContext} from './Covered';
+import {SheetShownContext, useFocusReturn} from './sheetFocus';
 import {GestureRoot, SlidingPanel} from './SlidingPanel';
 import {ToastHost} from './toast';
 
@@ -41,7 +49,8 @@ export function Sheet({
   visible = true,
   ...props
 }: SheetProps): ReactElement | null {
-  return visible ? <OpenSheet {...props} /> : null;
+  const covered = use(CoveredContext);
+  return visible && !covered ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({
@@ -59,7 +68,9 @@ function OpenSheet({
   const labels = useLabels();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  const [shown, setShown] = useState(false);
   useLayoutEffect(() => restUncovered, []);
+  useFocusReturn();
 
   return (
     <Modal
@@ -67,6 +78,7 @@ function OpenSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => setShown(true)}
       onRequestClose={onClose}
     >
       <GestureRoot style={styles.fill}>
@@ -113,17 +125,19 @@ function OpenSheet({
               </>
             }
           >
-            {header ? <View style={styles.header}>{header}</View> : null}
-            {fill ? (
-              <View style={styles.well}>{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
+            <SheetShownContext value={shown}>
+              {header ? <View style={styles.header}>{header}</View> : null}
+              {fill ? (
+                <View style={styles.well}>{children}</View>
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              )}
+            </SheetShownContext>
             <StepButtonsContext value>
               {footer ? <Row style={styles.footer}>{footer}</Row> : null}
             </StepButtonsContext>

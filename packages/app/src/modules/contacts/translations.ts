@@ -6,7 +6,11 @@ export const en = {
     edit: 'Edit contact',
   },
   types: {customer: 'Customer', supplier: 'Supplier', both: 'Both'},
-  both: 'Customer and supplier',
+  kinds: {
+    customer: 'Customer',
+    supplier: 'Supplier',
+    both: 'Customer and supplier',
+  },
   customer: {
     list: 'Customers',
     search: 'Search customers',
@@ -39,8 +43,6 @@ export const en = {
     reach: 'Contact details',
     billing: 'Invoicing',
     daysSuffix: 'days',
-    taxHint: '10 or 11 digits. E-invoices need it.',
-    checksumHint: 'The check digit does not match. Is there a typo?',
     termsHint: 'Invoices fall due this many days after they are issued.',
     saveAndChoose: 'Save and choose',
   },
@@ -89,7 +91,11 @@ export const tr: typeof en = {
     edit: 'Cariyi düzenle',
   },
   types: {customer: 'Müşteri', supplier: 'Tedarikçi', both: 'Her ikisi'},
-  both: 'Müşteri ve tedarikçi',
+  kinds: {
+    customer: 'Müşteri',
+    supplier: 'Tedarikçi',
+    both: 'Müşteri ve tedarikçi',
+  },
   customer: {
     list: 'Müşteriler',
     search: 'Müşteri ara',
@@ -122,8 +128,6 @@ export const tr: typeof en = {
     reach: 'İletişim bilgileri',
     billing: 'Fatura bilgileri',
     daysSuffix: 'gün',
-    taxHint: '10 veya 11 hane. E-fatura için gerekir.',
-    checksumHint: 'Kontrol hanesi tutmuyor. Yazım hatası olabilir mi?',
     termsHint: 'Faturanın vadesi, kesildikten bu kadar gün sonra dolar.',
     saveAndChoose: 'Kaydet ve seç',
   },

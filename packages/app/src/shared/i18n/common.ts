@@ -43,6 +43,8 @@ export const en = {
   form: {
     fixFields: 'Check the marked fields.',
     readAs: 'Read as {{value}}',
+    taxNumberHint: '10 or 11 digits. E-invoices need it.',
+    checkDigit: 'The check digit does not match. Is there a typo?',
   },
   camera: {
     label: 'Camera view',
@@ -107,6 +109,8 @@ export const tr: typeof en = {
   form: {
     fixFields: 'İşaretli alanları kontrol edin.',
     readAs: '{{value}} olarak okundu',
+    taxNumberHint: '10 veya 11 hane. E-fatura için gerekir.',
+    checkDigit: 'Kontrol hanesi tutmuyor. Yazım hatası olabilir mi?',
   },
   camera: {
     label: 'Kamera görüntüsü',

@@ -8,7 +8,14 @@ import {
   withRetryToast,
 } from '../../../data';
 import {files} from '../../../device';
-import {Form, FormError, FormSheet, useForm, useT} from '../../../shared';
+import {
+  Form,
+  FormError,
+  FormSheet,
+  SubmitButton,
+  useForm,
+  useT,
+} from '../../../shared';
 import {CopyField} from './CopyField';
 import {EmailField} from './fields';
 import {RoleField} from './roles';
@@ -41,13 +48,7 @@ export function InviteSheet({
         title={t('team.invite')}
         onClose={onClose}
         footer={
-          <Button
-            grow
-            icon="send-outline"
-            label={t('team.send')}
-            busy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SubmitButton grow icon="send-outline" label={t('team.send')} />
         }
       >
         <EmailField own={false} />

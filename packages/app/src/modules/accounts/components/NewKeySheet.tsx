@@ -7,6 +7,7 @@ import {
   FormError,
   FormSheet,
   FormTextField,
+  SubmitButton,
   useForm,
   useT,
 } from '../../../shared';
@@ -50,14 +51,7 @@ export function NewKeySheet({
       <FormSheet
         title={t('keys.create')}
         onClose={onClose}
-        footer={
-          <Button
-            grow
-            label={t('common:create')}
-            busy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        }
+        footer={<SubmitButton grow label={t('common:create')} />}
       >
         <FormTextField
           autoFocus

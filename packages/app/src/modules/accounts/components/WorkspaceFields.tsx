@@ -1,27 +1,24 @@
-import {hasValidChecksum} from '@erp/domain';
 import {uniq} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
+import {getCurrencies} from 'react-native-localize';
 import {
   FormChoiceField,
   FormDecimalField,
   FormTextField,
+  TaxNumberField,
   useFormField,
   useT,
 } from '../../../shared';
-import {getCurrencies} from 'react-native-localize';
 
 const COMMON_CURRENCIES = ['TRY', 'USD', 'EUR', 'GBP'];
 
 /** The fields that creating a workspace and editing it share. */
 export function WorkspaceFields(): ReactElement {
   const t = useT('accounts');
-  const taxNumber = useFormField<string>('taxNumber').value.trim();
   const currency = useFormField<string>('currency').value;
   const [currencies] = useState(() =>
     uniq([...COMMON_CURRENCIES, currency, ...getCurrencies()]),
   );
-  const looksMistyped =
-    /^\d{10,11}$/.test(taxNumber) && !hasValidChecksum(taxNumber);
   return (
     <>
       <FormTextField
@@ -30,11 +27,8 @@ export function WorkspaceFields(): ReactElement {
         autoComplete="organization"
         autoCapitalize="words"
       />
-      <FormTextField
-        name="taxNumber"
+      <TaxNumberField
         label={t('common:optional', {label: t('fields.taxNumber')})}
-        hint={looksMistyped ? t('fields.taxNumberHint') : undefined}
-        inputMode="numeric"
       />
       <FormChoiceField
         name="currency"

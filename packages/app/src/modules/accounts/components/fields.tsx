@@ -1,16 +1,14 @@
-import {IconButton} from '@erp/ui';
+import {IconButton, VERBATIM} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useSession} from '../../../data';
 import {FormTextField, ScanSheet, useFormField, useT} from '../../../shared';
-
-const verbatim = {autoCapitalize: 'none', autoCorrect: false} as const;
 
 /** `own` lets the device fill in the user's saved address. */
 export function EmailField({own = true}: {own?: boolean}): ReactElement {
   const t = useT('accounts');
   return (
     <FormTextField
-      {...verbatim}
+      {...VERBATIM}
       name="email"
       label={t('fields.email')}
       inputMode="email"
@@ -31,7 +29,7 @@ export function PasswordField({
   const [shown, setShown] = useState(false);
   return (
     <FormTextField
-      {...verbatim}
+      {...VERBATIM}
       name="password"
       label={label}
       hint={isNew ? t('fields.passwordHint') : undefined}
@@ -52,11 +50,10 @@ export function InviteCodeField(): ReactElement {
   const t = useT('accounts');
   return (
     <FormTextField
+      {...VERBATIM}
       name="inviteCode"
       label={t('fields.inviteCode')}
       autoCapitalize="characters"
-      autoComplete="off"
-      autoCorrect={false}
     />
   );
 }
@@ -70,7 +67,7 @@ export function ServerField(): ReactElement | null {
   return (
     <>
       <FormTextField
-        {...verbatim}
+        {...VERBATIM}
         name="server"
         label={t('fields.server')}
         hint={t('fields.serverHint')}

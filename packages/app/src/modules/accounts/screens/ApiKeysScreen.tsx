@@ -7,12 +7,14 @@ import {
   Screen,
   showToast,
   VirtualList,
+  type RecordLine,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useServerQuery, useStore, withRetryToast} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {NewKeySheet} from '../components/NewKeySheet';
 import {ROLE_TONES} from '../components/roles';
+import {useTeam} from '../useTeam';
 
 export function ApiKeysScreen(): ReactElement {
   const t = useT('accounts');
@@ -22,10 +24,20 @@ export function ApiKeysScreen(): ReactElement {
     data,
     error,
     retry: reload,
-  } = useServerQuery<{items: ApiKey[]}>('/api-keys');
+  } = useServerQuery<{items: ApiKey[]}>('/api-keys', undefined, {
+    reads: ['memberships'],
+  });
+  const team = useTeam().data;
   const [creating, setCreating] = useState(false);
   const [revoking, setRevoking] = useState<ApiKey>();
   const create = {label: t('keys.create'), onPress: () => setCreating(true)};
+
+  function makerOf({grantedBy}: ApiKey): RecordLine | undefined {
+    const maker = grantedBy && team?.find(({userId}) => userId === grantedBy);
+    return maker
+      ? {icon: 'account-outline', text: maker.displayName ?? maker.email}
+      : undefined;
+  }
 
   async function revoke({id}: ApiKey): Promise<void> {
     await remote.call('DELETE', `/api-keys/${id}`);
@@ -41,6 +53,7 @@ export function ApiKeysScreen(): ReactElement {
         error={error}
         onRetry={reload}
         onRefresh={async () => reload()}
+        extraData={team}
         keyOf={key => key.id}
         empty={{icon: 'key-outline', message: t('keys.empty'), action: create}}
         renderItem={key => (
@@ -49,6 +62,7 @@ export function ApiKeysScreen(): ReactElement {
             title={key.name}
             lines={[
               {icon: 'calendar-outline', text: format.dateTime(key.createdAt)},
+              makerOf(key),
             ]}
             badges={[
               {label: t(`roles.${key.role}`), tone: ROLE_TONES[key.role]},

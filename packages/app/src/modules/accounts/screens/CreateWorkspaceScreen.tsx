@@ -1,9 +1,9 @@
 import {newWorkspaceSchema} from '@erp/domain';
-import {Button, Card, Column, ScrollScreen, Text} from '@erp/ui';
+import {Card, Column, ScrollScreen, Text} from '@erp/ui';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
 import {isFailure, newId, useSession} from '../../../data';
-import {Form, FormError, useForm, useT} from '../../../shared';
+import {Form, FormError, SubmitButton, useForm, useT} from '../../../shared';
 import {PAGE_WIDTH} from '../components/layout';
 import {WorkspaceFields} from '../components/WorkspaceFields';
 
@@ -45,11 +45,7 @@ export function CreateWorkspaceForm({
             <Text tone="muted">{t('workspaces.intro')}</Text>
             <WorkspaceFields />
             <FormError />
-            <Button
-              label={t('titles.createWorkspace')}
-              busy={form.isSubmitting}
-              onPress={form.submitForm}
-            />
+            <SubmitButton label={t('titles.createWorkspace')} />
           </Column>
         </Card>
         {below}

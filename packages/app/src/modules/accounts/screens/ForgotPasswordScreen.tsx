@@ -2,7 +2,7 @@ import {resetRequestSchema} from '@erp/domain';
 import {Button, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useSession} from '../../../data';
-import {Form, FormError, useForm, useT} from '../../../shared';
+import {Form, FormError, SubmitButton, useForm, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {EmailField, ServerField} from '../components/fields';
 import {GuestPage} from '../components/GuestPage';
@@ -43,11 +43,7 @@ export function ForgotPasswordScreen(): ReactElement {
         <ServerField />
         <EmailField />
         <FormError />
-        <Button
-          label={t('reset.send')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton label={t('reset.send')} />
       </GuestPage>
     </Form>
   );

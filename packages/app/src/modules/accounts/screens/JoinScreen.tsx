@@ -1,8 +1,8 @@
 import {acceptInvitationSchema} from '@erp/domain';
-import {Button, Card, Column, ScrollScreen, Text} from '@erp/ui';
+import {Card, Column, ScrollScreen, Text} from '@erp/ui';
 import {useEffect, type ReactElement} from 'react';
 import {useSession} from '../../../data';
-import {Form, FormError, useForm, useT} from '../../../shared';
+import {Form, FormError, SubmitButton, useForm, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {InviteCodeField} from '../components/fields';
 import {PAGE_WIDTH} from '../components/layout';
@@ -35,11 +35,7 @@ export function JoinScreen({
               </Text>
               <InviteCodeField />
               <FormError />
-              <Button
-                label={t('workspaces.joinSubmit')}
-                busy={form.isSubmitting}
-                onPress={form.submitForm}
-              />
+              <SubmitButton label={t('workspaces.joinSubmit')} />
             </Column>
           </Card>
         </ScrollScreen>

@@ -1,8 +1,15 @@
 import {registerSchema} from '@erp/domain';
 import {Button, Notice} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useSession, withRetryToast} from '../../../data';
-import {Form, FormError, FormTextField, useForm, useT} from '../../../shared';
+import {isFailure, useSession, withRetryToast} from '../../../data';
+import {
+  Form,
+  FormError,
+  FormTextField,
+  SubmitButton,
+  useForm,
+  useT,
+} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {
   EmailField,
@@ -31,7 +38,11 @@ export function RegisterScreen({
     async onSubmit(input, values) {
       const {inviteCode} = input;
       await setServer(values.server);
-      await register(input);
+      await register(input).catch((error: unknown) => {
+        // This server takes invited people only.
+        if (isFailure(error, 'FORBIDDEN')) setHasCode(true);
+        throw error;
+      });
       if (inviteCode) await withRetryToast(() => joinWorkspace(inviteCode));
     },
   });
@@ -68,11 +79,7 @@ export function RegisterScreen({
         <PasswordField isNew label={t('fields.password')} />
         {hasCode && <InviteCodeField />}
         <FormError />
-        <Button
-          label={t('register.submit')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton label={t('register.submit')} />
       </GuestPage>
     </Form>
   );

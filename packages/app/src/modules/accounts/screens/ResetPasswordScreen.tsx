@@ -1,8 +1,15 @@
 import {resetPasswordSchema} from '@erp/domain';
-import {Button, Notice, showToast, Text} from '@erp/ui';
+import {Button, Notice, showToast, Text, VERBATIM} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useSession} from '../../../data';
-import {Form, FormError, FormTextField, useForm, useT} from '../../../shared';
+import {
+  Form,
+  FormError,
+  FormTextField,
+  SubmitButton,
+  useForm,
+  useT,
+} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {PasswordField, ServerField} from '../components/fields';
 import {GuestPage} from '../components/GuestPage';
@@ -54,20 +61,15 @@ export function ResetPasswordScreen({
         ) : null}
         <ServerField />
         <FormTextField
+          {...VERBATIM}
           name="token"
           label={t('fields.resetCode')}
-          autoCapitalize="none"
           autoComplete="one-time-code"
-          autoCorrect={false}
         />
         <PasswordField isNew label={t('fields.newPassword')} />
         <Text variant="caption">{t('reset.endsOthers')}</Text>
         <FormError />
-        <Button
-          label={t('reset.submit')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton label={t('reset.submit')} />
       </GuestPage>
     </Form>
   );

@@ -2,7 +2,7 @@ import {loginSchema} from '@erp/domain';
 import {Button, Notice} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useSession, withRetryToast} from '../../../data';
-import {Form, FormError, useForm, useT} from '../../../shared';
+import {Form, FormError, SubmitButton, useForm, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {EmailField, PasswordField, ServerField} from '../components/fields';
 import {GuestPage} from '../components/GuestPage';
@@ -47,11 +47,7 @@ export function SignInScreen({
         <EmailField />
         <PasswordField label={t('fields.password')} />
         <FormError />
-        <Button
-          label={t('signIn.submit')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton label={t('signIn.submit')} />
       </GuestPage>
     </Form>
   );

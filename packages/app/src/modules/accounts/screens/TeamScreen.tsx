@@ -1,33 +1,22 @@
-import {defineQuery} from '@erp/client';
-import type {Invitation, Membership} from '@erp/domain';
+import {isLastOwner, type Invitation, type Membership} from '@erp/domain';
 import {Fab, RecordCard, Screen, VirtualList} from '@erp/ui';
-import {sortBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
-import {useLocalQuery, useRefresh, useWorkspace} from '../../../data';
+import {useRefresh, useWorkspace} from '../../../data';
 import {useT} from '../../../shared';
 import {InvitationSheet, InviteSheet} from '../components/InviteSheets';
-import {MemberSheet} from '../components/MemberSheet';
+import {LastOwnerSheet, MemberSheet} from '../components/MemberSheet';
 import {ROLE_TONES} from '../components/roles';
-
-const team = defineQuery<null, Membership[]>({
-  name: 'team',
-  reads: ['memberships'],
-  run: async ({records}) =>
-    sortBy(await records.find('memberships', 'status', ['active', 'invited']), [
-      'status',
-      'createdAt',
-    ]),
-});
+import {useTeam} from '../useTeam';
 
 type OpenSheet =
   | {kind: 'invite'}
-  | {kind: 'member'; member: Membership}
+  | {kind: 'member' | 'lastOwner'; member: Membership}
   | {kind: 'invitation'; invitation: Invitation};
 
 export function TeamScreen(): ReactElement {
   const t = useT('accounts');
   const {user} = useWorkspace();
-  const {data, error, retry} = useLocalQuery(team, null);
+  const {data, error, retry} = useTeam();
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = (): void => setSheet(undefined);
   const invite = (): void => setSheet({kind: 'invite'});
@@ -68,7 +57,12 @@ export function TeamScreen(): ReactElement {
             badges={[
               {label: t(`roles.${member.role}`), tone: ROLE_TONES[member.role]},
             ]}
-            onPress={() => setSheet({kind: 'member', member})}
+            onPress={() =>
+              setSheet({
+                kind: isLastOwner(member, data ?? []) ? 'lastOwner' : 'member',
+                member,
+              })
+            }
           />
         )}
       />
@@ -86,6 +80,9 @@ export function TeamScreen(): ReactElement {
           onInvited={showCode}
           onClose={close}
         />
+      )}
+      {sheet?.kind === 'lastOwner' && (
+        <LastOwnerSheet member={sheet.member} onClose={close} />
       )}
       {sheet?.kind === 'invitation' && (
         <InvitationSheet invitation={sheet.invitation} onClose={close} />

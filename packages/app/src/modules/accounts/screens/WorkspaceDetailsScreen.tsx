@@ -1,5 +1,5 @@
 import {updateWorkspace} from '@erp/domain';
-import {Card, Column, ScrollScreen, showToast} from '@erp/ui';
+import {Card, Column, ScrollScreen, showToast, VERBATIM} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, useWorkspace} from '../../../data';
 import {
@@ -46,11 +46,10 @@ export function WorkspaceDetailsScreen(): ReactElement {
           <Column gap="lg">
             <WorkspaceFields />
             <FormTextField
+              {...VERBATIM}
               name="timeZone"
               label={t('fields.timeZone')}
               hint={t('fields.timeZoneHint')}
-              autoCapitalize="none"
-              autoCorrect={false}
             />
           </Column>
         </Card>

@@ -27,7 +27,6 @@ export const en = {
     scanServer: 'Scan the QR code',
     companyName: 'Company name',
     taxNumber: 'Tax number',
-    taxNumberHint: 'The check digit does not match. Look for a typing mistake.',
     currency: 'Currency',
     currencyHint: 'It cannot change once an order exists.',
     defaultVat: 'Default VAT rate',
@@ -64,7 +63,7 @@ export const en = {
     choose: 'Choose the company to work in.',
     intro:
       'A workspace holds one company’s contacts, products, orders and invoices. You will be its owner.',
-    current: 'Open',
+    current: 'Current',
     removed: 'You are no longer a member of {{name}}.',
     join: 'Join with an invitation code',
     joinIntro: 'Enter the code from the invitation that was sent to {{email}}.',
@@ -121,14 +120,25 @@ export const en = {
     cannotShare: 'This browser cannot share. Copy the code instead.',
     newCode: 'Send a new code',
     roleChanged: 'Role changed',
-    remove: 'Remove from the team',
-    withdraw: 'Withdraw the invitation',
-    removeTitle: 'Remove {{name}}?',
-    removeMessage: 'They lose access at once. What they entered stays.',
-    removeSelfMessage:
-      'You lose access to this workspace at once. Only another owner can invite you back.',
-    withdrawMessage: 'The invitation code stops working.',
-    removed: '{{name}} was removed',
+    lastOwner:
+      'You are the only owner. To take another role or leave, first make someone else an owner.',
+    grantsEnd:
+      'The API keys and invitation codes that this owner made stop working.',
+    remove: {
+      action: 'Remove from the team',
+      title: 'Remove {{name}}?',
+      message: 'They lose access at once. What they entered stays.',
+      self: 'You lose access to this workspace at once. Only another owner can invite you back.',
+      confirm: 'Remove',
+      done: '{{name}} was removed',
+    },
+    withdraw: {
+      action: 'Withdraw the invitation',
+      title: 'Withdraw the invitation?',
+      message: 'The code that was sent to {{name}} stops working.',
+      confirm: 'Withdraw',
+      done: 'Invitation withdrawn',
+    },
   },
   keys: {
     create: 'Create a key',

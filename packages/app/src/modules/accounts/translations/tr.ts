@@ -29,7 +29,6 @@ export const tr: typeof en = {
     scanServer: 'Karekodu okut',
     companyName: 'Firma adı',
     taxNumber: 'Vergi numarası',
-    taxNumberHint: 'Kontrol hanesi tutmuyor. Yazım hatası olabilir.',
     currency: 'Para birimi',
     currencyHint: 'İlk siparişten sonra değiştirilemez.',
     defaultVat: 'Varsayılan KDV oranı',
@@ -124,14 +123,25 @@ export const tr: typeof en = {
     cannotShare: 'Bu tarayıcı paylaşamıyor. Kodu kopyalayın.',
     newCode: 'Yeni kod gönder',
     roleChanged: 'Rol değiştirildi',
-    remove: 'Ekipten çıkar',
-    withdraw: 'Daveti geri çek',
-    removeTitle: '{{name}} çıkarılsın mı?',
-    removeMessage: 'Erişimi hemen kapanır. Girdiği kayıtlar kalır.',
-    removeSelfMessage:
-      'Bu çalışma alanına erişiminiz hemen kapanır. Sizi yalnızca başka bir sahip yeniden davet edebilir.',
-    withdrawMessage: 'Davet kodu geçersiz olur.',
-    removed: '{{name}} ekipten çıkarıldı',
+    lastOwner:
+      'Tek sahip sizsiniz. Rolünüzü değiştirmek ya da ayrılmak için önce başka birini sahip yapın.',
+    grantsEnd:
+      'Bu sahibin oluşturduğu API anahtarları ve davet kodları geçersiz olur.',
+    remove: {
+      action: 'Ekipten çıkar',
+      title: '{{name}} çıkarılsın mı?',
+      message: 'Erişimi hemen kapanır. Girdiği kayıtlar kalır.',
+      self: 'Bu çalışma alanına erişiminiz hemen kapanır. Sizi yalnızca başka bir sahip yeniden davet edebilir.',
+      confirm: 'Çıkar',
+      done: '{{name}} ekipten çıkarıldı',
+    },
+    withdraw: {
+      action: 'Daveti geri çek',
+      title: 'Davet geri çekilsin mi?',
+      message: '{{name}} adresine gönderilen kod geçersiz olur.',
+      confirm: 'Geri çek',
+      done: 'Davet geri çekildi',
+    },
   },
   keys: {
     create: 'Anahtar oluştur',

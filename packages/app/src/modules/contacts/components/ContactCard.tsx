@@ -37,7 +37,7 @@ export const ContactCard = memo(function ContactListCard({
   const t = useT('contacts');
   const format = useFormat();
   const pending = useIsPending(contact.id);
-  const kind = contact.type === 'both' ? t('both') : t(`types.${contact.type}`);
+  const kind = t(`kinds.${contact.type}`);
   return (
     <RecordCard
       {...card}

@@ -1,10 +1,10 @@
-import {hasValidChecksum, type Contact, type ContactType} from '@erp/domain';
+import type {Contact, ContactType} from '@erp/domain';
 import {Row} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {
   FormDecimalField,
   FormTextField,
-  useFormField,
+  TaxNumberField,
   useT,
 } from '../../../shared';
 
@@ -66,21 +66,6 @@ export function PhoneField(): ReactElement {
   );
 }
 
-export function TaxNumberField(): ReactElement {
-  const t = useT('contacts');
-  const typed = useFormField<string>('taxNumber').value.trim();
-  const suspect = /^\d{10,11}$/.test(typed) && !hasValidChecksum(typed);
-  return (
-    <FormTextField
-      name="taxNumber"
-      label={t('fields.taxNumber')}
-      hint={t(suspect ? 'form.checksumHint' : 'form.taxHint')}
-      inputMode="numeric"
-      autoComplete="off"
-    />
-  );
-}
-
 export function ReachFields(): ReactElement {
   const t = useT('contacts');
   return (
@@ -106,7 +91,7 @@ export function BillingFields(): ReactElement {
   const t = useT('contacts');
   return (
     <>
-      <TaxNumberField />
+      <TaxNumberField label={t('fields.taxNumber')} />
       <FormTextField name="taxOffice" label={t('fields.taxOffice')} />
       <FormDecimalField
         name="paymentTermsDays"

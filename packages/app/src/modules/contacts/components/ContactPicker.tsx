@@ -19,7 +19,7 @@ import {
 } from '../../../data';
 import {useT} from '../../../shared';
 import {ContactCard} from './ContactCard';
-import {QuickContactForm} from './QuickContactForm';
+import {QuickContactSheet} from './QuickContactSheet';
 
 export interface ContactPickerProps {
   visible?: boolean;
@@ -70,18 +70,6 @@ function OpenPicker({type, onPick, onClose}: ContactPickerProps): ReactElement {
     else setCreating(mayCreate);
   }
 
-  // In the same sheet: on the web, a second one on top would lose its field's focus to the first.
-  if (creating) {
-    return (
-      <Sheet fill title={t(`${type}.create`)} onClose={onClose}>
-        <QuickContactForm
-          {...{type, name}}
-          onCreated={onPick}
-          onBack={() => setCreating(false)}
-        />
-      </Sheet>
-    );
-  }
   return (
     <Sheet
       fill
@@ -133,6 +121,13 @@ function OpenPicker({type, onPick, onClose}: ContactPickerProps): ReactElement {
           />
         )}
       />
+      {creating && (
+        <QuickContactSheet
+          {...{type, name}}
+          onCreated={onPick}
+          onClose={() => setCreating(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import {CONTACT_TYPES, createContact, type Contact} from '@erp/domain';
-import {Card, Column, EmptyState, ScrollScreen, Section} from '@erp/ui';
+import {Card, Column, ScrollScreen, Section} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord, useRun, useWorkspace} from '../../../data';
 import {
@@ -7,6 +7,7 @@ import {
   FormChoiceField,
   SaveBar,
   NoRecord,
+  NotAllowed,
   useForm,
   useLeaveGuard,
   useT,
@@ -92,10 +93,7 @@ export function ContactFormScreen({
   const record = useRecord('contacts', params.id);
   const mayEdit = useWorkspace().may('editContacts');
   useHeader({title: params.id ? t('titles.edit') : undefined});
-  if (!mayEdit)
-    return (
-      <EmptyState icon="lock-outline" message={t('common:shell.notAllowed')} />
-    );
+  if (!mayEdit) return <NotAllowed />;
   if (!params.id) {
     const type = CONTACT_TYPES.find(each => each === params.type) ?? 'customer';
     return <ContactForm initialValues={valuesOf({type})} />;

@@ -4,21 +4,8 @@ import {
   orderList,
   type OrderSummary,
 } from '@erp/client';
-import {
-  ORDER_KIND_RULES,
-  type Contact,
-  type ContactType,
-  type Invoice,
-  type OrderKind,
-} from '@erp/domain';
-import {
-  ActionBar,
-  Button,
-  Notice,
-  Screen,
-  SegmentedControl,
-  VirtualList,
-} from '@erp/ui';
+import type {Contact, Invoice} from '@erp/domain';
+import {Notice, Screen, SegmentedControl, VirtualList} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {
   useIsPending,
@@ -33,38 +20,9 @@ import {InvoiceCard} from '../../invoices';
 import {OrderCard} from '../../orders';
 import {BalanceCard, ContactFacts} from '../components/ContactFacts';
 import {ContactMenu, useToggleArchived} from '../components/ContactMenu';
+import {NewOrderBar} from '../components/NewOrderBar';
 
-const ORDER_KINDS_OF: Record<ContactType, OrderKind[]> = {
-  customer: ['sales'],
-  supplier: ['purchase'],
-  both: ['purchase', 'sales'],
-};
 const HISTORIES = ['orders', 'invoices'] as const;
-
-function NewOrderBar({contact}: {contact: Contact}): ReactElement | null {
-  const t = useT('contacts');
-  const {may} = useWorkspace();
-  const {navigate} = useAppNavigation();
-  const kinds = ORDER_KINDS_OF[contact.type].filter(kind =>
-    may(ORDER_KIND_RULES[kind].permission),
-  );
-  if (contact.archived || kinds.length === 0) return null;
-  const shared = kinds.length > 1;
-  return (
-    <ActionBar>
-      {kinds.map(kind => (
-        <Button
-          key={kind}
-          grow
-          icon="plus"
-          variant={shared && kind === 'purchase' ? 'outlined' : 'filled'}
-          label={t(shared ? `newOrder.short.${kind}` : `newOrder.${kind}`)}
-          onPress={() => navigate('OrderEditor', {kind, contactId: contact.id})}
-        />
-      ))}
-    </ActionBar>
-  );
-}
 
 function ContactView({contact}: {contact: Contact}): ReactElement {
   const t = useT('contacts');
@@ -80,7 +38,7 @@ function ContactView({contact}: {contact: Contact}): ReactElement {
     invoices: usePagedQuery(invoiceList, own),
   }[shown];
 
-  const type = contact.type === 'both' ? t('both') : t(`types.${contact.type}`);
+  const type = t(`kinds.${contact.type}`);
   const isPending = useIsPending(contact.id);
   useHeader({
     title: contact.name,

@@ -15,6 +15,7 @@ import {
   Section,
   showToast,
   Text,
+  VERBATIM,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, useRecord, useWorkspace} from '../../../data';
@@ -30,10 +31,9 @@ import {
 import {useAppNavigation} from '../../../shell';
 import {useHasGateway} from './gateway';
 
-const verbatim = {autoCapitalize: 'none', autoCorrect: false} as const;
 const series = {
+  ...VERBATIM,
   autoCapitalize: 'characters',
-  autoCorrect: false,
   maxLength: 3,
 } as const;
 
@@ -151,13 +151,13 @@ function ProfileForm({
         <CompanyFields />
         <Section title={t('profile.provider')}>
           <FormTextField
-            {...verbatim}
+            {...VERBATIM}
             name="alias"
             label={t('profile.alias')}
             hint={t('profile.aliasHint')}
           />
           <FormTextField
-            {...verbatim}
+            {...VERBATIM}
             secureTextEntry
             autoComplete="new-password"
             name="apiKey"

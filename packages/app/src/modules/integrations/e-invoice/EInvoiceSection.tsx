@@ -4,6 +4,7 @@ import {
   eDocumentObstacles,
   eInvoiceObstacles,
   providerWordsOf,
+  takesEInvoice,
   type EInvoiceFacts,
   type Invoice,
 } from '@erp/domain';
@@ -110,10 +111,7 @@ export function EInvoiceSection({
   const facts = useFacts(invoice);
   const mayOffer = useWorkspace().may('salesInvoices');
   const status = shownStatusOf(invoice);
-  const isLive =
-    invoice.kind === 'sales' &&
-    invoice.status !== 'draft' &&
-    invoice.status !== 'cancelled';
+  const isLive = takesEInvoice(invoice);
   if (!isLive && status === 'none' && !invoice.eDocument) return null;
   return (
     <Section

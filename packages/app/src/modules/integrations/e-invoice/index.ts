@@ -25,7 +25,10 @@ export const eInvoiceModule: AppModule = {
       path: 'settings/e-invoice',
       title: 'eInvoice:profile.title',
       component: EInvoiceProfileScreen,
-      settings: {icon: 'file-certificate-outline'},
+      settings: {
+        icon: 'file-certificate-outline',
+        description: 'eInvoice:profile.settingsHint',
+      },
       ownerOnly: true,
     },
   },

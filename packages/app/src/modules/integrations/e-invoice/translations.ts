@@ -26,7 +26,7 @@ export const en = {
   fix: {
     contact: 'Edit the customer',
     profile: 'Open the e-invoice profile',
-    workspace: 'Edit company details',
+    workspace: 'Edit workspace details',
   },
   askOwner: 'An owner can add the company details in Settings.',
   notes: {
@@ -47,6 +47,7 @@ export const en = {
   },
   profile: {
     title: 'E-invoice profile',
+    settingsHint: 'Legal details, provider and series',
     noGateway:
       'This server has no e-invoice gateway (EINVOICE_URL), so it cannot send. With this profile you can download each XML file and upload it at your provider.',
     company: 'Company',
@@ -113,9 +114,9 @@ export const tr: typeof en = {
   fix: {
     contact: 'Müşteriyi düzenle',
     profile: 'E-fatura profilini aç',
-    workspace: 'Şirket bilgilerini düzenle',
+    workspace: 'Firma bilgilerini düzenle',
   },
-  askOwner: 'Şirket bilgilerini işletme sahibi Ayarlar’dan girebilir.',
+  askOwner: 'Firma bilgilerini çalışma alanının sahibi Ayarlar’dan girebilir.',
   notes: {
     sent: 'Belge entegratörde. Yanıt geldiğinde durum kendiliğinden güncellenir.',
     rejected:
@@ -134,9 +135,10 @@ export const tr: typeof en = {
   },
   profile: {
     title: 'E-fatura profili',
+    settingsHint: 'Unvan, entegratör ve seriler',
     noGateway:
       'Bu sunucuda e-fatura entegratörü tanımlı değil (EINVOICE_URL), bu yüzden gönderim yapılamaz. Bu profille XML dosyalarını indirip entegratörünüze yükleyebilirsiniz.',
-    company: 'Şirket',
+    company: 'Firma',
     taxNumber: 'Vergi numarası',
     legalName: 'Ticari unvan',
     taxOffice: 'Vergi dairesi',

@@ -5,17 +5,22 @@ import {
   type Integration,
   type Marketplace,
 } from '@erp/domain';
-import {Button, Sheet, Text} from '@erp/ui';
+import {Text, VERBATIM} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {Form, FormError, FormTextField, useForm, useT} from '../../../shared';
+import {
+  Form,
+  FormError,
+  FormSheet,
+  FormTextField,
+  SubmitButton,
+  useForm,
+  useT,
+} from '../../../shared';
 import {useIntegrationCalls} from './useIntegrationCalls';
 
-const verbatim = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-} as const;
 const SECRETS = ['apiSecret', 'serviceKey'];
+/** Browsers ignore `off` on a masked field, and would fill in the user's own password. */
+const SECRET = {secureTextEntry: true, autoComplete: 'new-password'} as const;
 
 /** Connects a marketplace, or gives a connected one new credentials. */
 export function ConnectSheet({
@@ -45,7 +50,7 @@ export function ConnectSheet({
   });
   return (
     <Form form={form}>
-      <Sheet
+      <FormSheet
         title={
           existing
             ? t('renew')
@@ -53,18 +58,13 @@ export function ConnectSheet({
         }
         onClose={onClose}
         footer={
-          <Button
-            grow
-            label={t(existing ? 'common:save' : 'connect')}
-            busy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SubmitButton grow label={t(existing ? 'common:save' : 'connect')} />
         }
       >
         <Text variant="caption">{`${t(`whereToFind.${marketplace}`)} ${t('keptSafe')}`}</Text>
         {!existing && (
           <FormTextField
-            {...verbatim}
+            {...VERBATIM}
             name="sellerId"
             label={t(`sellerId.${marketplace}`)}
             inputMode={marketplace === 'marketplaceA' ? 'numeric' : 'text'}
@@ -72,15 +72,15 @@ export function ConnectSheet({
         )}
         {fields.map(field => (
           <FormTextField
-            {...verbatim}
+            {...VERBATIM}
             key={field}
             name={`credentials.${field}`}
             label={t(`fields.${field}`)}
-            secureTextEntry={SECRETS.includes(field)}
+            {...(SECRETS.includes(field) && SECRET)}
           />
         ))}
         <FormError />
-      </Sheet>
+      </FormSheet>
     </Form>
   );
 }

@@ -13,7 +13,7 @@ export function IntegrationsScreen(): ReactElement {
     retry,
   } = useLocalQuery(integrationList, null);
   const refresh = useRefresh();
-  if (error) return <ErrorState onRetry={retry} />;
+  if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!integrations) return <LoadingState />;
   return (
     <ScrollScreen onRefresh={refresh}>
