@@ -7,13 +7,16 @@ export interface Statement {
   parameters: readonly unknown[];
 }
 
-/** One SQLite file. With no open transactions, tabs can take turns at it. */
+/** One SQLite file. No caller holds a transaction open, so tabs can take turns at it. */
 export interface DeviceDatabase {
   /** False where it lives in memory only, so that nothing may be queued in it. */
   isDurable: boolean;
   query(statement: Statement): Promise<unknown[]>;
-  /** Applies all of the statements or none, and resolves once they are on disk. */
-  batch(statements: Statement[]): Promise<void>;
+  /**
+   * Applies all of the statements or none, and resolves once they are on disk.
+   * With `canWait` they get there within seconds, and before any later batch.
+   */
+  batch(statements: Statement[], canWait?: boolean): Promise<void>;
   close(): Promise<void>;
 }
 

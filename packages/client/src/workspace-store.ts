@@ -78,8 +78,7 @@ export class WorkspaceStore {
   }
 
   static async open(settings: StoreSettings): Promise<WorkspaceStore> {
-    const {platform, name, workspace} = settings;
-    const local = await LocalDatabase.open(platform, name, workspace.id);
+    const local = await LocalDatabase.open(settings.platform, settings.name);
     const store = new WorkspaceStore(local, settings);
     local.changed.subscribe(topics => {
       if (topics.includes('workspaces') || topics.includes('memberships')) {
@@ -223,8 +222,9 @@ export class WorkspaceStore {
   }
 
   private async readAccess(): Promise<void> {
-    const {records, workspaceId} = this.local;
-    const [workspace] = await records.get('workspaces', [workspaceId]);
+    const {records} = this.local;
+    const {id} = this.access.get().workspace;
+    const [workspace] = await records.get('workspaces', [id]);
     const team = await records.find('memberships', 'status', ['active']);
     const role = team.find(member => member.userId === this.user.id)?.role;
     this.access.update({...(workspace && {workspace}), ...(role && {role})});

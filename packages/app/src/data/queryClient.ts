@@ -1,5 +1,6 @@
 import type {Topic, WorkspaceStore} from '@erp/client';
 import {QueryClient, type Query} from '@tanstack/react-query';
+import {noop} from 'es-toolkit';
 
 /** A query's key starts with its workspace's file; `meta.reads` says what outdates it. */
 export const queryClient = new QueryClient({
@@ -29,6 +30,17 @@ async function rerun(query: Query): Promise<void> {
   await queryClient.invalidateQueries(filter);
 }
 
+const awaited = new WeakSet<Query>();
+
+/** In a long sync pages come faster than a list is read, so cancelling it for each would leave it empty. */
+async function rerunWhenDone(query: Query): Promise<void> {
+  if (awaited.has(query)) return;
+  awaited.add(query);
+  await query.promise?.catch(noop);
+  awaited.delete(query);
+  await rerun(query);
+}
+
 export function followChanges(store: WorkspaceStore): () => void {
   const queryKey = [store.name];
   const stop = store.local.changed.subscribe(topics => {
@@ -40,7 +52,10 @@ export function followChanges(store: WorkspaceStore): () => void {
       );
     const isRecord = (query: Query): boolean => query.queryKey[1] === 'record';
     latestRefetch.set(store, Promise.all(outdated.filter(isRecord).map(rerun)));
-    outdated.filter(query => !isRecord(query)).forEach(rerun);
+    const isLongSync = store.syncer.state.get().progress !== null;
+    outdated
+      .filter(query => !isRecord(query))
+      .forEach(isLongSync ? rerunWhenDone : rerun);
   });
   return () => {
     stop();

@@ -1,4 +1,4 @@
-import {CONNECTION_PRAGMAS, type Databases} from '@erp/client';
+import type {Databases} from '@erp/client';
 import {wrap} from 'comlink';
 import type {DatabaseWorker} from './databaseWorker.web';
 
@@ -15,13 +15,13 @@ reportVisibility();
 
 export const databases: Databases = {
   async open(name) {
-    const isDurable = await worker.open(name, CONNECTION_PRAGMAS);
+    const isDurable = await worker.open(name);
     // Asks the browser not to clear unsent changes when its disk runs low.
     if (isDurable) void navigator.storage.persist?.();
     return {
       isDurable,
       query: statement => worker.query(name, statement),
-      batch: statements => worker.batch(name, statements),
+      batch: (statements, canWait) => worker.batch(name, statements, canWait),
       close: () => worker.close(name),
     };
   },

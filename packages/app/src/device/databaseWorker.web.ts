@@ -1,11 +1,9 @@
-import type {Statement} from '@erp/client';
-import initSqlite, {
-  type Database,
-  type SqlValue,
-} from '@sqlite.org/sqlite-wasm';
+import {Connection, type SqliteFile, type Statement} from '@erp/client';
+import initSqlite from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
 import {debounce} from 'es-toolkit';
 import {hasLastingStorage, SharedFiles} from './databaseFiles.web';
+import {sqliteFile} from './sqliteFile.web';
 
 /** A database, its journal and SQLite's temporary files each take a slot of the pool. */
 const SPARE_SLOTS = 4;
@@ -13,10 +11,8 @@ const SPARE_SLOTS = 4;
 const HIDDEN_HOLD_MS = 200;
 
 let isHidden = false;
-/** The page sends them, which keeps the client out of this worker's bundle. */
-let pragmas = '';
 
-const connections = new Map<string, Database>();
+const connections = new Map<string, Connection>();
 
 const ready = Promise.all([initSqlite(), hasLastingStorage()]).then(
   ([sqlite, isDurable]) => ({
@@ -33,14 +29,14 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   return turn;
 }
 
-function disconnect(name: string): void {
-  connections.get(name)?.close();
+async function disconnect(name: string): Promise<void> {
+  await connections.get(name)?.close();
   connections.delete(name);
 }
 
 function handOver(): void {
   void inTurn(async () => {
-    [...connections.keys()].forEach(disconnect);
+    for (const connection of connections.values()) await connection.suspend();
     (await ready).files?.letGo();
   });
 }
@@ -50,10 +46,7 @@ const handOverIfHidden = debounce(() => {
   if (isHidden) void ready.then(({files}) => files && handOver());
 }, HIDDEN_HOLD_MS);
 
-async function connect(name: string): Promise<Database> {
-  if (isHidden) handOverIfHidden();
-  const known = connections.get(name);
-  if (known) return known;
+async function openFile(name: string): Promise<SqliteFile> {
   const {sqlite, files} = await ready;
   const pool = await files?.take();
   await pool?.reserveMinimumCapacity(pool.getFileCount() + SPARE_SLOTS);
@@ -61,14 +54,22 @@ async function connect(name: string): Promise<Database> {
     ? new pool.OpfsSAHPoolDb(`/${name}`)
     : new sqlite.oo1.DB(':memory:');
   // This file system has no shared memory, so its write-ahead log needs the exclusive mode.
-  database.exec(`pragma locking_mode = exclusive; ${pragmas}`);
-  connections.set(name, database);
-  return database;
+  database.exec('pragma locking_mode = exclusive');
+  return sqliteFile(sqlite, database);
 }
 
-function execute(database: Database, {sql, parameters}: Statement): unknown[] {
-  const bind = parameters.length > 0 ? (parameters as SqlValue[]) : undefined;
-  return database.selectObjects(sql, bind);
+function using<Result>(
+  name: string,
+  work: (connection: Connection) => Promise<Result>,
+): Promise<Result> {
+  return inTurn(async () => {
+    const {files} = await ready;
+    const connection =
+      connections.get(name) ??
+      new Connection(() => openFile(name), files !== null);
+    connections.set(name, connection);
+    return work(connection).finally(() => isHidden && handOverIfHidden());
+  });
 }
 
 const worker = {
@@ -78,24 +79,20 @@ const worker = {
     handOverIfHidden.flush();
   },
   /** Tells whether it will outlast the page. */
-  open: (name: string, withPragmas: string): Promise<boolean> =>
-    inTurn(async () => {
-      pragmas = withPragmas;
-      await connect(name);
-      return (await ready).files !== null;
-    }),
+  open: (name: string): Promise<boolean> =>
+    using(name, async connection => connection.isDurable),
   query: (name: string, statement: Statement): Promise<unknown[]> =>
-    inTurn(async () => execute(await connect(name), statement)),
-  batch: (name: string, statements: Statement[]): Promise<void> =>
-    inTurn(async () => {
-      (await connect(name)).transaction(database =>
-        statements.forEach(statement => execute(database, statement)),
-      );
-    }),
-  close: (name: string): Promise<void> => inTurn(async () => disconnect(name)),
+    using(name, connection => connection.query(statement)),
+  batch: (
+    name: string,
+    statements: Statement[],
+    canWait?: boolean,
+  ): Promise<void> =>
+    using(name, connection => connection.batch(statements, canWait)),
+  close: (name: string): Promise<void> => inTurn(() => disconnect(name)),
   remove: (name: string): Promise<void> =>
     inTurn(async () => {
-      disconnect(name);
+      await disconnect(name);
       const pool = await (await ready).files?.take();
       handOverIfHidden();
       pool?.unlink(`/${name}`);

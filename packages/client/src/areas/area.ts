@@ -1,7 +1,6 @@
 import type {Change, Collection, RecordOf} from '@erp/domain';
 import type {Cell} from '@erp/store';
 import {chunk, isEqual} from 'es-toolkit';
-import type {Reader} from '../database/query';
 import type {Statement} from '../platform';
 
 const ROWS_PER_STATEMENT = 200;
@@ -13,10 +12,7 @@ export interface Area {
   /** Its tables, to be emptied whenever the records are. */
   tables: string[];
   /** Statements for the batch that stores the changes. They run after the records are in. */
-  follow(
-    changes: Change[],
-    reader: Omit<Reader, 'records'>,
-  ): Iterable<Statement>;
+  follow(changes: Change[]): Iterable<Statement>;
 }
 
 export function changesOf<Name extends Collection>(

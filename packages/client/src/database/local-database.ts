@@ -19,7 +19,12 @@ export interface Write {
   changes?: Change[];
   statements?: Statement[];
   changesQueue?: boolean;
+  /** The server can send it again, so it need not be on disk at once. */
+  canWait?: boolean;
 }
+
+/** Every row's `workspace_id`. The real one would double the size of most indexes. */
+const ONLY_WORKSPACE = '';
 
 const RECORD_TABLES = [
   ...DEVICE_COLLECTIONS.map(collection => TABLE_OF[collection]),
@@ -39,10 +44,9 @@ export class LocalDatabase implements Reader {
     private readonly file: DeviceDatabase,
     private readonly tabs: Tabs,
     readonly name: string,
-    readonly workspaceId: string,
   ) {
     this.db = kyselyOver(statement => file.query(statement));
-    this.records = new SqlRecords(this.db, workspaceId);
+    this.records = new SqlRecords(this.db, ONLY_WORKSPACE);
     this.stopListening = tabs.listen(name, topics =>
       this.changed.emit(topics as Topic[]),
     );
@@ -51,10 +55,9 @@ export class LocalDatabase implements Reader {
   static async open(
     {databases, tabs}: Platform,
     name: string,
-    workspaceId: string,
   ): Promise<LocalDatabase> {
     const file = await databases.open(name);
-    const local = new LocalDatabase(file, tabs, name, workspaceId);
+    const local = new LocalDatabase(file, tabs, name);
     await local.exclusively(() => migrate(file));
     return local;
   }
@@ -73,11 +76,14 @@ export class LocalDatabase implements Reader {
     const {wipe = false, changes = [], statements = []} = write;
     const all = [
       ...(wipe ? RECORD_TABLES : []).map(name => plain(`delete from ${name}`)),
-      ...writeQueries(this.db, this.workspaceId, changes),
-      ...AREAS.flatMap(area => [...area.follow(changes, this)]),
+      ...writeQueries(this.db, ONLY_WORKSPACE, changes),
+      ...AREAS.flatMap(area => [...area.follow(changes)]),
       ...statements,
     ];
-    await this.file.batch(all.map(({sql, parameters}) => ({sql, parameters})));
+    await this.file.batch(
+      all.map(({sql, parameters}) => ({sql, parameters})),
+      write.canWait,
+    );
     const topics: Topic[] = [
       ...(wipe ? DEVICE_COLLECTIONS : uniq(changes.map(c => c.collection))),
       ...(write.changesQueue ? ['queue' as const] : []),

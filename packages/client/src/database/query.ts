@@ -5,12 +5,11 @@ import type {DeviceTables} from './tables';
 /** What a query reads: the server's records with the pending changes on top. */
 export interface Reader {
   /**
-   * The file holds one workspace, so queries need not name it; but the indexes
-   * of `@erp/store` start with `workspace_id`. A deleted record leaves a row of nulls.
+   * The file holds one workspace, and every `workspace_id` is empty. A query says so
+   * only to use an index that starts with it. A deleted record leaves a row of nulls.
    */
   db: Kysely<DeviceTables>;
   records: RecordReader;
-  workspaceId: string;
 }
 
 export interface LocalQuery<Args, Result> {

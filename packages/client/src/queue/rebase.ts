@@ -11,7 +11,6 @@ import type {LocalDatabase} from '../database/local-database';
 import type {Statement} from '../platform';
 import type {PendingChange} from './pending-change';
 import {queueStatements, readQueue} from './queue-table';
-
 import {replay, type ReplayOptions} from './replay';
 import {keepShadows, readShadows} from './shadows';
 
@@ -21,6 +20,7 @@ export interface Rebase extends ReplayOptions {
   wipe?: boolean;
   editQueue?(queue: PendingChange[]): PendingChange[];
   statements?: Statement[];
+  canWait?: boolean;
 }
 
 const NO_RECORDS: RecordReader = {
@@ -48,7 +48,14 @@ async function lay(records: WorkingSet, states: RecordState[]): Promise<void> {
  */
 export async function rebase(
   local: LocalDatabase,
-  {arrived = [], wipe = false, editQueue, statements = [], ...options}: Rebase,
+  {
+    arrived = [],
+    wipe = false,
+    editQueue,
+    statements = [],
+    canWait,
+    ...options
+  }: Rebase,
 ): Promise<void> {
   const server = new WorkingSet(wipe ? NO_RECORDS : local.records);
   const shadows = await readShadows(local);
@@ -65,13 +72,13 @@ export async function rebase(
   const queueEdits = queueStatements(before, queue);
   await local.write({
     wipe,
+    canWait,
     changes,
     changesQueue: queueEdits.length > 0 || shadows.length !== overlay.length,
     statements: [
       plain('delete from shadows'),
       ...keepShadows(overlay),
       ...queueEdits,
-
       ...statements,
     ],
   });

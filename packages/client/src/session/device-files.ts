@@ -17,6 +17,6 @@ export async function unsentIn(
   platform: Platform,
   name: string,
 ): Promise<number> {
-  const local = await LocalDatabase.open(platform, name, '');
+  const local = await LocalDatabase.open(platform, name);
   return countUnsent(local).finally(() => local.close());
 }

@@ -4,6 +4,7 @@ import type {PendingChange} from '../queue/pending-change';
 import {release} from '../queue/queue-edits';
 import {oldestIn} from '../queue/queue-table';
 import {rebase} from '../queue/rebase';
+import type {Feed} from './feed';
 import type {Link} from './link';
 
 /** As many as fit in a URL that any proxy takes. */
@@ -66,15 +67,13 @@ function withoutCovered(
 
 /** Fetches the next changes and rebases on them. The caller holds the sync lock. */
 export async function pull(
-  {local, remote, options}: Link,
-  limit: number,
+  {local, options}: Link,
+  feed: Feed,
 ): Promise<SyncPage> {
   const {cursor, isComplete} = await readPosition(local);
   const keys = (await keysToAsk(local)).join(',') || null;
-  const fetchAfter = (updatedSince: string | null): Promise<SyncPage> =>
-    remote.call('GET', '/sync', {query: {updatedSince, limit, keys}});
 
-  let page = await fetchAfter(cursor);
+  let page = await feed.after(cursor, keys);
   // Half of a command's effects under its own overlay would count twice.
   while (
     keys &&
@@ -83,19 +82,23 @@ export async function pull(
     !page.reset &&
     page.changes.length < MOST_GATHERED
   ) {
-    const next = await fetchAfter(page.cursor);
+    const next = await feed.after(page.cursor, keys);
     const earlier = next.reset ? [] : page.changes;
     page = {...next, changes: [...earlier, ...next.changes]};
   }
 
   if (page.cursor !== cursor || keys || (!isComplete && !page.hasMore)) {
     const complete = !page.hasMore || (isComplete && !page.reset);
-    await local.exclusively(() =>
-      rebase(local, {
+    await local.exclusively(async () => {
+      if ((await readPosition(local)).cursor !== cursor) {
+        throw new Error('The device could not store the earlier pages.');
+      }
+      await rebase(local, {
         ...options(),
         isCurrent: !page.hasMore,
         arrived: page.changes,
         wipe: page.reset,
+        canWait: page.hasMore,
         editQueue: queue => withoutCovered(queue, page),
         statements: [
           {
@@ -103,8 +106,8 @@ export async function pull(
             parameters: [page.cursor, Number(complete)],
           },
         ],
-      }),
-    );
+      });
+    });
   }
   return page;
 }

@@ -5,13 +5,12 @@ import {Observable} from '../observable';
 import type {Platform} from '../platform';
 import {countByState, countUnsent, oldestIn} from '../queue/queue-table';
 import {Backoff} from './backoff';
+import {Feed} from './feed';
 import type {Link} from './link';
 import {LiveStream} from './live';
 import {pull, readPosition} from './pull';
 import {push, setAside} from './push';
 
-const LARGEST_PAGE = 2000;
-const SMALLEST_PAGE = 50;
 /** Covers a live stream that has died without saying so. */
 const POLL_MS = 60_000;
 /** So many server errors, about half a minute of them, put a change under Needs attention. */
@@ -46,7 +45,7 @@ export class Syncer {
   private stops: Array<() => void> = [];
   private running: Promise<unknown> = Promise.resolve();
   private nextRound: Promise<void> | null = null;
-  private pageSize = LARGEST_PAGE;
+  private readonly feed: Feed;
   /** The server was out of reach, or the device says that it has no network. */
   private wasCutOff = false;
   /** The change that the server answers with an error. */
@@ -58,7 +57,9 @@ export class Syncer {
     private readonly link: Link,
     private readonly platform: Platform,
     private readonly onForbidden: () => void,
-  ) {}
+  ) {
+    this.feed = new Feed(link.remote);
+  }
 
   async start(): Promise<void> {
     const recount = (): void => void this.recountSoon().catch(noop);
@@ -135,7 +136,7 @@ export class Syncer {
   private async round(): Promise<void> {
     if (this.wasCutOff && (await countUnsent(this.link.local)) > 0) {
       // Until the server answers, the queue stays untouched and so can still be joined.
-      await pull(this.link, this.pageSize);
+      await pull(this.link, this.feed);
     }
     this.wasCutOff = false;
     const stuck = await push(this.link).catch((error: unknown) => {
@@ -145,7 +146,7 @@ export class Syncer {
       }
       return error;
     });
-    const page = await pull(this.link, this.pageSize);
+    const page = await pull(this.link, this.feed);
     if (stuck && (await this.clearsTheWay(stuck, page))) {
       return this.round();
     }
@@ -191,7 +192,7 @@ export class Syncer {
       error: isUnreachable ? null : (error as Error).message,
     });
     if (isFailure(error, 'TIMEOUT')) {
-      this.pageSize = Math.max(SMALLEST_PAGE, Math.floor(this.pageSize / 4));
+      this.feed.shortenPages();
     }
     if (isFailure(error, 'FORBIDDEN')) {
       this.onForbidden();

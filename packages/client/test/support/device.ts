@@ -4,9 +4,10 @@ import path from 'node:path';
 import {DEVICE_COLLECTIONS, type Language} from '@erp/domain';
 import {FakeApi, memoryKeystore, nodeDatabases, tabGroup} from '@erp/stand-ins';
 import {parseRows, TABLE_OF} from '@erp/store';
-import {sortBy} from 'es-toolkit';
+import {noop, sortBy} from 'es-toolkit';
 import type {ApiUser} from '../../../server/test/support/api-user';
 import {Session, type Platform, type WorkspaceStore} from '../../src';
+import {plain} from '../../src/database/kysely';
 
 export class Killed extends Error {}
 
@@ -87,11 +88,18 @@ export class Device {
     const real = nodeDatabases(this.folder);
     const open = async (name: string) => {
       const file = await real.open(name);
-      const batch = statements =>
+      const batch = (statements, canWait) =>
         this.writesUntilKilled-- > 0
-          ? file.batch(statements)
+          ? file.batch(statements, canWait)
           : Promise.reject(new Killed());
-      return {...file, batch};
+      const close = async () => {
+        // A killed app commits nothing on its way out.
+        if (this.writesUntilKilled <= 0)
+          await file.query(plain('rollback')).catch(noop);
+        await file.close();
+      };
+      const query = statement => file.query(statement);
+      return {isDurable: file.isDurable, query, batch, close};
     };
     return {...real, open};
   }

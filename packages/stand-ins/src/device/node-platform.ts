@@ -1,35 +1,37 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {
-  CONNECTION_PRAGMAS,
+  Connection,
   singleTab,
   type Databases,
   type Keystore,
-  type Statement,
+  type SqliteFile,
   type Tabs,
 } from '@erp/client';
 import Sqlite from 'better-sqlite3';
 
+function openFile(name: string): SqliteFile {
+  const file = new Sqlite(name);
+  return {
+    exec: sql => file.exec(sql),
+    run({sql, parameters}) {
+      const statement = file.prepare(sql);
+      return statement.reader
+        ? statement.all(parameters)
+        : [statement.run(parameters)];
+    },
+    close: () => file.close(),
+  };
+}
+
 /** A device's database files, in a folder. Without one they last no longer than their connection. */
 export function nodeDatabases(folder?: string): Databases {
   return {
-    async open(name) {
-      const file = new Sqlite(folder ? path.join(folder, name) : ':memory:');
-      file.exec(CONNECTION_PRAGMAS);
-      const execute = ({sql, parameters}: Statement): unknown[] => {
-        const statement = file.prepare(sql);
-        return statement.reader
-          ? statement.all(parameters)
-          : [statement.run(parameters)];
-      };
-      return {
-        isDurable: folder !== undefined,
-        query: async statement => execute(statement),
-        batch: async statements =>
-          file.transaction(() => statements.forEach(execute))(),
-        close: async () => void file.close(),
-      };
-    },
+    open: async name =>
+      new Connection(
+        () => openFile(folder ? path.join(folder, name) : ':memory:'),
+        folder !== undefined,
+      ),
     async remove(name) {
       if (folder) {
         fs.rmSync(path.join(folder, name), {force: true});

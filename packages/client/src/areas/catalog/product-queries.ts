@@ -58,7 +58,7 @@ export interface StockHold {
 export const stockHolds: LocalQuery<string[], StockHold[]> = {
   name: 'stockHolds',
   reads: ['orders', 'contacts'],
-  async run({db, workspaceId}, variantIds) {
+  async run({db}, variantIds) {
     // Confirmed orders are few, however many there have been.
     const {rows} = await sql<{data: string; name: string | null}>`
       select data, (select data ->> 'name' from contacts
@@ -66,7 +66,7 @@ export const stockHolds: LocalQuery<string[], StockHold[]> = {
       from orders
       where kind = 'sales' and status = 'confirmed' and exists (
         select 1 from order_variants
-        where workspace_id = ${workspaceId} and order_id = orders.id
+        where workspace_id = '' and order_id = orders.id
           and variant_id in (select value from json_each(${JSON.stringify(variantIds)})))
       order by date, created_at`.execute(db);
     const wanted = new Set(variantIds);

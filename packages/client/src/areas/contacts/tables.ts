@@ -32,7 +32,8 @@ function noteLastOrders(changes: Change[]): Statement[] {
   return forIds(
     uniq(compact(ids)),
     list => `update contact_list set last_ordered = (
-        select date || created_at from orders where contact_id = contact_list.id
+        select date || created_at from orders
+        where workspace_id = '' and contact_id = contact_list.id
         order by date desc, created_at desc limit 1)
       where id in ${list}`,
   );

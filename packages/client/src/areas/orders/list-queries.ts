@@ -35,7 +35,7 @@ export function orderMatches(filter: OrderFilter): RawBuilder<SqlBool> {
   const tests = [
     kind ? sql`kind = ${kind}` : sql`kind is not null`,
     needsMapping && sql`needs_mapping = 1`,
-    contactId && sql`contact_id = ${contactId}`,
+    contactId && sql`workspace_id = '' and contact_id = ${contactId}`,
     from && sql`date >= ${from}`,
     to && sql`date <= ${to}`,
   ];

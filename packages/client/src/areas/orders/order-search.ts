@@ -8,7 +8,7 @@ export function idsWithTerm(term: string): RawBuilder<unknown> {
   return sql`select id from order_list where ${hasTerm('order_list', term)}
     union all
     select theirs.id from contact_list
-      cross join orders as theirs on theirs.contact_id = contact_list.id
+      cross join orders as theirs on theirs.workspace_id = '' and theirs.contact_id = contact_list.id
       where ${hasTerm('contact_list', term)}
     union all
     select order_id from (
@@ -17,8 +17,7 @@ export function idsWithTerm(term: string): RawBuilder<unknown> {
       select variant_list.id from product_list
         cross join variant_list on variant_list.product_id = product_list.id
         where ${hasTerm('product_list', term)}) as item
-    cross join order_variants on variant_id = item.id
-      and workspace_id = (select workspace_id from order_variants limit 1)`;
+    cross join order_variants on variant_id = item.id and workspace_id = ''`;
 }
 
 /** Whether the row of `orders` has the term. It costs the same for any term. */
