@@ -1,6 +1,6 @@
 import {addOption} from './catalog/support';
-import {button, expectStatus, field, shown} from './orders/scene';
-import {ApiUser, expect, signUp, test} from './support';
+import {expectStatus, shown} from './orders/scene';
+import {ApiUser, button, expect, field, signUp, test} from './support';
 
 test('a newcomer gets from registering to an issued invoice, and a killed server keeps it all', async ({
   page,

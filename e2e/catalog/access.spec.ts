@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import {expect, test} from '../support';
-import {addShirt, button, field, inSheet, reserve, stockOf} from './support';
+import {button, expect, field, inSheet, test} from '../support';
+import {addShirt, reserve, stockOf} from './support';
 
 test('the list, the detail and the form pass the accessibility rules', async ({
   app,

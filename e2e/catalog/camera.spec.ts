@@ -1,6 +1,6 @@
-import {expect, test} from '../support';
+import {button, expect, field, inSheet, sheet, test} from '../support';
 import {fakeCamera, showToCamera} from '../support/camera';
-import {addShirt, button, field, inSheet, sheet} from './support';
+import {addShirt} from './support';
 
 test.use(fakeCamera);
 

@@ -1,5 +1,5 @@
-import {expect, test} from '../support';
-import {button, field, inSheet, onServer, stockOf} from './support';
+import {button, expect, field, inSheet, test} from '../support';
+import {onServer, stockOf} from './support';
 
 test('a SKU that was taken while offline is refused by the server, with a way to its product', async ({
   app,

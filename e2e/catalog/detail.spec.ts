@@ -1,14 +1,5 @@
-import {expect, test} from '../support';
-import {
-  addShirt,
-  button,
-  field,
-  inSheet,
-  onServer,
-  reserve,
-  sheet,
-  stockOf,
-} from './support';
+import {button, expect, field, inSheet, sheet, test} from '../support';
+import {addShirt, onServer, reserve, stockOf} from './support';
 
 test('acceptance check 12: deleting a product that is on an order archives it', async ({
   app,

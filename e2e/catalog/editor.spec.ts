@@ -1,15 +1,5 @@
-import {DESKTOP, expect, test} from '../support';
-import {
-  addOption,
-  addShirt,
-  button,
-  field,
-  inSheet,
-  onServer,
-  reserve,
-  sheet,
-  stockOf,
-} from './support';
+import {button, DESKTOP, expect, field, inSheet, sheet, test} from '../support';
+import {addOption, addShirt, onServer, reserve, stockOf} from './support';
 
 async function startProduct(app, name = 'Keten Gömlek') {
   await app.getByRole('tab', {name: 'Products'}).click();

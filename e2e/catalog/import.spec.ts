@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {expect, test} from '../support';
+import {button, expect, test} from '../support';
 
 async function choose(page: Page, name: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -59,4 +59,18 @@ test('the exported workbook imports back with nothing to change', async ({
   await choose(app, 'products.xlsx', bytes);
   await expect(app.getByTestId('import-unchanged')).toContainText('1');
   await expect(app.getByText('This file changes nothing.')).toBeVisible();
+});
+
+test('a viewer can export, and is not offered the import', async ({
+  api,
+  openDevice,
+}) => {
+  await api.addProduct();
+  const page = await openDevice(await api.addMember('viewer'));
+  await page.getByRole('tab', {name: 'Products'}).click();
+  await button(page, 'Export').click();
+  const download = page.waitForEvent('download');
+  await button(page, 'Export as CSV').click();
+  expect((await download).suggestedFilename()).toBe('products.csv');
+  await expect(button(page, 'Choose a file')).toBeHidden();
 });

@@ -1,13 +1,5 @@
-import {DESKTOP, expect, test} from '../support';
-import {
-  addShirt,
-  button,
-  field,
-  inSheet,
-  onServer,
-  reserve,
-  sheet,
-} from './support';
+import {button, DESKTOP, expect, field, inSheet, sheet, test} from '../support';
+import {addShirt, onServer, reserve} from './support';
 
 const search = page => page.getByRole('searchbox', {name: /^Search name/});
 const cards = page => page.getByTestId('product-card');

@@ -1,16 +1,5 @@
 import type {Page} from '@playwright/test';
-import {expect, type ApiUser} from '../support';
-
-export const field = (page: Page, name: string) =>
-  page.getByRole('textbox', {name, exact: true});
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-
-export const sheet = (page: Page) => page.getByRole('dialog').last();
-
-export const inSheet = (page: Page, name: string | RegExp) =>
-  sheet(page).getByRole('button', {name, exact: true});
+import {button, expect, field, type ApiUser} from '../support';
 
 /** A variant's cell or line on the product's screen, by its three figures. */
 export function stockOf(page: Page, label: string, figures: string) {

@@ -1,5 +1,5 @@
-import {button, expectStatus, expectStock, field, shop} from '../orders/scene';
-import {expect, test} from '../support';
+import {expectStatus, expectStock, shop} from '../orders/scene';
+import {button, expect, field, test} from '../support';
 import {
   attentionBand,
   goOffline,

@@ -1,5 +1,5 @@
-import {button, expectStatus, expectStock, shop} from '../orders/scene';
-import {expect, signIn, test} from '../support';
+import {expectStatus, expectStock, shop} from '../orders/scene';
+import {button, expect, signIn, test} from '../support';
 import {
   addCustomer,
   band,

@@ -2,8 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {root} from '../../scripts/lib/project.js';
-import {button} from '../orders/scene';
-import {ApiUser, expect, ServerProcess, signIn, test} from '../support';
+import {ApiUser, button, expect, ServerProcess, signIn, test} from '../support';
 import {band, openContact, savePhone, textOn, typePhone} from './device';
 
 // A name that is not localhost makes the page an insecure context, as on a shop's own network.

@@ -1,14 +1,5 @@
-import {expect, test} from '../support';
-import {
-  addPlain,
-  button,
-  expectStatus,
-  expectStock,
-  field,
-  scan,
-  shop,
-  shown,
-} from './scene';
+import {button, expect, field, test} from '../support';
+import {addPlain, expectStatus, expectStock, scan, shop, shown} from './scene';
 
 test('acceptance check 4: 3 × 100 at 10% off and 20% VAT is 270.00 + 54.00 = 324.00', async ({
   api,

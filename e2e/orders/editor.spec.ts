@@ -1,11 +1,9 @@
-import {DESKTOP, expect, test} from '../support';
+import {button, DESKTOP, expect, field, test} from '../support';
 import {
   addPlain,
-  button,
   chooseFromMenu,
   expectStatus,
   expectStock,
-  field,
   scan,
   shop,
   shown,

@@ -1,5 +1,5 @@
-import {expect, test} from '../support';
-import {field, shop} from './scene';
+import {expect, field, test} from '../support';
+import {shop} from './scene';
 
 /** Types a note with the page's timers stopped, so that the pause in typing never ends. */
 async function typeNote(api, app) {

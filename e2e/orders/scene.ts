@@ -1,5 +1,5 @@
-import {expect, type Locator, type Page} from '@playwright/test';
-import type {ApiUser} from '../support';
+import {expect, type Page} from '@playwright/test';
+import {button, type ApiUser} from '../support';
 
 /** A customer, a T-shirt at 100.00 in S and M, and a mug at 40.00 with a barcode. VAT is 20%. */
 export async function shop(api: ApiUser, stockQty = 10) {
@@ -34,25 +34,12 @@ export async function addPlain(
 }
 
 /** Waits until the server holds this "on hand / reserved". */
-export function expectStock(api: ApiUser, {id, productId}, figures: string) {
-  return expect
-    .poll(async () => {
-      const {variants} = await api.get(`/products/${productId}`);
-      const {stockQty, reservedQty} = variants.find(each => each.id === id);
-      return `${stockQty} / ${reservedQty}`;
-    })
-    .toBe(figures);
-}
+export const expectStock = (api: ApiUser, variant, figures: string) =>
+  expect.poll(() => api.stockOf(variant)).toBe(figures);
 
 /** Screens underneath stay in the page, hidden. */
 export const shown = (page: Page, testId: string) =>
   page.getByTestId(testId).filter({visible: true});
-
-export const button = (within: Page | Locator, name: string) =>
-  within.getByRole('button', {name, exact: true});
-
-export const field = (within: Page | Locator, name: string) =>
-  within.getByRole('textbox', {name, exact: true});
 
 export const expectStatus = (page: Page, status: string) =>
   expect(shown(page, 'order-status')).toHaveText(status);

@@ -1,10 +1,8 @@
-import {expect, test} from '../support';
+import {button, expect, field, test} from '../support';
 import {
-  button,
   chooseFromMenu,
   expectStatus,
   expectStock,
-  field,
   scan,
   shop,
   shown,

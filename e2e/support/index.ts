@@ -90,5 +90,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 });
 
 export {ApiUser, expect, ServerProcess, signIn};
+export {button, field, inSheet, sheet} from './locators';
 export {DESKTOP, PHONE} from './screens';
 export {register, signUp} from './sign-in';
