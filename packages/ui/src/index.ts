@@ -1,4 +1,5 @@
 export {Badge, type BadgeProps} from './basics/Badge';
+export {figureFit, figureWidth} from './basics/figures';
 export {Icon, type IconName} from './basics/Icon';
 export {IconTile} from './basics/IconTile';
 export {Column, Divider, Row} from './basics/Stack';

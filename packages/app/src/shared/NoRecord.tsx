@@ -7,7 +7,7 @@ export function NoRecord({
   record: {data, error, retry},
   missing,
 }: {
-  record: Loaded<unknown>;
+  record: Pick<Loaded<unknown>, 'data' | 'error'> & {retry?: () => unknown};
   missing: string;
 }): ReactElement {
   if (error) return <ErrorState error={error} onRetry={retry} />;

@@ -131,6 +131,13 @@ export async function withVariants(
   }));
 }
 
+export async function findProduct(
+  records: RecordReader,
+  id: string,
+): Promise<ProductWithVariants | undefined> {
+  return (await withVariants(records, await records.get('products', [id])))[0];
+}
+
 /** The items of those variant ids that exist, by variant id. */
 export async function loadItems(
   records: RecordReader,

@@ -97,7 +97,7 @@ async function shortageRefusal(
       const available = formatQuantity(shortage.available, language);
       return {
         en: `${name}: ${wanted} wanted, ${available} available`,
-        tr: `${name}: istenen ${wanted}, mevcut ${available}`,
+        tr: `${name}: istenen ${wanted}, karşılanabilen ${available}`,
       }[language];
     });
     const lead = {en: 'Not enough stock', tr: 'Stok yetersiz'}[language];

@@ -4,6 +4,7 @@ import {
   optionsKey,
   variantLabel,
   type Item,
+  type OptionValues,
   type ProductWithVariants,
 } from '../catalog';
 
@@ -21,6 +22,17 @@ export function liveItemsOf(product: ProductWithVariants): Item[] {
   return product.variants
     .filter(variant => !variant.archived)
     .map(variant => ({product, variant}));
+}
+
+/** The live items that have every one of the values. */
+export function itemsWith(
+  product: ProductWithVariants,
+  chosen: OptionValues,
+): Item[] {
+  const pairs = Object.entries(chosen);
+  return liveItemsOf(product).filter(({variant}) =>
+    pairs.every(([name, value]) => variant.options[name] === value),
+  );
 }
 
 /** The option with the shortest values, such as S, M and L, runs across. */

@@ -1,6 +1,6 @@
 // What the app offers in one step, worked out as plain lines for the usual commands.
 import {isLive, type Item} from '../catalog';
-import {exact, toQuantity, type Decimal, type Shortage} from '../core';
+import {exact, toQuantity, type Shortage} from '../core';
 import type {Order, OrderLine} from './order';
 import type {OrderLineInput} from './order-lines';
 
@@ -37,27 +37,4 @@ export function linesToRepeat(
       ? {variantId: item.variant.id, qty, discountPct}
       : [];
   });
-}
-
-/** How much of each line is packed, by the line's id. */
-export type Packed = Readonly<Record<string, Decimal>>;
-
-export type CheckOff =
-  | {outcome: 'packed'; line: OrderLine; qty: Decimal}
-  | {outcome: 'notOnOrder' | 'complete'};
-
-/** Counts one scanned unit on the first line of its variant that still lacks some. */
-export function checkOff(
-  lines: readonly OrderLine[],
-  packed: Packed,
-  variantId: string,
-): CheckOff {
-  const own = lines.filter(line => line.variantId === variantId);
-  const line = own.find(({id, qty}) => exact(packed[id] ?? 0).lt(qty));
-  if (!line) {
-    return {outcome: own.length > 0 ? 'complete' : 'notOnOrder'};
-  }
-  const next = exact(packed[line.id] ?? 0).plus(1);
-  const qty = next.gt(line.qty) ? line.qty : toQuantity(next);
-  return {outcome: 'packed', line, qty};
 }

@@ -126,7 +126,7 @@ export async function refuseHugeStock(
   if (huge) {
     throw wrongState({
       en: `The stock of ${huge.variant.sku} would be too large. Check the quantity`,
-      tr: `${huge.variant.sku} stoku sınırı aşıyor. Miktarı kontrol edin`,
+      tr: `${huge.variant.sku} stoğu sınırı aşıyor. Miktarı kontrol edin`,
     });
   }
 }

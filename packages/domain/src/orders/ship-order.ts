@@ -18,6 +18,7 @@ import {MOST_LINES, type Order, type OrderLine} from './order';
 import {fromLines, insertOrder, openOrder, recordStep} from './order-record';
 import {stepFields} from './order-steps';
 import {moveGoods, moveReservation, onHandShortages} from './order-stock';
+import {shipsWhole} from './packing';
 
 const pickSchema = field.shape({
   id: field.id(),
@@ -96,12 +97,11 @@ export const shipOrder = defineCommand({
   }),
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'ship');
-    const direct = order.channel === 'direct';
     const {going, rest} = split(order, input.lines);
     if (going.length === 0) {
       throw needsLine();
     }
-    if (rest.length > 0 && !direct) {
+    if (rest.length > 0 && shipsWhole(order)) {
       throw wrongState({
         en: 'A marketplace order ships whole; split it on the marketplace',
         tr: 'Pazaryeri siparişi bütün olarak sevk edilir; pazaryerinde bölün',
@@ -112,7 +112,7 @@ export const shipOrder = defineCommand({
       : await onHandShortages(context, going);
     const override = await passShortages(context, shortages, input.override);
     await moveReservation(context, going, []);
-    const reason = direct ? 'sale' : 'marketplace';
+    const reason = order.channel === 'direct' ? 'sale' : 'marketplace';
     await moveGoods(context, order, going, 'out', reason);
 
     const backorder =

@@ -1,10 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {figureWidth} from '../basics/figures';
 import {Row} from '../basics/Stack';
 import {IconButton} from '../buttons/IconButton';
+import {size, space} from '../theme/metrics';
 import {useLabels} from '../theme/UiProvider';
 import {FieldFrame} from './FieldFrame';
 import {TextField, type TextFieldProps} from './TextField';
+
+const FONT_SIZE = 18;
 
 export interface QuantityStepperProps extends Omit<
   TextFieldProps,
@@ -33,6 +37,10 @@ export function QuantityStepper({
   const labels = useLabels();
   // From a keyboard the figure is typed, so Tab skips the buttons.
   const button = {variant: 'filled', tone: 'primary', tabIndex: -1} as const;
+  const width = Math.max(
+    size.target,
+    figureWidth(input.value, FONT_SIZE) + space.md,
+  );
   return (
     <FieldFrame {...{label, hideLabel, error, hint, grow, style}}>
       <Row gap="xs">
@@ -50,7 +58,7 @@ export function QuantityStepper({
           aria-invalid={Boolean(error)}
           {...input}
           label={label}
-          style={styles.field}
+          style={[styles.field, {width}]}
           inputStyle={styles.figure}
         />
         <IconButton
@@ -66,11 +74,11 @@ export function QuantityStepper({
 }
 
 const styles = StyleSheet.create({
-  field: {flexGrow: 1, flexShrink: 1, width: 64},
+  field: {flexGrow: 1, flexShrink: 1},
   figure: {
     paddingHorizontal: 4,
     textAlign: 'center',
-    fontSize: 18,
+    fontSize: FONT_SIZE,
     fontWeight: '700',
   },
 });

@@ -1,14 +1,15 @@
 import type {AppModule} from '../../shell';
-import {ImportScreen} from './import/ImportScreen';
+import {ImportScreen} from './screens/ImportScreen';
 import {ProductFormScreen} from './screens/ProductFormScreen';
 import {ProductScreen} from './screens/ProductScreen';
 import {ProductsScreen} from './screens/ProductsScreen';
 import {en, tr} from './translations';
 
-export {OptionGrid, type OptionGridProps} from './components/OptionGrid';
+export {priceRange} from './components/priceRange';
 export {ProductCard, useProductCardHeight} from './components/ProductCard';
+export {useStockBadge} from './components/stock-badges';
+export {useUnits} from './components/useUnits';
 export {VariantPicker} from './components/VariantPicker';
-export {STOCK_TONE, StockBadge, useStockBadge} from './components/StockBadge';
 
 declare module '../../shell/module' {
   interface Routes {

@@ -73,7 +73,7 @@ export function DocumentScreen({
 }: ScreenProps<'Document'>): ReactElement {
   const t = useT('documents');
   return PDF_ROUTE.test(path) ? (
-    <Document path={path} title={name?.replace(/\.pdf$/, '') || t('title')} />
+    <Document path={path} title={name || t('title')} />
   ) : (
     <EmptyState message={t('common:shell.notFound')} />
   );

@@ -37,12 +37,7 @@ export const en = {
     paid: 'Paid',
     open: 'Open',
   },
-  lines: {
-    title: 'Lines',
-    showAll: 'Show all {{total}} lines',
-    discount: '{{rate}} off',
-    vat: 'VAT {{rate}}',
-  },
+  lines: 'Lines',
   issue: {
     action: 'Issue invoice',
     note: 'Issuing gives it a number. After that it cannot be changed.',
@@ -125,12 +120,7 @@ export const tr: typeof en = {
     paid: 'Ödenen',
     open: 'Kalan',
   },
-  lines: {
-    title: 'Kalemler',
-    showAll: '{{total}} kalemin tümünü göster',
-    discount: '{{rate}} iskonto',
-    vat: 'KDV {{rate}}',
-  },
+  lines: 'Kalemler',
   issue: {
     action: 'Faturayı kes',
     note: 'Fatura kesilince numarasını alır ve artık değiştirilemez.',

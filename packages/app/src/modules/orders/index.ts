@@ -5,9 +5,10 @@ import {OrdersScreen} from './screens/OrdersScreen';
 import {PackingScreen} from './screens/PackingScreen';
 import {en, tr} from './translations';
 
-export {OrderCard, type OrderCardProps} from './components/OrderCard';
+export {DocumentLines} from './components/DocumentLines';
+export {OrderCard} from './components/OrderCard';
 export {TotalsBlock} from './components/TotalsBlock';
-export {ORDER_STATUS_TONES, useOrderBadges} from './status';
+export {useOrderBadges} from './status';
 
 declare module '../../shell/module' {
   interface Routes {

@@ -12,7 +12,7 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   cancelled: 'error',
 };
 
-export interface OrderBadges {
+interface OrderBadges {
   status(status: OrderStatus): Required<Pick<BadgeProps, 'label' | 'tone'>>;
   /** A direct order has none. */
   channel(channel: Channel): BadgeProps | null;

@@ -16,7 +16,7 @@ interface StockStep {
   cut?: (shortages: Shortage[]) => unknown;
 }
 
-export interface OrderStep {
+interface OrderStep {
   /** Runs one step at a time and shows its failure. A shortage opens the sheet, from which `work` may run again. */
   attempt(
     work: (override?: true) => Promise<unknown>,

@@ -29,7 +29,7 @@ import {
 } from './draft';
 import {withSuggestedSkus} from './suggested-skus';
 
-export const NO_VARIANT_ON: Wording = {
+const NO_VARIANT_ON: Wording = {
   en: 'Switch on at least one variant',
   tr: 'En az bir varyantı açık bırakın',
 };
@@ -64,7 +64,7 @@ export function optionNameFault(
 
 export const ROW_FIELDS = ['sku', 'barcode', 'salePrice', 'stockQty'] as const;
 export type RowField = (typeof ROW_FIELDS)[number];
-export type RowFaults = Partial<Record<RowField, Wording>>;
+type RowFaults = Partial<Record<RowField, Wording>>;
 
 /** A function that names a row's bad fields. It checks a figure that many rows share once. */
 export function rowChecker(): (row: DraftRow) => RowFaults {
@@ -141,7 +141,7 @@ async function clashesOf(
   });
 }
 
-export interface CodeCheck {
+interface CodeCheck {
   /** The draft with suggestions that no other product has. */
   draft: VariantDraft;
   /** The code keys that its suggestions had to avoid. */

@@ -68,7 +68,7 @@ export const combinationCount = (options: DraftOption[]): number =>
   optionsInUse(options).reduce((count, each) => count * each.values.length, 1);
 
 /** A function that names the picks, in the order of the options. */
-export function namer(
+function namer(
   options: DraftOption[],
 ): (picks: Picks) => Array<[option: string, value: string]> {
   const names = new Map(

@@ -17,7 +17,7 @@ import {knownFacts, pricedParts, unpricedParts} from './printout-parts';
 import {TEXTS} from './texts';
 
 /** An order in today's wording: unlike an invoice, it freezes none. */
-export interface OrderSource {
+interface OrderSource {
   order: Order;
   workspace: Workspace;
   company: Party;

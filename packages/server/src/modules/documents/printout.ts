@@ -8,7 +8,7 @@ export interface Address {
   lines: string[];
 }
 
-export interface ItemRow {
+interface ItemRow {
   description: string;
   sku: string | null;
   /** One for each of the printout's `figureHeadings`. */

@@ -6,7 +6,7 @@ import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {priceRange} from './priceRange';
-import {useStockBadge} from './StockBadge';
+import {useStockBadge} from './stock-badges';
 
 interface ProductCardProps {
   summary: ProductSummary;
@@ -52,7 +52,10 @@ export const ProductCard = memo(
           },
           {
             icon: 'tag-outline',
-            text: priceRange(format, summary.lowestPrice, summary.highestPrice),
+            text: priceRange(format, [
+              summary.lowestPrice,
+              summary.highestPrice,
+            ]),
           },
         ]}
         badges={status ? [status, stock] : [stock]}

@@ -15,7 +15,7 @@ import {
 } from '@erp/ui';
 import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useT} from '../../../shared';
-import {useItemBadge} from './StockBadge';
+import {useItemBadge} from './stock-badges';
 
 interface VariantPickerProps {
   product: ProductWithVariants;

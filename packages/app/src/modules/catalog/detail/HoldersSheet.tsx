@@ -9,6 +9,7 @@ import {Button, ErrorState, ListRow, LoadingState, Sheet, Text} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
+import {useUnits} from '../components/useUnits';
 import {useStockHolds} from './useStockHolds';
 
 const PAGE = 30;
@@ -28,6 +29,7 @@ export function HoldersSheet({
 }: HoldersSheetProps): ReactElement {
   const t = useT('catalog');
   const format = useFormat();
+  const units = useUnits();
   const {navigate} = useAppNavigation();
   const [count, setCount] = useState(PAGE);
   const variants = variant ? [variant] : liveVariants(product);
@@ -57,7 +59,7 @@ export function HoldersSheet({
             .filter(Boolean)
             .join(' · ')}
           subtitle={`${hold.number ?? t('stock.unnumbered')} · ${format.date(hold.date)}`}
-          value={`${format.quantity(hold.qty)} ${t(`shortUnits.${product.unit}`)}`}
+          value={units.measure(hold.qty, product.unit)}
           onPress={() => {
             onClose();
             navigate('OrderDetail', {id: hold.orderId});

@@ -5,32 +5,7 @@ import {useState, type ReactElement} from 'react';
 import {showFailure, useLocalQuery, useRun} from '../../../data';
 import {useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-
-/** A function that archives or restores a product, and offers to take that back. */
-export function useSetArchived(): (
-  product: Pick<ProductWithVariants, 'id' | 'version'>,
-  archived: boolean,
-) => Promise<void> {
-  const t = useT('catalog');
-  const run = useRun();
-  return async function setArchived({id, version}, archived) {
-    try {
-      const saved = await run('updateProduct', {
-        id,
-        baseVersion: version,
-        archived,
-      });
-      showToast({
-        message: t(archived ? 'actions.archived' : 'actions.restored'),
-        action: archived
-          ? {label: t('common:undo'), onPress: () => setArchived(saved, false)}
-          : undefined,
-      });
-    } catch (error) {
-      showFailure(error);
-    }
-  };
-}
+import {useSetArchived} from './useSetArchived';
 
 interface ProductMenuProps {
   product: ProductWithVariants;

@@ -8,7 +8,7 @@ import {
 import {Badge, Column, IconButton, Row, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
-import {STOCK_TONE} from '../components/StockBadge';
+import {STOCK_TONE} from '../components/stock-badges';
 import {StockTiles} from './StockTiles';
 
 interface SelectedVariantProps {
@@ -31,7 +31,7 @@ export function SelectedVariant({
     <Column gap="sm" testID="selected-variant">
       <Row>
         <Column grow gap="none">
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" selectable numberOfLines={2}>

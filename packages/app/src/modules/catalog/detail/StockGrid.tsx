@@ -1,6 +1,7 @@
 import {optionsKey, type OptionValues, type Variant} from '@erp/domain';
 import {
   ChipRow,
+  figureWidth,
   makeStyles,
   radius,
   Text,
@@ -9,8 +10,12 @@ import {
 } from '@erp/ui';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useT} from '../../../shared';
-import {OptionGrid} from '../components/OptionGrid';
-import {useVariantFigures, type VariantViewProps} from './variant-figures';
+import {OptionGrid} from './OptionGrid';
+import {
+  useLongestFigures,
+  useVariantFigures,
+  type VariantViewProps,
+} from './variant-figures';
 
 /** The first two options as a table, and a third as chips above it. */
 export function StockGrid({
@@ -23,6 +28,7 @@ export function StockGrid({
   const styles = useStyles();
   const {tones} = usePalette();
   const figuresOf = useVariantFigures();
+  const longest = useLongestFigures(variants);
   const [layer, setLayer] = useState<{value: string; selectedId?: string}>();
   const byOptions = useMemo(
     () => new Map(variants.map(each => [optionsKey(each.options), each])),
@@ -90,7 +96,10 @@ export function StockGrid({
       <OptionGrid
         rows={down.values}
         columns={across.values}
-        cellWidth={48}
+        figureRoom={Math.max(
+          figureWidth(longest.available),
+          figureWidth(`${longest.onHand} / ${longest.reserved}`, 12),
+        )}
         renderCell={(row, column) =>
           cell(
             byOptions.get(

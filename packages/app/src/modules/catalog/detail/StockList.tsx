@@ -1,5 +1,6 @@
 import {
   Button,
+  figureWidth,
   makeStyles,
   radius,
   Row,
@@ -7,13 +8,22 @@ import {
   space,
   Text,
   Touchable,
+  useIsWide,
 } from '@erp/ui';
+import {mapValues, sum} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useT} from '../../../shared';
-import {useVariantFigures, type VariantViewProps} from './variant-figures';
+import {
+  useLongestFigures,
+  useVariantFigures,
+  type VariantViewProps,
+} from './variant-figures';
 
 const PAGE = 24;
+const COLUMN = 66;
+const FIGURE_SIZE = 15;
+const MOST_BESIDE_NAME = 220;
 
 /** A line for each variant, with its three figures. */
 export function StockList({
@@ -27,11 +37,23 @@ export function StockList({
   const styles = useStyles();
   const figuresOf = useVariantFigures();
   const [count, setCount] = useState(PAGE);
+  const widths = mapValues(useLongestFigures(variants), longest =>
+    Math.max(COLUMN, figureWidth(longest, FIGURE_SIZE) + space.sm),
+  );
+  const column = mapValues(widths, width => [styles.figure, {width}]);
+  // Long figures leave a phone no room for the name beside them, so it goes above.
+  const stacked = !useIsWide() && sum(Object.values(widths)) > MOST_BESIDE_NAME;
   return (
     <View style={styles.table}>
       <Row aria-hidden gap="none" justify="flex-end" style={styles.titles}>
         {(['onHand', 'reserved', 'available'] as const).map(key => (
-          <Text key={key} variant="small" tone="muted" style={styles.figure}>
+          <Text
+            key={key}
+            variant="small"
+            tone="muted"
+            align="right"
+            style={{width: widths[key]}}
+          >
             {t(`stock.${key}`)}
           </Text>
         ))}
@@ -45,21 +67,23 @@ export function StockList({
               aria-label={figures.spoken}
               {...(variant.id === selectedId && {'aria-current': true})}
               onPress={() => onSelect(variant)}
-              style={[styles.row, variant.id === selectedId && styles.selected]}
+              style={[
+                styles.row,
+                stacked && styles.stacked,
+                variant.id === selectedId && styles.selected,
+              ]}
             >
-              <View style={styles.name}>
-                <Text bold numberOfLines={2}>
-                  {figures.name}
-                </Text>
+              <View style={stacked ? styles.nameAbove : styles.name}>
+                <Text bold>{figures.name}</Text>
                 <Text variant="small" tone="muted" numberOfLines={1}>
                   {variant.sku}
                 </Text>
               </View>
-              <Text style={styles.figure}>{figures.onHand}</Text>
-              <Text tone="muted" style={styles.figure}>
+              <Text style={column.onHand}>{figures.onHand}</Text>
+              <Text tone="muted" style={column.reserved}>
                 {holds ? '' : figures.reserved}
               </Text>
-              <Text bold tone={figures.tone} style={styles.figure}>
+              <Text bold tone={figures.tone} style={column.available}>
                 {figures.available}
               </Text>
             </Touchable>
@@ -71,9 +95,17 @@ export function StockList({
                   qty: figures.reserved,
                 })}
                 onPress={() => onShowHolders(variant)}
-                style={styles.holders}
+                style={[
+                  styles.holders,
+                  stacked && styles.holdersBelow,
+                  {right: widths.available + space.sm},
+                ]}
               >
-                <Text bold tone="primary" style={[styles.figure, styles.link]}>
+                <Text
+                  bold
+                  tone="primary"
+                  style={[column.reserved, styles.link]}
+                >
                   {figures.reserved}
                 </Text>
               </Touchable>
@@ -92,8 +124,6 @@ export function StockList({
   );
 }
 
-const COLUMN = 66;
-
 const useStyles = makeStyles(palette => ({
   table: {marginHorizontal: -space.sm},
   titles: {paddingHorizontal: space.sm, paddingBottom: space.xs},
@@ -108,13 +138,15 @@ const useStyles = makeStyles(palette => ({
   },
   selected: {backgroundColor: palette.tones.primary.tint},
   name: {flex: 1},
-  figure: {width: COLUMN, textAlign: 'right'},
+  stacked: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  nameAbove: {width: '100%'},
+  figure: {fontSize: FIGURE_SIZE, textAlign: 'right'},
   holders: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    right: COLUMN + space.sm,
     justifyContent: 'center',
   },
+  holdersBelow: {justifyContent: 'flex-end', paddingBottom: 6},
   link: {textDecorationLine: 'underline'},
 }));

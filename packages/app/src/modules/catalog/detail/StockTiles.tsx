@@ -1,5 +1,6 @@
 import type {StockFigures} from '@erp/domain';
 import {
+  figureFit,
   Icon,
   makeStyles,
   radius,
@@ -10,9 +11,13 @@ import {
   usePalette,
   type Tone,
 } from '@erp/ui';
+import {maxBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useFormat, useT} from '../../../shared';
+
+/** The margins, paddings and gaps of a row of tiles on a phone. */
+const BESIDE_TILES = 84;
 
 interface StockTilesProps {
   /** Whose figures they are, for screen readers. */
@@ -39,6 +44,11 @@ export function StockTiles({
   const styles = useStyles();
   const {tones} = usePalette();
   const tile = [styles.tile, compact && styles.compact];
+  // All three take the size that the longest allows.
+  const longest =
+    maxBy(Object.values(figures).map(format.quantity), text => text.length) ??
+    '';
+  const room = (useWindowDimensions().width - BESIDE_TILES) / 3;
 
   const content = (key: keyof StockFigures, own?: Tone): ReactElement => {
     const figure = format.quantity(figures[key]);
@@ -46,7 +56,8 @@ export function StockTiles({
       <>
         <Text
           testID={`${testID}-${key}`}
-          variant={compact || figure.length > 6 ? 'title' : 'display'}
+          variant={compact || longest.length > 6 ? 'title' : 'display'}
+          style={longest.length > 6 && figureFit(longest, room, 18)}
           tone={own}
         >
           {figure}

@@ -1,4 +1,5 @@
 import {
+  availableQty,
   stockFiguresOf,
   stockLevelOf,
   variantLabel,
@@ -8,9 +9,10 @@ import {
   type Variant,
 } from '@erp/domain';
 import type {Tone} from '@erp/ui';
-import {mapValues} from 'es-toolkit';
+import {mapValues, maxBy, uniq} from 'es-toolkit';
+import {useMemo} from 'react';
 import {useFormat, useT} from '../../../shared';
-import {STOCK_TONE} from '../components/StockBadge';
+import {STOCK_TONE} from '../components/stock-badges';
 
 /** What the grid and the list of a product's variants both take. */
 export interface VariantViewProps {
@@ -21,7 +23,7 @@ export interface VariantViewProps {
   onShowHolders: (variant: Variant) => void;
 }
 
-export interface VariantFigures extends StockFigures {
+interface VariantFigures extends StockFigures {
   name: string;
   tone: Tone;
   /** All of it in one sentence, for screen readers. */
@@ -42,4 +44,18 @@ export function useVariantFigures(): (item: Item) => VariantFigures {
       spoken: t('stock.figures', {name, ...figures}),
     };
   };
+}
+
+/** The longest of each figure among the variants, as written: what a column must have room for. */
+export function useLongestFigures(variants: Variant[]): StockFigures {
+  const {quantity} = useFormat();
+  return useMemo(() => {
+    const longest = (of: (variant: Variant) => string): string =>
+      maxBy(uniq(variants.map(of)).map(quantity), text => text.length) ?? '';
+    return {
+      onHand: longest(variant => variant.stockQty),
+      reserved: longest(variant => variant.reservedQty),
+      available: longest(availableQty),
+    };
+  }, [variants, quantity]);
 }

@@ -5,14 +5,11 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useT} from '../../../shared';
 import {OptionsSection} from './OptionsSection';
 import {ProductFields} from './ProductFields';
-import {useEditor, useEditorStore, type EditorState} from './store';
+import {isPlain, useEditor, useEditorStore} from './store';
 import {useRowHeight, useTableStyles} from './table';
 import {TableHead} from './TableHead';
 import {VariantFields} from './VariantFields';
 import {VariantRow} from './VariantRow';
-
-export const isPlain = ({draft}: EditorState): boolean =>
-  draft.options.every(option => option.values.length === 0);
 
 function PlainVariant(): ReactElement | null {
   const t = useT('catalog');

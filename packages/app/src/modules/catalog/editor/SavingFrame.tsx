@@ -23,10 +23,9 @@ import {
   useT,
 } from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {isPlain} from './EditorBody';
 import {EffectsSheet} from './EffectsSheet';
 import type {ProductValues} from './ProductFields';
-import {clashOf, useEditor, useEditorStore} from './store';
+import {clashOf, isPlain, useEditor, useEditorStore} from './store';
 
 interface Question {
   effects: DraftEffects;

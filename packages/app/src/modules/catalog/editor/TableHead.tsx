@@ -1,6 +1,7 @@
 import {
   editRows,
   liveRows,
+  optionsInUse,
   rowHasValue,
   variantCountFault,
   type DraftRow,
@@ -10,7 +11,7 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {DecimalField, useFormat, useT} from '../../../shared';
 import {useEditor, useEditorStore} from './store';
-import {useRowHeight, useTableStyles} from './table';
+import {cellFit, useRowHeight, useTableStyles} from './table';
 
 const MOST_CHIPS = 16;
 
@@ -69,7 +70,7 @@ function BulkRow({label}: {label: string}): ReactElement {
           placeholder={price === null ? t('rows.mixed') : undefined}
           onChange={salePrice => setAll({salePrice})}
           style={styles.price}
-          inputStyle={styles.figure}
+          inputStyle={[styles.figure, cellFit('price', price)]}
         />
         {stock === undefined ? (
           <View style={styles.stock} />
@@ -81,7 +82,7 @@ function BulkRow({label}: {label: string}): ReactElement {
             placeholder={stock === null ? t('rows.mixed') : undefined}
             onChange={stockQty => setAll({stockQty})}
             style={styles.stock}
-            inputStyle={styles.figure}
+            inputStyle={[styles.figure, cellFit('stock', stock)]}
           />
         )}
       </Row>
@@ -136,7 +137,7 @@ export const TableHead = memo((): ReactElement => {
           {format.wording(fault)}
         </Text>
       )}
-      {options.filter(option => option.values.length > 0).length > 1 && (
+      {optionsInUse(options).length > 1 && (
         <View style={styles.inset}>
           {values.length > MOST_CHIPS ? (
             <ChoiceField {...choice} variant="sheet" />

@@ -30,19 +30,6 @@ export function VariantFields({
     row.sku !== null ||
     (row.saved && ![storedSku, productSku].includes(row.saved.sku));
 
-  const barcode = (
-    <TextField
-      {...fields.barcode}
-      trailing={
-        <IconButton
-          icon="barcode-scan"
-          tone="primary"
-          label={t('common:scan')}
-          onPress={() => setScanning(true)}
-        />
-      }
-    />
-  );
   return (
     <>
       {(!plain || hasOwnSku) && (
@@ -51,7 +38,17 @@ export function VariantFields({
           {...(plain && {label: t('form.variantSku')})}
         />
       )}
-      {barcode}
+      <TextField
+        {...fields.barcode}
+        trailing={
+          <IconButton
+            icon="barcode-scan"
+            tone="primary"
+            label={t('common:scan')}
+            onPress={() => setScanning(true)}
+          />
+        }
+      />
       {(!plain || fields.barcode.error) && <OwnerLink clash={fields.clash} />}
       <Row align="flex-start" gap="md">
         {(!plain || hadPrice) && (

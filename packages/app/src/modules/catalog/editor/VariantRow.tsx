@@ -15,7 +15,7 @@ import {View} from 'react-native';
 import {DecimalField, useFormat, useT} from '../../../shared';
 import {OwnerLink} from './OwnerLink';
 import {useEditor, useEditorStore} from './store';
-import {useLabelRoom, useRowHeight, useTableStyles} from './table';
+import {cellFit, useLabelRoom, useRowHeight, useTableStyles} from './table';
 import {useRowFields} from './useRowFields';
 
 interface VariantRowProps {
@@ -72,6 +72,7 @@ function Cells({
       {label}
     </Text>
   );
+  const onHand = row.saved && format.quantity(row.saved.stockQty);
   const absence = row.saved?.archived
     ? t('common:archived')
     : t(row.saved ? 'rows.leaving' : 'rows.off');
@@ -139,20 +140,36 @@ function Cells({
             {...fields.salePrice}
             {...cell('salePrice')}
             style={styles.price}
-            inputStyle={[styles.figure, row.salePrice !== '' && styles.own]}
+            inputStyle={[
+              styles.figure,
+              row.salePrice !== '' && styles.own,
+              cellFit('price', row.salePrice || fields.salePrice.placeholder),
+            ]}
           />
         )}
         {row.on &&
-          (row.saved ? (
-            <Text tone="muted" style={[styles.stock, styles.figure]}>
-              {format.quantity(row.saved.stockQty)}
+          (onHand ? (
+            <Text
+              tone="muted"
+              style={[
+                styles.stock,
+                styles.figure,
+                styles.stored,
+                cellFit('stock', onHand),
+              ]}
+            >
+              {onHand}
             </Text>
           ) : (
             <DecimalField
               {...fields.stockQty}
               {...cell('stockQty')}
               style={styles.stock}
-              inputStyle={[styles.figure, row.stockQty !== '' && styles.own]}
+              inputStyle={[
+                styles.figure,
+                row.stockQty !== '' && styles.own,
+                cellFit('stock', row.stockQty),
+              ]}
             />
           ))}
       </Row>

@@ -3,6 +3,7 @@ import {
   checkDraftCodes,
   codeKey,
   editRow,
+  optionsInUse,
   rowChecker,
   rowKey,
   skuOf,
@@ -22,7 +23,7 @@ import type {TextInput} from 'react-native';
 const PAUSE_MS = 200;
 
 /** What the variants need to know of the product's own fields. */
-export interface ProductFacts {
+interface ProductFacts {
   name: string;
   sku: string;
   salePrice: string;
@@ -42,6 +43,9 @@ export interface EditorState {
   open?: {index: number; scanning?: boolean};
   edited: boolean;
 }
+
+export const isPlain = ({draft}: EditorState): boolean =>
+  optionsInUse(draft.options).length === 0;
 
 const clashKey = (kind: DraftClash['kind'], row?: DraftRow): string =>
   row ? `${kind}:${rowKey(row.picks)}` : 'product';

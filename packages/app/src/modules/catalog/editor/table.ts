@@ -1,4 +1,4 @@
-import {makeStyles, radius, space, useIsWide} from '@erp/ui';
+import {figureFit, makeStyles, radius, space, useIsWide} from '@erp/ui';
 import {useWindowDimensions} from 'react-native';
 
 const ROW_HEIGHT = 56;
@@ -7,7 +7,17 @@ export function useRowHeight(): number {
   return Math.ceil(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
 }
 
-const BESIDE_LABEL = 246;
+const WIDTHS = {price: 88, stock: 72};
+const CELL_PADDING = 6;
+
+/** The text style at which a figure fits its column. */
+export const cellFit = (
+  column: keyof typeof WIDTHS,
+  figure: string | null | undefined,
+): {fontSize: number} =>
+  figureFit(figure ?? '', WIDTHS[column] - 2 * CELL_PADDING - 2);
+
+const BESIDE_LABEL = 258;
 const LETTER_WIDTH = 8.5;
 const LETTERS_WHEN_WIDE = 18;
 
@@ -55,12 +65,13 @@ export const useTableStyles = makeStyles(palette => ({
   titles: {paddingLeft: 56, paddingRight: space.md},
   label: {flex: 1, minWidth: 0, minHeight: 44, justifyContent: 'center'},
   sku: {width: 210},
-  barcode: {width: 190},
-  price: {width: 88},
-  stock: {width: 60},
+  barcode: {width: 178},
+  price: {width: WIDTHS.price},
+  stock: {width: WIDTHS.stock},
   title: {paddingHorizontal: space.sm},
   code: {paddingHorizontal: space.sm, fontSize: 14},
-  figure: {paddingHorizontal: 6, textAlign: 'right'},
+  figure: {paddingHorizontal: CELL_PADDING, textAlign: 'right'},
+  stored: {paddingLeft: 0},
   own: {fontWeight: '700'},
   invalid: {borderColor: palette.tones.error.solid},
   fault: {paddingLeft: 52, paddingBottom: space.xs},

@@ -22,11 +22,11 @@ const CODE_INPUT = {
   autoCapitalize: 'characters',
 } as const;
 
-export type CodeFieldProps = Common &
+type CodeFieldProps = Common &
   typeof CODE_INPUT & {onChangeText: (text: string) => void};
-export type FigureFieldProps = Common & {onChange: (value: string) => void};
+type FigureFieldProps = Common & {onChange: (value: string) => void};
 
-export interface RowFields {
+interface RowFields {
   sku: CodeFieldProps;
   barcode: CodeFieldProps;
   salePrice: FigureFieldProps;

@@ -11,7 +11,7 @@ import {files} from '../../../device';
 import {useLanguage, useT} from '../../../shared';
 
 /** What the user has said about how to read the file. */
-export interface ImportChoices {
+interface ImportChoices {
   encoding?: string;
   decimalMark?: DecimalMark;
   match?: ColumnMatch;

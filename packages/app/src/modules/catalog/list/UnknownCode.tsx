@@ -1,8 +1,8 @@
 import {
+  findProduct,
   itemName,
   liveVariants,
   variantEdit,
-  withVariants,
   type ProductWithVariants,
   type Variant,
 } from '@erp/domain';
@@ -64,10 +64,7 @@ function AttachCode({code, onClose}: UnknownCodeProps): ReactElement {
   }
 
   async function chooseProduct(id: string): Promise<void> {
-    const [product] = await withVariants(
-      records,
-      await records.get('products', [id]),
-    );
+    const product = await findProduct(records, id);
     if (!product) return;
     const live = liveVariants(product);
     choose(product, live.length === 1 ? live[0] : undefined);

@@ -3,7 +3,13 @@ import {
   type ProductWithVariants,
   type Variant,
 } from '@erp/domain';
-import {ActionBar, Button, Notice, ScrollScreen} from '@erp/ui';
+import {
+  ActionBar,
+  Button,
+  CollapsibleSection,
+  Notice,
+  ScrollScreen,
+} from '@erp/ui';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useRefresh, useWorkspace} from '../../../data';
 import {useT} from '../../../shared';
@@ -11,15 +17,15 @@ import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {VariantPicker} from '../components/VariantPicker';
 import {WithProduct} from '../components/WithProduct';
 import {AdjustSheet} from '../detail/AdjustSheet';
-import {
-  ArchivedVariants,
-  RestoreVariantSheet,
-} from '../detail/ArchivedVariants';
 import {HistorySection} from '../detail/HistorySection';
 import {HoldersSheet} from '../detail/HoldersSheet';
-import {ProductMenu, useSetArchived} from '../detail/ProductMenu';
-import {ProductDetails, ProductSummaryCard} from '../detail/ProductSummaryCard';
+import {ProductDetails} from '../detail/ProductDetails';
+import {ProductMenu} from '../detail/ProductMenu';
+import {ProductSummaryCard} from '../detail/ProductSummaryCard';
+import {RestoreVariantSheet} from '../detail/RestoreVariantSheet';
 import {SelectedVariant} from '../detail/SelectedVariant';
+import {StockList} from '../detail/StockList';
+import {useSetArchived} from '../detail/useSetArchived';
 import {VariantsSection} from '../detail/VariantsSection';
 
 type OpenSheet = {
@@ -141,7 +147,13 @@ function Product({
       />
       {!isPlain && <VariantsSection {...view} variants={live} />}
       {archived.length > 0 && (
-        <ArchivedVariants {...view} variants={archived} />
+        <CollapsibleSection
+          title={t('detail.archivedVariants')}
+          icon="archive-outline"
+          summary={String(archived.length)}
+        >
+          <StockList {...view} variants={archived} />
+        </CollapsibleSection>
       )}
       <ProductDetails product={product} />
       <HistorySection product={product} variant={selected} onSelect={select} />

@@ -7,7 +7,7 @@ import {useAppNavigation} from '../../../shell';
 import {useEInvoiceBadge} from '../../integrations';
 import {INVOICE_TONES, lateness} from '../statuses';
 
-export interface InvoiceCardProps {
+interface InvoiceCardProps {
   invoice: Invoice;
   /** On the contact's own screen, where the number is the title. */
   withoutParty?: boolean;

@@ -4,21 +4,10 @@ import {
   UNPAID_INVOICE_STATUSES,
   type Invoice,
 } from '@erp/domain';
-import {
-  Badge,
-  Card,
-  Column,
-  Divider,
-  KeyValue,
-  ListRow,
-  Row,
-  Text,
-} from '@erp/ui';
-import {compact} from 'es-toolkit';
+import {Badge, Card, Column, Divider, KeyValue, Row, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
-import {useAppNavigation} from '../../../shell';
 import {useEInvoiceBadge} from '../../integrations';
 import {useOrderBadges} from '../../orders';
 import {INVOICE_TONES, lateness} from '../statuses';
@@ -77,32 +66,6 @@ export function InvoiceSummary({invoice}: {invoice: Invoice}): ReactElement {
           ) : null}
         </>
       ) : null}
-    </Card>
-  );
-}
-
-/** The contact as the invoice names it, and the order; each opens its record. */
-export function InvoiceLinks({invoice}: {invoice: Invoice}): ReactElement {
-  const t = useT('invoices');
-  const {navigate} = useAppNavigation();
-  const {name, taxNumber, city} = invoice.party;
-  return (
-    <Card>
-      <ListRow
-        icon="account-outline"
-        title={name}
-        subtitle={compact([
-          taxNumber && t('fields.taxNumber', {number: taxNumber}),
-          city,
-        ]).join(' · ')}
-        onPress={() => navigate('ContactDetail', {id: invoice.contactId})}
-      />
-      <ListRow
-        icon="clipboard-text-outline"
-        title={invoice.orderNumber ?? t('fields.order')}
-        subtitle={invoice.orderNumber ? t('fields.order') : undefined}
-        onPress={() => navigate('OrderDetail', {id: invoice.orderId})}
-      />
     </Card>
   );
 }

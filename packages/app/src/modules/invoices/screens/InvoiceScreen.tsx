@@ -1,14 +1,21 @@
 import {invoiceActions, type Invoice} from '@erp/domain';
-import {ActionBar, Button, Notice, ScrollScreen, Section} from '@erp/ui';
+import {
+  ActionBar,
+  Button,
+  Divider,
+  Notice,
+  ScrollScreen,
+  Section,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord, useWorkspace} from '../../../data';
 import {NoRecord, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {EInvoiceSection} from '../../integrations';
-import {TotalsBlock} from '../../orders';
-import {InvoiceLines} from '../components/InvoiceLines';
+import {DocumentLines, TotalsBlock} from '../../orders';
+import {InvoiceLinks} from '../components/InvoiceLinks';
 import {InvoiceMenu} from '../components/InvoiceMenu';
-import {InvoiceLinks, InvoiceSummary} from '../components/InvoiceSummary';
+import {InvoiceSummary} from '../components/InvoiceSummary';
 import {IssueBar} from '../components/IssueBar';
 import {PaymentSheet} from '../components/PaymentSheet';
 import {PaymentsSection} from '../components/PaymentsSection';
@@ -31,7 +38,7 @@ function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
         onPress: () =>
           navigate('Document', {
             path: `/invoices/${id}/pdf`,
-            name: `${number}.pdf`,
+            name: number,
           }),
       },
       actions.includes('cancel') && {
@@ -68,8 +75,13 @@ function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
           mayVoid={actions.includes('voidPayment')}
         />
       )}
-      <Section title={t('lines.title')}>
-        <InvoiceLines lines={invoice.lines} />
+      <Section title={t('lines')}>
+        <DocumentLines
+          lines={invoice.lines}
+          lineTestID="invoice-line"
+          lookOf={({description, unit}) => ({title: description, unit})}
+        />
+        <Divider />
         <TotalsBlock totals={invoice} />
       </Section>
       <EInvoiceSection invoice={invoice} />

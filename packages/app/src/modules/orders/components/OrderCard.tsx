@@ -5,7 +5,7 @@ import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {useOrderBadges} from '../status';
 
-export interface OrderCardProps {
+interface OrderCardProps {
   order: Order;
   /** Leave it out on the contact's own screen: the number is then the title. */
   contactName?: string;

@@ -1,24 +1,24 @@
 import {orderView, type OrderView} from '@erp/client';
-import {EmptyState, ErrorState, LoadingState} from '@erp/ui';
 import type {ComponentType, ReactElement} from 'react';
-import {useLocalQuery, useSyncState} from '../../../data';
-import {useT} from '../../../shared';
+import {useIsArriving, useLocalQuery} from '../../../data';
+import {NoRecord, useT} from '../../../shared';
 
-export function OrderGone(): ReactElement {
+/** In place of an order that is loading, could not be read, or does not exist. */
+export function NoOrder({
+  isGone,
+  ...failure
+}: {
+  isGone: boolean;
+  error: Error | null;
+  retry?: () => unknown;
+}): ReactElement {
   const t = useT('orders');
-  const {isComplete, isOnline} = useSyncState();
-  // During the first sync it may still be on its way.
-  if (isOnline && !isComplete) return <LoadingState />;
-  return (
-    <EmptyState
-      icon="clipboard-remove-outline"
-      tone="neutral"
-      message={t('gone')}
-    />
-  );
+  const isArriving = useIsArriving();
+  const data = isGone && !isArriving ? null : undefined;
+  return <NoRecord record={{...failure, data}} missing={t('gone')} />;
 }
 
-/** Shows `Content` once the order is read, and the loading, failed and missing states otherwise. */
+/** Draws `Content` once the order is read. */
 export function WithOrder({
   id,
   Content,
@@ -27,7 +27,9 @@ export function WithOrder({
   Content: ComponentType<{view: OrderView}>;
 }): ReactElement {
   const {data: view, error, retry} = useLocalQuery(orderView, id);
-  if (view?.order.id === id) return <Content key={id} view={view} />;
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  return view === null ? <OrderGone /> : <LoadingState />;
+  return view?.order.id === id ? (
+    <Content key={id} view={view} />
+  ) : (
+    <NoOrder isGone={view === null} error={error} retry={retry} />
+  );
 }

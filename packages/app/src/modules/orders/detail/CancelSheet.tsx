@@ -8,8 +8,8 @@ import {
 import {Column, ConfirmSheet, ListRow} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useT} from '../../../shared';
+import {useUnits} from '../../catalog';
 import {CancelWarning} from '../../integrations';
-import {useUnits} from '../useUnits';
 
 /** Says what cancelling will release or return before it is done. */
 export function CancelSheet({

@@ -1,71 +1,14 @@
 import type {OrderView} from '@erp/client';
-import {
-  reservationShortages,
-  variantLabel,
-  type Item,
-  type OrderLine,
-} from '@erp/domain';
-import {Button, CollapsibleSection, Column, Divider, Row, Text} from '@erp/ui';
-import {Fragment, useState, type ReactElement} from 'react';
+import {reservationShortages, variantLabel, type OrderLine} from '@erp/domain';
+import {CollapsibleSection, Text} from '@erp/ui';
+import {compact} from 'es-toolkit';
+import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
-import {useUnits} from '../useUnits';
-
-const FIRST_LINES = 25;
-
-function LineRow({
-  line,
-  item,
-  available,
-}: {
-  line: OrderLine;
-  item: Item | undefined;
-  /** Given when the line is short. */
-  available: string | undefined;
-}): ReactElement {
-  const t = useT('orders');
-  const format = useFormat();
-  const units = useUnits();
-  const figures = [
-    `${units.measure(line.qty, item?.product.unit)} × ${format.money(line.unitPrice)}`,
-    line.discountPct > 0 &&
-      t('line.off', {percent: format.percent(line.discountPct)}),
-    t('totals.vatAt', {rate: format.percent(line.vatRate)}),
-  ];
-  return (
-    <Column gap="none" testID="order-line">
-      <Row align="flex-start">
-        <Column grow gap="none">
-          <Text bold>{item?.product.name ?? line.description}</Text>
-          {item && (
-            <Text variant="caption">
-              {[variantLabel(item), item.variant.sku]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-          )}
-        </Column>
-        <Text bold>{format.money(line.lineNet)}</Text>
-      </Row>
-      <Text variant="caption" tone="plain">
-        {figures.filter(Boolean).join(' · ')}
-      </Text>
-      {!line.variantId && (
-        <Text variant="label" tone="caution">
-          {t('needsMapping')}
-        </Text>
-      )}
-      {available !== undefined && (
-        <Text variant="label" tone="error">
-          {t('line.short', {qty: format.quantity(available)})}
-        </Text>
-      )}
-    </Column>
-  );
-}
+import {DocumentLines} from '../components/DocumentLines';
 
 export function LinesSection({view}: {view: OrderView}): ReactElement {
   const t = useT('orders');
-  const [all, setAll] = useState(false);
+  const format = useFormat();
   const {order, items} = view;
   const {lines} = order;
   const shortages =
@@ -75,35 +18,47 @@ export function LinesSection({view}: {view: OrderView}): ReactElement {
           lines,
         )
       : [];
-  const shown = all ? lines : lines.slice(0, FIRST_LINES);
+
+  function warningOf({variantId}: OrderLine): ReactElement | undefined {
+    if (!variantId)
+      return (
+        <Text variant="label" tone="caution">
+          {t('needsMapping')}
+        </Text>
+      );
+    const shortage = shortages.find(each => each.variantId === variantId);
+    return (
+      shortage && (
+        <Text variant="label" tone="error">
+          {t('line.short', {qty: format.quantity(shortage.available)})}
+        </Text>
+      )
+    );
+  }
+
   return (
     <CollapsibleSection
       initiallyOpen
       icon="format-list-bulleted"
       title={t('detail.lines')}
-      summary={String(lines.length)}
+      summary={format.number(lines.length)}
     >
       {lines.length === 0 && <Text tone="muted">{t('detail.noLines')}</Text>}
-      {shown.map((line, index) => (
-        <Fragment key={line.id}>
-          {index > 0 && <Divider />}
-          <LineRow
-            line={line}
-            item={items[line.variantId ?? '']}
-            available={
-              shortages.find(each => each.variantId === line.variantId)
-                ?.available
-            }
-          />
-        </Fragment>
-      ))}
-      {shown.length < lines.length && (
-        <Button
-          variant="text"
-          label={t('detail.showAll', {count: lines.length})}
-          onPress={() => setAll(true)}
-        />
-      )}
+      <DocumentLines
+        lines={lines}
+        lineTestID="order-line"
+        lookOf={line => {
+          const item = items[line.variantId ?? ''];
+          return {
+            title: item?.product.name ?? line.description,
+            subtitle:
+              item &&
+              compact([variantLabel(item), item.variant.sku]).join(' · '),
+            unit: item?.product.unit,
+            warning: warningOf(line),
+          };
+        }}
+      />
     </CollapsibleSection>
   );
 }

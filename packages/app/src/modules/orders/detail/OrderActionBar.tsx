@@ -1,5 +1,11 @@
 import type {OrderView} from '@erp/client';
-import {may, ORDER_KIND_RULES, orderActions, type Role} from '@erp/domain';
+import {
+  mayRepeat,
+  orderActions,
+  orderPapers,
+  type OrderPaper,
+  type Role,
+} from '@erp/domain';
 import {
   ActionBar,
   ActionMenu,
@@ -17,15 +23,11 @@ import {useOrderActions, type DetailAction} from './useOrderActions';
 /** Everything that this role can do with the order now. */
 function offered({order, contact}: OrderView, role: Role): DetailAction[] {
   const actions: DetailAction[] = orderActions(order, role);
-  const repeatable =
-    may(role, ORDER_KIND_RULES[order.kind].permission) &&
-    order.lines.length > 0 &&
-    !contact?.archived;
   return [
     ...actions.filter(name => name !== 'confirm' || order.lines.length > 0),
     ...(actions.includes('ship') ? (['pack'] as const) : []),
     ...(order.invoiceId ? (['openInvoice'] as const) : []),
-    ...(repeatable ? (['again'] as const) : []),
+    ...(mayRepeat(order, contact, role) ? (['again'] as const) : []),
   ];
 }
 
@@ -58,33 +60,27 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
     look?: Partial<MenuAction>,
   ): MenuAction | false =>
     name !== undefined && names.includes(name) && {...actionOf(name), ...look};
-  const paper = (route: string, label: string): MenuAction => ({
-    label,
+  const paper = (kind: OrderPaper): MenuAction => ({
+    label: t(`actions.${kind}`),
     icon: 'file-pdf-box',
     // The server draws it, so it would lack what is still in the queue.
     disabled: pending,
     description: pending ? t('actions.notSent') : undefined,
     onPress: () =>
-      navigate('Document', {
-        path: `/orders/${order.id}/${route}`,
-        name: route === 'pdf' ? title : `${title}-${t('actions.deliveryFile')}`,
-      }),
+      navigate(
+        'Document',
+        kind === 'deliveryNote'
+          ? {
+              path: `/orders/${order.id}/delivery-note`,
+              name: `${title}-${t('actions.deliveryFile')}`,
+            }
+          : {path: `/orders/${order.id}/pdf`, name: title},
+      ),
   });
-  const printable = order.status !== 'cancelled' && order.lines.length > 0;
-  const isSale = order.kind === 'sales';
-  const isDraft = order.status === 'draft';
   const menu = [
     entry(edit),
     entry('again', {description: t('actions.againHint')}),
-    printable &&
-      paper(
-        'pdf',
-        t(isSale && isDraft ? 'actions.quotation' : 'actions.confirmation'),
-      ),
-    printable &&
-      isSale &&
-      !isDraft &&
-      paper('delivery-note', t('actions.deliveryNote')),
+    ...orderPapers(order).map(paper),
     entry('cancel', {tone: 'error'}),
     entry('delete', {tone: 'error'}),
   ];

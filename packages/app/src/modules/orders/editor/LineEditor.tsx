@@ -1,6 +1,5 @@
 import type {OrderEditing} from '@erp/client';
 import {
-  availableQty,
   itemName,
   LINE_FIELDS,
   variantLabel,
@@ -11,6 +10,7 @@ import {
 import {
   Card,
   Column,
+  figureWidth,
   IconButton,
   makeStyles,
   Row,
@@ -22,10 +22,11 @@ import {
 import {memo, useEffect, useRef, useState, type ReactElement} from 'react';
 import type {TextInput} from 'react-native';
 import {DecimalField, DecimalStepper, useFormat, useT} from '../../../shared';
+import {useUnits} from '../../catalog';
+import {useItemText} from '../picker/useItemText';
 import {useEditing} from './useEditing';
-import {useUnits} from '../useUnits';
 
-export interface LineEditorProps {
+interface LineEditorProps {
   editing: OrderEditing;
   id: string;
   pricesOnly: boolean;
@@ -51,11 +52,10 @@ function Availability({
 }): ReactElement {
   const t = useT('orders');
   const {quantity} = useFormat();
+  const itemText = useItemText(editing.state.kind);
   const limit = useEditing(editing, () => editing.shortageOf(item)?.available);
   return limit === undefined ? (
-    <Text variant="caption">
-      {t('line.available', {qty: quantity(availableQty(item.variant))})}
-    </Text>
+    <Text variant="caption">{itemText.stockOf([item]).text}</Text>
   ) : (
     <Text variant="label" tone="error">
       {t('line.short', {qty: quantity(limit)})}
@@ -106,6 +106,9 @@ function LineCard({
     boxStyle: faulty.includes(each) && styles.faulty,
     ...{'aria-invalid': faulty.includes(each)},
   });
+  const fitting = (each: LineField): {minWidth: number} => ({
+    minWidth: figureWidth(line.typed[each]) + 2 * space.sm + 2,
+  });
   const caption = (text: string): ReactElement => (
     <Text aria-hidden variant="small" tone="muted" numberOfLines={1}>
       {text}
@@ -122,7 +125,7 @@ function LineCard({
   }
 
   const fields = (
-    <Row wrap align="flex-start" style={roomy && styles.fields}>
+    <Row wrap={!roomy} align="flex-start" style={roomy && styles.fields}>
       <Column gap="none" style={styles.qty}>
         {caption(`${t('line.qty')} (${units.nameOf(item.product.unit)})`)}
         <DecimalStepper
@@ -132,11 +135,11 @@ function LineCard({
           readOnly={pricesOnly}
         />
       </Column>
-      <Column gap="none" style={styles.price}>
+      <Column gap="none" style={[styles.price, fitting('unitPrice')]}>
         {caption(`${t('line.unitPrice')} (${format.currency})`)}
         <DecimalField {...fieldOf('unitPrice')} inputStyle={styles.figure} />
       </Column>
-      <Column gap="none" style={styles.discount}>
+      <Column gap="none" style={[styles.discount, fitting('discountPct')]}>
         {caption(`${t('line.discountPct')} %`)}
         <DecimalField
           {...fieldOf('discountPct')}
@@ -205,10 +208,10 @@ const useStyles = makeStyles(palette => ({
   },
   marked: {boxShadow: `0 0 0 2px ${palette.tones.primary.fill}`},
   variant: {marginRight: space.sm},
-  fields: {width: 350},
-  qty: {flexGrow: 1, width: 140},
-  price: {flexGrow: 3, width: 88},
-  discount: {flexGrow: 1, width: 66},
+  fields: {minWidth: 350},
+  qty: {flexGrow: 1},
+  price: {flexGrow: 3, width: 84},
+  discount: {flexGrow: 1, width: 62},
   figure: {paddingHorizontal: space.sm, textAlign: 'right'},
   faulty: {borderColor: palette.tones.error.solid},
   net: {minWidth: 96},

@@ -42,7 +42,7 @@ function Notices({
   );
 }
 
-export interface LineListProps {
+interface LineListProps {
   editing: OrderEditing;
   pricesOnly: boolean;
   /** The line to bring into view. */

@@ -1,15 +1,9 @@
-import {
-  exact,
-  itemName,
-  readQuantity,
-  type Item,
-  type OrderLine,
-} from '@erp/domain';
+import {itemName, readPacked, type Item, type OrderLine} from '@erp/domain';
 import {Card, Column, Icon, Row, size, space, Text, Touchable} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {DecimalStepper, useFormat, useT} from '../../../shared';
-import {useUnits} from '../useUnits';
+import {useUnits} from '../../catalog';
 
 export const PackLine = memo(function MemoPackLine({
   line,
@@ -26,12 +20,8 @@ export const PackLine = memo(function MemoPackLine({
   const format = useFormat();
   const units = useUnits();
   const name = item ? itemName(item) : (line.description ?? '');
-  const {qty, fault} = readQuantity(text);
-  const ordered = format.quantity(line.qty);
-  const full = exact(qty).eq(line.qty);
-  const error = fault
-    ? format.wording(fault)
-    : exact(qty).gt(line.qty) && t('pack.tooMany', {qty: ordered});
+  const {qty, isFull: full, fault} = readPacked(line, text);
+  const error = fault && format.wording(fault);
   const begun = qty === '0' ? 'neutral' : 'progress';
   return (
     <Card
@@ -89,5 +79,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: size.target,
   },
-  stepper: {width: 148},
+  stepper: {minWidth: 148},
 });

@@ -1,5 +1,11 @@
 import {itemByCode, type OrderView} from '@erp/client';
-import {checkOff, exact, itemName, readQuantity} from '@erp/domain';
+import {
+  checkOff,
+  itemName,
+  packingState,
+  readQuantity,
+  type PackingState,
+} from '@erp/domain';
 import {mapValues} from 'es-toolkit';
 import {useCallback, useRef, useState} from 'react';
 import {useStore} from '../../../data';
@@ -8,19 +14,17 @@ import {useScanOutcome, type ScanOutcome} from '../components/ScanResult';
 
 type Texts = Readonly<Record<string, string>>;
 
-export interface Packing {
+interface Packing extends PackingState {
   /** What each line's field holds, by the line's id. */
   texts: Texts;
-  /** The lines to ship; null while a field is wrong. */
-  picks: Array<{id: string; qty: string}> | null;
-  fullLines: number;
   outcome: ScanOutcome | undefined;
   type(lineId: string, text: string): void;
   packAll(): void;
   scan(code: string): Promise<void>;
 }
 
-export function usePacking({order: {lines}, items}: OrderView): Packing {
+export function usePacking({order, items}: OrderView): Packing {
+  const {lines} = order;
   const t = useT('orders');
   const format = useFormat();
   const store = useStore();
@@ -54,20 +58,11 @@ export function usePacking({order: {lines}, items}: OrderView): Packing {
     report({good: true, message: t('pack.packed', {name, qty, total})});
   }
 
-  const counts = lines.map(line => ({
-    line,
-    ...readQuantity(texts[line.id] ?? ''),
-  }));
   return {
+    ...packingState(order, texts),
     texts,
     outcome,
     scan,
-    picks: counts.some(({line, qty, fault}) => fault || exact(qty).gt(line.qty))
-      ? null
-      : counts.flatMap(({line, qty}) =>
-          qty === '0' ? [] : {id: line.id, qty},
-        ),
-    fullLines: counts.filter(({line, qty}) => exact(qty).eq(line.qty)).length,
     type: useCallback((lineId, text) => merge({[lineId]: text}), [merge]),
     packAll: () =>
       merge(Object.fromEntries(lines.map(({id, qty}) => [id, qty]))),

@@ -8,7 +8,16 @@ import {
   type Item,
   type OrderKind,
 } from '@erp/domain';
-import {Chip, Column, makeStyles, Row, space, Text} from '@erp/ui';
+import {
+  Chip,
+  Column,
+  figureWidth,
+  makeStyles,
+  Row,
+  size,
+  space,
+  Text,
+} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {DecimalField, useFormat, useT} from '../../../shared';
@@ -18,6 +27,7 @@ import {useItemText} from './useItemText';
 export type Cells = Readonly<Record<string, string>>;
 
 const CELLS_THAT_FIT = 6;
+const WIDEST_TITLE = 160;
 
 interface GridProps {
   kind: OrderKind;
@@ -75,6 +85,19 @@ export function AssortmentRowView({
   const styles = useStyles();
   const itemText = useItemText(grid.kind);
   const items = row.cells.flatMap(cell => cell.item ?? []);
+  const {quantity} = useFormat();
+  const needed = Math.max(
+    size.target,
+    ...row.cells.flatMap(({value, item}) => [
+      Math.min(figureWidth(value, 12), WIDEST_TITLE),
+      item ? figureWidth(quantity(availableQty(item.variant)), 12) : 0,
+      figureWidth(cells[item?.variant.id ?? ''] ?? '') + space.md,
+    ]),
+  );
+  const sizing =
+    row.cells.length <= CELLS_THAT_FIT
+      ? {width: needed, flexGrow: 1, maxWidth: Math.max(needed, 88)}
+      : {width: Math.max(needed, 56)};
   function addOneOfEach(): void {
     const raised = items.map(({variant: {id}}) => [
       id,
@@ -106,13 +129,7 @@ export function AssortmentRowView({
       </Row>
       <Row wrap gap="xs" align="flex-start">
         {row.cells.map(({value, item}) => (
-          <View
-            key={value}
-            style={[
-              styles.cell,
-              row.cells.length <= CELLS_THAT_FIT && styles.stretched,
-            ]}
-          >
+          <View key={value} style={[styles.cell, sizing]}>
             <Text aria-hidden variant="small" align="center" numberOfLines={1}>
               {value}
             </Text>
@@ -136,8 +153,7 @@ export function AssortmentRowView({
 const useStyles = makeStyles(palette => ({
   title: {flexShrink: 1},
   price: {flexGrow: 1},
-  cell: {width: 56, gap: 2},
-  stretched: {width: undefined, flex: 1, maxWidth: 88},
+  cell: {gap: 2},
   gap: {height: 46, borderRadius: 7, backgroundColor: palette.sunken},
   figure: {paddingHorizontal: space.xs, textAlign: 'center', fontWeight: '700'},
   filled: {

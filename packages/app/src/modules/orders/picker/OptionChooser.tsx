@@ -1,8 +1,7 @@
 import {
   availableQty,
   exact,
-  liveItemsOf,
-  type Item,
+  itemsWith,
   type OptionValues,
   type ProductOption,
   type ProductWithVariants,
@@ -10,17 +9,6 @@ import {
 import {ChipRow, FieldFrame, type ChipOption} from '@erp/ui';
 import {omit} from 'es-toolkit';
 import type {ReactElement} from 'react';
-
-/** The live items that have every one of the values. */
-export function itemsWith(
-  product: ProductWithVariants,
-  chosen: OptionValues,
-): Item[] {
-  const pairs = Object.entries(chosen);
-  return liveItemsOf(product).filter(({variant}) =>
-    pairs.every(([name, value]) => variant.options[name] === value),
-  );
-}
 
 /** One row of chips per option. A value that does not go with the others starts the choice anew. */
 export function OptionChooser({

@@ -1,6 +1,7 @@
 import {
   assortmentOf,
   exact,
+  itemsWith,
   lineNetOf,
   listPriceOf,
   liveItemsOf,
@@ -32,6 +33,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import {StyleSheet} from 'react-native';
 import {
   DecimalStepper,
   definePreference,
@@ -39,16 +41,16 @@ import {
   useFormat,
   useT,
 } from '../../../shared';
+import {useUnits} from '../../catalog';
 import {AssortmentRowView, type Cells} from './AssortmentRowView';
-import {itemsWith, OptionChooser} from './OptionChooser';
+import {OptionChooser} from './OptionChooser';
 import {useItemText} from './useItemText';
-import {useUnits} from '../useUnits';
 
 const lastMode = definePreference('variantPicker', ['single', 'grid']);
 /** Past this many variants the grid draws only the rows in view. */
 const LARGE_GRID = 60;
 
-export interface VariantSheetProps {
+interface VariantSheetProps {
   product: ProductWithVariants;
   kind: OrderKind;
   onAdd: (picks: ItemPick[]) => void;
@@ -140,7 +142,7 @@ export function VariantSheet({
       }
       footer={
         <>
-          <Column grow gap="none">
+          <Column gap="none" grow={Boolean(faulty)} style={styles.sum}>
             {faulty?.fault ? (
               <Text role="alert" variant="caption" tone="error">
                 {`${variantLabel(faulty.item)}: ${format.wording(faulty.fault)}`}
@@ -175,7 +177,7 @@ export function VariantSheet({
             marksSoldOut={kind === 'sales'}
             onChange={setChosen}
           />
-          <Row justify="space-between">
+          <Row wrap justify="space-between">
             <Text variant="strong">{itemText.priceOf(matching)}</Text>
             <Text variant="label" tone={stock.tone}>
               {stock.text}
@@ -209,3 +211,5 @@ export function VariantSheet({
     </GuardedSheet>
   );
 }
+
+const styles = StyleSheet.create({sum: {minWidth: '40%'}});

@@ -1,9 +1,9 @@
 import {itemByCode, productList, type OrderEditing} from '@erp/client';
 import {
   codeKey,
+  findProduct,
   itemName,
   liveItemsOf,
-  withVariants,
   MOST_LINES,
   type Decimal,
   type ItemPick,
@@ -94,11 +94,7 @@ export function useItemPicker(
     qty: Decimal,
     wantsCount: boolean,
   ): Promise<void> {
-    const {records} = store.local;
-    const [chosen] = await withVariants(
-      records,
-      await records.get('products', [id]),
-    );
+    const chosen = await findProduct(store.local.records, id);
     const [item, another] = chosen ? liveItemsOf(chosen) : [];
     if (chosen && another) setProduct(chosen);
     else if (item) add([{item, qty}], wantsCount);

@@ -1,48 +1,31 @@
 import {OrderEditing} from '@erp/client';
-import {
-  may,
-  ORDER_KIND_RULES,
-  orderActions,
-  type Order,
-  type OrderKind,
-  type Role,
-} from '@erp/domain';
-import {EmptyState, ErrorState, LoadingState, Screen} from '@erp/ui';
+import {editReach, mayOrder} from '@erp/domain';
+import {EmptyState, Screen} from '@erp/ui';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {useWorkspace, useStore} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {ContactPicker} from '../../contacts';
-import {OrderGone} from '../components/WithOrder';
+import {NoOrder} from '../components/WithOrder';
 import {EditorBar} from '../editor/EditorBar';
 import {EditorBody} from '../editor/EditorBody';
 import {LineList} from '../editor/LineList';
 import {useEditing} from '../editor/useEditing';
 import {useSaveOnLeaving} from '../editor/useSaveOnLeaving';
 
-type Reach = 'edit' | 'editPrices' | undefined;
-
-/** How much of the order this role may change now. */
-function reachOf(order: Order | null, kind: OrderKind, role: Role): Reach {
-  if (!order)
-    return may(role, ORDER_KIND_RULES[kind].permission) ? 'edit' : undefined;
-  const actions = orderActions(order, role);
-  return (['edit', 'editPrices'] as const).find(name => actions.includes(name));
-}
-
 function OpenEditor({editing}: {editing: OrderEditing}): ReactElement {
   const t = useT('orders');
   const {role} = useWorkspace();
   const {replace} = useAppNavigation();
   const {kind} = editing.state;
-  const reach = useEditing(editing, ({order}) => reachOf(order, kind, role));
+  const reach = useEditing(editing, ({order}) => editReach(order, kind, role));
   const hasContact = useEditing(editing, ({entry}) => entry.contactId !== null);
   const [choosing, setChoosing] = useState(!hasContact);
   const chooseContact = useCallback(() => setChoosing(true), []);
 
   if (!reach) {
-    const permitted = may(role, ORDER_KIND_RULES[kind].permission);
+    const permitted = mayOrder(role, kind);
     return (
       <EmptyState
         icon="lock-outline"
@@ -124,6 +107,5 @@ export function OrderEditorScreen({
 
   if (phase === 'open')
     return <OpenEditor key={editing.id} editing={editing} />;
-  if (phase === 'gone') return <OrderGone />;
-  return failure ? <ErrorState error={failure} /> : <LoadingState />;
+  return <NoOrder isGone={phase === 'gone'} error={failure} />;
 }

@@ -1,8 +1,7 @@
 import {orderList, orderTallies} from '@erp/client';
 import {
   isCalendarDate,
-  may,
-  ORDER_KIND_RULES,
+  mayOrder,
   ORDER_KINDS,
   type OrderKind,
 } from '@erp/domain';
@@ -65,7 +64,7 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
   const list = usePagedQuery(orderList, {...scope, ...statusFilterOf(filter)});
   const tallies = useLocalQuery(orderTallies, scope, {keepPrevious: true});
 
-  const create = may(role, ORDER_KIND_RULES[kind].permission) && {
+  const create = mayOrder(role, kind) && {
     label: t(`${kind}.new`),
     onPress: () => navigate('OrderEditor', {kind}),
   };

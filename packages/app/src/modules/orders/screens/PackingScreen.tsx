@@ -1,5 +1,5 @@
 import type {OrderView} from '@erp/client';
-import {orderActions, orderObstacle} from '@erp/domain';
+import {orderActions, orderObstacle, shipsWhole} from '@erp/domain';
 import {
   ActionBar,
   Button,
@@ -34,25 +34,23 @@ function PackingList({view}: {view: OrderView}): ReactElement {
   const [code, setCode] = useState('');
   const [scanning, setScanning] = useState(false);
   const {order, items} = view;
-  const {picks, fullLines, outcome} = packing;
-  const guard = useLeaveGuard(picks?.length !== 0);
+  const {picks, fullLines, canShip, outcome} = packing;
+  const guard = useLeaveGuard(packing.isBegun);
 
   const total = order.lines.length;
   const partial = fullLines < total;
-  const direct = order.channel === 'direct';
-  const ready = picks !== null && picks.length > 0 && (direct || !partial);
   const ship = (): Promise<void> =>
     attempt(
       async override => {
         const seen = {id: order.id, baseVersion: order.version};
-        await run('shipOrder', {...seen, override, lines: picks ?? []});
+        await run('shipOrder', {...seen, override, lines: picks});
         guard.release();
         replace('OrderDetail', {id: order.id});
       },
       {step: 'ship', orderId: order.id},
     );
   const search = useRef<TextInput>(null);
-  useKeys({'Ctrl+Enter': ready && ship}, () => search.current?.focus());
+  useKeys({'Ctrl+Enter': canShip && ship}, () => search.current?.focus());
 
   const progress = t('pack.progress', {done: fullLines, total});
   const meter = (
@@ -100,7 +98,7 @@ function PackingList({view}: {view: OrderView}): ReactElement {
             {meter}
             {partial && (
               <Text variant="caption">
-                {t(direct ? 'pack.rest' : 'pack.whole')}
+                {t(shipsWhole(order) ? 'pack.whole' : 'pack.rest')}
               </Text>
             )}
           </>
@@ -112,7 +110,12 @@ function PackingList({view}: {view: OrderView}): ReactElement {
           disabled={!partial}
           onPress={packing.packAll}
         />
-        <Button grow label={t('pack.ship')} disabled={!ready} onPress={ship} />
+        <Button
+          grow
+          label={t('pack.ship')}
+          disabled={!canShip}
+          onPress={ship}
+        />
       </ActionBar>
       <ScanSheet
         visible={scanning}

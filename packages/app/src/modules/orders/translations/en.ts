@@ -32,7 +32,7 @@ export const en = {
     invoiced: 'Invoiced',
     cancelled: 'Cancelled',
   },
-  totals: {net: 'Net', vat: 'VAT', vatAt: 'VAT {{rate}}', total: 'Total'},
+  totals: {net: 'Net', vatAt: 'VAT {{rate}}', total: 'Total'},
   list: {
     kind: 'Kind of order',
     filter: 'Status',
@@ -109,8 +109,6 @@ export const en = {
     qty: 'Quantity',
     unitPrice: 'Unit price',
     discountPct: 'Discount',
-    available: '{{qty}} available',
-    soldOut: 'Out of stock',
     short: 'Short: {{qty}} available',
     onOrder: '{{qty}} on the order',
     variants_one: '{{count}} variant',
@@ -151,7 +149,7 @@ export const en = {
     invoiceDraft: 'Draft invoice',
     backorder: 'Backorder with the rest',
     backorderOf: 'The rest of order',
-    showAll: 'Show all {{count}} lines',
+    showAll: 'Show all {{total}} lines',
     noLines: 'No lines yet.',
     override: 'Stock shortage overridden',
     call: 'Call {{name}}',
@@ -192,6 +190,5 @@ export const en = {
     packed: '{{name}}: {{qty}} of {{total}}',
     notOnOrder: 'Wrong item: {{name}} is not on this order',
     complete: 'Too many: {{name}} is fully packed',
-    tooMany: 'The line has only {{qty}}',
   },
 };

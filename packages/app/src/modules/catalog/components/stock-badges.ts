@@ -5,8 +5,7 @@ import {
   type Item,
   type StockLevel,
 } from '@erp/domain';
-import {Badge, type BadgeProps, type Tone} from '@erp/ui';
-import type {ReactElement} from 'react';
+import type {BadgeProps, Tone} from '@erp/ui';
 import {useFormat, useT} from '../../../shared';
 
 export const STOCK_TONE: Record<StockLevel, Tone> = {
@@ -34,8 +33,4 @@ export function useStockBadge(): (
 export function useItemBadge(): (item: Item) => BadgeProps {
   const badge = useStockBadge();
   return item => badge(stockLevelOf(item), availableQty(item.variant));
-}
-
-export function StockBadge({item}: {item: Item}): ReactElement {
-  return <Badge {...useItemBadge()(item)} />;
 }

@@ -1,19 +1,21 @@
-import {Button, makeStyles, Row, space, Text} from '@erp/ui';
+import {Button, figureWidth, makeStyles, Row, space, Text} from '@erp/ui';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useT} from '../../../shared';
 
 const CELLS_PER_PAGE = 120;
 const TITLE_HEIGHT = 24;
+const CELL_HEIGHT = 52;
+const NARROWEST_CELL = 48;
+const WIDEST_TITLE = 140;
 
-export interface OptionGridProps {
+interface OptionGridProps {
   /** The values down the side, and those along the top. */
   rows: readonly string[];
   columns: readonly string[];
   renderCell: (row: string, column: string) => ReactNode;
-  /** The narrowest that a cell gets before the columns scroll sideways. */
-  cellWidth?: number;
-  cellHeight?: number;
+  /** The width of the widest cell's text. Columns scroll sideways rather than cut it. */
+  figureRoom: number;
 }
 
 /** A size × colour table. Its row titles stay put while the columns scroll, and a long one grows a page at a time. */
@@ -21,8 +23,7 @@ export function OptionGrid({
   rows,
   columns,
   renderCell,
-  cellWidth = 56,
-  cellHeight = 52,
+  figureRoom,
 }: OptionGridProps): ReactElement {
   const t = useT('catalog');
   const styles = useStyles();
@@ -31,7 +32,12 @@ export function OptionGrid({
   const perPage = Math.ceil(CELLS_PER_PAGE / columns.length);
   const shown = rows.slice(0, pages * perPage);
   const title = {height: TITLE_HEIGHT * scale};
-  const cell = {height: cellHeight * scale};
+  const cell = {height: CELL_HEIGHT * scale};
+  const cellWidth = Math.max(
+    NARROWEST_CELL,
+    figureRoom + space.xs,
+    ...columns.map(column => Math.min(figureWidth(column, 13), WIDEST_TITLE)),
+  );
   return (
     <>
       <Row align="flex-start">
@@ -50,7 +56,7 @@ export function OptionGrid({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.cells,
-            {width: columns.length * (cellWidth * scale + space.xs)},
+            {width: columns.length * (cellWidth + space.xs)},
           ]}
         >
           <View style={[styles.line, title]}>

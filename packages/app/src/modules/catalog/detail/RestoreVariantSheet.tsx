@@ -1,32 +1,17 @@
 import {
   restoreChoices,
   variantEdit,
-  type Item,
   type ProductWithVariants,
+  type Variant,
 } from '@erp/domain';
-import {ChoiceField, CollapsibleSection, ConfirmSheet, Notice} from '@erp/ui';
+import {ChoiceField, ConfirmSheet, Notice} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRun} from '../../../data';
 import {describeFailure, useT} from '../../../shared';
-import {StockList} from './StockList';
-import type {VariantViewProps} from './variant-figures';
-
-export function ArchivedVariants(props: VariantViewProps): ReactElement {
-  const t = useT('catalog');
-  return (
-    <CollapsibleSection
-      title={t('detail.archivedVariants')}
-      icon="archive-outline"
-      summary={String(props.variants.length)}
-    >
-      <StockList {...props} />
-    </CollapsibleSection>
-  );
-}
 
 interface RestoreVariantSheetProps {
   product: ProductWithVariants;
-  variant: Item['variant'];
+  variant: Variant;
   onClose: () => void;
 }
 

@@ -1,0 +1,88 @@
+// An order while it is being packed.
+import {
+  exact,
+  formatQuantity,
+  inEveryLanguage,
+  toQuantity,
+  type Decimal,
+  type Wording,
+} from '../core';
+import type {Order, OrderLine} from './order';
+import {readQuantity} from './order-entry';
+
+/** How much of each line is packed, by the line's id. */
+export type Packed = Readonly<Record<string, Decimal>>;
+
+export type CheckOff =
+  | {outcome: 'packed'; line: OrderLine; qty: Decimal}
+  | {outcome: 'notOnOrder' | 'complete'};
+
+/** Counts one scanned unit on the first line of its variant that still lacks some. */
+export function checkOff(
+  lines: readonly OrderLine[],
+  packed: Packed,
+  variantId: string,
+): CheckOff {
+  const own = lines.filter(line => line.variantId === variantId);
+  const line = own.find(({id, qty}) => exact(packed[id] ?? 0).lt(qty));
+  if (!line) {
+    return {outcome: own.length > 0 ? 'complete' : 'notOnOrder'};
+  }
+  const next = exact(packed[line.id] ?? 0).plus(1);
+  const qty = next.gt(line.qty) ? line.qty : toQuantity(next);
+  return {outcome: 'packed', line, qty};
+}
+
+/** Reads what is typed as packed of a line. */
+export function readPacked(
+  line: OrderLine,
+  text: string,
+): {qty: Decimal; isFull: boolean; fault?: Wording} {
+  const {qty, fault} = readQuantity(text);
+  const against = exact(qty).cmp(line.qty);
+  const tooMany = (): Wording =>
+    inEveryLanguage(language => {
+      const ordered = formatQuantity(line.qty, language);
+      return {
+        en: `The line has only ${ordered}`,
+        tr: `Kalemde yalnızca ${ordered} var`,
+      }[language];
+    });
+  return {qty, isFull: against === 0, fault: against > 0 ? tooMany() : fault};
+}
+
+export function shipsWhole({channel}: Pick<Order, 'channel'>): boolean {
+  return channel !== 'direct';
+}
+
+export interface PackingState {
+  /** The lines that have something packed. */
+  picks: Array<{id: string; qty: Decimal}>;
+  fullLines: number;
+  /** Something is entered, good or not. */
+  isBegun: boolean;
+  canShip: boolean;
+}
+
+/** `texts` is what each line's field holds, by the line's id. */
+export function packingState(
+  order: Pick<Order, 'channel' | 'lines'>,
+  texts: Readonly<Record<string, string>>,
+): PackingState {
+  const counts = order.lines.map(line => ({
+    id: line.id,
+    ...readPacked(line, texts[line.id] ?? ''),
+  }));
+  const picks = counts.flatMap(({id, qty}) => (qty === '0' ? [] : {id, qty}));
+  const fullLines = counts.filter(count => count.isFull).length;
+  const hasFault = counts.some(count => count.fault);
+  const isEnough = shipsWhole(order)
+    ? fullLines === counts.length
+    : picks.length > 0;
+  return {
+    picks,
+    fullLines,
+    isBegun: hasFault || picks.length > 0,
+    canShip: isEnough && !hasFault,
+  };
+}
