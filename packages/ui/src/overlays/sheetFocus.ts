@@ -16,6 +16,25 @@ export function useFocusWhenShown(
   }, [wanted, shown, input]);
 }
 
+/** A step button cannot take the focus while it rests. It gets it afterwards, unless the user has moved on. */
+function focusOnceEnabled(button: HTMLElement): void {
+  const meanwhile = document.activeElement;
+  if (meanwhile?.matches('input, textarea')) return;
+  const observer = new MutationObserver(() => {
+    observer.disconnect();
+    if (document.activeElement === meanwhile)
+      button.focus({preventScroll: true});
+  });
+  observer.observe(button, {attributeFilter: ['disabled']});
+}
+
+function returnFocus(opener: HTMLElement): void {
+  if (document.activeElement === document.body)
+    opener.focus({preventScroll: true});
+  // After a sheet underneath has placed the focus.
+  setTimeout(() => opener.matches(':disabled') && focusOnceEnabled(opener));
+}
+
 /** Gives the focus back to what opened the sheet. react-native-web loses track of that when a field has `autoFocus`. */
 export function useFocusReturn(): void {
   const [opener] = useState(() =>
@@ -23,11 +42,5 @@ export function useFocusReturn(): void {
       ? (document.activeElement as HTMLElement | null)
       : null,
   );
-  useEffect(
-    () => () => {
-      if (opener && document.activeElement === document.body)
-        opener.focus({preventScroll: true});
-    },
-    [opener],
-  );
+  useEffect(() => (opener ? () => returnFocus(opener) : undefined), [opener]);
 }
