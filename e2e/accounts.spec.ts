@@ -88,7 +88,7 @@ test('a forgotten password is replaced through the mailed link, once', async ({
   await button(page, 'Forgot your password?').click();
   await field(page, 'E-mail').fill(api.email);
   await button(page, 'Send the link').click();
-  await expect(page.getByText('a link is on its way')).toBeVisible();
+  await expect(page.getByText('not set up to send e-mail')).toBeVisible();
 
   const link = await mailedLink(server, api.email);
   await page.goto(link);
@@ -145,6 +145,9 @@ test('an owner invites a colleague, changes their role and removes them', async 
   await app.getByRole('radio', {name: 'Viewer'}).click();
   await button(app, 'Send invitation').click();
   const code = await field(app, 'Invitation code').inputValue();
+  await expect(app.getByRole('dialog')).toContainText(
+    'not set up to send e-mail',
+  );
   await button(app, 'Done').click();
   const link = await mailedLink(server, email);
   expect(link).toBe(`/join?code=${code}`);
@@ -294,6 +297,17 @@ test("workspace details are saved, and the browser's Back asks before dropping a
   await button(app, 'Discard').click();
   await expect(heading(app, 'Yeni Ad Ltd')).toBeVisible();
   await expect(app).toHaveURL('/settings');
+});
+
+test('the currency is offered only until an order exists', async ({
+  app,
+  api,
+}) => {
+  await app.goto('/settings/workspace');
+  const euro = app.getByRole('radio', {name: 'EUR'});
+  await expect(euro).toBeEnabled();
+  await api.addOrder({contactId: (await api.addContact()).id, lines: []});
+  await expect(euro).toBeDisabled();
 });
 
 test('an API key is shown once, works, and stops when revoked', async ({

@@ -92,6 +92,15 @@ test('a contact with history shows it, is archived instead of deleted, and comes
   await onServer(api).toMatchObject([{archived: false}]);
 });
 
+test('a long name can be read in full', async ({app, api}) => {
+  const name =
+    'Karadenizoğulları Tekstil İthalat İhracat San. ve Tic. Ltd. Şti.';
+  await app.goto(`/contacts/${(await api.addContact({name})).id}`);
+  const isWhole = text => text.scrollWidth <= text.clientWidth;
+  const inFacts = app.getByText(name).filter({visible: true}).nth(1);
+  expect(await inFacts.evaluate(isWhole)).toBe(true);
+});
+
 test('a viewer reads contacts and is offered no change', async ({
   api,
   openDevice,

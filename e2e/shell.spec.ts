@@ -82,6 +82,26 @@ test.describe('on a wide window', () => {
     await expect(heading(app, 'Reports')).toBeVisible();
   });
 
+  test('arrows move through a list, and Tab reaches what follows it', async ({
+    app,
+    api,
+  }) => {
+    for (const name of ['Ada', 'Bora', 'Can', 'Duru'])
+      await api.addContact({name});
+    await tab(app, 'Contacts').click();
+    const card = name =>
+      app.getByRole('button', {name: new RegExp(`^${name}`)});
+    await expect(card('Duru')).toBeVisible();
+    await card('Ada').press('ArrowDown');
+    await expect(card('Bora')).toBeFocused();
+    await app.keyboard.press('Enter');
+    await expect(heading(app, 'Bora')).toBeVisible();
+    await app.keyboard.press('Tab');
+    await expect(card('New customer')).toBeFocused();
+    await card('Can').click();
+    await expect(heading(app, 'Can')).toBeVisible();
+  });
+
   test('the keyboard never lands on a tab that is out of sight', async ({
     app,
   }) => {

@@ -6,6 +6,7 @@ import {
   fieldErrorsOf,
   formatMoney,
   formatNumber,
+  formatPercent,
   hasValidChecksum,
   LANGUAGES,
   localMoment,
@@ -157,4 +158,12 @@ test.each([
   ['name', 'a'.repeat(201), 'At most 200 characters'],
 ])('%s refuses %j', (name, value, message) => {
   expect(fieldErrorsOf(schema, {[name]: value})[name].en).toBe(message);
+});
+
+test.each([
+  [12.5, 'tr', '%12,5'],
+  [-1.2, 'tr', '-%1,2'],
+  [-1.2, 'en', '-1.2%'],
+] as const)('%s per cent is written in %s as %s', (value, language, text) => {
+  expect(formatPercent(value, language)).toBe(text);
 });

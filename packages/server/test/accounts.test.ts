@@ -127,7 +127,7 @@ describe('resetting a password', () => {
   async function tokenFor({email}) {
     expect(
       await auth('reset', {email}, {'x-forwarded-host': 'elsewhere.example'}),
-    ).toEqual({status: 202, body: {}});
+    ).toEqual({status: 202, body: {mailed: false}});
     const mail = await mailTo(email);
     expect(mail).toContain(`http://localhost:${server.env.PORT}/reset?token=`);
     return /token=(\S+)/.exec(mail)![1];

@@ -1,6 +1,7 @@
 import type {
   JoinedWorkspace,
   LoginInput,
+  Mailing,
   Membership,
   NewWorkspace,
   RegisterInput,
@@ -118,7 +119,7 @@ export class Session {
   readonly login = (input: LoginInput): Promise<void> =>
     this.signIn('login', input);
 
-  readonly requestReset = (email: string): Promise<void> =>
+  readonly requestReset = (email: string): Promise<Mailing> =>
     callAuth(this.platform, this.state.get().server, 'reset', {email});
 
   readonly resetPassword = (input: ResetPasswordInput): Promise<void> =>

@@ -15,6 +15,11 @@ export interface SignedIn {
   user: User;
 }
 
+export interface Mailing {
+  /** False on a server without SMTP, which writes its mail to a folder. */
+  mailed: boolean;
+}
+
 /** A request with this header set to "cookie" keeps its refresh token in one. */
 export const TOKEN_STORAGE_HEADER = 'x-token-storage';
 

@@ -16,7 +16,7 @@ import {
   type RuleContext,
   type Versioned,
 } from '../core';
-import {accountEmail, type User} from './sign-in';
+import {accountEmail, type Mailing, type User} from './sign-in';
 
 export interface Membership extends Versioned {
   /** Null until the invitation is accepted. */
@@ -28,7 +28,7 @@ export interface Membership extends Versioned {
 }
 
 /** The answer to an invitation: the only place where its code is shown. */
-export interface Invitation extends Membership {
+export interface Invitation extends Membership, Mailing {
   inviteCode: string;
 }
 

@@ -10,6 +10,7 @@ import {
   load,
   revise,
   type Instant,
+  type RecordReader,
   type Role,
 } from '../core';
 
@@ -83,6 +84,11 @@ export function foundWorkspace(
   };
 }
 
+export async function isCurrencyFixed(records: RecordReader): Promise<boolean> {
+  const kinds = ['sales', 'purchase'];
+  return (await records.keysInUse('orders', 'kind', kinds)).size > 0;
+}
+
 export const updateWorkspace = defineCommand({
   summary: "Change the workspace's details",
   method: 'PATCH',
@@ -95,16 +101,17 @@ export const updateWorkspace = defineCommand({
     const {records} = context;
     const workspace = await load(records, 'workspaces', id);
     expectVersion(workspace, baseVersion);
-    if (edits.currency && edits.currency !== workspace.currency) {
-      const kinds = ['sales', 'purchase'];
-      if ((await records.keysInUse('orders', 'kind', kinds)).size > 0) {
-        throw invalid({
-          currency: {
-            en: 'Cannot change once an order exists',
-            tr: 'Sipariş oluşturulduktan sonra değiştirilemez',
-          },
-        });
-      }
+    if (
+      edits.currency &&
+      edits.currency !== workspace.currency &&
+      (await isCurrencyFixed(records))
+    ) {
+      throw invalid({
+        currency: {
+          en: 'Cannot change once an order exists',
+          tr: 'Sipariş oluşturulduktan sonra değiştirilemez',
+        },
+      });
     }
     return records.put('workspaces', revise(context, workspace, edits));
   },

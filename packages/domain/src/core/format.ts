@@ -31,7 +31,7 @@ export function formatQuantity(
 
 export function formatPercent(value: number, language: Language): string {
   const figure = formatQuantity(value, language);
-  return language === 'tr' ? `%${figure}` : `${figure}%`;
+  return language === 'tr' ? figure.replace(/^-?/, '$&%') : `${figure}%`;
 }
 
 export function formatMoney(

@@ -67,6 +67,8 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: 6,
     borderRadius: radius.control,
+    // The row has no padding of its own to keep the focus ring off its text.
+    outlineOffset: space.xs,
   },
   value: {maxWidth: '50%'},
 });

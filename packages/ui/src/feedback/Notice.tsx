@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: 32,
+    paddingVertical: space.xs,
     paddingHorizontal: space.md,
   },
   bandText: {flexShrink: 1},

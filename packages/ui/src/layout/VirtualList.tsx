@@ -10,6 +10,7 @@ import {
 } from '../feedback/States';
 import {useRefreshControl} from '../feedback/useRefreshControl';
 import {size, space} from '../theme/metrics';
+import {rowKeys} from './rowKeys';
 
 export interface VirtualListProps<T> {
   /** Undefined while the first page loads. */
@@ -61,11 +62,13 @@ export function VirtualList<T>({
   const stride = (itemHeight ?? 0) + GAP;
   return (
     <FlatList
+      {...rowKeys.list}
       {...rest}
       data={items}
       keyExtractor={keyOf}
       renderItem={({item, index}) => (
         <View
+          {...rowKeys.row}
           style={[styles.row, itemHeight !== undefined && {height: stride}]}
         >
           {renderItem(item, index)}

@@ -18,7 +18,7 @@ declare module '../../shell/module' {
     SignIn: {code?: string};
     Register: {code?: string};
     ForgotPassword: object;
-    ResetPassword: {token?: string; sent?: 'yes'};
+    ResetPassword: {token?: string; mailed?: 'yes' | 'no'};
     Workspaces: object;
     CreateWorkspace: object;
     Join: {code?: string};

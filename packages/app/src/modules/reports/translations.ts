@@ -30,7 +30,7 @@ export const en = {
   links: {
     reports: 'Channels, margin, ageing, stock value',
     invoicesTitle: 'Invoices',
-    invoices: 'Issue, collect and pay',
+    invoices: 'Sales, purchases and their payments',
   },
   range: {
     label: 'Date range',
@@ -104,7 +104,7 @@ export const tr: typeof en = {
   links: {
     reports: 'Kanallar, kâr, yaşlandırma, stok değeri',
     invoicesTitle: 'Faturalar',
-    invoices: 'Kesin, tahsil edin, ödeyin',
+    invoices: 'Satış, alış, tahsilat ve ödemeler',
   },
   range: {
     label: 'Tarih aralığı',

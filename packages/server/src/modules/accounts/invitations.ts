@@ -23,7 +23,7 @@ import {
 } from '../../platform';
 import {grantorOf} from './grants';
 import {LIMITS} from './limits';
-import {invitationMail} from './mails';
+import {invitationMail, mailingOf} from './mails';
 
 const LIFETIME_MS = 14 * 86_400_000;
 /** Without the letters and digits that are mistaken for each other. */
@@ -130,7 +130,7 @@ export function invitationRoutes(platform: Platform): Route[] {
           };
           const mail = invitationMail(settings, facts, language);
           unit.enqueue({kind: 'sealedMail', payload: secrets.seal(mail)});
-          return {...membership, inviteCode: code};
+          return {...membership, ...mailingOf(settings), inviteCode: code};
         });
       },
     }),

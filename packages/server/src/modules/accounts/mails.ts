@@ -1,9 +1,13 @@
-import type {Language} from '@erp/domain';
+import type {Language, Mailing} from '@erp/domain';
 import type {Mail, Settings} from '../../platform';
 
 /** Never from a request's Host header, which its sender chooses. */
 function link(settings: Settings, path: string): string {
   return `${settings.publicUrl ?? `http://localhost:${settings.port}`}${path}`;
+}
+
+export function mailingOf({smtpUrl}: Settings): Mailing {
+  return {mailed: Boolean(smtpUrl)};
 }
 
 export function resetMail(

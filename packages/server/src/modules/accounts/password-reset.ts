@@ -17,7 +17,7 @@ import {
   type Route,
 } from '../../platform';
 import {LIMITS} from './limits';
-import {resetMail} from './mails';
+import {mailingOf, resetMail} from './mails';
 import {handOver} from './refresh-cookie';
 import {issueToken, startSession, withToken} from './sessions';
 
@@ -106,7 +106,7 @@ export function resetRoute(platform: Platform): Route {
       await rateLimits.spend(LIMITS.mailsFromSender, request.ip);
       await jobs.enqueue({kind: 'resetMail', payload: {email, language}});
       reply.code(202);
-      return {};
+      return mailingOf(platform.settings);
     },
   });
 }

@@ -9,6 +9,7 @@ import type {
   Invitation,
   Invoice,
   JoinedWorkspace,
+  Mailing,
   Membership,
   NewApiKey,
   Order,
@@ -27,6 +28,7 @@ import type {Page} from '../feeds';
 export interface Answers {
   refusal: RefusalBody;
   '/auth': SignedIn;
+  'POST /auth/reset': SignedIn | Mailing;
   'POST /auth/logout': object;
   '/workspaces': JoinedWorkspace;
   'GET /workspaces': Page<JoinedWorkspace>;

@@ -51,7 +51,7 @@ export function InviteSheet({
           <SubmitButton grow icon="send-outline" label={t('team.send')} />
         }
       >
-        <EmailField own={false} />
+        <EmailField autoFocus own={false} />
         <RoleField />
         <FormError />
       </FormSheet>
@@ -60,7 +60,7 @@ export function InviteSheet({
 }
 
 export function InvitationSheet({
-  invitation: {email, inviteCode: code},
+  invitation: {email, mailed, inviteCode: code},
   onClose,
 }: {
   invitation: Invitation;
@@ -101,7 +101,8 @@ export function InvitationSheet({
         </>
       }
     >
-      <Text>{t('team.readyHelp', {email})}</Text>
+      <Text>{t(mailed ? 'team.mailed' : 'team.notMailed', {email})}</Text>
+      <Text variant="caption">{t('team.codeLimits')}</Text>
       <CopyField label={t('fields.inviteCode')} value={code} />
     </Sheet>
   );

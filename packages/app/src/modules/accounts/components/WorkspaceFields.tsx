@@ -13,7 +13,11 @@ import {
 const COMMON_CURRENCIES = ['TRY', 'USD', 'EUR', 'GBP'];
 
 /** The fields that creating a workspace and editing it share. */
-export function WorkspaceFields(): ReactElement {
+export function WorkspaceFields({
+  currencyFixed,
+}: {
+  currencyFixed?: boolean;
+}): ReactElement {
   const t = useT('accounts');
   const currency = useFormField<string>('currency').value;
   const [currencies] = useState(() =>
@@ -33,6 +37,7 @@ export function WorkspaceFields(): ReactElement {
       <FormChoiceField
         name="currency"
         variant="chips"
+        disabled={currencyFixed}
         label={t('fields.currency')}
         hint={t('fields.currencyHint')}
         options={currencies.map(code => ({value: code, label: code}))}

@@ -4,7 +4,13 @@ import {useSession} from '../../../data';
 import {FormTextField, ScanSheet, useFormField, useT} from '../../../shared';
 
 /** `own` lets the device fill in the user's saved address. */
-export function EmailField({own = true}: {own?: boolean}): ReactElement {
+export function EmailField({
+  own = true,
+  autoFocus,
+}: {
+  own?: boolean;
+  autoFocus?: boolean;
+}): ReactElement {
   const t = useT('accounts');
   return (
     <FormTextField
@@ -13,7 +19,7 @@ export function EmailField({own = true}: {own?: boolean}): ReactElement {
       label={t('fields.email')}
       inputMode="email"
       autoComplete={own ? 'username' : 'off'}
-      autoFocus={!own}
+      autoFocus={autoFocus}
     />
   );
 }

@@ -16,8 +16,8 @@ export function ForgotPasswordScreen(): ReactElement {
     initialValues: {server, email: ''},
     async onSubmit({email}, values) {
       await setServer(values.server);
-      await requestReset(email);
-      replace('ResetPassword', {sent: 'yes'});
+      const {mailed} = await requestReset(email);
+      replace('ResetPassword', {mailed: mailed ? 'yes' : 'no'});
     },
   });
   return (

@@ -56,9 +56,12 @@ export function ResetPasswordScreen({
           )
         }
       >
-        {params.sent ? (
+        {params.mailed === 'yes' && (
           <Notice tone="success" message={t('reset.sent')} />
-        ) : null}
+        )}
+        {params.mailed === 'no' && (
+          <Notice tone="caution" message={t('reset.notMailed')} />
+        )}
         <ServerField />
         <FormTextField
           {...VERBATIM}

@@ -1,5 +1,5 @@
 import {loginSchema} from '@erp/domain';
-import {Button, Notice} from '@erp/ui';
+import {Button, Notice, useIsWide} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useSession, withRetryToast} from '../../../data';
 import {Form, FormError, SubmitButton, useForm, useT} from '../../../shared';
@@ -13,6 +13,7 @@ export function SignInScreen({
   const t = useT('accounts');
   const {navigate} = useAppNavigation();
   const {server, expired, setServer, login, joinWorkspace} = useSession();
+  const wide = useIsWide();
   const form = useForm({
     schema: loginSchema,
     initialValues: {server, email: expired?.user.email ?? '', password: ''},
@@ -44,7 +45,7 @@ export function SignInScreen({
         {expired && <Notice tone="caution" message={t('signIn.expired')} />}
         {code ? <Notice message={t('signIn.invited')} /> : null}
         <ServerField />
-        <EmailField />
+        <EmailField autoFocus={wide && !expired} />
         <PasswordField label={t('fields.password')} />
         <FormError />
         <SubmitButton label={t('signIn.submit')} />

@@ -1,7 +1,8 @@
-import {updateWorkspace} from '@erp/domain';
+import {defineQuery} from '@erp/client';
+import {isCurrencyFixed, updateWorkspace} from '@erp/domain';
 import {Card, Column, ScrollScreen, showToast, VERBATIM} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useCommand, useWorkspace} from '../../../data';
+import {useCommand, useLocalQuery, useWorkspace} from '../../../data';
 import {
   Form,
   SaveBar,
@@ -14,6 +15,12 @@ import {useAppNavigation} from '../../../shell';
 import {PAGE_WIDTH} from '../components/layout';
 import {WorkspaceFields} from '../components/WorkspaceFields';
 
+const currencyFixed = defineQuery<null, boolean>({
+  name: 'currencyFixed',
+  reads: ['orders'],
+  run: ({records}) => isCurrencyFixed(records),
+});
+
 export function WorkspaceDetailsScreen(): ReactElement {
   const t = useT('accounts');
   const {goBack} = useAppNavigation();
@@ -21,6 +28,7 @@ export function WorkspaceDetailsScreen(): ReactElement {
   // The version that the form started from, so that a colleague's edit meanwhile is noticed.
   const [{id, version, name, taxNumber, currency, defaultVat, timeZone}] =
     useState(useWorkspace().workspace);
+  const isFixed = useLocalQuery(currencyFixed, null).data;
   const form = useForm({
     schema: updateWorkspace.schema,
     initialValues: {
@@ -44,7 +52,7 @@ export function WorkspaceDetailsScreen(): ReactElement {
       <ScrollScreen maxWidth={PAGE_WIDTH} footer={<SaveBar />}>
         <Card>
           <Column gap="lg">
-            <WorkspaceFields />
+            <WorkspaceFields currencyFixed={isFixed} />
             <FormTextField
               {...VERBATIM}
               name="timeZone"

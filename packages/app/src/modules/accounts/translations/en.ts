@@ -52,6 +52,8 @@ export const en = {
     intro: 'We will e-mail you a link for choosing a new one.',
     send: 'Send the link',
     sent: 'If that address has an account, a link is on its way. Open it, or paste its code here.',
+    notMailed:
+      'This server is not set up to send e-mail. Whoever runs it will find your code in its mail folder.',
     haveCode: 'I already have a code',
     submit: 'Save and sign in',
     endsOthers: 'This signs you out on your other devices.',
@@ -113,8 +115,12 @@ export const en = {
     invited: 'Invited',
     send: 'Send invitation',
     ready: 'Invitation ready',
-    readyHelp:
-      'An e-mail to {{email}} carries this code, and you can also pass it on yourself. It works once, with that address, and is shown only now.',
+    mailed:
+      'An e-mail to {{email}} carries this code, and you can also pass it on yourself.',
+    notMailed:
+      'This server is not set up to send e-mail, so pass this code on to {{email}} yourself.',
+    codeLimits:
+      'It works once, for two weeks, with that address, and is shown only now.',
     shareText:
       'Join {{workspace}}: open {{link}} and sign in or register as {{email}}. Invitation code: {{code}}',
     cannotShare: 'This browser cannot share. Copy the code instead.',

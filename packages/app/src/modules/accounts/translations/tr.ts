@@ -55,6 +55,8 @@ export const tr: typeof en = {
       'Yeni şifre belirlemeniz için e-postanıza bir bağlantı göndereceğiz.',
     send: 'Bağlantıyı gönder',
     sent: 'Bu adrese kayıtlı bir hesap varsa bağlantı gönderildi. Bağlantıyı açın ya da kodu buraya yapıştırın.',
+    notMailed:
+      'Bu sunucu e-posta göndermiyor. Kodunuzu, sunucuyu yöneten kişi posta klasöründe bulabilir.',
     haveCode: 'Kodum zaten var',
     submit: 'Kaydet ve giriş yap',
     endsOthers: 'Diğer cihazlardaki oturumlarınız kapanır.',
@@ -116,8 +118,12 @@ export const tr: typeof en = {
     invited: 'Davetli',
     send: 'Daveti gönder',
     ready: 'Davet hazır',
-    readyHelp:
-      'Bu kod {{email}} adresine e-postayla gider; kendiniz de iletebilirsiniz. Yalnızca o adresle, bir kez kullanılır ve bir daha gösterilmez.',
+    mailed:
+      'Bu kod {{email}} adresine e-postayla gider; kendiniz de iletebilirsiniz.',
+    notMailed:
+      'Bu sunucu e-posta göndermiyor. Kodu {{email}} adresinin sahibine kendiniz iletin.',
+    codeLimits:
+      'İki hafta içinde, yalnızca o adresle, bir kez kullanılır ve bir daha gösterilmez.',
     shareText:
       '{{workspace}} ekibine katılın: {{link}} adresini açıp {{email}} ile giriş yapın ya da kayıt olun. Davet kodu: {{code}}',
     cannotShare: 'Bu tarayıcı paylaşamıyor. Kodu kopyalayın.',
@@ -152,7 +158,7 @@ export const tr: typeof en = {
     ready: 'Yeni anahtarınız',
     key: 'API anahtarı',
     once: 'Anahtarı şimdi kopyalayın ve gizli tutun. Bir daha gösterilmez.',
-    revoke: 'İptal et',
+    revoke: 'Anahtarı iptal et',
     revokeNamed: '{{name}} anahtarını iptal et',
     revokeTitle: '{{name}} iptal edilsin mi?',
     revokeMessage: 'Bu anahtarı kullanan her şey hemen durur.',

@@ -1,39 +1,16 @@
-import {exact, toAmount, type Contact, type Decimal} from '@erp/domain';
-import {Card, Column, ListRow, showToast, Text} from '@erp/ui';
+import type {Contact} from '@erp/domain';
+import {Card, ListRow, showToast} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Linking} from 'react-native';
-import {useFormat, useT} from '../../../shared';
+import {useT} from '../../../shared';
 
 export function placeOf({district, city}: Contact): string {
   return compact([district, city]).join(', ');
 }
 
-/** Above zero the contact owes us; below, we owe them. */
-export function BalanceCard({balance}: {balance?: Decimal}): ReactElement {
-  const t = useT('contacts');
-  const format = useFormat();
-  const sign = exact(balance ?? 0).cmp(0);
-  const state = sign === 0 ? 'settled' : sign > 0 ? 'owed' : 'owing';
-  const tones = {
-    settled: 'neutral',
-    owed: 'success',
-    owing: 'caution',
-  } as const;
-  return (
-    <Card tone={tones[state]} testID="balance">
-      <Column gap="none">
-        <Text variant="label">{t('balance.title')}</Text>
-        <Text selectable variant="display">
-          {balance ? format.money(toAmount(exact(balance).abs())) : ' '}
-        </Text>
-        <Text variant="caption" tone={tones[state]}>
-          {balance ? t(`balance.${state}`) : ' '}
-        </Text>
-      </Column>
-    </Card>
-  );
-}
+/** A phone's header cuts a name that is longer. */
+const HEADER_NAME_LENGTH = 16;
 
 export function ContactFacts({contact}: {contact: Contact}): ReactElement {
   const t = useT('contacts');
@@ -46,6 +23,13 @@ export function ContactFacts({contact}: {contact: Contact}): ReactElement {
   const tax = compact([taxNumber, taxOffice]).join(' · ');
   return (
     <Card>
+      {contact.name.length > HEADER_NAME_LENGTH && (
+        <ListRow
+          icon="account-outline"
+          title={contact.name}
+          subtitle={t('fields.name')}
+        />
+      )}
       {phone ? (
         <ListRow
           icon="phone-outline"

@@ -18,7 +18,8 @@ import {NoRecord, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {InvoiceCard} from '../../invoices';
 import {OrderCard} from '../../orders';
-import {BalanceCard, ContactFacts} from '../components/ContactFacts';
+import {BalanceCard} from '../components/BalanceCard';
+import {ContactFacts} from '../components/ContactFacts';
 import {ContactMenu, useToggleArchived} from '../components/ContactMenu';
 import {NewOrderBar} from '../components/NewOrderBar';
 

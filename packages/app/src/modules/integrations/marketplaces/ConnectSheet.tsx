@@ -56,6 +56,7 @@ export function ConnectSheet({
             ? t('renew')
             : t('connectTo', {name: MARKETPLACE_NAMES[marketplace]})
         }
+        subtitle={existing && MARKETPLACE_NAMES[marketplace]}
         onClose={onClose}
         footer={
           <SubmitButton grow label={t(existing ? 'common:save' : 'connect')} />

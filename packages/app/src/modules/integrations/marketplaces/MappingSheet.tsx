@@ -16,6 +16,7 @@ import {
   Sheet,
   showToast,
   Text,
+  useIsWide,
   VirtualList,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
@@ -45,6 +46,7 @@ export function MappingSheet({
   const t = useT('marketplaces');
   const run = useRun();
   const store = useStore();
+  const wide = useIsWide();
   const height = useProductCardHeight();
   const [search, setSearch] = useState('');
   const [product, setProduct] = useState<ProductWithVariants>();
@@ -74,7 +76,6 @@ export function MappingSheet({
     });
     onClose();
     showToast({
-      tone: 'success',
       message: t('mapping.done', {item: itemName(chosen)}),
     });
   }
@@ -114,6 +115,7 @@ export function MappingSheet({
       onClose={onClose}
       header={
         <SearchField
+          autoFocus={wide}
           label={t('mapping.search')}
           value={search}
           onChangeText={setSearch}

@@ -43,10 +43,9 @@ export function useIntegrationCalls(): IntegrationCalls {
         >('POST', `/${id}/sync`, {waitSeconds: SYNC_WAIT_SECONDS});
         // An error stays on the card, which a toast would only cover.
         if (syncing) {
-          showToast({message: t('stillSyncing')});
+          showToast({tone: 'info', message: t('stillSyncing')});
         } else if (!syncError) {
           showToast({
-            tone: 'success',
             message: t('synced', {name: MARKETPLACE_NAMES[marketplace]}),
           });
         }

@@ -23,8 +23,10 @@ import {useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
 import {FigureGrid} from '../components/FigureGrid';
 import {SalesChart} from '../components/SalesChart';
-import {PAGE_WIDTH} from '../layout';
 import {useToday} from '../useToday';
+
+/** Wider than a form's column, since figures stand side by side. */
+const PAGE_WIDTH = 1080;
 
 function FirstProduct(): ReactElement {
   const t = useT('reports');

@@ -53,13 +53,13 @@ function Figures({report}: {report: Report}): ReactElement {
   return (
     <>
       <Pair
-        left={
+        left={<SalesSection report={report} />}
+        right={
           <>
-            <SalesSection report={report} />
             <PurchasesSection report={report} />
+            <MarginSection report={report} />
           </>
         }
-        right={<MarginSection report={report} />}
       />
       <Text variant="label" align="center">
         {t('asOf', {date: format.date(report.asOf)})}

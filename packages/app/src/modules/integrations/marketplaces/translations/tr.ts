@@ -100,5 +100,5 @@ export const tr: typeof en = {
     confirm: 'Eşleştir',
     done: '{{item}} ile eşleştirildi',
   },
-  demo: 'Demo: örnek veriler; gerçek değildir, saklanmaz',
+  demo: 'Demo: örnek veriler, saklanmaz',
 };
