@@ -1,4 +1,4 @@
-import {groupBy, keyBy, sortBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import {
   codeKey,
   exact,
@@ -145,14 +145,15 @@ export async function loadItems(
 ): Promise<Map<string, Item>> {
   const variants = await records.get('variants', variantIds);
   const productIds = variants.map(variant => variant.productId);
-  const products = keyBy(
-    await records.get('products', productIds),
-    product => product.id,
+  const products = new Map(
+    (await records.get('products', productIds)).map(each => [each.id, each]),
   );
-  return new Map(
-    variants.flatMap(variant => {
-      const product = products[variant.productId];
-      return product ? [[variant.id, {product, variant}] as const] : [];
-    }),
-  );
+  const items = new Map<string, Item>();
+  for (const variant of variants) {
+    const product = products.get(variant.productId);
+    if (product) {
+      items.set(variant.id, {product, variant});
+    }
+  }
+  return items;
 }

@@ -60,7 +60,7 @@ export function moveStock(
   context.records.put('variants', {
     ...variant,
     stockQty: balance,
-    hasHistory: !cause.opening,
+    hasHistory: variant.hasHistory || !cause.opening,
   });
   return context.records.put('movements', {
     id: cause.id ?? context.newId(),

@@ -1,4 +1,3 @@
-import {isUndefined, omitBy} from 'es-toolkit';
 import type {Workspace} from '../accounts';
 import {localMoment, type CalendarDate, type Instant} from './dates';
 import type {Collection, RecordOf, RecordReader} from './records';
@@ -100,12 +99,15 @@ export function revise<Item extends {version: number; updatedAt: Instant}>(
   record: Item,
   edits: Partial<Item>,
 ): Item {
-  return {
-    ...record,
-    ...omitBy(edits, isUndefined),
-    version: record.version + 1,
-    updatedAt: context.now,
-  };
+  const next = {...record};
+  for (const name in edits) {
+    if (edits[name] !== undefined) {
+      next[name] = edits[name];
+    }
+  }
+  next.version = record.version + 1;
+  next.updatedAt = context.now;
+  return next;
 }
 
 export function versionConflict(current: unknown): Refusal {

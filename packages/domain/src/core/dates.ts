@@ -5,6 +5,7 @@ export type CalendarDate = string;
 /** An ISO 8601 moment in UTC. */
 export type Instant = string;
 
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 const clockOf = memoize(
@@ -20,14 +21,25 @@ const clockOf = memoize(
     }),
 );
 
+type LocalMoment = Readonly<{date: CalendarDate; time: string}>;
+
+/** Formatting is slow, and a busy server asks about one minute again and again. */
+let latest: {minute: number; timeZone: string; local: LocalMoment} | undefined;
+
 /** What the calendar and the wall clock of a time zone show at a moment. */
 export function localMoment(
   moment: Date | Instant,
   timeZone: string,
-): {date: CalendarDate; time: string} {
-  const [day, month, year, hour, minute] =
-    clockOf(timeZone).format(new Date(moment)).match(/\d+/g) ?? [];
-  return {date: `${year}-${month}-${day}`, time: `${hour}:${minute}`};
+): LocalMoment {
+  const instant = new Date(moment);
+  const minute = Math.floor(instant.getTime() / MINUTE_MS);
+  if (latest?.minute !== minute || latest.timeZone !== timeZone) {
+    const [day, month, year, ...clock] =
+      clockOf(timeZone).format(instant).match(/\d+/g) ?? [];
+    const local = {date: `${year}-${month}-${day}`, time: clock.join(':')};
+    latest = {minute, timeZone, local};
+  }
+  return latest.local;
 }
 
 export function isTimeZone(timeZone: string): boolean {

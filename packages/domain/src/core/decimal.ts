@@ -8,12 +8,17 @@ export const PLACES = {amount: 2, price: 4, quantity: 3, percent: 2} as const;
 export const FIGURE_LIMIT = '1000000000';
 export const TOTAL_LIMIT = '1000000000000';
 
+// Reading a number is most of what a step of arithmetic costs, so these are read once.
+export const ZERO = new Big(0);
+export const HUNDRED = new Big(100);
+const HUNDREDTH = new Big('0.01');
+
 export function exact(value: DecimalSource): Big {
-  return new Big(value);
+  return value instanceof Big ? value : new Big(value);
 }
 
 export function sumOf(values: Iterable<DecimalSource>): Big {
-  let total = new Big(0);
+  let total = ZERO;
   for (const value of values) {
     total = total.plus(value);
   }
@@ -42,19 +47,24 @@ export function toQuantity(value: DecimalSource): Decimal {
 }
 
 export function percentOf(value: DecimalSource, percent: DecimalSource): Big {
-  return exact(value).times(percent).times('0.01');
+  return exact(value).times(percent).times(HUNDREDTH);
 }
 
 /** The value as a whole number of its smallest unit, which SQL adds exactly. */
 export function toScaled(value: DecimalSource, places: number): number {
-  return Number(exact(value).times(`1e${places}`).toFixed(0));
+  // The exponent moves the point before the text is read, so no digit is lost.
+  const plain = typeof value === 'string' ? value : toQuantity(value);
+  const scaled = Number(`${plain}e${places}`);
+  return Number.isInteger(scaled)
+    ? scaled
+    : Number(exact(value).times(`1e${places}`).toFixed(0));
 }
 
 export function fromScaled(
   scaled: number | string | bigint,
   places: number,
 ): Big {
-  return exact(String(scaled)).times(`1e-${places}`);
+  return exact(`${scaled}e-${places}`);
 }
 
 export function toCents(amount: DecimalSource): number {

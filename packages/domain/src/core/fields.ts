@@ -12,9 +12,11 @@ import {
   toPrice,
   toQuantity,
   TOTAL_LIMIT,
+  ZERO,
   type Decimal,
 } from './decimal';
 import {fieldMessages as says} from './field-messages';
+import {SparseObject} from './sparse-object';
 import type {Wording} from './wording';
 
 yup.setLocale({
@@ -147,6 +149,7 @@ function decimal(
   write: (value: Big) => Decimal,
   faultOf: Check<Big>,
 ): Text {
+  const tooLarge = exact(limit);
   const normalized = (given: string): string | null => {
     const typed = given.trim();
     const value = PLAIN_DECIMAL.test(typed) && exact(typed);
@@ -167,14 +170,14 @@ function decimal(
         return (
           faultOf(value) ||
           (placesOf(value) > places && says.tooManyPlaces(places)) ||
-          (value.abs().gte(limit) && says.tooLarge(limit))
+          (value.abs().gte(tooLarge) && says.tooLarge(limit))
         );
       }),
     );
 }
 
-const aboveZero: Check<Big> = value => value.lte(0) && says.notPositive;
-const notNegative: Check<Big> = value => value.lt(0) && says.negative;
+const aboveZero: Check<Big> = value => value.lte(ZERO) && says.notPositive;
+const notNegative: Check<Big> = value => value.lt(ZERO) && says.negative;
 
 export function price(): Text {
   return decimal(PLACES.price, FIGURE_LIMIT, toPrice, notNegative);
@@ -193,7 +196,7 @@ export function stockLevel(): Text {
 }
 
 export function stockChange(): Text {
-  return quantity(value => value.eq(0) && says.zero);
+  return quantity(value => value.eq(ZERO) && says.zero);
 }
 
 function figure(least: number, most: number, faultOf: Check<number>): Figure {
@@ -251,9 +254,8 @@ export function list<Item>(
 export function shape<Fields extends yup.ObjectShape>(
   fields: Fields,
 ): ReturnType<typeof yup.object<yup.AnyObject, Fields>> {
-  return yup
-    .object(fields)
-    .transform((value: unknown, _, schema) =>
-      isPlainObject(value) ? pick(value, Object.keys(schema.fields)) : value,
-    );
+  const schema = new SparseObject(fields).transform((value: unknown, _, own) =>
+    isPlainObject(value) ? pick(value, Object.keys(own.fields)) : value,
+  );
+  return schema as never;
 }

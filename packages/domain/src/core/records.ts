@@ -53,6 +53,7 @@ const LOOKUPS = {
     contactId: order => [order.contactId],
     externalId: order => [order.externalId],
     attention: order => [attentionOf(order)],
+    // Ask only about variants with no stock history: the server links no others.
     variantId: order => order.lines.map(line => line.variantId),
   },
   invoices: {},

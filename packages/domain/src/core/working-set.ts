@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 import {
   lookupKeys,
   type AnyRecord,
@@ -24,7 +24,12 @@ class Shelf {
   readonly indexes = new Map<string, LookupIndex>();
 
   current(id: string): AnyRecord | null | undefined {
-    return this.changed.has(id) ? this.changed.get(id) : this.stored.get(id);
+    const record = this.changed.get(id);
+    return record === undefined ? this.stored.get(id) : record;
+  }
+
+  existing(ids: readonly string[]): AnyRecord[] {
+    return compact(ids.map(id => this.current(id)));
   }
 }
 
@@ -50,14 +55,22 @@ export class WorkingSet implements RecordReader {
     ids: readonly string[],
   ): Promise<Array<RecordOf<Name>>> {
     const shelf = this.shelf(collection);
-    const wanted = uniq(ids);
+    const wanted = ids.length > 1 ? uniq(ids) : ids;
     const unread = wanted.filter(id => shelf.current(id) === undefined);
     if (unread.length > 0) {
       const records = await this.base.get(collection, unread);
       unread.forEach(id => shelf.stored.set(id, null));
       records.forEach(record => shelf.stored.set(record.id, record));
     }
-    return wanted.flatMap(id => (shelf.current(id) as RecordOf<Name>) ?? []);
+    return shelf.existing(wanted) as Array<RecordOf<Name>>;
+  }
+
+  /** The record, if it has been read or put already. */
+  peek<Name extends Collection>(
+    collection: Name,
+    id: string,
+  ): RecordOf<Name> | undefined {
+    return (this.shelf(collection).current(id) as RecordOf<Name>) ?? undefined;
   }
 
   async find<Name extends Collection>(
@@ -76,9 +89,13 @@ export class WorkingSet implements RecordReader {
       }
       unasked.forEach(key => index.asked.add(key));
     }
-    return uniq(keys.flatMap(key => [...(index.candidates.get(key) ?? [])]))
-      .flatMap(id => (shelf.current(id) as RecordOf<Name>) ?? [])
-      .filter(record => index.keysOf(record).some(key => wanted.has(key)));
+    return shelf
+      .existing(
+        uniq(keys.flatMap(key => [...(index.candidates.get(key) ?? [])])),
+      )
+      .filter(record =>
+        index.keysOf(record).some(key => wanted.has(key)),
+      ) as Array<RecordOf<Name>>;
   }
 
   async keysInUse<Name extends Collection>(
@@ -124,12 +141,18 @@ export class WorkingSet implements RecordReader {
   }
 
   changes(): Change[] {
-    return [...this.shelves].flatMap(([collection, {changed, stored}]) =>
-      [...changed].map(
-        ([id, record]) =>
-          ({collection, id, record, before: stored.get(id) ?? null}) as Change,
+    const changes: Change[] = [];
+    this.shelves.forEach(({changed, stored}, collection) =>
+      changed.forEach((record, id) =>
+        changes.push({
+          collection,
+          id,
+          record,
+          before: stored.get(id) ?? null,
+        } as Change),
       ),
     );
+    return changes;
   }
 
   private set(
@@ -143,8 +166,11 @@ export class WorkingSet implements RecordReader {
   }
 
   private shelf(collection: Collection): Shelf {
-    const shelf = this.shelves.get(collection) ?? new Shelf();
-    this.shelves.set(collection, shelf);
+    let shelf = this.shelves.get(collection);
+    if (!shelf) {
+      shelf = new Shelf();
+      this.shelves.set(collection, shelf);
+    }
     return shelf;
   }
 

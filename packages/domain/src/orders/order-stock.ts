@@ -11,6 +11,7 @@ import {
   FIGURE_LIMIT,
   wrongState,
   toQuantity,
+  ZERO,
   type Decimal,
   type RuleContext,
   type Shortage,
@@ -43,20 +44,32 @@ export function reservationShortages(
   lines: Lines,
   held: Lines = [],
 ): Shortage[] {
-  const wantedOf = quantitiesByVariant(lines);
-  const heldOf = quantitiesByVariant(held);
-  return [...variants].flatMap(variant => {
-    const wanted = wantedOf.get(variant.id) ?? exact(0);
-    const own = heldOf.get(variant.id) ?? exact(0);
-    const available = own.plus(availableQty(variant));
-    return wanted.gt(own) && wanted.gt(available)
-      ? {
-          variantId: variant.id,
-          wanted: toQuantity(wanted),
-          available: toQuantity(available),
-        }
-      : [];
-  });
+  return shortagesOf(
+    variants,
+    quantitiesByVariant(lines),
+    quantitiesByVariant(held),
+  );
+}
+
+function shortagesOf(
+  variants: Iterable<Variant>,
+  wantedOf: Map<string, Big>,
+  heldOf: Map<string, Big>,
+): Shortage[] {
+  const shortages: Shortage[] = [];
+  for (const variant of variants) {
+    const wanted = wantedOf.get(variant.id) ?? ZERO;
+    const own = heldOf.get(variant.id) ?? ZERO;
+    const available = wanted.gt(own) && own.plus(availableQty(variant));
+    if (available && wanted.gt(available)) {
+      shortages.push({
+        variantId: variant.id,
+        wanted: toQuantity(wanted),
+        available: toQuantity(available),
+      });
+    }
+  }
+  return shortages;
 }
 
 /** Moves a reservation from some lines to others. True if it took an override. */
@@ -72,13 +85,13 @@ export async function moveReservation(
     ...after.keys(),
     ...before.keys(),
   ]);
-  const shortages = reservationShortages(variants, to, from);
+  const shortages = shortagesOf(variants, after, before);
   const overridden = await passShortages(context, shortages, override);
   for (const variant of variants) {
-    const difference = exact(after.get(variant.id) ?? 0).minus(
-      before.get(variant.id) ?? 0,
+    const difference = (after.get(variant.id) ?? ZERO).minus(
+      before.get(variant.id) ?? ZERO,
     );
-    if (!difference.eq(0)) {
+    if (!difference.eq(ZERO)) {
       const reservedQty = toQuantity(difference.plus(variant.reservedQty));
       context.records.put('variants', {...variant, reservedQty});
     }

@@ -1,5 +1,13 @@
-import {groupBy, sortBy} from 'es-toolkit';
-import {exact, percentOf, spread, sumOf, toAmount, type Decimal} from '../core';
+import {compact, groupBy, sortBy} from 'es-toolkit';
+import {
+  exact,
+  HUNDRED,
+  percentOf,
+  spread,
+  sumOf,
+  toAmount,
+  type Decimal,
+} from '../core';
 
 export interface PricedLine {
   qty: Decimal;
@@ -28,13 +36,13 @@ export type WithNet<Line> = Line & {lineNet: Decimal};
 
 /** Rounded once, after the discount. */
 export function lineNetOf(line: PricedLine): Decimal {
-  const kept = exact(100).minus(line.discountPct);
+  const kept = HUNDRED.minus(line.discountPct);
   return toAmount(percentOf(exact(line.qty).times(line.unitPrice), kept));
 }
 
 /** Works out one rate's VAT, once, and writes the net of each of its lines. */
 function settleRate(rate: number, lines: Array<WithNet<PricedLine>>): VatShare {
-  const grosses = lines.flatMap(line => line.gross ?? []);
+  const grosses = compact(lines.map(line => line.gross));
   if (grosses.length < lines.length) {
     lines.forEach(line => {
       line.lineNet = lineNetOf(line);
