@@ -88,11 +88,11 @@ export class Feeds {
     }
   }
 
-  /** `query` must give at most `most` rows after `since`, in the order of `seq`. */
+  /** `read` must give at most `most` rows after `since`, in the order of `seq`. */
   async follow<Row extends {seq: number}>(
     workspaceId: string,
     {updatedSince, limit}: PageRequest,
-    query: (since: number, most: number) => RawBuilder<Row>,
+    read: (since: number, most: number) => Promise<Row[]>,
   ): Promise<FeedRows<Row>> {
     const {seq: headSeq} = await this.reader
       .selectFrom('workspace_heads')
@@ -103,11 +103,9 @@ export class Feeds {
       ? this.seqOf(workspaceId, updatedSince, 'updatedSince')
       : 0;
     const reset = asked === null || asked > headSeq;
-    const found = await query(reset ? 0 : asked, limit + 1).execute(
-      this.reader,
-    );
-    const rows = found.rows.slice(0, limit);
-    const hasMore = found.rows.length > limit;
+    const found = await read(reset ? 0 : asked, limit + 1);
+    const rows = found.slice(0, limit);
+    const hasMore = found.length > limit;
     const seq = Math.max(rows.at(-1)?.seq ?? 0, hasMore ? 0 : headSeq);
     const cursor = this.cursorAt(workspaceId, seq);
     return {rows, seq, headSeq, cursor, hasMore, reset};
@@ -119,26 +117,28 @@ export class Feeds {
     request: PageRequest,
     filter: RawBuilder<unknown> = sql``,
   ): Promise<Page<RecordOf<Name>>> {
-    const feed = await this.follow(
+    const {rows, cursor, hasMore, reset} = await this.follow(
       workspaceId,
       request,
-      (since, most) => sql<FeedRow>`
+      async (since, most) => {
+        const found = await sql<FeedRow>`
         select id, seq, data from ${sql.table(TABLE_OF[collection])}
         where workspace_id = ${workspaceId} and seq > ${since} ${filter}
-        order by seq limit ${most}`,
+        order by seq limit ${most}`.execute(this.reader);
+        return found.rows;
+      },
     );
-    return toPage(feed, parseRows(collection, feed.rows));
+    const deleted = rows.filter(row => row.data === null).map(row => row.id);
+    return {
+      items: parseRows(collection, rows),
+      deleted,
+      cursor,
+      hasMore,
+      reset,
+    };
   }
 
   private tagOf(workspaceId: string): string {
     return digest(`${this.epoch}:${workspaceId}`).slice(0, 10);
   }
-}
-
-export function toPage<Item>(
-  {rows, cursor, hasMore, reset}: FeedRows<FeedRow>,
-  items: Item[],
-): Page<Item> {
-  const deleted = rows.filter(row => row.data === null).map(row => row.id);
-  return {items, deleted, cursor, hasMore, reset};
 }

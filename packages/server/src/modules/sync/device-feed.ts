@@ -65,7 +65,12 @@ export function deviceFeedRoute({feeds, database}: Platform): Route {
       const {rows, seq, headSeq, ...page} = await feeds.follow(
         workspaceId,
         input,
-        (since, most) => changesAfter(workspaceId, since, most),
+        async (since, most) =>
+          (
+            await changesAfter(workspaceId, since, most).execute(
+              database.reader,
+            )
+          ).rows,
       );
       const applied = input.keys
         ? await database.reader
