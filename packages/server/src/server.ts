@@ -1,9 +1,7 @@
 import type {AddressInfo} from 'node:net';
 import compress from '@fastify/compress';
-import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
 import fastify, {LogController, type FastifyInstance} from 'fastify';
-import helmet from 'helmet';
 import {MODULES} from './modules';
 import {
   backUpBeforeMigration,
@@ -14,6 +12,7 @@ import {housekeeping} from './platform/housekeeping';
 import {serveApi} from './platform/http/api';
 import {sendError} from './platform/http/errors';
 import {gracefulClose} from './platform/http/graceful-close';
+import {setSecurityHeaders} from './platform/http/security-headers';
 import {serveWeb} from './platform/http/web';
 import {openPlatform} from './platform/platform';
 
@@ -29,30 +28,12 @@ export interface RunningServer {
 const BODY_LIMIT = 4 * 1024 * 1024;
 
 async function addPlugins(app: FastifyInstance): Promise<void> {
-  const setSecurityHeaders = helmet({
-    contentSecurityPolicy: {
-      directives: {
-        // The device database and the barcode reader are WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'", 'data:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        workerSrc: ["'self'", 'blob:'],
-        // A shop's own network is often plain HTTP.
-        upgradeInsecureRequests: null,
-      },
-    },
-    strictTransportSecurity: {includeSubDomains: false},
-  });
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 8192,
     globalDecompression: false,
   });
-  await app.register(cookie);
   await app.register(websocket, {options: {maxPayload: 1024}});
 }
 
@@ -64,6 +45,8 @@ export async function startServer(
   const app = fastify({
     logger: {level: settings.logLevel, stream: process.stdout},
     logController: new LogController({disableRequestLogging: true}),
+    // Requests are not logged, so none needs a logger of its own.
+    childLoggerFactory: logger => logger,
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 300_000,

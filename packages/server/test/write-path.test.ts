@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {systemActor} from '../src';
+import {Writer} from '../src/platform/writes/writer';
 import {ApiUser, serverForFile} from './support';
 
 const server = serverForFile();
@@ -221,4 +222,82 @@ describe('following a list', () => {
         .fields,
     ).toHaveProperty('updatedSince');
   });
+});
+
+describe('a lengthy write', () => {
+  /** Renames the workspace, and waits inside its rule until it is let go. */
+  function slowRename(owner) {
+    const seen: string[] = [];
+    let letGo;
+    const held = new Promise(resolve => (letGo = resolve));
+    const done = server.platform.writer.write(
+      {
+        workspaceId: owner.workspace.id,
+        actor: systemActor('Test'),
+        lengthy: true,
+      },
+      async ({records, workspace}) => {
+        seen.push(workspace.name);
+        await held;
+        records.put('workspaces', {...workspace, name: `${workspace.name}!`});
+      },
+    );
+    return {seen, letGo, done};
+  }
+
+  test('lets other workspaces write while its rules run', async () => {
+    const [owner, other] = [await server.owner(), await server.owner()];
+    const {seen, letGo, done} = slowRename(owner);
+    await expect.poll(() => seen).toHaveLength(1);
+    await other.addContact();
+    letGo();
+    await done;
+    expect(seen).toEqual(['Test Ltd']);
+    expect(await owner.list('workspaces')).toMatchObject([{name: 'Test Ltd!'}]);
+  });
+
+  test('runs again if another process wrote meanwhile', async () => {
+    const owner = await server.owner();
+    const {seen, letGo, done} = slowRename(owner);
+    await expect.poll(() => seen).toHaveLength(1);
+    await new Writer(server.platform).write(
+      {workspaceId: owner.workspace.id, actor: systemActor('Test')},
+      async ({records, workspace}) =>
+        records.put('workspaces', {...workspace, name: 'Yeni'}),
+    );
+    letGo();
+    await done;
+    expect(seen).toEqual(['Test Ltd', 'Yeni']);
+    expect(await owner.list('workspaces')).toMatchObject([{name: 'Yeni!'}]);
+  });
+});
+
+test('a statement that fails while storing takes its whole batch back', async () => {
+  const owner = await server.owner();
+  const write = server.platform.writer.write(
+    {workspaceId: owner.workspace.id, actor: systemActor('Test')},
+    async ({records, workspace}) => {
+      records.put('workspaces', {...workspace, name: 'Half done'});
+      records.put('skippedOrders', {id: null} as any);
+    },
+  );
+  await expect(write).rejects.toThrow(/null/i);
+  await owner.addContact();
+  expect(await owner.list('workspaces')).toMatchObject([{name: 'Test Ltd'}]);
+});
+
+test('a product is archived while an order or a movement needs it, and only then', async () => {
+  const owner = await server.owner();
+  const contactId = (await owner.addContact()).id;
+  const outcomeAfter = async (steps: string[], keepOrder = true) => {
+    const product = await owner.addProduct({sku: randomUUID()});
+    const lines = [{variantId: product.variants[0].id, qty: 1}];
+    const order = await owner.addOrder({contactId, lines}, steps);
+    if (!keepOrder) await owner.call('DELETE', `/orders/${order.id}`);
+    return (await owner.call('DELETE', `/products/${product.id}`)).outcome;
+  };
+  expect(await outcomeAfter([])).toBe('archived');
+  expect(await outcomeAfter(['confirm', 'cancel'])).toBe('archived');
+  expect(await outcomeAfter(['confirm', 'ship'])).toBe('archived');
+  expect(await outcomeAfter([], false)).toBe('deleted');
 });

@@ -1,4 +1,5 @@
 export * from './create-tables';
+export * from './json';
 export * from './sql-records';
 export * from './statement';
 export * from './tables';

@@ -5,6 +5,29 @@ export type Cell = string | number | null;
 const MOST_REMEMBERED = 500;
 const compiledByDialect = new WeakMap<object, Map<string, CompiledQuery>>();
 
+/** A statement whose text is long to build, and is built once for each `name`. */
+export function namedStatement<Row>(
+  db: QueryExecutorProvider,
+  name: string,
+  textOf: () => string,
+  values: readonly Cell[],
+): CompiledQuery<Row> {
+  const {adapter} = db.getExecutor();
+  const known =
+    compiledByDialect.get(adapter) ?? new Map<string, CompiledQuery>();
+  let compiled = known.get(name);
+  if (!compiled) {
+    const pieces = textOf().split('?');
+    compiled = sql(Object.assign(pieces, {raw: pieces}), ...values).compile(db);
+    if (known.size >= MOST_REMEMBERED) {
+      known.clear();
+    }
+    compiledByDialect.set(adapter, known.set(name, compiled));
+  }
+  const {query, queryId} = compiled;
+  return {query, queryId, sql: compiled.sql, parameters: values};
+}
+
 /**
  * A query whose text has a "?" for each value. Kysely compiles each text once,
  * where its builders would do so on every call: the hot paths use this.
@@ -12,21 +35,9 @@ const compiledByDialect = new WeakMap<object, Map<string, CompiledQuery>>();
 export function statement<Row>(
   db: QueryExecutorProvider,
   text: string,
-  values: readonly Cell[],
+  values: readonly Cell[] = [],
 ): CompiledQuery<Row> {
-  const {adapter} = db.getExecutor();
-  const known =
-    compiledByDialect.get(adapter) ?? new Map<string, CompiledQuery>();
-  let compiled = known.get(text);
-  if (!compiled) {
-    const pieces = text.split('?');
-    compiled = sql(Object.assign(pieces, {raw: pieces}), ...values).compile(db);
-    if (known.size >= MOST_REMEMBERED) {
-      known.clear();
-    }
-    compiledByDialect.set(adapter, known.set(text, compiled));
-  }
-  return {...compiled, parameters: values};
+  return namedStatement(db, text, () => text, values);
 }
 
 export async function selectRows<Row>(
@@ -43,6 +54,15 @@ export function marks(count: number, mark = '?'): string {
   return mark + `, ${mark}`.repeat(count - 1);
 }
 
+export function insertText(
+  table: string,
+  columns: readonly string[],
+  rowCount: number,
+): string {
+  const tuples = marks(rowCount, `(${marks(columns.length)})`);
+  return `insert into ${table} (${columns.join(', ')}) values ${tuples}`;
+}
+
 /** An insert of one or more rows; `rest` may add an on-conflict clause. */
 export function insertRows(
   db: QueryExecutorProvider,
@@ -51,10 +71,9 @@ export function insertRows(
   rows: readonly Cell[][],
   rest = '',
 ): CompiledQuery {
-  const tuples = marks(rows.length, `(${marks(columns.length)})`);
   return statement(
     db,
-    `insert into ${table} (${columns.join(', ')}) values ${tuples} ${rest}`,
+    `${insertText(table, columns, rows.length)} ${rest}`,
     ([] as Cell[]).concat(...rows),
   );
 }

@@ -6,7 +6,15 @@ import {
 } from '@erp/domain';
 import {chunk, difference, groupBy, uniq} from 'es-toolkit';
 import type {CompiledQuery, QueryExecutorProvider} from 'kysely';
-import {insertRows, marks, statement, type Cell} from './statement';
+import {jsonOf} from './json';
+import {
+  insertRows,
+  insertText,
+  marks,
+  namedStatement,
+  statement,
+  type Cell,
+} from './statement';
 import {columnsOf, TABLE_OF} from './tables';
 
 const ROWS_PER_QUERY = 200;
@@ -21,32 +29,33 @@ function upsert(
   changes: StoredChange[],
 ): CompiledQuery {
   const columns = Object.entries(columnsOf(collection));
-  const differing = new Set(['seq', 'data']);
-  const rows = changes.map(({id, seq = 0, record, before}) => [
-    workspaceId,
-    id,
-    seq,
-    record && JSON.stringify(record),
-    ...columns.map(([name, read]) => {
+  const values: Cell[] = [];
+  // Setting a column rewrites its indexes, even to the same value.
+  const differs = columns.map(() => 0);
+  for (const {id, seq = 0, record, before} of changes) {
+    values.push(workspaceId, id, seq, record && jsonOf(record));
+    columns.forEach(([, read], index) => {
       const cell = record && read(record);
-      // Setting a column rewrites its indexes, even to the same value.
-      if (!differing.has(name) && (!before || cell !== read(before))) {
-        differing.add(name);
+      values.push(cell);
+      if (!before || cell !== read(before)) {
+        differs[index] = 1;
       }
-      return cell;
-    }),
-  ]);
-  const names = ['seq', 'data', ...columns.map(([name]) => name)];
-  const updates = names
-    .filter(name => differing.has(name))
-    .map(name => `${name} = excluded.${name}`);
-  return insertRows(
-    db,
-    TABLE_OF[collection],
-    ['workspace_id', 'id', ...names],
-    rows,
-    `on conflict (workspace_id, id) do update set ${updates.join(', ')}`,
-  );
+    });
+  }
+  const textOf = (): string => {
+    const names = columns.map(([name]) => name);
+    const all = ['workspace_id', 'id', 'seq', 'data', ...names];
+    const updates = [
+      'seq',
+      'data',
+      ...names.filter((_, index) => differs[index]),
+    ];
+    return `${insertText(TABLE_OF[collection], all, changes.length)}
+      on conflict (workspace_id, id) do update
+      set ${updates.map(name => `${name} = excluded.${name}`).join(', ')}`;
+  };
+  const name = `${collection} ${changes.length} ${differs.join('')}`;
+  return namedStatement(db, name, textOf, values);
 }
 
 function variantsOn(order: Order | null): string[] {
@@ -57,13 +66,17 @@ function* relink(
   db: QueryExecutorProvider,
   workspaceId: string,
   changes: StoredChange[],
+  needsLink: (variantId: string) => boolean,
 ): Generator<CompiledQuery> {
   const added: Cell[][] = [];
   for (const change of changes) {
-    if (change.collection === 'orders') {
+    if (
+      change.collection === 'orders' &&
+      change.record?.lines !== change.before?.lines
+    ) {
       const was = variantsOn(change.before);
       const is = variantsOn(change.record);
-      for (const variantId of difference(is, was)) {
+      for (const variantId of difference(is, was).filter(needsLink)) {
         added.push([workspaceId, variantId, change.id]);
       }
       for (const gone of chunk(difference(was, is), ROWS_PER_QUERY)) {
@@ -90,11 +103,13 @@ function* relink(
 /**
  * The statements that store the changes, to be run in one transaction. Each
  * change's `before` must be what the table now holds, as a WorkingSet gives it.
+ * Orders can be found by the variants that pass `needsLink`.
  */
 export function* writeQueries(
   db: QueryExecutorProvider,
   workspaceId: string,
   changes: StoredChange[],
+  needsLink: (variantId: string) => boolean = () => true,
 ): Generator<CompiledQuery> {
   for (const [collection, group] of Object.entries(
     groupBy(changes, change => change.collection),
@@ -103,5 +118,5 @@ export function* writeQueries(
       yield upsert(db, workspaceId, collection as Collection, some);
     }
   }
-  yield* relink(db, workspaceId, changes);
+  yield* relink(db, workspaceId, changes, needsLink);
 }

@@ -1,4 +1,5 @@
 import {TOKEN_STORAGE_HEADER, type SignedIn} from '@erp/domain';
+import {parseCookie, stringifySetCookie} from 'cookie';
 import type {Call} from '../../platform';
 import {LIFETIME_MS} from './sessions';
 
@@ -11,9 +12,7 @@ const usesCookie = ({request}: Call<unknown>): boolean =>
 
 export function refreshTokenOf(call: Call<{refreshToken?: string}>): string {
   const {cookie = ''} = call.request.headers;
-  const stored = usesCookie(call)
-    ? call.request.server.parseCookie(cookie)[NAME]
-    : undefined;
+  const stored = usesCookie(call) ? parseCookie(cookie)[NAME] : undefined;
   return call.input.refreshToken ?? stored ?? '';
 }
 
@@ -26,7 +25,9 @@ export function handOver(
     return signedIn;
   }
   const {refreshToken, ...rest} = signedIn;
-  call.reply.setCookie(NAME, refreshToken, {
+  const cookie = stringifySetCookie({
+    name: NAME,
+    value: refreshToken,
     path: PATH,
     httpOnly: true,
     sameSite: 'strict',
@@ -35,9 +36,13 @@ export function handOver(
       call.request.headers.origin?.startsWith('https:'),
     maxAge: LIFETIME_MS.refresh / 1000,
   });
+  call.reply.header('set-cookie', cookie);
   return rest;
 }
 
 export function forgetRefreshToken({reply}: Call<unknown>): void {
-  reply.clearCookie(NAME, {path: PATH});
+  reply.header(
+    'set-cookie',
+    stringifySetCookie({name: NAME, value: '', path: PATH, maxAge: 0}),
+  );
 }

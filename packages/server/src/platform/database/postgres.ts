@@ -46,13 +46,14 @@ function connect(url: string, size: number): Db {
     connectionString: url,
     max: size,
     types,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     // A machine that vanishes mid-write must not hold its workspace's lock for ever.
     idle_in_transaction_session_timeout: 120_000,
-  });
+  } as pg.PoolConfig);
   // The pool drops an idle connection that breaks, and opens another when needed.
   pool.on('error', () => {});
   const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
@@ -79,6 +80,14 @@ export function openPostgres(url: string): Database {
     kind: 'postgres',
     db,
     reader,
+    // After a failure PostgreSQL refuses the rest, and turns a commit into a rollback.
+    runInOrder: (connection, queries) =>
+      connection.getExecutor().provideConnection(async client => {
+        const results = await Promise.all(
+          queries.map(query => client.executeQuery(query)),
+        );
+        return results.map(result => result.rows);
+      }),
     async close() {
       await Promise.all([reader.destroy(), db.destroy()]);
     },

@@ -19,7 +19,9 @@ class Dialect extends SqliteDialect {
   }
 }
 
-function connect(connection: BetterSqlite.Database): Db {
+type Prepare = (sql: string) => BetterSqlite.Statement;
+
+function configure(connection: BetterSqlite.Database): Prepare {
   const {readonly} = connection;
   // A commit writes whole pages for the few bytes that it changes in each index.
   connection.pragma('page_size = 2048');
@@ -39,29 +41,32 @@ function connect(connection: BetterSqlite.Database): Db {
         sql === 'begin' && !readonly ? 'begin immediate' : sql,
       ),
   });
-  // On a full disk SQLite may roll a transaction back by itself. The
-  // statements that were to follow must not then commit one by one.
+  return sql => statements.get(sql) ?? statements.memo(sql);
+}
+
+/**
+ * On a full disk SQLite may roll a transaction back by itself. The
+ * statements that were to follow must not then commit one by one.
+ */
+function guarded(connection: BetterSqlite.Database, prepare: Prepare): Prepare {
   let wasInTransaction = false;
-  const prepare = (sql: string): BetterSqlite.Statement => {
+  return sql => {
     const {inTransaction} = connection;
     if (sql === 'rollback' && !inTransaction) {
       wasInTransaction = false;
-      return statements.memo('select 1');
+      return prepare('select 1');
     }
     if (wasInTransaction && !inTransaction) {
       throw new DatabaseUnavailable('disk');
     }
     wasInTransaction = inTransaction && sql !== 'commit' && sql !== 'rollback';
-    return statements.memo(sql);
+    return prepare(sql);
   };
-  return new Kysely({
-    dialect: new Dialect({
-      database: {
-        prepare,
-        close: () => connection.close(),
-      },
-    }),
-  });
+}
+
+function kyselyOver(connection: BetterSqlite.Database, prepare: Prepare): Db {
+  const database = {prepare, close: () => connection.close()};
+  return new Kysely({dialect: new Dialect({database})});
 }
 
 export const SQLITE_FILE_NAME = 'erp.sqlite';
@@ -72,13 +77,33 @@ export function openSqlite(file: string): Database {
     fs.writeFileSync(file, '', {flag: 'a', mode: 0o600});
   }
   const writing = new BetterSqlite(file, {timeout: BUSY_MS});
-  const db = connect(writing);
+  const onWriting = configure(writing);
   const reading = new BetterSqlite(file, {timeout: BUSY_MS, readonly: true});
-  const reader = connect(reading);
+  const onReading = guarded(reading, configure(reading));
+  const prepareWrite = guarded(writing, onWriting);
+  const db = kyselyOver(writing, prepareWrite);
+  // Every commit empties the page cache of the other connection, so a lone
+  // read borrows the writing one while that is idle.
+  const reader = kyselyOver(reading, sql => {
+    const borrowed =
+      !writing.inTransaction && !reading.inTransaction && onWriting(sql);
+    return borrowed && borrowed.reader && borrowed.readonly
+      ? borrowed
+      : onReading(sql);
+  });
   return {
     kind: 'sqlite',
     db,
     reader,
+    runInOrder: async (_connection, queries) =>
+      queries.map(({sql, parameters}) => {
+        const prepared = prepareWrite(sql);
+        if (prepared.reader) {
+          return prepared.all(parameters);
+        }
+        prepared.run(parameters);
+        return [];
+      }),
     async close() {
       // Kysely closes only a connection that it has used. The writing one
       // goes last, because it then folds the log into the file.

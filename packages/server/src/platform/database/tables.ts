@@ -1,6 +1,6 @@
 import type {Language, Role} from '@erp/domain';
 import type {RecordTables} from '@erp/store';
-import type {Kysely} from 'kysely';
+import type {CompiledQuery, Kysely} from 'kysely';
 
 /** Moments in the server's own tables are milliseconds since 1970. */
 export interface Tables extends RecordTables {
@@ -75,5 +75,10 @@ export interface Database {
   db: Db;
   /** For reads, which never wait for a write and see only what is committed. */
   reader: Db;
+  /**
+   * Runs statements on a connection that `db.connection()` gave, in one round trip,
+   * and gives each one's rows. In a transaction, none takes effect after one that fails.
+   */
+  runInOrder(connection: Db, queries: CompiledQuery[]): Promise<unknown[][]>;
   close(): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
+import {jsonOf} from '@erp/store';
 import type {FastifyInstance} from 'fastify';
 import type {ServerModule} from '../module';
 import type {Platform} from '../platform';
@@ -32,6 +33,7 @@ export async function serveApi(
 ): Promise<void> {
   const routes = modules.flatMap(module => module.routes);
   api.decorateRequest('caller', null);
+  api.setReplySerializer(jsonOf);
   readJsonOnly(api);
   routes
     .filter(route => !route.uploadLimit)

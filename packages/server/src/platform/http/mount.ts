@@ -47,13 +47,14 @@ async function identify(
 }
 
 function inputOf(route: Route, request: FastifyRequest): unknown {
-  const params = {...(request.params as Params)};
+  const params = request.params as Params;
   if (!Object.values(params).every(id => field.isId(id.toLowerCase()))) {
     throw notFound();
   }
-  // `?limit=` gives no limit.
-  const query = pickBy({...(request.query as Params)}, value => value !== '');
-  const given = takesQuery(route) ? query : (request.body ?? {});
+  const given = takesQuery(route)
+    ? // `?limit=` gives no limit.
+      pickBy({...(request.query as Params)}, value => value !== '')
+    : (request.body ?? {});
   if (!isPlainObject(given)) {
     throw invalid({body: fieldMessages.wrongType});
   }
@@ -91,15 +92,15 @@ function handle(
   reply: FastifyReply,
 ): Promise<unknown> {
   const input = inputOf(route, request);
-  const call = {input, language: languageOf(request), request, reply};
+  const language = languageOf(request);
   reply.code(route.status ?? 200).header('cache-control', 'no-store');
   if (route.access === 'public') {
-    return route.handle(call);
+    return route.handle({input, language, request, reply});
   }
   if (route.access === 'user') {
     const user = request.caller as User;
     const idempotency = idempotencyOf(route, request, user.id, input);
-    return route.handle({...call, user, idempotency});
+    return route.handle({input, language, request, reply, user, idempotency});
   }
   const {workspaceId, actor} = request.caller as Member;
   const cursor = request.headers['x-sync-cursor'] as string | undefined;
@@ -108,12 +109,15 @@ function handle(
   }
   const idempotency = idempotencyOf(route, request, actor.userId, input);
   return route.handle({
-    ...call,
+    input,
+    language,
+    request,
+    reply,
     workspaceId,
     actor,
     records: new SqlRecords(platform.database.reader, workspaceId),
-    write: work =>
-      platform.writer.write({workspaceId, actor, idempotency}, work),
+    write: (work, {lengthy} = {}) =>
+      platform.writer.write({workspaceId, actor, idempotency, lengthy}, work),
   });
 }
 

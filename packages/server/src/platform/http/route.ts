@@ -3,7 +3,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {Schema} from 'yup';
 import type {Member} from '../callers';
 import type {Work} from '../writes/batch';
-import type {Idempotency} from '../writes/unit';
+import type {Idempotency, WriteOrigin} from '../writes/unit';
 
 export interface Call<Input> {
   /** The path's fields with the query or the JSON body, cleaned by the route's schema. */
@@ -22,7 +22,10 @@ export interface MemberCall<Input> extends Call<Input>, Member {
   /** The workspace's committed records. */
   records: RecordReader;
   /** The write path, under the request's idempotency key: call it at most once. */
-  write<Result>(work: Work<Result>): Promise<Result>;
+  write<Result>(
+    work: Work<Result>,
+    options?: Pick<WriteOrigin, 'lengthy'>,
+  ): Promise<Result>;
 }
 
 interface Declaration<Input> {

@@ -1,19 +1,19 @@
-import {load, WorkingSet, type Change, type RecordReader} from '@erp/domain';
+import {load, WorkingSet, type RecordReader} from '@erp/domain';
 import {statement, writeQueries} from '@erp/store';
 import {sql, type CompiledQuery} from 'kysely';
 import {v7 as newId} from 'uuid';
 import type {Db, Tables} from '../database/tables';
 import type {JobRequest, Jobs} from '../jobs';
-import {takingTurns} from '../turns';
 import type {FirstAnswers} from './first-answers';
-import type {CommitHook, WriteOrigin, WriteUnit} from './unit';
+import type {Commit, CommitHook, WriteOrigin, WriteUnit} from './unit';
 
 export type Work<Result> = (unit: WriteUnit) => Promise<Result>;
 export type Head = Pick<Tables['workspace_heads'], 'seq' | 'counts'>;
 
-export interface Stored {
+/** What a batch is about to store. */
+export interface Outcome {
   seq: number;
-  changes: Change[];
+  changes: Commit['changes'];
   hasJobs: boolean;
 }
 
@@ -24,17 +24,16 @@ export interface Stored {
 export class Batch {
   private readonly records: WorkingSet;
   private readonly jobs: JobRequest[] = [];
-  private counts: Record<string, number>;
+  private counts: Record<string, number> | undefined;
 
   constructor(
-    private readonly transaction: Db,
+    private readonly connection: Db,
     private readonly workspaceId: string,
     private readonly head: Head,
     stored: RecordReader,
     private readonly answers: FirstAnswers,
   ) {
     this.records = new WorkingSet(stored);
-    this.counts = JSON.parse(head.counts) as Record<string, number>;
   }
 
   async run(
@@ -42,29 +41,36 @@ export class Batch {
     now: Date,
     work: Work<unknown>,
   ): Promise<unknown> {
-    const {transaction, workspaceId, answers} = this;
+    const {connection, workspaceId, answers} = this;
     const {idempotency} = origin;
     const first = idempotency && answers.recall(idempotency);
     if (first !== undefined) {
       return first;
     }
     const records = new WorkingSet(this.records);
-    const counts = {...this.counts};
     const jobs: JobRequest[] = [];
+    let {counts} = this;
     let savepoint: Promise<unknown> | undefined;
     try {
       const result = await work({
         records,
         workspace:
-          origin.founding ?? (await load(records, 'workspaces', workspaceId)),
+          origin.founding ??
+          (await load(this.records, 'workspaces', workspaceId)),
         actor: origin.actor,
         now: now.toISOString(),
         newId,
-        nextCount: series => (counts[series] = (counts[series] ?? 0) + 1),
+        nextCount: series => {
+          counts = {...(counts ?? JSON.parse(this.head.counts))} as Record<
+            string,
+            number
+          >;
+          return (counts[series] = (counts[series] ?? 0) + 1);
+        },
         enqueue: job => jobs.push(job),
         async transaction() {
-          await (savepoint ??= sql`savepoint unit`.execute(transaction));
-          return transaction;
+          await (savepoint ??= sql`savepoint unit`.execute(connection));
+          return connection;
         },
       });
       this.records.apply(records.changes());
@@ -76,48 +82,44 @@ export class Batch {
       return result;
     } catch (error) {
       if (savepoint) {
-        await sql`rollback to savepoint unit`.execute(transaction);
+        await sql`rollback to savepoint unit`.execute(connection);
       }
       throw error;
     }
   }
 
-  async store(hooks: CommitHook[], jobs: Jobs): Promise<Stored> {
-    const {transaction, workspaceId, records} = this;
+  /** Numbers the changes, and shows them to the modules' hooks. */
+  async close(hooks: CommitHook[]): Promise<Outcome> {
+    const {workspaceId, records} = this;
     let {seq} = this.head;
-    const changes = records.changes().map(change => ({...change, seq: ++seq}));
-    const queries: CompiledQuery[] = this.answers.storeQueries(seq);
-    if (changes.length > 0) {
-      for (const hook of hooks) {
-        await hook({
-          workspaceId,
-          changes,
-          records,
-          enqueue: job => this.jobs.push(job),
-        });
-      }
+    const changes = records
+      .changes()
+      .map(change => Object.assign(change, {seq: ++seq}));
+    for (const hook of changes.length > 0 ? hooks : []) {
+      await hook({
+        workspaceId,
+        changes,
+        records,
+        enqueue: job => this.jobs.push(job),
+      });
     }
-    const counts = JSON.stringify(this.counts);
-    if (seq !== this.head.seq || counts !== this.head.counts) {
-      queries.push(
-        statement(
-          transaction,
-          'update workspace_heads set seq = ?, counts = ? where workspace_id = ?',
-          [seq, counts, workspaceId],
-        ),
-      );
-    }
-    await this.execute(writeQueries(transaction, workspaceId, changes));
-    await this.execute(queries);
-    await this.execute(this.jobs.map(job => jobs.storeQuery(job)));
     return {seq, changes, hasJobs: this.jobs.length > 0};
   }
 
-  private async execute(queries: Iterable<CompiledQuery>): Promise<void> {
-    const letOthersIn = takingTurns();
-    for (const query of queries) {
-      await this.transaction.executeQuery(query);
-      await letOthersIn();
+  *queries({seq, changes}: Outcome, jobs: Jobs): Generator<CompiledQuery> {
+    const {connection, workspaceId, records, head, counts} = this;
+    // A variant that has moved stock is never deleted, so no rule looks for its orders.
+    const needsLink = (variantId: string): boolean =>
+      !records.peek('variants', variantId)?.hasHistory;
+    yield* writeQueries(connection, workspaceId, changes, needsLink);
+    yield* this.answers.storeQueries(connection, workspaceId, seq);
+    if (seq !== head.seq || counts) {
+      yield statement(
+        connection,
+        'update workspace_heads set seq = ?, counts = ? where workspace_id = ?',
+        [seq, counts ? JSON.stringify(counts) : head.counts, workspaceId],
+      );
     }
+    yield* this.jobs.map(job => jobs.storeQuery(job));
   }
 }

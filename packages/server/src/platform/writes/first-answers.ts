@@ -1,40 +1,56 @@
 import {Refusal} from '@erp/domain';
-import {insertRows, marks, selectRows} from '@erp/store';
-import {groupBy} from 'es-toolkit';
+import {insertText, keepJson, namedStatement, type Cell} from '@erp/store';
 import type {CompiledQuery} from 'kysely';
 import type {Db, Tables} from '../database/tables';
 import type {Secrets} from '../secrets';
 import type {Idempotency} from './unit';
 
-type Row = Tables['idempotency_keys'];
-type Known = Pick<Row, 'fingerprint' | 'answer'>;
+export type FirstAnswer = Omit<
+  Tables['idempotency_keys'],
+  'workspace_id' | 'seq'
+>;
+
+const COLUMNS = [
+  'sender_id',
+  'key',
+  'fingerprint',
+  'created_at',
+  'answer',
+] as const;
+
+/** Reads the stored answers to any of these requests. */
+export function firstAnswersQuery(
+  db: Db,
+  workspaceId: string,
+  requests: Idempotency[],
+): CompiledQuery<FirstAnswer> {
+  const one = `select ${COLUMNS} from idempotency_keys
+    where workspace_id = ? and sender_id = ? and key = ?`;
+  const values: Cell[] = [];
+  requests.forEach(({senderId, key}) =>
+    values.push(workspaceId, senderId, key),
+  );
+  return namedStatement(
+    db,
+    `recall ${requests.length}`,
+    () => requests.map(() => one).join(' union all '),
+    values,
+  );
+}
 
 /** The first successful answer under each idempotency key of one transaction. */
 export class FirstAnswers {
-  private readonly known = new Map<string, Known>();
-  private readonly added: Array<Omit<Row, 'seq'>> = [];
+  private readonly added: FirstAnswer[] = [];
 
   constructor(
-    private readonly transaction: Db,
-    private readonly workspaceId: string,
+    private readonly stored: FirstAnswer[],
     private readonly secrets: Secrets,
   ) {}
 
-  async load(requests: Idempotency[]): Promise<void> {
-    const bySender = groupBy(requests, request => request.senderId);
-    for (const [senderId, own] of Object.entries(bySender)) {
-      const rows = await selectRows<Known & Pick<Row, 'key'>>(
-        this.transaction,
-        `select key, fingerprint, answer from idempotency_keys
-          where workspace_id = ? and sender_id = ? and key in (${marks(own.length)})`,
-        [this.workspaceId, senderId, ...own.map(request => request.key)],
-      );
-      rows.forEach(row => this.known.set(`${senderId}:${row.key}`, row));
-    }
-  }
-
   recall({senderId, key, fingerprint, secret}: Idempotency): unknown {
-    const first = this.known.get(`${senderId}:${key}`);
+    const isAsked = (row: FirstAnswer): boolean =>
+      row.key === key && row.sender_id === senderId;
+    const first = this.stored.find(isAsked) ?? this.added.find(isAsked);
     if (first && first.fingerprint !== fingerprint) {
       throw new Refusal('IDEMPOTENCY_KEY_REUSED', {
         en: 'This Idempotency-Key was already used for another request',
@@ -49,32 +65,29 @@ export class FirstAnswers {
 
   remember(request: Idempotency, result: unknown, now: Date): void {
     const {senderId, key, fingerprint, secret} = request;
-    const row = {
-      workspace_id: this.workspaceId,
+    this.added.push({
       sender_id: senderId,
       key,
       fingerprint,
       created_at: now.getTime(),
-      answer: secret
-        ? this.secrets.seal(result ?? null)
-        : JSON.stringify(result ?? null),
-    };
-    this.known.set(`${senderId}:${key}`, row);
-    this.added.push(row);
+      answer: secret ? this.secrets.seal(result ?? null) : keepJson(result),
+    });
   }
 
-  storeQueries(seq: number): CompiledQuery[] {
-    const rows = this.added.map(row => ({...row, seq}));
-    const [first] = rows;
-    return first
-      ? [
-          insertRows(
-            this.transaction,
-            'idempotency_keys',
-            Object.keys(first),
-            rows.map(Object.values),
-          ),
-        ]
+  storeQueries(db: Db, workspaceId: string, seq: number): CompiledQuery[] {
+    const {length} = this.added;
+    const values: Cell[] = [];
+    for (const row of this.added) {
+      values.push(workspaceId, seq, ...COLUMNS.map(column => row[column]));
+    }
+    const textOf = (): string =>
+      insertText(
+        'idempotency_keys',
+        ['workspace_id', 'seq', ...COLUMNS],
+        length,
+      );
+    return length > 0
+      ? [namedStatement(db, `remember ${length}`, textOf, values)]
       : [];
   }
 }

@@ -11,14 +11,20 @@ import {LRUCache} from 'lru-cache';
 /** These change seldom and are small, so even their absence is worth remembering. */
 const SETTLED: Collection[] = ['integrations', 'eInvoiceProfiles'];
 
+interface Entry {
+  collection: Collection;
+  record: AnyRecord;
+}
+
 /**
- * What recent writes of one workspace read and wrote. It is used only under
- * the write lock, and only while `seq` is the workspace's own, so it is never stale.
+ * What recent writes of one workspace read and wrote. A batch is stored only if,
+ * under the write lock, `seq` is the workspace's own, so none rests on a stale record.
  */
 export class RecordCache {
-  private readonly records = new LRUCache<string, AnyRecord>({
+  /** By id alone, which saves building a key; another collection's record is a miss. */
+  private readonly records = new LRUCache<string, Entry>({
     maxSize: 2000,
-    sizeCalculation: record =>
+    sizeCalculation: ({record}) =>
       1 + ('lines' in record ? record.lines.length : 0),
   });
   private readonly settled = new Map<string, AnyRecord[]>();
@@ -28,17 +34,21 @@ export class RecordCache {
   over(stored: RecordReader): RecordReader {
     return {
       get: (collection, ids) =>
-        this.remembered(collection, `id:${ids}`, () =>
-          this.get(stored, collection, ids),
-        ),
+        SETTLED.includes(collection)
+          ? this.remembered(`${collection}:id:${ids}`, () =>
+              stored.get(collection, ids),
+            )
+          : this.get(stored, collection, ids),
       find: <Name extends Collection>(
         collection: Name,
         lookup: Lookup<Name>,
         keys: readonly string[],
       ) =>
-        this.remembered(collection, `${lookup}:${keys}`, () =>
-          stored.find(collection, lookup, keys),
-        ),
+        SETTLED.includes(collection)
+          ? this.remembered(`${collection}:${lookup}:${keys}`, () =>
+              stored.find(collection, lookup, keys),
+            )
+          : stored.find(collection, lookup, keys),
       keysInUse: stored.keysInUse.bind(stored),
     };
   }
@@ -48,9 +58,8 @@ export class RecordCache {
     for (const {collection, id, record} of changes) {
       if (SETTLED.includes(collection)) {
         this.settled.clear();
-      }
-      if (collection !== 'movements') {
-        this.records.set(`${collection}:${id}`, record ?? undefined);
+      } else if (collection !== 'movements') {
+        this.records.set(id, record ? {collection, record} : undefined);
       }
     }
   }
@@ -62,27 +71,27 @@ export class RecordCache {
   ): Promise<Array<RecordOf<Name>>> {
     const found: Array<RecordOf<Name>> = [];
     const missing = ids.filter(id => {
-      const record = this.records.get(`${collection}:${id}`);
-      return !(record && found.push(record as RecordOf<Name>));
+      const entry = this.records.get(id);
+      return !(
+        entry?.collection === collection &&
+        found.push(entry.record as RecordOf<Name>)
+      );
     });
-    for (const record of await stored.get(collection, missing)) {
-      this.records.set(`${collection}:${record.id}`, record);
-      found.push(record);
+    if (missing.length > 0) {
+      for (const record of await stored.get(collection, missing)) {
+        this.records.set(record.id, {collection, record});
+        found.push(record);
+      }
     }
     return found;
   }
 
-  private async remembered<Name extends Collection>(
-    collection: Name,
+  private async remembered<Item extends AnyRecord>(
     question: string,
-    ask: () => Promise<Array<RecordOf<Name>>>,
-  ): Promise<Array<RecordOf<Name>>> {
-    if (!SETTLED.includes(collection)) {
-      return ask();
-    }
-    const key = `${collection}:${question}`;
-    const answer = this.settled.get(key) ?? (await ask());
-    this.settled.set(key, answer);
-    return answer as Array<RecordOf<Name>>;
+    ask: () => Promise<Item[]>,
+  ): Promise<Item[]> {
+    const answer = this.settled.get(question) ?? (await ask());
+    this.settled.set(question, answer);
+    return answer as Item[];
   }
 }

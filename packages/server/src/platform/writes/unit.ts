@@ -26,6 +26,11 @@ export interface WriteOrigin {
   idempotency?: Idempotency;
   /** The workspace that this write is to create. */
   founding?: Workspace;
+  /**
+   * Its rules take seconds, so they run before the transaction opens, and again
+   * if another process wrote meanwhile. They cannot use `transaction`.
+   */
+  lengthy?: boolean;
   /** When it counts as having happened; the server's clock unless given. */
   now?: Date;
 }

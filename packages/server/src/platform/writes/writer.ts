@@ -1,14 +1,21 @@
 import {setImmediate as afterOtherRequests} from 'node:timers/promises';
-import {notFound} from '@erp/domain';
-import {selectRows, SqlRecords} from '@erp/store';
+import {SqlRecords} from '@erp/store';
+import {isEqual} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
 import type {Database, Db} from '../database/tables';
 import type {Jobs} from '../jobs';
 import type {Secrets} from '../secrets';
 import type {Signals} from '../signals';
-import {Batch, type Head, type Work} from './batch';
+import {Batch, type Outcome, type Work} from './batch';
 import {FirstAnswers} from './first-answers';
 import {RecordCache} from './record-cache';
+import {
+  beginLocked,
+  orRollBack,
+  readWithoutLock,
+  storeAndCommit,
+  type Opening,
+} from './transaction';
 import type {CommitHook, WriteOrigin} from './unit';
 
 interface Waiting {
@@ -26,8 +33,24 @@ interface Parts {
   clock: () => Date;
 }
 
+/** A batch whose rules have run, and which is yet to be stored. */
+interface Applied {
+  opening: Opening;
+  batch: Batch;
+  outcome: Outcome;
+  cache: RecordCache;
+  replies: Array<() => void>;
+}
+
 const MOST_IN_BATCH = 64;
 const CACHED_WORKSPACES = 100;
+
+/** A lengthy write goes alone, so that the others neither wait for it nor run twice. */
+function takeBatch(queue: Waiting[]): Waiting[] {
+  const lengthy = queue.findIndex(write => write.origin.lengthy);
+  const most = lengthy < 0 ? MOST_IN_BATCH : Math.max(lengthy, 1);
+  return queue.splice(0, Math.min(most, MOST_IN_BATCH));
+}
 
 /**
  * The one way that a workspace's data changes: take its lock, check the
@@ -60,7 +83,7 @@ export class Writer {
     this.queues.set(workspaceId, queue);
     while (queue.length > 0) {
       await afterOtherRequests();
-      const writes = queue.splice(0, MOST_IN_BATCH);
+      const writes = takeBatch(queue);
       await this.commit(workspaceId, writes).catch(error => {
         this.caches.delete(workspaceId);
         writes.forEach(write => write.reject(error));
@@ -70,39 +93,39 @@ export class Writer {
   }
 
   private async commit(workspaceId: string, writes: Waiting[]): Promise<void> {
-    const {database, secrets, jobs, signals, clock} = this.parts;
-    const replies: Array<() => void> = [];
-    const {cache, stored} = await database.db
-      .transaction()
-      .execute(async transaction => {
-        const founding = writes.some(write => write.origin.founding);
-        const head = await this.lock(transaction, workspaceId, founding);
-        const answers = new FirstAnswers(transaction, workspaceId, secrets);
-        await answers.load(
-          writes.flatMap(({origin}) => origin.idempotency ?? []),
-        );
-
-        const known = this.caches.get(workspaceId);
-        const fresh =
-          known?.seq === head.seq ? known : new RecordCache(head.seq);
-        const records = fresh.over(new SqlRecords(transaction, workspaceId));
-        const batch = new Batch(
-          transaction,
+    const {database, jobs, signals} = this.parts;
+    const origins = writes.map(write => write.origin);
+    const early = origins[0]?.lengthy
+      ? await this.apply(
+          database.reader,
           workspaceId,
-          head,
-          records,
-          answers,
+          writes,
+          await readWithoutLock(database, workspaceId, origins),
+        )
+      : undefined;
+    const {cache, outcome, replies} = await orRollBack(
+      database,
+      async connection => {
+        const opening = await beginLocked(
+          database,
+          connection,
+          workspaceId,
+          origins,
         );
-        for (const {origin, work, resolve, reject} of writes) {
-          await batch.run(origin, origin.now ?? clock(), work).then(
-            result => replies.push(() => resolve(result)),
-            error => replies.push(() => reject(error)),
-          );
-        }
-        return {cache: fresh, stored: await batch.store(this.hooks, jobs)};
-      });
+        const applied =
+          early && isEqual(early.opening, opening)
+            ? early
+            : await this.apply(connection, workspaceId, writes, opening);
+        await storeAndCommit(
+          database,
+          connection,
+          applied.batch.queries(applied.outcome, jobs),
+        );
+        return applied;
+      },
+    );
 
-    const {seq, changes, hasJobs} = stored;
+    const {seq, changes, hasJobs} = outcome;
     cache.advance(seq, changes);
     this.caches.set(workspaceId, cache);
     replies.forEach(reply => reply());
@@ -117,28 +140,36 @@ export class Writer {
     }
   }
 
-  private async lock(
-    transaction: Db,
+  private async apply(
+    connection: Db,
     workspaceId: string,
-    founding: boolean,
-  ): Promise<Head> {
-    if (founding) {
-      await transaction
-        .insertInto('workspace_heads')
-        .values({workspace_id: workspaceId, seq: 0, counts: '{}'})
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
-    }
-    // On SQLite the transaction itself is the lock.
-    const lock = this.parts.database.kind === 'postgres' ? 'for update' : '';
-    const [head] = await selectRows<Head>(
-      transaction,
-      `select seq, counts from workspace_heads where workspace_id = ? ${lock}`,
-      [workspaceId],
+    writes: Waiting[],
+    opening: Opening,
+  ): Promise<Applied> {
+    const {secrets, clock} = this.parts;
+    const {head, firstAnswers} = opening;
+    const known = this.caches.get(workspaceId);
+    const cache = known?.seq === head.seq ? known : new RecordCache(head.seq);
+    const batch = new Batch(
+      connection,
+      workspaceId,
+      head,
+      cache.over(new SqlRecords(connection, workspaceId)),
+      new FirstAnswers(firstAnswers, secrets),
     );
-    if (!head) {
-      throw notFound();
+    const replies: Applied['replies'] = [];
+    for (const {origin, work, resolve, reject} of writes) {
+      await batch.run(origin, origin.now ?? clock(), work).then(
+        result => replies.push(() => resolve(result)),
+        error => replies.push(() => reject(error)),
+      );
     }
-    return head;
+    return {
+      opening,
+      batch,
+      outcome: await batch.close(this.hooks),
+      cache,
+      replies,
+    };
   }
 }

@@ -96,7 +96,7 @@ export function importRoute({clock}: Platform, files: SheetFiles): Route {
       const mayWrite =
         !input.dryRun && (input.skipInvalid || sheet.errors.length === 0);
       return mayWrite
-        ? write(apply)
+        ? write(apply, {lengthy: true})
         : apply({
             records: new WorkingSet(records),
             workspace,
