@@ -1,10 +1,17 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import {ApiUser, expect, register, signIn, signUp, test} from './support';
+import {
+  ApiUser,
+  button,
+  expect,
+  field,
+  register,
+  signIn,
+  signUp,
+  test,
+} from './support';
 
-const button = (page, name) => page.getByRole('button', {name, exact: true});
-const field = (page, name) => page.getByRole('textbox', {name});
 const heading = (page, name) => page.getByRole('heading', {name, exact: true});
 
 /** The path of the link in the last mail to this address. */

@@ -1,7 +1,6 @@
-import {DESKTOP, expect, test} from './support';
+import {DESKTOP, expect, field, test} from './support';
 
 const card = (page, name) => page.getByRole('button', {name});
-const field = (page, name) => page.getByRole('textbox', {name, exact: true});
 const onServer = api => expect.poll(() => api.list('contacts'));
 
 async function chooseFromMenu(page, name) {

@@ -8,7 +8,7 @@ import {
   PROFILE,
   SELLER_TAX_NUMBER,
 } from '../packages/server/test/support/e-invoice-scene';
-import {ApiUser, expect, signIn, test as base} from './support';
+import {ApiUser, button, expect, field, signIn, test as base} from './support';
 
 const test = base.extend<{gateway: EInvoiceStandIn}>({
   gateway: async ({server}, use) => {
@@ -24,10 +24,6 @@ const test = base.extend<{gateway: EInvoiceStandIn}>({
     use(await ApiUser.owner(server.url, {taxNumber: SELLER_TAX_NUMBER})),
 });
 
-const button = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
-const field = (page: Page, name: string | RegExp) =>
-  page.getByRole('textbox', {name, exact: true});
 const section = (page: Page) => page.getByTestId('e-invoice');
 const chip = (page: Page, status: string) =>
   section(page).getByText(status, {exact: true});

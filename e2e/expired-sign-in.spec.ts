@@ -1,7 +1,4 @@
-import {ApiUser, expect, signIn, test} from './support';
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
-const field = (page, name) => page.getByRole('textbox', {name, exact: true});
+import {ApiUser, button, expect, field, signIn, test} from './support';
 
 /** Ends the browser's sign-in on the server, and lets the app find that out. */
 async function expire(page, ...otherTabs) {

@@ -1,5 +1,4 @@
-import {button, field} from './orders/scene';
-import {DESKTOP, expect, test} from './support';
+import {button, DESKTOP, expect, field, test} from './support';
 
 for (const [url, opener, label] of [
   ['/settings/team', 'Invite someone', 'E-mail'],

@@ -1,5 +1,6 @@
 import {expect, type Page} from '@playwright/test';
-import {button, field, shown} from '../orders/scene';
+import {shown} from '../orders/scene';
+import {button, field} from '../support';
 
 export const band = (page: Page) => shown(page, 'sync-band');
 export const attentionBand = (page: Page) => shown(page, 'attention-band');

@@ -3,7 +3,7 @@ import type {Locator, Page} from '@playwright/test';
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', {name, exact: true});
 
-export const field = (within: Page | Locator, name: string) =>
+export const field = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('textbox', {name, exact: true});
 
 /** The sheet in front. */
