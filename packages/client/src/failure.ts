@@ -67,7 +67,8 @@ export class Failure extends Error {
 }
 
 export function deviceFailure(code: DeviceCode, language: Language): Failure {
-  return new Failure({code, message: DEVICE_WORDING[code][language]});
+  const wording = DEVICE_WORDING[code];
+  return new Failure({code, message: wording[language], wording});
 }
 
 export function isFailure(

@@ -17,4 +17,5 @@ export {dependentsOf} from './queue/queue-edits';
 export {recreation} from './queue/remedies';
 export {Session, type SessionState} from './session/session';
 export type {SyncState} from './sync/syncer';
+export {oneAtATime} from './turns';
 export {WorkspaceStore, type Loose} from './workspace-store';

@@ -1,6 +1,7 @@
 import type {Language} from '@erp/domain';
-import {memoize, Mutex} from 'es-toolkit';
+import {memoize} from 'es-toolkit';
 import type {Api} from './api/api';
+import {oneAtATime} from './turns';
 
 export interface Statement {
   sql: string;
@@ -35,28 +36,26 @@ export interface Tabs {
 }
 
 export function singleTab(): Tabs {
-  const mutexOf = memoize((_name: string) => new Mutex());
+  const turnsOf = memoize((_name: string) => oneAtATime());
   return {
-    async lock(name, work) {
-      const mutex = mutexOf(name);
-      await mutex.acquire();
-      try {
-        return await work();
-      } finally {
-        mutex.release();
-      }
-    },
+    lock: (name, work) => turnsOf(name)(work),
     announce: () => {},
     listen: () => () => {},
   };
 }
 
 export interface Keystore {
-  /** False in a browser, where the refresh token is a cookie instead. */
+  /** False in a browser, where any script could read it; the refresh token is a cookie there. */
   keepsSecrets: boolean;
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
+}
+
+/** Whether the device has any network. Only a request shows whether our server is within reach. */
+export interface Network {
+  /** Calls the listener with the present state and on every change. Returns a function that stops it. */
+  watch(listener: (isConnected: boolean) => void): () => void;
 }
 
 /** All that the client needs of a phone, a browser or a test. */
@@ -65,10 +64,10 @@ export interface Platform {
   databases: Databases;
   keystore: Keystore;
   tabs: Tabs;
-  network: {watch(listener: (isConnected: boolean) => void): () => void};
+  network: Network;
   language(): Language;
   /** A browser's own origin. A phone is told its server at sign-in. */
   fixedServer?: string;
-  /** Syncs only on `refresh()`, for tests that decide when things happen. */
+  /** Syncs only when told to, for tests that decide when things happen. */
   manualSync?: boolean;
 }

@@ -1,3 +1,4 @@
+import {versionConflict} from '@erp/domain';
 import {describe, expect, test} from 'vitest';
 import {inputKeepingMine} from '../src';
 import {deviceOf, expectSettled, serverForFile, shopOn} from './support';
@@ -42,6 +43,28 @@ describe('conflicts', () => {
     await keepMine(device);
     await expectSettled(device, api);
     expect(await onServer()).toMatchObject({phone: 'mine', city: 'İzmir'});
+  });
+
+  test('a refusal is kept in both languages, whether the server or the device gave it', async () => {
+    const [pushed, replayed] = [
+      await contactInConflict(),
+      await contactInConflict(),
+    ];
+    await pushed.device.sync();
+    await replayed.device.run('updateContact', {
+      id: replayed.id,
+      baseVersion: 2,
+      city: 'Van',
+    });
+    await replayed.device.sync();
+    await replayed.device.store.outbox.takeTheirs(
+      (await firstConflict(replayed.device)).id,
+    );
+    for (const {device} of [pushed, replayed]) {
+      await device.restart();
+      const [{refusal}] = await device.queue();
+      expect(refusal.wording).toEqual(versionConflict(null).wording);
+    }
   });
 
   test('after take theirs, a later edit whose version happens to match is asked about too', async () => {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import {nodeDatabases} from '@erp/stand-ins';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import type {Connection} from '../src';
-import {plain} from '../src/database/kysely';
+import {plain} from '../src/database/statements';
 
 const add = (id: number, parent: number | null = null) => ({
   sql: 'insert into rows values (?, ?)',

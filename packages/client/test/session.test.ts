@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import {nodeDatabases} from '@erp/stand-ins';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
-import {plain} from '../src/database/kysely';
+import {plain} from '../src/database/statements';
 import {migrate, MIGRATIONS} from '../src/database/migrations';
 import {
   deviceOf,

@@ -1,4 +1,9 @@
-import {Connection, type SqliteFile, type Statement} from '@erp/client';
+import {
+  Connection,
+  oneAtATime,
+  type SqliteFile,
+  type Statement,
+} from '@erp/client';
 import initSqlite from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
 import {debounce} from 'es-toolkit';
@@ -21,13 +26,7 @@ const ready = Promise.all([initSqlite(), hasLastingStorage()]).then(
   }),
 );
 
-let lastTurn: Promise<unknown> = ready;
-
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(work, work);
-  lastTurn = turn;
-  return turn;
-}
+const inTurn = oneAtATime();
 
 async function disconnect(name: string): Promise<void> {
   await connections.get(name)?.close();

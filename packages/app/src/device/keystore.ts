@@ -1,12 +1,5 @@
+import type {Keystore} from '@erp/client';
 import * as Keychain from 'react-native-keychain';
-
-export interface Keystore {
-  /** False in a browser, where any script on the page could read the values. */
-  keepsSecrets: boolean;
-  get(key: string): Promise<string | null>;
-  set(key: string, value: string): Promise<void>;
-  remove(key: string): Promise<void>;
-}
 
 export const keystore: Keystore = {
   keepsSecrets: true,

@@ -1,4 +1,4 @@
-import type {Keystore} from './keystore';
+import type {Keystore} from '@erp/client';
 import {preferences} from './preferences';
 
 /** For values that are not secret. In a browser the refresh token is an httpOnly cookie. */

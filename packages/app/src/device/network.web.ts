@@ -1,4 +1,4 @@
-import type {Network} from './network';
+import type {Network} from '@erp/client';
 
 export const network: Network = {
   watch(listener) {

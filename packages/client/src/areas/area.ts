@@ -1,9 +1,8 @@
 import type {Change, Collection, RecordOf} from '@erp/domain';
 import type {Cell} from '@erp/store';
-import {chunk, isEqual} from 'es-toolkit';
+import {isEqual} from 'es-toolkit';
+import {forIds, forRows} from '../database/statements';
 import type {Statement} from '../platform';
-
-const ROWS_PER_STATEMENT = 200;
 
 /** What a business area keeps beside the records, to make its lists instant. */
 export interface Area {
@@ -26,20 +25,6 @@ export function changesOf<Name extends Collection>(
   return changes.filter(change => change.collection === collection) as never;
 }
 
-const marks = (values: unknown[]): string =>
-  `(${values.map(() => '?').join(',')})`;
-
-/** The statement once for each group of ids, which `write` gets as `(?,?,…)`. */
-export function forIds(
-  ids: string[],
-  write: (list: string) => string,
-): Statement[] {
-  return chunk(ids, ROWS_PER_STATEMENT).map(parameters => ({
-    sql: write(marks(parameters)),
-    parameters,
-  }));
-}
-
 /** Keeps one row for each record in a table with a unique `id`, writing only rows that differ. */
 export function* mirror<Name extends Collection>(
   table: string,
@@ -54,14 +39,11 @@ export function* mirror<Name extends Collection>(
     const row = record && rowOf(record);
     return row && !(before && isEqual(row, rowOf(before))) ? {id, ...row} : [];
   });
-  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
-    const columns = Object.keys(some[0] ?? {});
-    const updates = columns.slice(1).map(name => `${name} = excluded.${name}`);
-    yield {
-      sql: `insert into ${table} (${columns.join(', ')})
-        values ${some.map(() => marks(columns)).join(',')}
-        on conflict (id) do update set ${updates.join(', ')}`,
-      parameters: some.flatMap(row => Object.values(row)),
-    };
-  }
+  const columns = Object.keys(rows[0] ?? {});
+  const updates = columns.slice(1).map(name => `${name} = excluded.${name}`);
+  yield* forRows(
+    rows.map(row => Object.values(row)),
+    values => `insert into ${table} (${columns.join(', ')}) values ${values}
+      on conflict (id) do update set ${updates.join(', ')}`,
+  );
 }

@@ -1,4 +1,4 @@
-import {plain} from './kysely';
+import {plain} from './statements';
 import type {LocalDatabase} from './local-database';
 
 const MOST_KEPT = 200;

@@ -1,5 +1,6 @@
-import {Mutex, noop} from 'es-toolkit';
+import {noop} from 'es-toolkit';
 import type {DeviceDatabase, Statement} from '../platform';
+import {oneAtATime} from '../turns';
 
 /** One open file of a platform's SQLite library. Each call may answer with a promise. */
 export interface SqliteFile {
@@ -24,7 +25,7 @@ const MOST_UNSAVED_MS = 5_000;
  * order, so a commit for each page would write whole indexes again and again.
  */
 export class Connection implements DeviceDatabase {
-  private readonly mutex = new Mutex();
+  private readonly inTurn = oneAtATime();
   /** Set while a transaction is open. */
   private deadline: ReturnType<typeof setTimeout> | null = null;
   /** A commit failed with nobody waiting for it. The next batch may rest on rows that are gone. */
@@ -128,10 +129,5 @@ export class Connection implements DeviceDatabase {
       }
       throw error;
     }
-  }
-
-  private async inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    await this.mutex.acquire();
-    return work().finally(() => this.mutex.release());
   }
 }

@@ -32,8 +32,3 @@ export function kyselyOver<Tables>(
     },
   });
 }
-
-/** A statement of fixed text. */
-export function plain(sql: string): Statement {
-  return {sql, parameters: []};
-}

@@ -5,9 +5,10 @@ import type {Kysely} from 'kysely';
 import {AREAS} from '../areas';
 import {Signal} from '../observable';
 import type {DeviceDatabase, Platform, Statement, Tabs} from '../platform';
-import {kyselyOver, plain} from './kysely';
+import {kyselyOver} from './kysely';
 import {migrate} from './migrations';
 import type {Reader} from './query';
+import {plain} from './statements';
 import type {DeviceTables} from './tables';
 
 /** What a write has changed: collections, or the queue. */

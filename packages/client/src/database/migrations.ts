@@ -1,7 +1,8 @@
 import {createRecordTables} from '@erp/store';
 import {AREAS} from '../areas';
 import type {DeviceDatabase, Statement} from '../platform';
-import {kyselyOver, plain} from './kysely';
+import {kyselyOver} from './kysely';
+import {plain} from './statements';
 
 export type Migration = () => Promise<Statement[]>;
 

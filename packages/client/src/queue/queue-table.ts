@@ -1,9 +1,7 @@
-import {chunk} from 'es-toolkit';
 import type {Reader} from '../database/query';
+import {forIds} from '../database/statements';
 import type {Statement} from '../platform';
 import type {ChangeState, PendingChange} from './pending-change';
-
-const IDS_PER_STATEMENT = 500;
 
 type Row = {id: string; state: string; data: string};
 
@@ -87,10 +85,7 @@ export function setState(id: string, state: ChangeState): Statement {
 }
 
 function remove(ids: string[]): Statement[] {
-  return chunk(ids, IDS_PER_STATEMENT).map(parameters => ({
-    sql: `delete from pending_changes where id in (${parameters.map(() => '?').join(',')})`,
-    parameters,
-  }));
+  return forIds(ids, list => `delete from pending_changes where id in ${list}`);
 }
 
 /** The statements that turn one queue into another. An unchanged entry is the same object in both. */

@@ -6,7 +6,7 @@ import {
   type RecordState,
 } from '@erp/domain';
 import {groupBy, isEqual} from 'es-toolkit';
-import {plain} from '../database/kysely';
+import {plain} from '../database/statements';
 import type {LocalDatabase} from '../database/local-database';
 import type {Statement} from '../platform';
 import type {PendingChange} from './pending-change';

@@ -50,7 +50,7 @@ export async function replay(
     if (current && change.state === 'queued') {
       const aligned = align(change, current);
       if (!aligned && isCurrent) {
-        const refusal = versionConflict(current).toBody(language);
+        const refusal = versionConflict(current).toBody(language, true);
         queue = refuse(queue, change.id, refusal);
         continue;
       }

@@ -1,21 +1,19 @@
 import type {Change, RecordState} from '@erp/domain';
-import {chunk} from 'es-toolkit';
 import type {Reader} from '../database/query';
+import {forRows} from '../database/statements';
 import type {Statement} from '../platform';
-
-const ROWS_PER_STATEMENT = 200;
 
 /** Keeps each record's `before`, unless an earlier change has kept the server's. */
 export function keepShadows(changes: Change[]): Statement[] {
-  return chunk(changes, ROWS_PER_STATEMENT).map(some => ({
-    sql: `insert or ignore into shadows (collection, id, data)
-      values ${some.map(() => '(?, ?, ?)').join(',')}`,
-    parameters: some.flatMap(({collection, id, before}) => [
+  return forRows(
+    changes.map(({collection, id, before}) => [
       collection,
       id,
       before && JSON.stringify(before),
     ]),
-  }));
+    values =>
+      `insert or ignore into shadows (collection, id, data) values ${values}`,
+  );
 }
 
 export async function readShadows({db}: Reader): Promise<RecordState[]> {

@@ -1,4 +1,8 @@
-import {commandNamed, type CommandName} from '@erp/domain';
+import {
+  ALL_LANGUAGES_HEADER,
+  commandNamed,
+  type CommandName,
+} from '@erp/domain';
 import {omit} from 'es-toolkit';
 import type {Remote} from '../api/remote';
 import type {LocalDatabase} from '../database/local-database';
@@ -30,6 +34,7 @@ export function sendCommand(
   return remote.call(method, url, {
     body: omit(payload, inPath),
     headers: {
+      [ALL_LANGUAGES_HEADER]: '1',
       'idempotency-key': idempotencyKey,
       ...(cursor && {'x-sync-cursor': cursor}),
     },

@@ -1,5 +1,6 @@
 import type {SyncPage} from '@erp/domain';
 import {noop} from 'es-toolkit';
+import type {Topic} from '../database/local-database';
 import {isFailure, type Failure} from '../failure';
 import {Observable} from '../observable';
 import type {Platform} from '../platform';
@@ -73,6 +74,12 @@ export class Syncer {
     this.stops.push(
       () => live.stop(),
       () => clearInterval(poll),
+      // This tab waits for its turn, in case the one with the change is closed before sending it.
+      this.platform.tabs.listen(this.link.local.name, topics => {
+        if ((topics as Topic[]).includes('queue')) {
+          this.request();
+        }
+      }),
       this.platform.network.watch(isConnected => {
         // Only a request tells for sure: a server on this very machine needs no network.
         if (!isConnected) {

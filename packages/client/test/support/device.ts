@@ -7,7 +7,7 @@ import {parseRows, TABLE_OF} from '@erp/store';
 import {noop, sortBy} from 'es-toolkit';
 import type {ApiUser} from '../../../server/test/support/api-user';
 import {Session, type Platform, type WorkspaceStore} from '../../src';
-import {plain} from '../../src/database/kysely';
+import {plain} from '../../src/database/statements';
 
 export class Killed extends Error {}
 

@@ -51,7 +51,12 @@ export interface RefusalBody extends RefusalFacts {
   code: RefusalCode;
   message: string;
   fields?: Record<string, string>;
+  /** The message in every language, for a refusal that is kept. */
+  wording?: Wording;
 }
+
+/** A request with this header gets a refusal's `wording` too. */
+export const ALL_LANGUAGES_HEADER = 'x-all-languages';
 
 export type FieldErrors = Record<string, Wording>;
 
@@ -66,10 +71,11 @@ export class Refusal extends Error {
     super(wording.en);
   }
 
-  toBody(language: Language): RefusalBody {
+  toBody(language: Language, withWording = false): RefusalBody {
     return {
       code: this.code,
       message: this.wording[language],
+      ...(withWording && {wording: this.wording}),
       ...this.facts,
       ...(this.fields && {
         fields: mapValues(this.fields, wording => wording[language]),

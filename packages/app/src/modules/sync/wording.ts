@@ -8,7 +8,13 @@ import {
 } from '@erp/domain';
 import {uniq} from 'es-toolkit';
 import {useLocalQuery} from '../../data';
-import {useFormat, useT, useText, type TextKey} from '../../shared';
+import {
+  useFormat,
+  useLanguage,
+  useT,
+  useText,
+  type TextKey,
+} from '../../shared';
 import {en} from './translations';
 
 const MONEY = [
@@ -29,6 +35,8 @@ export interface SyncWords {
   title(change: Pick<PendingChange, 'command'>): string;
   /** The record, and what was done to it if the title does not tell. */
   detail(change: PendingChange): string;
+  /** Why it was refused. */
+  reason(change: PendingChange): string;
   field(name: string): string;
   value(entity: Collection, field: string, value: unknown): string;
 }
@@ -37,6 +45,7 @@ export function useSyncWords(): SyncWords {
   const t = useT('sync');
   const text = useText();
   const format = useFormat();
+  const language = useLanguage();
 
   const field = (name: string): string =>
     name in en.fields ? t(`fields.${name as keyof typeof en.fields}`) : name;
@@ -78,6 +87,8 @@ export function useSyncWords(): SyncWords {
   return {
     field,
     value,
+    reason: ({refusal}) =>
+      refusal?.wording?.[language] ?? refusal?.message ?? '',
     title: ({command}) =>
       command in en.commands
         ? t(`commands.${command as keyof typeof en.commands}`)

@@ -1,8 +1,9 @@
 import {PLACES, sortKey, toScaled, type Change} from '@erp/domain';
 import {uniq} from 'es-toolkit';
 import {searchIndexOn, searchText} from '../../database/search';
+import {forIds} from '../../database/statements';
 import type {Statement} from '../../platform';
-import {changesOf, forIds, mirror, type Area} from '../area';
+import {changesOf, mirror, type Area} from '../area';
 
 // Prices are in ten-thousandths and quantities in thousandths.
 declare module '../../database/tables' {

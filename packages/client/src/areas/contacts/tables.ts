@@ -1,8 +1,9 @@
 import {sortKey, type Change} from '@erp/domain';
 import {compact, uniq} from 'es-toolkit';
 import {searchIndexOn, searchText} from '../../database/search';
+import {forIds} from '../../database/statements';
 import type {Statement} from '../../platform';
-import {changesOf, forIds, mirror, type Area} from '../area';
+import {changesOf, mirror, type Area} from '../area';
 
 declare module '../../database/tables' {
   interface DeviceTables {

@@ -20,9 +20,10 @@ import {
   type OrderEntry,
   type Shortage,
 } from '@erp/domain';
-import {debounce, isEqual, Mutex} from 'es-toolkit';
+import {debounce, isEqual} from 'es-toolkit';
 import {v7 as newId} from 'uuid';
 import {Signal} from '../../observable';
+import {oneAtATime} from '../../turns';
 import type {WorkspaceStore} from '../../workspace-store';
 import {
   firstState,
@@ -40,7 +41,7 @@ export class OrderEditing extends Signal<void> {
   state: EditingState;
   readonly id: string;
   /** Reads and saves take turns, so that neither sees the other half done. */
-  private readonly turns = new Mutex();
+  private readonly inTurn = oneAtATime();
   private readonly saveSoon = debounce(() => void this.flush(), SAVE_AFTER_MS);
 
   constructor(
@@ -256,15 +257,6 @@ export class OrderEditing extends Signal<void> {
       this.state.totals = entryTotals(lines);
     }
     this.emit();
-  }
-
-  private async inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    await this.turns.acquire();
-    try {
-      return await work();
-    } finally {
-      this.turns.release();
-    }
   }
 }
 

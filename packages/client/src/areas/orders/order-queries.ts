@@ -6,6 +6,7 @@ import {
   type Order,
 } from '@erp/domain';
 import type {LocalQuery} from '../../database/query';
+import {hasShadow} from '../../queue/shadows';
 
 export interface OrderView {
   order: Order;
@@ -24,13 +25,14 @@ export interface OrderView {
 export const orderView: LocalQuery<string, OrderView | null> = {
   name: 'orderView',
   reads: ['orders', 'contacts', 'invoices', 'products', 'variants', 'queue'],
-  async run({db, records}, id) {
+  async run(reader, id) {
+    const {records} = reader;
     const [order] = await records.get('orders', [id]);
     if (!order) {
       return null;
     }
     const some = (key: string | null): string[] => (key ? [key] : []);
-    const [[contact], items, [invoice], [backorder], [origin], shadow] =
+    const [[contact], items, [invoice], [backorder], [origin], pending] =
       await Promise.all([
         records.get('contacts', [order.contactId]),
         loadItems(
@@ -40,13 +42,9 @@ export const orderView: LocalQuery<string, OrderView | null> = {
         records.get('invoices', some(order.invoiceId)),
         records.get('orders', some(order.backorderId)),
         records.get('orders', some(order.backorderOf)),
-        db
-          .selectFrom('shadows')
-          .select('id')
-          .where('id', '=', id)
-          .executeTakeFirst(),
+        hasShadow(reader, id),
       ]);
-    const related = {contact, invoice, backorder, origin, pending: !!shadow};
+    const related = {contact, invoice, backorder, origin, pending};
     return {order, items: Object.fromEntries(items), ...related};
   },
 };

@@ -1,4 +1,4 @@
-import {Refusal, REFUSAL_STATUS} from '@erp/domain';
+import {ALL_LANGUAGES_HEADER, Refusal, REFUSAL_STATUS} from '@erp/domain';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {outageOf} from '../database/unavailable';
 import {RateLimited} from '../rate-limits';
@@ -44,5 +44,10 @@ export function sendError(
   reply
     .code(REFUSAL_STATUS[refusal.code])
     .type('application/json')
-    .send(refusal.toBody(languageOf(request)));
+    .send(
+      refusal.toBody(
+        languageOf(request),
+        ALL_LANGUAGES_HEADER in request.headers,
+      ),
+    );
 }

@@ -108,6 +108,7 @@ export function FixSheet({
   onClose(): void;
 }): ReactElement {
   const t = useT('sync');
+  const words = useSyncWords();
   const {outbox} = useStore();
   const send = (corrections: Payload): Promise<void> =>
     outbox.retry(change.id, corrections).then(onClose);
@@ -126,7 +127,7 @@ export function FixSheet({
           <Button grow label={t('refused.send')} onPress={form.submitForm} />
         }
       >
-        <Notice tone="caution" message={change.refusal?.message ?? ''} />
+        <Notice tone="caution" message={words.reason(change)} />
         {paths.map(path => (
           <Remedy
             key={path}

@@ -88,7 +88,7 @@ export function RefusedCard({
           <Text bold>{words.title(change)}</Text>
           <Text variant="caption">{words.detail(change)}</Text>
         </Column>
-        <Text tone="error">{refusal?.message}</Text>
+        <Text tone="error">{words.reason(change)}</Text>
         {dependents.length > 0 && (
           <Text variant="caption">{t('refused.waiting', waiting)}</Text>
         )}

@@ -6,6 +6,8 @@ import {useAppNavigation} from '../../../shell';
 
 /** Most changes arrive sooner, and a band that came and went would shift the screen under a thumb. */
 const SLOW_SEND_MS = 3000;
+/** A small workspace is here sooner. */
+const SLOW_START_MS = 1000;
 
 function useHasLasted(condition: boolean, ms: number): boolean {
   const [hasLasted, setLasted] = useState(false);
@@ -33,7 +35,8 @@ function useNotice(): Notice | null {
   const format = useFormat();
   const {worksOffline} = useStore();
   const update = useAppUpdate();
-  const {isOnline, pending, error, progress} = useSyncState();
+  const {isOnline, pending, error, progress, isComplete} = useSyncState();
+  const isStarting = useHasLasted(!isComplete, SLOW_START_MS);
   const isSlow = useHasLasted(pending > 0, SLOW_SEND_MS);
   const count = {count: pending};
 
@@ -45,11 +48,14 @@ function useNotice(): Notice | null {
       icon: 'cloud-off-outline',
     };
   if (error) return {message: t('band.failing'), tone: 'caution'};
-  if (progress !== null)
+  if (progress !== null || isStarting)
     return {
-      message: t('band.downloading', {
-        percent: format.percent(Math.floor(progress * 100)),
-      }),
+      message:
+        progress === null
+          ? t('band.starting')
+          : t('band.downloading', {
+              percent: format.percent(Math.floor(progress * 100)),
+            }),
       tone: 'info',
       icon: 'cloud-download-outline',
     };

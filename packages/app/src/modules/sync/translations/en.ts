@@ -10,6 +10,7 @@ export const en = {
     sending_one: 'Sending {{count}} change…',
     sending_other: 'Sending {{count}} changes…',
     failing: 'Not syncing – trying again',
+    starting: 'Downloading your records…',
     downloading: 'Downloading your records – {{percent}}',
     progress: 'Download progress',
     onlineOnly: 'Offline edits are off in this browser',

@@ -12,6 +12,7 @@ export const tr: typeof en = {
     sending_one: '{{count}} değişiklik gönderiliyor…',
     sending_other: '{{count}} değişiklik gönderiliyor…',
     failing: 'Eşitlenemiyor – yeniden deneniyor',
+    starting: 'Kayıtlarınız indiriliyor…',
     downloading: 'Kayıtlarınız indiriliyor – {{percent}}',
     progress: 'İndirme durumu',
     onlineOnly: 'Bu tarayıcıda çevrimdışı düzenleme kapalı',
