@@ -33,6 +33,9 @@ test('acceptance check 7: a payment of 100 on 324.00 leaves 224.00 open, and 300
   const invoice = await addInvoice(api);
   await app.goto(`/invoices/${invoice.id}`);
   await expect(summary(app)).toContainText('Open₺324.00');
+  await expect(app.getByTestId('invoice-line')).toContainText(
+    '3 pcs × ₺100.00 · 10% off',
+  );
 
   await pay(app, '100');
   await expect(summary(app)).toContainText('Open₺224.00');
@@ -41,6 +44,8 @@ test('acceptance check 7: a payment of 100 on 324.00 leaves 224.00 open, and 300
   await pay(app, '300');
   await expect(app.getByText('Only ₺224.00 is still open')).toBeVisible();
   await button(app, 'Close').click();
+  await button(app, 'Discard').click();
+  await expect(app.getByRole('dialog')).toHaveCount(0);
   await expect(summary(app)).toContainText('Open₺224.00');
   await onServer(api, invoice).toMatchObject({
     status: 'partially_paid',
@@ -184,8 +189,7 @@ test('purchasing staff buy from a supplier, receive the goods and pay', async ({
         payments: [{amount: '240.00', method: 'bank'}],
       },
     ]);
-  const {variants} = await api.get(`/products/${product.id}`);
-  expect(variants[0].stockQty).toBe('15');
+  expect(await api.stockOf(product.variants[0])).toBe('15 / 0');
 });
 
 test('purchasing staff read a sales invoice and cannot act on it', async ({

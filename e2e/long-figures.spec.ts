@@ -28,7 +28,7 @@ for (const [size, viewport] of Object.entries({PHONE, DESKTOP})) {
       const expectWhole = () =>
         expect.poll(() => spoiledFigures(app)).toEqual([]);
       const product = await api.addProduct({
-        name: 'Steel wire',
+        name: 'Steel wire, cold drawn, on wooden spools',
         unit: 'kg',
         variants: ['1', '2', '3', '4', '5', '6'].flatMap(Gauge =>
           ['Galvanised', 'Copper plated', 'Black annealed', 'Bright'].map(
@@ -68,6 +68,8 @@ for (const [size, viewport] of Object.entries({PHONE, DESKTOP})) {
       await app.goto(`/orders/${order.id}/pack`);
       await button(app, 'Pack all').click();
       await expectWhole();
+      const name = await app.getByRole('checkbox').boundingBox();
+      expect(name!.width).toBeGreaterThan(300);
       await app.getByRole('checkbox').click();
 
       await app.goto(`/orders/edit?id=${order.id}`);

@@ -56,7 +56,9 @@ test('the exported workbook imports back with nothing to change', async ({
   const bytes = Buffer.concat(
     await (await download.createReadStream()).toArray(),
   );
-  await choose(app, 'products.xlsx', bytes);
+  const name = 'wholesale_price_list_spring_summer_2027_final_v3.xlsx';
+  await choose(app, name, bytes);
+  await expect(app.getByRole('heading', {name})).toBeInViewport({ratio: 1});
   await expect(app.getByTestId('import-unchanged')).toContainText('1');
   await expect(app.getByText('This file changes nothing.')).toBeVisible();
 });

@@ -275,6 +275,19 @@ test('in a long order, a scan brings its line into view and a large grid takes q
   await expect(shown(app, 'live-total')).toHaveText('₺15,000.00');
 });
 
+test("a count before a product's name reaches the variant that is then chosen", async ({
+  api,
+  app,
+}) => {
+  const {customer} = await shop(api);
+  await app.goto(`/orders/edit?contactId=${customer.id}`);
+  await search(app).fill('4*shirt');
+  await button(app, /^T-shirt/).click();
+  await app.getByRole('radio', {name: 'M', exact: true}).click();
+  await button(app, 'Add').click();
+  await expect(field(app, 'Quantity: T-shirt (M)')).toHaveValue('4');
+});
+
 test('a viewer gets no editor, and an unknown order says so', async ({
   api,
   openDevice,

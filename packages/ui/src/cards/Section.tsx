@@ -68,7 +68,7 @@ export function CollapsibleSection({
 const styles = StyleSheet.create({
   section: {gap: space.md, paddingVertical: 14},
   open: {paddingBottom: space.lg},
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -29,7 +29,7 @@ interface ProductFacts {
   salePrice: string;
 }
 
-export interface EditorState {
+interface EditorState {
   draft: VariantDraft;
   facts: ProductFacts;
   /** The typed SKU or, for a new product without one, the suggested one. */

@@ -56,7 +56,7 @@ export function EditorBody({
   const toSearch = useCallback(() => {
     if (wide) search.current?.focus();
   }, [wide]);
-  const covered = choosingContact || scanning || picker.product !== undefined;
+  const covered = choosingContact || scanning || picker.opened !== undefined;
   useEffect(() => {
     // After the sheet has handed the focus back to whatever opened it.
     const timer = covered ? undefined : setTimeout(toSearch);
@@ -145,10 +145,10 @@ export function EditorBody({
           <EditorBar editing={editing} />
         </View>
       </View>
-      {picker.product && (
+      {picker.opened && (
         <VariantSheet
           kind={kind}
-          product={picker.product}
+          {...picker.opened}
           onAdd={picks => picker.add(picks)}
           onClose={picker.closeProduct}
         />

@@ -1,9 +1,22 @@
 import {itemName, readPacked, type Item, type OrderLine} from '@erp/domain';
-import {Card, Column, Icon, Row, size, space, Text, Touchable} from '@erp/ui';
+import {
+  Card,
+  Column,
+  Icon,
+  Row,
+  size,
+  space,
+  Text,
+  Touchable,
+  useIsWide,
+} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {DecimalStepper, useFormat, useT} from '../../../shared';
 import {useUnits} from '../../catalog';
+
+/** A longer name takes a phone's whole width, with its count below. */
+const LONG_NAME = 40;
 
 export const PackLine = memo(function MemoPackLine({
   line,
@@ -18,6 +31,7 @@ export const PackLine = memo(function MemoPackLine({
 }): ReactElement {
   const t = useT('orders');
   const format = useFormat();
+  const wide = useIsWide();
   const units = useUnits();
   const name = item ? itemName(item) : (line.description ?? '');
   const {qty, isFull: full, fault} = readPacked(line, text);
@@ -34,7 +48,10 @@ export const PackLine = memo(function MemoPackLine({
           role="checkbox"
           aria-checked={full}
           aria-label={name}
-          style={styles.check}
+          style={[
+            styles.check,
+            !wide && name.length > LONG_NAME && styles.above,
+          ]}
           onPress={() => onChange(line.id, full ? '0' : line.qty)}
         >
           <Icon
@@ -79,5 +96,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: size.target,
   },
+  above: {width: '100%'},
   stepper: {minWidth: 148},
 });

@@ -11,6 +11,7 @@ import {
   toQuantity,
   variantLabel,
   type AssortmentRow,
+  type Decimal,
   type ItemPick,
   type OptionValues,
   type OrderKind,
@@ -52,6 +53,8 @@ const LARGE_GRID = 60;
 
 interface VariantSheetProps {
   product: ProductWithVariants;
+  /** What one variant's quantity starts at. Any but 1 asks for that mode. */
+  qty: Decimal;
   kind: OrderKind;
   onAdd: (picks: ItemPick[]) => void;
   onClose: () => void;
@@ -60,6 +63,7 @@ interface VariantSheetProps {
 /** Takes one variant by its options, or a whole assortment in a grid. */
 export function VariantSheet({
   product,
+  qty: startQty,
   kind,
   onAdd,
   onClose,
@@ -69,9 +73,11 @@ export function VariantSheet({
   const units = useUnits();
   const itemText = useItemText(kind);
   const wide = useIsWide();
-  const [mode, setMode] = useState(wide ? 'grid' : lastMode.get());
+  const [mode, setMode] = useState(
+    startQty !== '1' ? 'single' : wide ? 'grid' : lastMode.get(),
+  );
   const [chosen, setChosen] = useState<OptionValues>({});
-  const [single, setSingle] = useState('1');
+  const [single, setSingle] = useState(startQty);
   const [cells, setCells] = useState<Cells>({});
   const rows = useMemo(() => assortmentOf(product), [product]);
 
@@ -121,7 +127,7 @@ export function VariantSheet({
   const stock = itemText.stockOf(matching);
   return (
     <GuardedSheet
-      dirty={single !== '1' || Object.values(cells).some(Boolean)}
+      dirty={single !== startQty || Object.values(cells).some(Boolean)}
       title={product.name}
       subtitle={product.sku}
       onClose={onClose}

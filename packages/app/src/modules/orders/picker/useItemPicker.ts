@@ -32,8 +32,8 @@ export interface ItemPicker {
   term: string;
   /** The result that the arrow keys have reached, if they were used. */
   cursor: number | undefined;
-  /** The product whose variants are being chosen. */
-  product: ProductWithVariants | undefined;
+  /** The product whose variants are being chosen, with the count that led its search. */
+  opened: {product: ProductWithVariants; qty: Decimal} | undefined;
   outcome: ScanOutcome | undefined;
   added: Added | undefined;
   type(text: string): void;
@@ -58,7 +58,7 @@ export function useItemPicker(
   const [{text, cursor}, setSearch] = useState<{text: string; cursor?: number}>(
     {text: ''},
   );
-  const [product, setProduct] = useState<ProductWithVariants>();
+  const [opened, setOpened] = useState<ItemPicker['opened']>();
   const [outcome, report] = useScanOutcome();
   const [added, setAdded] = useState<Added>();
   const queue = useRef<Promise<void>>(Promise.resolve());
@@ -75,7 +75,7 @@ export function useItemPicker(
   function add(picks: ItemPick[], wantsCount = false): void {
     const line = editing.add(picks);
     const item = editing.state.items.get(line?.variantId ?? '');
-    setProduct(undefined);
+    setOpened(undefined);
     if (!line || !item) {
       const message = t('editor.tooManyLines', {count: MOST_LINES});
       return report({good: false, message});
@@ -96,7 +96,7 @@ export function useItemPicker(
   ): Promise<void> {
     const chosen = await findProduct(store.local.records, id);
     const [item, another] = chosen ? liveItemsOf(chosen) : [];
-    if (chosen && another) setProduct(chosen);
+    if (chosen && another) setOpened({product: chosen, qty});
     else if (item) add([{item, qty}], wantsCount);
   }
 
@@ -122,7 +122,7 @@ export function useItemPicker(
     text,
     term: splitCount(text, language).term,
     cursor,
-    product,
+    opened,
     outcome,
     added,
     add,
@@ -145,6 +145,6 @@ export function useItemPicker(
       setSearch({text: ''});
       inOrder(() => open(id, splitCount(text, language).qty, false));
     },
-    closeProduct: () => setProduct(undefined),
+    closeProduct: () => setOpened(undefined),
   };
 }
