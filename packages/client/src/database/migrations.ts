@@ -49,8 +49,26 @@ async function shrinkIndexes(): Promise<Statement[]> {
   ].map(plain);
 }
 
+/** Searches and counts read these indexes alone, and never the wide rows behind them. */
+async function coverSearches(): Promise<Statement[]> {
+  return [
+    'drop index orders_by_status',
+    `create index orders_by_status
+      on orders (kind, status, date, created_at, total_cents, needs_mapping)`,
+    'drop index invoices_by_status',
+    'create index invoices_by_status on invoices (kind, status, created_at, id)',
+    'drop index invoices_open',
+    `create index invoices_open on invoices (kind, created_at, due_date, open_cents, id)
+      where open_cents > 0`,
+  ].map(plain);
+}
+
 /** A released migration never changes, and none may drop `pending_changes`. */
-export const MIGRATIONS: Migration[] = [createTables, shrinkIndexes];
+export const MIGRATIONS: Migration[] = [
+  createTables,
+  shrinkIndexes,
+  coverSearches,
+];
 
 /** Each migration is one batch with its number, so it is never half applied. */
 export async function migrate(

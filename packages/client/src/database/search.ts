@@ -41,11 +41,10 @@ export function searchTerms(typed = ''): string[] {
 const isIndexed = (term: string): boolean =>
   [...term].length >= SHORTEST_INDEXED;
 
-function indexedKeys(table: string, term: string): RawBuilder<unknown> {
-  const index = sql.table(`${table}_search`);
+function indexMatch(table: string, term: string): RawBuilder<SqlBool> {
   // Quoted, so that nothing in it is read as FTS5 syntax.
   const phrase = `"${term.replaceAll('"', '""')}"`;
-  return sql`select rowid from ${index} where ${index} match ${phrase}`;
+  return sql`${sql.table(`${table}_search`)} match ${phrase}`;
 }
 
 /** The same test as `hasTerm`, made on the row itself rather than through the index. */
@@ -56,25 +55,41 @@ export function containsTerm(table: string, term: string): RawBuilder<SqlBool> {
 /** Whether the row of a searchable table, under its own name, has the term. */
 export function hasTerm(table: string, term: string): RawBuilder<SqlBool> {
   return isIndexed(term)
-    ? sql`${sql.ref(`${table}.key`)} in (${indexedKeys(table, term)})`
+    ? sql`${sql.ref(`${table}.key`)} in (
+        select rowid from ${sql.table(`${table}_search`)} where ${indexMatch(table, term)})`
     : containsTerm(table, term);
 }
 
+/** The ids of the rows that have the term, found one by one, so that a limit cuts the work short. */
+export function idsWithTerm(table: string, term: string): RawBuilder<unknown> {
+  const index = sql.table(`${table}_search`);
+  return isIndexed(term)
+    ? sql`select id from ${index} cross join ${sql.table(table)} on key = ${index}.rowid
+        where ${indexMatch(table, term)}`
+    : sql`select id from ${sql.table(table)} where ${containsTerm(table, term)}`;
+}
+
 /**
- * Whether the index finds the term in fewer than `many` rows. For a commoner
- * one it is quicker to walk the list in its order until a page is full.
+ * The typed words that fewer than `many` rows have. For a commoner one it is
+ * quicker to walk the list in its order until a page is full.
  */
-export async function isRareTerm(
+export async function rareTerms(
   db: QueryExecutorProvider,
   table: string,
-  term: string,
+  typed: string | undefined,
   many: number,
-): Promise<boolean> {
-  if (!isIndexed(term)) {
-    return false;
+): Promise<Set<string>> {
+  const rare = new Set<string>();
+  for (const term of searchTerms(typed)) {
+    const matches = isIndexed(term)
+      ? sql`${sql.table(`${table}_search`)} where ${indexMatch(table, term)}`
+      : sql`${sql.table(table)} where ${containsTerm(table, term)}`;
+    const beyond = sql`select 1 from ${matches} limit 1 offset ${many}`;
+    if ((await beyond.execute(db)).rows.length === 0) {
+      rare.add(term);
+    }
   }
-  const beyond = sql`${indexedKeys(table, term)} limit 1 offset ${many}`;
-  return (await beyond.execute(db)).rows.length === 0;
+  return rare;
 }
 
 /** Whether every typed word passes the test. True when nothing is typed. */

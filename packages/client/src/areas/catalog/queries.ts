@@ -16,8 +16,7 @@ import {
   containsTerm,
   everyTerm,
   hasTerm,
-  isRareTerm,
-  searchTerms,
+  rareTerms,
 } from '../../database/search';
 
 export interface ProductFilter {
@@ -42,12 +41,7 @@ async function productMatches(
   db: Reader['db'],
   search: string | undefined,
 ): Promise<RawBuilder<SqlBool>> {
-  const rare = new Set<string>();
-  for (const term of searchTerms(search)) {
-    if (await isRareTerm(db, 'variant_list', term, MANY_VARIANTS)) {
-      rare.add(term);
-    }
-  }
+  const rare = await rareTerms(db, 'variant_list', search, MANY_VARIANTS);
   return everyTerm(search, term =>
     rare.has(term)
       ? sql`${hasTerm('product_list', term)} or id in (

@@ -7,9 +7,19 @@ import {
   type OrderKind,
 } from '@erp/domain';
 import {parseRows, textSum} from '@erp/store';
-import {sql, type SelectQueryBuilder} from 'kysely';
+import {
+  sql,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type {LocalQuery, PagedQuery, Reader} from '../../database/query';
-import {everyTerm, hasTerm} from '../../database/search';
+import {
+  containsTerm,
+  everyTerm,
+  idsWithTerm,
+  rareTerms,
+} from '../../database/search';
 import type {DeviceTables} from '../../database/tables';
 
 export interface InvoiceFilter {
@@ -28,10 +38,27 @@ export interface Sums {
   total: Decimal;
 }
 
+const MANY_INVOICES = 2000;
+
+/** Whether a row of `invoices` has each typed word. Neither form reads the invoice itself. */
+async function invoiceMatches(
+  db: Reader['db'],
+  search: string | undefined,
+): Promise<RawBuilder<SqlBool>> {
+  const rare = await rareTerms(db, 'invoice_list', search, MANY_INVOICES);
+  // The plus keeps SQLite on the list's own index.
+  return everyTerm(search, term =>
+    rare.has(term)
+      ? sql`+id in (${idsWithTerm('invoice_list', term)})`
+      : sql`exists (select 1 from invoice_list
+          where invoice_list.id = invoices.id and ${containsTerm('invoice_list', term)})`,
+  );
+}
+
 /** The one filter behind the list and its sums, so that they cannot differ. */
 function matching(
   db: Reader['db'],
-  {kind, statuses, unpaid, dueBefore, contactId, search}: InvoiceFilter,
+  {kind, statuses, unpaid, dueBefore, contactId}: InvoiceFilter,
 ): SelectQueryBuilder<DeviceTables, 'invoices', object> {
   return (
     db
@@ -42,13 +69,6 @@ function matching(
       .$if(!!unpaid, query => query.where('open_cents', '>', sql.lit(0)))
       .$if(!!dueBefore, query => query.where('due_date', '<', `${dueBefore}`))
       .$if(!!contactId, query => query.where('contact_id', '=', `${contactId}`))
-      .where(
-        everyTerm(
-          search,
-          term =>
-            sql`id in (select id from invoice_list where ${hasTerm('invoice_list', term)})`,
-        ),
-      )
   );
 }
 
@@ -58,6 +78,7 @@ export const invoiceList: PagedQuery<InvoiceFilter, Invoice> = {
   reads: ['invoices'],
   async run({db}, {limit, offset, ...filter}) {
     const rows = await matching(db, filter)
+      .where(await invoiceMatches(db, filter.search))
       .select('data')
       .orderBy('created_at', 'desc')
       .limit(limit)
@@ -73,6 +94,7 @@ export const openInvoiceSums: LocalQuery<InvoiceFilter, Sums> = {
   reads: ['invoices'],
   async run({db}, filter) {
     const {count, cents} = await matching(db, {...filter, unpaid: true})
+      .where(await invoiceMatches(db, filter.search))
       .select([
         db.fn.countAll<number>().as('count'),
         textSum('open_cents').as('cents'),

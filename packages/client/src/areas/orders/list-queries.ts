@@ -1,14 +1,20 @@
-import type {CalendarDate, Order, OrderKind, OrderStatus} from '@erp/domain';
+import {
+  ORDER_STATUSES,
+  type CalendarDate,
+  type Order,
+  type OrderKind,
+  type OrderStatus,
+} from '@erp/domain';
 import {minBy} from 'es-toolkit';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import type {LocalQuery, PagedQuery, Reader} from '../../database/query';
 import {everyTerm, searchTerms} from '../../database/search';
-import {idsWithTerm, rowHasTerm} from './order-search';
+import {placesWithTerm, rowHasTerm} from './order-search';
 
 /** A term with fewer matches than this is rare: a search starts from them, and can count them. */
 const MANY_MATCHES = 3000;
 /** How far back a search of common terms looks row by row before it gathers all their matches. */
-const RECENT_ORDERS = 2000;
+const RECENT_ORDERS = 1000;
 
 export interface OrderFilter {
   kind?: OrderKind;
@@ -49,7 +55,7 @@ async function rarestTerm(
   const counted = await Promise.all(
     searchTerms(search).map(async term => {
       const {rows} = await sql<{count: number}>`select count(*) as count
-        from (${idsWithTerm(term)} limit ${MANY_MATCHES})`.execute(db);
+        from (${placesWithTerm(term)} limit ${MANY_MATCHES})`.execute(db);
       return {term, count: rows[0]?.count ?? 0};
     }),
   );
@@ -60,8 +66,8 @@ async function rarestTerm(
 /** The `from` and `where` of a search that starts from the orders with one of its terms. */
 function startingFrom(first: string, filter: OrderFilter): RawBuilder<unknown> {
   const {statuses, search} = filter;
-  return sql`(select distinct id from (${idsWithTerm(first)})) as found
-    cross join orders indexed by orders_by_id on orders.id = found.id
+  return sql`(select distinct place from (${placesWithTerm(first)})) as found
+    cross join orders on orders.rowid = found.place
     where ${orderMatches(filter)}
       and ${statuses ? sql`status in (${sql.join(statuses)})` : sql`1`}
       and ${everyTerm(search, term => (term === first ? sql`1` : rowHasTerm(term)))}`;
@@ -70,14 +76,27 @@ function startingFrom(first: string, filter: OrderFilter): RawBuilder<unknown> {
 const PLACE = sql`orders.rowid as place, date, created_at`;
 const NEWEST_FIRST = sql`order by date desc, created_at desc, place desc`;
 
+/** Left to itself, SQLite may walk all orders by date and read each for its status. */
+function indexFor({
+  kind,
+  statuses,
+  contactId,
+  needsMapping,
+}: OrderFilter): RawBuilder<unknown> {
+  return kind && statuses && !contactId && !needsMapping
+    ? sql`indexed by orders_by_status`
+    : sql``;
+}
+
 /** One arm for each status, which SQLite merges from their indexes instead of sorting them all. */
 function inListOrder(
   filter: OrderFilter,
   test: RawBuilder<SqlBool> = sql`1`,
 ): RawBuilder<unknown> {
   const arms = (filter.statuses ?? [null]).map(
-    status => sql`select ${PLACE} from orders where ${orderMatches(filter)}
-      and ${status ? sql`status = ${status}` : sql`1`} and ${test}`,
+    status => sql`select ${PLACE} from orders ${indexFor(filter)}
+      where ${orderMatches(filter)}
+        and ${status ? sql`status = ${status}` : sql`1`} and ${test}`,
   );
   return sql`${sql.join(arms, sql` union all `)} ${NEWEST_FIRST}`;
 }
@@ -130,7 +149,7 @@ export const orderList: PagedQuery<OrderFilter, OrderSummary> = {
     // The plus keeps SQLite on the list's own index.
     const gathered = everyTerm(
       search,
-      term => sql`+id in (${idsWithTerm(term)})`,
+      term => sql`+orders.rowid in (${placesWithTerm(term)})`,
     );
     return pageOf(inListOrder(filter, gathered));
   },
@@ -161,7 +180,8 @@ export const orderTallies: LocalQuery<
       }
       query = countIn(startingFrom(rare, filter));
     } else if (filter.from || filter.to) {
-      query = countIn(sql`orders where ${orderMatches(filter)}`);
+      query = countIn(sql`orders indexed by orders_by_status
+        where ${orderMatches(filter)} and status in (${sql.join(ORDER_STATUSES)})`);
     }
     type Row = {status: OrderStatus; needs_mapping: number; count: number};
     const {rows} = await sql<Row>`${query}`.execute(db);

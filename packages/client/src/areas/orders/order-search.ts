@@ -1,23 +1,29 @@
 // An order has a search term if its number, its contact or one of its items has
 // it. Both forms below say that; which is quicker depends on how common the term is.
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
-import {containsTerm, hasTerm} from '../../database/search';
+import {containsTerm, idsWithTerm} from '../../database/search';
 
-/** The ids of the orders that have the term, some twice. It costs as much as there are of them. */
-export function idsWithTerm(term: string): RawBuilder<unknown> {
-  return sql`select id from order_list where ${hasTerm('order_list', term)}
+const ITS_LINES = sql`cross join order_variants on workspace_id = '' and variant_id = item.id`;
+
+const placesOf = (ids: RawBuilder<unknown>): RawBuilder<unknown> =>
+  sql`select listed.rowid from (${ids}) as found
+    cross join orders as listed indexed by orders_by_id on listed.id = found.id`;
+
+/**
+ * The rowids, as `place`, of the orders that have the term, some twice. It reads
+ * indexes only, and costs as much as there are of them.
+ */
+export function placesWithTerm(term: string): RawBuilder<unknown> {
+  return sql`select theirs.rowid as place from (${idsWithTerm('contact_list', term)}) as contact
+      cross join orders as theirs indexed by orders_by_contact
+        on theirs.workspace_id = '' and theirs.contact_id = contact.id
     union all
-    select theirs.id from contact_list
-      cross join orders as theirs on theirs.workspace_id = '' and theirs.contact_id = contact_list.id
-      where ${hasTerm('contact_list', term)}
+    ${placesOf(sql`select order_id as id from (${idsWithTerm('variant_list', term)}) as item ${ITS_LINES}`)}
     union all
-    select order_id from (
-      select id from variant_list where ${hasTerm('variant_list', term)}
-      union all
-      select variant_list.id from product_list
-        cross join variant_list on variant_list.product_id = product_list.id
-        where ${hasTerm('product_list', term)}) as item
-    cross join order_variants on variant_id = item.id and workspace_id = ''`;
+    ${placesOf(sql`select order_id as id from (${idsWithTerm('product_list', term)}) as product
+      cross join variant_list as item on item.product_id = product.id ${ITS_LINES}`)}
+    union all
+    ${placesOf(idsWithTerm('order_list', term))}`;
 }
 
 /** Whether the row of `orders` has the term. It costs the same for any term. */
