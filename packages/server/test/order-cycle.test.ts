@@ -357,3 +357,44 @@ describe('invoicing', () => {
     });
   });
 });
+
+test("a product's movements come in order across its variants, both ways", async () => {
+  const owner = await server.owner();
+  const {id, variants} = await owner.addProduct({stockQty: 0});
+  const [stranger] = (await owner.addProduct({sku: 'Other'})).variants;
+  for (const qty of [1, 2, 3, 4, 5]) {
+    for (const variant of [variants[qty % 2], stranger]) {
+      await owner.post('/stock-movements', {
+        variantId: variant.id,
+        qty,
+        note: 'Sayım',
+      });
+    }
+  }
+  const pages = async (query: string, next: string) => {
+    const found: string[][] = [];
+    for (
+      let page = {hasMore: true, cursor: '', items: [] as any[]};
+      page.hasMore;
+    ) {
+      page = await owner.get(
+        `/stock-movements?productId=${id}&limit=2&${query}&${next}=${page.cursor}`,
+      );
+      found.push(page.items.map(movement => movement.qty));
+    }
+    return found;
+  };
+  expect(await pages('', 'updatedSince')).toEqual([
+    ['1', '2'],
+    ['3', '4'],
+    ['5'],
+  ]);
+  expect(await pages('newestFirst=true', 'before')).toEqual([
+    ['5', '4'],
+    ['3', '2'],
+    ['1'],
+  ]);
+  expect(await pages(`variantId=${variants[0].id}`, 'updatedSince')).toEqual([
+    ['2', '4'],
+  ]);
+});

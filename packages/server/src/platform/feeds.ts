@@ -6,7 +6,7 @@ import {
   type RecordOf,
 } from '@erp/domain';
 import {parseRows, TABLE_OF} from '@erp/store';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import type {Db} from './database/tables';
 import {digest} from './secrets';
 
@@ -115,30 +115,30 @@ export class Feeds {
     workspaceId: string,
     collection: Name,
     request: PageRequest,
-    filter: RawBuilder<unknown> = sql``,
   ): Promise<Page<RecordOf<Name>>> {
-    const {rows, cursor, hasMore, reset} = await this.follow(
+    const feed = await this.follow(
       workspaceId,
       request,
       async (since, most) => {
         const found = await sql<FeedRow>`
         select id, seq, data from ${sql.table(TABLE_OF[collection])}
-        where workspace_id = ${workspaceId} and seq > ${since} ${filter}
+        where workspace_id = ${workspaceId} and seq > ${since}
         order by seq limit ${most}`.execute(this.reader);
         return found.rows;
       },
     );
-    const deleted = rows.filter(row => row.data === null).map(row => row.id);
-    return {
-      items: parseRows(collection, rows),
-      deleted,
-      cursor,
-      hasMore,
-      reset,
-    };
+    return toPage(collection, feed);
   }
 
   private tagOf(workspaceId: string): string {
     return digest(`${this.epoch}:${workspaceId}`).slice(0, 10);
   }
+}
+
+export function toPage<Name extends Collection>(
+  collection: Name,
+  {rows, cursor, hasMore, reset}: FeedRows<FeedRow>,
+): Page<RecordOf<Name>> {
+  const deleted = rows.filter(row => row.data === null).map(row => row.id);
+  return {items: parseRows(collection, rows), deleted, cursor, hasMore, reset};
 }

@@ -32,7 +32,7 @@ export const housekeeping: ModuleFactory = ({database, clock}) => ({
           .where('ends_at', '<', now)
           .execute();
         await db
-          .deleteFrom('idempotency_keys')
+          .deleteFrom('first_answers')
           .where('created_at', '<', now - IDEMPOTENCY_DAYS * 24 * HOUR_MS)
           .execute();
         return {afterMs: HOUR_MS};

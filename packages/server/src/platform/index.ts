@@ -13,4 +13,5 @@ export {digest, newToken} from './secrets';
 export type {Settings} from './settings';
 export * from './turns';
 export * from './work-thread';
+export {appliedKeys} from './writes/first-answers';
 export * from './writes/unit';

@@ -1,13 +1,43 @@
 import {field} from '@erp/domain';
 import {parseRows} from '@erp/store';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {
   memberRoute,
   pageFields,
+  toPage,
   type FeedRow,
   type Platform,
   type Route,
 } from '../../platform';
+
+interface Filter {
+  variantId?: string;
+  productId?: string;
+}
+
+/** The next `most` movements on one side of `seq`, nearest first. */
+function movementsBeside(
+  workspaceId: string,
+  {variantId, productId}: Filter,
+  side: '<' | '>',
+  seq: number,
+  most: number,
+): RawBuilder<FeedRow> {
+  const order = sql.raw(side === '<' ? 'desc' : 'asc');
+  // A product's are found through its variants, which spares every shipment an index.
+  // SQLite keeps the order of a cross join.
+  const from = productId
+    ? sql`variants cross join movements where variants.workspace_id = ${workspaceId}
+        and variants.product_id = ${productId} and variant_id = variants.id and`
+    : sql`movements where`;
+  return sql`select id, seq, data from movements
+    where workspace_id = ${workspaceId} and seq in (
+      select movements.seq from ${from} movements.workspace_id = ${workspaceId}
+        and movements.seq ${sql.raw(side)} ${seq}
+        ${variantId ? sql`and variant_id = ${variantId}` : sql``}
+      order by movements.seq ${order} limit ${most})
+    order by seq ${order}`;
+}
 
 export function movementListRoute({feeds, database}: Platform): Route {
   return memberRoute({
@@ -23,27 +53,32 @@ export function movementListRoute({feeds, database}: Platform): Route {
       before: field.text().nullable(),
     }),
     async handle({workspaceId, input}) {
-      const {variantId, productId, limit} = input;
-      const filter = sql`
-        ${variantId ? sql`and variant_id = ${variantId}` : sql``}
-        ${productId ? sql`and product_id = ${productId}` : sql``}`;
+      const {limit} = input;
+      const read = async (
+        side: '<' | '>',
+        seq: number,
+        most: number,
+      ): Promise<FeedRow[]> => {
+        const query = movementsBeside(workspaceId, input, side, seq, most);
+        return (await query.execute(database.reader)).rows;
+      };
       if (!input.newestFirst) {
-        return feeds.page(workspaceId, 'movements', input, filter);
+        const feed = await feeds.follow(workspaceId, input, (since, most) =>
+          read('>', since, most),
+        );
+        return toPage('movements', feed);
       }
       const before =
         (input.before
           ? feeds.seqOf(workspaceId, input.before, 'before')
           : null) ?? Number.MAX_SAFE_INTEGER;
-      const found = await sql<FeedRow>`
-        select seq, data from movements
-        where workspace_id = ${workspaceId} and seq < ${before} ${filter}
-        order by seq desc limit ${limit + 1}`.execute(database.reader);
-      const rows = found.rows.slice(0, limit);
+      const found = await read('<', before, limit + 1);
+      const rows = found.slice(0, limit);
       return {
         items: parseRows('movements', rows),
         deleted: [],
         cursor: feeds.cursorAt(workspaceId, rows.at(-1)?.seq ?? 0),
-        hasMore: found.rows.length > limit,
+        hasMore: found.length > limit,
       };
     },
   });

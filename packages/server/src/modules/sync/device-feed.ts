@@ -8,6 +8,7 @@ import {
 import {TABLE_OF} from '@erp/store';
 import {sql, type RawBuilder} from 'kysely';
 import {
+  appliedKeys,
   memberRoute,
   pageFields,
   type FeedRow,
@@ -72,16 +73,6 @@ export function deviceFeedRoute({feeds, database}: Platform): Route {
             )
           ).rows,
       );
-      const applied = input.keys
-        ? await database.reader
-            .selectFrom('idempotency_keys')
-            .select('key')
-            .where('workspace_id', '=', workspaceId)
-            .where('sender_id', '=', actor.userId)
-            .where('key', 'in', input.keys.split(','))
-            .where('seq', '<=', seq)
-            .execute()
-        : [];
       return {
         ...page,
         changes: rows.map(
@@ -89,7 +80,15 @@ export function deviceFeedRoute({feeds, database}: Platform): Route {
             ({collection, id, record: data && JSON.parse(data)}) as RecordState,
         ),
         progress: page.hasMore ? Math.min(1, seq / headSeq) : 1,
-        appliedKeys: applied.map(row => row.key),
+        appliedKeys: input.keys
+          ? await appliedKeys(
+              database.reader,
+              workspaceId,
+              actor.userId,
+              input.keys.split(','),
+              seq,
+            )
+          : [],
       };
     },
   });

@@ -1,11 +1,13 @@
 import {Migrator, sql, type Migration} from 'kysely';
 import * as first from './migrations/001-first';
 import * as grantors from './migrations/002-grantors';
+import * as smallerIndexes from './migrations/003-smaller-indexes';
 import type {Database} from './tables';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '001-first': first,
   '002-grantors': grantors,
+  '003-smaller-indexes': smallerIndexes,
 };
 
 export const MIGRATIONS_TABLE = 'kysely_migration';

@@ -88,6 +88,7 @@ export function openPostgres(url: string): Database {
         );
         return results.map(result => result.rows);
       }),
+    pendingSync: () => undefined,
     async close() {
       await Promise.all([reader.destroy(), db.destroy()]);
     },

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import BetterSqlite from 'better-sqlite3';
 import {Kysely, SqliteAdapter, SqliteDialect} from 'kysely';
 import {LRUCache} from 'lru-cache';
+import {LogSync} from './log-sync';
 import type {Database, Db} from './tables';
 import {DatabaseUnavailable} from './unavailable';
 
@@ -81,7 +82,11 @@ export function openSqlite(file: string): Database {
   const reading = new BetterSqlite(file, {timeout: BUSY_MS, readonly: true});
   const onReading = guarded(reading, configure(reading));
   const prepareWrite = guarded(writing, onWriting);
-  const db = kyselyOver(writing, prepareWrite);
+  const logSync = new LogSync(writing);
+  const db = kyselyOver(writing, sql => {
+    logSync.defer(false);
+    return prepareWrite(sql);
+  });
   // Every commit empties the page cache of the other connection, so a lone
   // read borrows the writing one while that is idle.
   const reader = kyselyOver(reading, sql => {
@@ -95,16 +100,23 @@ export function openSqlite(file: string): Database {
     kind: 'sqlite',
     db,
     reader,
-    runInOrder: async (_connection, queries) =>
-      queries.map(({sql, parameters}) => {
+    runInOrder: async (_connection, queries, syncLater = false) => {
+      logSync.defer(syncLater);
+      return queries.map(({sql, parameters}) => {
         const prepared = prepareWrite(sql);
         if (prepared.reader) {
           return prepared.all(parameters);
         }
         prepared.run(parameters);
+        if (sql === 'commit') {
+          logSync.afterCommit();
+        }
         return [];
-      }),
+      });
+    },
+    pendingSync: () => logSync.pending,
     async close() {
+      await logSync.close();
       // Kysely closes only a connection that it has used. The writing one
       // goes last, because it then folds the log into the file.
       await reader.destroy();

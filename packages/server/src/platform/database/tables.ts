@@ -7,10 +7,10 @@ export interface Tables extends RecordTables {
   meta: {name: 'epoch' | 'key_fingerprint'; value: string};
   /** A workspace's write lock, change sequence and number series. */
   workspace_heads: {workspace_id: string; seq: number; counts: string};
-  idempotency_keys: {
+  /** What each idempotency key was answered, by `answerId`. */
+  first_answers: {
+    id: string;
     workspace_id: string;
-    sender_id: string;
-    key: string;
     fingerprint: string;
     seq: number;
     created_at: number;
@@ -78,7 +78,14 @@ export interface Database {
   /**
    * Runs statements on a connection that `db.connection()` gave, in one round trip,
    * and gives each one's rows. In a transaction, none takes effect after one that fails.
+   * One that begins with `syncLater` may commit before it is on disk.
    */
-  runInOrder(connection: Db, queries: CompiledQuery[]): Promise<unknown[][]>;
+  runInOrder(
+    connection: Db,
+    queries: CompiledQuery[],
+    syncLater?: boolean,
+  ): Promise<unknown[][]>;
+  /** Set while such a commit is on its way to the disk. Until it resolves, tell nobody what was written or read. */
+  pendingSync(): Promise<void> | undefined;
   close(): Promise<void>;
 }

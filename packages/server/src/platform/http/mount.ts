@@ -137,6 +137,10 @@ export function mountRoute(
     },
     handler: async (request, reply) => {
       const answer = await handle(platform, route, request, reply);
+      // The writer holds back the answers of writes itself.
+      if (route.method === 'GET') {
+        await platform.database.pendingSync();
+      }
       if (route.produces && !reply.hasHeader('content-type')) {
         reply.type(route.produces);
       }

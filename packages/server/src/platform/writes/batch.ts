@@ -36,17 +36,19 @@ export class Batch {
     this.records = new WorkingSet(stored);
   }
 
-  async run(
+  run(origin: WriteOrigin, now: Date, work: Work<unknown>): Promise<unknown> {
+    const apply = (): Promise<unknown> => this.apply(origin, now, work);
+    return origin.idempotency
+      ? this.answers.once(origin.idempotency, now, apply)
+      : apply();
+  }
+
+  private async apply(
     origin: WriteOrigin,
     now: Date,
     work: Work<unknown>,
   ): Promise<unknown> {
-    const {connection, workspaceId, answers} = this;
-    const {idempotency} = origin;
-    const first = idempotency && answers.recall(idempotency);
-    if (first !== undefined) {
-      return first;
-    }
+    const {connection, workspaceId} = this;
     const records = new WorkingSet(this.records);
     const jobs: JobRequest[] = [];
     let {counts} = this;
@@ -76,9 +78,6 @@ export class Batch {
       this.records.apply(records.changes());
       this.counts = counts;
       jobs.forEach(job => this.jobs.push(job));
-      if (idempotency) {
-        answers.remember(idempotency, result, now);
-      }
       return result;
     } catch (error) {
       if (savepoint) {
@@ -112,7 +111,7 @@ export class Batch {
     const needsLink = (variantId: string): boolean =>
       !records.peek('variants', variantId)?.hasHistory;
     yield* writeQueries(connection, workspaceId, changes, needsLink);
-    yield* this.answers.storeQueries(connection, workspaceId, seq);
+    yield* this.answers.storeQueries(connection, seq);
     if (seq !== head.seq || counts) {
       yield statement(
         connection,

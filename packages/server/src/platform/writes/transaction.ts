@@ -79,7 +79,13 @@ export async function beginLocked(
     workspaceId,
     origins,
   );
-  const found = await database.runInOrder(connection, [...first, ...reads]);
+  // Worth a thread only when others keep the server busy meanwhile.
+  const syncLater = origins.length > 1 || database.pendingSync() !== undefined;
+  const found = await database.runInOrder(
+    connection,
+    [...first, ...reads],
+    syncLater,
+  );
   return toOpening(found.slice(first.length));
 }
 

@@ -93,7 +93,7 @@ export class Writer {
   }
 
   private async commit(workspaceId: string, writes: Waiting[]): Promise<void> {
-    const {database, jobs, signals} = this.parts;
+    const {database, jobs} = this.parts;
     const origins = writes.map(write => write.origin);
     const early = origins[0]?.lengthy
       ? await this.apply(
@@ -125,9 +125,19 @@ export class Writer {
       },
     );
 
-    const {seq, changes, hasJobs} = outcome;
-    cache.advance(seq, changes);
+    cache.advance(outcome.seq, outcome.changes);
     this.caches.set(workspaceId, cache);
+    // Not awaited: the next batch may run while this one reaches the disk.
+    void this.announce(workspaceId, outcome, replies);
+  }
+
+  private async announce(
+    workspaceId: string,
+    {changes, hasJobs}: Outcome,
+    replies: Applied['replies'],
+  ): Promise<void> {
+    const {database, jobs, signals} = this.parts;
+    await database.pendingSync();
     replies.forEach(reply => reply());
     if (hasJobs) {
       jobs.wake();
@@ -155,7 +165,7 @@ export class Writer {
       workspaceId,
       head,
       cache.over(new SqlRecords(connection, workspaceId)),
-      new FirstAnswers(firstAnswers, secrets),
+      new FirstAnswers(workspaceId, firstAnswers, secrets),
     );
     const replies: Applied['replies'] = [];
     for (const {origin, work, resolve, reject} of writes) {
