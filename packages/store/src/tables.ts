@@ -11,6 +11,7 @@ import {
   toScaled,
   type Collection,
   type Lookup,
+  type Order,
   type RecordOf,
 } from '@erp/domain';
 import type {Cell} from './statement';
@@ -34,6 +35,19 @@ type Columns<Name extends Collection> = Record<
   string,
   (record: RecordOf<Name>) => Cell
 >;
+
+/** By an order's lines, which most of its steps leave as they are. */
+const costs = new WeakMap<Order['lines'], {cost: number; uncosted: number}>();
+
+function costCentsOf({lines}: Order): {cost: number; uncosted: number} {
+  let cents = costs.get(lines);
+  if (!cents) {
+    const {cost, netWithoutCost} = costOf({lines});
+    cents = {cost: toCents(cost), uncosted: toCents(netWithoutCost)};
+    costs.set(lines, cents);
+  }
+  return cents;
+}
 
 const COLUMNS = {
   workspaces: {},
@@ -78,8 +92,8 @@ const COLUMNS = {
     attention: attentionOf,
     net_cents: order => toCents(order.subtotal),
     total_cents: order => toCents(order.grandTotal),
-    cost_cents: order => toCents(costOf(order).cost),
-    uncosted_cents: order => toCents(costOf(order).netWithoutCost),
+    cost_cents: order => costCentsOf(order).cost,
+    uncosted_cents: order => costCentsOf(order).uncosted,
     created_at: order => order.createdAt,
   },
   invoices: {

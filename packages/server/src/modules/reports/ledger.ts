@@ -60,14 +60,17 @@ async function stockByPrice(
   db: Db,
   workspaceId: string,
 ): Promise<StockAtPrice[]> {
+  // Product by product, which reads variants in the order in which they are stored.
   const {rows} = await sql<{price: number; qty: string}>`
-    select products.purchase_price_scaled as price,
-      ${textSum('variants.stock_milli')} as qty
-    from variants join products on products.workspace_id = variants.workspace_id
-      and products.id = variants.product_id
-    where variants.workspace_id = ${workspaceId} and variants.stock_milli > 0
-      and products.purchase_price_scaled > 0
-    group by products.purchase_price_scaled`.execute(db);
+    select purchase_price_scaled as price, ${textSum('held.qty')} as qty
+    from (
+      select product_id, sum(stock_milli) as qty from variants
+      where workspace_id = ${workspaceId} and product_id is not null and stock_milli > 0
+      group by product_id
+    ) as held cross join products
+    where workspace_id = ${workspaceId} and id = held.product_id
+      and purchase_price_scaled > 0
+    group by purchase_price_scaled`.execute(db);
   return rows.map(row => ({
     qty: fromScaled(row.qty, PLACES.quantity).toFixed(),
     purchasePrice: fromScaled(row.price, PLACES.price).toFixed(),
