@@ -5,7 +5,9 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {App} from '../src/App';
+import {keystore} from '../src/device';
 import {startServer} from './support/server';
 
 // The phone's own database driver runs, on real SQLite.
@@ -115,4 +117,23 @@ test('the phone app gets from registering to an issued invoice, on the real serv
   expect(
     await screen.findByLabelText('M: 7 on hand, 0 reserved, 7 available'),
   ).toBeOnTheScreen();
+
+  // An expired sign-in gives the open form back.
+  await press('Edit');
+  await fill({Name: 'Linen shirt'});
+  await fetch(`${server.url}/api/auth/logout`, {
+    method: 'POST',
+    headers: {'content-type': 'application/json'},
+    body: await keystore
+      .get('tokens')
+      .then(stored =>
+        JSON.stringify({refreshToken: JSON.parse(stored).refreshToken}),
+      ),
+  });
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () => listeners.forEach(([, wake]) => wake('active')));
+  await fill({Password: 'correct horse battery'});
+  expect(screen.queryByDisplayValue('Linen shirt')).toBeNull();
+  await press('Sign in');
+  expect(await screen.findByDisplayValue('Linen shirt')).toBeOnTheScreen();
 }, 400_000);

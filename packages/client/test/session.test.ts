@@ -62,6 +62,27 @@ describe('tokens', () => {
     expect(await api.list('contacts')).toHaveLength(2);
   });
 
+  test('an expired sign-in holds the open workspace for the same user, and closes it for another', async () => {
+    const {api, device} = await shopOn(server);
+    const {store, session} = device;
+    async function expire() {
+      device.api.expireTokens('all');
+      await expect(device.sync()).rejects.toThrow();
+      await eventually(() => session.state.get().held === store).toBe(true);
+    }
+    await expire();
+    await device.signIn(api);
+    expect(device.store).toBe(store);
+    await device.run('createContact', newContact);
+    await expectSettled(device, api);
+
+    await expire();
+    const closing = vi.spyOn(store, 'close');
+    await device.signIn(await api.addMember('sales'));
+    expect(closing).toHaveBeenCalledOnce();
+    expect(session.state.get().held).toBeNull();
+  });
+
   test('a call times out after 20 seconds', async () => {
     const {device} = await shopOn(server);
     vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});

@@ -3,7 +3,7 @@ export {figureFit, figureWidth} from './basics/figures';
 export {Icon, type IconName} from './basics/Icon';
 export {IconTile} from './basics/IconTile';
 export {Column, Divider, Row} from './basics/Stack';
-export {Text, type TextProps, type TextTone} from './basics/Text';
+export {Text, type TextTone} from './basics/Text';
 export {Touchable} from './basics/Touchable';
 export {Button, type ButtonProps} from './buttons/Button';
 export {Chip, ChipRow, type ChipOption} from './buttons/Chip';
@@ -13,12 +13,7 @@ export {SegmentedControl} from './buttons/SegmentedControl';
 export {Card} from './cards/Card';
 export {KeyValue} from './cards/KeyValue';
 export {ListRow} from './cards/ListRow';
-export {
-  RecordCard,
-  useRecordHeight,
-  type RecordCardProps,
-  type RecordLine,
-} from './cards/RecordCard';
+export {RecordCard, useRecordHeight, type RecordLine} from './cards/RecordCard';
 export {CollapsibleSection, Section} from './cards/Section';
 export {Band, Notice} from './feedback/Notice';
 export {ProgressBar, StepProgress} from './feedback/Progress';
@@ -36,9 +31,9 @@ export {
   QuantityStepper,
   type QuantityStepperProps,
 } from './inputs/QuantityStepper';
-export {SearchField, type SearchFieldProps} from './inputs/SearchField';
+export {SearchField} from './inputs/SearchField';
 export {TextField, VERBATIM, type TextFieldProps} from './inputs/TextField';
-export {Checkbox, RadioList, SwitchRow, type Choice} from './inputs/Toggles';
+export {Checkbox, RadioList, SwitchRow} from './inputs/Toggles';
 export {ActionBar, HeaderPanel} from './layout/Panels';
 export {Screen, ScrollScreen} from './layout/Screen';
 export {VirtualList, type VirtualListProps} from './layout/VirtualList';
@@ -46,13 +41,8 @@ export {ActionMenu, type MenuAction} from './overlays/ActionMenu';
 export {ConfirmSheet, type ConfirmSheetProps} from './overlays/ConfirmSheet';
 export {Covered} from './overlays/Covered';
 export {Sheet, type SheetProps} from './overlays/Sheet';
-export {
-  hideToast,
-  showToast,
-  ToastHost,
-  type ToastOptions,
-} from './overlays/toast';
+export {hideToast, showToast, ToastHost} from './overlays/toast';
 export {radius, size, space, useIsWide} from './theme/metrics';
-export type {Palette, Tone} from './theme/palette';
-export {makeStyles, usePalette, useTheme, type Theme} from './theme/theme';
+export type {Tone} from './theme/palette';
+export {makeStyles, usePalette, useTheme} from './theme/theme';
 export {UiProvider, type UiLabels} from './theme/UiProvider';

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {BarcodeCamera, type CameraProblem} from '../device';
 import {useT} from './i18n/language';
 
-export interface ScanSheetProps extends Pick<
+interface ScanSheetProps extends Pick<
   SheetProps,
   'visible' | 'onClose' | 'children' | 'footer'
 > {

@@ -1,9 +1,6 @@
-export {useLeaveGuard, type LeaveGuard} from './forms/useLeaveGuard';
+export {useLeaveGuard} from './forms/useLeaveGuard';
 export {
   addTranslations,
-  currentLanguage,
-  deviceLanguage,
-  i18n,
   LANGUAGE_NAMES,
   languagePreference,
   useLanguage,
@@ -12,8 +9,8 @@ export {
   type Language,
 } from './i18n/language';
 export type {Namespace, TextKey, Texts, Translate} from './i18n/types';
-export {definePreference, usePreference, type Preference} from './preference';
-export {ScanSheet, type ScanSheetProps} from './ScanSheet';
+export {definePreference, usePreference} from './preference';
+export {ScanSheet} from './ScanSheet';
 export {describeFailure} from './failure';
 export {currencyDisplayPreference, useFormat, type Format} from './format';
 export {DateField} from './forms/DateField';
@@ -25,7 +22,7 @@ export {
   FormTextField,
   useFormField,
 } from './forms/fields';
-export {Form, FormError, useForm, type FormState} from './forms/Form';
+export {Form, FormError, useForm} from './forms/Form';
 export {FormSheet, GuardedSheet} from './forms/FormSheet';
 export {NoRecord} from './NoRecord';
 export {SaveBar} from './forms/SaveBar';

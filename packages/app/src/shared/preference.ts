@@ -1,8 +1,9 @@
+import {Observable} from '@erp/client';
 import {useSyncExternalStore} from 'react';
 import {preferences} from '../device';
 
 /** A choice that belongs to the device and outlasts restarts and sign-ins. */
-export interface Preference<T extends string> {
+interface Preference<T extends string> {
   get(): T;
   set(value: T): void;
   subscribe(listener: () => void): () => void;
@@ -14,20 +15,17 @@ export function definePreference<const T extends string>(
   choices: readonly [T, ...T[]],
 ): Preference<T> {
   const key = `preference.${name}`;
-  const listeners = new Set<() => void>();
   const stored = preferences.get(key);
-  let value = choices.find(choice => choice === stored) ?? choices[0];
+  const state = new Observable({
+    value: choices.find(choice => choice === stored) ?? choices[0],
+  });
   return {
-    get: () => value,
-    set(next) {
-      value = next;
-      preferences.set(key, next);
-      listeners.forEach(listener => listener());
+    get: () => state.get().value,
+    set(value) {
+      preferences.set(key, value);
+      state.update({value});
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: state.subscribe,
   };
 }
 

@@ -7,10 +7,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {View} from 'react-native';
 import {useOptionalWorkspace} from '../data';
 import {NotAllowed, useT, useText} from '../shared';
-import {ErrorBoundary} from './ErrorBoundary';
+import {Crash} from './Crash';
 import {
   Header,
   SetHeaderContext,
@@ -80,7 +81,7 @@ export function ScreenFrame({
       )}
       {stage === 'member' && !inPane && <Bands />}
       <SetHeaderContext value={setOptions}>
-        <ErrorBoundary>
+        <ErrorBoundary FallbackComponent={Crash}>
           {screen.ownerOnly && !isOwner ? <NotAllowed /> : children}
         </ErrorBoundary>
       </SetHeaderContext>

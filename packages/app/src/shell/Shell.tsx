@@ -1,12 +1,13 @@
 import {ToastHost, UiProvider, type UiLabels} from '@erp/ui';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {Platform, StatusBar, useColorScheme} from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {addTranslations, useLanguage, useT} from '../shared';
-import {ErrorBoundary} from './ErrorBoundary';
+import {Crash} from './Crash';
 import type {AppModule} from './module';
 import {Navigator} from './Navigator';
 import {createRegistry, RegistryContext} from './registry';
@@ -51,7 +52,7 @@ export function Shell({
       <UiProvider labels={useUiLabels()}>
         <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
         <RegistryContext value={registry}>
-          <ErrorBoundary>
+          <ErrorBoundary FallbackComponent={Crash}>
             <Navigator />
           </ErrorBoundary>
         </RegistryContext>

@@ -19,7 +19,7 @@ type Target<N extends RouteName> = object extends Routes[N]
   ? [name: N, params?: Routes[N]]
   : [name: N, params: Routes[N]];
 
-export interface AppNavigation {
+interface AppNavigation {
   /** Opens a screen: on top of this one, as its tab, or beside the list that it belongs to. */
   navigate<N extends RouteName>(...target: Target<N>): void;
   /** Opens a screen in place of this one, as after saving a form. If it lies just underneath, goes back to it. */
@@ -47,7 +47,7 @@ function innermost(route: AnyRoute | undefined): AnyRoute | undefined {
     : route;
 }
 
-export function openAction(
+function openAction(
   registry: Registry,
   name: string,
   params?: object,

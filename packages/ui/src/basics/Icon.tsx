@@ -8,7 +8,7 @@ import {toneColor, type TextTone} from './Text';
 
 export type IconName = MaterialDesignIconsIconName;
 
-export interface IconProps {
+interface IconProps {
   name: IconName;
   size?: number;
   tone?: TextTone | 'plain';

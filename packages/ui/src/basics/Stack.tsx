@@ -3,7 +3,7 @@ import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
 import {space, type Space} from '../theme/metrics';
 import {usePalette} from '../theme/theme';
 
-export interface StackProps extends ViewProps {
+interface StackProps extends ViewProps {
   gap?: Space | 'none';
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];

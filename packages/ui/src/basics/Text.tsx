@@ -7,10 +7,10 @@ import {
 import type {Palette, Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
 
-export type TextVariant = keyof typeof variants;
+type TextVariant = keyof typeof variants;
 export type TextTone = Tone | 'muted';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Captions and labels are muted unless told otherwise. */
   tone?: TextTone | 'plain';

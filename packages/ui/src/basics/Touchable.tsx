@@ -14,7 +14,7 @@ export interface TouchableProps extends Omit<
   'style' | 'children' | 'onPress'
 > {
   onPress?: () => unknown;
-  /** Disabled for too short a time to show it. */
+  /** Disabled without fading, as for too short a time to show it. */
   resting?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

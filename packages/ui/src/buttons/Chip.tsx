@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
@@ -21,7 +21,6 @@ export interface ChipProps {
   role?: 'button' | 'checkbox' | 'radio';
   'aria-label'?: string;
   tabIndex?: 0 | -1;
-  testID?: string;
 }
 
 export function Chip({
@@ -77,7 +76,7 @@ export interface ChipOption<T> extends Pick<
   value: T;
 }
 
-export interface ChipRowProps<T> {
+interface ChipRowProps<T> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly ChipOption<T>[];
@@ -85,8 +84,6 @@ export interface ChipRowProps<T> {
   onChange: (value: T) => void;
   /** Breaks onto more lines instead of scrolling sideways. */
   wrap?: boolean;
-  /** More chips, after the choices. */
-  children?: ReactNode;
 }
 
 /** Chips of which one is chosen, such as a list's status filter. */
@@ -96,7 +93,6 @@ export function ChipRow<T>({
   value,
   onChange,
   wrap,
-  children,
 }: ChipRowProps<T>): ReactElement {
   // A mouse cannot scroll sideways.
   const wraps = useIsWide() || wrap;
@@ -115,7 +111,6 @@ export function ChipRow<T>({
           onPress={() => onChange(own)}
         />
       ))}
-      {children}
     </View>
   );
   if (wraps) return chips;

@@ -10,7 +10,7 @@ const SIDE = 58;
 /** The room that a list keeps under its last row for the button. */
 export const FAB_CLEARANCE = SIDE + space.xxl;
 
-export interface FabProps {
+interface FabProps {
   label: string;
   onPress: () => unknown;
   icon?: IconName;

@@ -6,7 +6,7 @@ import {radius, size} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
 
-export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   /** Read out in place of the icon. */
   label: string;

@@ -6,13 +6,12 @@ import {Touchable} from '../basics/Touchable';
 import {radius, size, space} from '../theme/metrics';
 import {makeStyles, usePalette} from '../theme/theme';
 
-export interface SegmentedControlProps<T> {
+interface SegmentedControlProps<T> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly {value: T; label: string; icon?: IconName}[];
   value: T | undefined;
   onChange: (value: T) => void;
-  disabled?: boolean;
 }
 
 export function SegmentedControl<T>({
@@ -20,7 +19,6 @@ export function SegmentedControl<T>({
   options,
   value,
   onChange,
-  disabled,
 }: SegmentedControlProps<T>): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
@@ -34,7 +32,6 @@ export function SegmentedControl<T>({
             key={String(option.value)}
             role="radio"
             aria-checked={selected}
-            disabled={disabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >

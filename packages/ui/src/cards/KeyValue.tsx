@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Row} from '../basics/Stack';
 import {Text, type TextTone} from '../basics/Text';
 
-export interface KeyValueProps {
+interface KeyValueProps {
   label: string;
   value: ReactNode;
   /** For a total. */

@@ -8,7 +8,7 @@ import {Touchable, type TouchableProps} from '../basics/Touchable';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 
-export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -27,13 +27,18 @@ export function ListRow({
   value,
   trailing,
   style,
+  disabled,
   ...touchable
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      {icon && (
+        <IconTile icon={icon} tone={disabled ? 'neutral' : tone} size={36} />
+      )}
       <Column grow gap="none">
-        <Text tone={tone === 'error' ? tone : 'plain'}>{title}</Text>
+        <Text tone={disabled ? 'muted' : tone === 'error' ? tone : 'plain'}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </Column>
       {value !== undefined && (
@@ -52,8 +57,13 @@ export function ListRow({
         {content}
       </View>
     );
+  // Not faded when it is off, since its subtitle says why.
   return (
-    <Touchable {...touchable} style={[styles.row, style]}>
+    <Touchable
+      {...touchable}
+      resting={Boolean(disabled)}
+      style={[styles.row, style]}
+    >
       {content}
     </Touchable>
   );

@@ -15,12 +15,11 @@ export interface RecordLine {
 
 type Optional<T> = T | false | null | undefined | '';
 
-export interface RecordCardProps extends Omit<CardProps, 'children'> {
+interface RecordCardProps extends Omit<CardProps, 'children'> {
   title: string;
   /** Each is cut to one line. Empty entries are skipped, so they can be conditional. */
   lines?: readonly Optional<RecordLine>[];
   amount?: string;
-  amountTone?: TextTone;
   /** The first stands beside the first line, the rest beside the second. */
   badges?: readonly Optional<BadgeProps>[];
   /** From `useRecordHeight`, in a list of equal rows. */
@@ -49,7 +48,6 @@ export function RecordCard({
   title,
   lines = [],
   amount,
-  amountTone,
   badges = [],
   height,
   trailing,
@@ -75,11 +73,7 @@ export function RecordCard({
           >
             {title}
           </Text>
-          {amount !== undefined && (
-            <Text variant="strong" tone={amountTone}>
-              {amount}
-            </Text>
-          )}
+          {amount !== undefined && <Text variant="strong">{amount}</Text>}
         </Row>
         {Array.from({length: rowCount}, (_, row) => {
           const line = texts[row];

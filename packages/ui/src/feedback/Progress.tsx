@@ -48,7 +48,7 @@ export function ProgressBar({
   );
 }
 
-export interface StepProgressProps {
+interface StepProgressProps {
   label: string;
   steps: readonly string[];
   /** The index of the last step reached. */

@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
-import {Icon, type IconName} from '../basics/Icon';
+import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {FieldFrame, useInputStyles, type FieldProps} from './FieldFrame';
 
-export interface PickerFieldProps extends FieldProps {
+interface PickerFieldProps extends FieldProps {
   /** What is chosen, in words. */
   text: string | undefined;
   placeholder?: string;
-  icon?: IconName;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -17,7 +16,6 @@ export interface PickerFieldProps extends FieldProps {
 export function PickerField({
   text,
   placeholder,
-  icon = 'chevron-down',
   disabled,
   onPress,
   ...frame
@@ -42,7 +40,7 @@ export function PickerField({
         >
           {text || placeholder}
         </Text>
-        <Icon name={icon} />
+        <Icon name="chevron-down" />
       </Touchable>
     </FieldFrame>
   );

@@ -4,7 +4,7 @@ import {makeStyles} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
 import {TextField, VERBATIM, type TextFieldProps} from './TextField';
 
-export interface SearchFieldProps extends Omit<
+interface SearchFieldProps extends Omit<
   TextFieldProps,
   'value' | 'onChangeText'
 > {

@@ -7,12 +7,10 @@ import {ListRow} from '../cards/ListRow';
 import {size, space} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
-  testID?: string;
 }
 
 export function SwitchRow({
@@ -20,12 +18,10 @@ export function SwitchRow({
   hint,
   value,
   onChange,
-  ...rest
 }: ToggleProps & {hint?: string}): ReactElement {
   const styles = useStyles();
   return (
     <ListRow
-      {...rest}
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -46,12 +42,10 @@ export function Checkbox({
   hideLabel,
   value,
   onChange,
-  ...rest
 }: ToggleProps & {hideLabel?: boolean}): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      {...rest}
       role="checkbox"
       aria-label={label}
       aria-checked={value}

@@ -16,7 +16,7 @@ export function HeaderPanel({children}: {children: ReactNode}): ReactElement {
   );
 }
 
-export interface ActionBarProps {
+interface ActionBarProps {
   /** Buttons, side by side. Give the main one `grow`. */
   children?: ReactNode;
   /** Above the buttons: totals, or why an action is off. */

@@ -1,10 +1,4 @@
-import {
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRefreshControl} from '../feedback/useRefreshControl';
@@ -40,7 +34,7 @@ export function Screen({
   );
 }
 
-export interface ScrollScreenProps {
+interface ScrollScreenProps {
   children: ReactNode;
   /** Pinned above the content: a `HeaderPanel`. */
   header?: ReactNode;
@@ -48,7 +42,6 @@ export interface ScrollScreenProps {
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   maxWidth?: number;
-  ref?: Ref<ScrollView>;
   testID?: string;
 }
 
@@ -59,7 +52,6 @@ export function ScrollScreen({
   footer,
   onRefresh,
   maxWidth = size.content,
-  ref,
   testID,
 }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
@@ -68,7 +60,6 @@ export function ScrollScreen({
     <Screen testID={testID}>
       {header}
       <ScrollView
-        ref={ref}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}

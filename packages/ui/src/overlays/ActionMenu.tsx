@@ -13,7 +13,7 @@ export interface MenuAction extends Action {
   disabled?: boolean;
 }
 
-export interface ActionMenuProps extends Pick<
+interface ActionMenuProps extends Pick<
   SheetProps,
   'visible' | 'title' | 'subtitle' | 'onClose'
 > {

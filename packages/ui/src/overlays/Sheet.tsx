@@ -8,6 +8,7 @@ import {
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -24,6 +25,7 @@ import {CoveredContext} from './Covered';
 import {SheetShownContext, useFocusReturn} from './sheetFocus';
 import {GestureRoot, SlidingPanel} from './SlidingPanel';
 import {ToastHost} from './toast';
+import {useIsUnderneath} from './useIsUnderneath';
 
 export interface SheetProps {
   /** The content is mounted only while this is true, which it is by default. */
@@ -68,6 +70,7 @@ function OpenSheet({
   const labels = useLabels();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  const isUnderneath = useIsUnderneath();
   const [shown, setShown] = useState(false);
   useLayoutEffect(() => restUncovered, []);
   useFocusReturn();
@@ -78,6 +81,8 @@ function OpenSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // react-native-web takes the role off a covered dialog, and leaves it readable.
+      aria-hidden={Platform.OS === 'web' && isUnderneath}
       onShow={() => setShown(true)}
       onRequestClose={onClose}
     >

@@ -14,7 +14,7 @@ import {radius, size, space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {makeStyles, usePalette} from '../theme/theme';
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   tone?: Tone;
   /** Such as Retry or Undo. */

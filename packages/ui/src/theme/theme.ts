@@ -7,7 +7,7 @@ import {
 } from 'react-native-paper';
 import {darkPalette, lightPalette, type Palette} from './palette';
 
-export type Theme = MD3Theme & {palette: Palette};
+type Theme = MD3Theme & {palette: Palette};
 
 function buildTheme(base: MD3Theme, palette: Palette): Theme {
   const {primary, error} = palette.tones;

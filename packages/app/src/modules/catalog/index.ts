@@ -6,10 +6,10 @@ import {ProductsScreen} from './screens/ProductsScreen';
 import {en, tr} from './translations';
 
 export {priceRange} from './components/priceRange';
-export {ProductCard, useProductCardHeight} from './components/ProductCard';
 export {useStockBadge} from './components/stock-badges';
 export {useUnits} from './components/useUnits';
 export {VariantPicker} from './components/VariantPicker';
+export {ProductList} from './list/ProductList';
 
 declare module '../../shell/module' {
   interface Routes {

@@ -4,10 +4,7 @@ import {ContactScreen} from './screens/ContactScreen';
 import {ContactsScreen} from './screens/ContactsScreen';
 import {en, tr} from './translations';
 
-export {
-  ContactPicker,
-  type ContactPickerProps,
-} from './components/ContactPicker';
+export {ContactPicker} from './components/ContactPicker';
 
 declare module '../../shell/module' {
   interface Routes {

@@ -57,7 +57,7 @@ function useTypedNumber({value, onChange}: NumberValue): {
   };
 }
 
-export type DecimalFieldProps = NumberValue &
+type DecimalFieldProps = NumberValue &
   Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'>;
 
 /** A number field that takes either decimal mark, and says how it read a form such as `1.234`. */
@@ -81,7 +81,7 @@ export function DecimalField({
   );
 }
 
-export interface DecimalStepperProps
+interface DecimalStepperProps
   extends
     NumberValue,
     Omit<

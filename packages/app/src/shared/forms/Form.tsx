@@ -24,7 +24,7 @@ import type {Schema} from 'yup';
 import {describeFailure} from '../failure';
 import {useLanguage} from '../i18n/language';
 
-export interface FormOptions<Values, Input> {
+interface FormOptions<Values, Input> {
   /** The domain's schema, the one that the server checks too. */
   schema: Schema<Input>;
   initialValues: Values;
@@ -34,7 +34,7 @@ export interface FormOptions<Values, Input> {
   onSubmit: (input: Input, values: Values) => Promise<unknown>;
 }
 
-export type FormState<Values> = FormikContextType<Values>;
+type FormState<Values> = FormikContextType<Values>;
 
 const nested = <Values,>(byPath: [string, string][]): FormikErrors<Values> =>
   byPath.reduce((errors, [path, message]) => setIn(errors, path, message), {});

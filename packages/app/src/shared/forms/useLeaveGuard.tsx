@@ -7,7 +7,7 @@ import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {Platform} from 'react-native';
 import {DiscardSheet} from './DiscardSheet';
 
-export interface LeaveGuard {
+interface LeaveGuard {
   /** The question. Render it anywhere in the screen. */
   sheet: ReactElement;
   /** Call it after saving, just before navigating away. */

@@ -21,7 +21,7 @@ export const languagePreference = definePreference('language', [
   'en',
 ]);
 
-export function deviceLanguage(): Language {
+function deviceLanguage(): Language {
   return findBestLanguageTag(LANGUAGES)?.languageTag === 'tr' ? 'tr' : 'en';
 }
 

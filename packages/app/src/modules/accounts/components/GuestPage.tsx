@@ -10,7 +10,7 @@ import {
 } from '../../../shared';
 import {Logo} from '../../../shell';
 
-export interface GuestPageProps {
+interface GuestPageProps {
   title: string;
   /** The form. */
   children: ReactNode;

@@ -6,7 +6,7 @@ import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {placeOf} from './ContactFacts';
 
-export interface ContactCardProps {
+interface ContactCardProps {
   contact: Contact;
   balance: Decimal;
   onPress: (contact: Contact) => void;

@@ -21,7 +21,7 @@ import {useT} from '../../../shared';
 import {ContactCard} from './ContactCard';
 import {QuickContactSheet} from './QuickContactSheet';
 
-export interface ContactPickerProps {
+interface ContactPickerProps {
   visible?: boolean;
   type: 'customer' | 'supplier';
   /** The caller closes the sheet. */

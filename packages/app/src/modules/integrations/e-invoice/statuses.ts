@@ -2,7 +2,7 @@ import type {EInvoiceStatus, Invoice} from '@erp/domain';
 import type {BadgeProps, Tone} from '@erp/ui';
 import {useT} from '../../../shared';
 
-export type ShownStatus = EInvoiceStatus | 'cancelling' | 'cancelled';
+type ShownStatus = EInvoiceStatus | 'cancelling' | 'cancelled';
 
 export const E_INVOICE_TONES: Record<ShownStatus, Tone> = {
   none: 'neutral',

@@ -1,9 +1,9 @@
-import {itemByCode, productList} from '@erp/client';
+import {itemByCode} from '@erp/client';
 import {
+  findProduct,
   itemName,
   liveItemsOf,
   MARKETPLACE_NAMES,
-  withVariants,
   type ImportedOrder,
   type Item,
   type OrderLine,
@@ -17,12 +17,11 @@ import {
   showToast,
   Text,
   useIsWide,
-  VirtualList,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {usePagedQuery, useRun, useStore, withRetryToast} from '../../../data';
+import {useRun, useStore, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
-import {ProductCard, useProductCardHeight, VariantPicker} from '../../catalog';
+import {ProductList, VariantPicker} from '../../catalog';
 
 function Named({label, name}: {label: string; name: string}): ReactElement {
   return (
@@ -47,22 +46,16 @@ export function MappingSheet({
   const run = useRun();
   const store = useStore();
   const wide = useIsWide();
-  const height = useProductCardHeight();
   const [search, setSearch] = useState('');
   const [product, setProduct] = useState<ProductWithVariants>();
   const [item, setItem] = useState<Item>();
-  const products = usePagedQuery(productList, {search});
   const name = MARKETPLACE_NAMES[order.channel];
   const sold = [line.description, line.listing?.sku ?? line.listing?.key].join(
     ' · ',
   );
 
   async function open(productId: string): Promise<void> {
-    const {records} = store.local;
-    const [chosen] = await withVariants(
-      records,
-      await records.get('products', [productId]),
-    );
+    const chosen = await findProduct(store.local.records, productId);
     const [only, another] = chosen ? liveItemsOf(chosen) : [];
     if (another) setProduct(chosen);
     else setItem(only);
@@ -127,21 +120,10 @@ export function MappingSheet({
         />
       }
     >
-      <VirtualList
-        {...products}
-        keyOf={summary => summary.product.id}
-        itemHeight={height}
-        clearFab={false}
-        empty={{
-          icon: 'magnify',
-          message: t(search ? 'common:noMatches' : 'mapping.noProducts'),
-        }}
-        renderItem={summary => (
-          <ProductCard
-            summary={summary}
-            onPress={id => void withRetryToast(() => open(id))}
-          />
-        )}
+      <ProductList
+        filter={{search}}
+        empty={{message: t('mapping.noProducts')}}
+        onPress={id => void withRetryToast(() => open(id))}
       />
     </Sheet>
   );

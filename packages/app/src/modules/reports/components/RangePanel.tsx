@@ -9,7 +9,7 @@ import {isEqual} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {DateField, useT} from '../../../shared';
 
-export interface RangePanelProps {
+interface RangePanelProps {
   range: DateRange;
   today: CalendarDate;
   /** Why the last day cannot be taken. */

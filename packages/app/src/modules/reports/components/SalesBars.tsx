@@ -2,7 +2,7 @@ import {usePalette} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {BarChart} from 'react-native-gifted-charts';
 
-export interface SalesBarsProps {
+interface SalesBarsProps {
   /** Each day's share of the axis, from 0 to 1; today is last. */
   shares: number[];
   width: number;

@@ -3,7 +3,7 @@ import {Column, KeyValue, ProgressBar, Text, type Tone} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../../shared';
 
-export interface ShareRowProps {
+interface ShareRowProps {
   label: string;
   amount: Decimal;
   whole: Decimal;
