@@ -8,7 +8,8 @@ import {
 } from 'react';
 import {AppState} from 'react-native';
 import {showFailure} from './failures';
-import {followChanges, queryClient} from './queryClient';
+import {followChanges} from './following';
+import {queryClient} from './queryClient';
 import {createSession, SessionContext, useSession} from './session';
 import {StoreContext} from './workspace';
 

@@ -10,7 +10,7 @@ import {
 import type {CommandName, InputOf, ResultOf, Subject} from '@erp/domain';
 import {useCallback} from 'react';
 import {withRetryToast} from './failures';
-import {recordsShown} from './queryClient';
+import {recordsShown} from './following';
 import {useStore} from './workspace';
 
 export type Run = <Name extends CommandName>(

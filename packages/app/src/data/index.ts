@@ -16,12 +16,10 @@ export {
   usePagedQuery,
   useQueueQuery,
   useRecord,
-  useServerFile,
-  useServerQuery,
   type Loaded,
   type PagedList,
-  type ServerData,
 } from './queries';
+export {useServerFile, useServerQuery, type ServerData} from './serverQueries';
 export {createSession, useSession, type SessionHandle} from './session';
 export {
   useIsOnline,

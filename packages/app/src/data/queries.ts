@@ -1,4 +1,4 @@
-import type {CallOptions, LocalQuery, PagedQuery, Topic} from '@erp/client';
+import type {LocalQuery, PagedQuery, Topic} from '@erp/client';
 import {
   loadSubject,
   type Collection,
@@ -11,9 +11,9 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {fromByteArray, toByteArray} from 'base64-js';
-import {useEffect, useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {useRefresh} from './commands';
+import {useFollowing} from './following';
 import {useIsOnline, useStore, useSyncField} from './workspace';
 
 const PAGE_SIZE = 50;
@@ -32,12 +32,12 @@ export interface QueryOptions {
   keepPrevious?: boolean;
 }
 
-function loaded<Data>(result: UseQueryResult<Data>): Loaded<Data> {
+export function loaded<Data>(result: UseQueryResult<Data>): Loaded<Data> {
   const {data, isLoading: loading, error, refetch} = result;
   return {data, loading, error, retry: refetch};
 }
 
-function useRead<Data>(
+export function useRead<Data>(
   key: unknown[],
   reads: readonly Topic[],
   queryFn: () => Promise<Data>,
@@ -46,7 +46,7 @@ function useRead<Data>(
   return useQuery<Data>({
     queryKey: [useStore().name, ...key],
     queryFn,
-    meta: {reads},
+    meta: useFollowing(reads),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
@@ -120,7 +120,7 @@ export function usePagedQuery<Args, Item>(
     getNextPageParam: (page, _pages, offset) =>
       page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
     placeholderData: keepPreviousData,
-    meta: {reads: query.reads},
+    meta: useFollowing(query.reads),
     enabled,
   });
   const pages = result.data?.pages;
@@ -155,64 +155,4 @@ export function useQueueQuery<Data>(
   reads: Collection[] = [],
 ): Loaded<Data> {
   return loaded(useRead(['queue', ...key], ['queue', ...reads], read));
-}
-
-export interface ServerData<Data> extends Loaded<Data> {
-  /** Set when the server is out of reach, and this is its answer of that time. */
-  staleSince: string | null;
-}
-
-/** A GET on the server. It is asked again when a collection in `reads` changes. */
-export function useServerQuery<Data>(
-  path: string,
-  query?: CallOptions['query'],
-  options: QueryOptions & {reads?: Collection[]} = {},
-): ServerData<Data> {
-  const store = useStore();
-  // The server's answer moves when a queued change arrives there, not when it is made.
-  const isSettled = useSyncField('pending') === 0;
-  const isOnline = useIsOnline();
-  const result = useRead(
-    ['server', path, query],
-    options.reads ?? [],
-    () => store.ask<Data>(path, query),
-    options,
-  );
-  const {refetch, data: answer} = result;
-  useWhenTurnsTrue(isOnline && isSettled && options.enabled !== false, refetch);
-  return {
-    ...loaded(result),
-    data: answer?.data,
-    staleSince: answer?.isStale ? answer.fetchedAt : null,
-  };
-}
-
-/** A file that the server makes from its records, once this device's changes have reached it. */
-export function useServerFile(
-  path: string,
-  language: string,
-): ServerData<Uint8Array> {
-  const store = useStore();
-  const result = useRead(['file', path, language], [], async () => {
-    const answer = await store.keeping(`file ${path}`, async () => {
-      if ((await store.countUnsent()) > 0) await store.syncer.sync();
-      return fromByteArray((await store.remote.download(path)).bytes);
-    });
-    return {...answer, data: toByteArray(answer.data)};
-  });
-  const {refetch, data: answer} = result;
-  useWhenTurnsTrue(useIsOnline(), refetch);
-  return {
-    ...loaded(result),
-    data: answer?.data,
-    staleSince: answer?.isStale ? answer.fetchedAt : null,
-  };
-}
-
-function useWhenTurnsTrue(condition: boolean, act: () => unknown): void {
-  const was = useRef(condition);
-  useEffect(() => {
-    if (condition && !was.current) act();
-    was.current = condition;
-  }, [condition, act]);
 }

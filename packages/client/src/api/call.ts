@@ -4,7 +4,7 @@ import {deviceFailure, Failure, type FailureBody} from '../failure';
 import type {Platform} from '../platform';
 import type {ApiReply, ApiRequest, Method} from './api';
 
-export const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 export interface CallOptions extends Pick<
   ApiRequest,

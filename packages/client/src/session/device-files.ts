@@ -20,3 +20,15 @@ export async function unsentIn(
   const local = await LocalDatabase.open(platform, name);
   return countUnsent(local).finally(() => local.close());
 }
+
+/** A file with unsent changes stays for its user's next sign-in. */
+export async function eraseUnlessUnsent(
+  platform: Platform,
+  names: string[],
+): Promise<void> {
+  for (const name of names) {
+    if ((await unsentIn(platform, name)) === 0) {
+      await platform.databases.remove(name);
+    }
+  }
+}

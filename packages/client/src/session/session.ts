@@ -17,45 +17,12 @@ import {Observable} from '../observable';
 import type {Platform} from '../platform';
 import {WorkspaceStore} from '../workspace-store';
 import {callAuth, Credentials, revoke, revokeOwed} from './credentials';
-import {databaseName, unsentIn} from './device-files';
+import {databaseName, eraseUnlessUnsent, unsentIn} from './device-files';
 import {serverAddressOf} from './server-address';
+import {SIGNED_OUT, type Memory, type SessionState} from './state';
 
 const MEMORY_KEY = 'session';
 const USER_TOPIC = 'user';
-
-export interface SessionState {
-  /** Signed out, signed in, or inside a workspace. */
-  stage: 'guest' | 'user' | 'member';
-  /** Empty on a phone that has not been given one. */
-  server: string;
-  user: User | null;
-  /** The user's workspaces, as last heard. */
-  workspaces: JoinedWorkspace[];
-  /** The open workspace. */
-  store: WorkspaceStore | null;
-  /** Whose sign-in has expired; their unsent changes wait for them. */
-  expired: {user: User; workspaceId: string | null} | null;
-  /** The workspace that was open when it expired. It stays open, so that its screens keep what was typed. */
-  held: WorkspaceStore | null;
-  /** The name of the workspace that the user has just been removed from. */
-  removedFrom: string | null;
-}
-
-/** What lets the app open without a connection. It holds no secret. */
-type Memory = Pick<
-  SessionState,
-  'server' | 'user' | 'workspaces' | 'expired'
-> & {workspaceId: string | null};
-
-const SIGNED_OUT = {
-  stage: 'guest',
-  user: null,
-  workspaces: [],
-  store: null,
-  expired: null,
-  held: null,
-  removedFrom: null,
-} satisfies Omit<SessionState, 'server'>;
 
 /** Who uses this device, on which server, and in which workspace. */
 export class Session {
@@ -146,7 +113,9 @@ export class Session {
     const refreshToken = await this.credentials?.end();
     // All at once: the page may be closed as soon as it looks signed out.
     await Promise.all([
-      this.leave(SIGNED_OUT).then(() => this.erase(names)),
+      this.leave(SIGNED_OUT).then(() =>
+        eraseUnlessUnsent(this.platform, names),
+      ),
       this.remember(),
       revoke(this.platform, server, refreshToken),
     ]);
@@ -154,10 +123,7 @@ export class Session {
 
   readonly loadWorkspaces = async (): Promise<void> => {
     const {remote} = this;
-    const {items} = await remote.call<{items: JoinedWorkspace[]}>(
-      'GET',
-      '/workspaces',
-    );
+    const items = await workspacesOf(remote);
     if (remote.credentials !== this.credentials) {
       return;
     }
@@ -170,7 +136,10 @@ export class Session {
     this.state.update({workspaces: items});
     await this.remember();
     const after = this.databaseNames();
-    await this.erase(before.filter(name => !after.includes(name)));
+    await eraseUnlessUnsent(
+      this.platform,
+      before.filter(name => !after.includes(name)),
+    );
   };
 
   readonly createWorkspace = async (input: NewWorkspace): Promise<void> => {
@@ -235,9 +204,7 @@ export class Session {
     const {user} = answer;
     const credentials = this.credentialsFor(server, user);
     await credentials.keep(answer);
-    const {items: workspaces} = await new Remote(credentials).call<{
-      items: JoinedWorkspace[];
-    }>('GET', '/workspaces');
+    const workspaces = await workspacesOf(new Remote(credentials));
     const {held} = this.state.get();
     await this.leave({...SIGNED_OUT, user, workspaces, held});
     this.credentials = credentials;
@@ -310,12 +277,9 @@ export class Session {
       ? workspaces.map(({id}) => databaseName(server, user.id, id))
       : [];
   }
+}
 
-  private async erase(names: string[]): Promise<void> {
-    for (const name of names) {
-      if ((await unsentIn(this.platform, name)) === 0) {
-        await this.platform.databases.remove(name);
-      }
-    }
-  }
+async function workspacesOf(remote: Remote): Promise<JoinedWorkspace[]> {
+  type Answer = {items: JoinedWorkspace[]};
+  return (await remote.call<Answer>('GET', '/workspaces')).items;
 }
