@@ -37,6 +37,21 @@ test('a tab closed while it sends leaves the change to another, which sends it o
   await expect(band(otherTab)).toBeHidden();
 });
 
+test('a change that a closed tab never sent goes from another at once', async ({
+  api,
+  app,
+}) => {
+  const contact = await api.addContact();
+  await openContact(app, contact);
+  await anotherTabOn(app, contact);
+  await app.route('**/api/contacts/*', route => route.abort());
+  await savePhone(app, '0212 555');
+  await app.close();
+  await expect
+    .poll(() => api.get(`/contacts/${contact.id}`))
+    .toMatchObject({phone: '0212 555', version: contact.version + 1});
+});
+
 test('a tab that is hidden and then suspended keeps no other from working', async ({
   api,
   app,
