@@ -6,17 +6,20 @@ import {
   type RecordOf,
 } from '@erp/domain';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {startTransition, useEffect, useMemo, useState} from 'react';
 import {useRefresh} from './commands';
 import {useFollowing} from './following';
 import {useIsOnline, useStore, useSyncField} from './workspace';
 
 const PAGE_SIZE = 50;
+/** As many rows as a `FlatList` starts with. */
+const FIRST_SCREEN = 10;
 
 export interface Loaded<Data> {
   /** Undefined while it loads. */
@@ -124,7 +127,15 @@ export function usePagedQuery<Args, Item>(
     enabled,
   });
   const pages = result.data?.pages;
-  const items = useMemo(() => pages?.flat(), [pages]);
+  // A list that is on screen would draw several screens of a new search before showing any.
+  const shown = result.isPlaceholderData ? null : hashKey([args]);
+  const [drawn, setDrawn] = useState(shown);
+  useEffect(() => startTransition(() => setDrawn(shown)), [shown]);
+  const isNew = shown !== null && shown !== drawn;
+  const items = useMemo(
+    () => (isNew ? pages?.[0]?.slice(0, FIRST_SCREEN) : pages?.flat()),
+    [pages, isNew],
+  );
   const isArriving = useIsArriving() && items?.length === 0;
   return {
     items: isArriving ? undefined : items,
@@ -133,7 +144,8 @@ export function usePagedQuery<Args, Item>(
     error: result.error,
     onRetry: result.refetch,
     onEndReached() {
-      if (result.hasNextPage) void result.fetchNextPage({cancelRefetch: false});
+      if (result.hasNextPage && !isNew)
+        void result.fetchNextPage({cancelRefetch: false});
     },
     onRefresh: useRefresh(),
   };
