@@ -30,11 +30,9 @@ export function TeamScreen(): ReactElement {
         onRetry={retry}
         onRefresh={useRefresh()}
         keyOf={member => member.id}
-        empty={{
-          icon: 'account-multiple-outline',
-          message: t('team.empty'),
-          action: {label: t('team.invite'), onPress: invite},
-        }}
+        // A team has at least its owner, so an empty one has not arrived yet.
+        loading={data?.length === 0}
+        empty={{message: t('common:loading')}}
         renderItem={member => (
           <RecordCard
             tone={

@@ -110,7 +110,6 @@ export const en = {
   },
   team: {
     invite: 'Invite someone',
-    empty: 'Invite the people you work with.',
     you: 'You',
     invited: 'Invited',
     send: 'Send invitation',

@@ -113,7 +113,6 @@ export const tr: typeof en = {
   },
   team: {
     invite: 'Ekibe davet et',
-    empty: 'Birlikte çalıştığınız kişileri davet edin.',
     you: 'Siz',
     invited: 'Davetli',
     send: 'Daveti gönder',
