@@ -39,7 +39,7 @@ const step =
   };
 
 /** Each command with its weight, and an input drawn from what the device shows. Some inputs are refused. */
-export const MAKERS: Array<[CommandName, number, Maker]> = [
+const MAKERS: Array<[CommandName, number, Maker]> = [
   ['createContact', 2, () => ({type: 'both', name: 'Contact'})],
   [
     'updateContact',

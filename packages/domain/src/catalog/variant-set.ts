@@ -20,7 +20,7 @@ import {TOO_MANY_OPTIONS, type VariantInput} from './product-schemas';
 import {moveStock} from './stock';
 import {refuseCodeClashes} from './unique-codes';
 
-export const SAME_OPTIONS: Wording = {
+const SAME_OPTIONS: Wording = {
   en: 'Another variant of this product has the same options',
   tr: 'Bu ürünün aynı seçeneklere sahip başka bir varyantı var',
 };

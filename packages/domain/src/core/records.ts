@@ -66,7 +66,7 @@ const LOOKUPS = {
 export type Lookup<Name extends Collection> = keyof (typeof LOOKUPS)[Name] &
   string;
 
-export const COLLECTIONS = Object.keys(LOOKUPS) as Collection[];
+const COLLECTIONS = Object.keys(LOOKUPS) as Collection[];
 
 /** These stay on the server: they grow long, and devices seldom or never read them. */
 const SERVER_ONLY: Collection[] = ['movements', 'listings', 'skippedOrders'];

@@ -39,7 +39,7 @@ function withPayments(
 }
 
 /** Why the amount cannot be paid on the invoice; null if it can. */
-export function overpayment(invoice: Invoice, amount: string): Wording | null {
+function overpayment(invoice: Invoice, amount: string): Wording | null {
   const open = openAmountOf(invoice);
   return exact(amount).gt(open)
     ? {

@@ -10,7 +10,7 @@ import {sql} from 'kysely';
 import type {Db} from './database/tables';
 import {digest} from './secrets';
 
-export const LONGEST_PAGE = 1000;
+const LONGEST_PAGE = 1000;
 
 export const pageFields = {
   /** The `cursor` of an earlier answer. */

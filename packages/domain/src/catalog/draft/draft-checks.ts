@@ -34,7 +34,7 @@ const NO_VARIANT_ON: Wording = {
   tr: 'En az bir varyantı açık bırakın',
 };
 
-export const TOO_MANY_VARIANTS: Wording = inEveryLanguage(language => {
+const TOO_MANY_VARIANTS: Wording = inEveryLanguage(language => {
   const most = formatQuantity(MOST_VARIANTS, language);
   return {
     en: `A product has at most ${most} variants. Switch some off`,

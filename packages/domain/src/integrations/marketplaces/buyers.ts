@@ -8,7 +8,7 @@ const ADDRESS_FIELDS = ['address', 'district', 'city', 'taxOffice'] as const;
 const COMPANY_NUMBER_LENGTH = 10;
 
 /** Marketplaces fill the field with one repeated digit, or stars, when they withhold it. */
-export function isRealTaxNumber(text: string | null): text is string {
+function isRealTaxNumber(text: string | null): text is string {
   return text !== null && /^\d{10,11}$/.test(text) && !/^(\d)\1+$/.test(text);
 }
 

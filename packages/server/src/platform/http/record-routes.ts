@@ -29,7 +29,7 @@ export function commandRoute<Input, Result>(
   });
 }
 
-export function listRoute(
+function listRoute(
   {feeds}: Platform,
   path: string,
   collection: Collection,
