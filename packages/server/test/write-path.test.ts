@@ -286,6 +286,22 @@ test('a statement that fails while storing takes its whole batch back', async ()
   expect(await owner.list('workspaces')).toMatchObject([{name: 'Test Ltd'}]);
 });
 
+test('a write is not answered as stored when a failed read has ended its transaction', async () => {
+  const owner = await server.owner();
+  const {writer, credentials} = server.platform;
+  const workspaceId = owner.workspace.id;
+  const origin = {workspaceId, actor: systemActor('Test')};
+  const [saved] = await Promise.allSettled([
+    writer.write(origin, unit => credentials.save(unit, 'key', 1)),
+    // PostgreSQL fails on this character, as it would on a timeout. SQLite takes it.
+    writer.write(origin, unit => unit.records.get('orders', ['\0'])),
+  ]);
+  expect(await credentials.read(workspaceId, 'key')).toBe(
+    saved.status === 'fulfilled' ? 1 : null,
+  );
+  await owner.addContact();
+});
+
 test('a product is archived while an order or a movement needs it, and only then', async () => {
   const owner = await server.owner();
   const contactId = (await owner.addContact()).id;

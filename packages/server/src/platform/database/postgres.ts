@@ -24,6 +24,14 @@ function rethrow(error: Error): never {
     : error;
 }
 
+/** After a failed statement PostgreSQL answers a commit by rolling back, with no error. */
+function demandCommitted(result: pg.QueryResult): pg.QueryResult {
+  if (result.command !== 'COMMIT') {
+    throw new Error('PostgreSQL rolled back, since a statement had failed');
+  }
+  return result;
+}
+
 /** Prepares each statement that has parameters once on a connection. */
 function preparing(client: pg.PoolClient): PostgresPoolClient {
   const names = new Map<string, string>();
@@ -31,7 +39,10 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
     if (values.length > 0 && !names.has(text) && names.size < MOST_PREPARED) {
       names.set(text, `s${names.size}`);
     }
-    return client.query({name: names.get(text), text, values}).catch(rethrow);
+    const result = client
+      .query({name: names.get(text), text, values})
+      .catch(rethrow);
+    return text === 'commit' ? result.then(demandCommitted) : result;
   };
   // A broken connection fails its queries; unheard, the event would end the process.
   client.on('error', () => {});
