@@ -1,7 +1,12 @@
 import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import {setImmediate} from 'node:timers/promises';
+import {statement} from '@erp/store';
 import {sql} from 'kysely';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {systemActor} from '../src';
+import {openSqlite} from '../src/platform/database/sqlite';
 import {serverForFile} from './support';
 
 // On SQLite whichever database the suite runs on: PostgreSQL syncs its own log.
@@ -84,4 +89,53 @@ test('every other commit is synced by SQLite itself', async () => {
   expect(await write(ownMode)).toEqual(FULL);
   await together();
   expect(await modeOf(database.db)).toEqual(FULL);
+});
+
+function newFolder() {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'erp-sync-'));
+  onTestFinished(() => fs.rmSync(folder, {recursive: true}));
+  return folder;
+}
+
+async function openWithTable(file: string) {
+  const database = openSqlite(file);
+  const {db} = database;
+  await sql`create table notes (text)`.execute(db);
+  const queries = ['begin', "insert into notes values ('a')", 'commit'].map(
+    text => statement(db, text),
+  );
+  const commit = () =>
+    db.connection().execute(own => database.runInOrder(own, queries, true));
+  return {database, commit};
+}
+
+test('the log of a linked database file is the one beside its target', async () => {
+  const link = path.join(newFolder(), 'erp.sqlite');
+  const target = path.join(newFolder(), 'moved.sqlite');
+  fs.symlinkSync(target, link);
+  fs.writeFileSync(`${link}-wal`, 'left behind by the move');
+  const {database, commit} = await openWithTable(link);
+  const held = holdSyncs();
+
+  await commit();
+
+  const log = fs.statSync(`${target}-wal`);
+  expect(held.map(each => each.file)).toEqual([`${log.ino}`]);
+  held[0].finish();
+  await database.close();
+});
+
+test('no commit starts a sync while closing waits for an earlier one', async () => {
+  const file = path.join(newFolder(), 'erp.sqlite');
+  const {database, commit} = await openWithTable(file);
+  const held = holdSyncs();
+  await commit();
+
+  const closing = database.close();
+  await setImmediate();
+
+  await expect(commit()).rejects.toThrow();
+  expect(held).toHaveLength(1);
+  held[0].finish();
+  await closing;
 });

@@ -1,6 +1,11 @@
 import fs from 'node:fs';
 import type BetterSqlite from 'better-sqlite3';
 
+/** SQLite follows a link to the database, and keeps the log beside the file itself. */
+function openLog({name}: BetterSqlite.Database): number {
+  return fs.openSync(`${fs.realpathSync(name)}-wal`, 'r+');
+}
+
 function syncFile(file: number): Promise<void> {
   return new Promise(resolve =>
     fs.fdatasync(file, cause => {
@@ -29,7 +34,7 @@ export class LogSync {
   /** Inside a transaction this does nothing, since that keeps the way in which it began. */
   defer(wanted: boolean): void {
     if (wanted !== this.isDeferring && !this.writing.inTransaction) {
-      this.log ??= fs.openSync(`${this.writing.name}-wal`, 'r+');
+      this.log ??= openLog(this.writing);
       this.writing.exec(`pragma synchronous = ${wanted ? 'NORMAL' : 'FULL'}`);
       this.isDeferring = wanted;
     }
@@ -50,6 +55,7 @@ export class LogSync {
     this.pending = pending;
   }
 
+  /** Call it once the connection is closed, so that no commit can start another sync. */
   async close(): Promise<void> {
     await this.pending;
     if (this.log !== undefined) {

@@ -90,11 +90,11 @@ export function openSqlite(file: string): Database {
   // Every commit empties the page cache of the other connection, so a lone
   // read borrows the writing one while that is idle.
   const reader = kyselyOver(reading, sql => {
-    const borrowed =
-      !writing.inTransaction && !reading.inTransaction && onWriting(sql);
-    return borrowed && borrowed.reader && borrowed.readonly
-      ? borrowed
-      : onReading(sql);
+    if (writing.inTransaction || reading.inTransaction) {
+      return onReading(sql);
+    }
+    const borrowed = onWriting(sql);
+    return borrowed.reader && borrowed.readonly ? borrowed : onReading(sql);
   });
   return {
     kind: 'sqlite',
@@ -116,13 +116,13 @@ export function openSqlite(file: string): Database {
     },
     pendingSync: () => logSync.pending,
     async close() {
-      await logSync.close();
       // Kysely closes only a connection that it has used. The writing one
       // goes last, because it then folds the log into the file.
       await reader.destroy();
       reading.close();
       await db.destroy();
       writing.close();
+      await logSync.close();
     },
   };
 }
