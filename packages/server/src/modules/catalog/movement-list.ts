@@ -26,14 +26,16 @@ function movementsBeside(
   const order = sql.raw(side === '<' ? 'desc' : 'asc');
   // A product's are found through its variants, which spares every shipment an index.
   // SQLite keeps the order of a cross join.
-  const from = productId
-    ? sql`variants cross join movements where variants.workspace_id = ${workspaceId}
-        and variants.product_id = ${productId} and variant_id = variants.id and`
-    : sql`movements where`;
+  const from = sql.raw(
+    productId ? 'variants cross join movements' : 'movements',
+  );
+  const ofProduct = sql`and variants.workspace_id = ${workspaceId}
+    and variants.product_id = ${productId} and variant_id = variants.id`;
   return sql`select id, seq, data from movements
     where workspace_id = ${workspaceId} and seq in (
-      select movements.seq from ${from} movements.workspace_id = ${workspaceId}
+      select movements.seq from ${from} where movements.workspace_id = ${workspaceId}
         and movements.seq ${sql.raw(side)} ${seq}
+        ${productId ? ofProduct : sql``}
         ${variantId ? sql`and variant_id = ${variantId}` : sql``}
       order by movements.seq ${order} limit ${most})
     order by seq ${order}`;

@@ -70,13 +70,15 @@ export class RecordCache {
     ids: readonly string[],
   ): Promise<Array<RecordOf<Name>>> {
     const found: Array<RecordOf<Name>> = [];
-    const missing = ids.filter(id => {
+    const missing: string[] = [];
+    for (const id of ids) {
       const entry = this.records.get(id);
-      return !(
-        entry?.collection === collection &&
-        found.push(entry.record as RecordOf<Name>)
-      );
-    });
+      if (entry?.collection === collection) {
+        found.push(entry.record as RecordOf<Name>);
+      } else {
+        missing.push(id);
+      }
+    }
     if (missing.length > 0) {
       for (const record of await stored.get(collection, missing)) {
         this.records.set(record.id, {collection, record});
