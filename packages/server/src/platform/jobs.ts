@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setMaxListeners} from 'node:events';
 import type {FastifyBaseLogger} from 'fastify';
 import {sql, type CompiledQuery, type Selectable} from 'kysely';
 import type {Database, Tables} from './database/tables';
@@ -48,7 +49,10 @@ export class Jobs {
   constructor(
     private readonly database: Database,
     private readonly log: FastifyBaseLogger,
-  ) {}
+  ) {
+    // Each running job may listen, and Node would take more than ten for a leak.
+    setMaxListeners(0, this.stopping.signal);
+  }
 
   /** The statement that stores a job, for the transaction that causes it. */
   storeQuery({kind, key, payload, delayMs = 0}: JobRequest): CompiledQuery {
