@@ -16,6 +16,11 @@ interface OldRow {
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`drop index movements_by_product`.execute(db);
+  await sql`drop index invoices_by_open`.execute(db);
+  // All that ageing reads, in the order in which invoices are made.
+  await sql`create index invoices_by_open
+    on invoices (workspace_id, created_at, kind, due_date, open_cents)
+    where open_cents > 0`.execute(db);
   await sql`create table first_answers (id text primary key, workspace_id text,
     fingerprint text, seq bigint, created_at bigint, answer text)`.execute(db);
   for (let after = ['', '', '']; ;) {
