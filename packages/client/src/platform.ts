@@ -30,6 +30,14 @@ export interface Databases {
 export interface Tabs {
   /** Runs the work while no tab runs other work under that name. */
   lock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  /**
+   * The same for work that waits for the network. If this tab is suspended meanwhile, another
+   * takes over: `isLeading` turns false for that run, and the work is run again in its turn.
+   */
+  lead<Result>(
+    name: string,
+    work: (isLeading: () => boolean) => Promise<Result>,
+  ): Promise<Result>;
   /** Reaches the listeners of every other tab. */
   announce(topic: string, message: unknown): void;
   listen(topic: string, listener: (message: unknown) => void): () => void;
@@ -39,6 +47,7 @@ export function singleTab(): Tabs {
   const turnsOf = memoize((_name: string) => oneAtATime());
   return {
     lock: (name, work) => turnsOf(name)(work),
+    lead: (name, work) => turnsOf(name)(() => work(() => true)),
     announce: () => {},
     listen: () => () => {},
   };

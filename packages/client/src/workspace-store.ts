@@ -1,6 +1,7 @@
 import {
   admit,
   commandNamed,
+  DEVICE_COLLECTIONS,
   type CommandName,
   type InputOf,
   type JoinedWorkspace,
@@ -88,6 +89,12 @@ export class WorkspaceStore {
     await store.readAccess();
     await store.syncer.start();
     return store;
+  }
+
+  /** For when the app comes back into view: a suspended tab may have missed what the others announced. */
+  wake(): void {
+    this.local.changed.emit([...DEVICE_COLLECTIONS, 'queue']);
+    this.syncer.request();
   }
 
   async close(): Promise<void> {

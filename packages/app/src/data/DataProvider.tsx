@@ -24,7 +24,7 @@ function StoreProvider({children}: PropsWithChildren): ReactElement {
     if (!store) return;
     const stopFollowing = followChanges(store);
     const waking = AppState.addEventListener('change', state => {
-      if (state === 'active') store.syncer.request();
+      if (state === 'active') store.wake();
     });
     return () => {
       stopFollowing();

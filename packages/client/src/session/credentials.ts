@@ -45,14 +45,16 @@ export async function revoke(
 
 /** Until this has run, a browser's cookie still opens the last user's account. */
 export function revokeOwed(platform: Platform): Promise<void> {
-  return platform.tabs.lock('revoke', async () => {
+  return platform.tabs.lead('revoke', async isLeading => {
     const owed = await platform.keystore.get(UNREVOKED_KEY);
     if (owed) {
       const {server, refreshToken} = JSON.parse(owed) as Tokens & {
         server: string;
       };
       await callAuth(platform, server, 'logout', {refreshToken})
-        .then(() => platform.keystore.remove(UNREVOKED_KEY))
+        .then(
+          async () => isLeading() && platform.keystore.remove(UNREVOKED_KEY),
+        )
         .catch(noop);
     }
   });
@@ -130,7 +132,7 @@ export class Credentials {
   private renew(): Promise<string> {
     // Tabs share the cookie, and each refresh replaces it.
     this.renewal ??= this.platform.tabs
-      .lock('refresh', () => this.refresh())
+      .lead('refresh', () => this.refresh())
       .finally(() => (this.renewal = null));
     return this.renewal;
   }

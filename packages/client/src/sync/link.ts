@@ -8,6 +8,7 @@ import type {Remote} from '../api/remote';
 import type {LocalDatabase} from '../database/local-database';
 import type {Payload} from '../queue/pending-change';
 import type {ReplayOptions} from '../queue/replay';
+import type {InTurn} from '../turns';
 
 /** The two ends of a sync. */
 export interface Link {
@@ -15,6 +16,25 @@ export interface Link {
   remote: Remote;
   options(): ReplayOptions;
   isClosed(): boolean;
+}
+
+/** A link during one round of syncing, which only one tab does at a time. */
+export interface Round extends Link {
+  /** The database's write lock, refused once another tab has taken the round over. */
+  exclusively: InTurn;
+}
+
+export function roundOf(link: Link, isLeading: () => boolean): Round {
+  return {
+    ...link,
+    exclusively: work =>
+      link.local.exclusively(async () => {
+        if (!isLeading()) {
+          throw new Error('Another tab has taken over the sync.');
+        }
+        return work();
+      }),
+  };
 }
 
 /** `cursor` lets a restored server turn away what was based on the records that it has lost. */

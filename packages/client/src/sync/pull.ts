@@ -5,7 +5,7 @@ import {release} from '../queue/queue-edits';
 import {oldestIn} from '../queue/queue-table';
 import {rebase} from '../queue/rebase';
 import type {Feed} from './feed';
-import type {Link} from './link';
+import type {Round} from './link';
 
 /** As many as fit in a URL that any proxy takes. */
 const MOST_KEYS = 80;
@@ -65,9 +65,9 @@ function withoutCovered(
   });
 }
 
-/** Fetches the next changes and rebases on them. The caller holds the sync lock. */
+/** Fetches the next changes and rebases on them. */
 export async function pull(
-  {local, options}: Link,
+  {local, options, exclusively}: Round,
   feed: Feed,
 ): Promise<SyncPage> {
   const {cursor, isComplete} = await readPosition(local);
@@ -89,7 +89,7 @@ export async function pull(
 
   if (page.cursor !== cursor || keys || (!isComplete && !page.hasMore)) {
     const complete = !page.hasMore || (isComplete && !page.reset);
-    await local.exclusively(async () => {
+    await exclusively(async () => {
       if ((await readPosition(local)).cursor !== cursor) {
         throw new Error('The device could not store the earlier pages.');
       }

@@ -5,15 +5,15 @@ import {refuse} from '../queue/queue-edits';
 import {oldestIn, rewrite, setState} from '../queue/queue-table';
 import {rebase} from '../queue/rebase';
 import {align} from '../queue/rules';
-import {sendCommand, type Link} from './link';
+import {sendCommand, type Round} from './link';
 import {readPosition} from './pull';
 
 /** Notes on disk that the next change may reach the server, and that the last one did. */
 function takeNext(
-  {local}: Link,
+  {local, exclusively}: Round,
   applied: PendingChange | undefined,
 ): Promise<PendingChange | undefined> {
-  return local.exclusively(async () => {
+  return exclusively(async () => {
     const [unanswered] = applied ? [] : await oldestIn(local, 'sending', 1);
     const [unsent] = unanswered ? [] : await oldestIn(local, 'queued', 1);
     const isHeld = (unanswered ?? unsent)?.predatesRestore;
@@ -30,13 +30,13 @@ function takeNext(
 }
 
 export async function setAside(
-  {local, options}: Link,
+  {local, options, exclusively}: Round,
   change: PendingChange,
   {body, code, current}: Failure,
 ): Promise<void> {
   const aligned =
     code === 'VERSION_CONFLICT' && align(change, current as Subject);
-  await local.exclusively(() =>
+  await exclusively(() =>
     aligned && aligned !== change
       ? local.write({statements: [rewrite({...aligned, state: 'queued'})]})
       : rebase(local, {
@@ -49,7 +49,7 @@ export async function setAside(
 }
 
 /** Sends the queue in order. Throws at the first change that got no verdict. */
-export async function push(link: Link): Promise<void> {
+export async function push(link: Round): Promise<void> {
   const {cursor} = await readPosition(link.local);
   let change = await takeNext(link, undefined);
   while (change && !link.isClosed()) {

@@ -7,7 +7,7 @@ import type {Platform} from '../platform';
 import {countByState, countUnsent, oldestIn} from '../queue/queue-table';
 import {Backoff} from './backoff';
 import {Feed} from './feed';
-import type {Link} from './link';
+import {roundOf, type Link, type Round} from './link';
 import {LiveStream} from './live';
 import {pull, readPosition} from './pull';
 import {push, setAside} from './push';
@@ -130,7 +130,9 @@ export class Syncer {
     }
     try {
       const name = `sync ${this.link.local.name}`;
-      await this.platform.tabs.lock(name, () => this.round());
+      await this.platform.tabs.lead(name, isLeading =>
+        this.run(roundOf(this.link, isLeading)),
+      );
       this.backoff.reset();
     } catch (error) {
       if (!this.link.isClosed()) {
@@ -140,22 +142,22 @@ export class Syncer {
     }
   }
 
-  private async round(): Promise<void> {
+  private async run(round: Round): Promise<void> {
     if (this.wasCutOff && (await countUnsent(this.link.local)) > 0) {
       // Until the server answers, the queue stays untouched and so can still be joined.
-      await pull(this.link, this.feed);
+      await pull(round, this.feed);
     }
     this.wasCutOff = false;
-    const stuck = await push(this.link).catch((error: unknown) => {
+    const stuck = await push(round).catch((error: unknown) => {
       // A change that the server chokes on must not keep colleagues' changes out.
       if (!isFailure(error, 'SERVER_ERROR', 'TOO_MANY_REQUESTS', 'RESTORED')) {
         throw error;
       }
       return error;
     });
-    const page = await pull(this.link, this.feed);
-    if (stuck && (await this.clearsTheWay(stuck, page))) {
-      return this.round();
+    const page = await pull(round, this.feed);
+    if (stuck && (await this.clearsTheWay(round, stuck, page))) {
+      return this.run(round);
     }
     const progress = page.hasMore ? page.progress : null;
     await this.recount();
@@ -171,6 +173,7 @@ export class Syncer {
 
   /** Whether pushing can go on, now that `page` has been pulled after the failure. */
   private async clearsTheWay(
+    round: Round,
     failure: Failure,
     page: SyncPage,
   ): Promise<boolean> {
@@ -187,7 +190,7 @@ export class Syncer {
     if (this.failing) {
       return false;
     }
-    await setAside(this.link, change, failure);
+    await setAside(round, change, failure);
     return true;
   }
 

@@ -53,11 +53,12 @@ export function memoryKeystore(): Keystore {
 /** Gives a maker of tabs that share their locks and hear each other. */
 export function tabGroup(): () => Tabs {
   type Listener = {tab: Tabs; topic: string; hear(message: unknown): void};
-  const {lock} = singleTab();
+  const {lock, lead} = singleTab();
   const listeners = new Set<Listener>();
   return () => {
     const tab: Tabs = {
       lock,
+      lead,
       announce: (topic, message) =>
         [...listeners]
           .filter(each => each.tab !== tab && each.topic === topic)
