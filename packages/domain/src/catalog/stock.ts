@@ -11,6 +11,7 @@ import {
   invalid,
   load,
   may,
+  merged,
   Refusal,
   toQuantity,
   withResultId,
@@ -57,11 +58,13 @@ export function moveStock(
   cause: MovementCause,
 ): StockMovement {
   const balance = toQuantity(exact(variant.stockQty).plus(qty));
-  context.records.put('variants', {
-    ...variant,
-    stockQty: balance,
-    hasHistory: variant.hasHistory || !cause.opening,
-  });
+  context.records.put(
+    'variants',
+    merged(variant, {
+      stockQty: balance,
+      hasHistory: variant.hasHistory || !cause.opening,
+    }),
+  );
   return context.records.put('movements', {
     id: cause.id ?? context.newId(),
     workspaceId: variant.workspaceId,

@@ -1,5 +1,6 @@
 import type {Workspace} from '../accounts';
 import {localMoment, type CalendarDate, type Instant} from './dates';
+import {merged} from './merged';
 import type {Collection, RecordOf, RecordReader} from './records';
 import {invalid, NO_SUCH_RECORD, notFound, Refusal} from './refusal';
 import type {Role} from './roles';
@@ -99,7 +100,7 @@ export function revise<Item extends {version: number; updatedAt: Instant}>(
   record: Item,
   edits: Partial<Item>,
 ): Item {
-  const next = {...record};
+  const next: Item = merged(record, {});
   for (const name in edits) {
     if (edits[name] !== undefined) {
       next[name] = edits[name];

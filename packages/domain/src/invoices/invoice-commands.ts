@@ -7,6 +7,7 @@ import {
   field,
   invalid,
   load,
+  merged,
   revise,
   takeNumber,
   todayOf,
@@ -52,13 +53,12 @@ async function issued(context: RuleContext, draft: Invoice): Promise<Invoice> {
   const issueDate = draft.issueDate ?? todayOf(context);
   const contact = await load(context.records, 'contacts', draft.contactId);
   const {invoicePrefix} = ORDER_KIND_RULES[draft.kind];
-  return {
-    ...draft,
+  return merged(draft, {
     number: takeNumber(context, invoicePrefix, issueDate),
     issueDate,
     dueDate: addDays(issueDate, contact.paymentTermsDays),
     status: statusAfterPaying(draft.grandTotal, draft.paidAmount),
-  };
+  });
 }
 
 export const createInvoice = defineCommand({
@@ -80,9 +80,9 @@ export const createInvoice = defineCommand({
     const target = {id: input.orderId, baseVersion: input.baseVersion};
     const order = await openOrder(context, target, 'invoice', 'orderId');
     refuseFuture(context, input.issueDate);
-    const draft: Invoice = {
-      ...(await begin(context, 'invoices', input.id)),
-      ...(await currentWording(context, order)),
+    const first = await begin(context, 'invoices', input.id);
+    const wording = await currentWording(context, order);
+    const draft: Invoice = merged(first, {
       kind: order.kind,
       number: null,
       supplierNumber: input.supplierNumber ?? null,
@@ -98,13 +98,14 @@ export const createInvoice = defineCommand({
       vatByRate: order.vatByRate,
       payments: [],
       paidAmount: '0.00',
-      status: 'draft',
-      eStatus: 'none',
+      status: 'draft' as const,
+      eStatus: 'none' as const,
       eUuid: null,
       eDocument: null,
       eProblem: null,
       eMessage: null,
-    };
+      ...wording,
+    });
     const edits = {status: 'invoiced' as const, invoiceId: draft.id};
     recordStep(context, order, 'invoiced', edits);
     return context.records.put(

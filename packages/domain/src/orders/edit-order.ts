@@ -7,6 +7,7 @@ import {
   fieldMessages,
   invalid,
   load,
+  merged,
   wrongState,
   type Refusal,
   type Removal,
@@ -66,11 +67,13 @@ export const createOrder = defineCommand({
   async run(context, input): Promise<Order> {
     demand(context.actor.role, ORDER_KIND_RULES[input.kind].permission);
     await demandLiveContact(context, input.contactId);
-    return insertOrder(context, {
-      ...input,
-      note: input.note ?? null,
-      lines: await resolveLines(context, input.kind, input.lines ?? [], []),
-    });
+    return insertOrder(
+      context,
+      merged(input, {
+        note: input.note ?? null,
+        lines: await resolveLines(context, input.kind, input.lines ?? [], []),
+      }),
+    );
   },
   pin: (input, order) => ({
     ...input,

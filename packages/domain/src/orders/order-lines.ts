@@ -4,6 +4,7 @@ import {
   field,
   fieldMessages,
   invalid,
+  merged,
   NO_SUCH_RECORD,
   type Decimal,
   type RuleContext,
@@ -69,13 +70,13 @@ export async function resolveLines(
     if (!qty) {
       throw invalid({[`${path}.qty`]: fieldMessages.required});
     }
-    const given = (start: Omit<UnpricedLine, 'qty'>): UnpricedLine => ({
-      ...start,
-      qty,
-      unitPrice: input.unitPrice ?? start.unitPrice,
-      discountPct: input.discountPct ?? start.discountPct,
-      vatRate: input.vatRate ?? start.vatRate,
-    });
+    const given = (start: Omit<UnpricedLine, 'qty'>): UnpricedLine =>
+      merged(start, {
+        qty,
+        unitPrice: input.unitPrice ?? start.unitPrice,
+        discountPct: input.discountPct ?? start.discountPct,
+        vatRate: input.vatRate ?? start.vatRate,
+      });
     if (known && (input.variantId ?? known.variantId) === known.variantId) {
       return given(known);
     }

@@ -6,6 +6,7 @@ import {
   fieldMessages,
   invalid,
   load,
+  merged,
   revise,
   takeNumber,
   todayOf,
@@ -45,7 +46,7 @@ export function fromLines(
   if (exact(totals.grandTotal).gte(TOTAL_LIMIT)) {
     throw invalid({grandTotal: fieldMessages.tooLarge(TOTAL_LIMIT)});
   }
-  return {...totals, needsMapping: lines.some(line => !line.variantId)};
+  return merged(totals, {needsMapping: lines.some(line => !line.variantId)});
 }
 
 function eventOf(
@@ -72,22 +73,25 @@ export async function insertOrder(
   idField?: string,
 ): Promise<Order> {
   const today = todayOf(context);
-  return context.records.put('orders', {
-    ...(await begin(context, 'orders', id, idField)),
-    number: takeNumber(context, ORDER_KIND_RULES[fields.kind].prefix, today),
-    channel: 'direct',
-    externalId: null,
-    status: 'draft',
-    date: date ?? today,
-    note: null,
-    overridden: false,
-    backorderId: null,
-    backorderOf: null,
-    invoiceId: null,
-    timeline: [eventOf(context, 'created')],
-    ...fields,
-    ...fromLines(lines),
-  });
+  const first = await begin(context, 'orders', id, idField);
+  return context.records.put(
+    'orders',
+    merged(first, {
+      number: takeNumber(context, ORDER_KIND_RULES[fields.kind].prefix, today),
+      channel: 'direct' as const,
+      externalId: null,
+      status: 'draft' as const,
+      date: date ?? today,
+      note: null,
+      overridden: false,
+      backorderId: null,
+      backorderOf: null,
+      invoiceId: null,
+      timeline: [eventOf(context, 'created')],
+      ...fields,
+      ...fromLines(lines),
+    }),
+  );
 }
 
 /** Stores the order's next version, with the step in its timeline. */
@@ -109,6 +113,6 @@ export function recordStep(
   const earlier = continues ? order.timeline.slice(0, -1) : order.timeline;
   return context.records.put(
     'orders',
-    revise(context, order, {...edits, timeline: [...earlier, event]}),
+    revise(context, order, merged(edits, {timeline: [...earlier, event]})),
   );
 }

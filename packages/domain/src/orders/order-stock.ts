@@ -9,6 +9,7 @@ import {
 import {
   exact,
   FIGURE_LIMIT,
+  merged,
   wrongState,
   toQuantity,
   ZERO,
@@ -93,7 +94,7 @@ export async function moveReservation(
     );
     if (!difference.eq(ZERO)) {
       const reservedQty = toQuantity(difference.plus(variant.reservedQty));
-      context.records.put('variants', {...variant, reservedQty});
+      context.records.put('variants', merged(variant, {reservedQty}));
     }
   }
   return overridden;

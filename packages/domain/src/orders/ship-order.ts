@@ -8,6 +8,7 @@ import {
   fieldMessages,
   formatQuantity,
   invalid,
+  merged,
   toQuantity,
   wrongState,
   type Decimal,
@@ -138,16 +139,17 @@ export const shipOrder = defineCommand({
       context.records,
       going.flatMap(line => line.variantId ?? []),
     );
-    const costed = going.map(line => ({
-      ...line,
-      unitCost: items.get(line.variantId ?? '')?.product.purchasePrice ?? null,
-    }));
+    const costed = going.map(line =>
+      merged(line, {
+        unitCost:
+          items.get(line.variantId ?? '')?.product.purchasePrice ?? null,
+      }),
+    );
     refuseHugeCost({lines: costed});
-    const edits = {
-      ...fromLines(costed),
+    const edits = merged(fromLines(costed), {
       status: 'shipped' as const,
       backorderId: backorder?.id ?? null,
-    };
+    });
     return recordStep(context, order, 'shipped', edits, override);
   },
   pin: (input, order) => ({

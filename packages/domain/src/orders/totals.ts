@@ -2,6 +2,7 @@ import {compact, groupBy, sortBy} from 'es-toolkit';
 import {
   exact,
   HUNDRED,
+  merged,
   percentOf,
   spread,
   sumOf,
@@ -63,7 +64,7 @@ function settleRate(rate: number, lines: Array<WithNet<PricedLine>>): VatShare {
 export function computeTotals<Line extends PricedLine>(
   source: readonly Line[],
 ): Totals & {lines: Array<WithNet<Line>>} {
-  const lines = source.map(line => ({...line, lineNet: ''}));
+  const lines = source.map(line => merged(line, {lineNet: ''}));
   const vatByRate = sortBy(
     Object.entries(groupBy(lines, line => line.vatRate)).map(([rate, group]) =>
       settleRate(Number(rate), group),
@@ -86,7 +87,7 @@ export function withLineVat<Line extends WithNet<PricedLine>>(
   source: readonly Line[],
   vatByRate: VatShare[],
 ): Array<Line & {lineVat: Decimal}> {
-  const lines = source.map(line => ({...line, lineVat: ''}));
+  const lines = source.map(line => merged(line, {lineVat: ''}));
   const groups = groupBy(lines, line => line.vatRate);
   for (const {rate, vat} of vatByRate) {
     const group = groups[rate] ?? [];
