@@ -54,7 +54,7 @@ describe('typing', () => {
   });
 
   test.each([
-    ['qty', '', 'Required'],
+    ['qty', '', 'Cannot be empty'],
     ['qty', '0', 'Must be greater than 0'],
     ['qty', '1,2,3', 'Must be a number'],
     ['qty', '0.0001', 'At most 3 decimals'],

@@ -3,6 +3,7 @@ import type {Wording} from './wording';
 
 export const fieldMessages = {
   required: {en: 'Required', tr: 'Zorunlu alan'},
+  empty: {en: 'Cannot be empty', tr: 'Boş olamaz'},
   wrongType: {en: 'Has the wrong type', tr: 'Türü hatalı'},
   notText: {en: 'Must be text', tr: 'Metin olmalı'},
   notNumber: {en: 'Must be a number', tr: 'Sayı olmalı'},

@@ -23,7 +23,7 @@ yup.setLocale({
   mixed: {
     required: says.required,
     defined: says.required,
-    notNull: says.required,
+    notNull: says.empty,
     notType: says.wrongType,
     oneOf: ({values}) => says.oneOf(values),
   },
