@@ -30,8 +30,8 @@ function configure(connection: BetterSqlite.Database): Prepare {
   // In WAL mode anything less would answer before the commit is on disk.
   connection.pragma('synchronous = FULL');
   // Orders rewrite the same pages, and a longer log copies each back less often.
-  connection.pragma('wal_autocheckpoint = 8000');
-  connection.pragma('journal_size_limit = 33554432');
+  connection.pragma('wal_autocheckpoint = 30000');
+  connection.pragma('journal_size_limit = 67108864');
   // The system's file cache holds the rest.
   connection.pragma('cache_size = -4000');
   const statements = new LRUCache<string, BetterSqlite.Statement>({
