@@ -1,9 +1,9 @@
 // A cut-off figure reads as another figure, so its box or its type must give way.
 import {Dimensions} from 'react-native';
 
-/** In ems, for the system typefaces in bold. */
-const DIGIT = 0.62;
-const MARK = 0.32;
+/** In ems, for DejaVu Sans Bold, which Linux falls back to and which is wider than other systems' faces. */
+const DIGIT = 0.7;
+const MARK = 0.38;
 /** Longer text is no figure that the app takes, and must not stretch a layout. */
 const LONGEST = 32;
 const SMALLEST_FONT = 9;
