@@ -32,6 +32,11 @@ test('open forms and sheets keep their text, in every tab, and can be saved afte
   await field(other, 'E-mail').fill('ali@example.com');
 
   await expire(app, other);
+  // One tab's write reaches another's storage late at times. Here it never does.
+  await other.evaluate(() => {
+    const before = {...localStorage};
+    localStorage.constructor.prototype.getItem = key => before[key] ?? null;
+  });
   await expect(field(app, 'Phone')).toBeHidden();
   await expect(button(other, 'Send invitation')).toBeHidden();
   await signInHere(app, api);

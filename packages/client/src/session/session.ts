@@ -22,7 +22,6 @@ import {serverAddressOf} from './server-address';
 import {SIGNED_OUT, type Memory, type SessionState} from './state';
 
 const MEMORY_KEY = 'session';
-const USER_TOPIC = 'user';
 
 /** Who uses this device, on which server, and in which workspace. */
 export class Session {
@@ -39,11 +38,13 @@ export class Session {
   async start(): Promise<void> {
     const {platform} = this;
     this.stops = [
-      platform.tabs.listen(USER_TOPIC, userId => {
-        if (userId !== (this.state.get().user?.id ?? null)) {
+      // The message carries the memory, since another tab's storage may still show the old one.
+      platform.tabs.listen(MEMORY_KEY, message => {
+        const memory = message as Memory;
+        if (memory.user?.id !== this.state.get().user?.id) {
           const {store, held} = this.state.get();
           void this.leave({...SIGNED_OUT, held: store ?? held}).then(() =>
-            this.recall(),
+            this.recall(memory),
           );
         }
       }),
@@ -53,7 +54,10 @@ export class Session {
         }
       }),
     ];
-    await this.recall();
+    const stored = await platform.keystore.get(MEMORY_KEY);
+    if (stored) {
+      await this.recall(JSON.parse(stored) as Memory);
+    }
   }
 
   async stop(): Promise<void> {
@@ -242,12 +246,7 @@ export class Session {
     }
   }
 
-  private async recall(): Promise<void> {
-    const stored = await this.platform.keystore.get(MEMORY_KEY);
-    if (!stored) {
-      return;
-    }
-    const {workspaceId, ...memory} = JSON.parse(stored) as Memory;
+  private async recall({workspaceId, ...memory}: Memory): Promise<void> {
     this.state.update(memory);
     if (memory.user) {
       this.credentials = this.credentialsFor(memory.server, memory.user);
@@ -264,7 +263,7 @@ export class Session {
       workspaceId: this.openWorkspaceId(),
     };
     await this.platform.keystore.set(MEMORY_KEY, JSON.stringify(memory));
-    this.platform.tabs.announce(USER_TOPIC, memory.user?.id ?? null);
+    this.platform.tabs.announce(MEMORY_KEY, memory);
   }
 
   private openWorkspaceId(): string | null {
