@@ -22,6 +22,21 @@ const holdsTheFiles = (page: Page) =>
     ),
   );
 
+/** Lets the server save the tab's change, and holds the reply back until told. */
+async function savePhoneUnanswered(page: Page, phone: string) {
+  const saved = deferred();
+  const answered = deferred();
+  await page.route('**/api/contacts/*', async route => {
+    const response = await route.fetch();
+    saved.resolve();
+    await answered.promise;
+    await route.fulfill({response});
+  });
+  await savePhone(page, phone);
+  await saved.promise;
+  return answered.resolve;
+}
+
 test('a tab closed while it sends leaves the change to another, which sends it once', async ({
   api,
   app,
@@ -29,9 +44,7 @@ test('a tab closed while it sends leaves the change to another, which sends it o
   const contact = await api.addContact();
   await openContact(app, contact);
   const otherTab = await anotherTabOn(app, contact);
-  // The server saves it, and the reply never comes.
-  await app.route('**/api/contacts/*', route => route.fetch());
-  await savePhone(app, '0212 555');
+  await savePhoneUnanswered(app, '0212 555');
   const saved = () => api.get(`/contacts/${contact.id}`);
   await expect.poll(saved).toMatchObject({phone: '0212 555'});
   await app.close();
@@ -79,21 +92,6 @@ async function suspend(page: Page) {
     await devTools.send('Debugger.disable');
     await setHidden(false);
   };
-}
-
-/** Lets the server save the tab's change, and holds the reply back until told. */
-async function savePhoneUnanswered(page: Page, phone: string) {
-  const saved = deferred();
-  const answered = deferred();
-  await page.route('**/api/contacts/*', async route => {
-    const response = await route.fetch();
-    saved.resolve();
-    await answered.promise;
-    await route.fulfill({response});
-  });
-  await savePhone(page, phone);
-  await saved.promise;
-  return answered.resolve;
 }
 
 test('a tab suspended while it sends keeps no other from syncing, and doubles nothing when it wakes', async ({

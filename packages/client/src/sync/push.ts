@@ -49,14 +49,14 @@ export async function setAside(
 }
 
 /** Sends the queue in order. Throws at the first change that got no verdict. */
-export async function push(link: Round): Promise<void> {
-  const {cursor} = await readPosition(link.local);
-  let change = await takeNext(link, undefined);
-  while (change && !link.isClosed()) {
+export async function push(round: Round): Promise<void> {
+  const {cursor} = await readPosition(round.local);
+  let change = await takeNext(round, undefined);
+  while (change && !round.isClosed()) {
     const {command, payload, id} = change;
     let applied: PendingChange | undefined = change;
     try {
-      await sendCommand(link.remote, command, payload, id, cursor);
+      await sendCommand(round.remote, command, payload, id, cursor);
     } catch (error) {
       if (
         !isFailure(error) ||
@@ -68,10 +68,10 @@ export async function push(link: Round): Promise<void> {
       }
       // A reused key means that an earlier form of this change got through.
       if (error.code !== 'IDEMPOTENCY_KEY_REUSED') {
-        await setAside(link, change, error);
+        await setAside(round, change, error);
         applied = undefined;
       }
     }
-    change = await takeNext(link, applied);
+    change = await takeNext(round, applied);
   }
 }
