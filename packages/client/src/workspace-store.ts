@@ -222,7 +222,7 @@ export class WorkspaceStore {
     const actor = {userId: this.user.id, name: this.user.displayName, role};
     const {isComplete, progress} = this.syncer.state.get();
     return {
-      seat: {workspace, actor},
+      acting: {workspace, actor},
       language: this.platform.language(),
       isCurrent: isComplete && progress === null,
     };

@@ -12,7 +12,7 @@ import {useT} from '../shared';
 import {homeOf, linkingOf} from './linking';
 import {useRegistry} from './registry';
 import {Screens} from './Screens';
-import {useSeat} from './useSeat';
+import {useNavigationStart} from './useNavigationStart';
 
 function useNavigationTheme(): Theme {
   const {dark, palette} = useTheme();
@@ -36,7 +36,7 @@ export function Navigator(): ReactElement {
   const t = useT();
   const registry = useRegistry();
   const theme = useNavigationTheme();
-  const {key, stage, initialState} = useSeat(registry);
+  const {key, stage, initialState} = useNavigationStart(registry);
   const home = homeOf(registry, stage);
   const linking = useMemo(() => linkingOf(registry, home), [registry, home]);
   // An expired sign-in is renewed on top of the workspace's screens, which keep their URL and what was typed.

@@ -94,7 +94,7 @@ async function joinEdits(
 }
 
 /** The user is working on a record that has refused changes. */
-function amidRefusals(
+function queueAfterRefused(
   queue: PendingChange[],
   change: PendingChange,
 ): PendingChange[] {
@@ -136,7 +136,7 @@ export async function enqueue(
   const createdAt = new Date().toISOString();
   const {result, changes} = await runRule(
     records,
-    options.seat,
+    options.acting,
     command,
     based.payload,
     createdAt,
@@ -167,7 +167,7 @@ export async function enqueue(
   });
   if (aside.length > 0) {
     const editQueue = (queue: PendingChange[]): PendingChange[] =>
-      amidRefusals(queue, change);
+      queueAfterRefused(queue, change);
     await rebase(local, {...options, editQueue});
   } else {
     await local.write({

@@ -65,7 +65,7 @@ export class Outbox {
     input: unknown,
     seen?: Subject,
   ): Promise<Conflict | null> {
-    const {role} = this.options().seat.actor;
+    const {role} = this.options().acting.actor;
     const payload = admit(commandNamed(name), role, input) as Payload;
     const {current, ...based} = await basedOn(
       this.local.records,
@@ -114,7 +114,7 @@ export class Outbox {
   }
 
   private admitted(change: PendingChange): PendingChange {
-    const {role} = this.options().seat.actor;
+    const {role} = this.options().acting.actor;
     const command = commandNamed(change.command);
     return {
       ...change,

@@ -65,7 +65,7 @@ function mentions({payload}: PendingChange): string[] {
 }
 
 /** Changes that did not go through, and whether a later one depends on them. */
-export class Holdup {
+export class BlockedChanges {
   private readonly touched = new Set<string>();
   private readonly created = new Set<string>();
   private readonly mentioned = new Set<string>();

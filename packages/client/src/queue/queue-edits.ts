@@ -1,7 +1,7 @@
 // How refusals and the user's decisions rearrange the queue. Pure functions.
 import {partition} from 'es-toolkit';
 import type {FailureBody} from '../failure';
-import {Holdup, type PendingChange} from './pending-change';
+import {BlockedChanges, type PendingChange} from './pending-change';
 
 /** Sets a change aside, with the later ones that depend on it. */
 export function refuse(
@@ -9,17 +9,17 @@ export function refuse(
   id: string,
   refusal: FailureBody,
 ): PendingChange[] {
-  const holdup = new Holdup();
+  const blocked = new BlockedChanges();
   return queue.map((change): PendingChange => {
     if (change.id === id) {
-      holdup.add(change);
+      blocked.add(change);
       return {...change, state: 'refused', refusal};
     }
     const unsent = change.state === 'queued' || change.state === 'waiting';
-    if (!unsent || !holdup.holds(change)) {
+    if (!unsent || !blocked.holds(change)) {
       return change;
     }
-    holdup.add(change);
+    blocked.add(change);
     const waitsFor = [...(change.waitsFor ?? []), id];
     return {...change, state: 'waiting', waitsFor};
   });

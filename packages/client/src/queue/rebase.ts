@@ -30,7 +30,10 @@ const NO_RECORDS: RecordReader = {
 };
 
 /** Puts records on a working set that has first read what they replace. */
-async function lay(records: WorkingSet, states: RecordState[]): Promise<void> {
+async function replaceRecords(
+  records: WorkingSet,
+  states: RecordState[],
+): Promise<void> {
   const groups = groupBy(states, state => state.collection);
   for (const [collection, group] of Object.entries(groups)) {
     await records.get(
@@ -59,12 +62,12 @@ export async function rebase(
 ): Promise<void> {
   const server = new WorkingSet(wipe ? NO_RECORDS : local.records);
   const shadows = await readShadows(local);
-  await lay(server, [...(wipe ? [] : shadows), ...arrived]);
+  await replaceRecords(server, [...(wipe ? [] : shadows), ...arrived]);
 
   const before = await readQueue(local);
   const edited = editQueue?.(before) ?? before;
   const {overlay, queue} = await replay(server, edited, options);
-  await lay(server, overlay);
+  await replaceRecords(server, overlay);
   const changes: Change[] = server
     .changes()
     .filter(change => !isEqual(change.record, change.before));

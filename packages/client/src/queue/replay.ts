@@ -8,15 +8,15 @@ import {
   type RecordReader,
 } from '@erp/domain';
 import {
-  Holdup,
+  BlockedChanges,
   subjectCollectionOf,
   type PendingChange,
 } from './pending-change';
 import {refuse} from './queue-edits';
-import {align, runRule, type Seat} from './rules';
+import {align, runRule, type ActorInWorkspace} from './rules';
 
 export interface ReplayOptions {
-  seat: Seat;
+  acting: ActorInWorkspace;
   language: Language;
   /** The server's records are all here, so a difference is a real conflict. */
   isCurrent: boolean;
@@ -29,10 +29,10 @@ export interface ReplayOptions {
 export async function replay(
   server: RecordReader,
   original: PendingChange[],
-  {seat, language, isCurrent}: ReplayOptions,
+  {acting, language, isCurrent}: ReplayOptions,
 ): Promise<{overlay: Change[]; queue: PendingChange[]}> {
   const overlay = new WorkingSet(server);
-  const skipped = new Holdup();
+  const skipped = new BlockedChanges();
   let queue = [...original];
 
   for (let index = 0; index < queue.length; index++) {
@@ -60,7 +60,7 @@ export async function replay(
       const {command, payload, createdAt} = change;
       const {changes} = await runRule(
         overlay,
-        seat,
+        acting,
         command,
         payload,
         createdAt,

@@ -20,7 +20,7 @@ import {
   type PendingChange,
 } from './pending-change';
 
-export interface Seat {
+export interface ActorInWorkspace {
   workspace: Workspace;
   actor: Actor;
 }
@@ -28,13 +28,13 @@ export interface Seat {
 /** Runs a command's rule in memory. Movements are left out: devices keep none. */
 export async function runRule(
   base: RecordReader,
-  seat: Seat,
+  acting: ActorInWorkspace,
   name: CommandName,
   payload: Payload,
   now: Instant,
 ): Promise<{result: unknown; changes: Change[]}> {
   const records = new WorkingSet(base);
-  const context = {...seat, records, now, newId, nextCount: () => null};
+  const context = {...acting, records, now, newId, nextCount: () => null};
   const result = await commandNamed(name).run(context, payload as never);
   const changes = records.changes();
   return {

@@ -1,7 +1,7 @@
 import {
   actionFields,
   always,
-  begin,
+  firstVersion,
   defineCommand,
   expectVersion,
   field,
@@ -121,7 +121,7 @@ export async function admitMember(
     invitation
       ? revise(context, invitation, joined)
       : {
-          ...(await begin(context, 'memberships', undefined)),
+          ...(await firstVersion(context, 'memberships', undefined)),
           ...joined,
           role: 'owner',
         },
@@ -151,7 +151,7 @@ export const inviteMember = defineCommand({
       known
         ? revise(context, known, {role: input.role})
         : {
-            ...(await begin(context, 'memberships', input.id)),
+            ...(await firstVersion(context, 'memberships', input.id)),
             userId: null,
             email: input.email,
             displayName: null,

@@ -1,6 +1,6 @@
 import {
   actionFields,
-  begin,
+  firstVersion,
   codeKey,
   defineCommand,
   expectVersion,
@@ -101,7 +101,7 @@ export const createProduct = defineCommand({
   schema: newProductSchema,
   async run(context, input): Promise<ProductWithVariants> {
     const product: Product = {
-      ...(await begin(context, 'products', input.id)),
+      ...(await firstVersion(context, 'products', input.id)),
       name: input.name,
       sku: input.sku,
       unit: input.unit,

@@ -1,5 +1,5 @@
 import {
-  begin,
+  firstVersion,
   defineCommand,
   demand,
   exact,
@@ -141,7 +141,7 @@ export const adjustStock = defineCommand({
   }),
   async run(context, {variantId, qty, note, ...input}): Promise<StockMovement> {
     const {records} = context;
-    const {id} = await begin(context, 'movements', input.id);
+    const {id} = await firstVersion(context, 'movements', input.id);
     const variant = await load(records, 'variants', variantId, 'variantId');
     const balance = exact(variant.stockQty).plus(qty);
     if (exact(qty).lt(0) && balance.lt(0)) {

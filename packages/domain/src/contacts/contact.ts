@@ -1,6 +1,6 @@
 import {
   actionFields,
-  begin,
+  firstVersion,
   defineCommand,
   editFields,
   expectVersion,
@@ -60,7 +60,7 @@ export const createContact = defineCommand({
   }),
   async run(context, input): Promise<Contact> {
     return context.records.put('contacts', {
-      ...(await begin(context, 'contacts', input.id)),
+      ...(await firstVersion(context, 'contacts', input.id)),
       type: input.type,
       name: input.name,
       taxNumber: input.taxNumber ?? null,

@@ -76,7 +76,7 @@ export function idTaken(field: string): Refusal {
 }
 
 /** The first version of a record, under the id that its creator brought, if any. */
-export async function begin(
+export async function firstVersion(
   context: RuleContext,
   collection: Collection,
   id: string | undefined,

@@ -18,7 +18,7 @@ interface LookupIndex {
   candidates: Map<string, Set<string>>;
 }
 
-class Shelf {
+class CollectionCache {
   readonly stored = new Map<string, AnyRecord | null>();
   readonly changed = new Map<string, AnyRecord | null>();
   readonly indexes = new Map<string, LookupIndex>();
@@ -46,7 +46,7 @@ function addToIndex(index: LookupIndex, record: AnyRecord | null): void {
  * Records are never mutated: a rule puts a changed copy.
  */
 export class WorkingSet implements RecordReader {
-  private readonly shelves = new Map<Collection, Shelf>();
+  private readonly caches = new Map<Collection, CollectionCache>();
 
   constructor(private readonly base: RecordReader) {}
 
@@ -54,15 +54,15 @@ export class WorkingSet implements RecordReader {
     collection: Name,
     ids: readonly string[],
   ): Promise<Array<RecordOf<Name>>> {
-    const shelf = this.shelf(collection);
+    const cache = this.cacheOf(collection);
     const wanted = ids.length > 1 ? uniq(ids) : ids;
-    const unread = wanted.filter(id => shelf.current(id) === undefined);
+    const unread = wanted.filter(id => cache.current(id) === undefined);
     if (unread.length > 0) {
       const records = await this.base.get(collection, unread);
-      unread.forEach(id => shelf.stored.set(id, null));
-      records.forEach(record => shelf.stored.set(record.id, record));
+      unread.forEach(id => cache.stored.set(id, null));
+      records.forEach(record => cache.stored.set(record.id, record));
     }
-    return shelf.existing(wanted) as Array<RecordOf<Name>>;
+    return cache.existing(wanted) as Array<RecordOf<Name>>;
   }
 
   /** The record, if it has been read or put already. */
@@ -70,7 +70,9 @@ export class WorkingSet implements RecordReader {
     collection: Name,
     id: string,
   ): RecordOf<Name> | undefined {
-    return (this.shelf(collection).current(id) as RecordOf<Name>) ?? undefined;
+    return (
+      (this.cacheOf(collection).current(id) as RecordOf<Name>) ?? undefined
+    );
   }
 
   async find<Name extends Collection>(
@@ -78,18 +80,18 @@ export class WorkingSet implements RecordReader {
     lookup: Lookup<Name>,
     keys: readonly string[],
   ): Promise<Array<RecordOf<Name>>> {
-    const shelf = this.shelf(collection);
+    const cache = this.cacheOf(collection);
     const index = this.index(collection, lookup);
     const wanted = new Set(keys);
     const unasked = [...wanted].filter(key => !index.asked.has(key));
     if (unasked.length > 0) {
       for (const record of await this.base.find(collection, lookup, unasked)) {
-        shelf.stored.set(record.id, record);
+        cache.stored.set(record.id, record);
         addToIndex(index, record);
       }
       unasked.forEach(key => index.asked.add(key));
     }
-    return shelf
+    return cache
       .existing(
         uniq(keys.flatMap(key => [...(index.candidates.get(key) ?? [])])),
       )
@@ -104,7 +106,7 @@ export class WorkingSet implements RecordReader {
     keys: readonly string[],
     exceptIds: readonly string[] = [],
   ): Promise<Set<string>> {
-    const {changed} = this.shelf(collection);
+    const {changed} = this.cacheOf(collection);
     const used = await this.base.keysInUse(collection, lookup, keys, [
       ...exceptIds,
       ...changed.keys(),
@@ -142,7 +144,7 @@ export class WorkingSet implements RecordReader {
 
   changes(): Change[] {
     const changes: Change[] = [];
-    this.shelves.forEach(({changed, stored}, collection) =>
+    this.caches.forEach(({changed, stored}, collection) =>
       changed.forEach((record, id) =>
         changes.push({
           collection,
@@ -160,25 +162,25 @@ export class WorkingSet implements RecordReader {
     id: string,
     record: AnyRecord | null,
   ): void {
-    const shelf = this.shelf(collection);
-    shelf.changed.set(id, record);
-    shelf.indexes.forEach(index => addToIndex(index, record));
+    const cache = this.cacheOf(collection);
+    cache.changed.set(id, record);
+    cache.indexes.forEach(index => addToIndex(index, record));
   }
 
-  private shelf(collection: Collection): Shelf {
-    let shelf = this.shelves.get(collection);
-    if (!shelf) {
-      shelf = new Shelf();
-      this.shelves.set(collection, shelf);
+  private cacheOf(collection: Collection): CollectionCache {
+    let cache = this.caches.get(collection);
+    if (!cache) {
+      cache = new CollectionCache();
+      this.caches.set(collection, cache);
     }
-    return shelf;
+    return cache;
   }
 
   private index<Name extends Collection>(
     collection: Name,
     lookup: Lookup<Name>,
   ): LookupIndex {
-    const {indexes, changed} = this.shelf(collection);
+    const {indexes, changed} = this.cacheOf(collection);
     const known = indexes.get(lookup);
     if (known) {
       return known;

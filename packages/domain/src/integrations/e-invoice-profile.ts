@@ -1,6 +1,6 @@
 import {
   always,
-  begin,
+  firstVersion,
   defineCommand,
   expectVersion,
   field,
@@ -122,7 +122,7 @@ export const saveEInvoiceProfile = defineCommand({
     const profile: EInvoiceProfile = known
       ? revise(context, known, {...edits, hasApiKey})
       : {
-          ...(await begin(context, 'eInvoiceProfiles', workspace.id)),
+          ...(await firstVersion(context, 'eInvoiceProfiles', workspace.id)),
           ...edits,
           internetSeries: edits.internetSeries ?? null,
           scenario: edits.scenario ?? 'TEMELFATURA',

@@ -2,7 +2,7 @@ import {
   actionFields,
   addDays,
   always,
-  begin,
+  firstVersion,
   defineCommand,
   field,
   invalid,
@@ -80,7 +80,7 @@ export const createInvoice = defineCommand({
     const target = {id: input.orderId, baseVersion: input.baseVersion};
     const order = await openOrder(context, target, 'invoice', 'orderId');
     refuseFuture(context, input.issueDate);
-    const first = await begin(context, 'invoices', input.id);
+    const first = await firstVersion(context, 'invoices', input.id);
     const wording = await currentWording(context, order);
     const draft: Invoice = merged(first, {
       kind: order.kind,

@@ -26,7 +26,7 @@ import {
   openOrder,
   recordStep,
   type UnpricedLine,
-} from './order-record';
+} from './load-and-save';
 import {ORDER_KIND_RULES, orderObstacle} from './order-states';
 import {moveReservation} from './order-stock';
 

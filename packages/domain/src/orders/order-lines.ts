@@ -10,7 +10,7 @@ import {
   type RuleContext,
 } from '../core';
 import type {OrderKind, OrderLine} from './order';
-import type {UnpricedLine} from './order-record';
+import type {UnpricedLine} from './load-and-save';
 
 export const orderLineSchema = field.shape({
   id: field.id(),

@@ -8,7 +8,7 @@ import {
   type Wording,
 } from '../core';
 import type {Order, OrderLine} from './order';
-import {readQuantity} from './order-entry';
+import {readQuantity} from './editor-lines';
 
 /** How much of each line is packed, by the line's id. */
 export type Packed = Readonly<Record<string, Decimal>>;

@@ -16,8 +16,8 @@ import {
 import {needsLine} from './edit-order';
 import {refuseHugeCost} from './margin';
 import {MOST_LINES, type Order, type OrderLine} from './order';
-import {fromLines, insertOrder, openOrder, recordStep} from './order-record';
-import {stepFields} from './order-steps';
+import {fromLines, insertOrder, openOrder, recordStep} from './load-and-save';
+import {stepFields} from './confirm-receive-cancel';
 import {moveGoods, moveReservation, onHandShortages} from './order-stock';
 import {shipsWhole} from './packing';
 

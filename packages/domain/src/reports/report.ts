@@ -60,7 +60,7 @@ export interface StockAtPrice {
 }
 
 /** What a database adds up; `buildReport` decides what counts where. */
-export interface Ledger {
+export interface ReportSums {
   /** The orders dated within the range. */
   orders: OrderSums[];
   dues: DueSum[];
@@ -115,7 +115,7 @@ function ageingOf(dues: DueSum[], kind: OrderKind): Ageing {
 }
 
 export function buildReport(
-  {orders, dues, stock}: Ledger,
+  {orders, dues, stock}: ReportSums,
   {from, to}: DateRange,
   today: CalendarDate,
 ): Report {

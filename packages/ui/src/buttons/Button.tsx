@@ -11,7 +11,7 @@ import {Touchable} from '../basics/Touchable';
 import {radius, size, space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
-import {useRest} from './useRest';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 import {useSinglePress} from './useSinglePress';
 
 export interface ButtonProps {
@@ -45,7 +45,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const colors = usePalette().tones[tone];
-  const {resting, act} = useRest(label, onPress);
+  const {resting, act} = useDoubleTapGuard(label, onPress);
   const {press, working} = useSinglePress(act);
   const waiting = busy || working;
   const color = variant === 'filled' ? colors.onFill : colors.text;

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../basics/Stack';
-import {StepButtonsContext} from '../buttons/useRest';
+import {StepButtonsContext} from '../buttons/useDoubleTapGuard';
 import {radius, size, space} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Column} from '../basics/Stack';
-import {markStep} from '../buttons/useRest';
+import {markStep} from '../buttons/useDoubleTapGuard';
 import {ListRow} from '../cards/ListRow';
 import type {Action} from '../feedback/States';
 import type {Tone} from '../theme/palette';

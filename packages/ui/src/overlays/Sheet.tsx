@@ -17,7 +17,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {IconButton} from '../buttons/IconButton';
-import {restUncovered, StepButtonsContext} from '../buttons/useRest';
+import {guardUncovered, StepButtonsContext} from '../buttons/useDoubleTapGuard';
 import {radius, space, useIsWide} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
@@ -72,7 +72,7 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const isUnderneath = useIsUnderneath();
   const [shown, setShown] = useState(false);
-  useLayoutEffect(() => restUncovered, []);
+  useLayoutEffect(() => guardUncovered, []);
   useFocusReturn();
 
   return (

@@ -9,7 +9,7 @@ export {priceRange} from './components/priceRange';
 export {useStockBadge} from './components/stock-badges';
 export {useUnits} from './components/useUnits';
 export {VariantPicker} from './components/VariantPicker';
-export {ProductList} from './list/ProductList';
+export {ProductList} from './components/list/ProductList';
 
 declare module '../../shell/module' {
   interface Routes {

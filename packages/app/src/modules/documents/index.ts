@@ -1,5 +1,5 @@
 import type {AppModule} from '../../shell';
-import {DocumentScreen} from './DocumentScreen';
+import {DocumentScreen} from './screens/DocumentScreen';
 import {en, tr} from './translations';
 
 declare module '../../shell/module' {

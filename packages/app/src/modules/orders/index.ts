@@ -8,7 +8,7 @@ import {en, tr} from './translations';
 export {DocumentLines} from './components/DocumentLines';
 export {OrderCard} from './components/OrderCard';
 export {TotalsBlock} from './components/TotalsBlock';
-export {useOrderBadges} from './status';
+export {useOrderBadges} from './data/statuses';
 
 declare module '../../shell/module' {
   interface Routes {

@@ -10,7 +10,7 @@ import {
   type Platform,
   type Route,
 } from '../../platform';
-import {ProductOrder} from './product-order';
+import {ProductsByLastChange} from './product-changes';
 
 const PRODUCTS_PER_READ = 25;
 /** A page ends early once it holds this many variants. */
@@ -18,7 +18,7 @@ const VARIANTS_PER_PAGE = 10_000;
 
 async function productPage(
   {feeds}: Platform,
-  order: ProductOrder,
+  order: ProductsByLastChange,
   {workspaceId, input, records}: MemberCall<PageRequest>,
 ): Promise<Page<ProductWithVariants>> {
   const {rows, cursor, hasMore, reset} = await feeds.follow(
@@ -66,7 +66,7 @@ async function productPage(
 }
 
 export function productReadRoutes(platform: Platform): Route[] {
-  const order = new ProductOrder(platform.database.reader);
+  const order = new ProductsByLastChange(platform.database.reader);
   return [
     memberRoute({
       method: 'GET',

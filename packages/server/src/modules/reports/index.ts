@@ -1,6 +1,6 @@
 import {buildReport, dateRangeSchema, load, localMoment} from '@erp/domain';
 import {memberRoute, type ModuleFactory} from '../../platform';
-import {readLedger} from './ledger';
+import {readReportSums} from './report-sums';
 
 export const reports: ModuleFactory = ({database, clock}) => ({
   name: 'reports',
@@ -14,13 +14,13 @@ export const reports: ModuleFactory = ({database, clock}) => ({
       async handle({workspaceId, records, input}) {
         const {timeZone} = await load(records, 'workspaces', workspaceId);
         const today = localMoment(clock(), timeZone).date;
-        const ledger = await readLedger(
+        const sums = await readReportSums(
           database.reader,
           workspaceId,
           input,
           today,
         );
-        return buildReport(ledger, input, today);
+        return buildReport(sums, input, today);
       },
     }),
   ],

@@ -14,7 +14,7 @@ import {useServerQuery, useStore, withRetryToast} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {NewKeySheet} from '../components/NewKeySheet';
 import {ROLE_TONES} from '../components/roles';
-import {useTeam} from '../useTeam';
+import {useTeam} from '../data/useTeam';
 
 export function ApiKeysScreen(): ReactElement {
   const t = useT('accounts');

@@ -6,7 +6,7 @@ import {useT} from '../../../shared';
 import {InvitationSheet, InviteSheet} from '../components/InviteSheets';
 import {LastOwnerSheet, MemberSheet} from '../components/MemberSheet';
 import {ROLE_TONES} from '../components/roles';
-import {useTeam} from '../useTeam';
+import {useTeam} from '../data/useTeam';
 
 type OpenSheet =
   | {kind: 'invite'}

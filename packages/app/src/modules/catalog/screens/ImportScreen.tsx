@@ -13,9 +13,9 @@ import {useState, type ReactElement} from 'react';
 import {isFailure, showFailure, withRetryToast} from '../../../data';
 import {describeFailure, useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {FileOffers} from '../import/FileOffers';
-import {ImportPreview} from '../import/ImportPreview';
-import {useImport} from '../import/useImport';
+import {FileOffers} from '../components/import/FileOffers';
+import {ImportPreview} from '../components/import/ImportPreview';
+import {useImport} from '../components/import/useImport';
 
 export function ImportScreen(): ReactElement {
   const t = useT('catalog');

@@ -10,11 +10,11 @@ import {useStore, useWorkspace} from '../../../data';
 import {useT} from '../../../shared';
 import {useHeader, type Routes, type ScreenProps} from '../../../shell';
 import {WithProduct} from '../components/WithProduct';
-import {EditorBody} from '../editor/EditorBody';
-import type {ProductValues} from '../editor/ProductFields';
-import {SavingFrame} from '../editor/SavingFrame';
-import {EditorContext, EditorStore} from '../editor/store';
-import {VariantSheet} from '../editor/VariantSheet';
+import {EditorBody} from '../components/editor/EditorBody';
+import type {ProductValues} from '../components/editor/ProductFields';
+import {SavingFrame} from '../components/editor/SavingFrame';
+import {EditorContext, EditorStore} from '../components/editor/store';
+import {VariantSheet} from '../components/editor/VariantSheet';
 
 interface EditorProps {
   params: Routes['ProductForm'];

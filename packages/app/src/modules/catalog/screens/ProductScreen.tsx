@@ -16,17 +16,17 @@ import {useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {VariantPicker} from '../components/VariantPicker';
 import {WithProduct} from '../components/WithProduct';
-import {AdjustSheet} from '../detail/AdjustSheet';
-import {HistorySection} from '../detail/HistorySection';
-import {HoldersSheet} from '../detail/HoldersSheet';
-import {ProductDetails} from '../detail/ProductDetails';
-import {ProductMenu} from '../detail/ProductMenu';
-import {ProductSummaryCard} from '../detail/ProductSummaryCard';
-import {RestoreVariantSheet} from '../detail/RestoreVariantSheet';
-import {SelectedVariant} from '../detail/SelectedVariant';
-import {StockList} from '../detail/StockList';
-import {useSetArchived} from '../detail/useSetArchived';
-import {VariantsSection} from '../detail/VariantsSection';
+import {AdjustSheet} from '../components/detail/AdjustSheet';
+import {HistorySection} from '../components/detail/HistorySection';
+import {HoldersSheet} from '../components/detail/HoldersSheet';
+import {ProductDetails} from '../components/detail/ProductDetails';
+import {ProductMenu} from '../components/detail/ProductMenu';
+import {ProductSummaryCard} from '../components/detail/ProductSummaryCard';
+import {RestoreVariantSheet} from '../components/detail/RestoreVariantSheet';
+import {SelectedVariant} from '../components/detail/SelectedVariant';
+import {StockList} from '../components/detail/StockList';
+import {useSetArchived} from '../components/detail/useSetArchived';
+import {VariantsSection} from '../components/detail/VariantsSection';
 
 type OpenSheet = {
   kind: 'menu' | 'holders' | 'adjust' | 'restore';

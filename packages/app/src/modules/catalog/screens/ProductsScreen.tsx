@@ -28,8 +28,8 @@ import {
   useSelectedId,
   type ScreenProps,
 } from '../../../shell';
-import {ProductList} from '../list/ProductList';
-import {UnknownCode} from '../list/UnknownCode';
+import {ProductList} from '../components/list/ProductList';
+import {UnknownCode} from '../components/list/UnknownCode';
 
 /** Typed text that could be a barcode, rather than a word that was searched for. */
 const CODE_LIKE = /^(?=.*\d)\S{4,}$/;

@@ -4,8 +4,8 @@ import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {useEInvoiceBadge} from '../../integrations';
-import {INVOICE_TONES, lateness} from '../statuses';
+import {useEInvoiceBadge} from '../../e-invoice';
+import {INVOICE_TONES, lateness} from '../data/statuses';
 
 interface InvoiceCardProps {
   invoice: Invoice;

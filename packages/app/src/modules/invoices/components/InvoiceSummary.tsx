@@ -8,9 +8,9 @@ import {Badge, Card, Column, Divider, KeyValue, Row, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
-import {useEInvoiceBadge} from '../../integrations';
+import {useEInvoiceBadge} from '../../e-invoice';
 import {useOrderBadges} from '../../orders';
-import {INVOICE_TONES, lateness} from '../statuses';
+import {INVOICE_TONES, lateness} from '../data/statuses';
 
 /** The status, what is open, and the dates. */
 export function InvoiceSummary({invoice}: {invoice: Invoice}): ReactElement {

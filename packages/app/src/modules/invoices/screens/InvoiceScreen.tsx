@@ -11,7 +11,7 @@ import {useState, type ReactElement} from 'react';
 import {useRecord, useWorkspace} from '../../../data';
 import {NoRecord, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
-import {EInvoiceSection} from '../../integrations';
+import {EInvoiceSection} from '../../e-invoice';
 import {DocumentLines, TotalsBlock} from '../../orders';
 import {InvoiceLinks} from '../components/InvoiceLinks';
 import {InvoiceMenu} from '../components/InvoiceMenu';

@@ -28,7 +28,7 @@ import {
   type ScreenProps,
 } from '../../../shell';
 import {InvoiceCard} from '../components/InvoiceCard';
-import {INVOICE_TONES} from '../statuses';
+import {INVOICE_TONES} from '../data/statuses';
 
 const CHOICES = ['all', 'unpaid', 'overdue', ...INVOICE_STATUSES] as const;
 type Choice = (typeof CHOICES)[number];

@@ -3,7 +3,7 @@ import {RecordCard} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {useOrderBadges} from '../status';
+import {useOrderBadges} from '../data/statuses';
 
 interface OrderCardProps {
   order: Order;

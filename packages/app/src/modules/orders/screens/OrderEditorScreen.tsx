@@ -8,11 +8,11 @@ import {useFormat, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {ContactPicker} from '../../contacts';
 import {NoOrder} from '../components/WithOrder';
-import {EditorBar} from '../editor/EditorBar';
-import {EditorBody} from '../editor/EditorBody';
-import {LineList} from '../editor/LineList';
-import {useEditing} from '../editor/useEditing';
-import {useSaveOnLeaving} from '../editor/useSaveOnLeaving';
+import {EditorBar} from '../components/editor/EditorBar';
+import {EditorBody} from '../components/editor/EditorBody';
+import {LineList} from '../components/editor/LineList';
+import {useEditing} from '../components/editor/useEditing';
+import {useSaveOnLeaving} from '../components/editor/useSaveOnLeaving';
 
 function OpenEditor({editing}: {editing: OrderEditing}): ReactElement {
   const t = useT('orders');

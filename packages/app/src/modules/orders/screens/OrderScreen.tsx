@@ -12,15 +12,15 @@ import {
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import type {ScreenProps} from '../../../shell';
-import {MarketplaceNotices} from '../../integrations';
+import {MarketplaceNotices} from '../../marketplaces';
 import {TotalsBlock} from '../components/TotalsBlock';
 import {WithOrder} from '../components/WithOrder';
-import {LinesSection} from '../detail/LinesSection';
-import {OrderActionBar} from '../detail/OrderActionBar';
-import {OrderLinks} from '../detail/OrderLinks';
-import {OrderProgress} from '../detail/OrderProgress';
-import {Timeline} from '../detail/Timeline';
-import {useOrderBadges} from '../status';
+import {LinesSection} from '../components/detail/LinesSection';
+import {OrderActionBar} from '../components/detail/OrderActionBar';
+import {OrderLinks} from '../components/detail/OrderLinks';
+import {OrderProgress} from '../components/detail/OrderProgress';
+import {Timeline} from '../components/detail/Timeline';
+import {useOrderBadges} from '../data/statuses';
 
 function OrderDetail({view}: {view: OrderView}): ReactElement {
   const t = useT('orders');

@@ -29,11 +29,11 @@ import {
   type ScreenProps,
 } from '../../../shell';
 import {OrderCard} from '../components/OrderCard';
-import {DateFilterSheet, type Dates} from '../list/DateFilterSheet';
-import {FilterChips} from '../list/FilterChips';
-import {filterNamesOf, statusFilterOf} from '../list/filters';
-import {useTabBlur} from '../list/useTabBlur';
-import {useKeys} from '../useKeys';
+import {DateFilterSheet, type Dates} from '../components/list/DateFilterSheet';
+import {FilterChips} from '../components/list/FilterChips';
+import {filterNamesOf, statusFilterOf} from '../components/list/filters';
+import {useTabBlur} from '../components/list/useTabBlur';
+import {useKeys} from '../components/useKeys';
 
 const NO_DATES = {from: undefined, to: undefined};
 

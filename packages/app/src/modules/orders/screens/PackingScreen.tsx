@@ -19,10 +19,10 @@ import {ScanSheet, useFormat, useLeaveGuard, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {ScanResult} from '../components/ScanResult';
 import {WithOrder} from '../components/WithOrder';
-import {PackLine} from '../packing/PackLine';
-import {usePacking} from '../packing/usePacking';
-import {useKeys} from '../useKeys';
-import {useOrderStep} from '../useOrderStep';
+import {PackLine} from '../components/packing/PackLine';
+import {usePacking} from '../components/packing/usePacking';
+import {useKeys} from '../components/useKeys';
+import {useOrderStep} from '../data/useOrderStep';
 
 function PackingList({view}: {view: OrderView}): ReactElement {
   const t = useT('orders');

@@ -23,7 +23,7 @@ import {useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
 import {FigureGrid} from '../components/FigureGrid';
 import {SalesChart} from '../components/SalesChart';
-import {useToday} from '../useToday';
+import {useToday} from '../data/useToday';
 
 /** Wider than a form's column, since figures stand side by side. */
 const PAGE_WIDTH = 1080;

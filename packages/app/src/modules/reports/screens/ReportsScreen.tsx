@@ -27,7 +27,7 @@ import {
   SalesSection,
   StockSection,
 } from '../components/ReportSections';
-import {useToday} from '../useToday';
+import {useToday} from '../data/useToday';
 
 /** Side by side on a wide window, and one under the other on a phone. */
 function Pair({

@@ -4,7 +4,7 @@ import {sortBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useQueueQuery, useStore, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
-import {useSyncWords} from '../wording';
+import {useSyncWords} from '../data/wording';
 import {DifferenceRow, Side} from './DifferenceRow';
 
 const MOST_ROWS = 40;

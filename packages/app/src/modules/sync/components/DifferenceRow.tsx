@@ -4,7 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useRecord} from '../../../data';
 import {useT} from '../../../shared';
-import {usePartName, useSyncWords} from '../wording';
+import {usePartName, useSyncWords} from '../data/wording';
 
 /** One of the two columns. A marked one is what keeping mine would give. */
 export function Side({

@@ -13,7 +13,7 @@ import {
   useT,
 } from '../../../shared';
 import {ContactPicker} from '../../contacts';
-import {isFigure, usePartName, useSyncWords} from '../wording';
+import {isFigure, usePartName, useSyncWords} from '../data/wording';
 
 const PATH = /^(?:(lines|variants)\[(\d+)\]\.)?(\w+)$/;
 const TYPED = ['sku', 'barcode', 'name', 'note'];

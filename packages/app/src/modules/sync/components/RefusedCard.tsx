@@ -10,8 +10,8 @@ import {
 } from '../../../data';
 import {useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {isConflict} from '../queue';
-import {useSyncWords} from '../wording';
+import {isConflict} from '../data/queue';
+import {useSyncWords} from '../data/wording';
 import {QueuedConflictSheet} from './ConflictSheet';
 import {canFix, FixSheet} from './FixSheet';
 

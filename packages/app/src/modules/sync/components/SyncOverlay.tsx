@@ -10,7 +10,7 @@ import {
 import {openConflict, useRefresh, useSyncState} from '../../../data';
 import {useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {isConflict, useRefusedChanges} from '../queue';
+import {isConflict, useRefusedChanges} from '../data/queue';
 import {ConflictSheet, QueuedConflictSheet} from './ConflictSheet';
 
 function useErrorToast(): void {

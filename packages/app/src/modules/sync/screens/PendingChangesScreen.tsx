@@ -5,8 +5,8 @@ import {useRefresh, useStore, useSyncState} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useHeader} from '../../../shell';
 import {RefusedCard} from '../components/RefusedCard';
-import {useUnsentChanges} from '../queue';
-import {useSyncWords} from '../wording';
+import {useUnsentChanges} from '../data/queue';
+import {useSyncWords} from '../data/wording';
 
 type Entry = PendingChange | 'attention' | 'pending';
 

@@ -1,6 +1,6 @@
 import {
   actionFields,
-  begin,
+  firstVersion,
   connectionSchema,
   credentialsSchema,
   expectVersion,
@@ -80,7 +80,7 @@ export function connectionRoutes(platform: Platform): Route[] {
           }
           await demandUnconnected(unit.records, input);
           const integration = unit.records.put('integrations', {
-            ...(await begin(unit, 'integrations', input.id)),
+            ...(await firstVersion(unit, 'integrations', input.id)),
             ...NEVER_SYNCED,
             marketplace: input.marketplace,
             sellerId: input.sellerId,

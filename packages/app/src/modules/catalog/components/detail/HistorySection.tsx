@@ -1,0 +1,199 @@
+import {
+  variantLabel,
+  type ProductWithVariants,
+  type StockMovement,
+  type Variant,
+} from '@erp/domain';
+import {
+  Button,
+  Chip,
+  CollapsibleSection,
+  Column,
+  Divider,
+  ListRow,
+  LoadingState,
+  Notice,
+  Row,
+  Text,
+  type IconName,
+} from '@erp/ui';
+import {keyBy} from 'es-toolkit';
+import {Fragment, useMemo, useState, type ReactElement} from 'react';
+import {useServerQuery} from '../../../../data';
+import {describeFailure, useFormat, useT} from '../../../../shared';
+import {useAppNavigation} from '../../../../shell';
+import {VariantPicker} from '../VariantPicker';
+
+const PAGE_SIZE = 15;
+
+const ICONS: Record<StockMovement['reason'] | 'opening', IconName> = {
+  opening: 'flag-outline',
+  adjustment: 'plus-minus-variant',
+  sale: 'truck-outline',
+  purchase: 'package-down',
+  return: 'undo-variant',
+  marketplace: 'storefront-outline',
+};
+
+function Movement({
+  movement,
+  label,
+}: {
+  movement: StockMovement;
+  label: string | undefined;
+}): ReactElement {
+  const t = useT('catalog');
+  const format = useFormat();
+  const {navigate} = useAppNavigation();
+  const {qty, refId, refNumber, note} = movement;
+  const kind = movement.opening ? 'opening' : movement.reason;
+  const isOut = qty.startsWith('-');
+  return (
+    <ListRow
+      testID="movement"
+      icon={ICONS[kind]}
+      tone={refId ? 'primary' : 'neutral'}
+      title={
+        note ?? [t(`history.${kind}`), refNumber].filter(Boolean).join(' ')
+      }
+      subtitle={[
+        [label, movement.userName].filter(Boolean).join(' · '),
+        format.dateTime(movement.createdAt),
+      ].join('\n')}
+      onPress={refId ? () => navigate('OrderDetail', {id: refId}) : undefined}
+      trailing={
+        <Column gap="none" align="flex-end">
+          <Text bold tone={isOut ? 'error' : 'success'}>
+            {isOut ? '−' : '+'}
+            {format.quantity(qty.replace('-', ''))}
+          </Text>
+          <Text variant="small" tone="muted">
+            {t('history.balance', {qty: format.quantity(movement.balance)})}
+          </Text>
+        </Column>
+      }
+    />
+  );
+}
+
+interface PagesProps {
+  filter: {productId: string} | {variantId: string};
+  labelOf: (variantId: string) => string | undefined;
+  /** Where the page before ended. */
+  before?: string;
+}
+
+/** One page of movements, newest first, and under it the next once that is asked for. */
+function Pages({before, ...props}: PagesProps): ReactElement {
+  const t = useT('catalog');
+  const format = useFormat();
+  const [goesOn, setGoesOn] = useState(false);
+  const {data, error, retry, staleSince} = useServerQuery<{
+    items: StockMovement[];
+    cursor: string;
+    hasMore: boolean;
+  }>(
+    '/stock-movements',
+    {...props.filter, newestFirst: true, limit: PAGE_SIZE, before},
+    {reads: ['variants'], keepPrevious: true},
+  );
+  if (!data) {
+    return error ? (
+      <Notice
+        tone="caution"
+        message={describeFailure(error).message}
+        action={{label: t('common:retry'), onPress: retry}}
+      />
+    ) : (
+      <LoadingState />
+    );
+  }
+  return (
+    <Column gap="xs">
+      {staleSince && !before && (
+        <Notice
+          tone="caution"
+          icon="cloud-off-outline"
+          message={t('history.stale', {time: format.dateTime(staleSince)})}
+        />
+      )}
+      {data.items.length === 0 && (
+        <Text variant="caption">{t('history.empty')}</Text>
+      )}
+      {data.items.map((movement, at) => (
+        <Fragment key={movement.id}>
+          {(at > 0 || before !== undefined) && <Divider />}
+          <Movement
+            movement={movement}
+            label={props.labelOf(movement.variantId)}
+          />
+        </Fragment>
+      ))}
+      {data.hasMore &&
+        (goesOn ? (
+          <Pages {...props} before={data.cursor} />
+        ) : (
+          <Button
+            variant="text"
+            label={t('showMore')}
+            onPress={() => setGoesOn(true)}
+          />
+        ))}
+    </Column>
+  );
+}
+
+interface HistoryProps {
+  product: ProductWithVariants;
+  variant: Variant | undefined;
+  onSelect: (variant: Variant | undefined) => void;
+}
+
+function History({product, variant, onSelect}: HistoryProps): ReactElement {
+  const t = useT('catalog');
+  const [picking, setPicking] = useState(false);
+  const byId = useMemo(() => keyBy(product.variants, ({id}) => id), [product]);
+  const labelOf = (of: Variant | undefined): string | undefined =>
+    of && variantLabel({product, variant: of});
+
+  return (
+    <>
+      {product.variants.length > 1 && (
+        <Row wrap>
+          <Chip
+            role="button"
+            selected={variant !== undefined}
+            icon="filter-variant"
+            trailingIcon={variant ? 'close' : 'chevron-down'}
+            label={labelOf(variant) || t('history.allVariants')}
+            onPress={() => (variant ? onSelect(undefined) : setPicking(true))}
+          />
+        </Row>
+      )}
+      <Pages
+        key={variant?.id}
+        filter={variant ? {variantId: variant.id} : {productId: product.id}}
+        labelOf={id => labelOf(byId[id])}
+      />
+      {picking && (
+        <VariantPicker
+          product={product}
+          onClose={() => setPicking(false)}
+          onPick={picked => {
+            setPicking(false);
+            onSelect(picked);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function HistorySection(props: HistoryProps): ReactElement {
+  const t = useT('catalog');
+  return (
+    <CollapsibleSection initiallyOpen title={t('history.title')} icon="history">
+      <History {...props} />
+    </CollapsibleSection>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  isLowOnStock,
+  liveItemsOf,
+  liveVariants,
+  salePriceOf,
+  stockFiguresOf,
+  stockLevel,
+  type ProductWithVariants,
+} from '@erp/domain';
+import {Badge, Card, Column, Row, Text} from '@erp/ui';
+import {useMemo, type ReactElement} from 'react';
+import {useIsPending} from '../../../../data';
+import {useFormat, useT} from '../../../../shared';
+import {priceRange} from '../priceRange';
+import {STOCK_TONE} from '../stock-badges';
+import {StockTiles} from './StockTiles';
+
+export function ProductSummaryCard({
+  product,
+  onShowHolders,
+}: {
+  product: ProductWithVariants;
+  onShowHolders: () => void;
+}): ReactElement {
+  const t = useT('catalog');
+  const format = useFormat();
+  const pending = useIsPending(product.id);
+  const {figures, isLow, prices} = useMemo(() => {
+    const items = liveItemsOf(product);
+    return {
+      figures: stockFiguresOf(liveVariants(product)),
+      isLow: items.some(isLowOnStock),
+      prices: items.map(salePriceOf),
+    };
+  }, [product]);
+  const isPlain = product.options.length === 0;
+  const level = stockLevel(figures.available, isLow && isPlain);
+
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="title" heading={2} selectable>
+          {product.name}
+        </Text>
+        <Row wrap>
+          <Text variant="caption" selectable>
+            {product.sku} · {t(`units.${product.unit}`)}
+          </Text>
+          {isLow && <Badge tone="caution" label={t('stock.low')} />}
+          {product.archived && <Badge label={t('common:archived')} />}
+          {pending && <Badge tone="progress" label={t('common:pending')} />}
+        </Row>
+      </Column>
+      <Row wrap align="baseline">
+        <Text variant="title">
+          {priceRange(format, prices.length > 0 ? prices : [product.salePrice])}
+        </Text>
+        <Text variant="caption">
+          {t('detail.withoutVat', {rate: format.percent(product.vatRate)})}
+        </Text>
+      </Row>
+      <StockTiles
+        testID="product"
+        name={product.name}
+        figures={figures}
+        tone={STOCK_TONE[level]}
+        onShowHolders={onShowHolders}
+      />
+    </Card>
+  );
+}

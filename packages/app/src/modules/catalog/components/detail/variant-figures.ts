@@ -1,0 +1,61 @@
+import {
+  availableQty,
+  stockFiguresOf,
+  stockLevelOf,
+  variantLabel,
+  type Item,
+  type ProductWithVariants,
+  type StockFigures,
+  type Variant,
+} from '@erp/domain';
+import type {Tone} from '@erp/ui';
+import {mapValues, maxBy, uniq} from 'es-toolkit';
+import {useMemo} from 'react';
+import {useFormat, useT} from '../../../../shared';
+import {STOCK_TONE} from '../stock-badges';
+
+/** What the grid and the list of a product's variants both take. */
+export interface VariantViewProps {
+  product: ProductWithVariants;
+  variants: Variant[];
+  selectedId: string | undefined;
+  onSelect: (variant: Variant) => void;
+  onShowHolders: (variant: Variant) => void;
+}
+
+interface VariantFigures extends StockFigures {
+  name: string;
+  tone: Tone;
+  /** All of it in one sentence, for screen readers. */
+  spoken: string;
+}
+
+/** A function that writes a variant's stock for showing. */
+export function useVariantFigures(): (item: Item) => VariantFigures {
+  const t = useT('catalog');
+  const format = useFormat();
+  return item => {
+    const name = variantLabel(item) || item.product.name;
+    const figures = mapValues(stockFiguresOf([item.variant]), format.quantity);
+    return {
+      ...figures,
+      name,
+      tone: STOCK_TONE[stockLevelOf(item)],
+      spoken: t('stock.figures', {name, ...figures}),
+    };
+  };
+}
+
+/** The longest of each figure among the variants, as written: what a column must have room for. */
+export function useLongestFigures(variants: Variant[]): StockFigures {
+  const {quantity} = useFormat();
+  return useMemo(() => {
+    const longest = (of: (variant: Variant) => string): string =>
+      maxBy(uniq(variants.map(of)).map(quantity), text => text.length) ?? '';
+    return {
+      onHand: longest(variant => variant.stockQty),
+      reserved: longest(variant => variant.reservedQty),
+      available: longest(availableQty),
+    };
+  }, [variants, quantity]);
+}

@@ -1,0 +1,80 @@
+import {
+  ActionBar,
+  Band,
+  Button,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Screen,
+} from '@erp/ui';
+import {useState, type ReactElement} from 'react';
+import {useServerFile, withRetryToast} from '../../../data';
+import {files, PdfView} from '../../../device';
+import {useFormat, useLanguage, useT} from '../../../shared';
+import {useHeader, type ScreenProps} from '../../../shell';
+
+/** The path comes from a URL, which must not make the app call just any route. */
+const PDF_ROUTE = /^\/(invoices|orders)\/[\da-f-]{36}\/(pdf|delivery-note)$/;
+
+function Document({path, title}: {path: string; title: string}): ReactElement {
+  const t = useT('documents');
+  const format = useFormat();
+  const {
+    data: bytes,
+    error,
+    retry,
+    staleSince,
+  } = useServerFile(path, useLanguage());
+  const [unshown, setUnshown] = useState<Uint8Array>();
+  useHeader({title});
+  if (!bytes)
+    return error ? (
+      <ErrorState error={error} onRetry={retry} />
+    ) : (
+      <LoadingState />
+    );
+
+  const file = {name: `${title}.pdf`, mimeType: 'application/pdf', bytes};
+  return (
+    <Screen>
+      {staleSince ? (
+        <Band message={t('stale', {time: format.dateTime(staleSince)})} />
+      ) : null}
+      {unshown === bytes ? (
+        <EmptyState icon="file-pdf-box" message={t('unshown')} />
+      ) : (
+        <PdfView
+          bytes={bytes}
+          label={t('pages', {name: title})}
+          onError={() => setUnshown(bytes)}
+        />
+      )}
+      <ActionBar>
+        <Button
+          grow
+          variant="outlined"
+          icon="download-outline"
+          label={t('download')}
+          onPress={() => withRetryToast(() => files.save(file))}
+        />
+        <Button
+          grow
+          icon="share-variant-outline"
+          label={t('common:share')}
+          onPress={() => withRetryToast(() => files.share(file))}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+export function DocumentScreen({
+  params: {path, name},
+}: ScreenProps<'Document'>): ReactElement {
+  const t = useT('documents');
+  return PDF_ROUTE.test(path) ? (
+    <Document path={path} title={name || t('title')} />
+  ) : (
+    <EmptyState message={t('common:shell.notFound')} />
+  );
+}

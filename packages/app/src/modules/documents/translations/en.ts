@@ -1,0 +1,8 @@
+export const en = {
+  title: 'Document',
+  pages: 'Pages of {{name}}',
+  download: 'Download',
+  stale: 'No connection. This copy is from {{time}} and may be out of date.',
+  unshown:
+    'The pages cannot be shown here. Download or share the file instead.',
+};

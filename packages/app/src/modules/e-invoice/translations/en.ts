@@ -1,0 +1,87 @@
+export const en = {
+  title: 'E-invoice',
+  types: {eInvoice: 'e-Fatura', eArchive: 'e-Arşiv'},
+  status: {
+    none: 'Not sent',
+    queued: 'Queued',
+    sent: 'Sent',
+    accepted: 'Accepted',
+    rejected: 'Rejected',
+    failed: 'Failed',
+    cancelling: 'Cancelling',
+    cancelled: 'Cancelled',
+  },
+  chip: {
+    queued: 'E-invoice queued',
+    sent: 'E-invoice sent',
+    accepted: 'E-invoice accepted',
+    rejected: 'E-invoice rejected',
+    failed: 'E-invoice failed',
+    cancelling: 'E-invoice cancelling',
+    cancelled: 'E-invoice cancelled',
+  },
+  uuid: 'UUID (ETTN)',
+  send: 'Send as e-invoice',
+  cannotSend: 'It cannot be sent yet',
+  fix: {
+    contact: 'Edit the customer',
+    profile: 'Open the e-invoice profile',
+    workspace: 'Edit workspace details',
+  },
+  askOwner: 'An owner can add the company details in Settings.',
+  notes: {
+    sent: 'The provider has it. This updates by itself when there is an answer.',
+    rejected:
+      'Cancel this invoice, correct what is wrong, and invoice the order again.',
+    cancelling:
+      'The invoice stands until the provider confirms that it is cancelled.',
+    byHand:
+      'Its XML was made for upload elsewhere. Follow it, and cancel it if need be, at your provider.',
+  },
+  xml: {
+    download: 'Download XML',
+    question: 'Is the customer a registered e-Fatura user?',
+    warning: 'This gives the invoice its legal number and cannot be changed.',
+    eInvoice: 'Yes: make an e-Fatura',
+    eArchive: 'No: make an e-Arşiv invoice',
+  },
+  profile: {
+    title: 'E-invoice profile',
+    settingsHint: 'Legal details, provider and series',
+    noGateway:
+      'This server has no e-invoice gateway (EINVOICE_URL), so it cannot send. With this profile you can download each XML file and upload it at your provider.',
+    company: 'Company',
+    taxNumber: 'Tax number',
+    legalName: 'Legal name',
+    taxOffice: 'Tax office',
+    address: 'Address',
+    district: 'District',
+    city: 'City',
+    provider: 'Provider',
+    alias: 'Sender alias',
+    aliasHint: 'Your GB label, such as urn:mail:defaultgb@example.com',
+    apiKey: 'API key',
+    apiKeyHint:
+      "From your provider's portal. It is stored encrypted and never shown again.",
+    apiKeyKept: 'A key is stored. Leave this empty to keep it.',
+    documents: 'Documents',
+    seriesHint:
+      'A series is three letters or digits and counts from 1 each year. Define each at your provider, and use it nowhere else.',
+    eInvoiceSeries: 'e-Fatura series',
+    eArchiveSeries: 'e-Arşiv series',
+    internetSeries: 'Internet sales series',
+    internetSeriesHint:
+      'For marketplace orders. Empty uses the e-Arşiv series.',
+    scenario: 'e-Fatura scenario',
+    scenarios: {TEMELFATURA: 'Basic', TICARIFATURA: 'Commercial'},
+    scenarioHint: 'A buyer can reject a commercial invoice within 8 days.',
+    exemption: 'Reason for 0% VAT',
+    exemptions: {
+      '351': 'Zero VAT without exemption',
+      '301': 'Export of goods',
+      '302': 'Export of services',
+      '335': 'Printed books and periodicals',
+      '350': 'Other exemptions',
+    },
+  },
+};

@@ -1,0 +1,39 @@
+import type {AppModule} from '../../shell';
+import {DemoBand} from './components/DemoBand';
+import {IntegrationsScreen} from './screens/IntegrationsScreen';
+import {en, tr} from './translations';
+
+export {
+  CancelWarning,
+  MarketplaceNotices,
+} from './components/MarketplaceNotices';
+
+declare module '../../shell/module' {
+  interface Routes {
+    Integrations: object;
+  }
+}
+
+declare module '../../shared/i18n/types' {
+  interface Namespaces {
+    marketplaces: typeof en;
+  }
+}
+
+export const marketplacesModule: AppModule = {
+  name: 'marketplaces',
+  translations: {en, tr},
+  band: DemoBand,
+  screens: {
+    Integrations: {
+      path: 'settings/integrations',
+      title: 'marketplaces:title',
+      component: IntegrationsScreen,
+      settings: {
+        icon: 'storefront-outline',
+        description: 'marketplaces:settingsHint',
+      },
+      ownerOnly: true,
+    },
+  },
+};

@@ -1,0 +1,124 @@
+import type {OrderEditing} from '@erp/client';
+import {hasFault, itemName, type Shortage} from '@erp/domain';
+import {ActionBar, Button, hideToast, Notice, showToast} from '@erp/ui';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {describeFailure, useLeaveGuard, useT} from '../../../../shared';
+import {useAppNavigation, useHeader} from '../../../../shell';
+import {useKeys} from '../useKeys';
+import {useOrderStep} from '../../data/useOrderStep';
+import {LiveBreakdown, LiveTotal} from './LiveTotals';
+import {useEditing} from './useEditing';
+
+/** Apart from the bar, since "Saving…" comes and goes with typing. */
+function EditorHeader({
+  editing,
+  onLeave,
+}: {
+  editing: OrderEditing;
+  onLeave: () => unknown;
+}): null {
+  const t = useT('orders');
+  const number = useEditing(editing, state => state.order?.number);
+  const stored = useEditing(editing, state => state.order !== null);
+  const status = useEditing(editing, ({dirty, failure}) => {
+    if (failure || !editing.savesItself) return dirty && 'unsaved';
+    return dirty ? 'saving' : stored && 'saved';
+  });
+  useHeader({
+    title: number ?? t(`${editing.state.kind}.new`),
+    subtitle: status ? t(`editor.${status}`) : undefined,
+    actions: [
+      stored &&
+        editing.savesItself && {
+          icon: 'file-document-outline',
+          label: t('editor.details'),
+          showLabel: true,
+          onPress: onLeave,
+        },
+    ],
+  });
+  return null;
+}
+
+/** The live totals, and Confirm for a draft or Save for any other order. */
+export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
+  const t = useT('orders');
+  const {replace} = useAppNavigation();
+  const {attempt, sheet} = useOrderStep();
+  const isDraft = useEditing(editing, () => editing.savesItself);
+  const isEmpty = useEditing(editing, state => state.lineIds.length === 0);
+  const failure = useEditing(editing, state => state.failure);
+  const atRisk = useEditing(
+    editing,
+    state =>
+      state.entry.lines.some(hasFault) ||
+      (state.dirty && (!isDraft || failure !== null)),
+  );
+  const guard = useLeaveGuard(atRisk);
+  const showOrder = (): void => replace('OrderDetail', {id: editing.id});
+
+  function submit(): Promise<void> | void {
+    const seen = editing.state;
+    const {entry, items} = seen;
+    const item = items.get(entry.lines.find(hasFault)?.variantId ?? '');
+    if (item)
+      return showToast({
+        tone: 'error',
+        message: t('editor.fixLine', {name: itemName(item)}),
+      });
+    // An Undo that is still on offer would come too late.
+    hideToast();
+    const finish = async (override?: true): Promise<void> => {
+      await editing.finish(seen, override);
+      guard.release();
+      showOrder();
+    };
+    return attempt(finish, {
+      step: isDraft ? 'confirm' : 'save',
+      orderId: editing.id,
+      cut: (shortages: Shortage[]) => editing.cut(shortages),
+    });
+  }
+  useKeys({'Ctrl+Enter': !isEmpty && submit});
+
+  return (
+    <>
+      <EditorHeader
+        editing={editing}
+        onLeave={() => editing.flush().then(showOrder)}
+      />
+      <ActionBar
+        summary={
+          <>
+            {failure && (
+              <Notice
+                tone="error"
+                title={t('editor.saveFailed')}
+                message={describeFailure(failure).message}
+                action={{
+                  label: t('common:retry'),
+                  onPress: () => editing.flush(),
+                }}
+              />
+            )}
+            <LiveBreakdown editing={editing} />
+          </>
+        }
+      >
+        <LiveTotal editing={editing} />
+        <Button
+          icon="check"
+          label={t(isDraft ? 'actions.confirm' : 'common:save')}
+          disabled={isEmpty}
+          style={styles.main}
+          onPress={submit}
+        />
+      </ActionBar>
+      {sheet}
+      {guard.sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({main: {width: '42%', maxWidth: 260}});

@@ -1,0 +1,53 @@
+import {type OrderEditing} from '@erp/client';
+import {field} from '@erp/domain';
+import {PickerField, Row, TextField} from '@erp/ui';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useRecord} from '../../../../data';
+import {DateField, useT} from '../../../../shared';
+import {useEditing} from './useEditing';
+
+export function PartyAndDate({
+  editing,
+  onChooseContact,
+}: {
+  editing: OrderEditing;
+  onChooseContact: () => void;
+}): ReactElement {
+  const t = useT('orders');
+  const contactId = useEditing(editing, state => state.entry.contactId);
+  const date = useEditing(editing, state => state.entry.date);
+  const contact = useRecord('contacts', contactId).data;
+  return (
+    <Row align="flex-start">
+      <PickerField
+        grow
+        label={t(`${editing.state.kind}.contact`)}
+        text={contact?.name}
+        onPress={onChooseContact}
+      />
+      <DateField
+        label={t('editor.date')}
+        value={date}
+        style={styles.date}
+        onChange={day => editing.describe({date: day})}
+      />
+    </Row>
+  );
+}
+
+export function NoteField({editing}: {editing: OrderEditing}): ReactElement {
+  const t = useT('orders');
+  return (
+    <TextField
+      multiline
+      label={t('editor.note')}
+      placeholder={t('editor.notePlaceholder')}
+      maxLength={field.NOTE_LENGTH}
+      value={useEditing(editing, state => state.entry.note)}
+      onChangeText={note => editing.describe({note})}
+    />
+  );
+}
+
+const styles = StyleSheet.create({date: {minWidth: 146}});

@@ -1,0 +1,120 @@
+import type {OrderEditing, ProductSummary} from '@erp/client';
+import {sumOf, toQuantity} from '@erp/domain';
+import {
+  Icon,
+  RecordCard,
+  useRecordHeight,
+  VirtualList,
+  type VirtualListProps,
+} from '@erp/ui';
+import {useEffect, useRef, type ReactElement} from 'react';
+import type {FlatList} from 'react-native';
+import {useFormat, useT} from '../../../../shared';
+import {useAppNavigation} from '../../../../shell';
+import {useEditing} from '../editor/useEditing';
+import type {ItemPicker} from './useItemPicker';
+import {useItemText} from './useItemText';
+
+function ProductResult({
+  summary: {product, variantCount, lowestPrice, highestPrice, available},
+  editing,
+  ...card
+}: {
+  summary: ProductSummary;
+  editing: OrderEditing;
+  height: number;
+  selected: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const t = useT('orders');
+  const {quantity} = useFormat();
+  const {kind} = editing.state;
+  const itemText = useItemText(kind);
+  const onOrder = useEditing(editing, ({entry, items}) => {
+    const own = entry.lines.filter(
+      line => items.get(line.variantId ?? '')?.product.id === product.id,
+    );
+    return own.length > 0 && toQuantity(sumOf(own.map(line => line.qty)));
+  });
+  const prices =
+    kind === 'sales'
+      ? [lowestPrice, highestPrice]
+      : [product.purchasePrice ?? '0'];
+  return (
+    <RecordCard
+      {...card}
+      title={product.name}
+      lines={[
+        {text: `${itemText.prices(prices)} · ${product.sku}`},
+        itemText.available(available),
+      ]}
+      badges={[
+        variantCount > 1 && {label: t('line.variants', {count: variantCount})},
+        onOrder && {
+          tone: 'primary',
+          label: t('line.onOrder', {qty: quantity(onOrder)}),
+        },
+      ]}
+      trailing={<Icon name="plus-circle-outline" tone="primary" size={26} />}
+    />
+  );
+}
+
+/** The live products that match the search, with their price and available stock. */
+export function ProductResults({
+  editing,
+  list,
+  picker,
+  highlighted,
+}: {
+  editing: OrderEditing;
+  list: Omit<
+    VirtualListProps<ProductSummary>,
+    'keyOf' | 'renderItem' | 'empty'
+  >;
+  picker: ItemPicker;
+  /** The one that Enter would take. */
+  highlighted: number | undefined;
+}): ReactElement {
+  const t = useT('orders');
+  const {navigate} = useAppNavigation();
+  const height = useRecordHeight(2);
+  const scroller = useRef<FlatList<ProductSummary>>(null);
+  const count = list.items?.length ?? 0;
+  useEffect(() => {
+    if (highlighted !== undefined && highlighted < count)
+      scroller.current?.scrollToIndex({
+        index: highlighted,
+        viewPosition: 0.5,
+        animated: false,
+      });
+  }, [highlighted, count]);
+
+  return (
+    <VirtualList
+      {...list}
+      ref={scroller}
+      testID="product-results"
+      keyOf={({product}) => product.id}
+      itemHeight={height}
+      extraData={highlighted}
+      clearFab={false}
+      empty={{
+        icon: picker.term ? 'magnify' : 'package-variant-closed',
+        message: t(picker.term ? 'common:noMatches' : 'editor.noProducts'),
+        secondaryAction: {
+          label: t('editor.newProduct'),
+          icon: 'plus',
+          onPress: () => navigate('ProductForm'),
+        },
+      }}
+      renderItem={(summary, index) => (
+        <ProductResult
+          {...{summary, editing, height}}
+          selected={index === highlighted}
+          onPress={() => picker.choose(summary.product.id)}
+        />
+      )}
+    />
+  );
+}

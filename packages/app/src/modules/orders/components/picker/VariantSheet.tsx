@@ -1,0 +1,221 @@
+import {
+  assortmentOf,
+  exact,
+  itemsWith,
+  lineNetOf,
+  listPriceOf,
+  liveItemsOf,
+  readQuantity,
+  sumOf,
+  toAmount,
+  toQuantity,
+  variantLabel,
+  type AssortmentRow,
+  type Decimal,
+  type ItemPick,
+  type OptionValues,
+  type OrderKind,
+  type ProductWithVariants,
+} from '@erp/domain';
+import {
+  Button,
+  Column,
+  Row,
+  SegmentedControl,
+  Text,
+  useIsWide,
+  VirtualList,
+} from '@erp/ui';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  DecimalStepper,
+  definePreference,
+  GuardedSheet,
+  useFormat,
+  useT,
+} from '../../../../shared';
+import {useUnits} from '../../../catalog';
+import {AssortmentRowView, type Cells} from './AssortmentRowView';
+import {OptionChooser} from './OptionChooser';
+import {useItemText} from './useItemText';
+
+const lastMode = definePreference('variantPicker', ['single', 'grid']);
+/** Past this many variants the grid draws only the rows in view. */
+const LARGE_GRID = 60;
+
+interface VariantSheetProps {
+  product: ProductWithVariants;
+  /** What one variant's quantity starts at. Any but 1 asks for that mode. */
+  qty: Decimal;
+  kind: OrderKind;
+  onAdd: (picks: ItemPick[]) => void;
+  onClose: () => void;
+}
+
+/** Takes one variant by its options, or a whole assortment in a grid. */
+export function VariantSheet({
+  product,
+  qty: startQty,
+  kind,
+  onAdd,
+  onClose,
+}: VariantSheetProps): ReactElement {
+  const t = useT('orders');
+  const format = useFormat();
+  const units = useUnits();
+  const itemText = useItemText(kind);
+  const wide = useIsWide();
+  const [mode, setMode] = useState(
+    startQty !== '1' ? 'single' : wide ? 'grid' : lastMode.get(),
+  );
+  const [chosen, setChosen] = useState<OptionValues>({});
+  const [single, setSingle] = useState(startQty);
+  const [cells, setCells] = useState<Cells>({});
+  const rows = useMemo(() => assortmentOf(product), [product]);
+
+  const matching = mode === 'single' ? itemsWith(product, chosen) : [];
+  const only = matching.length === 1 ? matching[0] : undefined;
+  const entries = (
+    mode === 'single'
+      ? (only ? [only] : []).map(item => ({item, text: single}))
+      : liveItemsOf(product).map(item => ({item, text: cells[item.variant.id]}))
+  ).flatMap(({item, text}) => (text ? {item, ...readQuantity(text)} : []));
+  const picks = entries.filter(({qty}) => exact(qty).gt(0));
+  const faulty = entries.find(entry => entry.fault);
+  const ready = picks.length > 0 && !faulty;
+  const net = sumOf(
+    picks.map(({item, qty}) =>
+      lineNetOf({
+        qty,
+        unitPrice: listPriceOf(item, kind),
+        discountPct: 0,
+        vatRate: 0,
+      }),
+    ),
+  );
+
+  // Stable, so that typing in one cell draws no other.
+  const latest = useRef(() => {});
+  useLayoutEffect(() => {
+    latest.current = () => ready && onAdd(picks);
+  });
+  const submit = useCallback(() => latest.current(), []);
+  const change = useCallback(
+    (changed: Cells) => setCells(before => ({...before, ...changed})),
+    [],
+  );
+  const drawRow = (row: AssortmentRow, index: number): ReactElement => (
+    <AssortmentRowView
+      key={row.key}
+      {...{row, cells, kind}}
+      autoFocus={wide && index === 0 && entries.length === 0}
+      onChange={change}
+      onSubmit={submit}
+    />
+  );
+
+  const large = mode === 'grid' && product.variants.length > LARGE_GRID;
+  const hint = <Text variant="caption">{t('variants.gridHint')}</Text>;
+  const stock = itemText.stockOf(matching);
+  return (
+    <GuardedSheet
+      dirty={single !== startQty || Object.values(cells).some(Boolean)}
+      title={product.name}
+      subtitle={product.sku}
+      onClose={onClose}
+      fill={large}
+      header={
+        <SegmentedControl<typeof mode>
+          label={t('variants.how')}
+          value={mode}
+          options={[
+            {value: 'single', label: t('variants.single'), icon: 'tag-outline'},
+            {value: 'grid', label: t('variants.grid'), icon: 'grid'},
+          ]}
+          onChange={next => {
+            setMode(next);
+            lastMode.set(next);
+          }}
+        />
+      }
+      footer={
+        <>
+          <Column gap="none" grow={Boolean(faulty)} style={styles.sum}>
+            {faulty?.fault ? (
+              <Text role="alert" variant="caption" tone="error">
+                {`${variantLabel(faulty.item)}: ${format.wording(faulty.fault)}`}
+              </Text>
+            ) : (
+              <>
+                <Text variant="small" tone="muted">
+                  {units.measure(
+                    toQuantity(sumOf(picks.map(pick => pick.qty))),
+                    product.unit,
+                  )}
+                </Text>
+                <Text variant="title">{format.money(toAmount(net))}</Text>
+              </>
+            )}
+          </Column>
+          <Button
+            grow
+            icon="plus"
+            label={t('common:add')}
+            disabled={!ready}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {mode === 'single' ? (
+        <>
+          <OptionChooser
+            product={product}
+            chosen={only?.variant.options ?? chosen}
+            marksSoldOut={kind === 'sales'}
+            onChange={setChosen}
+          />
+          <Row wrap justify="space-between">
+            <Text variant="strong">{itemText.priceOf(matching)}</Text>
+            <Text variant="label" tone={stock.tone}>
+              {stock.text}
+            </Text>
+          </Row>
+          <DecimalStepper
+            label={t('line.qty')}
+            min="1"
+            value={single}
+            hint={only ? only.variant.sku : t('variants.chooseEach')}
+            onChange={setSingle}
+            onSubmitEditing={submit}
+          />
+        </>
+      ) : large ? (
+        <VirtualList
+          items={rows}
+          keyOf={row => row.key}
+          renderItem={drawRow}
+          extraData={cells}
+          footer={hint}
+          clearFab={false}
+          empty={{message: t('common:noMatches')}}
+        />
+      ) : (
+        <Column gap="xs">
+          {rows.map(drawRow)}
+          {hint}
+        </Column>
+      )}
+    </GuardedSheet>
+  );
+}
+
+const styles = StyleSheet.create({sum: {minWidth: '40%'}});

@@ -1,0 +1,37 @@
+import {
+  listPriceOf,
+  stockFiguresOf,
+  stockLevel,
+  type Decimal,
+  type Item,
+  type OrderKind,
+} from '@erp/domain';
+import type {RecordLine} from '@erp/ui';
+import {useFormat} from '../../../../shared';
+import {priceRange, useStockBadge} from '../../../catalog';
+
+interface ItemText {
+  /** One price, or the lowest and the highest. */
+  prices(prices: readonly Decimal[]): string;
+  available(qty: Decimal): RecordLine;
+  priceOf(items: readonly Item[]): string;
+  stockOf(items: readonly Item[]): RecordLine;
+}
+
+/** How pickers show prices and available stock. */
+export function useItemText(kind: OrderKind): ItemText {
+  const format = useFormat();
+  const badgeOf = useStockBadge();
+  const prices = (all: readonly Decimal[]): string => priceRange(format, all);
+  function available(qty: Decimal): RecordLine {
+    const {label, tone} = badgeOf(stockLevel(qty, false), qty);
+    return {text: label, tone};
+  }
+  return {
+    prices,
+    available,
+    priceOf: items => prices(items.map(item => listPriceOf(item, kind))),
+    stockOf: items =>
+      available(stockFiguresOf(items.map(item => item.variant)).available),
+  };
+}

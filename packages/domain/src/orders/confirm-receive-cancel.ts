@@ -1,0 +1,86 @@
+import {passShortages} from '../catalog';
+import {actionFields, defineCommand, field} from '../core';
+import {needsLine} from './edit-order';
+import type {Order} from './order';
+import {openOrder, recordStep} from './load-and-save';
+import {
+  moveGoods,
+  moveReservation,
+  onHandShortages,
+  refuseHugeStock,
+} from './order-stock';
+
+export const stepFields = {...actionFields, override: field.flag()};
+
+export const confirmOrder = defineCommand({
+  summary: 'Confirm a draft; a sales order reserves its stock',
+  method: 'POST',
+  path: '/orders/:id/confirm',
+  collection: 'orders',
+  permissions: ['salesOrders', 'purchases'],
+  schema: field.shape(stepFields),
+  async run(context, input): Promise<Order> {
+    const order = await openOrder(context, input, 'confirm');
+    if (order.lines.length === 0) {
+      throw needsLine();
+    }
+    const overridden =
+      order.kind === 'sales' &&
+      (await moveReservation(context, [], order.lines, input.override));
+    const edits = {status: 'confirmed' as const, overridden};
+    return recordStep(context, order, 'confirmed', edits, overridden);
+  },
+});
+
+export const receiveOrder = defineCommand({
+  summary: "Receive a purchase order's goods into stock",
+  method: 'POST',
+  path: '/orders/:id/receive',
+  collection: 'orders',
+  permissions: ['purchases'],
+  schema: field.shape(stepFields),
+  async run(context, input): Promise<Order> {
+    const order = await openOrder(context, input, 'receive');
+    await refuseHugeStock(context, order.lines);
+    await moveGoods(context, order, order.lines, 'in', 'purchase');
+    return recordStep(context, order, 'received', {status: 'received'});
+  },
+});
+
+export type CancelEffect = 'none' | 'release' | 'restock' | 'unstock';
+
+/** What cancelling the order would do to stock. */
+export function cancelEffectOf({kind, status}: Order): CancelEffect {
+  if (status === 'confirmed' && kind === 'sales') {
+    return 'release';
+  }
+  if (status === 'shipped') {
+    return 'restock';
+  }
+  return status === 'received' ? 'unstock' : 'none';
+}
+
+export const cancelOrder = defineCommand({
+  summary: 'Cancel an order, releasing its reservation or returning its goods',
+  method: 'POST',
+  path: '/orders/:id/cancel',
+  collection: 'orders',
+  permissions: ['salesOrders', 'purchases'],
+  schema: field.shape(stepFields),
+  async run(context, input): Promise<Order> {
+    const order = await openOrder(context, input, 'cancel');
+    const effect = cancelEffectOf(order);
+    let override = false;
+    if (effect === 'release') {
+      await moveReservation(context, order.lines, []);
+    } else if (effect === 'restock') {
+      await moveGoods(context, order, order.lines, 'in', 'return');
+    } else if (effect === 'unstock') {
+      const shortages = await onHandShortages(context, order.lines);
+      override = await passShortages(context, shortages, input.override);
+      await moveGoods(context, order, order.lines, 'out', 'return');
+    }
+    const edits = {status: 'cancelled' as const, needsMapping: false};
+    return recordStep(context, order, 'cancelled', edits, override);
+  },
+});

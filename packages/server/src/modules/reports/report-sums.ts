@@ -1,0 +1,93 @@
+import {
+  ageingEdges,
+  fromCents,
+  fromScaled,
+  OLDEST_BUCKET,
+  PLACES,
+  type CalendarDate,
+  type DateRange,
+  type DueSum,
+  type ReportSums,
+  type OrderSums,
+  type StockAtPrice,
+} from '@erp/domain';
+import {textSum} from '@erp/store';
+import {sql} from 'kysely';
+import type {Db} from '../../platform';
+
+async function orderSums(
+  db: Db,
+  workspaceId: string,
+  {from, to}: DateRange,
+): Promise<OrderSums[]> {
+  const {rows} = await sql<OrderSums>`
+    select kind, status, channel,
+      ${textSum('net_cents')} as net, ${textSum('total_cents')} as gross,
+      ${textSum('cost_cents')} as cost,
+      ${textSum('uncosted_cents')} as "netWithoutCost"
+    from orders
+    where workspace_id = ${workspaceId} and date between ${from} and ${to}
+    group by kind, status, channel`.execute(db);
+  return rows.map(row => ({
+    ...row,
+    net: fromCents(row.net),
+    gross: fromCents(row.gross),
+    cost: fromCents(row.cost),
+    netWithoutCost: fromCents(row.netWithoutCost),
+  }));
+}
+
+async function dueSums(
+  db: Db,
+  workspaceId: string,
+  today: CalendarDate,
+): Promise<DueSum[]> {
+  const fits = ageingEdges(today).map(
+    ({bucket, dueFrom}) =>
+      sql`when due_date >= ${dueFrom} then ${sql.lit(bucket)}`,
+  );
+  const {rows} = await sql<DueSum>`
+    select kind, ${textSum('open_cents')} as open,
+      case ${sql.join(fits, sql` `)} else ${sql.lit(OLDEST_BUCKET)} end as bucket
+    from invoices
+    where workspace_id = ${workspaceId} and open_cents > 0
+    group by kind, bucket`.execute(db);
+  return rows.map(row => ({...row, open: fromCents(row.open)}));
+}
+
+/** Quantity times price can pass 64 bits, so the multiplying is left to the domain. */
+async function stockByPrice(
+  db: Db,
+  workspaceId: string,
+): Promise<StockAtPrice[]> {
+  // Product by product, which reads variants in the order in which they are stored.
+  const {rows} = await sql<{price: number; qty: string}>`
+    select purchase_price_scaled as price, ${textSum('held.qty')} as qty
+    from (
+      select product_id, sum(stock_milli) as qty from variants
+      where workspace_id = ${workspaceId} and product_id is not null and stock_milli > 0
+      group by product_id
+    ) as held cross join products
+    where workspace_id = ${workspaceId} and id = held.product_id
+      and purchase_price_scaled > 0
+    group by purchase_price_scaled`.execute(db);
+  return rows.map(row => ({
+    qty: fromScaled(row.qty, PLACES.quantity).toFixed(),
+    purchasePrice: fromScaled(row.price, PLACES.price).toFixed(),
+  }));
+}
+
+/** Reads only the range's orders and the invoices still open, however long the history is. */
+export async function readReportSums(
+  db: Db,
+  workspaceId: string,
+  range: DateRange,
+  today: CalendarDate,
+): Promise<ReportSums> {
+  const [orders, dues, stock] = await Promise.all([
+    orderSums(db, workspaceId, range),
+    dueSums(db, workspaceId, today),
+    stockByPrice(db, workspaceId),
+  ]);
+  return {orders, dues, stock};
+}
