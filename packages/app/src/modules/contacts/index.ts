@@ -5,6 +5,7 @@ import {ContactsScreen} from './screens/ContactsScreen';
 import {en, tr} from './translations';
 
 export {ContactPicker} from './components/ContactPicker';
+export type {ContactHistory} from './data/history';
 
 declare module '../../shell/module' {
   interface Routes {

@@ -1,4 +1,5 @@
 import type {AppModule} from '../../shell';
+import {contactInvoices} from './components/contactInvoices';
 import {InvoiceScreen} from './screens/InvoiceScreen';
 import {InvoicesScreen} from './screens/InvoicesScreen';
 import {en, tr} from './translations';
@@ -21,6 +22,7 @@ declare module '../../shared/i18n/types' {
 export const invoicesModule: AppModule = {
   name: 'invoices',
   translations: {en, tr},
+  contactHistory: contactInvoices,
   screens: {
     Invoices: {
       path: 'invoices',

@@ -1,4 +1,5 @@
 import type {AppModule} from '../../shell';
+import {contactOrders} from './components/contactOrders';
 import {OrderEditorScreen} from './screens/OrderEditorScreen';
 import {OrderScreen} from './screens/OrderScreen';
 import {OrdersScreen} from './screens/OrdersScreen';
@@ -33,6 +34,7 @@ declare module '../../shared/i18n/types' {
 export const ordersModule: AppModule = {
   name: 'orders',
   translations: {en, tr},
+  contactHistory: contactOrders,
   screens: {
     Orders: {
       path: 'orders',

@@ -1,43 +1,37 @@
-import {
-  contactBalance,
-  invoiceList,
-  orderList,
-  type OrderSummary,
-} from '@erp/client';
-import type {Contact, Invoice} from '@erp/domain';
+import {contactBalance} from '@erp/client';
+import type {Contact} from '@erp/domain';
 import {Notice, Screen, SegmentedControl, VirtualList} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {
   useIsPending,
   useLocalQuery,
-  usePagedQuery,
   useRecord,
   useWorkspace,
 } from '../../../data';
-import {NoRecord, useT} from '../../../shared';
+import {NoRecord, useT, useText} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
-import {InvoiceCard} from '../../invoices';
-import {OrderCard} from '../../orders';
 import {BalanceCard} from '../components/BalanceCard';
 import {ContactFacts} from '../components/ContactFacts';
 import {ContactMenu, useToggleArchived} from '../components/ContactMenu';
 import {NewOrderBar} from '../components/NewOrderBar';
-
-const HISTORIES = ['orders', 'invoices'] as const;
+import {
+  useContactHistories,
+  useHistoryRows,
+  type ContactHistory,
+} from '../data/history';
 
 function ContactView({contact}: {contact: Contact}): ReactElement {
   const t = useT('contacts');
+  const text = useText();
   const {navigate} = useAppNavigation();
   const mayEdit = useWorkspace().may('editContacts');
   const toggleArchived = useToggleArchived(contact);
   const [menuOpen, setMenuOpen] = useState(false);
-  const [shown, setShown] = useState<(typeof HISTORIES)[number]>('orders');
-  const own = {contactId: contact.id};
+  const histories = useContactHistories();
+  const [place, setPlace] = useState(0);
+  const shown = histories[place] as ContactHistory;
+  const rows = useHistoryRows(shown, contact.id);
   const balance = useLocalQuery(contactBalance, contact.id).data;
-  const history = {
-    orders: usePagedQuery(orderList, own),
-    invoices: usePagedQuery(invoiceList, own),
-  }[shown];
 
   const type = t(`kinds.${contact.type}`);
   const isPending = useIsPending(contact.id);
@@ -60,24 +54,15 @@ function ContactView({contact}: {contact: Contact}): ReactElement {
 
   return (
     <Screen>
-      <VirtualList<OrderSummary | Invoice>
-        {...history}
+      <VirtualList
+        {...rows}
         clearFab={false}
-        keyOf={row => ('order' in row ? row.order : row).id}
-        renderItem={row =>
-          'order' in row ? (
-            <OrderCard {...row} contactName={undefined} />
-          ) : (
-            <InvoiceCard invoice={row} withoutParty />
-          )
-        }
+        keyOf={({history, row}) => history.keyOf(row)}
+        renderItem={({history, row}) => history.renderRow(row)}
         empty={{
-          icon:
-            shown === 'orders'
-              ? 'clipboard-text-outline'
-              : 'receipt-text-outline',
+          icon: shown.empty.icon,
           tone: 'neutral',
-          message: t(`history.none.${shown}`),
+          message: text(shown.empty.message),
         }}
         header={
           <>
@@ -98,12 +83,12 @@ function ContactView({contact}: {contact: Contact}): ReactElement {
             <ContactFacts contact={contact} />
             <SegmentedControl
               label={t('history.label')}
-              options={HISTORIES.map(value => ({
+              options={histories.map(({label}, value) => ({
                 value,
-                label: t(`history.${value}`),
+                label: text(label),
               }))}
-              value={shown}
-              onChange={setShown}
+              value={place}
+              onChange={setPlace}
             />
           </>
         }
