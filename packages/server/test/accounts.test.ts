@@ -155,6 +155,17 @@ describe('resetting a password', () => {
     ).toBe(200);
   });
 
+  test('it lifts the lock that wrong passwords caused', async () => {
+    const user = await ApiUser.register(server.url);
+    const login = async password =>
+      (await auth('login', {email: user.email, password})).status;
+    for (let n = 0; n < 10; n++) await login(`guess ${n}`);
+    expect(await login('guess 11')).toBe(429);
+    const password = 'a brand new one';
+    await auth('reset', {token: await tokenFor(user), password});
+    expect(await login(password)).toBe(200);
+  });
+
   test('the token expires', async () => {
     const token = await tokenFor(await ApiUser.register(server.url));
     server.advanceMinutes(61);
@@ -173,7 +184,103 @@ describe('resetting a password', () => {
   });
 });
 
+describe("one's own account", () => {
+  test('a new name shows in every team and on later steps', async () => {
+    const owner = await server.owner();
+    const member = await owner.addMember('sales');
+    const own = await member.post('/workspaces', {
+      name: 'Own',
+      currency: 'TRY',
+      defaultVat: 20,
+    });
+    await member.patch('/account', {displayName: ' Mehmet Öz '});
+    const order = await member.addOrder({
+      contactId: (await member.addContact()).id,
+    });
+    expect(order.timeline[0].userName).toBe('Mehmet Öz');
+    const names = async () =>
+      (await member.list('memberships')).map(each => each.displayName);
+    expect(await names()).toEqual(['Ayşe Yılmaz', 'Mehmet Öz']);
+    member.workspace = own;
+    expect(await names()).toEqual(['Mehmet Öz']);
+  });
+
+  test('a new password takes the current one, and ends only the other sign-ins', async () => {
+    const user = await ApiUser.register(server.url);
+    const login = password => auth('login', {email: user.email, password});
+    const {body: other} = await login(user.password);
+    const password = 'a brand new one';
+    const change = currentPassword =>
+      user.attempt('POST', '/account/password', {currentPassword, password});
+    expect((await change('wrong')).body.fields).toHaveProperty(
+      'currentPassword',
+    );
+    expect(await statusFor(other)).toBe(200);
+
+    expect((await change(user.password)).status).toBe(200);
+    expect([await statusFor(user), await statusFor(other)]).toEqual([200, 401]);
+    expect(
+      (await auth('refresh', {refreshToken: user.refreshToken})).status,
+    ).toBe(200);
+    expect((await login(user.password)).status).toBe(401);
+    expect((await login(password)).status).toBe(200);
+
+    for (let n = 0; n < 10; n++) await change(`guess ${n}`);
+    expect((await change(password)).status).toBe(429);
+  });
+});
+
 describe('the team', () => {
+  test('an invitee who mistypes their address or code gets no account', async () => {
+    const owner = await server.owner();
+    const email = 'zeynep@example.com';
+    const {inviteCode} = await owner.post('/memberships', {
+      email,
+      role: 'sales',
+    });
+    const password = 'long enough';
+    const good = {email, password, inviteCode, displayName: 'Z'};
+    for (const slip of [{email: 'zeynpe@example.com'}, {inviteCode: 'ABCD'}]) {
+      const typed = {...good, ...slip};
+      expect((await auth('register', typed)).status).toBe(422);
+      expect((await auth('login', {email: typed.email, password})).status).toBe(
+        401,
+      );
+    }
+    expect((await auth('register', good)).status).toBe(201);
+  });
+
+  test('with registration closed, only owners found a workspace, and anyone the first', async ({
+    onTestFinished,
+  }) => {
+    const closed = await new TestServer().start();
+    onTestFinished(() => closed.remove());
+    const [first, second] = [
+      await ApiUser.register(closed.url),
+      await ApiUser.register(closed.url),
+    ];
+    await closed.restart({REGISTRATION: 'closed'});
+    const found = user =>
+      user.attempt('POST', '/workspaces', {
+        name: 'A',
+        currency: 'TRY',
+        defaultVat: 20,
+      });
+    first.workspace = (await found(first)).body;
+    expect((await found(second)).status).toBe(403);
+
+    const {id, inviteCode} = await first.post('/memberships', {
+      email: second.email,
+      role: 'sales',
+    });
+    await second.post('/memberships/accept', {inviteCode});
+    expect((await found(second)).status).toBe(403);
+    await first.patch(`/memberships/${id}`, {role: 'owner'});
+    await first.delete(`/memberships/${id}`);
+    expect((await found(second)).status).toBe(403);
+    expect((await found(first)).status).toBe(201);
+  });
+
   test('joining takes the code and the invited address, once', async () => {
     const owner = await server.owner();
     const [guest, other] = await Promise.all([

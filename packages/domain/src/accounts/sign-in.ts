@@ -43,7 +43,7 @@ export const registerSchema = field.shape({
   email: accountEmail,
   password: newPassword,
   displayName: field.text().required(),
-  /** Lets an invited person register where registration is closed. */
+  /** Must be an invitation to this address. Where registration is closed, it is needed. */
   inviteCode: field.text().nullable(),
 });
 export type RegisterInput = InferType<typeof registerSchema>;
@@ -63,3 +63,14 @@ export const resetPasswordSchema = field.shape({
   password: newPassword,
 });
 export type ResetPasswordInput = InferType<typeof resetPasswordSchema>;
+
+export const accountEditSchema = field.shape({
+  displayName: field.text().required(),
+});
+export type AccountEdit = InferType<typeof accountEditSchema>;
+
+export const passwordChangeSchema = field.shape({
+  currentPassword: field.secret(LONGEST_PASSWORD).required(),
+  password: newPassword,
+});
+export type PasswordChange = InferType<typeof passwordChangeSchema>;

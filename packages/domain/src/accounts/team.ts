@@ -1,3 +1,4 @@
+import {omit} from 'es-toolkit';
 import {
   actionFields,
   always,
@@ -25,6 +26,8 @@ export interface Membership extends Versioned {
   displayName: string | null;
   role: Role;
   status: 'invited' | 'active' | 'removed';
+  /** Since when the mail with the invitation's latest code could not be handed to the mail server. */
+  mailFailedAt?: Instant;
 }
 
 /** The answer to an invitation: the only place where its code is shown. */
@@ -60,7 +63,7 @@ const alreadyMember = (): Refusal =>
     tr: 'Bu kişi zaten ekipte',
   });
 
-function activeMembers(records: RecordReader): Promise<Membership[]> {
+export function activeMembers(records: RecordReader): Promise<Membership[]> {
   return records.find('memberships', 'status', ['active']);
 }
 
@@ -99,6 +102,37 @@ async function changeMember(
   return changed;
 }
 
+const withoutMailFailure = (member: Membership): Membership =>
+  omit(member, ['mailFailedAt']);
+
+export async function noteInvitationMail(
+  context: RuleContext,
+  id: string,
+  outcome: 'sent' | 'failed',
+): Promise<void> {
+  const member = await load(context.records, 'memberships', id);
+  const noted = member.mailFailedAt ? 'failed' : 'sent';
+  if (member.status === 'invited' && outcome !== noted) {
+    const edits = outcome === 'failed' ? {mailFailedAt: context.now} : {};
+    context.records.put(
+      'memberships',
+      revise(context, withoutMailFailure(member), edits),
+    );
+  }
+}
+
+/** Shows the user's new name in the team. Timelines keep the name of their day. */
+export async function renameMember(
+  context: RuleContext,
+  {id, displayName}: User,
+): Promise<void> {
+  const team = await activeMembers(context.records);
+  const member = team.find(each => each.userId === id);
+  if (member && member.displayName !== displayName) {
+    context.records.put('memberships', revise(context, member, {displayName}));
+  }
+}
+
 /** Makes the user an active member, from an invitation or as the founder. */
 export async function admitMember(
   context: RuleContext,
@@ -119,7 +153,7 @@ export async function admitMember(
   return context.records.put(
     'memberships',
     invitation
-      ? revise(context, invitation, joined)
+      ? revise(context, withoutMailFailure(invitation), joined)
       : {
           ...(await firstVersion(context, 'memberships', undefined)),
           ...joined,
@@ -149,7 +183,7 @@ export const inviteMember = defineCommand({
     return records.put(
       'memberships',
       known
-        ? revise(context, known, {role: input.role})
+        ? revise(context, withoutMailFailure(known), {role: input.role})
         : {
             ...(await firstVersion(context, 'memberships', input.id)),
             userId: null,

@@ -12,7 +12,7 @@ export const SETTING_HELP: Record<SettingName, string> = {
   REGISTRATION: 'open, or closed to admit only those invited (open)',
   SMTP_URL:
     'smtp:// or smtps://user:password@host:port (mail goes to a folder)',
-  MAIL_FROM: 'sender of mail (erp@localhost)',
+  MAIL_FROM: 'sender of mail (the SMTP user, if that is an address)',
   WEB_DIR: 'folder of the web app (the built-in one)',
   LOG_LEVEL: 'silent, error, warn, info or debug (info)',
   EINVOICE_URL: "base address of the e-invoice provider's API (none)",

@@ -10,6 +10,7 @@ export const API_KEY_PREFIX = 'erp_key_';
 export interface Member {
   workspaceId: string;
   actor: Actor & {userId: string};
+  isApiKey: boolean;
 }
 
 type UserRow = Pick<
@@ -32,7 +33,7 @@ export function unauthenticated(): Refusal {
   });
 }
 
-function notMember(): Refusal {
+export function notMember(): Refusal {
   return new Refusal('FORBIDDEN', {
     en: 'You are not a member of this workspace',
     tr: 'Bu çalışma alanının üyesi değilsiniz',
@@ -68,7 +69,7 @@ export class Callers {
       throw notMember();
     }
     const actor = {userId: user.id, name: user.display_name, role: user.role};
-    return {workspaceId, actor};
+    return {workspaceId, actor, isApiKey: false};
   }
 
   private async signedIn(
@@ -104,6 +105,6 @@ export class Callers {
       throw notMember();
     }
     const actor = {userId: key.id, name: key.name, role: key.role};
-    return {workspaceId: key.workspace_id, actor};
+    return {workspaceId: key.workspace_id, actor, isApiKey: true};
   }
 }

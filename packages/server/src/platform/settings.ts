@@ -1,6 +1,7 @@
 import {isIP} from 'node:net';
 import path from 'node:path';
-import {field, validate, type Wording} from '@erp/domain';
+import {unescape} from 'node:querystring';
+import {field, invalid, validate, type Wording} from '@erp/domain';
 import {pickBy} from 'es-toolkit';
 import type {InferType} from 'yup';
 
@@ -17,7 +18,7 @@ export interface Settings {
   trustProxy?: string;
   registration: 'open' | 'closed';
   smtpUrl?: string;
-  mailFrom: string;
+  mailFrom?: string;
   webDir?: string;
   logLevel: string;
   trendyolUrl?: string;
@@ -82,7 +83,7 @@ const environmentSchema = field.shape({
   TRUST_PROXY: field.text(LONGEST_SETTING, proxyListFault),
   REGISTRATION: field.choice(['open', 'closed']).default('open'),
   SMTP_URL: url('smtp', 'smtps'),
-  MAIL_FROM: field.text().default('erp@localhost'),
+  MAIL_FROM: field.text(),
   WEB_DIR: field.text(LONGEST_SETTING),
   LOG_LEVEL: field
     .choice(['silent', 'error', 'warn', 'info', 'debug'])
@@ -98,6 +99,21 @@ export type SettingName = keyof InferType<typeof environmentSchema>;
 
 const withoutLastSlash = (address?: string): string | undefined =>
   address?.replace(/\/$/, '');
+
+/** Relays refuse a sender without a full domain, such as erp@localhost. */
+function senderOf(smtpUrl: string, mailFrom?: string): string {
+  const sender = mailFrom ?? unescape(new URL(smtpUrl).username);
+  const address = /<(.*)>$/.exec(sender)?.[1] ?? sender;
+  if (!/^\S+@\S+\.\S+$/.test(address)) {
+    throw invalid({
+      MAIL_FROM: {
+        en: 'With SMTP_URL, must be an address that your mail server sends for, such as erp@example.com',
+        tr: 'SMTP_URL ile birlikte, erp@example.com gibi posta sunucunuzun gönderebildiği bir adres olmalı',
+      },
+    });
+  }
+  return sender;
+}
 
 /** Reads the environment; a bad value is refused under its variable's name. */
 export function readSettings(
@@ -115,7 +131,7 @@ export function readSettings(
     trustProxy: env.TRUST_PROXY,
     registration: env.REGISTRATION,
     smtpUrl: env.SMTP_URL,
-    mailFrom: env.MAIL_FROM,
+    mailFrom: env.SMTP_URL && senderOf(env.SMTP_URL, env.MAIL_FROM),
     webDir: env.WEB_DIR && path.resolve(env.WEB_DIR),
     logLevel: env.LOG_LEVEL,
     trendyolUrl: withoutLastSlash(env.TRENDYOL_URL),

@@ -73,6 +73,11 @@ export async function sceneWithEveryRoute() {
   add('anyone', 'POST /auth/refresh', [], {refreshToken: 'x'});
   add('anyone', 'POST /auth/logout', [], {refreshToken: 'x'});
   add('anyone', 'POST /auth/reset', [], {email: account.email});
+  add('user', 'PATCH /account', [], {displayName: 'A'});
+  add('user', 'POST /account/password', [], {
+    currentPassword: 'not this one',
+    password: account.password,
+  });
   add('user', 'GET /workspaces');
   add('user', 'POST /workspaces', [], workspace);
   add('user', 'POST /memberships/accept', [], {

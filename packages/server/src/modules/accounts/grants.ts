@@ -23,7 +23,7 @@ export async function grantorOf(unit: WriteUnit): Promise<string | null> {
     return userId;
   }
   const transaction = await unit.transaction();
-  // Finding neither, the request has waited for the lock behind its sender's removal.
+  // A write earlier in this transaction may have revoked it.
   const key = await transaction
     .selectFrom('api_keys')
     .select('granted_by')

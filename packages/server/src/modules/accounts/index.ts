@@ -2,7 +2,9 @@ import {changeRole, removeMember} from '@erp/domain';
 import {readRoutes, type ModuleFactory} from '../../platform';
 import {apiKeyRoutes} from './api-keys';
 import {memberChangeRoute} from './grants';
-import {invitationRoutes, sealedMailJob} from './invitations';
+import {invitationMailJob} from './invitation-mail';
+import {invitationRoutes} from './invitations';
+import {ownAccountRoutes} from './own-account';
 import {resetMailJob, resetRoute} from './password-reset';
 import {signInRoutes} from './sign-in';
 import {workspaceRoutes} from './workspaces';
@@ -12,6 +14,7 @@ export const accounts: ModuleFactory = platform => ({
   routes: [
     ...signInRoutes(platform),
     resetRoute(platform),
+    ...ownAccountRoutes(platform),
     ...workspaceRoutes(platform),
     ...readRoutes(platform, '/memberships', 'memberships'),
     ...invitationRoutes(platform),
@@ -21,6 +24,6 @@ export const accounts: ModuleFactory = platform => ({
   ],
   jobs: {
     resetMail: resetMailJob(platform),
-    sealedMail: sealedMailJob(platform),
+    sealedMail: invitationMailJob(platform),
   },
 });

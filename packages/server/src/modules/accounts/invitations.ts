@@ -14,14 +14,12 @@ import {range} from 'es-toolkit';
 import {
   commandRoute,
   digest,
-  sendMail,
   userRoute,
-  type JobHandler,
-  type Mail,
   type Platform,
   type Route,
 } from '../../platform';
 import {grantorOf} from './grants';
+import type {InvitationMail} from './invitation-mail';
 import {LIMITS} from './limits';
 import {invitationMail, mailingOf} from './mails';
 
@@ -69,19 +67,12 @@ export async function findInvitation(
   if (membership.email !== email) {
     throw invalid({
       inviteCode: {
-        en: 'This invitation is for another e-mail address',
-        tr: 'Bu davet başka bir e-posta adresi için',
+        en: 'This invitation is for another e-mail address. Check the address for a typing mistake',
+        tr: 'Bu davet başka bir e-posta adresi için. Adresi doğru yazdığınızdan emin olun',
       },
     });
   }
   return membership;
-}
-
-export function sealedMailJob({
-  settings,
-  secrets,
-}: Platform): JobHandler<string> {
-  return {run: sealed => sendMail(settings, secrets.unseal<Mail>(sealed))};
 }
 
 export function invitationRoutes(platform: Platform): Route[] {
@@ -128,7 +119,10 @@ export function invitationRoutes(platform: Platform): Route[] {
             workspace: unit.workspace.name,
             code,
           };
-          const mail = invitationMail(settings, facts, language);
+          const mail: InvitationMail = {
+            ...invitationMail(settings, facts, language),
+            codeHash: fresh.hash,
+          };
           unit.enqueue({kind: 'sealedMail', payload: secrets.seal(mail)});
           return {...membership, ...mailingOf(settings), inviteCode: code};
         });

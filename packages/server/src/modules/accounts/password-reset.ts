@@ -30,7 +30,9 @@ interface ResetRequest {
 export function resetMailJob(platform: Platform): JobHandler<ResetRequest> {
   const {database, settings} = platform;
   return {
-    async run({email, language}) {
+    // Somebody is waiting for it: hours later it would only alarm them.
+    retryDelaysMs: [6000, 60_000, 300_000],
+    async run({email, language}, stopping) {
       const user = await database.reader
         .selectFrom('users')
         .select('id')
@@ -44,7 +46,8 @@ export function resetMailJob(platform: Platform): JobHandler<ResetRequest> {
           user.id,
           '',
         );
-        await sendMail(settings, resetMail(settings, email, token, language));
+        const mail = resetMail(settings, email, token, language);
+        await sendMail(settings, mail, stopping);
       }
     },
   };

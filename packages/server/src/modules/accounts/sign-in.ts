@@ -7,11 +7,9 @@ import {
   type RegisterInput,
 } from '@erp/domain';
 // Its defaults are Argon2id with OWASP's minimum costs.
-import {hash, verify} from '@node-rs/argon2';
-import {once} from 'es-toolkit';
+import {hash} from '@node-rs/argon2';
 import {
   bearerOf,
-  newToken,
   publicRoute,
   toUser,
   type Platform,
@@ -19,11 +17,9 @@ import {
 } from '../../platform';
 import {findInvitation} from './invitations';
 import {LIMITS} from './limits';
+import {accountWithPassword} from './password-guesses';
 import {forgetRefreshToken, handOver, refreshTokenOf} from './refresh-cookie';
 import {lockUser, refreshSession, signOut, startSession} from './sessions';
-
-/** Checked in place of an unknown user's, so that timing tells nothing. */
-const decoyHash = once(() => hash(newToken()));
 
 function wrongPassword(): Refusal {
   return new Refusal('UNAUTHENTICATED', {
@@ -44,16 +40,15 @@ async function demandOpenDoor(
   platform: Platform,
   {email, inviteCode}: RegisterInput,
 ): Promise<void> {
-  if (platform.settings.registration === 'open') {
-    return;
-  }
-  if (!inviteCode) {
+  if (inviteCode) {
+    // Also on an open server, or a mistyped address would get an account outside the team.
+    await findInvitation(platform, inviteCode, email);
+  } else if (platform.settings.registration === 'closed') {
     throw new Refusal('FORBIDDEN', {
       en: 'On this server you need an invitation to register',
       tr: 'Bu sunucuda kayıt olmak için davet gerekir',
     });
   }
-  await findInvitation(platform, inviteCode, email);
 }
 
 export function signInRoutes(platform: Platform): Route[] {
@@ -100,26 +95,16 @@ export function signInRoutes(platform: Platform): Route[] {
       async handle(call) {
         const {email, password} = call.input;
         const {ip} = call.request;
-        await rateLimits.spend(LIMITS.attemptsFromAddress, ip);
-        await rateLimits.spend(LIMITS.guessesFromAddress, `${ip} ${email}`);
-        await rateLimits.spend(LIMITS.guessesFromAnywhere, email);
-        const known = await database.reader
-          .selectFrom('users')
-          .select(['id', 'password_hash'])
-          .where('email', '=', email)
-          .executeTakeFirst();
-        const stored = known?.password_hash ?? (await decoyHash());
-        if (!(await verify(stored, password)) || !known) {
+        const known = await accountWithPassword(platform, ip, email, password);
+        if (!known) {
           throw wrongPassword();
         }
-        await rateLimits.forgive(LIMITS.guessesFromAddress, `${ip} ${email}`);
-        await rateLimits.forgive(LIMITS.guessesFromAnywhere, email);
         const signedIn = await database.db
           .transaction()
           .execute(async transaction => {
             const user = await lockUser(platform, transaction, known.id);
             // The password may have been reset while it was being checked.
-            if (user.password_hash !== stored) {
+            if (user.password_hash !== known.password_hash) {
               throw wrongPassword();
             }
             return startSession(platform, transaction, toUser(user));

@@ -5,9 +5,11 @@ import {
   idTaken,
   load,
   newWorkspaceSchema,
+  Refusal,
   updateWorkspace,
   type JoinedWorkspace,
   type Role,
+  type User,
 } from '@erp/domain';
 import {parseRows} from '@erp/store';
 import {v5 as derivedId} from 'uuid';
@@ -21,7 +23,54 @@ import {
   type Route,
 } from '../../platform';
 
-export function workspaceRoutes({database, writer, clock}: Platform): Route[] {
+export async function workspacesOf(
+  {database}: Platform,
+  user: User,
+): Promise<JoinedWorkspace[]> {
+  const rows = await database.reader
+    .selectFrom('memberships')
+    .innerJoin(
+      'workspaces',
+      'workspaces.workspace_id',
+      'memberships.workspace_id',
+    )
+    .select(['workspaces.data', 'role'])
+    .where('user_id', '=', user.id)
+    .where('status', '=', 'active')
+    .orderBy('memberships.id')
+    .execute();
+  return parseRows('workspaces', rows).map((workspace, index) => ({
+    ...workspace,
+    role: rows[index]?.role as Role,
+  }));
+}
+
+/** An owner can invite anyone, so on a closed server nobody may make themselves one. */
+async function demandRightToFound(
+  platform: Platform,
+  user: User,
+): Promise<void> {
+  if (
+    platform.settings.registration === 'open' ||
+    (await workspacesOf(platform, user)).some(({role}) => role === 'owner')
+  ) {
+    return;
+  }
+  const anyWorkspace = await platform.database.reader
+    .selectFrom('workspaces')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (anyWorkspace) {
+    throw new Refusal('FORBIDDEN', {
+      en: 'On this server only the owner of a workspace can create another. Ask an owner for an invitation',
+      tr: 'Bu sunucuda yalnızca bir çalışma alanının sahibi yenisini oluşturabilir. Bir sahipten davet isteyin',
+    });
+  }
+}
+
+export function workspaceRoutes(platform: Platform): Route[] {
+  const {writer, clock} = platform;
   return [
     userRoute({
       method: 'POST',
@@ -29,7 +78,8 @@ export function workspaceRoutes({database, writer, clock}: Platform): Route[] {
       summary: 'Create a workspace, with you as its owner',
       schema: newWorkspaceSchema,
       status: 201,
-      handle({input, user, idempotency}): Promise<JoinedWorkspace> {
+      async handle({input, user, idempotency}): Promise<JoinedWorkspace> {
+        await demandRightToFound(platform, user);
         // Keys are kept by workspace, so a repeat must arrive at the same one.
         const workspaceId =
           input.id ??
@@ -60,22 +110,7 @@ export function workspaceRoutes({database, writer, clock}: Platform): Route[] {
       path: '/workspaces',
       summary: 'List all your workspaces, each with your role',
       async handle({user}): Promise<Page<JoinedWorkspace>> {
-        const rows = await database.reader
-          .selectFrom('memberships')
-          .innerJoin(
-            'workspaces',
-            'workspaces.workspace_id',
-            'memberships.workspace_id',
-          )
-          .select(['workspaces.data', 'role'])
-          .where('user_id', '=', user.id)
-          .where('status', '=', 'active')
-          .orderBy('memberships.id')
-          .execute();
-        const items = parseRows('workspaces', rows).map((workspace, index) => ({
-          ...workspace,
-          role: rows[index]?.role as Role,
-        }));
+        const items = await workspacesOf(platform, user);
         return {items, deleted: [], cursor: '', hasMore: false, reset: false};
       },
     }),

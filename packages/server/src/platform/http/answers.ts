@@ -20,6 +20,7 @@ import type {
   SignedIn,
   StockMovement,
   SyncPage,
+  User,
   Workspace,
 } from '@erp/domain';
 import type {Page} from '../feeds';
@@ -30,6 +31,7 @@ export interface Answers {
   '/auth': SignedIn;
   'POST /auth/reset': SignedIn | Mailing;
   'POST /auth/logout': object;
+  '/account': User;
   '/workspaces': JoinedWorkspace;
   'GET /workspaces': Page<JoinedWorkspace>;
   'PATCH /workspaces/:id': Workspace;

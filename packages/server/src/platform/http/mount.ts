@@ -102,12 +102,13 @@ function handle(
     const idempotency = idempotencyOf(route, request, user.id, input);
     return route.handle({input, language, request, reply, user, idempotency});
   }
-  const {workspaceId, actor} = request.caller as Member;
+  const {workspaceId, actor, isApiKey} = request.caller as Member;
   const cursor = request.headers['x-sync-cursor'] as string | undefined;
   if (cursor) {
     platform.feeds.refuseIfRestoredSince(workspaceId, cursor);
   }
   const idempotency = idempotencyOf(route, request, actor.userId, input);
+  const sender = {isApiKey, permissions: route.permissions};
   return route.handle({
     input,
     language,
@@ -115,9 +116,13 @@ function handle(
     reply,
     workspaceId,
     actor,
+    isApiKey,
     records: new SqlRecords(platform.database.reader, workspaceId),
     write: (work, {lengthy} = {}) =>
-      platform.writer.write({workspaceId, actor, idempotency, lengthy}, work),
+      platform.writer.write(
+        {workspaceId, actor, sender, idempotency, lengthy},
+        work,
+      ),
   });
 }
 
@@ -136,6 +141,10 @@ export function mountRoute(
       request.caller = await identify(platform, route, request);
     },
     handler: async (request, reply) => {
+      // A file is slow to arrive, and a dry run reads records without passing the writer's check.
+      if (route.uploadLimit) {
+        request.caller = await identify(platform, route, request);
+      }
       const answer = await handle(platform, route, request, reply);
       // The writer holds back the answers of writes itself.
       if (route.method === 'GET') {

@@ -1,6 +1,7 @@
 // A batch's two round trips: one to begin, lock and read, and one to store and commit.
 import {notFound} from '@erp/domain';
 import {statement} from '@erp/store';
+import {zipObject} from 'es-toolkit';
 import type {CompiledQuery} from 'kysely';
 import type {Database, Db} from '../database/tables';
 import {takingTurns} from '../turns';
@@ -14,34 +15,49 @@ const QUERIES_PER_TRIP = 10;
 const HEAD = 'select seq, counts from workspace_heads where workspace_id = ?';
 // On SQLite the transaction itself is the lock.
 const LOCKED_HEAD = {sqlite: HEAD, postgres: `${HEAD} for update`};
+const API_KEYS = 'select id from api_keys where workspace_id = ? order by id';
 
 /** What a batch starts from. */
 export interface Opening {
   head: Head;
   firstAnswers: FirstAnswer[];
+  /** The workspace's API keys, read only if one of them sends a write. */
+  apiKeyIds: string[];
 }
 
+type OpeningQueries = Partial<Record<keyof Opening, CompiledQuery>>;
+
+/** The head comes first, since reading it takes the lock. */
 function openingQueries(
   db: Db,
   headText: string,
   workspaceId: string,
   origins: WriteOrigin[],
-): CompiledQuery[] {
+): OpeningQueries {
   const requests = origins
     .map(origin => origin.idempotency)
     .filter(request => request !== undefined);
-  const head = statement(db, headText, [workspaceId]);
-  return requests.length > 0
-    ? [head, firstAnswersQuery(db, workspaceId, requests)]
-    : [head];
+  const reads: OpeningQueries = {head: statement(db, headText, [workspaceId])};
+  if (requests.length > 0) {
+    reads.firstAnswers = firstAnswersQuery(db, workspaceId, requests);
+  }
+  if (origins.some(origin => origin.sender?.isApiKey)) {
+    reads.apiKeyIds = statement(db, API_KEYS, [workspaceId]);
+  }
+  return reads;
 }
 
-function toOpening([heads, firstAnswers = []]: unknown[][]): Opening {
-  const head = heads?.[0] as Head | undefined;
+function toOpening(reads: OpeningQueries, found: unknown[][]): Opening {
+  const rows = zipObject(Object.keys(reads), found);
+  const head = rows.head?.[0] as Head | undefined;
   if (!head) {
     throw notFound();
   }
-  return {head, firstAnswers: firstAnswers as FirstAnswer[]};
+  return {
+    head,
+    firstAnswers: (rows.firstAnswers ?? []) as FirstAnswer[],
+    apiKeyIds: (rows.apiKeyIds ?? []).map(row => (row as {id: string}).id),
+  };
 }
 
 export async function readWithoutLock(
@@ -50,10 +66,11 @@ export async function readWithoutLock(
   origins: WriteOrigin[],
 ): Promise<Opening> {
   const found: unknown[][] = [];
-  for (const query of openingQueries(reader, HEAD, workspaceId, origins)) {
+  const reads = openingQueries(reader, HEAD, workspaceId, origins);
+  for (const query of Object.values(reads)) {
     found.push((await reader.executeQuery(query)).rows);
   }
-  return toOpening(found);
+  return toOpening(reads, found);
 }
 
 export async function beginLocked(
@@ -83,10 +100,10 @@ export async function beginLocked(
   const syncLater = origins.length > 1 || database.pendingSync() !== undefined;
   const found = await database.runInOrder(
     connection,
-    [...first, ...reads],
+    [...first, ...Object.values(reads)],
     syncLater,
   );
-  return toOpening(found.slice(first.length));
+  return toOpening(reads, found.slice(first.length));
 }
 
 export async function storeAndCommit(

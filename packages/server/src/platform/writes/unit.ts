@@ -1,4 +1,10 @@
-import type {Actor, RecordReader, RuleContext, Workspace} from '@erp/domain';
+import type {
+  Actor,
+  Permission,
+  RecordReader,
+  RuleContext,
+  Workspace,
+} from '@erp/domain';
 import type {StoredChange} from '@erp/store';
 import type {Db} from '../database/tables';
 import type {JobRequest} from '../jobs';
@@ -23,6 +29,8 @@ export interface Idempotency {
 export interface WriteOrigin {
   workspaceId: string;
   actor: Actor;
+  /** Set where a member or an API key asks for it: their right to is checked again under the lock. */
+  sender?: {isApiKey: boolean; permissions?: Permission[]};
   idempotency?: Idempotency;
   /** The workspace that this write is to create. */
   founding?: Workspace;
