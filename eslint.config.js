@@ -1,6 +1,7 @@
 import {FlatCompat} from '@eslint/eslintrc';
 import tseslint from 'typescript-eslint';
 import {boundaries} from './scripts/lib/boundaries-rule.js';
+import {noCircles} from './scripts/lib/no-circles-rule.js';
 import {packageFolder, root} from './scripts/lib/project.js';
 
 const reactNative = new FlatCompat({
@@ -58,13 +59,14 @@ export default [
   },
   {
     files: ['packages/*/{src,web}/**/*.{ts,tsx}'],
-    plugins: {erp: {rules: {boundaries}}},
+    plugins: {erp: {rules: {boundaries, 'no-circles': noCircles}}},
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': [
         'error',
         {allowExpressions: true},
       ],
+      'erp/no-circles': 'error',
       'erp/boundaries': [
         'error',
         {

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import {nodeDatabases} from '@erp/stand-ins';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
-import {plain} from '../src/database/statements';
 import {migrate, MIGRATIONS} from '../src/database/migrations';
 import {
   deviceOf,
@@ -204,15 +203,15 @@ describe('storage', () => {
     const {name} = device.store;
     await device.stop();
     const file = await nodeDatabases(device.folder).open(name);
-    const addColumn = plain(
-      'alter table pending_changes add column extra text',
-    );
-    const broken = async () => [addColumn, plain('no such statement')];
+    const addColumn = 'alter table pending_changes add column extra text';
+    const next = {statements: async () => [addColumn]};
+    const broken = {statements: async () => [addColumn, 'no such statement']};
     await expect(migrate(file, [...MIGRATIONS, broken])).rejects.toThrow(
       'syntax',
     );
-    await migrate(file, [...MIGRATIONS, async () => [addColumn]]);
-    await migrate(file, [...MIGRATIONS, async () => [addColumn]]);
+    MIGRATIONS.push(next);
+    onTestFinished(() => void MIGRATIONS.pop());
+    await migrate(file);
     await file.close();
 
     await device.restart();

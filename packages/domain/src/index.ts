@@ -6,5 +6,6 @@ export * from './contacts';
 export * from './core';
 export * from './integrations';
 export * from './invoices';
+export * from './kinds';
 export * from './orders';
 export * from './reports';

@@ -7,6 +7,7 @@ import {
   commandNamed,
   fromCents,
   importOrder,
+  NO_RECORDS,
   Refusal,
   toCents,
   WorkingSet,
@@ -79,11 +80,7 @@ const deed = fc.record({
 });
 
 async function play(steps) {
-  const records = new WorkingSet({
-    get: async () => [],
-    find: async () => [],
-    keysInUse: async () => new Set(),
-  });
+  const records = new WorkingSet(NO_RECORDS);
   async function write(work) {
     const attempt = new WorkingSet(records);
     await work({

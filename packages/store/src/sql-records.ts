@@ -1,8 +1,14 @@
-import type {Collection, Lookup, RecordOf, RecordReader} from '@erp/domain';
+import {
+  KINDS,
+  type Collection,
+  type Lookup,
+  type RecordOf,
+  type RecordReader,
+} from '@erp/domain';
 import {chunk} from 'es-toolkit';
 import type {QueryExecutorProvider} from 'kysely';
 import {marks, selectRows} from './statement';
-import {LOOKUP_COLUMN, parseRows, TABLE_OF} from './tables';
+import {COLUMNS_OF, LINKS_OF, parseRows, TABLE_OF, type Column} from './tables';
 
 const KEYS_PER_QUERY = 500;
 
@@ -11,14 +17,19 @@ function placeOf<Name extends Collection>(
   collection: Name,
   lookup: Lookup<Name>,
 ): {table: string; key: string; id: string} {
-  const key = LOOKUP_COLUMN[lookup as keyof typeof LOOKUP_COLUMN];
-  return collection === 'orders' && lookup === 'variantId'
-    ? {table: 'order_variants', key, id: 'order_id'}
-    : {table: TABLE_OF[collection], key, id: 'id'};
+  const isAsked = ({field}: {field: string}): boolean => field === lookup;
+  const link = LINKS_OF[collection].find(isAsked);
+  if (link) {
+    return {table: link.table, key: link.keyColumn, id: link.idColumn};
+  }
+  const {name} = COLUMNS_OF[collection].find(isAsked) as Column;
+  return {table: TABLE_OF[collection], key: name, id: 'id'};
 }
 
 /** Reads one workspace's records, and can reach no other's. */
 export class SqlRecords implements RecordReader {
+  readonly kinds = KINDS;
+
   constructor(
     private readonly db: QueryExecutorProvider,
     private readonly workspaceId: string,

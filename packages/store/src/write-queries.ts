@@ -1,10 +1,5 @@
-import {
-  lookupKeys,
-  type Change,
-  type Collection,
-  type Order,
-} from '@erp/domain';
-import {chunk, difference, groupBy, uniq} from 'es-toolkit';
+import type {AnyRecord, Change, Collection} from '@erp/domain';
+import {chunk, compact, difference, groupBy, uniq} from 'es-toolkit';
 import type {CompiledQuery, QueryExecutorProvider} from 'kysely';
 import {jsonOf} from './json';
 import {
@@ -15,7 +10,7 @@ import {
   statement,
   type Cell,
 } from './statement';
-import {columnsOf, TABLE_OF} from './tables';
+import {COLUMNS_OF, LINKS_OF, TABLE_OF, type LinkTable} from './tables';
 
 const ROWS_PER_QUERY = 200;
 
@@ -28,13 +23,13 @@ function upsert(
   collection: Collection,
   changes: StoredChange[],
 ): CompiledQuery {
-  const columns = Object.entries(columnsOf(collection));
+  const columns = COLUMNS_OF[collection];
   const values: Cell[] = [];
   // Setting a column rewrites its indexes, even to the same value.
   const differs = columns.map(() => 0);
   for (const {id, seq = 0, record, before} of changes) {
     values.push(workspaceId, id, seq, record && jsonOf(record));
-    columns.forEach(([, read], index) => {
+    columns.forEach(({read}, index) => {
       const cell = record && read(record);
       values.push(cell);
       if (!before || cell !== read(before)) {
@@ -43,7 +38,7 @@ function upsert(
     });
   }
   const textOf = (): string => {
-    const names = columns.map(([name]) => name);
+    const names = columns.map(({name}) => name);
     const all = ['workspace_id', 'id', 'seq', 'data', ...names];
     const updates = [
       'seq',
@@ -58,42 +53,35 @@ function upsert(
   return namedStatement(db, name, textOf, values);
 }
 
-function variantsOn(order: Order | null): string[] {
-  return order ? uniq(lookupKeys('orders', 'variantId', order)) : [];
-}
-
 function* relink(
   db: QueryExecutorProvider,
   workspaceId: string,
+  {table, keyColumn, idColumn, keysOf}: LinkTable,
   changes: StoredChange[],
-  needsLink: (variantId: string) => boolean,
 ): Generator<CompiledQuery> {
+  const keysIn = (record: AnyRecord | null): string[] =>
+    record ? uniq(compact(keysOf(record))) : [];
   const added: Cell[][] = [];
-  for (const change of changes) {
-    if (
-      change.collection === 'orders' &&
-      change.record?.lines !== change.before?.lines
-    ) {
-      const was = variantsOn(change.before);
-      const is = variantsOn(change.record);
-      for (const variantId of difference(is, was).filter(needsLink)) {
-        added.push([workspaceId, variantId, change.id]);
-      }
-      for (const gone of chunk(difference(was, is), ROWS_PER_QUERY)) {
-        yield statement(
-          db,
-          `delete from order_variants where workspace_id = ?
-          and order_id = ? and variant_id in (${marks(gone.length)})`,
-          [workspaceId, change.id, ...gone],
-        );
-      }
+  for (const {id, record, before} of changes) {
+    const was = keysIn(before);
+    const is = keysIn(record);
+    for (const key of difference(is, was)) {
+      added.push([workspaceId, key, id]);
+    }
+    for (const gone of chunk(difference(was, is), ROWS_PER_QUERY)) {
+      yield statement(
+        db,
+        `delete from ${table} where workspace_id = ?
+          and ${idColumn} = ? and ${keyColumn} in (${marks(gone.length)})`,
+        [workspaceId, id, ...gone],
+      );
     }
   }
   for (const rows of chunk(added, ROWS_PER_QUERY)) {
     yield insertRows(
       db,
-      'order_variants',
-      ['workspace_id', 'variant_id', 'order_id'],
+      table,
+      ['workspace_id', keyColumn, idColumn],
       rows,
       'on conflict do nothing',
     );
@@ -103,20 +91,19 @@ function* relink(
 /**
  * The statements that store the changes, to be run in one transaction. Each
  * change's `before` must be what the table now holds, as a WorkingSet gives it.
- * Orders can be found by the variants that pass `needsLink`.
  */
 export function* writeQueries(
   db: QueryExecutorProvider,
   workspaceId: string,
   changes: StoredChange[],
-  needsLink: (variantId: string) => boolean = () => true,
 ): Generator<CompiledQuery> {
-  for (const [collection, group] of Object.entries(
-    groupBy(changes, change => change.collection),
-  )) {
-    for (const some of chunk(group, ROWS_PER_QUERY)) {
-      yield upsert(db, workspaceId, collection as Collection, some);
+  const groups = groupBy(changes, change => change.collection);
+  for (const collection of Object.keys(groups) as Collection[]) {
+    for (const some of chunk(groups[collection], ROWS_PER_QUERY)) {
+      yield upsert(db, workspaceId, collection, some);
+    }
+    for (const link of LINKS_OF[collection]) {
+      yield* relink(db, workspaceId, link, groups[collection]);
     }
   }
-  yield* relink(db, workspaceId, changes, needsLink);
 }

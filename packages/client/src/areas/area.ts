@@ -6,11 +6,12 @@ import type {Statement} from '../platform';
 
 /** What a business area keeps beside the records, to make its lists instant. */
 export interface Area {
-  /** The SQL of its tables and indexes, for the first migration. */
-  schema: string[];
   /** Its tables, to be emptied whenever the records are. */
   tables: string[];
-  /** Statements for the batch that stores the changes. They run after the records are in. */
+  /**
+   * Statements for the batch that stores the changes. They run after the records are in.
+   * After an update of the app, a stored record may come again as if it were new.
+   */
   follow(changes: Change[]): Iterable<Statement>;
 }
 

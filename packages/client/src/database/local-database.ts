@@ -1,8 +1,16 @@
 import {DEVICE_COLLECTIONS, type Change, type Collection} from '@erp/domain';
-import {SqlRecords, TABLE_OF, writeQueries} from '@erp/store';
+import {
+  declaredLayouts,
+  forStoredRecords,
+  layoutChanges,
+  LINKS_OF,
+  SqlRecords,
+  TABLE_OF,
+  writeQueries,
+} from '@erp/store';
 import {uniq} from 'es-toolkit';
 import type {Kysely} from 'kysely';
-import {AREAS} from '../areas';
+import {AREAS} from '../areas/tables';
 import {Signal} from '../observable';
 import type {DeviceDatabase, Platform, Statement, Tabs} from '../platform';
 import {kyselyOver} from './kysely';
@@ -28,8 +36,10 @@ export interface Write {
 const ONLY_WORKSPACE = '';
 
 const RECORD_TABLES = [
-  ...DEVICE_COLLECTIONS.map(collection => TABLE_OF[collection]),
-  'order_variants',
+  ...DEVICE_COLLECTIONS.flatMap(collection => [
+    TABLE_OF[collection],
+    ...LINKS_OF[collection].map(link => link.table),
+  ]),
   ...AREAS.flatMap(area => area.tables),
 ];
 
@@ -59,8 +69,51 @@ export class LocalDatabase implements Reader {
   ): Promise<LocalDatabase> {
     const file = await databases.open(name);
     const local = new LocalDatabase(file, tabs, name);
-    await local.exclusively(() => migrate(file));
+    try {
+      await local.exclusively(() => local.bringUpToDate());
+    } catch (error) {
+      await local.close();
+      throw error;
+    }
     return local;
+  }
+
+  /** If the app is killed meanwhile, the next start takes up the collection that it was in. */
+  private async bringUpToDate(): Promise<void> {
+    const {db} = this;
+    const storeAgain = async (collection: Collection): Promise<void> => {
+      await forStoredRecords(db, ONLY_WORKSPACE, collection, changes =>
+        this.store({changes, canWait: true}),
+      );
+      const done = db
+        .deleteFrom('due_refills')
+        .where('collection', '=', collection);
+      await this.store({statements: [done.compile()]});
+    };
+    await migrate(this.file);
+    const changes = await layoutChanges(
+      db,
+      'sqlite',
+      declaredLayouts('device'),
+    );
+    if (changes.length > 0) {
+      // Kept answers have the earlier release's form.
+      const start = [
+        plain('delete from answers'),
+        ...changes.flatMap(each => each.start),
+      ];
+      await this.store({statements: start});
+      for (const {collection} of changes.filter(each => each.needsRewrite)) {
+        await storeAgain(collection);
+      }
+      await this.store({statements: changes.flatMap(each => each.finish)});
+    }
+    for (const due of await db
+      .selectFrom('due_refills')
+      .selectAll()
+      .execute()) {
+      await storeAgain(due.collection);
+    }
   }
 
   get isDurable(): boolean {
@@ -74,6 +127,19 @@ export class LocalDatabase implements Reader {
 
   /** Stores records, their areas' rows and other statements, all or nothing. */
   async write(write: Write): Promise<void> {
+    const {wipe = false, changes = []} = write;
+    await this.store(write);
+    const topics: Topic[] = [
+      ...(wipe ? DEVICE_COLLECTIONS : uniq(changes.map(c => c.collection))),
+      ...(write.changesQueue ? ['queue' as const] : []),
+    ];
+    if (topics.length > 0) {
+      this.changed.emit(topics);
+      this.tabs.announce(this.name, topics);
+    }
+  }
+
+  private async store(write: Write): Promise<void> {
     const {wipe = false, changes = [], statements = []} = write;
     const all = [
       ...(wipe ? RECORD_TABLES : []).map(name => plain(`delete from ${name}`)),
@@ -85,14 +151,6 @@ export class LocalDatabase implements Reader {
       all.map(({sql, parameters}) => ({sql, parameters})),
       write.canWait,
     );
-    const topics: Topic[] = [
-      ...(wipe ? DEVICE_COLLECTIONS : uniq(changes.map(c => c.collection))),
-      ...(write.changesQueue ? ['queue' as const] : []),
-    ];
-    if (topics.length > 0) {
-      this.changed.emit(topics);
-      this.tabs.announce(this.name, topics);
-    }
   }
 
   close(): Promise<void> {

@@ -1,8 +1,8 @@
 import {
+  NO_RECORDS,
   WorkingSet,
   type Change,
   type Collection,
-  type RecordReader,
   type RecordState,
 } from '@erp/domain';
 import {groupBy, isEqual} from 'es-toolkit';
@@ -22,12 +22,6 @@ export interface Rebase extends ReplayOptions {
   statements?: Statement[];
   canWait?: boolean;
 }
-
-const NO_RECORDS: RecordReader = {
-  get: async () => [],
-  find: async () => [],
-  keysInUse: async () => new Set(),
-};
 
 /** Puts records on a working set that has first read what they replace. */
 async function replaceRecords(

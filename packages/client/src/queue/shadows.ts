@@ -1,4 +1,5 @@
 import type {Change, RecordState} from '@erp/domain';
+import {parseUpgraded} from '@erp/store';
 import type {Reader} from '../database/query';
 import {forRows} from '../database/statements';
 import type {Statement} from '../platform';
@@ -20,7 +21,11 @@ export async function readShadows({db}: Reader): Promise<RecordState[]> {
   const rows = await db.selectFrom('shadows').selectAll().execute();
   return rows.map(
     ({collection, id, data}) =>
-      ({collection, id, record: JSON.parse(data ?? 'null')}) as RecordState,
+      ({
+        collection,
+        id,
+        record: data && parseUpgraded(collection, data),
+      }) as RecordState,
   );
 }
 

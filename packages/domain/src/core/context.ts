@@ -1,4 +1,3 @@
-import type {Workspace} from '../accounts';
 import {localMoment, type CalendarDate, type Instant} from './dates';
 import {merged} from './merged';
 import type {Collection, RecordOf, RecordReader} from './records';
@@ -16,7 +15,7 @@ export interface Actor {
 /** All that a rule knows of the world. */
 export interface RuleContext {
   records: WorkingSet;
-  workspace: Workspace;
+  workspace: RecordOf<'workspaces'>;
   actor: Actor;
   now: Instant;
   newId: () => string;

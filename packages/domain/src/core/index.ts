@@ -5,6 +5,7 @@ export * from './decimal';
 export * from './field-messages';
 export * as field from './fields';
 export * from './format';
+export * from './kind';
 export * from './merged';
 export * from './records';
 export * from './refusal';

@@ -1,13 +1,14 @@
 import {compact, uniq} from 'es-toolkit';
-import {
-  lookupKeys,
-  type AnyRecord,
-  type Change,
-  type Collection,
-  type Lookup,
-  type RecordOf,
-  type RecordReader,
-  type RecordState,
+import {lookupKeys} from './kind';
+import type {
+  AnyRecord,
+  Change,
+  Collection,
+  Kinds,
+  Lookup,
+  RecordOf,
+  RecordReader,
+  RecordState,
 } from './records';
 
 interface LookupIndex {
@@ -50,6 +51,10 @@ export class WorkingSet implements RecordReader {
 
   constructor(private readonly base: RecordReader) {}
 
+  get kinds(): Kinds {
+    return this.base.kinds;
+  }
+
   async get<Name extends Collection>(
     collection: Name,
     ids: readonly string[],
@@ -63,16 +68,6 @@ export class WorkingSet implements RecordReader {
       records.forEach(record => cache.stored.set(record.id, record));
     }
     return cache.existing(wanted) as Array<RecordOf<Name>>;
-  }
-
-  /** The record, if it has been read or put already. */
-  peek<Name extends Collection>(
-    collection: Name,
-    id: string,
-  ): RecordOf<Name> | undefined {
-    return (
-      (this.cacheOf(collection).current(id) as RecordOf<Name>) ?? undefined
-    );
   }
 
   async find<Name extends Collection>(
@@ -115,7 +110,7 @@ export class WorkingSet implements RecordReader {
     const excepted = new Set(exceptIds);
     for (const record of changed.values()) {
       if (record && !excepted.has(record.id)) {
-        lookupKeys(collection, lookup, record as RecordOf<Name>)
+        lookupKeys(this.kinds[collection], lookup, record as RecordOf<Name>)
           .filter(key => wanted.has(key))
           .forEach(key => used.add(key));
       }
@@ -187,7 +182,7 @@ export class WorkingSet implements RecordReader {
     }
     const index: LookupIndex = {
       keysOf: record =>
-        lookupKeys(collection, lookup, record as RecordOf<Name>),
+        lookupKeys(this.kinds[collection], lookup, record as RecordOf<Name>),
       asked: new Set(),
       candidates: new Map(),
     };

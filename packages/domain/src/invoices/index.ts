@@ -1,4 +1,5 @@
 export * from './e-document';
+export * from './e-document-cancelling';
 export * from './invoice';
 export * from './invoice-commands';
 export * from './invoice-content';

@@ -17,7 +17,7 @@ import {
   type RuleContext,
 } from '../core';
 import {openOrder, ORDER_KIND_RULES, recordStep, type Order} from '../orders';
-import {needsCancellingAtProvider} from './e-document';
+import {needsCancellingAtProvider} from './e-document-cancelling';
 import type {Invoice} from './invoice';
 import {companyOf, documentLines, partyOf} from './invoice-content';
 import {openInvoice, statusAfterPaying} from './invoice-states';

@@ -1,7 +1,13 @@
 import {itemName, loadItems} from '../catalog';
 import type {Contact} from '../contacts';
-import {exact, sumOf, toAmount, type Decimal, type RecordReader} from '../core';
-import type {EInvoiceProfile} from '../integrations';
+import {
+  exact,
+  sumOf,
+  toAmount,
+  type Decimal,
+  type RecordOf,
+  type RecordReader,
+} from '../core';
 import type {Workspace} from '../accounts';
 import {withLineVat, type Order} from '../orders';
 import type {InvoiceLine, Party} from './invoice';
@@ -15,7 +21,7 @@ export function partyOf(contact: Contact): Party {
 /** Our own details: the e-invoice profile's where there is one. */
 export function companyFrom(
   workspace: Workspace,
-  profile: EInvoiceProfile | null,
+  profile: RecordOf<'eInvoiceProfiles'> | null,
 ): Party {
   return {
     name: profile?.legalName ?? workspace.name,

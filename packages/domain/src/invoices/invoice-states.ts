@@ -11,7 +11,10 @@ import {
   type Wording,
 } from '../core';
 import {ORDER_KIND_RULES} from '../orders';
-import {eInvoiceCancelObstacle, isBeingCancelled} from './e-document';
+import {
+  eInvoiceCancelObstacle,
+  isBeingCancelled,
+} from './e-document-cancelling';
 import type {Invoice, InvoiceStatus} from './invoice';
 
 export type InvoiceAction = 'issue' | 'pay' | 'voidPayment' | 'cancel';

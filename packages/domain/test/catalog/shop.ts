@@ -8,21 +8,16 @@ import {
   draftInput,
   draftOf,
   labeller,
+  NO_RECORDS,
   stockFiguresOf,
   variantLabel,
   withVariants,
   WorkingSet,
 } from '../../src';
 
-const nothing = {
-  get: async () => [],
-  find: async () => [],
-  keysInUse: async () => new Set<string>(),
-};
-
 /** A workspace in memory that runs the real commands, and saves drafts as the form does. */
 export function openShop() {
-  const records = new WorkingSet(nothing);
+  const records = new WorkingSet(NO_RECORDS);
   const workspace: any = {
     id: randomUUID(),
     name: 'Deneme Ltd',

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {appliedMigrations, MIGRATIONS} from '../platform/database/migrate';
+import {needsMigration} from '../platform/database/migrate';
 import type {Database} from '../platform/database/tables';
 import type {ModuleFactory} from '../platform/module';
 import type {Settings} from '../platform/settings';
@@ -56,12 +56,7 @@ export async function backUpBeforeMigration(
   database: Database,
   settings: Settings,
 ): Promise<void> {
-  const applied = (await appliedMigrations(database)).length;
-  if (
-    database.kind === 'sqlite' &&
-    applied > 0 &&
-    applied < Object.keys(MIGRATIONS).length
-  ) {
+  if (database.kind === 'sqlite' && (await needsMigration(database))) {
     await backUp(database, settings, 'before-migration', new Date());
   }
 }

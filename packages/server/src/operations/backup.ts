@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import BetterSqlite from 'better-sqlite3';
-import {appliedMigrations, migrate} from '../platform/database/migrate';
+import {migrateLike} from '../platform/database/migrate';
 import {openSqlite} from '../platform/database/sqlite';
 import type {Database} from '../platform/database/tables';
 import {findKey} from '../platform/secrets';
@@ -55,9 +55,8 @@ async function copySqlite(
 }
 
 async function copyPostgres(source: Database, to: string): Promise<void> {
-  const release = (await appliedMigrations(source)).at(-1);
   await using(openSqlite(to), async copy => {
-    await migrate(copy, release);
+    await migrateLike(copy, source);
     await copy.db.transaction().execute(target => copyTables(source, target));
   });
 }

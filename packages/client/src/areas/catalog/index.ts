@@ -1,3 +1,2 @@
 export * from './product-queries';
 export * from './queries';
-export * from './tables';

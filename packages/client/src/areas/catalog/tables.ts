@@ -1,6 +1,6 @@
 import {PLACES, sortKey, toScaled, type Change} from '@erp/domain';
 import {uniq} from 'es-toolkit';
-import {searchIndexOn, searchText} from '../../database/search';
+import {searchText} from '../../database/search';
 import {forIds} from '../../database/statements';
 import type {Statement} from '../../platform';
 import {changesOf, mirror, type Area} from '../area';
@@ -60,23 +60,6 @@ function summarize(changes: Change[]): Statement[] {
 }
 
 export const catalogArea: Area = {
-  schema: [
-    'create index products_by_id on products (id)',
-    'create index variants_by_id on variants (id)',
-    `create table product_list (key integer primary key, id text not null unique,
-      archived integer, sort_key text, search text, price integer, reorder_milli integer,
-      variant_count integer, lowest_price integer, highest_price integer,
-      available_milli integer, is_low integer)`,
-    'create index product_list_by_name on product_list (archived, sort_key, id)',
-    'create index product_list_low on product_list (is_low, archived, sort_key, id)',
-    ...searchIndexOn('product_list'),
-    `create table variant_list (key integer primary key, id text not null unique,
-      product_id text, archived integer, position integer, search text, price integer,
-      available_milli integer)`,
-    `create index variant_list_by_product
-      on variant_list (product_id, archived, position, price, available_milli)`,
-    ...searchIndexOn('variant_list'),
-  ],
   tables: ['product_list', 'variant_list'],
   *follow(changes) {
     yield* mirror('product_list', 'products', changes, product => ({

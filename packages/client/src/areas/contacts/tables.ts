@@ -1,6 +1,6 @@
 import {sortKey, type Change} from '@erp/domain';
 import {compact, uniq} from 'es-toolkit';
-import {searchIndexOn, searchText} from '../../database/search';
+import {searchText} from '../../database/search';
 import {forIds} from '../../database/statements';
 import type {Statement} from '../../platform';
 import {changesOf, mirror, type Area} from '../area';
@@ -41,15 +41,6 @@ function noteLastOrders(changes: Change[]): Statement[] {
 }
 
 export const contactsArea: Area = {
-  schema: [
-    'create index contacts_by_id on contacts (id)',
-    `create table contact_list (key integer primary key, id text not null unique,
-      type text, archived integer, sort_key text, search text, last_ordered text)`,
-    'create index contact_list_by_name on contact_list (archived, sort_key, id, type, search)',
-    `create index contact_list_by_recency
-      on contact_list (archived, last_ordered desc, sort_key, id, type, search)`,
-    ...searchIndexOn('contact_list'),
-  ],
   tables: ['contact_list'],
   *follow(changes) {
     yield* mirror('contact_list', 'contacts', changes, contact => ({

@@ -2,4 +2,3 @@ export type {EditingState} from './editing-state';
 export * from './list-queries';
 export * from './order-editing';
 export * from './order-queries';
-export * from './tables';

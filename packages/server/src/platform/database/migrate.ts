@@ -1,13 +1,23 @@
+import {
+  declaredLayouts,
+  layoutChanges,
+  NewerDataError,
+  storedLayouts,
+} from '@erp/store';
 import {Migrator, sql, type Migration} from 'kysely';
 import * as first from './migrations/001-first';
 import * as grantors from './migrations/002-grantors';
 import * as smallerIndexes from './migrations/003-smaller-indexes';
+import * as recordLayouts from './migrations/004-record-layouts';
 import type {Database} from './tables';
+import {updateRecords} from './update-records';
 
+/** For the server's own tables. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-first': first,
   '002-grantors': grantors,
   '003-smaller-indexes': smallerIndexes,
+  '004-record-layouts': recordLayouts,
 };
 
 export const MIGRATIONS_TABLE = 'kysely_migration';
@@ -32,11 +42,25 @@ export async function appliedMigrations({
   );
   const unknown = rows.find(({name}) => !(name in MIGRATIONS));
   if (unknown) {
-    throw new Error(
-      `This database is from a newer release: it has had the migration ${unknown.name}. It was left untouched. Use that release or a later one.`,
-    );
+    throw new NewerDataError(`it has had the migration ${unknown.name}`);
   }
   return rows.map(({name}) => name);
+}
+
+/** Whether it holds an earlier release's data, which `migrate` would change. */
+export async function needsMigration(database: Database): Promise<boolean> {
+  const applied = (await appliedMigrations(database)).length;
+  return (
+    applied > 0 &&
+    (applied < Object.keys(MIGRATIONS).length ||
+      (
+        await layoutChanges(
+          database.reader,
+          database.kind,
+          declaredLayouts('server'),
+        )
+      ).length > 0)
+  );
 }
 
 /** Kysely holds a lock meanwhile, so processes that start together migrate once. */
@@ -54,5 +78,20 @@ export async function migrate(
     : migrator.migrateToLatest());
   if (error) {
     throw error;
+  }
+  if (!upTo) {
+    await updateRecords(database, declaredLayouts('server'));
+  }
+}
+
+/** Gives an empty database the tables that `source` has, whichever release made them. */
+export async function migrateLike(
+  copy: Database,
+  source: Database,
+): Promise<void> {
+  const applied = await appliedMigrations(source);
+  await migrate(copy, applied.at(-1));
+  if (applied.includes('004-record-layouts')) {
+    await updateRecords(copy, await storedLayouts(source.reader));
   }
 }

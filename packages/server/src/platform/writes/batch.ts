@@ -106,11 +106,8 @@ export class Batch {
   }
 
   *queries({seq, changes}: Outcome, jobs: Jobs): Generator<CompiledQuery> {
-    const {connection, workspaceId, records, head, counts} = this;
-    // A variant that has moved stock is never deleted, so no rule looks for its orders.
-    const needsLink = (variantId: string): boolean =>
-      !records.peek('variants', variantId)?.hasHistory;
-    yield* writeQueries(connection, workspaceId, changes, needsLink);
+    const {connection, workspaceId, head, counts} = this;
+    yield* writeQueries(connection, workspaceId, changes);
     yield* this.answers.storeQueries(connection, seq);
     if (seq !== head.seq || counts) {
       yield statement(

@@ -33,6 +33,7 @@ export class RecordCache {
 
   over(stored: RecordReader): RecordReader {
     return {
+      kinds: stored.kinds,
       get: (collection, ids) =>
         SETTLED.includes(collection)
           ? this.remembered(`${collection}:id:${ids}`, () =>

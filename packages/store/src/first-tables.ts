@@ -1,6 +1,6 @@
-// Part of the first migration of both the server and the device. Once released
-// it never changes: a later column comes with a later migration.
+// Part of the first migration of both the server and the device, so it never changes.
 import {sql, type Kysely} from 'kysely';
+import type {Layout} from './layout';
 
 const TABLES: Record<string, {text?: string[]; bigint?: string[]}> = {
   workspaces: {},
@@ -97,4 +97,26 @@ export async function createRecordTables({
       'order_id',
     ])
     .execute();
+}
+
+/** What such a table is taken to be. Its links are left out, since a server kept only some of them. */
+export function firstLayoutOf(table: string): Layout | undefined {
+  const types = TABLES[table];
+  const lookups = LOOKUP_INDEXES.filter(([name]) => name === table);
+  return (
+    types && {
+      columns: Object.fromEntries(
+        Object.entries(types).flatMap(([type, names]) =>
+          names.map(name => [name, type]),
+        ),
+      ),
+      links: {},
+      indexes: Object.fromEntries(
+        lookups.map(([, column]) => [`${table}_by_${column}`, '']),
+      ),
+      onDevices: !['movements', 'listings', 'skipped_orders'].includes(table),
+      upgrades: 0,
+      isFilled: true,
+    }
+  );
 }

@@ -1,0 +1,16 @@
+import {kindOf} from '../core';
+import type {Membership} from './team';
+import type {Workspace} from './workspace';
+
+export const workspaces = kindOf<Workspace>()({onDevices: true});
+
+export const memberships = kindOf<Membership>()({
+  route: '/memberships',
+  onDevices: true,
+  texts: {
+    userId: member => member.userId,
+    status: member => member.status,
+    role: member => member.role,
+  },
+  serverIndexes: {by_user: '(user_id, workspace_id)'},
+});

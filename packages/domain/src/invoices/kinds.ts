@@ -1,0 +1,31 @@
+import {kindOf, toCents} from '../core';
+import type {Invoice} from './invoice';
+import {openAmountOf} from './invoice';
+
+export const invoices = kindOf<Invoice>()({
+  route: '/invoices',
+  onDevices: true,
+  texts: {
+    kind: invoice => invoice.kind,
+    status: invoice => invoice.status,
+    number: invoice => invoice.number,
+    contactId: invoice => invoice.contactId,
+    issueDate: invoice => invoice.issueDate,
+    dueDate: invoice => invoice.dueDate,
+    createdAt: invoice => invoice.createdAt,
+  },
+  numbers: {openCents: invoice => toCents(openAmountOf(invoice))},
+  // Few invoices are open, however many there have been.
+  serverIndexes: {
+    by_open:
+      '(workspace_id, created_at, kind, due_date, open_cents) where open_cents > 0',
+  },
+  deviceIndexes: {
+    by_id: '(id)',
+    by_age: '(kind, created_at, id)',
+    by_status: '(kind, status, created_at, id)',
+    by_contact: '(contact_id, created_at)',
+    open: '(kind, created_at, due_date, open_cents, id) where open_cents > 0',
+    open_by_contact: '(contact_id, kind, open_cents) where open_cents > 0',
+  },
+});

@@ -1,0 +1,36 @@
+import * as accounts from './accounts/kinds';
+import * as catalog from './catalog/kinds';
+import * as contacts from './contacts/kinds';
+import type {Collection, Kinds, RecordReader} from './core';
+import * as integrations from './integrations/kinds';
+import * as invoices from './invoices/kinds';
+import * as orders from './orders/kinds';
+
+const DECLARED = {
+  ...accounts,
+  ...contacts,
+  ...catalog,
+  ...orders,
+  ...invoices,
+  ...integrations,
+};
+type Declared = typeof DECLARED;
+
+declare module './core/records' {
+  interface DeclaredKinds extends Declared {}
+}
+
+/** Everything that a workspace holds. A kind's name is stored, so it never changes. */
+export const KINDS: Kinds = DECLARED;
+
+export const COLLECTIONS = Object.keys(KINDS) as Collection[];
+export const DEVICE_COLLECTIONS = COLLECTIONS.filter(
+  collection => KINDS[collection].onDevices,
+);
+
+export const NO_RECORDS: RecordReader = {
+  kinds: KINDS,
+  get: async () => [],
+  find: async () => [],
+  keysInUse: async () => new Set(),
+};

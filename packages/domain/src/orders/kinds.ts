@@ -1,0 +1,58 @@
+import {kindOf, toCents} from '../core';
+import {costOf} from './margin';
+import {attentionOf} from './marketplace-details';
+import type {Order} from './order';
+
+/** By an order's lines, which most of its steps leave as they are. */
+const costs = new WeakMap<Order['lines'], {cost: number; uncosted: number}>();
+
+function costCentsOf({lines}: Order): {cost: number; uncosted: number} {
+  let cents = costs.get(lines);
+  if (!cents) {
+    const {cost, netWithoutCost} = costOf({lines});
+    cents = {cost: toCents(cost), uncosted: toCents(netWithoutCost)};
+    costs.set(lines, cents);
+  }
+  return cents;
+}
+
+export const orders = kindOf<Order>()({
+  route: '/orders',
+  onDevices: true,
+  keys: {externalId: order => order.externalId, attention: attentionOf},
+  texts: {
+    kind: order => order.kind,
+    status: order => order.status,
+    channel: order => order.channel,
+    number: order => order.number,
+    contactId: order => order.contactId,
+    date: order => order.date,
+    createdAt: order => order.createdAt,
+  },
+  numbers: {
+    needsMapping: order => Number(order.needsMapping),
+    netCents: order => toCents(order.subtotal),
+    totalCents: order => toCents(order.grandTotal),
+    costCents: order => costCentsOf(order).cost,
+    uncostedCents: order => costCentsOf(order).uncosted,
+  },
+  links: {
+    variantId: {
+      table: 'order_variants',
+      idColumn: 'order_id',
+      keysOf: order => order.lines.map(line => line.variantId),
+    },
+  },
+  serverIndexes: {
+    by_contact_id: '(workspace_id, contact_id) where contact_id is not null',
+    by_date: '(workspace_id, date)',
+  },
+  // Searches and counts read these alone, and never the wide rows behind them.
+  deviceIndexes: {
+    by_id: '(id)',
+    by_date: '(kind, date, created_at)',
+    by_status: '(kind, status, date, created_at, total_cents, needs_mapping)',
+    by_contact: '(workspace_id, contact_id, date, created_at)',
+    unmapped: '(kind, status, date, created_at) where needs_mapping = 1',
+  },
+});
