@@ -13,7 +13,12 @@ export {Observable} from './observable';
 export * from './platform';
 export {conflictOf, type Conflict} from './queue/conflict';
 export {inputKeepingMine} from './queue/outbox';
-export {isEdit, type Payload, type PendingChange} from './queue/pending-change';
+export {
+  isEdit,
+  queueingOf,
+  type Payload,
+  type PendingChange,
+} from './queue/pending-change';
 export {dependentsOf} from './queue/queue-edits';
 export {recreation} from './queue/remedies';
 export {Session} from './session/session';

@@ -201,7 +201,11 @@ export class WorkspaceStore {
     const intent = JSON.stringify([name, payload]);
     const key = this.unanswered.get(intent) ?? newId();
     const result = await this.online(async remote => {
-      const {entityId} = targetOf(name, payload);
+      const {entityId} = targetOf(
+        name,
+        payload,
+        this.access.get().workspace.id,
+      );
       const states = ['refused' as const, 'waiting' as const];
       if (
         entityId &&

@@ -1,3 +1,4 @@
+import {findKey} from 'es-toolkit';
 import {
   changeRole,
   inviteMember,
@@ -78,4 +79,10 @@ export function commandNamed<Name extends CommandName>(
   name: Name,
 ): Command<InputOf<Name>, ResultOf<Name>> {
   return COMMANDS[name] as Command<InputOf<Name>, ResultOf<Name>>;
+}
+
+export function nameOfCommand(
+  command: object | undefined,
+): CommandName | undefined {
+  return findKey(COMMANDS, each => each === command);
 }

@@ -1,10 +1,5 @@
 import type {LocalQuery, PagedQuery, Topic} from '@erp/client';
-import {
-  loadSubject,
-  type Collection,
-  type ProductWithVariants,
-  type RecordOf,
-} from '@erp/domain';
+import {loadWhole, type Collection, type Whole} from '@erp/domain';
 import {
   hashKey,
   keepPreviousData,
@@ -66,10 +61,6 @@ export function useLocalQuery<Args, Result>(
   return loaded(useRead([query.name, args], query.reads, read, options));
 }
 
-type Whole<Name extends Collection> = Name extends 'products'
-  ? ProductWithVariants
-  : RecordOf<Name>;
-
 /** `data` is null if there is no such record. A product comes with its variants. */
 export function useRecord<Name extends Collection>(
   collection: Name,
@@ -77,11 +68,8 @@ export function useRecord<Name extends Collection>(
 ): Loaded<Whole<Name> | null> {
   const {records} = useStore().local;
   const isProduct = collection === 'products';
-  const read = async (): Promise<Whole<Name> | null> =>
-    (isProduct
-      ? await loadSubject(records, 'products', id ?? '')
-      : ((await records.get(collection, [id ?? '']))[0] ??
-        null)) as Whole<Name> | null;
+  const read = (): Promise<Whole<Name> | null> =>
+    loadWhole(records, collection, id ?? '');
   const reads: Topic[] = isProduct ? ['products', 'variants'] : [collection];
   const result = loaded(
     useRead(['record', collection, id], reads, read, {enabled: !!id}),

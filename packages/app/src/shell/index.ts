@@ -1,6 +1,6 @@
 export {useHeader} from './Header';
 export {Logo} from './Logo';
-export type {AppModule, Routes, ScreenProps} from './module';
+export type {AppModule, RecordDisplay, Routes, ScreenProps} from './module';
 export {useAppNavigation} from './navigation';
 export {useRegistry} from './registry';
 export {useSelectedId} from './selection';

@@ -1,3 +1,4 @@
+import type {Collection} from '@erp/domain';
 import type {IconName} from '@erp/ui';
 import type {ComponentType} from 'react';
 import type {Language, Namespace, TextKey, Texts} from '../shared';
@@ -34,10 +35,19 @@ export interface ScreenDefinition<N extends RouteName = RouteName> {
   bare?: boolean;
 }
 
+/** How another module shows a kind of record that it does not know. */
+export interface RecordDisplay {
+  /** The screen that opens one. It takes an `id`. */
+  screen?: RouteName;
+  /** By field, the key under which its values are translated, such as `orders:status`. */
+  choices?: Record<string, string>;
+}
+
 export interface AppModule {
   name: Namespace;
   translations: Record<Language, Texts>;
   screens?: {[N in RouteName]?: ScreenDefinition<N>};
+  records?: {[Name in Collection]?: RecordDisplay};
   /** Drawn under every header, inside a workspace. */
   band?: ComponentType;
   /** Drawn once over the app, inside a workspace: sheets that no screen owns. */

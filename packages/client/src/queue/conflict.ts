@@ -4,7 +4,7 @@ import {
   type Difference,
   type Subject,
 } from '@erp/domain';
-import {isEdit, subjectCollectionOf} from './pending-change';
+import {isEdit} from './pending-change';
 import type {Based} from './rules';
 
 /** A change of mine, against the record as someone else left it. */
@@ -19,8 +19,7 @@ export function conflictOf(
   {command, entity, payload, base}: Based,
   current: Subject | null,
 ): Conflict | null {
-  const collection = subjectCollectionOf({entity});
-  if (!collection || !current) {
+  if (!current) {
     return null;
   }
   // Without the version that it was based on, all that the edit sets counts as mine.
@@ -32,9 +31,9 @@ export function conflictOf(
     base: seen,
     current,
     differences: differences(
-      contentOf(collection, seen),
+      contentOf(entity, seen),
       isEdit(command) ? payload : {},
-      contentOf(collection, current),
+      contentOf(entity, current),
     ),
   };
 }

@@ -1,22 +1,24 @@
 import {
   commandNamed,
+  fieldsOf,
   loadSubject,
+  nameOfCommand,
+  recordName,
   versionConflict,
   WorkingSet,
   type Change,
   type CommandName,
-  type Order,
   type RecordReader,
   type Subject,
 } from '@erp/domain';
-import {isUndefined, omitBy} from 'es-toolkit';
+import {isUndefined, omitBy, pick} from 'es-toolkit';
 import {v7 as newId} from 'uuid';
 import type {LocalDatabase} from '../database/local-database';
 import type {Reader} from '../database/query';
-import {footprintOf, labelOf, targetOf} from './describe';
+import {footprintOf, targetOf} from './describe';
 import {
   isEdit,
-  subjectCollectionOf,
+  queueingOf,
   type Payload,
   type PendingChange,
 } from './pending-change';
@@ -30,20 +32,19 @@ import {keepShadows} from './shadows';
 /** The command, with the version of its record that the user saw and the one that stands. */
 export async function basedOn(
   records: RecordReader,
+  workspaceId: string,
   command: CommandName,
   payload: Payload,
   seen?: Subject,
 ): Promise<Based & {current: Subject | null}> {
-  const {entity, entityId} = targetOf(command, payload);
-  const collection = subjectCollectionOf({entity});
-  const current =
-    collection && entityId
-      ? await loadSubject(records, collection, entityId)
-      : null;
+  const {entity, entityId} = targetOf(command, payload, workspaceId);
+  const current = entityId
+    ? await loadSubject(records, entity, entityId)
+    : null;
   const {baseVersion = current?.version} = payload;
-  // Payments add up like stock, so they need no version unless given one.
   const unversioned =
-    entity === 'invoices' && payload.baseVersion === undefined;
+    queueingOf(command).effect === 'addition' &&
+    payload.baseVersion === undefined;
   if (!current || baseVersion === undefined || unversioned) {
     return {command, entity, payload, base: null, current};
   }
@@ -56,13 +57,14 @@ async function draftBeingTyped(
   reader: Reader,
   {command, entityId, base}: PendingChange,
 ): Promise<PendingChange | null> {
-  if (command !== 'updateOrder' || (base as Order).status !== 'draft') {
+  const {savesAsTyped, createdBy} = queueingOf(command);
+  if (!base || !savesAsTyped?.(base)) {
     return null;
   }
   const [last] = await readQueue(reader, {last: true});
   return last?.state === 'queued' &&
     last.entityId === entityId &&
-    (last.command === 'createOrder' || last.command === 'updateOrder')
+    [command, nameOfCommand(createdBy)].includes(last.command)
     ? last
     : null;
 }
@@ -71,16 +73,19 @@ async function joinEdits(
   local: LocalDatabase,
   earlier: PendingChange,
   later: PendingChange,
-  edited: Order,
-): Promise<Order> {
-  const {baseVersion, override, ...edits} = later.payload;
-  const payload = {...earlier.payload, ...omitBy(edits, isUndefined)};
-  const before = later.base as Order;
+  edited: Subject,
+): Promise<Subject> {
+  const {baseVersion, ...edits} = later.payload;
+  const taken = pick(edits, fieldsOf(commandNamed(earlier.command)));
+  const payload = {...earlier.payload, ...omitBy(taken, isUndefined)};
+  const before = later.base as Subject & Payload;
   // The server will see one command, and so count one version.
-  const {version, timeline, updatedAt} = before;
-  const record = {...edited, version, timeline, updatedAt};
-  const changes: Change[] = [
-    {collection: 'orders', id: record.id, record, before},
+  const record = {
+    ...edited,
+    ...pick(before, ['version', 'updatedAt', 'timeline']),
+  } as Subject;
+  const changes = [
+    {collection: later.entity, id: record.id, record, before} as Change,
   ];
   await local.write({
     changes,
@@ -107,8 +112,7 @@ function queueAfterRefused(
       isAside(each) &&
       each.state === 'refused' &&
       each.command === change.command &&
-      each.entity === 'orders' &&
-      !isEdit(each.command),
+      queueingOf(each.command).effect === 'step',
   );
   const seen = queue.map(each =>
     isAside(each) && !isEdit(each.command) ? {...each, adopts: true} : each,
@@ -128,7 +132,14 @@ export async function enqueue(
   seen?: Subject,
 ): Promise<unknown> {
   const records = new WorkingSet(local.records);
-  const {current, ...asked} = await basedOn(records, command, input, seen);
+  const workspaceId = options.acting.workspace.id;
+  const {current, ...asked} = await basedOn(
+    records,
+    workspaceId,
+    command,
+    input,
+    seen,
+  );
   const based = current ? align(asked, current) : asked;
   if (!based) {
     throw versionConflict(current);
@@ -144,7 +155,9 @@ export async function enqueue(
   const {pin} = commandNamed(command);
   const payload: Payload =
     pin?.(based.payload as never, result as never) ?? based.payload;
-  const target = targetOf(command, payload);
+  const {entity, entityId} = targetOf(command, payload, workspaceId);
+  const after = new WorkingSet(records);
+  after.apply(changes.filter(each => each.record));
   const change: PendingChange = {
     ...based,
     ...footprintOf(command, changes),
@@ -152,15 +165,14 @@ export async function enqueue(
     state: 'queued',
     payload,
     createdAt,
-    entityId: target.entityId ?? '',
-    label: await labelOf(records, target, changes),
+    entityId,
+    label: (await recordName(after, entity, entityId)) ?? '',
   };
 
   const draft = await draftBeingTyped(local, change);
   if (draft) {
-    return joinEdits(local, draft, change, result as Order);
+    return joinEdits(local, draft, change, result as Subject);
   }
-  const {entityId} = change;
   const aside = await readQueue(local, {
     entityId,
     states: ['refused', 'waiting'],

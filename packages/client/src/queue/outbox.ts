@@ -9,11 +9,7 @@ import type {LocalDatabase} from '../database/local-database';
 import {inLanguage} from '../failure';
 import {conflictOf, type Conflict} from './conflict';
 import {basedOn} from './enqueue';
-import {
-  subjectCollectionOf,
-  type Payload,
-  type PendingChange,
-} from './pending-change';
+import {type Payload, type PendingChange} from './pending-change';
 import {discard, release, resend} from './queue-edits';
 import {readQueue} from './queue-table';
 import {rebase} from './rebase';
@@ -51,11 +47,10 @@ export class Outbox {
 
   /** Null if the record is gone. */
   async conflictOf(change: PendingChange): Promise<Conflict | null> {
-    const collection = subjectCollectionOf(change);
     const {records} = this.local;
     return conflictOf(
       change,
-      collection && (await loadSubject(records, collection, change.entityId)),
+      await loadSubject(records, change.entity, change.entityId),
     );
   }
 
@@ -65,10 +60,11 @@ export class Outbox {
     input: unknown,
     seen?: Subject,
   ): Promise<Conflict | null> {
-    const {role} = this.options().acting.actor;
-    const payload = admit(commandNamed(name), role, input) as Payload;
+    const {actor, workspace} = this.options().acting;
+    const payload = admit(commandNamed(name), actor.role, input) as Payload;
     const {current, ...based} = await basedOn(
       this.local.records,
+      workspace.id,
       name,
       payload,
       seen,

@@ -1,10 +1,10 @@
 import {
-  isSubjectCollection,
+  commandNamed,
   type Collection,
   type CommandName,
   type Instant,
+  type Queueing,
   type Subject,
-  type SubjectCollection,
 } from '@erp/domain';
 import type {FailureBody} from '../failure';
 
@@ -47,17 +47,15 @@ export interface PendingChange {
   predatesRestore?: boolean;
 }
 
-const EDITS: CommandName[] = ['updateContact', 'updateProduct', 'updateOrder'];
+const UNDECLARED = {title: {en: 'Change', tr: 'Değişiklik'}};
 
-/** An edit sets fields, and so can be merged with a colleague's; other commands are steps. */
-export function isEdit(command: CommandName): boolean {
-  return EDITS.includes(command);
+/** What the command declares for the queue, which knows no command by name. */
+export function queueingOf(command: CommandName): Queueing<Payload> {
+  return (commandNamed(command).queue ?? UNDECLARED) as Queueing<Payload>;
 }
 
-export function subjectCollectionOf({
-  entity,
-}: Pick<PendingChange, 'entity'>): SubjectCollection | null {
-  return isSubjectCollection(entity) ? entity : null;
+export function isEdit(command: CommandName): boolean {
+  return queueingOf(command).effect === 'edit';
 }
 
 function mentions({payload}: PendingChange): string[] {

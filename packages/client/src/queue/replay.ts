@@ -7,11 +7,7 @@ import {
   type Language,
   type RecordReader,
 } from '@erp/domain';
-import {
-  BlockedChanges,
-  subjectCollectionOf,
-  type PendingChange,
-} from './pending-change';
+import {BlockedChanges, type PendingChange} from './pending-change';
 import {refuse} from './queue-edits';
 import {align, runRule, type ActorInWorkspace} from './rules';
 
@@ -44,9 +40,9 @@ export async function replay(
       skipped.add(change);
       continue;
     }
-    const collection = change.base && subjectCollectionOf(change);
     const current =
-      collection && (await loadSubject(overlay, collection, change.entityId));
+      change.base &&
+      (await loadSubject(overlay, change.entity, change.entityId));
     if (current && change.state === 'queued') {
       const aligned = align(change, current);
       if (!aligned && isCurrent) {

@@ -13,12 +13,7 @@ import {
   type Workspace,
 } from '@erp/domain';
 import {v7 as newId} from 'uuid';
-import {
-  isEdit,
-  subjectCollectionOf,
-  type Payload,
-  type PendingChange,
-} from './pending-change';
+import {isEdit, type Payload, type PendingChange} from './pending-change';
 
 export interface ActorInWorkspace {
   workspace: Workspace;
@@ -57,9 +52,8 @@ export function align<Each extends Based>(
   change: Each,
   current: Subject,
 ): Each | null {
-  const {base, payload} = change;
-  const collection = subjectCollectionOf(change);
-  if (!base || !collection) {
+  const {base, payload, entity: collection} = change;
+  if (!base) {
     return change;
   }
   const unaltered = sameContent(collection, base, current);

@@ -115,4 +115,8 @@ export const updateWorkspace = defineCommand({
     }
     return records.put('workspaces', revise(context, workspace, edits));
   },
+  queue: {
+    title: {en: 'Workspace details', tr: 'Çalışma alanı bilgileri'},
+    effect: 'edit',
+  },
 });

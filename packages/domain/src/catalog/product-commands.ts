@@ -7,6 +7,7 @@ import {
   field,
   load,
   revise,
+  wasArchivedMeanwhile,
   type RecordReader,
   type Removal,
   type RuleContext,
@@ -18,6 +19,7 @@ import {
   type ProductWithVariants,
   type Variant,
 } from './product';
+import {clashingCodes, withTheirVariantIds} from './product-queueing';
 import {
   newProductSchema,
   productEditSchema,
@@ -120,6 +122,7 @@ export const createProduct = defineCommand({
     vatRate: product.vatRate,
     variants: pinVariants(input.variants ?? [], product),
   }),
+  queue: {title: {en: 'New product', tr: 'Yeni ürün'}, blames: clashingCodes},
 });
 
 export const updateProduct = defineCommand({
@@ -145,6 +148,13 @@ export const updateProduct = defineCommand({
     input.variants
       ? {...input, variants: pinVariants(input.variants, product)}
       : input,
+  queue: {
+    title: {en: 'Product edit', tr: 'Ürün düzenleme'},
+    effect: 'edit',
+    createdBy: createProduct,
+    withTheirIds: withTheirVariantIds,
+    blames: clashingCodes,
+  },
 });
 
 export const deleteProduct = defineCommand({
@@ -168,5 +178,9 @@ export const deleteProduct = defineCommand({
     ids.forEach(id => records.remove('variants', id));
     records.remove('products', product.id);
     return {outcome: 'deleted'};
+  },
+  queue: {
+    title: {en: 'Product deletion', tr: 'Ürün silme'},
+    isDone: wasArchivedMeanwhile,
   },
 });

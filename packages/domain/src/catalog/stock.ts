@@ -155,4 +155,11 @@ export const adjustStock = defineCommand({
     return moveStock(context, variant, qty, {id, reason: 'adjustment', note});
   },
   pin: withResultId,
+  queue: {
+    title: {en: 'Stock adjustment', tr: 'Stok düzeltme'},
+    effect: 'addition',
+    about: ({variantId}) => ['variants', variantId],
+    shows: ['qty'],
+    blames: ({shortages}) => (shortages ? ['qty'] : []),
+  },
 });

@@ -1,13 +1,19 @@
-import {isEqual, isUndefined, omitBy, pickBy, union} from 'es-toolkit';
+import {
+  isEqual,
+  isUndefined,
+  mapValues,
+  omitBy,
+  pickBy,
+  union,
+} from 'es-toolkit';
 import type {Content} from './content';
 
-/** The fields that are lists of parts, each part known by its id. */
-const PART_LISTS = ['lines', 'variants'] as const;
-export type PartList = (typeof PART_LISTS)[number];
 type Part = Content & {id?: string};
 
-const isPartList = (field: string): field is PartList =>
-  PART_LISTS.includes(field as PartList);
+/** Whether a field, on any of these sides, lists parts that are known by their ids, such as lines. */
+function isPartList(field: string, ...sides: Content[]): boolean {
+  return sides.some(({[field]: list}) => Array.isArray(list) && list[0]?.id);
+}
 
 function byId(parts: unknown): Map<string | undefined, Part> {
   return new Map(((parts ?? []) as Part[]).map(part => [part.id, part]));
@@ -51,7 +57,10 @@ export function keepMine(
   theirs: Content,
 ): Content {
   const merged = changedFields(base, edit);
-  for (const list of PART_LISTS.filter(name => name in merged)) {
+  const lists = Object.keys(merged).filter(name =>
+    isPartList(name, base, edit, theirs),
+  );
+  for (const list of lists) {
     merged[list] = mergeParts(
       base[list] as Part[],
       edit[list] as Part[],
@@ -61,11 +70,25 @@ export function keepMine(
   return merged;
 }
 
+/** The content after an edit, which may leave out what stays as it is. */
+export function withEdit(content: Content, edit: Content): Content {
+  const edited = mapValues(omitBy(edit, isUndefined), (value, field) => {
+    if (!isPartList(String(field), content)) {
+      return value;
+    }
+    const known = byId(content[field]);
+    return (value as Part[]).map(part =>
+      withEdit(known.get(part.id) ?? {}, part),
+    );
+  });
+  return {...content, ...edited};
+}
+
 export interface Difference {
   /** Null when a whole part is on one side only. */
   field: string | null;
   /** The line or variant that it is in. */
-  part: {list: PartList; content: Content} | null;
+  part: {list: string; content: Content} | null;
   /** Undefined where that side lacks the part. */
   mine: unknown;
   theirs: unknown;
@@ -81,7 +104,7 @@ function fieldDifferences(
 ): Difference[] {
   const mine = {...base, ...omitBy(edit, isUndefined)};
   return Object.keys(theirs).flatMap(field => {
-    if (isPartList(field)) {
+    if (isPartList(field, base, mine, theirs)) {
       return partDifferences(field, base[field], mine[field], theirs[field]);
     }
     // A product's own `options` only sorts what its variants already show.
@@ -99,7 +122,7 @@ function fieldDifferences(
 }
 
 function partDifferences(
-  list: PartList,
+  list: string,
   base: unknown,
   mine: unknown,
   theirs: unknown,

@@ -7,6 +7,7 @@ import {
   field,
   load,
   revise,
+  wasArchivedMeanwhile,
   withResultId,
   type Removal,
   type Versioned,
@@ -75,6 +76,7 @@ export const createContact = defineCommand({
     });
   },
   pin: withResultId,
+  queue: {title: {en: 'New contact', tr: 'Yeni cari'}},
 });
 
 export const updateContact = defineCommand({
@@ -92,6 +94,11 @@ export const updateContact = defineCommand({
     const contact = await load(context.records, 'contacts', id);
     expectVersion(contact, baseVersion);
     return context.records.put('contacts', revise(context, contact, edits));
+  },
+  queue: {
+    title: {en: 'Contact edit', tr: 'Cari düzenleme'},
+    effect: 'edit',
+    createdBy: createContact,
   },
 });
 
@@ -112,5 +119,9 @@ export const deleteContact = defineCommand({
     }
     records.remove('contacts', id);
     return {outcome: 'deleted'};
+  },
+  queue: {
+    title: {en: 'Contact deletion', tr: 'Cari silme'},
+    isDone: wasArchivedMeanwhile,
   },
 });

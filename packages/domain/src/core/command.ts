@@ -1,9 +1,13 @@
 import type {Schema} from 'yup';
 import type {RuleContext} from './context';
 import * as field from './fields';
+import type {Queueing} from './queueing';
 import type {Collection} from './records';
 import {demand, type Permission} from './roles';
 import {validate} from './validate';
+
+export * from './field-names';
+export * from './queueing';
 
 /**
  * A named intent. The server makes a route of it and the device queues it;
@@ -27,6 +31,8 @@ export interface Command<Input, Result> {
    * run chose, so that it means the same when it arrives tomorrow.
    */
   pin?(input: Input, result: Result): Input;
+  /** Every command that works offline, or that a form saves, has this. */
+  queue?: Queueing<NoInfer<Input>>;
 }
 
 export function defineCommand<Input, Result>(

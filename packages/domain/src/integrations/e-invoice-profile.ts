@@ -133,4 +133,9 @@ export const saveEInvoiceProfile = defineCommand({
     records.put('workspaces', {...workspace, eInvoiceAlias: profile.alias});
     return records.put('eInvoiceProfiles', profile);
   },
+  queue: {
+    title: {en: 'E-invoice profile', tr: 'e-Fatura profili'},
+    effect: 'edit',
+    about: (_, workspaceId) => ['eInvoiceProfiles', workspaceId],
+  },
 });

@@ -114,6 +114,13 @@ export const createInvoice = defineCommand({
     );
   },
   pin: withResultId,
+  queue: {
+    title: {en: 'Draft invoice', tr: 'Taslak fatura'},
+    effect: 'step',
+    about: ({orderId}) => ['orders', orderId],
+    isDone: (input, order: Order) =>
+      order.status === 'invoiced' && !input.supplierNumber,
+  },
 });
 
 export const issueInvoice = defineCommand({
@@ -172,5 +179,10 @@ export const cancelInvoice = defineCommand({
       });
     }
     return completeCancellation(context, invoice);
+  },
+  queue: {
+    title: {en: 'Invoice cancellation', tr: 'Fatura iptali'},
+    effect: 'step',
+    isDone: (_, invoice: Invoice) => invoice.status === 'cancelled',
   },
 });

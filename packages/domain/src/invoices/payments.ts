@@ -88,6 +88,11 @@ export const recordPayment = defineCommand({
     const payment = payments[payments.length - 1];
     return {...input, paymentId: payment?.id, date: payment?.date};
   },
+  queue: {
+    title: {en: 'Payment', tr: 'Ödeme'},
+    effect: 'addition',
+    shows: ['amount'],
+  },
 });
 
 export const voidPayment = defineCommand({
@@ -117,5 +122,11 @@ export const voidPayment = defineCommand({
         each === payment ? {...each, ...trace} : each,
       ),
     );
+  },
+  queue: {
+    title: {en: 'Voided payment', tr: 'Ödeme iptali'},
+    effect: 'addition',
+    isDone: ({paymentId}, {payments}: Invoice) =>
+      payments.some(({id, voidedAt}) => id === paymentId && voidedAt),
   },
 });

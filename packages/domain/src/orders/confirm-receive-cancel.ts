@@ -3,6 +3,8 @@ import {actionFields, defineCommand, field} from '../core';
 import {needsLine} from './edit-order';
 import type {Order} from './order';
 import {openOrder, recordStep} from './load-and-save';
+import {hasReached, movedSameGoods, overrideRemedy} from './order-queueing';
+import {BOOKED_ORDER_STATUSES} from './order-states';
 import {
   moveGoods,
   moveReservation,
@@ -30,6 +32,12 @@ export const confirmOrder = defineCommand({
     const edits = {status: 'confirmed' as const, overridden};
     return recordStep(context, order, 'confirmed', edits, overridden);
   },
+  queue: {
+    title: {en: 'Order confirmation', tr: 'Sipariş onayı'},
+    effect: 'step',
+    isDone: hasReached(...BOOKED_ORDER_STATUSES),
+    remedies: overrideRemedy,
+  },
 });
 
 export const receiveOrder = defineCommand({
@@ -44,6 +52,11 @@ export const receiveOrder = defineCommand({
     await refuseHugeStock(context, order.lines);
     await moveGoods(context, order, order.lines, 'in', 'purchase');
     return recordStep(context, order, 'received', {status: 'received'});
+  },
+  queue: {
+    title: {en: 'Goods receipt', tr: 'Mal kabulü'},
+    effect: 'step',
+    isDone: movedSameGoods,
   },
 });
 
@@ -82,5 +95,11 @@ export const cancelOrder = defineCommand({
     }
     const edits = {status: 'cancelled' as const, needsMapping: false};
     return recordStep(context, order, 'cancelled', edits, override);
+  },
+  queue: {
+    title: {en: 'Order cancellation', tr: 'Sipariş iptali'},
+    effect: 'step',
+    isDone: hasReached('cancelled'),
+    remedies: overrideRemedy,
   },
 });

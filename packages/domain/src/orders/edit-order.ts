@@ -27,6 +27,7 @@ import {
   recordStep,
   type UnpricedLine,
 } from './load-and-save';
+import {overrideRemedy, shortQuantities} from './order-queueing';
 import {ORDER_KIND_RULES, orderObstacle} from './order-states';
 import {moveReservation} from './order-stock';
 
@@ -81,6 +82,7 @@ export const createOrder = defineCommand({
     date: order.date,
     lines: order.lines.map(toLineInput),
   }),
+  queue: {title: {en: 'New order', tr: 'Yeni sipariş'}},
 });
 
 /** Once goods have moved no line can be new, so one without an id is the one in its place. */
@@ -155,6 +157,14 @@ export const updateOrder = defineCommand({
   },
   pin: (input, order) =>
     input.lines ? {...input, lines: order.lines.map(toLineInput)} : input,
+  queue: {
+    title: {en: 'Order edit', tr: 'Sipariş düzenleme'},
+    effect: 'edit',
+    createdBy: createOrder,
+    savesAsTyped: (order: Order) => order.status === 'draft',
+    blames: shortQuantities,
+    remedies: overrideRemedy,
+  },
 });
 
 export const deleteOrder = defineCommand({
@@ -169,4 +179,5 @@ export const deleteOrder = defineCommand({
     context.records.remove('orders', order.id);
     return {outcome: 'deleted'};
   },
+  queue: {title: {en: 'Draft deletion', tr: 'Taslak silme'}},
 });

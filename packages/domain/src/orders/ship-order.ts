@@ -20,6 +20,11 @@ import {fromLines, insertOrder, openOrder, recordStep} from './load-and-save';
 import {stepFields} from './confirm-receive-cancel';
 import {moveGoods, moveReservation, onHandShortages} from './order-stock';
 import {shipsWhole} from './packing';
+import {
+  movedSameGoods,
+  overrideRemedy,
+  withTheirBackorder,
+} from './order-queueing';
 
 const pickSchema = field.shape({
   id: field.id(),
@@ -156,4 +161,11 @@ export const shipOrder = defineCommand({
     ...input,
     backorderId: order.backorderId ?? undefined,
   }),
+  queue: {
+    title: {en: 'Shipment', tr: 'Sevkiyat'},
+    effect: 'step',
+    isDone: movedSameGoods,
+    withTheirIds: (input, order: Order) => withTheirBackorder(input, order),
+    remedies: overrideRemedy,
+  },
 });

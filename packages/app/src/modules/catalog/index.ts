@@ -29,6 +29,9 @@ declare module '../../shared/i18n/types' {
 export const catalogModule: AppModule = {
   name: 'catalog',
   translations: {en, tr},
+  records: {
+    products: {screen: 'ProductDetail', choices: {unit: 'catalog:units'}},
+  },
   screens: {
     Products: {
       path: 'products',

@@ -29,6 +29,9 @@ declare module '../../shared/i18n/types' {
 export const contactsModule: AppModule = {
   name: 'contacts',
   translations: {en, tr},
+  records: {
+    contacts: {screen: 'ContactDetail', choices: {type: 'contacts:types'}},
+  },
   screens: {
     Contacts: {
       path: 'contacts',

@@ -20,6 +20,9 @@ export {useEInvoiceBadge} from './data/statuses';
 export const eInvoiceModule: AppModule = {
   name: 'eInvoice',
   translations: {en, tr},
+  records: {
+    eInvoiceProfiles: {choices: {scenario: 'eInvoice:profile.scenarios'}},
+  },
   screens: {
     EInvoiceProfile: {
       path: 'settings/e-invoice',

@@ -22,6 +22,9 @@ declare module '../../shared/i18n/types' {
 export const invoicesModule: AppModule = {
   name: 'invoices',
   translations: {en, tr},
+  records: {
+    invoices: {screen: 'InvoiceDetail', choices: {status: 'invoices:status'}},
+  },
   contactHistory: contactInvoices,
   screens: {
     Invoices: {

@@ -34,6 +34,9 @@ declare module '../../shared/i18n/types' {
 export const ordersModule: AppModule = {
   name: 'orders',
   translations: {en, tr},
+  records: {
+    orders: {screen: 'OrderDetail', choices: {status: 'orders:status'}},
+  },
   contactHistory: contactOrders,
   screens: {
     Orders: {

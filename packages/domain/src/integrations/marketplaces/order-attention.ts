@@ -111,6 +111,11 @@ export const mapOrderLine = defineCommand({
     await rematchOrders(context);
     return load(records, 'orders', order.id);
   },
+  queue: {
+    title: {en: 'Line mapping', tr: 'Satır eşleştirme'},
+    isDone: ({lineId, variantId}, {lines}: Order) =>
+      lines.some(line => line.id === lineId && line.variantId === variantId),
+  },
 });
 
 export const clearOrderFlag = defineCommand({
@@ -126,5 +131,10 @@ export const clearOrderFlag = defineCommand({
     return order.marketplace.flag
       ? recordStep(context, order, 'flagCleared', {marketplace})
       : order;
+  },
+  queue: {
+    title: {en: 'Flag dealt with', tr: 'Uyarıyı kapatma'},
+    effect: 'step',
+    isDone: (_, order: Order) => !order.marketplace?.flag,
   },
 });

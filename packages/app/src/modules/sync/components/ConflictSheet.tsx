@@ -4,6 +4,7 @@ import {sortBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useQueueQuery, useStore, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
+import {useRecordName} from '../data/records';
 import {useSyncWords} from '../data/wording';
 import {DifferenceRow, Side} from './DifferenceRow';
 
@@ -11,7 +12,6 @@ const MOST_ROWS = 40;
 
 interface ConflictSheetProps {
   conflict: Conflict;
-  label?: string;
   onKeepMine(): unknown;
   onTakeTheirs(): unknown;
   onClose(): void;
@@ -19,13 +19,13 @@ interface ConflictSheetProps {
 
 export function ConflictSheet({
   conflict: {command, entity, current, differences},
-  label = 'name' in current ? current.name : (current.number ?? ''),
   onKeepMine,
   onTakeTheirs,
   onClose,
 }: ConflictSheetProps): ReactElement {
   const t = useT('sync');
   const words = useSyncWords();
+  const label = useRecordName(entity, current.id);
   const mineFirst = sortBy(differences, [each => Number(!each.isMine)]);
   return (
     <Sheet
@@ -85,7 +85,6 @@ export function QueuedConflictSheet({
   return conflict ? (
     <ConflictSheet
       conflict={conflict}
-      label={change.label}
       onKeepMine={() =>
         decide(() => outbox.keepMine(change.id, conflict.current))
       }

@@ -1,10 +1,15 @@
-import type {Collection, Content, Difference} from '@erp/domain';
+import {
+  FIELDS,
+  type Collection,
+  type Content,
+  type Difference,
+} from '@erp/domain';
 import {Column, makeStyles, radius, Row, space, Text} from '@erp/ui';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {useRecord} from '../../../data';
 import {useT} from '../../../shared';
-import {usePartName, useSyncWords} from '../data/wording';
+import {usePartName, useRecordName} from '../data/records';
+import {useSyncWords} from '../data/wording';
 
 /** One of the two columns. A marked one is what keeping mine would give. */
 export function Side({
@@ -28,7 +33,7 @@ export function Side({
 
 function Value({
   entity,
-  difference: {field, part},
+  difference: {field},
   value,
 }: {
   entity: Collection;
@@ -37,23 +42,17 @@ function Value({
 }): string {
   const t = useT('sync');
   const words = useSyncWords();
-  const contactId = field === 'contactId' ? String(value) : null;
-  const contact = useRecord('contacts', contactId).data;
-  const item = usePartName(
-    field === 'variantId' ? {list: 'lines', content: {variantId: value}} : null,
-  );
-  if (contactId)
-    return contact === null ? t('conflict.unknown') : (contact?.name ?? '');
-  if (field) return item ?? words.value(entity, field, value);
+  const referred = useRecordName(FIELDS[field ?? '']?.refersTo, value);
+  if (field) return referred ?? words.value(entity, field, value);
   if (value === undefined) return t('conflict.absent');
-  const whole = value as Content;
-  return part?.list === 'lines'
-    ? ['qty', 'unitPrice']
-        .flatMap(name =>
-          whole[name] ? words.value(entity, name, whole[name]) : [],
-        )
-        .join(' × ')
-    : String(whole.sku);
+  const part = value as Content;
+  return (
+    ['qty', 'unitPrice', 'sku']
+      .flatMap(name =>
+        part[name] ? words.value(entity, name, part[name]) : [],
+      )
+      .join(' × ') || t('conflict.yes')
+  );
 }
 
 export function DifferenceRow(props: {
@@ -63,7 +62,7 @@ export function DifferenceRow(props: {
   const t = useT('sync');
   const words = useSyncWords();
   const {field, part, mine, theirs, isMine} = props.difference;
-  const names = [usePartName(part), field && words.field(field)];
+  const names = [usePartName(part?.content), field && words.field(field)];
   const label = names.filter(Boolean).join(' · ');
   return (
     <Column gap="xs" role="group" aria-label={label}>

@@ -1,11 +1,12 @@
 import type {Payload, PendingChange} from '@erp/client';
-import {commandNamed, type Content, type PartList} from '@erp/domain';
+import {commandNamed, FIELDS, type Content} from '@erp/domain';
 import {Button, Notice, Sheet} from '@erp/ui';
 import {getIn} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {useStore, withRetryToast} from '../../../data';
 import {
   Form,
+  FormDateField,
   FormDecimalField,
   FormError,
   FormTextField,
@@ -13,14 +14,14 @@ import {
   useT,
 } from '../../../shared';
 import {ContactPicker} from '../../contacts';
-import {isFigure, usePartName, useSyncWords} from '../data/wording';
+import {usePartName} from '../data/records';
+import {useSyncWords} from '../data/wording';
 
-const PATH = /^(?:(lines|variants)\[(\d+)\]\.)?(\w+)$/;
-const TYPED = ['sku', 'barcode', 'name', 'note'];
+const PATH = /^(?:(\w+)\[(\d+)\]\.)?(\w+)$/;
 
-function parsePath(path: string): {list?: PartList; at: number; field: string} {
+function parsePath(path: string): {list?: string; at: number; field: string} {
   const [, list, at, field = ''] = PATH.exec(path) ?? [];
-  return {list: list as PartList | undefined, at: Number(at), field};
+  return {list, at: Number(at), field};
 }
 
 /** A variant may share its product's SKU. The user then corrects both as one. */
@@ -39,10 +40,9 @@ export function canFix({payload}: PendingChange, path: string): boolean {
   return (
     value !== undefined &&
     !followsProduct &&
-    (isFigure(field) ||
-      TYPED.includes(field) ||
+    (!!FIELDS[field]?.holds ||
       field === 'contactId' ||
-      (list === 'lines' && field === 'variantId'))
+      (!!list && field === 'variantId'))
   );
 }
 
@@ -60,14 +60,14 @@ function Remedy({
   const [isPicking, setPicking] = useState(false);
   const {list, at, field} = parsePath(path);
   const parts = (list ? payload[list] : []) as Content[];
-  const name = usePartName(list ? {list, content: parts[at] ?? {}} : null);
+  const name = usePartName(parts[at]);
 
-  if (field === 'variantId')
+  if (list && field === 'variantId')
     return (
       <Button
         variant="outlined"
         label={t('refused.removeLine', {name})}
-        onPress={() => onCorrect({lines: parts.filter((_, i) => i !== at)})}
+        onPress={() => onCorrect({[list]: parts.filter((_, i) => i !== at)})}
       />
     );
   if (field === 'contactId') {
@@ -90,11 +90,10 @@ function Remedy({
     );
   }
   const label = [name, words.field(field)].filter(Boolean).join(' · ');
-  return isFigure(field) ? (
-    <FormDecimalField name={path} label={label} />
-  ) : (
-    <FormTextField name={path} label={label} />
-  );
+  const holds = FIELDS[field]?.holds;
+  if (holds === 'text') return <FormTextField name={path} label={label} />;
+  if (holds === 'date') return <FormDateField name={path} label={label} />;
+  return <FormDecimalField name={path} label={label} />;
 }
 
 /** Corrects the fields that a refusal blames, and sends the change again. */

@@ -1,4 +1,4 @@
-import {recreation, type PendingChange} from '@erp/client';
+import {queueingOf, recreation, type PendingChange} from '@erp/client';
 import {Button, Card, Column, ConfirmSheet, Row, Text} from '@erp/ui';
 import {uniq} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
@@ -8,19 +8,13 @@ import {
   useStore,
   withRetryToast,
 } from '../../../data';
-import {useT} from '../../../shared';
+import {useLanguage, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {isConflict} from '../data/queue';
+import {useRecordDisplay} from '../data/records';
 import {useSyncWords} from '../data/wording';
 import {QueuedConflictSheet} from './ConflictSheet';
 import {canFix, FixSheet} from './FixSheet';
-
-const DETAIL_OF = {
-  contacts: 'ContactDetail',
-  products: 'ProductDetail',
-  orders: 'OrderDetail',
-  invoices: 'InvoiceDetail',
-} as const;
 
 type Choice = {label: string; onPress(): unknown} | false | null | undefined;
 
@@ -34,6 +28,8 @@ export function RefusedCard({
 }): ReactElement {
   const t = useT('sync');
   const words = useSyncWords();
+  const language = useLanguage();
+  const displayOf = useRecordDisplay();
   const {outbox} = useStore();
   const {navigate} = useAppNavigation();
   const [sheet, setSheet] = useState<'conflict' | 'fix' | 'discard'>();
@@ -46,11 +42,13 @@ export function RefusedCard({
     ['products', 'variants'],
   );
   const paths = faulty.data?.filter(path => canFix(change, path)) ?? [];
-  const detail = exists && DETAIL_OF[entity as keyof typeof DETAIL_OF];
+  const detail = exists && displayOf(entity).screen;
   const waiting = {
     count: dependents.length,
     list: uniq(dependents.map(words.title)).join(', '),
   };
+  const declared =
+    refusal && queueingOf(change.command).remedies?.(refusal, change.payload);
   const close = (): void => setSheet(undefined);
   const act = (work: () => Promise<void>) => () => withRetryToast(work);
 
@@ -69,10 +67,10 @@ export function RefusedCard({
               label: t('refused.openOwner'),
               onPress: () => navigate('ProductDetail', {id: ownerId}),
             },
-          refusal?.canOverride && {
-            label: t('refused.override'),
-            onPress: act(() => outbox.retry(id, {override: true})),
-          },
+          ...(declared ?? []).map(({title, corrections}) => ({
+            label: title[language],
+            onPress: act(() => outbox.retry(id, corrections)),
+          })),
           recreation(change)
             ? {
                 label: t('refused.recreate'),

@@ -1,13 +1,6 @@
-import {conflictOf, isEdit, itemsById, type PendingChange} from '@erp/client';
-import {
-  itemName,
-  type Collection,
-  type Content,
-  type OptionValues,
-  type PartList,
-} from '@erp/domain';
+import {conflictOf, isEdit, queueingOf, type PendingChange} from '@erp/client';
+import {FIELDS, type Collection} from '@erp/domain';
 import {uniq} from 'es-toolkit';
-import {useLocalQuery} from '../../../data';
 import {
   useFormat,
   useLanguage,
@@ -15,20 +8,7 @@ import {
   useText,
   type TextKey,
 } from '../../../shared';
-import {en} from '../translations';
-
-const MONEY = [
-  'amount',
-  'paidAmount',
-  'purchasePrice',
-  'salePrice',
-  'unitPrice',
-];
-const PERCENTS = ['discountPct', 'vatRate'];
-const QUANTITIES = ['qty', 'reorderLevel', 'paymentTermsDays'];
-
-export const isFigure = (field: string): boolean =>
-  [...MONEY, ...PERCENTS, ...QUANTITIES].includes(field);
+import {useRecordDisplay} from './records';
 
 /** Says changes, fields and values in the user's words. */
 export interface SyncWords {
@@ -47,8 +27,9 @@ export function useSyncWords(): SyncWords {
   const format = useFormat();
   const language = useLanguage();
 
-  const field = (name: string): string =>
-    name in en.fields ? t(`fields.${name as keyof typeof en.fields}`) : name;
+  const displayOf = useRecordDisplay();
+
+  const field = (name: string): string => FIELDS[name]?.[language] ?? name;
 
   function value(entity: Collection, name: string, given: unknown): string {
     if (given === null || given === undefined) return t('conflict.empty');
@@ -57,24 +38,21 @@ export function useSyncWords(): SyncWords {
     if (typeof given === 'object')
       return Object.values(given).join(' / ') || t('conflict.empty');
     const plain = String(given);
-    if (MONEY.includes(name)) return format.money(plain);
-    if (PERCENTS.includes(name)) return format.percent(Number(plain));
-    if (QUANTITIES.includes(name)) return format.quantity(plain);
-    if (name === 'date') return format.date(plain);
-    const choices = {
-      status: `${entity}:status`,
-      type: 'contacts:types',
-      unit: 'catalog:units',
-    }[name];
+    const holds = FIELDS[name]?.holds;
+    if (holds === 'percent') return format.percent(Number(plain));
+    if (holds && holds !== 'text') return format[holds](plain);
+    const choices = displayOf(entity).choices?.[name];
     return choices ? text(`${choices}.${plain}` as TextKey) : plain;
   }
 
   function particulars(change: PendingChange): string {
     const {command, payload, entity, base} = change;
-    if (command === 'recordPayment')
-      return value(entity, 'amount', payload.amount);
-    if (command === 'adjustStock')
-      return value(entity, 'qty', payload.qty).replace(/^\d/, '+$&');
+    const {shows} = queueingOf(command);
+    if (shows)
+      return shows
+        .filter(name => payload[name] !== undefined)
+        .map(name => `${field(name)}: ${value(entity, name, payload[name])}`)
+        .join(', ');
     const edited = isEdit(command) ? conflictOf(change, base) : null;
     const names = edited?.differences.map(
       each => each.part?.list ?? each.field ?? '',
@@ -89,34 +67,8 @@ export function useSyncWords(): SyncWords {
     value,
     reason: ({refusal}) =>
       refusal?.wording?.[language] ?? refusal?.message ?? '',
-    title: ({command}) =>
-      command in en.commands
-        ? t(`commands.${command as keyof typeof en.commands}`)
-        : t('commands.other'),
+    title: ({command}) => queueingOf(command).title[language],
     detail: change =>
       [change.label, particulars(change)].filter(Boolean).join(' · '),
   };
-}
-
-/** The name of an order's line or a product's variant. */
-export function usePartName(
-  part: {list: PartList; content: Content} | null,
-): string | null {
-  const t = useT('sync');
-  const {
-    variantId,
-    options = {},
-    sku,
-  } = (part?.content ?? {}) as {
-    variantId?: string;
-    options?: OptionValues;
-    sku?: string;
-  };
-  const {data} = useLocalQuery(itemsById, [variantId ?? ''], {
-    enabled: !!variantId,
-  });
-  if (part?.list !== 'lines')
-    return part && (Object.values(options).join(' / ') || (sku ?? ''));
-  const item = data?.[variantId ?? ''];
-  return item ? itemName(item) : data ? t('conflict.unknown') : '';
 }
