@@ -1,3 +1,4 @@
+export * from './barcodes';
 export * from './draft';
 export * from './product';
 export * from './product-commands';

@@ -23,6 +23,7 @@ import {clashingCodes, withTheirVariantIds} from './product-queueing';
 import {
   newProductSchema,
   productEditSchema,
+  type ProductEdit,
   type VariantInput,
 } from './product-schemas';
 import {optionsOf, replaceVariants, variantsWithPast} from './variant-set';
@@ -51,6 +52,7 @@ async function saveProduct(
   product: Product,
   existing: Variant[],
   inputs: VariantInput[],
+  archivedInputs?: ProductEdit['archivedVariants'],
 ): Promise<ProductWithVariants> {
   const {records} = context;
   // Stored first, so that a clash within the product can name it.
@@ -60,6 +62,7 @@ async function saveProduct(
     product,
     existing,
     inputs.length > 0 ? inputs : [{options: {}, sku: product.sku}],
+    archivedInputs,
   );
   const options = optionsOf(live, product.options);
   const saved = records.put('products', {...product, options});
@@ -134,7 +137,13 @@ export const updateProduct = defineCommand({
   permissions: ['editProducts'],
   schema: productEditSchema,
   async run(context, input): Promise<ProductWithVariants> {
-    const {id, baseVersion, variants: inputs, ...edits} = input;
+    const {
+      id,
+      baseVersion,
+      variants: inputs,
+      archivedVariants,
+      ...edits
+    } = input;
     const {product, variants} = await loadProduct(context, {id, baseVersion});
     const edited = revise(context, product, edits);
     return saveProduct(
@@ -142,6 +151,7 @@ export const updateProduct = defineCommand({
       edited,
       variants,
       inputs ?? unchangedInputs(variants, product.sku, edited.sku),
+      archivedVariants,
     );
   },
   pin: (input, product) =>

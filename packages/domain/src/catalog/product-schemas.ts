@@ -1,12 +1,28 @@
 import {isPlainObject} from 'es-toolkit';
 import {mixed, type InferType} from 'yup';
 import {editFields, field, fieldMessages, type Wording} from '../core';
-import {MOST_OPTIONS, MOST_VARIANTS, UNITS, type OptionValues} from './product';
+import {
+  MOST_COMBINATIONS,
+  MOST_OPTIONS,
+  MOST_VARIANTS,
+  UNITS,
+  type OptionValues,
+} from './product';
 
 export const TOO_MANY_OPTIONS: Wording = {
   en: `A product has at most ${MOST_OPTIONS} options`,
   tr: `Bir ürünün en fazla ${MOST_OPTIONS} seçeneği olabilir`,
 };
+
+/** JSON readers refuse or drop a key of this name. */
+export function reservedNameFault(name: string): Wording | false {
+  return (
+    name === '__proto__' && {
+      en: `An option cannot be named ${name}`,
+      tr: `Bir seçeneğin adı ${name} olamaz`,
+    }
+  );
+}
 
 function optionsFault(options: OptionValues): Wording | false {
   const pairs: unknown[][] = Object.entries(options);
@@ -21,7 +37,10 @@ function optionsFault(options: OptionValues): Wording | false {
           field.textFault(part, field.NAME_LENGTH)
         : fieldMessages.notText,
     );
-  return faults.find(Boolean) ?? false;
+  return (
+    [...faults, ...Object.keys(options).map(reservedNameFault)].find(Boolean) ??
+    false
+  );
 }
 
 function trimmed(options: Record<string, unknown>): Record<string, unknown> {
@@ -85,5 +104,10 @@ export const productEditSchema = field.shape({
   ...editFields,
   ...productFields,
   archived: field.flag(),
+  /** New options of variants that `variants` leaves out. Without an entry, one follows the live variants. */
+  archivedVariants: field.list(
+    field.shape({id: field.id().required(), options: optionValues.required()}),
+    MOST_COMBINATIONS,
+  ),
 });
 export type ProductEdit = InferType<typeof productEditSchema>;

@@ -15,6 +15,8 @@ export type Unit = (typeof UNITS)[number];
 
 export const MOST_OPTIONS = 3;
 export const MOST_VARIANTS = 2000;
+/** More than a product may have, so that some can be switched off. */
+export const MOST_COMBINATIONS = 3 * MOST_VARIANTS;
 
 export interface ProductOption {
   name: string;
@@ -36,6 +38,14 @@ export interface Product extends Versioned {
 
 /** A value for each option's name. */
 export type OptionValues = Record<string, string>;
+
+/** Users name the options, and every object inherits one called `constructor`. */
+export function optionValue(
+  options: OptionValues,
+  name: string,
+): string | undefined {
+  return Object.hasOwn(options, name) ? options[name] : undefined;
+}
 
 export interface Variant {
   id: string;
@@ -71,6 +81,12 @@ export function availableQty(variant: Variant): Decimal {
 
 export function salePriceOf({product, variant}: Item): Decimal {
   return variant.salePrice ?? product.salePrice;
+}
+
+/** The variant's price, if it is not its product's. */
+export function differingPriceOf(item: Item): Decimal | undefined {
+  const price = salePriceOf(item);
+  return exact(price).eq(item.product.salePrice) ? undefined : price;
 }
 
 export function priceWithVat(price: Decimal, vatRate: number): Decimal {

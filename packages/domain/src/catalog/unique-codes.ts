@@ -1,5 +1,5 @@
 import {codeKey, load, Refusal, type RecordReader, type Wording} from '../core';
-import type {Variant} from './product';
+import {barcodeSpellings} from './barcodes';
 
 export const SKU_ALREADY_USED: Wording = {
   en: 'SKU already used',
@@ -42,6 +42,14 @@ export async function findCodeClashes(
   const {id, variants} = product;
   const skuKeys = [product, ...variants].map(each => codeKey(each.sku));
   const barcodes = variants.flatMap(variant => variant.barcode || []);
+  const barcoded = await records.find(
+    'variants',
+    'barcode',
+    barcodes.flatMap(barcodeSpellings),
+  );
+  const alreadyStored = new Set(
+    barcoded.filter(each => each.productId === id).map(each => each.barcode),
+  );
   const others = [
     ...(await records.find('products', 'skuKey', skuKeys)).map(other => ({
       productId: other.id,
@@ -49,7 +57,7 @@ export async function findCodeClashes(
       barcode: null,
     })),
     ...(await records.find('variants', 'skuKey', skuKeys)),
-    ...(await records.find('variants', 'barcode', barcodes)),
+    ...barcoded,
   ].filter(other => other.productId !== id);
 
   const owners = {
@@ -63,19 +71,30 @@ export async function findCodeClashes(
     }
   };
   const clashes: CodeClash[] = [];
-  const test = (kind: CodeClash['kind'], key: string, path: string): void => {
-    const productId = key && owners[kind].get(key);
+  const test = (
+    kind: CodeClash['kind'],
+    keys: string[],
+    path: string,
+  ): void => {
+    const productId = keys
+      .map(key => key && owners[kind].get(key))
+      .find(Boolean);
     if (productId) {
       clashes.push({kind, path, productId});
     }
   };
 
   others.forEach(other => claim(other, other.productId));
-  test('sku', codeKey(product.sku), 'sku');
+  test('sku', [codeKey(product.sku)], 'sku');
   product.archivedVariants.forEach(variant => claim(variant, id));
   variants.forEach((variant, index) => {
-    test('sku', codeKey(variant.sku), `variants[${index}].sku`);
-    test('barcode', variant.barcode ?? '', `variants[${index}].barcode`);
+    test('sku', [codeKey(variant.sku)], `variants[${index}].sku`);
+    const barcode = variant.barcode ?? '';
+    // Both spellings may be stored already, and their products must stay editable.
+    const spellings = alreadyStored.has(barcode)
+      ? [barcode]
+      : barcodeSpellings(barcode);
+    test('barcode', spellings, `variants[${index}].barcode`);
     claim(variant, id);
   });
   return clashes;
@@ -96,25 +115,4 @@ export async function refuseCodeClashes(
       : barcodeAlreadyUsed((await load(records, 'products', productId)).name);
   const code = kind === 'sku' ? 'SKU_TAKEN' : 'BARCODE_TAKEN';
   throw new Refusal(code, wording, {productId}, {[path]: wording});
-}
-
-/** Scanners disagree on whether a UPC-A has a leading 0, so it has two spellings. */
-function otherSpelling(barcode: string): string[] {
-  if (/^\d{12}$/.test(barcode)) {
-    return [`0${barcode}`];
-  }
-  return /^0\d{12}$/.test(barcode) ? [barcode.slice(1)] : [];
-}
-
-/** The variants that a scanned or typed code may mean, the likeliest first. */
-export async function variantsWithCode(
-  records: RecordReader,
-  code: string,
-): Promise<Variant[]> {
-  const barcode = code.trim();
-  return [
-    ...(await records.find('variants', 'barcode', [barcode])),
-    ...(await records.find('variants', 'skuKey', [codeKey(code)])),
-    ...(await records.find('variants', 'barcode', otherSpelling(barcode))),
-  ];
 }

@@ -9,6 +9,7 @@ import {
   type RuleContext,
   type Wording,
 } from '../core';
+import {followOptions, type OptionsEdit} from './follow-options';
 import {
   MOST_OPTIONS,
   optionsKey,
@@ -16,7 +17,11 @@ import {
   type ProductOption,
   type Variant,
 } from './product';
-import {TOO_MANY_OPTIONS, type VariantInput} from './product-schemas';
+import {
+  TOO_MANY_OPTIONS,
+  type ProductEdit,
+  type VariantInput,
+} from './product-schemas';
 import {moveStock} from './stock';
 import {refuseCodeClashes} from './unique-codes';
 
@@ -24,6 +29,11 @@ const SAME_OPTIONS: Wording = {
   en: 'Another variant of this product has the same options',
   tr: 'Bu ürünün aynı seçeneklere sahip başka bir varyantı var',
 };
+
+const sameAsArchived = (sku: string): Wording => ({
+  en: `The archived variant ${sku} has the same options. Restore it, or choose another value`,
+  tr: `Arşivdeki ${sku} varyantı aynı seçeneklere sahip. Onu arşivden çıkarın ya da başka bir değer seçin`,
+});
 
 /** The ids of those variants that an order or their stock history refers to. */
 export async function variantsWithPast(
@@ -79,6 +89,29 @@ export function optionsOf(
   }));
 }
 
+/** The options that each variant which no input names by id has after the edit. */
+function optionsOfUnnamed(
+  existing: Variant[],
+  inputs: VariantInput[],
+  archivedInputs: NonNullable<ProductEdit['archivedVariants']>,
+): OptionsEdit[] {
+  const left = new Map(existing.map(variant => [variant.id, variant]));
+  const take = (
+    some: Array<Pick<VariantInput, 'id' | 'options'>>,
+  ): OptionsEdit[] =>
+    some.flatMap(({id = '', options}) => {
+      const variant = left.get(id);
+      left.delete(id);
+      return variant ? {variant, options: options ?? variant.options} : [];
+    });
+  const named = take(inputs);
+  const stated = take(archivedInputs);
+  return [
+    ...stated,
+    ...followOptions([...named, ...stated], [...left.values()]),
+  ];
+}
+
 /**
  * Pairs each input with the variant that it is: by id or, lacking one, by its
  * options, so that a client without ids cannot wipe a variant's stock.
@@ -86,13 +119,11 @@ export function optionsOf(
 function identify(
   inputs: VariantInput[],
   existing: Variant[],
+  unnamed: OptionsEdit[],
 ): Array<Variant | undefined> {
-  const named = new Set(inputs.map(input => input.id));
   const byId = new Map(existing.map(variant => [variant.id, variant]));
   const byOptions = new Map(
-    existing
-      .filter(variant => !named.has(variant.id))
-      .map(variant => [optionsKey(variant.options), variant]),
+    unnamed.map(({variant, options}) => [optionsKey(options), variant]),
   );
   return inputs.map(input =>
     input.id
@@ -103,10 +134,19 @@ function identify(
 
 function refuseRepeats(live: Variant[], archived: Variant[]): void {
   const ids = new Set<string>();
-  const keys = new Set(archived.map(variant => optionsKey(variant.options)));
+  const keys = new Set<string>();
+  const archivedSkus = new Map(
+    archived.map(({options, sku}) => [optionsKey(options), sku]),
+  );
   const names = new Set<string>();
   live.forEach(({id, options}, index) => {
     const key = optionsKey(options);
+    const archivedSku = archivedSkus.get(key);
+    if (archivedSku) {
+      throw invalid({
+        [`variants[${index}].options`]: sameAsArchived(archivedSku),
+      });
+    }
     if (keys.has(key)) {
       throw invalid({[`variants[${index}].options`]: SAME_OPTIONS});
     }
@@ -131,9 +171,11 @@ export async function replaceVariants(
   product: Product,
   existing: Variant[],
   inputs: VariantInput[],
+  archivedInputs: ProductEdit['archivedVariants'] = [],
 ): Promise<Variant[]> {
   const {records} = context;
-  const known = identify(inputs, existing);
+  const unnamed = optionsOfUnnamed(existing, inputs, archivedInputs);
+  const known = identify(inputs, existing, unnamed);
   const live = inputs.map((input, position): Variant => {
     const old = known[position];
     return {
@@ -162,10 +204,19 @@ export async function replaceVariants(
   }
 
   const staying = new Set(known);
-  const unlisted = existing.filter(variant => !staying.has(variant));
-  const dropped = unlisted.filter(variant => !variant.archived);
+  const unlisted = unnamed.filter(({variant}) => !staying.has(variant));
+  const dropped = unlisted.flatMap(({variant}) =>
+    variant.archived ? [] : variant,
+  );
   const kept = new Set(await variantsKeptOnDrop(records, dropped));
-  const archived = unlisted.filter(each => each.archived || kept.has(each));
+  const archiving = unlisted.filter(
+    ({variant}) => variant.archived || kept.has(variant),
+  );
+  const archived = archiving.map(({variant, options}) => ({
+    ...variant,
+    options,
+    archived: true,
+  }));
   await refuseCodeClashes(records, {
     ...product,
     variants: live,
@@ -173,13 +224,14 @@ export async function replaceVariants(
   });
   refuseRepeats(live, archived);
 
-  for (const variant of dropped) {
-    if (kept.has(variant)) {
-      records.put('variants', {...variant, archived: true});
-    } else {
-      records.remove('variants', variant.id);
-    }
+  for (const variant of dropped.filter(each => !kept.has(each))) {
+    records.remove('variants', variant.id);
   }
+  archived.forEach((variant, index) => {
+    if (!isEqual(variant, archiving[index]?.variant)) {
+      records.put('variants', variant);
+    }
+  });
   live.forEach((variant, index) => {
     const opening = exact(known[index] ? 0 : (inputs[index]?.stockQty ?? 0));
     if (opening.lt(0)) {

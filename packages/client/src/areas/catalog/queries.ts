@@ -6,6 +6,7 @@ import {
   toPrice,
   toQuantity,
   variantsWithCode,
+  withShortBarcodes,
   type Decimal,
   type Item,
   type Product,
@@ -39,8 +40,9 @@ const MANY_VARIANTS = 1000;
 /** Whether a row of `product_list` has each typed word in its own texts or in a variant's. */
 async function productMatches(
   db: Reader['db'],
-  search: string | undefined,
+  typed = '',
 ): Promise<RawBuilder<SqlBool>> {
+  const search = withShortBarcodes(typed);
   const rare = await rareTerms(db, 'variant_list', search, MANY_VARIANTS);
   return everyTerm(search, term =>
     rare.has(term)

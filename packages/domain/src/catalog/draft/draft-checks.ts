@@ -16,6 +16,7 @@ import {
   variantLabel,
   type Variant,
 } from '../product';
+import {reservedNameFault} from '../product-schemas';
 import {findCodeClashes, type CodeClash} from '../unique-codes';
 import {variantsKeptOnDrop} from '../variant-set';
 import {
@@ -58,7 +59,7 @@ export function optionNameFault(
   }
   const first = options.find(each => codeKey(each.name) === codeKey(name));
   return first?.key === option.key
-    ? field.textFault(name, field.NAME_LENGTH)
+    ? reservedNameFault(name) || field.textFault(name, field.NAME_LENGTH)
     : fieldMessages.repeated;
 }
 

@@ -1,17 +1,16 @@
-import {uniqBy} from 'es-toolkit';
+import {isEqual, uniqBy} from 'es-toolkit';
 import {codeKey} from '../../core';
+import {followOptions, type OptionsEdit} from '../follow-options';
 import {
-  MOST_VARIANTS,
+  MOST_COMBINATIONS,
+  optionValue,
   optionsKey,
   type OptionValues,
   type ProductOption,
   type ProductWithVariants,
   type Variant,
 } from '../product';
-import type {VariantInput} from '../product-schemas';
-
-/** More than a product may have, so that some can be switched off. */
-export const MOST_COMBINATIONS = 3 * MOST_VARIANTS;
+import type {ProductEdit, VariantInput} from '../product-schemas';
 
 /** Options and values are known by keys, so that a rename moves nothing. */
 export interface DraftValue {
@@ -113,6 +112,14 @@ function combinationsOf(options: DraftOption[]): Picks[] {
   );
 }
 
+/** The options that the rows give their stored variants. */
+function optionEdits(options: DraftOption[], rows: DraftRow[]): OptionsEdit[] {
+  const name = namer(options);
+  return rows.flatMap(({saved, picks}) =>
+    saved ? {variant: saved, options: Object.fromEntries(name(picks))} : [],
+  );
+}
+
 /**
  * Gives every combination a row, in the options' order. A combination that
  * comes back finds the variant that it was. Rows that fit no combination, as
@@ -120,7 +127,9 @@ function combinationsOf(options: DraftOption[]): Picks[] {
  */
 export function arranged(
   draft: VariantDraft,
-  startsOn: (picks: Picks) => boolean = () => true,
+  startOf: (picks: Picks) => {on: boolean; salePrice?: string} = () => ({
+    on: true,
+  }),
 ): VariantDraft {
   // A new array of options tells the editor that its rows have moved.
   const options = [...draft.options];
@@ -130,9 +139,10 @@ export function arranged(
   const left = new Map(draft.rows.map(row => [rowKey(row.picks), row]));
   const placed = new Set(draft.rows.map(row => row.saved?.id));
   const unplaced = new Map(
-    draft.product?.variants
-      .filter(variant => !placed.has(variant.id))
-      .map(variant => [optionsKey(variant.options), variant]),
+    followOptions(
+      optionEdits(options, draft.rows),
+      draft.product?.variants.filter(({id}) => !placed.has(id)) ?? [],
+    ).map(each => [optionsKey(each.options), each.variant]),
   );
   const name = namer(options);
   const formerly = (picks: Picks): Variant | undefined =>
@@ -144,9 +154,10 @@ export function arranged(
     const row = left.get(key);
     left.delete(key);
     const saved = row?.saved ? undefined : formerly(picks);
-    return row && !saved
-      ? row
-      : rowOf(picks, row?.on ?? startsOn(picks), saved);
+    if (saved) {
+      return rowOf(picks, (row ?? startOf(picks)).on, saved);
+    }
+    return row ?? {...rowOf(picks, true), ...startOf(picks)};
   });
   return {...draft, options, rows: [...rows, ...left.values()]};
 }
@@ -165,16 +176,16 @@ export function draftOf(product?: ProductWithVariants): VariantDraft {
   const picksOf = (values: OptionValues): Picks =>
     Object.fromEntries(
       options.flatMap((option, at) => {
-        const key =
-          Object.hasOwn(values, option.name) &&
-          keys[at]?.get(codeKey(values[option.name] ?? ''));
+        const key = keys[at]?.get(
+          codeKey(optionValue(values, option.name) ?? ''),
+        );
         return key ? [[option.key, key]] : [];
       }),
     );
   const rows = (product?.variants ?? [])
     .filter(variant => !variant.archived)
     .map(variant => rowOf(picksOf(variant.options), true, variant));
-  return arranged({options, rows, product, nextKey}, () => !product);
+  return arranged({options, rows, product, nextKey}, () => ({on: !product}));
 }
 
 /** A new product's draft with another's options and prices, and none of its codes or stock. */
@@ -190,13 +201,21 @@ export function draftCopyOf(product: ProductWithVariants): VariantDraft {
   };
 }
 
-/** The `options` and `variants` of the command that saves the draft. */
+/** What the command that saves the draft says of options and variants. */
 export function draftInput(draft: VariantDraft): {
   options: ProductOption[];
   variants: VariantInput[];
+  archivedVariants?: ProductEdit['archivedVariants'];
 } {
   const name = namer(draft.options);
+  const archivedVariants = optionEdits(
+    draft.options,
+    draft.rows.filter(row => !row.on),
+  )
+    .filter(({variant, options}) => !isEqual(options, variant.options))
+    .map(({variant, options}) => ({id: variant.id, options}));
   return {
+    ...(archivedVariants.length > 0 && {archivedVariants}),
     options: optionsInUse(draft.options).map(option => ({
       name: option.name.trim(),
       values: option.values.map(value => value.name),

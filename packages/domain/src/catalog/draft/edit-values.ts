@@ -1,11 +1,11 @@
-import {uniqBy} from 'es-toolkit';
+import {groupBy, uniq, uniqBy} from 'es-toolkit';
 import {codeKey, field, fieldMessages, type Wording} from '../../core';
-import {MOST_VARIANTS} from '../product';
+import {MOST_COMBINATIONS, MOST_VARIANTS} from '../product';
 import {
   arranged,
   combinationCount,
   liveRows,
-  MOST_COMBINATIONS,
+  type DraftRow,
   type DraftValue,
   type VariantDraft,
 } from './draft';
@@ -29,17 +29,6 @@ export const TOO_MANY_COMBINATIONS: Wording = {
   en: 'That makes too many combinations. Split this into several products',
   tr: 'Çok fazla kombinasyon oluşuyor. Birkaç ayrı ürüne bölün',
 };
-
-const DECIMAL_COMMA = /^[^,]*\d,(\d|[27]5|33)(?!\d)[^,]*$/;
-
-/** The values in a typed or pasted text: "S, M, L". The comma of 38,5 stays. */
-export function splitValues(text: string): string[] {
-  return text
-    .split(/[;\t\r\n]|,\s/)
-    .flatMap(part => (DECIMAL_COMMA.test(part) ? part : part.split(',')))
-    .map(part => part.trim())
-    .filter(Boolean);
-}
 
 function freshNames(values: DraftValue[], names: string[]): string[] {
   const known = new Set(values.map(value => codeKey(value.name)));
@@ -74,7 +63,14 @@ export function newValuesFault(
   );
 }
 
-/** The rows that are there take an option's first value; the others start empty. */
+/** A new colour of size M costs what the other colours of M do. */
+function priceAmong(siblings: DraftRow[], isNewOption: boolean): string {
+  const [shared = '', another] = uniq(siblings.map(row => row.salePrice));
+  const original = isNewOption ? siblings.find(row => row.saved) : undefined;
+  return another === undefined ? shared : (original?.salePrice ?? '');
+}
+
+/** The rows that are there take an option's first value; the others start with no codes or stock. */
 export function addValues(
   draft: VariantDraft,
   optionKey: string,
@@ -94,13 +90,21 @@ export function addValues(
     : draft.rows;
   const next = {...draft, rows, nextKey: draft.nextKey + added.length};
   // A new option multiplies a stored product's variants, not its missing combinations.
-  const multiplies = draft.product && optionOf(draft, optionKey)?.isNew;
-  const existing = new Set(
-    liveRows(next).map(row => keyWithout(row.picks, optionKey)),
+  const multiplies = Boolean(
+    draft.product && optionOf(draft, optionKey)?.isNew,
+  );
+  const existing = groupBy(liveRows(next), row =>
+    keyWithout(row.picks, optionKey),
   );
   return arranged(
     withOption(next, optionKey, () => ({values: [...values, ...added]})),
-    picks => !multiplies || existing.has(keyWithout(picks, optionKey)),
+    picks => {
+      const siblings = existing[keyWithout(picks, optionKey)] ?? [];
+      return {
+        on: !multiplies || siblings.length > 0,
+        salePrice: priceAmong(siblings, multiplies),
+      };
+    },
   );
 }
 

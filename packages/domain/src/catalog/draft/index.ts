@@ -5,3 +5,4 @@ export * from './edit-options';
 export * from './edit-rows';
 export * from './edit-values';
 export * from './suggested-skus';
+export * from './typed-values';

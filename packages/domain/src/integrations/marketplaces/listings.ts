@@ -1,5 +1,11 @@
 import Big from 'big.js';
-import {availableQty, isLive, loadItems, type Variant} from '../../catalog';
+import {
+  availableQty,
+  isLive,
+  loadItems,
+  variantsWithBarcode,
+  type Variant,
+} from '../../catalog';
 import {codeKey, exact, type RuleContext} from '../../core';
 import type {ListingCodes, Marketplace} from '../../orders';
 import {scopedId} from './reported-order';
@@ -54,11 +60,7 @@ export async function matchListing(
       'skuKey',
       codes.sku ? [codeKey(codes.sku)] : [],
     )),
-    ...(await records.find(
-      'variants',
-      'barcode',
-      codes.barcode ? [codes.barcode] : [],
-    )),
+    ...(codes.barcode ? await variantsWithBarcode(records, codes.barcode) : []),
   ];
   const ids = [...choice, ...coded.map(variant => variant.id)];
   const items = await loadItems(records, ids);

@@ -2,6 +2,7 @@ import {
   liveVariants,
   searchKey,
   variantLabel,
+  withShortBarcodes,
   type ProductWithVariants,
   type Variant,
 } from '@erp/domain';
@@ -46,7 +47,7 @@ export function VariantPicker({
     [product],
   );
   const matching = (typed: string): typeof entries => {
-    const words = searchKey(typed).split(/\s+/);
+    const words = searchKey(withShortBarcodes(typed)).split(/\s+/);
     return entries.filter(({text}) => words.every(w => text.includes(w)));
   };
 

@@ -6,6 +6,7 @@ import {useT} from '../../../../shared';
 const CELLS_PER_PAGE = 120;
 const TITLE_HEIGHT = 24;
 const CELL_HEIGHT = 52;
+const TALL_CELL_HEIGHT = 68;
 const NARROWEST_CELL = 48;
 const WIDEST_TITLE = 140;
 
@@ -16,6 +17,8 @@ interface OptionGridProps {
   renderCell: (row: string, column: string) => ReactNode;
   /** The width of the widest cell's text. Columns scroll sideways rather than cut it. */
   figureRoom: number;
+  /** Cells have room for a third line. */
+  tall: boolean;
 }
 
 /** A size × colour table. Its row titles stay put while the columns scroll, and a long one grows a page at a time. */
@@ -24,6 +27,7 @@ export function OptionGrid({
   columns,
   renderCell,
   figureRoom,
+  tall,
 }: OptionGridProps): ReactElement {
   const t = useT('catalog');
   const styles = useStyles();
@@ -32,7 +36,7 @@ export function OptionGrid({
   const perPage = Math.ceil(CELLS_PER_PAGE / columns.length);
   const shown = rows.slice(0, pages * perPage);
   const title = {height: TITLE_HEIGHT * scale};
-  const cell = {height: CELL_HEIGHT * scale};
+  const cell = {height: (tall ? TALL_CELL_HEIGHT : CELL_HEIGHT) * scale};
   const cellWidth = Math.max(
     NARROWEST_CELL,
     figureRoom + space.xs,

@@ -1,4 +1,10 @@
-import {optionsKey, type OptionValues, type Variant} from '@erp/domain';
+import {
+  differingPriceOf,
+  optionsKey,
+  optionValue,
+  type OptionValues,
+  type Variant,
+} from '@erp/domain';
 import {
   ChipRow,
   figureWidth,
@@ -8,8 +14,9 @@ import {
   Touchable,
   usePalette,
 } from '@erp/ui';
+import {uniq} from 'es-toolkit';
 import {useMemo, useState, type ReactElement} from 'react';
-import {useT} from '../../../../shared';
+import {useFormat, useT} from '../../../../shared';
 import {OptionGrid} from './OptionGrid';
 import {
   useLongestFigures,
@@ -34,6 +41,14 @@ export function StockGrid({
     () => new Map(variants.map(each => [optionsKey(each.options), each])),
     [variants],
   );
+  const {money} = useFormat();
+  const priceWidths = useMemo(
+    () =>
+      uniq(
+        variants.flatMap(variant => differingPriceOf({product, variant}) ?? []),
+      ).map(price => figureWidth(money(price), 12)),
+    [product, variants, money],
+  );
 
   const [first, second, third] = product.options;
   if (!first || !second) return null;
@@ -48,7 +63,9 @@ export function StockGrid({
   const layerValue =
     third &&
     ((layer?.selectedId === selectedId && layer?.value) ||
-      (selected?.options[third.name] ?? layer?.value ?? third.values[0]));
+      (optionValue(selected?.options ?? {}, third.name) ??
+        layer?.value ??
+        third.values[0]));
   const fixed: OptionValues =
     third && layerValue ? {[third.name]: layerValue} : {};
 
@@ -79,6 +96,11 @@ export function StockGrid({
         <Text variant="small" tone="muted" numberOfLines={1}>
           {figures.onHand} / {figures.reserved}
         </Text>
+        {figures.price && (
+          <Text variant="small" bold numberOfLines={1}>
+            {figures.price}
+          </Text>
+        )}
       </Touchable>
     );
   }
@@ -96,7 +118,9 @@ export function StockGrid({
       <OptionGrid
         rows={down.values}
         columns={across.values}
+        tall={priceWidths.length > 0}
         figureRoom={Math.max(
+          ...priceWidths,
           figureWidth(longest.available),
           figureWidth(`${longest.onHand} / ${longest.reserved}`, 12),
         )}

@@ -78,6 +78,11 @@ export function StockList({
                 <Text variant="small" tone="muted" numberOfLines={1}>
                   {variant.sku}
                 </Text>
+                {figures.price && (
+                  <Text variant="small" bold>
+                    {figures.price}
+                  </Text>
+                )}
               </View>
               <Text style={column.onHand}>{figures.onHand}</Text>
               <Text tone="muted" style={column.reserved}>

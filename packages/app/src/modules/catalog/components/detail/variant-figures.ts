@@ -1,5 +1,6 @@
 import {
   availableQty,
+  differingPriceOf,
   stockFiguresOf,
   stockLevelOf,
   variantLabel,
@@ -9,7 +10,7 @@ import {
   type Variant,
 } from '@erp/domain';
 import type {Tone} from '@erp/ui';
-import {mapValues, maxBy, uniq} from 'es-toolkit';
+import {compact, mapValues, maxBy, uniq} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useFormat, useT} from '../../../../shared';
 import {STOCK_TONE} from '../stock-badges';
@@ -26,6 +27,8 @@ export interface VariantViewProps {
 interface VariantFigures extends StockFigures {
   name: string;
   tone: Tone;
+  /** Only where it is not the product's. */
+  price: string | undefined;
   /** All of it in one sentence, for screen readers. */
   spoken: string;
 }
@@ -37,11 +40,16 @@ export function useVariantFigures(): (item: Item) => VariantFigures {
   return item => {
     const name = variantLabel(item) || item.product.name;
     const figures = mapValues(stockFiguresOf([item.variant]), format.quantity);
+    const own = differingPriceOf(item);
+    const price = own && format.money(own);
     return {
       ...figures,
+      price,
       name,
       tone: STOCK_TONE[stockLevelOf(item)],
-      spoken: t('stock.figures', {name, ...figures}),
+      spoken: compact([t('stock.figures', {name, ...figures}), price]).join(
+        ', ',
+      ),
     };
   };
 }

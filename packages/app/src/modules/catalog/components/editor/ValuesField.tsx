@@ -3,6 +3,7 @@ import {
   codeKey,
   newValuesFault,
   splitValues,
+  unclearCommaFault,
   type DraftOption,
 } from '@erp/domain';
 import {Chip, FieldFrame, space, useInputStyles, usePalette} from '@erp/ui';
@@ -48,7 +49,8 @@ export function ValuesField({
   const fault =
     typed !== '' &&
     typed === refused &&
-    newValuesFault(store.state.draft, option.key, splitValues(typed));
+    (unclearCommaFault(typed) ||
+      newValuesFault(store.state.draft, option.key, splitValues(typed)));
 
   function take(): void {
     store.takeValues(option.key);

@@ -9,6 +9,7 @@ import {
   skuOf,
   splitValues,
   suggestProductSku,
+  unclearCommaFault,
   withSuggestedSkus,
   type DraftClash,
   type DraftRow,
@@ -140,7 +141,9 @@ export class EditorStore {
   /** Makes chips of what is typed in an option's field. Text that is refused stays there. */
   takeValues(optionKey: string): void {
     const {draft, typedValues} = this.state;
-    const names = splitValues(typedValues[optionKey] ?? '');
+    const typed = typedValues[optionKey] ?? '';
+    if (unclearCommaFault(typed)) return;
+    const names = splitValues(typed);
     const next = addValues(draft, optionKey, names);
     if (next !== draft) this.rearrange(() => next);
     if (next !== draft || names.length === 0) this.typeValues(optionKey, '');
