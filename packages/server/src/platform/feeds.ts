@@ -5,9 +5,9 @@ import {
   type Collection,
   type RecordOf,
 } from '@erp/domain';
-import {parseRows, TABLE_OF} from '@erp/store';
-import {sql} from 'kysely';
+import {parseRows} from '@erp/store';
 import type {Db} from './database/tables';
+import {firstPageOf, readChanges, type FeedRow} from './feed-rows';
 import {digest} from './secrets';
 
 const LONGEST_PAGE = 1000;
@@ -30,12 +30,6 @@ export interface Page<Item> {
   hasMore: boolean;
   /** The cursor was from before a restore, so this page starts afresh. */
   reset: boolean;
-}
-
-export interface FeedRow {
-  id: string;
-  seq: number;
-  data: string | null;
 }
 
 export interface FeedRows<Row> {
@@ -88,8 +82,11 @@ export class Feeds {
     }
   }
 
-  /** `read` must give at most `most` rows after `since`, in the order of `seq`. */
-  async follow<Row extends {seq: number}>(
+  /**
+   * `read` gives the next `most` rows after `since`, in the order of `seq`. It may
+   * stop one row after their `bytes` have filled a page.
+   */
+  async follow<Row extends {seq: number; bytes: number}>(
     workspaceId: string,
     {updatedSince, limit}: PageRequest,
     read: (since: number, most: number) => Promise<Row[]>,
@@ -104,8 +101,7 @@ export class Feeds {
       : 0;
     const reset = asked === null || asked > headSeq;
     const found = await read(reset ? 0 : asked, limit + 1);
-    const rows = found.slice(0, limit);
-    const hasMore = found.length > limit;
+    const {rows, hasMore} = firstPageOf(found, limit);
     const seq = Math.max(rows.at(-1)?.seq ?? 0, hasMore ? 0 : headSeq);
     const cursor = this.cursorAt(workspaceId, seq);
     return {rows, seq, headSeq, cursor, hasMore, reset};
@@ -116,16 +112,8 @@ export class Feeds {
     collection: Name,
     request: PageRequest,
   ): Promise<Page<RecordOf<Name>>> {
-    const feed = await this.follow(
-      workspaceId,
-      request,
-      async (since, most) => {
-        const found = await sql<FeedRow>`
-        select id, seq, data from ${sql.table(TABLE_OF[collection])}
-        where workspace_id = ${workspaceId} and seq > ${since}
-        order by seq limit ${most}`.execute(this.reader);
-        return found.rows;
-      },
+    const feed = await this.follow(workspaceId, request, (since, most) =>
+      readChanges(this.reader, workspaceId, [collection], since, most),
     );
     return toPage(collection, feed);
   }

@@ -1,6 +1,7 @@
 // What modules are written against.
 export * from './callers';
 export type * from './database/tables';
+export * from './feed-rows';
 export * from './feeds';
 export * from './http/record-routes';
 export * from './http/route';

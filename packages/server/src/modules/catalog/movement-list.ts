@@ -2,8 +2,10 @@ import {field} from '@erp/domain';
 import {parseRows} from '@erp/store';
 import {sql, type RawBuilder} from 'kysely';
 import {
+  firstPageOf,
   memberRoute,
   pageFields,
+  RECORD_BYTES,
   toPage,
   type FeedRow,
   type Platform,
@@ -31,7 +33,7 @@ function movementsBeside(
   );
   const ofProduct = sql`and variants.workspace_id = ${workspaceId}
     and variants.product_id = ${productId} and variant_id = variants.id`;
-  return sql`select id, seq, data from movements
+  return sql`select id, seq, data, ${RECORD_BYTES} as bytes from movements
     where workspace_id = ${workspaceId} and seq in (
       select movements.seq from ${from} where movements.workspace_id = ${workspaceId}
         and movements.seq ${sql.raw(side)} ${seq}
@@ -75,12 +77,12 @@ export function movementListRoute({feeds, database}: Platform): Route {
           ? feeds.seqOf(workspaceId, input.before, 'before')
           : null) ?? Number.MAX_SAFE_INTEGER;
       const found = await read('<', before, limit + 1);
-      const rows = found.slice(0, limit);
+      const {rows, hasMore} = firstPageOf(found, limit);
       return {
         items: parseRows('movements', rows),
         deleted: [],
         cursor: feeds.cursorAt(workspaceId, rows.at(-1)?.seq ?? 0),
-        hasMore: found.length > limit,
+        hasMore,
       };
     },
   });

@@ -1,8 +1,9 @@
 import {field, load, withVariants, type ProductWithVariants} from '@erp/domain';
-import {chunk, keyBy} from 'es-toolkit';
+import {keyBy} from 'es-toolkit';
 import {
   idSchema,
   memberRoute,
+  PAGE_BYTES,
   pageFields,
   type MemberCall,
   type Page,
@@ -10,59 +11,47 @@ import {
   type Platform,
   type Route,
 } from '../../platform';
-import {ProductsByLastChange} from './product-changes';
-
-const PRODUCTS_PER_READ = 25;
-/** A page ends early once it holds this many variants. */
-const VARIANTS_PER_PAGE = 10_000;
+import {ProductsByLastChange, type ProductChange} from './product-changes';
+import {withSizes} from './product-sizes';
 
 async function productPage(
-  {feeds}: Platform,
+  {feeds, database}: Platform,
   order: ProductsByLastChange,
   {workspaceId, input, records}: MemberCall<PageRequest>,
 ): Promise<Page<ProductWithVariants>> {
   const {rows, cursor, hasMore, reset} = await feeds.follow(
     workspaceId,
     input,
-    (since, most) => order.after(workspaceId, since, most),
+    async (since, most) => {
+      const changes = await order.after(workspaceId, since, most);
+      const found: Array<ProductChange & {bytes: number}> = [];
+      let bytes = 0;
+      for await (const change of withSizes(
+        database.reader,
+        workspaceId,
+        changes,
+      )) {
+        found.push(change);
+        if (bytes >= PAGE_BYTES) {
+          break;
+        }
+        bytes += change.bytes;
+      }
+      return found;
+    },
   );
-  const page: Page<ProductWithVariants> = {
-    items: [],
-    deleted: [],
+  const ids = rows.map(row => row.id);
+  const products = keyBy(
+    await withVariants(records, await records.get('products', ids)),
+    product => product.id,
+  );
+  return {
+    items: ids.flatMap(id => products[id] ?? []),
+    deleted: ids.filter(id => !products[id]),
     cursor,
     hasMore,
     reset,
   };
-  let variants = 0;
-  let reached = 0;
-  for (const some of chunk(rows, PRODUCTS_PER_READ)) {
-    if (variants >= VARIANTS_PER_PAGE) {
-      return {
-        ...page,
-        cursor: feeds.cursorAt(workspaceId, reached),
-        hasMore: true,
-      };
-    }
-    const stored = await records.get(
-      'products',
-      some.map(change => change.id),
-    );
-    const products = keyBy(
-      await withVariants(records, stored),
-      product => product.id,
-    );
-    for (const {id, seq} of some) {
-      const product = products[id];
-      if (product) {
-        page.items.push(product);
-        variants += product.variants.length;
-      } else {
-        page.deleted.push(id);
-      }
-      reached = seq;
-    }
-  }
-  return page;
 }
 
 export function productReadRoutes(platform: Platform): Route[] {

@@ -1,54 +1,20 @@
 import {
   DEVICE_COLLECTIONS,
   field,
-  type Collection,
   type RecordState,
   type SyncPage,
 } from '@erp/domain';
-import {TABLE_OF} from '@erp/store';
-import {sql, type RawBuilder} from 'kysely';
 import {
   appliedKeys,
   memberRoute,
   pageFields,
-  type FeedRow,
+  readChanges,
   type Platform,
   type Route,
 } from '../../platform';
 
 const LONGEST_PAGE = 2000;
 const LONGEST_KEY_LIST = 10_000;
-
-type Row = FeedRow & {collection: Collection};
-
-/** One statement, so that every collection is read at the same moment. */
-function changesAfter(
-  workspaceId: string,
-  since: number,
-  most: number,
-): RawBuilder<Row> {
-  const after = (collection: Collection): RawBuilder<unknown> =>
-    sql`from ${sql.table(TABLE_OF[collection])}
-      where workspace_id = ${workspaceId} and seq > ${since}`;
-  const all = (part: typeof after): RawBuilder<unknown> =>
-    sql.join(DEVICE_COLLECTIONS.map(part), sql` union all `);
-  // The indexes alone say where the page ends, so no record is read in vain.
-  return sql<Row>`
-    with page as (
-      select max(seq) as last from (
-        ${all(
-          collection => sql`select seq from
-            (select seq ${after(collection)} order by seq limit ${most}) as own`,
-        )}
-        order by seq limit ${most}
-      ) as merged
-    )
-    ${all(
-      collection => sql`select ${sql.lit(collection)} as collection, id, seq, data
-        ${after(collection)} and seq <= (select last from page)`,
-    )}
-    order by seq`;
-}
 
 export function deviceFeedRoute({feeds, database}: Platform): Route {
   return memberRoute({
@@ -66,12 +32,14 @@ export function deviceFeedRoute({feeds, database}: Platform): Route {
       const {rows, seq, headSeq, ...page} = await feeds.follow(
         workspaceId,
         input,
-        async (since, most) =>
-          (
-            await changesAfter(workspaceId, since, most).execute(
-              database.reader,
-            )
-          ).rows,
+        (since, most) =>
+          readChanges(
+            database.reader,
+            workspaceId,
+            DEVICE_COLLECTIONS,
+            since,
+            most,
+          ),
       );
       return {
         ...page,
