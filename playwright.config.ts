@@ -1,10 +1,16 @@
+import os from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {PHONE} from './e2e/support/screens';
 import {chromium} from './scripts/lib/programs.js';
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 1,
+  fullyParallel: true,
+  workers: Math.min(os.availableParallelism(), 8),
+  projects: [
+    {name: 'journeys', testIgnore: '*.ci.spec.ts'},
+    {name: 'ci', testMatch: '*.ci.spec.ts', timeout: 600_000},
+  ],
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: {timeout: 15_000},

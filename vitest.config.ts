@@ -11,6 +11,7 @@ function project(
       name: folder,
       root: `packages/${folder}`,
       include: ['test/**/*.test.ts'],
+      exclude: process.env.WITHOUT_CI_TESTS ? ['**/*.ci.test.ts'] : [],
       testTimeout: 60_000,
       hookTimeout: 60_000,
       ...test,

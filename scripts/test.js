@@ -1,9 +1,28 @@
+import os from 'node:os';
 import {buildStale} from './lib/builds.js';
 import {installMissing} from './lib/install.js';
-import {runNpm, runTool} from './lib/project.js';
+import {chromium, isAvailable} from './lib/programs.js';
+import {appFolder, toolScript} from './lib/project.js';
+import {runLanes} from './lib/suites.js';
 
 installMissing();
-await buildStale();
-runTool('vitest', ['run']);
-runNpm(['test', '--workspace', 'packages/app']);
-await import('./e2e.js');
+await buildStale(['server']);
+
+// The journeys take a worker for each core. These fill the moments in which those wait.
+const halfTheCores = Math.ceil(os.availableParallelism() / 2);
+const vitest = {
+  name: 'vitest',
+  args: [toolScript('vitest'), 'run', `--maxWorkers=${halfTheCores + 1}`],
+  env: {WITHOUT_CI_TESTS: 'true'},
+};
+const jest = {
+  name: 'jest',
+  args: [toolScript('jest'), `--maxWorkers=${halfTheCores}`],
+  cwd: appFolder,
+};
+const journeys = {
+  name: 'journeys',
+  args: ['scripts/e2e.js', '--project=journeys'],
+};
+
+await runLanes([vitest, jest], isAvailable(chromium) ? [journeys] : []);

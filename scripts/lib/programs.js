@@ -76,12 +76,15 @@ export const pdfTools = {
   find: () => onPath(['pdftotext']).find(file => fs.existsSync(file)),
 };
 
-export const ublValidator = {
-  name: 'The UBL-TR validator',
-  howToGet:
-    "Set UBL_VALIDATOR to a program that checks the files it is given against the tax authority's schema and rules.",
-  find: () =>
-    locate('UBL_VALIDATOR', file => file, [
-      inRoot('../shared/e-invoice/validate-ubl'),
-    ]),
-};
+/**
+ * Other people's material, which the repository may not hold: real exports, recorded replies, the UBL-TR validator.
+ * Only `*.ci.test.ts` and `*.ci.spec.ts` files may ask for it.
+ */
+export function referenceFile(name) {
+  const folder = process.env.REFERENCE_FILES ?? inRoot('../shared');
+  const file = path.resolve(folder, name);
+  if (fs.existsSync(file)) return file;
+  throw new Error(
+    `${file} does not exist. Set REFERENCE_FILES to the folder that holds ${name}.`,
+  );
+}

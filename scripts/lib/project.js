@@ -35,11 +35,14 @@ export function packageFolder(name) {
     .find(folder => fs.existsSync(folder));
 }
 
-/** Runs an installed package's command; `name` picks one where it has several. */
-export function runTool(packageName, args, {name, ...options} = {}) {
+/** The script of an installed package's command; `name` picks one where it has several. */
+export function toolScript(packageName, name) {
   const folder = packageFolder(packageName);
   const {bin} = readJson(path.join(folder, 'package.json'));
   const script =
     typeof bin === 'string' ? bin : (bin[name] ?? Object.values(bin)[0]);
-  return run(process.execPath, [path.join(folder, script), ...args], options);
+  return path.join(folder, script);
 }
+
+export const runTool = (packageName, args, {name, ...options} = {}) =>
+  run(process.execPath, [toolScript(packageName, name), ...args], options);

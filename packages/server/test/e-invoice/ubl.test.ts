@@ -1,15 +1,7 @@
-import {spawnSync} from 'node:child_process';
-import fs from 'node:fs';
-import path from 'node:path';
 import {sumOf} from '@erp/domain';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {
-  isAvailable,
-  pdfTools,
-  ublValidator,
-} from '../../../../scripts/lib/programs.js';
-import {openShop} from '../marketplaces/shop';
+import {isAvailable, pdfTools} from '../../../../scripts/lib/programs.js';
 import {serverForFile} from '../support';
 import {pdfText} from '../support/pdf';
 import {
@@ -23,120 +15,11 @@ import {
   tryCancel,
   xmlOf,
 } from './scene';
+import {AWKWARD, marketplaceDocuments, MIXED} from './ubl-cases';
 
 // This server has no gateway, so documents are made for download.
 const server = serverForFile();
-const hasValidator = isAvailable(ublValidator);
 const hasPdfTools = isAvailable(pdfTools);
-
-const AWKWARD = `A&B; <Ş> "ığ" &amp; ]]> 😀`;
-const MIXED = [
-  {qty: 3, unitPrice: '33.3333', discountPct: 12.5, vatRate: 20},
-  {qty: '2.5', unitPrice: '19.99', vatRate: 10},
-  {qty: 7, unitPrice: '0.35', vatRate: 1},
-  {qty: 1, unitPrice: '250', vatRate: 0},
-];
-
-function validate(documents: string[]) {
-  const folder = fs.mkdtempSync(path.join(server.env.DATA_DIR!, 'ubl-'));
-  const files = documents.map((xml, index) => {
-    const file = path.join(folder, `${index}.xml`);
-    fs.writeFileSync(file, xml);
-    return file;
-  });
-  const {status, stdout, stderr} = spawnSync(ublValidator.find()!, files, {
-    encoding: 'utf8',
-  });
-  return {status, output: stdout + stderr};
-}
-
-/** A Trendyol order of 99.99 and 3 × 33.33, VAT included, as both kinds of document. */
-async function marketplaceDocuments() {
-  const shop = await openShop({taxNumber: SELLER_TAX_NUMBER});
-  const {owner, trendyol} = shop;
-  await owner.put('/einvoice-profile', {...PROFILE, internetSeries: 'INT'});
-  const {sync} = await shop.connect(trendyol);
-  const lines = [
-    {sku: 'TS-S', price: 99.99},
-    {sku: 'TS-M', qty: 3, price: 33.33},
-  ];
-  trendyol.sell({lines});
-  trendyol.sell({lines});
-  await sync();
-  const made = [];
-  for (const [index, order] of (await shop.orders()).entries()) {
-    const {version} = await owner.get(`/contacts/${order.contactId}`);
-    await owner.patch(`/contacts/${order.contactId}`, {
-      taxNumber: '11111111111',
-      baseVersion: version,
-    });
-    await owner.post(`/orders/${order.id}/ship`);
-    const invoice = await owner.post('/invoices', {
-      orderId: order.id,
-      issue: true,
-    });
-    const xml = await xmlOf(owner, invoice, index ? '?type=eInvoice' : '');
-    made.push({owner, invoice, xml});
-  }
-  return made;
-}
-
-describe.runIf(hasValidator)("the tax authority's schema and rules", () => {
-  test(
-    'pass every kind of document, and fail a broken one',
-    {timeout: 180_000},
-    async () => {
-      const plain = await sellerOn(server);
-      const exempt = await sellerOn(server, {
-        exemptionCode: '335',
-        scenario: 'TICARIFATURA',
-        legalName: AWKWARD,
-      });
-      const soleTrader = await server.owner({taxNumber: '98765432150'});
-      await soleTrader.put('/einvoice-profile', {
-        ...PROFILE,
-        legalName: 'Işıl Çağlar',
-      });
-      const cases = [
-        [plain, COMPANY, MIXED],
-        [plain, PERSON, MIXED],
-        [
-          exempt,
-          {...COMPANY, name: AWKWARD, address: AWKWARD, email: 'a@example.com'},
-          MIXED,
-          {name: AWKWARD},
-        ],
-        [
-          soleTrader,
-          {...PERSON, name: 'Tarkan', taxNumber: '11111111111'},
-          MIXED,
-          {unit: 'kg'},
-        ],
-        [
-          plain,
-          PERSON,
-          [
-            {qty: 1, discountPct: 100},
-            {qty: 1, unitPrice: '0.1', vatRate: 1},
-          ],
-          {unit: 'box'},
-        ],
-        [plain, COMPANY, [{qty: 999, unitPrice: '99999999.9999'}], {unit: 'm'}],
-      ] as const;
-      const documents = (await marketplaceDocuments()).map(({xml}) => xml);
-      for (const [api, buyer, lines, product] of cases) {
-        for (const type of ['eInvoice', 'eArchive']) {
-          const invoice = await invoiceTo(api, buyer, [...lines], product);
-          documents.push(await xmlOf(api, invoice, `?type=${type}`));
-        }
-      }
-      const {status, output} = validate(documents);
-      expect(status, output).toBe(0);
-      expect(output.match(/^PASS/gm)).toHaveLength(14);
-      expect(validate([documents[0].replace('TR1.2', 'TR9')]).status).toBe(1);
-    },
-  );
-});
 
 test.runIf(hasPdfTools)(
   'field case 3: a discounted line is not recalculated, in the PDF or the e-invoice',

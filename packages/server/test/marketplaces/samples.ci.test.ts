@@ -1,17 +1,15 @@
 import fs from 'node:fs';
 import {describe, expect, test} from 'vitest';
+import {referenceFile} from '../../../../scripts/lib/programs.js';
 import {HepsiburadaClient} from '../../src/modules/integrations/marketplaces/clients/hepsiburada';
 import {TrendyolClient} from '../../src/modules/integrations/marketplaces/clients/trendyol';
 import {startStandIns} from './shop';
 
-const FOLDER = new URL(
-  '../../../../../shared/marketplaces/samples/',
-  import.meta.url,
-);
+const FOLDER = referenceFile('marketplaces/samples');
 const read = new Set<string>();
 function sample(name: string) {
   read.add(`${name}.json`);
-  return JSON.parse(fs.readFileSync(new URL(`${name}.json`, FOLDER), 'utf8'));
+  return JSON.parse(fs.readFileSync(`${FOLDER}/${name}.json`, 'utf8'));
 }
 
 async function clients() {
@@ -52,8 +50,7 @@ async function pullAll(client, isFirst = true) {
   return readings;
 }
 
-// The recorded bodies are kept beside the repository, not in it.
-describe.runIf(fs.existsSync(FOLDER))('the sample bodies', () => {
+describe('the sample bodies', () => {
   test('Trendyol: both lists give the same two orders, to the kuruş', async () => {
     const {trendyol, ty, answer} = await clients();
     answer(trendyol, 'stream', 'trendyol-orders-stream-page');
