@@ -11,7 +11,14 @@ test('every command that can be queued has a title for the list of pending chang
 });
 
 test('every field that a pending change or a conflict can show has a name', () => {
-  const neverShown = ['id', 'baseVersion', 'override', 'apiKey'];
+  const neverShown = [
+    'id',
+    'baseVersion',
+    'override',
+    'acceptedShortages',
+    'at',
+    'apiKey',
+  ];
   const shown = commands.flatMap(([, command]) =>
     command.queue?.effect === 'edit'
       ? fieldsOf(command)

@@ -1,36 +1,10 @@
 import {describe, expect, test} from 'vitest';
+import {shopOn} from './orders/shop';
 import {serverForFile} from './support';
 
 const server = serverForFile();
 
-async function shop({stockQty = 10, ...product}: Record<string, unknown> = {}) {
-  const owner = await server.owner();
-  const contact = await owner.addContact({paymentTermsDays: 30});
-  const {variants, id: productId} = await owner.addProduct({
-    stockQty,
-    ...product,
-  });
-  const [variant, other] = variants;
-  const line = (qty, fields = {}) => ({variantId: variant.id, qty, ...fields});
-  return {
-    owner,
-    contact,
-    productId,
-    variant,
-    other,
-    line,
-    stock: () => owner.stockOf(variant),
-    order: (lines, steps: string[] = [], kind = 'sales') =>
-      owner.addOrder({kind, contactId: contact.id, lines}, steps),
-    step: (order, name, body = {}, user = owner) =>
-      user.attempt('POST', `/orders/${order.id}/${name}`, body),
-    edit: (order, fields) =>
-      owner.attempt('PATCH', `/orders/${order.id}`, {
-        baseVersion: order.version,
-        ...fields,
-      }),
-  };
-}
+const shop = (product = {}) => shopOn(server, product);
 
 test('an order goes from draft to an issued invoice, and survives a restart', async () => {
   const {owner, order, line, stock, variant} = await shop();

@@ -52,7 +52,7 @@ async function saveProduct(
   product: Product,
   existing: Variant[],
   inputs: VariantInput[],
-  archivedInputs?: ProductEdit['archivedVariants'],
+  more: Pick<ProductEdit, 'archivedVariants' | 'at'>,
 ): Promise<ProductWithVariants> {
   const {records} = context;
   // Stored first, so that a clash within the product can name it.
@@ -62,7 +62,7 @@ async function saveProduct(
     product,
     existing,
     inputs.length > 0 ? inputs : [{options: {}, sku: product.sku}],
-    archivedInputs,
+    more,
   );
   const options = optionsOf(live, product.options);
   const saved = records.put('products', {...product, options});
@@ -117,7 +117,7 @@ export const createProduct = defineCommand({
       options: input.options ?? [],
       archived: false,
     };
-    return saveProduct(context, product, [], input.variants ?? []);
+    return saveProduct(context, product, [], input.variants ?? [], input);
   },
   pin: (input, product) => ({
     ...input,
@@ -140,6 +140,7 @@ export const updateProduct = defineCommand({
     const {
       id,
       baseVersion,
+      at,
       variants: inputs,
       archivedVariants,
       ...edits
@@ -151,7 +152,7 @@ export const updateProduct = defineCommand({
       edited,
       variants,
       inputs ?? unchangedInputs(variants, product.sku, edited.sku),
-      archivedVariants,
+      {archivedVariants, at},
     );
   },
   pin: (input, product) =>

@@ -88,6 +88,8 @@ const productFields = {
   /** Only gives the order; the variants say which options and values exist. */
   options: field.list(optionSchema, MOST_OPTIONS),
   variants: field.list(variantSchema, MOST_VARIANTS),
+  /** When the opening stock was entered. */
+  at: field.instant(),
 };
 
 export const newProductSchema = field.shape({

@@ -6,6 +6,7 @@ import {
   toAmount,
   toQuantity,
   type Decimal,
+  type Instant,
   type RecordReader,
   type Versioned,
 } from '../core';
@@ -61,6 +62,10 @@ export interface Variant {
   position: number;
   /** Its stock has moved since the opening stock. */
   hasHistory: boolean;
+  /** Nothing in that history happened after this, so a later count need not read it. */
+  movedAt?: Instant;
+  /** The moment of its latest count. */
+  countedAt?: Instant;
   /** Dropped from its product. Archiving the product leaves this alone. */
   archived: boolean;
 }

@@ -1,27 +1,13 @@
 import {
-  firstVersion,
-  defineCommand,
-  demand,
   exact,
-  field,
-  fieldMessages,
-  FIGURE_LIMIT,
-  formatQuantity,
-  inEveryLanguage,
-  invalid,
-  load,
-  may,
   merged,
-  Refusal,
   toQuantity,
-  withResultId,
   type Decimal,
   type DecimalSource,
   type Instant,
   type RuleContext,
-  type Shortage,
 } from '../core';
-import {itemName, loadItems, type Variant} from './product';
+import type {Variant} from './product';
 
 export type MovementReason =
   'adjustment' | 'sale' | 'purchase' | 'return' | 'marketplace';
@@ -42,124 +28,95 @@ export interface StockMovement {
   refNumber: string | null;
   userId: string | null;
   userName: string;
+  /** When it happened. Without it, that is `createdAt`: when the server heard of it. */
+  at?: Instant;
+  /** On a count: what was on the shelf. `qty` is the difference that it made. */
+  countedQty?: Decimal;
+  /** On a count: a later one was known already, so it made no difference. */
+  superseded?: true;
+  /** The movement that this one cancels out, because a count had included it. */
+  offsetOf?: string;
   createdAt: Instant;
 }
 
 export type MovementCause = Pick<StockMovement, 'reason'> &
   Partial<
-    Pick<StockMovement, 'id' | 'opening' | 'note' | 'refId' | 'refNumber'>
+    Pick<
+      StockMovement,
+      'id' | 'at' | 'opening' | 'note' | 'refId' | 'refNumber'
+    >
   >;
 
-/** The only way that stock on hand changes. */
+export function momentOf({at, createdAt}: StockMovement): Instant {
+  return at ?? createdAt;
+}
+
+/** Whether a count has already seen what happened at that moment. No moment means now. */
+export function isCountedSince({countedAt}: Variant, at?: Instant): boolean {
+  return at !== undefined && countedAt !== undefined && at <= countedAt;
+}
+
+/** The only way that stock on hand changes. Goods that move go through `moveStock`. */
+export function recordMovement(
+  context: RuleContext,
+  variant: Variant,
+  qty: DecimalSource,
+  cause: MovementCause,
+  marks?: Pick<StockMovement, 'countedQty' | 'superseded' | 'offsetOf'>,
+): {movement: StockMovement; variant: Variant} {
+  const {records, now} = context;
+  const balance = toQuantity(exact(variant.stockQty).plus(qty));
+  const at = cause.at && cause.at < now ? cause.at : now;
+  // History without a `movedAt` may be as recent as now.
+  const {movedAt = variant.hasHistory ? now : at} = variant;
+  return {
+    variant: records.put(
+      'variants',
+      merged(variant, {
+        stockQty: balance,
+        ...(!cause.opening && {
+          hasHistory: true,
+          movedAt: at > movedAt ? at : movedAt,
+        }),
+      }),
+    ),
+    movement: records.put('movements', {
+      id: cause.id ?? context.newId(),
+      workspaceId: variant.workspaceId,
+      productId: variant.productId,
+      variantId: variant.id,
+      qty: toQuantity(qty),
+      balance,
+      reason: cause.reason,
+      opening: cause.opening ?? false,
+      note: cause.note ?? null,
+      refId: cause.refId ?? null,
+      refNumber: cause.refNumber ?? null,
+      userId: context.actor.userId,
+      userName: context.actor.name,
+      at,
+      createdAt: now,
+      ...marks,
+    }),
+  };
+}
+
+/** Records goods coming or going. If a later count has seen that, a second movement offsets it. */
 export function moveStock(
   context: RuleContext,
   variant: Variant,
   qty: DecimalSource,
   cause: MovementCause,
 ): StockMovement {
-  const balance = toQuantity(exact(variant.stockQty).plus(qty));
-  context.records.put(
-    'variants',
-    merged(variant, {
-      stockQty: balance,
-      hasHistory: variant.hasHistory || !cause.opening,
-    }),
-  );
-  return context.records.put('movements', {
-    id: cause.id ?? context.newId(),
-    workspaceId: variant.workspaceId,
-    productId: variant.productId,
-    variantId: variant.id,
-    qty: toQuantity(qty),
-    balance,
-    reason: cause.reason,
-    opening: cause.opening ?? false,
-    note: cause.note ?? null,
-    refId: cause.refId ?? null,
-    refNumber: cause.refNumber ?? null,
-    userId: context.actor.userId,
-    userName: context.actor.name,
-    createdAt: context.now,
-  });
-}
-
-async function shortageRefusal(
-  context: RuleContext,
-  shortages: Shortage[],
-  canOverride: boolean,
-): Promise<Refusal> {
-  const items = await loadItems(
-    context.records,
-    shortages.map(shortage => shortage.variantId),
-  );
-  const wording = inEveryLanguage(language => {
-    const details = shortages.map(shortage => {
-      const item = items.get(shortage.variantId);
-      const name = item ? itemName(item) : shortage.variantId;
-      const wanted = formatQuantity(shortage.wanted, language);
-      const available = formatQuantity(shortage.available, language);
-      return {
-        en: `${name}: ${wanted} wanted, ${available} available`,
-        tr: `${name}: istenen ${wanted}, karşılanabilen ${available}`,
-      }[language];
-    });
-    const lead = {en: 'Not enough stock', tr: 'Stok yetersiz'}[language];
-    return `${lead}. ${details.join('; ')}`;
-  });
-  return new Refusal('INSUFFICIENT_STOCK', wording, {shortages, canOverride});
-}
-
-/** Lets shortages pass only with a permitted override. True if it took one. */
-export async function passShortages(
-  context: RuleContext,
-  shortages: Shortage[],
-  override: boolean | undefined,
-): Promise<boolean> {
-  const {role} = context.actor;
-  if (shortages.length === 0) {
-    return false;
+  const moved = recordMovement(context, variant, qty, cause);
+  if (isCountedSince(variant, cause.at)) {
+    recordMovement(
+      context,
+      moved.variant,
+      exact(qty).neg(),
+      {reason: 'adjustment', at: variant.countedAt},
+      {offsetOf: moved.movement.id},
+    );
   }
-  if (!override) {
-    const canOverride = may(role, 'overrideShortage');
-    throw await shortageRefusal(context, shortages, canOverride);
-  }
-  demand(role, 'overrideShortage');
-  return true;
+  return moved.movement;
 }
-
-export const adjustStock = defineCommand({
-  summary: "Add to or take from a variant's stock, with a reason",
-  method: 'POST',
-  path: '/stock-movements',
-  collection: 'movements',
-  permissions: ['adjustStock'],
-  schema: field.shape({
-    id: field.id(),
-    variantId: field.id().required(),
-    qty: field.stockChange().required(),
-    note: field.text(field.NOTE_LENGTH).required(),
-  }),
-  async run(context, {variantId, qty, note, ...input}): Promise<StockMovement> {
-    const {records} = context;
-    const {id} = await firstVersion(context, 'movements', input.id);
-    const variant = await load(records, 'variants', variantId, 'variantId');
-    const balance = exact(variant.stockQty).plus(qty);
-    if (exact(qty).lt(0) && balance.lt(0)) {
-      const wanted = toQuantity(exact(qty).abs());
-      const shortage = {variantId, wanted, available: variant.stockQty};
-      throw await shortageRefusal(context, [shortage], false);
-    }
-    if (exact(qty).gt(0) && balance.gte(FIGURE_LIMIT)) {
-      throw invalid({qty: fieldMessages.tooLarge(FIGURE_LIMIT)});
-    }
-    return moveStock(context, variant, qty, {id, reason: 'adjustment', note});
-  },
-  pin: withResultId,
-  queue: {
-    title: {en: 'Stock adjustment', tr: 'Stok düzeltme'},
-    effect: 'addition',
-    about: ({variantId}) => ['variants', variantId],
-    shows: ['qty'],
-    blames: ({shortages}) => (shortages ? ['qty'] : []),
-  },
-});

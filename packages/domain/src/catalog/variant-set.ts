@@ -171,7 +171,10 @@ export async function replaceVariants(
   product: Product,
   existing: Variant[],
   inputs: VariantInput[],
-  archivedInputs: ProductEdit['archivedVariants'] = [],
+  {
+    archivedVariants: archivedInputs = [],
+    at,
+  }: Pick<ProductEdit, 'archivedVariants' | 'at'>,
 ): Promise<Variant[]> {
   const {records} = context;
   const unnamed = optionsOfUnnamed(existing, inputs, archivedInputs);
@@ -179,6 +182,7 @@ export async function replaceVariants(
   const live = inputs.map((input, position): Variant => {
     const old = known[position];
     return {
+      ...old,
       id: old?.id ?? input.id ?? context.newId(),
       workspaceId: product.workspaceId,
       productId: product.id,
@@ -197,7 +201,9 @@ export async function replaceVariants(
     };
   });
 
-  const brought = inputs.flatMap(({id}, at) => (id && !known[at] ? id : []));
+  const brought = inputs.flatMap(({id}, place) =>
+    id && !known[place] ? id : [],
+  );
   const [foreign] = await records.get('variants', brought);
   if (foreign) {
     throw idTaken(`variants[${live.findIndex(v => v.id === foreign.id)}].id`);
@@ -241,6 +247,7 @@ export async function replaceVariants(
       moveStock(context, variant, opening, {
         reason: 'adjustment',
         opening: true,
+        at,
       });
     } else if (!isEqual(variant, known[index])) {
       records.put('variants', variant);

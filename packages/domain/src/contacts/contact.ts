@@ -103,7 +103,8 @@ export const updateContact = defineCommand({
 });
 
 export const deleteContact = defineCommand({
-  summary: 'Delete a contact, or archive it if an order refers to it',
+  summary:
+    'Delete a contact, or archive it if an order or invoice refers to it',
   method: 'DELETE',
   path: '/contacts/:id',
   collection: 'contacts',
@@ -113,7 +114,11 @@ export const deleteContact = defineCommand({
     const {records} = context;
     const contact = await load(records, 'contacts', id);
     expectVersion(contact, baseVersion);
-    if ((await records.keysInUse('orders', 'contactId', [id])).size > 0) {
+    // A cancelled invoice keeps its contact when its order is given another.
+    if (
+      (await records.keysInUse('orders', 'contactId', [id])).size > 0 ||
+      (await records.keysInUse('invoices', 'contactId', [id])).size > 0
+    ) {
       records.put('contacts', revise(context, contact, {archived: true}));
       return {outcome: 'archived'};
     }

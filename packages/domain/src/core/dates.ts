@@ -66,3 +66,12 @@ export function isCalendarDate(text: string): boolean {
     addDays(text, 0) === text
   );
 }
+
+const ZONED_TIME = /^T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+
+/** An ISO 8601 moment in any zone, as UTC; null if the text is none. */
+export function readInstant(text: string): Instant | null {
+  return isCalendarDate(text.slice(0, 10)) && ZONED_TIME.test(text.slice(10))
+    ? new Date(text).toJSON()
+    : null;
+}

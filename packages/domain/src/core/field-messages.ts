@@ -25,6 +25,10 @@ export const fieldMessages = {
     en: 'Must be a real date, as YYYY-MM-DD',
     tr: 'YYYY-AA-GG biçiminde geçerli bir tarih olmalı',
   },
+  notInstant: {
+    en: 'Must be a date and time with its zone, such as 2027-01-06T09:30:00Z',
+    tr: '2027-01-06T09:30:00Z gibi, saat dilimiyle bir tarih ve saat olmalı',
+  },
   notTaxNumber: {
     en: 'Must be 10 or 11 digits',
     tr: '10 veya 11 haneli olmalı',

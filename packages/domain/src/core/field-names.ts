@@ -16,6 +16,7 @@ export const FIELDS: Record<string, FieldName> = {
   barcode: {en: 'Barcode', tr: 'Barkod', holds: 'text'},
   city: {en: 'City', tr: 'İl'},
   contactId: {en: 'Contact', tr: 'Cari', refersTo: 'contacts'},
+  countedQty: {en: 'Counted quantity', tr: 'Sayılan miktar', holds: 'quantity'},
   currency: {en: 'Currency', tr: 'Para birimi'},
   date: {en: 'Date', tr: 'Tarih', holds: 'date'},
   defaultVat: {

@@ -2,7 +2,7 @@
 import type Big from 'big.js';
 import {isPlainObject, pick} from 'es-toolkit';
 import * as yup from 'yup';
-import {isCalendarDate} from './dates';
+import {isCalendarDate, readInstant} from './dates';
 import {
   exact,
   FIGURE_LIMIT,
@@ -120,6 +120,13 @@ export function date(): Text {
   return text(30, value => !isCalendarDate(value) && says.notDate).meta({
     jsonSchema: {format: 'date'},
   });
+}
+
+/** A moment with its zone, which is turned into UTC so that moments compare as text. */
+export function instant(): Text {
+  return stringFrom(typed => readInstant(typed) ?? typed)
+    .meta({jsonSchema: {format: 'date-time'}})
+    .test(check<string>(value => !readInstant(value) && says.notInstant));
 }
 
 export function taxNumber(): Text {

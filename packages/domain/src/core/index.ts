@@ -1,5 +1,6 @@
 export * from './command';
 export * from './context';
+export * from './date-limits';
 export * from './dates';
 export * from './decimal';
 export * from './field-messages';

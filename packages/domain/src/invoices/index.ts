@@ -1,3 +1,4 @@
+export * from './draft-invoice';
 export * from './e-document';
 export * from './e-document-cancelling';
 export * from './invoice';

@@ -5,9 +5,9 @@ import {
   firstVersion,
   defineCommand,
   field,
-  invalid,
   load,
   merged,
+  refuseUnlikelyDate,
   revise,
   takeNumber,
   todayOf,
@@ -17,10 +17,11 @@ import {
   type RuleContext,
 } from '../core';
 import {openOrder, ORDER_KIND_RULES, recordStep, type Order} from '../orders';
+import {currentWording, issueDateOf} from './draft-invoice';
 import {needsCancellingAtProvider} from './e-document-cancelling';
 import type {Invoice} from './invoice';
-import {companyOf, documentLines, partyOf} from './invoice-content';
 import {openInvoice, statusAfterPaying} from './invoice-states';
+import {refuseTakenSupplierNumber} from './supplier-number';
 
 export const INVOICE_PERMISSIONS: Permission[] = ['salesInvoices', 'purchases'];
 
@@ -29,28 +30,12 @@ const issueFields = {
   supplierNumber: field.text().nullable(),
 };
 
-function refuseFuture(context: RuleContext, issueDate?: CalendarDate): void {
-  if (issueDate && issueDate > todayOf(context)) {
-    throw invalid({
-      issueDate: {en: 'Cannot be in the future', tr: 'İleri bir tarih olamaz'},
-    });
-  }
-}
-
-async function currentWording(
-  {records, workspace}: RuleContext,
-  order: Order,
-): Promise<Pick<Invoice, 'company' | 'party' | 'lines' | 'orderNumber'>> {
-  return {
-    orderNumber: order.number,
-    company: await companyOf(records, workspace),
-    party: partyOf(await load(records, 'contacts', order.contactId)),
-    lines: await documentLines(records, order),
-  };
+function refuseIssueDate(context: RuleContext, date?: CalendarDate): void {
+  refuseUnlikelyDate(date, 'happened', todayOf(context), 'issueDate');
 }
 
 async function issued(context: RuleContext, draft: Invoice): Promise<Invoice> {
-  const issueDate = draft.issueDate ?? todayOf(context);
+  const issueDate = issueDateOf(draft, todayOf(context));
   const contact = await load(context.records, 'contacts', draft.contactId);
   const {invoicePrefix} = ORDER_KIND_RULES[draft.kind];
   return merged(draft, {
@@ -79,9 +64,13 @@ export const createInvoice = defineCommand({
   async run(context, input): Promise<Invoice> {
     const target = {id: input.orderId, baseVersion: input.baseVersion};
     const order = await openOrder(context, target, 'invoice', 'orderId');
-    refuseFuture(context, input.issueDate);
+    refuseIssueDate(context, input.issueDate);
     const first = await firstVersion(context, 'invoices', input.id);
-    const wording = await currentWording(context, order);
+    const wording = await currentWording(
+      context.records,
+      context.workspace,
+      order,
+    );
     const draft: Invoice = merged(first, {
       kind: order.kind,
       number: null,
@@ -108,10 +97,9 @@ export const createInvoice = defineCommand({
     });
     const edits = {status: 'invoiced' as const, invoiceId: draft.id};
     recordStep(context, order, 'invoiced', edits);
-    return context.records.put(
-      'invoices',
-      input.issue ? await issued(context, draft) : draft,
-    );
+    const invoice = input.issue ? await issued(context, draft) : draft;
+    await refuseTakenSupplierNumber(context.records, invoice);
+    return context.records.put('invoices', invoice);
   },
   pin: withResultId,
   queue: {
@@ -133,14 +121,16 @@ export const issueInvoice = defineCommand({
   needsConnection: always,
   async run(context, input): Promise<Invoice> {
     const draft = await openInvoice(context, input, 'issue');
-    refuseFuture(context, input.issueDate);
+    refuseIssueDate(context, input.issueDate);
     const order = await load(context.records, 'orders', draft.orderId);
     const ready = revise(context, draft, {
-      ...(await currentWording(context, order)),
+      ...(await currentWording(context.records, context.workspace, order)),
       issueDate: input.issueDate,
       supplierNumber: input.supplierNumber,
     });
-    return context.records.put('invoices', await issued(context, ready));
+    const invoice = await issued(context, ready);
+    await refuseTakenSupplierNumber(context.records, invoice, draft);
+    return context.records.put('invoices', invoice);
   },
 });
 

@@ -1,10 +1,12 @@
 import {kindOf, toCents} from '../core';
 import type {Invoice} from './invoice';
 import {openAmountOf} from './invoice';
+import {supplierNumberKey} from './supplier-number';
 
 export const invoices = kindOf<Invoice>()({
   route: '/invoices',
   onDevices: true,
+  keys: {supplierNumberKey},
   texts: {
     kind: invoice => invoice.kind,
     status: invoice => invoice.status,

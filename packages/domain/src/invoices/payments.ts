@@ -7,6 +7,7 @@ import {
   idTaken,
   notFound,
   Refusal,
+  refuseUnlikelyDate,
   revise,
   sumOf,
   toAmount,
@@ -67,6 +68,7 @@ export const recordPayment = defineCommand({
     if (invoice.payments.some(payment => payment.id === input.paymentId)) {
       throw idTaken('paymentId');
     }
+    refuseUnlikelyDate(input.date, 'happened', todayOf(context));
     const fault = overpayment(invoice, input.amount);
     if (fault) {
       const facts = {openAmount: openAmountOf(invoice)};

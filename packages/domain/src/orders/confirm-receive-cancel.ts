@@ -1,18 +1,13 @@
 import {passShortages} from '../catalog';
-import {actionFields, defineCommand, field} from '../core';
+import {defineCommand, field} from '../core';
 import {needsLine} from './edit-order';
 import type {Order} from './order';
 import {openOrder, recordStep} from './load-and-save';
 import {hasReached, movedSameGoods, overrideRemedy} from './order-queueing';
 import {BOOKED_ORDER_STATUSES} from './order-states';
-import {
-  moveGoods,
-  moveReservation,
-  onHandShortages,
-  refuseHugeStock,
-} from './order-stock';
-
-export const stepFields = {...actionFields, override: field.flag()};
+import {moveGoods, onHandShortages, refuseHugeStock} from './order-stock';
+import {moveReservation, NOTHING_RESERVED} from './reservation';
+import {stepFields} from './step-fields';
 
 export const confirmOrder = defineCommand({
   summary: 'Confirm a draft; a sales order reserves its stock',
@@ -26,11 +21,18 @@ export const confirmOrder = defineCommand({
     if (order.lines.length === 0) {
       throw needsLine();
     }
-    const overridden =
-      order.kind === 'sales' &&
-      (await moveReservation(context, [], order.lines, input.override));
-    const edits = {status: 'confirmed' as const, overridden};
-    return recordStep(context, order, 'confirmed', edits, overridden);
+    const reserved =
+      order.kind === 'sales'
+        ? await moveReservation(context, NOTHING_RESERVED, order.lines, input)
+        : undefined;
+    const edits = {status: 'confirmed' as const, ...reserved?.edits};
+    return recordStep(
+      context,
+      order,
+      'confirmed',
+      edits,
+      reserved?.tookOverride,
+    );
   },
   queue: {
     title: {en: 'Order confirmation', tr: 'Sipariş onayı'},
@@ -50,7 +52,7 @@ export const receiveOrder = defineCommand({
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'receive');
     await refuseHugeStock(context, order.lines);
-    await moveGoods(context, order, order.lines, 'in', 'purchase');
+    await moveGoods(context, order, order.lines, 'in', 'purchase', input.at);
     return recordStep(context, order, 'received', {status: 'received'});
   },
   queue: {
@@ -85,13 +87,13 @@ export const cancelOrder = defineCommand({
     const effect = cancelEffectOf(order);
     let override = false;
     if (effect === 'release') {
-      await moveReservation(context, order.lines, []);
+      await moveReservation(context, order, []);
     } else if (effect === 'restock') {
-      await moveGoods(context, order, order.lines, 'in', 'return');
+      await moveGoods(context, order, order.lines, 'in', 'return', input.at);
     } else if (effect === 'unstock') {
-      const shortages = await onHandShortages(context, order.lines);
-      override = await passShortages(context, shortages, input.override);
-      await moveGoods(context, order, order.lines, 'out', 'return');
+      const shortages = await onHandShortages(context, order.lines, input.at);
+      override = await passShortages(context, shortages, input);
+      await moveGoods(context, order, order.lines, 'out', 'return', input.at);
     }
     const edits = {status: 'cancelled' as const, needsMapping: false};
     return recordStep(context, order, 'cancelled', edits, override);

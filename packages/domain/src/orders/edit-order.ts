@@ -8,6 +8,8 @@ import {
   invalid,
   load,
   merged,
+  refuseUnlikelyDate,
+  todayOf,
   wrongState,
   type Refusal,
   type Removal,
@@ -29,7 +31,8 @@ import {
 } from './load-and-save';
 import {overrideRemedy, shortQuantities} from './order-queueing';
 import {ORDER_KIND_RULES, orderObstacle} from './order-states';
-import {moveReservation} from './order-stock';
+import {moveReservation} from './reservation';
+import {overrideFields} from './step-fields';
 
 const orderFields = {
   contactId: field.id(),
@@ -67,6 +70,7 @@ export const createOrder = defineCommand({
   }),
   async run(context, input): Promise<Order> {
     demand(context.actor.role, ORDER_KIND_RULES[input.kind].permission);
+    refuseUnlikelyDate(input.date, 'planned', todayOf(context));
     await demandLiveContact(context, input.contactId);
     return insertOrder(
       context,
@@ -97,13 +101,9 @@ function changesGoods(order: Order, lines: UnpricedLine[]): boolean {
   const known = new Map(order.lines.map(line => [line.id, line]));
   return (
     lines.length !== known.size ||
-    lines.some(({id, variantId, qty, vatRate}) => {
+    lines.some(({id, variantId, qty}) => {
       const line = known.get(id);
-      return (
-        line?.variantId !== variantId ||
-        line.qty !== qty ||
-        line.vatRate !== vatRate
-      );
+      return line?.variantId !== variantId || line.qty !== qty;
     })
   );
 }
@@ -114,32 +114,29 @@ export const updateOrder = defineCommand({
   path: '/orders/:id',
   collection: 'orders',
   permissions: ['salesOrders', 'purchases'],
-  schema: field.shape({...editFields, ...orderFields, override: field.flag()}),
+  schema: field.shape({...editFields, ...orderFields, ...overrideFields}),
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'editPrices');
-    const pricesOnly = orderObstacle(order, 'edit') !== null;
+    const goodsMoved = orderObstacle(order, 'edit') !== null;
     const {contactId = order.contactId, date = order.date} = input;
     const {note = order.note} = input;
     const lines = input.lines
       ? await resolveLines(
           context,
           order.kind,
-          pricesOnly ? inPlace(input.lines, order) : input.lines,
+          goodsMoved ? inPlace(input.lines, order) : input.lines,
           order.lines,
         )
       : order.lines;
 
-    if (
-      pricesOnly &&
-      (contactId !== order.contactId ||
-        date !== order.date ||
-        note !== order.note ||
-        changesGoods(order, lines))
-    ) {
+    if (goodsMoved && changesGoods(order, lines)) {
       throw wrongState({
-        en: 'Once goods have moved, only prices and discounts can change',
-        tr: 'Mal hareketinden sonra yalnızca fiyat ve iskonto değişebilir',
+        en: 'Once goods have moved, their items and quantities cannot change',
+        tr: 'Mal hareketinden sonra ürünler ve miktarlar değişemez',
       });
+    }
+    if (date !== order.date) {
+      refuseUnlikelyDate(date, 'planned', todayOf(context));
     }
     if (contactId !== order.contactId) {
       await demandLiveContact(context, contactId);
@@ -147,13 +144,18 @@ export const updateOrder = defineCommand({
     if (order.status !== 'draft' && lines.length === 0) {
       throw needsLine();
     }
-    const override =
-      order.kind === 'sales' &&
-      order.status === 'confirmed' &&
-      (await moveReservation(context, order.lines, lines, input.override));
-    const overridden = order.overridden || override;
-    const edits = {contactId, date, note, overridden, ...fromLines(lines)};
-    return recordStep(context, order, 'edited', edits, override);
+    const reserved =
+      order.kind === 'sales' && order.status === 'confirmed'
+        ? await moveReservation(context, order, lines, input)
+        : undefined;
+    const edits = {
+      contactId,
+      date,
+      note,
+      ...reserved?.edits,
+      ...fromLines(lines),
+    };
+    return recordStep(context, order, 'edited', edits, reserved?.tookOverride);
   },
   pin: (input, order) =>
     input.lines ? {...input, lines: order.lines.map(toLineInput)} : input,

@@ -1,7 +1,7 @@
 // An order while it is being typed. Every function returns a new value and keeps
 // the identity of the lines that it leaves alone, so a screen redraws only one.
 import {groupBy, isEqual, omit} from 'es-toolkit';
-import type {Item} from '../catalog';
+import {fractionFault, type Item, type Unit} from '../catalog';
 import {
   exact,
   field,
@@ -96,8 +96,15 @@ export function typeInto(
 const countSchema = field.shape({qty: field.stockLevel()});
 
 /** Reads a count that may be left empty, such as a grid's cell. With a fault it is 0. */
-export function readQuantity(text: string): {qty: Decimal; fault?: Wording} {
-  const fault = text ? fieldErrorsOf(countSchema, {qty: text}).qty : undefined;
+export function readQuantity(
+  text: string,
+  unit?: Unit,
+  stored?: Decimal,
+): {qty: Decimal; fault?: Wording} {
+  const fault = text
+    ? (fieldErrorsOf(countSchema, {qty: text}).qty ??
+      fractionFault(unit, text, stored))
+    : undefined;
   return {qty: fault || !text ? '0' : toQuantity(text), fault};
 }
 

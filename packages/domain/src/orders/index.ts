@@ -12,5 +12,7 @@ export * from './order-states';
 export * from './confirm-receive-cancel';
 export * from './order-stock';
 export * from './packing';
+export * from './reservation';
 export * from './ship-order';
+export * from './step-fields';
 export * from './totals';

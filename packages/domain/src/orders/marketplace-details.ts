@@ -31,6 +31,8 @@ export interface MarketplaceDetails {
   carrier: string | null;
   /** Null until the marketplace reports that the carrier has it. */
   dispatchDate: CalendarDate | null;
+  /** When the goods left, if the marketplace says. A count made since has seen them go. */
+  dispatchedAt?: Instant;
   state: MarketplaceState;
   /** The marketplace's time of the last change taken; older replies are ignored. */
   changedAt: Instant;

@@ -1,5 +1,6 @@
 // What a device's queue must know of order commands.
 import {isEqual} from 'es-toolkit';
+import {accepting, type Override} from '../catalog';
 import type {Decimal, KeptRefusal, Remedy} from '../core';
 import type {Order, OrderStatus} from './order';
 
@@ -11,9 +12,10 @@ type LineInputs = Array<{
 
 export function overrideRemedy({
   canOverride,
-}: KeptRefusal): Array<Remedy<{override: boolean}>> {
+  shortages = [],
+}: KeptRefusal): Array<Remedy<Override>> {
   const title = {en: 'Override', tr: 'Yine de uygula'};
-  return canOverride ? [{title, corrections: {override: true}}] : [];
+  return canOverride ? [{title, corrections: accepting(shortages)}] : [];
 }
 
 export function shortQuantities(

@@ -1,28 +1,29 @@
 import type Big from 'big.js';
 import {
-  availableQty,
+  isCountedSince,
   moveStock,
-  passShortages,
   type MovementReason,
   type Variant,
 } from '../catalog';
 import {
   exact,
   FIGURE_LIMIT,
-  merged,
   wrongState,
   toQuantity,
-  ZERO,
   type Decimal,
+  type Instant,
   type RuleContext,
   type Shortage,
 } from '../core';
 import type {Order} from './order';
 
-type Lines = ReadonlyArray<{variantId: string | null; qty: Decimal}>;
+export type Quantities = ReadonlyArray<{
+  variantId: string | null;
+  qty: Decimal;
+}>;
 
 /** Adds up the lines of each variant, as every stock check must. */
-export function quantitiesByVariant(lines: Lines): Map<string, Big> {
+export function quantitiesByVariant(lines: Quantities): Map<string, Big> {
   const quantities = new Map<string, Big>();
   for (const {variantId, qty} of lines) {
     if (variantId) {
@@ -35,74 +36,9 @@ export function quantitiesByVariant(lines: Lines): Map<string, Big> {
   return quantities;
 }
 
-/**
- * The variants that the lines would be short of. `held` are the lines that the
- * order has reserved already: they count as available to it, and keeping or
- * lowering them is never a shortage.
- */
-export function reservationShortages(
-  variants: Iterable<Variant>,
-  lines: Lines,
-  held: Lines = [],
-): Shortage[] {
-  return shortagesOf(
-    variants,
-    quantitiesByVariant(lines),
-    quantitiesByVariant(held),
-  );
-}
-
-function shortagesOf(
-  variants: Iterable<Variant>,
-  wantedOf: Map<string, Big>,
-  heldOf: Map<string, Big>,
-): Shortage[] {
-  const shortages: Shortage[] = [];
-  for (const variant of variants) {
-    const wanted = wantedOf.get(variant.id) ?? ZERO;
-    const own = heldOf.get(variant.id) ?? ZERO;
-    const available = wanted.gt(own) && own.plus(availableQty(variant));
-    if (available && wanted.gt(available)) {
-      shortages.push({
-        variantId: variant.id,
-        wanted: toQuantity(wanted),
-        available: toQuantity(available),
-      });
-    }
-  }
-  return shortages;
-}
-
-/** Moves a reservation from some lines to others. True if it took an override. */
-export async function moveReservation(
-  context: RuleContext,
-  from: Lines,
-  to: Lines,
-  override?: boolean,
-): Promise<boolean> {
-  const before = quantitiesByVariant(from);
-  const after = quantitiesByVariant(to);
-  const variants = await context.records.get('variants', [
-    ...after.keys(),
-    ...before.keys(),
-  ]);
-  const shortages = shortagesOf(variants, after, before);
-  const overridden = await passShortages(context, shortages, override);
-  for (const variant of variants) {
-    const difference = (after.get(variant.id) ?? ZERO).minus(
-      before.get(variant.id) ?? ZERO,
-    );
-    if (!difference.eq(ZERO)) {
-      const reservedQty = toQuantity(difference.plus(variant.reservedQty));
-      context.records.put('variants', merged(variant, {reservedQty}));
-    }
-  }
-  return overridden;
-}
-
 async function withQuantities(
   context: RuleContext,
-  lines: Lines,
+  lines: Quantities,
 ): Promise<Array<{variant: Variant; qty: Big}>> {
   const quantities = quantitiesByVariant(lines);
   const variants = await context.records.get('variants', [
@@ -114,13 +50,17 @@ async function withQuantities(
   }));
 }
 
-/** The variants whose stock on hand does not cover the lines. */
+/** The variants whose stock on hand does not cover the lines, unless a count has seen them go. */
 export async function onHandShortages(
   context: RuleContext,
-  lines: Lines,
+  lines: Quantities,
+  at: Instant | undefined,
 ): Promise<Shortage[]> {
   return (await withQuantities(context, lines))
-    .filter(({variant, qty}) => qty.gt(variant.stockQty))
+    .filter(
+      ({variant, qty}) =>
+        qty.gt(variant.stockQty) && !isCountedSince(variant, at),
+    )
     .map(({variant, qty}) => ({
       variantId: variant.id,
       wanted: toQuantity(qty),
@@ -131,7 +71,7 @@ export async function onHandShortages(
 /** Stock is a quantity like any other, and one past the limit could not be sent back or exported. */
 export async function refuseHugeStock(
   context: RuleContext,
-  lines: Lines,
+  lines: Quantities,
 ): Promise<void> {
   const received = await withQuantities(context, lines);
   const huge = received.find(({variant, qty}) =>
@@ -149,11 +89,12 @@ export async function refuseHugeStock(
 export async function moveGoods(
   context: RuleContext,
   order: Order,
-  lines: Lines,
+  lines: Quantities,
   direction: 'in' | 'out',
   reason: MovementReason,
+  at: Instant | undefined,
 ): Promise<void> {
-  const cause = {reason, refId: order.id, refNumber: order.number};
+  const cause = {reason, at, refId: order.id, refNumber: order.number};
   for (const {variant, qty} of await withQuantities(context, lines)) {
     moveStock(context, variant, direction === 'in' ? qty : qty.neg(), cause);
   }

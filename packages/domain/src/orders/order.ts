@@ -1,3 +1,4 @@
+import type {AcceptedShortage} from '../catalog';
 import {
   localMoment,
   type CalendarDate,
@@ -75,8 +76,10 @@ export interface Order extends Versioned, Totals {
   date: CalendarDate;
   note: string | null;
   lines: OrderLine[];
-  /** It reserved past what was available, so shipping asks no second time. */
+  /** It reserved past what was available. */
   overridden: boolean;
+  /** By how much. Shipping asks no second time about these, and does about any other. */
+  overriddenShortages?: AcceptedShortage[];
   needsMapping: boolean;
   /** The order that took the rest when this one shipped in part. */
   backorderId: string | null;

@@ -1,6 +1,12 @@
 import {groupBy, keyBy} from 'es-toolkit';
 import type {InferType} from 'yup';
-import {loadItems, passShortages} from '../catalog';
+import {
+  accepting,
+  loadItems,
+  passShortages,
+  shortagesBeyond,
+  type AcceptedShortage,
+} from '../catalog';
 import {
   defineCommand,
   exact,
@@ -11,20 +17,23 @@ import {
   merged,
   toQuantity,
   wrongState,
+  ZERO,
   type Decimal,
+  type Shortage,
 } from '../core';
 import {needsLine} from './edit-order';
 import {refuseHugeCost} from './margin';
 import {MOST_LINES, type Order, type OrderLine} from './order';
 import {fromLines, insertOrder, openOrder, recordStep} from './load-and-save';
-import {stepFields} from './confirm-receive-cancel';
-import {moveGoods, moveReservation, onHandShortages} from './order-stock';
+import {moveGoods, onHandShortages, quantitiesByVariant} from './order-stock';
 import {shipsWhole} from './packing';
 import {
   movedSameGoods,
   overrideRemedy,
   withTheirBackorder,
 } from './order-queueing';
+import {moveReservation, shortagesLeft} from './reservation';
+import {stepFields} from './step-fields';
 
 const pickSchema = field.shape({
   id: field.id(),
@@ -90,6 +99,25 @@ function split(
   };
 }
 
+/** A backorder takes over the accepted shortage that the shipment did not use, up to its own quantity. */
+function overrideOfRest(
+  accepted: AcceptedShortage[] = [],
+  lacking: Shortage[],
+  rest: OrderLine[],
+): Pick<Order, 'overridden' | 'overriddenShortages'> {
+  const used = quantitiesByVariant(accepting(lacking).acceptedShortages);
+  const ordered = quantitiesByVariant(rest);
+  const left = shortagesLeft(accepted, id => used.get(id) ?? ZERO).flatMap(
+    ({variantId, qty}) => {
+      const most = ordered.get(variantId);
+      return most
+        ? {variantId, qty: most.lt(qty) ? toQuantity(most) : qty}
+        : [];
+    },
+  );
+  return {overridden: left.length > 0, overriddenShortages: left};
+}
+
 export const shipOrder = defineCommand({
   summary: 'Ship a sales order, or part of it with the rest on a backorder',
   method: 'POST',
@@ -113,13 +141,12 @@ export const shipOrder = defineCommand({
         tr: 'Pazaryeri siparişi bütün olarak sevk edilir; pazaryerinde bölün',
       });
     }
-    const shortages = order.overridden
-      ? []
-      : await onHandShortages(context, going);
-    const override = await passShortages(context, shortages, input.override);
-    await moveReservation(context, going, []);
+    const lacking = await onHandShortages(context, going, input.at);
+    const unasked = shortagesBeyond(lacking, order.overriddenShortages);
+    const override = await passShortages(context, unasked, input);
+    await moveReservation(context, {lines: going}, []);
     const reason = order.channel === 'direct' ? 'sale' : 'marketplace';
-    await moveGoods(context, order, going, 'out', reason);
+    await moveGoods(context, order, going, 'out', reason, input.at);
 
     const backorder =
       rest.length > 0
@@ -132,7 +159,7 @@ export const shipOrder = defineCommand({
               status: 'confirmed',
               date: order.date,
               note: order.note,
-              overridden: order.overridden,
+              ...overrideOfRest(order.overriddenShortages, lacking, rest),
               backorderOf: order.id,
               lines: rest,
             },

@@ -82,7 +82,10 @@ export class OrderEditing extends Signal<void> {
     const {kind, order, entry} = this.state;
     const own = (line: {variantId: string | null}): boolean =>
       line.variantId === variant.id;
-    const held = order?.status === 'confirmed' ? order.lines.filter(own) : [];
+    const held =
+      order?.status === 'confirmed'
+        ? {...order, lines: order.lines.filter(own)}
+        : undefined;
     return kind === 'sales'
       ? reservationShortages([variant], entry.lines.filter(own), held)[0]
       : undefined;

@@ -9,7 +9,7 @@ import {
 } from '../../core';
 import {withVariants, type ProductWithVariants} from '../product';
 import {createProduct, updateProduct} from '../product-commands';
-import {adjustStock} from '../stock';
+import {adjustStock} from '../stock-adjustment';
 import {groupLines} from './group-lines';
 import {planProduct, type ProductPlan} from './product-from-lines';
 import type {ReadSheet, RowError, SheetColumn} from './sheet-lines';

@@ -64,6 +64,8 @@ export function detailsOf(
       report.state === 'open'
         ? null
         : dayOf(report.dispatchedAt ?? report.changedAt),
+    ...(report.state !== 'open' &&
+      report.dispatchedAt && {dispatchedAt: report.dispatchedAt}),
     flag: null,
   };
 }

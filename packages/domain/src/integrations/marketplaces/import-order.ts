@@ -3,6 +3,7 @@ import {
   insertOrder,
   MOST_LINES,
   moveReservation,
+  NOTHING_RESERVED,
   recordStep,
   type Marketplace,
 } from '../../orders';
@@ -102,7 +103,9 @@ async function takeNew(
   const contact = await contactOfBuyer(context, marketplace, report.buyer);
   const lines = await linesOf(context, marketplace, report.lines);
   const details = detailsOf(context, marketplace, report);
-  const overridden = await moveReservation(context, [], lines, true);
+  const reserved = await moveReservation(context, NOTHING_RESERVED, lines, {
+    override: true,
+  });
   const draft = await insertOrder(context, {
     kind: 'sales',
     contactId: contact.id,
@@ -112,8 +115,14 @@ async function takeNew(
     date: details.paymentDate,
     lines,
   });
-  const edits = {status: 'confirmed' as const, overridden};
-  const confirmed = recordStep(context, draft, 'confirmed', edits, overridden);
+  const edits = {status: 'confirmed' as const, ...reserved.edits};
+  const confirmed = recordStep(
+    context,
+    draft,
+    'confirmed',
+    edits,
+    reserved.tookOverride,
+  );
   const order = await followDispatch(context, confirmed as ImportedOrder);
   if (report.state === 'returned') {
     raiseFlag(context, order, 'returned');

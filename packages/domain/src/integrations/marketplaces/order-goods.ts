@@ -60,9 +60,17 @@ export async function replaceLines(
   step: OrderEventType,
 ): Promise<ImportedOrder> {
   const seller = asMarketplace(context, order.channel);
-  const short = await moveReservation(seller, order.lines, lines, true);
-  const edits = {...fromLines(lines), overridden: order.overridden || short};
-  return recordStep(context, order, step, edits, short) as ImportedOrder;
+  const reserved = await moveReservation(seller, order, lines, {
+    override: true,
+  });
+  const edits = {...fromLines(lines), ...reserved.edits};
+  return recordStep(
+    context,
+    order,
+    step,
+    edits,
+    reserved.tookOverride,
+  ) as ImportedOrder;
 }
 
 /** Ships the order here once the marketplace has, and all its lines are known. */
@@ -75,6 +83,10 @@ export async function followDispatch(
     return order;
   }
   const seller = asMarketplace(context, order.channel);
-  const input = {id: order.id, override: true};
+  const input = {
+    id: order.id,
+    override: true,
+    at: order.marketplace.dispatchedAt,
+  };
   return (await shipOrder.run(seller, input)) as ImportedOrder;
 }
