@@ -1,10 +1,19 @@
 // Writes the JSON Schemas of the API's answers or, with --check, fails if they are out of date.
 import fs from 'node:fs';
-import {createGenerator} from 'ts-json-schema-generator';
+import {mapValues} from 'es-toolkit';
+import {
+  createFormatter,
+  createParser,
+  createProgram,
+  DEFAULT_CONFIG,
+  SchemaGenerator,
+} from 'ts-json-schema-generator';
+import {inferredTypesParser} from './lib/inferred-types-parser.js';
 import {inRoot} from './lib/project.js';
 
 const stem = inRoot('packages/server/src/platform/http/answers');
-const {properties, definitions} = createGenerator({
+const config = {
+  ...DEFAULT_CONFIG,
   path: `${stem}.ts`,
   tsconfig: inRoot('packages/server/tsconfig.json'),
   topRef: false,
@@ -12,7 +21,20 @@ const {properties, definitions} = createGenerator({
   encodeRefs: false,
   // Later releases may add fields.
   additionalProperties: true,
-}).createSchema('Answers');
+};
+const program = createProgram(config);
+const inferred = ['CommandResults', 'Records', 'RecordState'];
+const parser = createParser(program, config, chain =>
+  chain.addNodeParser(
+    inferredTypesParser(inferred, program.getTypeChecker(), chain),
+  ),
+);
+const {properties, definitions} = new SchemaGenerator(
+  program,
+  parser,
+  createFormatter(config),
+  config,
+).createSchema('Answers');
 
 // OpenAPI allows no brackets in a name, as in Page<Order>.
 const plain = name => name.replace(/[^\w]+/g, '_').replace(/_$/, '');
@@ -20,7 +42,7 @@ const schemas = Object.fromEntries(
   Object.entries(definitions).map(([name, schema]) => [plain(name), schema]),
 );
 const text = JSON.stringify(
-  {answers: properties, schemas},
+  {...mapValues(properties, group => group.properties), schemas},
   (key, value) =>
     key === '$ref'
       ? `#/components/schemas/${plain(value.replace('#/definitions/', ''))}`

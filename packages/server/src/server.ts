@@ -12,6 +12,7 @@ import {housekeeping} from './platform/housekeeping';
 import {serveApi} from './platform/http/api';
 import {sendError} from './platform/http/errors';
 import {gracefulClose} from './platform/http/graceful-close';
+import {allRoutes} from './platform/http/record-routes';
 import {setSecurityHeaders} from './platform/http/security-headers';
 import {serveWeb} from './platform/http/web';
 import {openPlatform} from './platform/platform';
@@ -67,7 +68,11 @@ export async function startServer(
     platform.writer.hooks.push(...modules.flatMap(m => m.beforeCommit ?? []));
     app.setErrorHandler(sendError);
     await addPlugins(app);
-    await app.register(serveApi, {prefix: '/api', platform, modules});
+    const routes = allRoutes(
+      platform,
+      modules.flatMap(module => module.routes),
+    );
+    await app.register(serveApi, {prefix: '/api', platform, modules, routes});
     await serveWeb(app, settings.webDir);
     for (const job of modules.flatMap(module => module.startJobs ?? [])) {
       await platform.jobs.enqueue(job);
@@ -78,7 +83,7 @@ export async function startServer(
     return {
       url: app.listeningOrigin,
       platform,
-      routes: modules.flatMap(module => module.routes),
+      routes,
       close: gracefulClose(app),
     };
   } catch (error) {

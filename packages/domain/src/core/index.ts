@@ -13,6 +13,7 @@ export * from './refusal';
 export * from './roles';
 export * from './text';
 export * from './typed-number';
+export * from './unknown-fields';
 export * from './validate';
 export * from './wording';
 export * from './working-set';

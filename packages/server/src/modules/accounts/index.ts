@@ -1,5 +1,5 @@
 import {changeRole, removeMember} from '@erp/domain';
-import {readRoutes, type ModuleFactory} from '../../platform';
+import {type ModuleFactory} from '../../platform';
 import {apiKeyRoutes} from './api-keys';
 import {memberChangeRoute} from './grants';
 import {invitationMailJob} from './invitation-mail';
@@ -16,7 +16,6 @@ export const accounts: ModuleFactory = platform => ({
     resetRoute(platform),
     ...ownAccountRoutes(platform),
     ...workspaceRoutes(platform),
-    ...readRoutes(platform, '/memberships', 'memberships'),
     ...invitationRoutes(platform),
     memberChangeRoute(changeRole),
     memberChangeRoute(removeMember),

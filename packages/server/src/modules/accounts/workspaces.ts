@@ -6,7 +6,6 @@ import {
   load,
   newWorkspaceSchema,
   Refusal,
-  updateWorkspace,
   type JoinedWorkspace,
   type Role,
   type User,
@@ -14,7 +13,6 @@ import {
 import {parseRows} from '@erp/store';
 import {v5 as derivedId} from 'uuid';
 import {
-  commandRoute,
   idSchema,
   memberRoute,
   userRoute,
@@ -125,7 +123,5 @@ export function workspaceRoutes(platform: Platform): Route[] {
         role: actor.role,
       }),
     }),
-
-    commandRoute(updateWorkspace),
   ];
 }

@@ -1,10 +1,4 @@
-import {
-  adjustStock,
-  createProduct,
-  deleteProduct,
-  updateProduct,
-} from '@erp/domain';
-import {commandRoute, getRoute, type ModuleFactory} from '../../platform';
+import {type ModuleFactory} from '../../platform';
 import {movementListRoute} from './movement-list';
 import {productReadRoutes} from './product-feed';
 import {exportRoute} from './sheet/export-route';
@@ -17,12 +11,7 @@ export const catalog: ModuleFactory = platform => {
     name: 'catalog',
     routes: [
       ...productReadRoutes(platform),
-      commandRoute(createProduct),
-      commandRoute(updateProduct),
-      commandRoute(deleteProduct),
       movementListRoute(platform),
-      getRoute('/stock-movements', 'movements'),
-      commandRoute(adjustStock),
       importRoute(platform, files),
       exportRoute(platform, files),
     ],

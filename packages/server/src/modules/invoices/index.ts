@@ -1,19 +1,10 @@
-import {
-  createInvoice,
-  issueInvoice,
-  cancelInvoice,
-  recordPayment,
-  voidPayment,
-} from '@erp/domain';
-import {commandRoute, readRoutes, type ModuleFactory} from '../../platform';
+import {cancelInvoice, recordPayment} from '@erp/domain';
+import {commandRoute, type ModuleFactory} from '../../platform';
 import {cancellationOutcome} from '../integrations';
 
 export const invoices: ModuleFactory = platform => ({
   name: 'invoices',
   routes: [
-    ...readRoutes(platform, '/invoices', 'invoices'),
-    commandRoute(createInvoice),
-    commandRoute(issueInvoice),
     commandRoute(cancelInvoice, {
       async handle(call) {
         const asked = await call.write(unit =>
@@ -23,6 +14,5 @@ export const invoices: ModuleFactory = platform => ({
       },
     }),
     commandRoute(recordPayment, {newIdField: 'paymentId'}),
-    commandRoute(voidPayment),
   ],
 });

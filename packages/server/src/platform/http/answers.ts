@@ -2,65 +2,53 @@
 // answers.schema.json, from which the OpenAPI document takes them.
 import type {
   ApiKey,
-  Contact,
+  Collection,
+  CommandName,
   EInvoiceProfile,
   ImportReport,
-  Integration,
   Invitation,
-  Invoice,
   JoinedWorkspace,
   Mailing,
-  Membership,
   NewApiKey,
-  Order,
   ProductWithVariants,
+  RecordOf,
   RefusalBody,
   Removal,
   Report,
+  ResultOf,
   SignedIn,
-  StockMovement,
   SyncPage,
   User,
-  Workspace,
 } from '@erp/domain';
 import type {Page} from '../feeds';
 
-/** By method and path or, for the other routes of a resource, by its path alone. */
+type Records = {[Name in Collection]: RecordOf<Name>};
+type CommandResults = {[Name in CommandName]: ResultOf<Name>};
+
 export interface Answers {
-  refusal: RefusalBody;
-  '/auth': SignedIn;
-  'POST /auth/reset': SignedIn | Mailing;
-  'POST /auth/logout': object;
-  '/account': User;
-  '/workspaces': JoinedWorkspace;
-  'GET /workspaces': Page<JoinedWorkspace>;
-  'PATCH /workspaces/:id': Workspace;
-  '/memberships': Membership;
-  'GET /memberships': Page<Membership>;
-  'POST /memberships': Invitation;
-  'GET /api-keys': {items: ApiKey[]};
-  'POST /api-keys': NewApiKey;
-  'DELETE /api-keys/:id': Removal;
-  '/contacts': Contact;
-  'GET /contacts': Page<Contact>;
-  'DELETE /contacts/:id': Removal;
-  '/products': ProductWithVariants;
-  'GET /products': Page<ProductWithVariants>;
-  'DELETE /products/:id': Removal;
-  '/imports': ImportReport;
-  '/stock-movements': StockMovement;
-  'GET /stock-movements': Page<StockMovement>;
-  '/orders': Order;
-  'GET /orders': Page<Order>;
-  'DELETE /orders/:id': Removal;
-  '/invoices': Invoice;
-  'GET /invoices': Page<Invoice>;
-  '/integrations': Integration;
-  'GET /integrations': Page<Integration>;
-  'DELETE /integrations/:id': Removal;
-  '/einvoice-profile': EInvoiceProfile;
-  '/einvoice-gateway': {configured: boolean};
-  '/reports': Report;
-  '/sync': SyncPage;
-  '/health': {status: 'ok'};
+  records: Records;
+  commands: CommandResults;
+  /** What no kind or command says: by method and path or, for all routes of a resource, by its path alone. */
+  routes: {
+    refusal: RefusalBody;
+    page: Page<unknown>;
+    '/auth': SignedIn;
+    'POST /auth/reset': SignedIn | Mailing;
+    'POST /auth/logout': object;
+    '/account': User;
+    '/workspaces': JoinedWorkspace;
+    'GET /workspaces': Page<JoinedWorkspace>;
+    'POST /memberships': Invitation;
+    'GET /api-keys': {items: ApiKey[]};
+    'POST /api-keys': NewApiKey;
+    'DELETE /api-keys/:id': Removal;
+    '/products': ProductWithVariants;
+    '/imports': ImportReport;
+    'DELETE /integrations/:id': Removal;
+    '/einvoice-profile': EInvoiceProfile;
+    '/einvoice-gateway': {configured: boolean};
+    '/reports': Report;
+    '/sync': SyncPage;
+    '/health': {status: 'ok'};
+  };
 }

@@ -6,6 +6,7 @@ import type {ServerModule} from '../module';
 import type {Platform} from '../platform';
 import {mountRoute} from './mount';
 import {openApiDocument} from './openapi';
+import type {Route} from './route';
 
 function readJsonOnly(api: FastifyInstance): void {
   const parse = api.getDefaultJsonParser('error', 'ignore');
@@ -29,9 +30,12 @@ function readFilesOnly(api: FastifyInstance): void {
 /** Everything below /api. */
 export async function serveApi(
   api: FastifyInstance,
-  {platform, modules}: {platform: Platform; modules: ServerModule[]},
+  {
+    platform,
+    modules,
+    routes,
+  }: {platform: Platform; modules: ServerModule[]; routes: Route[]},
 ): Promise<void> {
-  const routes = modules.flatMap(module => module.routes);
   api.decorateRequest('caller', null);
   api.setReplySerializer(jsonOf);
   readJsonOnly(api);
@@ -46,7 +50,7 @@ export async function serveApi(
   });
   modules.forEach(module => module.attach?.(api));
 
-  const document = openApiDocument(modules);
+  const document = openApiDocument(routes);
   api.get('/openapi.json', async () => document);
   await api.register(swagger, {
     mode: 'static',

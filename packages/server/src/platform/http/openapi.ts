@@ -1,18 +1,11 @@
 import {convertSchema} from '@sodaru/yup-to-json-schema';
 import {omit} from 'es-toolkit';
-import type {ServerModule} from '../module';
-import generated from './answers.schema.json';
+import {answerSchemaOf, namedSchemas, refusalSchema} from './answer-schemas';
 import {namesWorkspace, takesQuery, type Route} from './route';
 
 type Json = Record<string, unknown>;
 
 const json = (schema: unknown): Json => ({'application/json': {schema}});
-
-const answers: Json = generated.answers;
-
-function answerOf({method, path}: Route): unknown {
-  return answers[`${method} ${path}`] ?? answers[`/${path.split('/')[1]}`];
-}
 
 function header(name: string, required: boolean, description: string): Json {
   return {name, in: 'header', required, description, schema: {type: 'string'}};
@@ -44,7 +37,7 @@ function headersOf(route: Route): Json[] {
   return headers;
 }
 
-function operationOf(route: Route, tag: string): Json {
+function operationOf(route: Route): Json {
   const input = route.schema ? convertSchema(route.schema) : {};
   const inPath = route.path.match(/(?<=:)\w+/g) ?? ([] as string[]);
   const properties = omit(input.properties ?? {}, inPath);
@@ -54,7 +47,7 @@ function operationOf(route: Route, tag: string): Json {
     ? {'application/octet-stream': {}}
     : !takesQuery(route) && json({type: 'object', properties, required});
   return {
-    tags: [tag],
+    tags: [route.path.split('/')[1]],
     summary: route.summary,
     security: route.access === 'public' ? [] : [{bearer: []}],
     parameters: [
@@ -78,24 +71,22 @@ function operationOf(route: Route, tag: string): Json {
         description: 'Success',
         content: route.produces
           ? {[route.produces]: {}}
-          : json(answerOf(route)),
+          : json(answerSchemaOf(route)),
       },
       default: {
         description: 'A refusal',
-        content: json(answers.refusal),
+        content: json(refusalSchema),
       },
     },
   };
 }
 
 /** The API's reference, made from the same schemas that check its input. */
-export function openApiDocument(modules: ServerModule[]): Json {
+export function openApiDocument(routes: Route[]): Json {
   const paths: Record<string, Json> = {};
-  for (const {name, routes} of modules) {
-    for (const route of routes) {
-      const item = (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {});
-      item[route.method.toLowerCase()] = operationOf(route, name);
-    }
+  for (const route of routes) {
+    const item = (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {});
+    item[route.method.toLowerCase()] = operationOf(route);
   }
   return {
     openapi: '3.1.0',
@@ -107,7 +98,7 @@ export function openApiDocument(modules: ServerModule[]): Json {
     paths,
     components: {
       securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}},
-      schemas: generated.schemas,
+      schemas: namedSchemas,
     },
   };
 }

@@ -1,7 +1,15 @@
-import {field, load, type Collection, type Command} from '@erp/domain';
+import {
+  COLLECTIONS,
+  COMMANDS,
+  field,
+  KINDS,
+  load,
+  type Collection,
+  type Command,
+} from '@erp/domain';
 import {pageFields} from '../feeds';
 import type {Platform} from '../platform';
-import {memberRoute, type MemberCall, type Route} from './route';
+import {isSameRoute, memberRoute, type MemberCall, type Route} from './route';
 
 export const idSchema = field.shape({id: field.id().required()});
 
@@ -44,7 +52,7 @@ function listRoute(
   });
 }
 
-export function getRoute(path: string, collection: Collection): Route {
+function getRoute(path: string, collection: Collection): Route {
   return memberRoute({
     method: 'GET',
     path: `${path}/:id`,
@@ -54,11 +62,19 @@ export function getRoute(path: string, collection: Collection): Route {
   });
 }
 
-/** The list and the single read of a collection. */
-export function readRoutes(
-  platform: Platform,
-  path: string,
-  collection: Collection,
-): Route[] {
-  return [listRoute(platform, path, collection), getRoute(path, collection)];
+/** The modules' own routes, and one for each kind's reads and each command that they leave out. */
+export function allRoutes(platform: Platform, own: Route[]): Route[] {
+  const reads = COLLECTIONS.flatMap(collection => {
+    const path = KINDS[collection].route;
+    return path
+      ? [listRoute(platform, path, collection), getRoute(path, collection)]
+      : [];
+  });
+  const writes = Object.values(COMMANDS).map(command =>
+    commandRoute(command as Command<unknown, unknown>),
+  );
+  const declared = [...reads, ...writes].filter(
+    route => !own.some(other => isSameRoute(other, route)),
+  );
+  return [...own, ...declared];
 }

@@ -77,6 +77,12 @@ export function memberRoute<Input>(route: MemberRoute<Input>): Route {
   return {...route, access: 'member'} as Route;
 }
 
+type Address = Pick<Route, 'method' | 'path'>;
+
+export function isSameRoute(one: Address, other: Address): boolean {
+  return one.method === other.method && one.path === other.path;
+}
+
 export function takesQuery(route: Route): boolean {
   return route.method === 'GET' || route.uploadLimit !== undefined;
 }

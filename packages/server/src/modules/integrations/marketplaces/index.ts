@@ -1,5 +1,4 @@
-import {clearOrderFlag, mapOrderLine} from '@erp/domain';
-import {commandRoute, readRoutes, type ModuleFactory} from '../../../platform';
+import {type ModuleFactory} from '../../../platform';
 import {connectionRoutes} from './connection-routes';
 import {JOBS} from './link';
 import {pullOrders} from './pull-orders';
@@ -8,13 +7,7 @@ import {syncRoute} from './sync-route';
 
 export const marketplaces: ModuleFactory = platform => ({
   name: 'marketplaces',
-  routes: [
-    ...readRoutes(platform, '/integrations', 'integrations'),
-    ...connectionRoutes(platform),
-    syncRoute(platform),
-    commandRoute(mapOrderLine),
-    commandRoute(clearOrderFlag),
-  ],
+  routes: [...connectionRoutes(platform), syncRoute(platform)],
   jobs: {
     [JOBS.pull]: pullOrders(platform),
     [JOBS.push]: pushStock(platform),
