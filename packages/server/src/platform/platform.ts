@@ -5,6 +5,7 @@ import {migrate} from './database/migrate';
 import {openDatabase} from './database/open';
 import type {Database} from './database/tables';
 import {Feeds} from './feeds';
+import {heavyWork, type HeavyWork} from './heavy-work';
 import {Jobs} from './jobs';
 import {RateLimits} from './rate-limits';
 import {loadSecrets, type Secrets} from './secrets';
@@ -25,6 +26,7 @@ export interface Platform {
   feeds: Feeds;
   signals: Signals;
   jobs: Jobs;
+  heavy: HeavyWork;
   writer: Writer;
   close(): Promise<void>;
 }
@@ -66,6 +68,7 @@ export async function openPlatform(
       feeds: new Feeds(reader, epoch.value),
       signals,
       jobs,
+      heavy: heavyWork(),
       writer: new Writer({database, secrets, jobs, signals, clock}),
       async close() {
         await jobs.stop();

@@ -2,10 +2,10 @@ import {once} from 'node:events';
 import path from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 import {Worker} from 'node:worker_threads';
-import {Refusal} from '@erp/domain';
-import {Mutex} from 'es-toolkit';
+import {WaitingLine} from './waiting-line';
 
 const IDLE_MS = 5 * 60_000;
+const LONGEST_MS = 180_000;
 const MOST_MEMORY_MB = 768;
 
 export interface WorkThreadOptions {
@@ -36,34 +36,33 @@ function startWorker({beside, name}: WorkThreadOptions): Worker {
  * only while it is in use. The worker answers each message with one message.
  */
 export class WorkThread<Task, Result> {
-  private readonly turn = new Mutex();
+  private readonly line: WaitingLine;
   private worker?: Worker;
   private idleTimer?: NodeJS.Timeout;
-  private waiting = 0;
 
-  constructor(private readonly options: WorkThreadOptions) {}
+  constructor(private readonly options: WorkThreadOptions) {
+    this.line = new WaitingLine({
+      atOnce: 1,
+      eachAtOnce: 1,
+      eachWaiting: options.mostWaiting,
+      longestWaitMs: LONGEST_MS,
+    });
+  }
 
   async run(task: Task): Promise<Result> {
-    if (this.waiting >= this.options.mostWaiting) {
-      throw new Refusal('TOO_MANY_REQUESTS', {
-        en: 'Too many files are being prepared. Try again in a moment',
-        tr: 'Şu anda çok sayıda dosya hazırlanıyor. Biraz sonra yeniden deneyin',
-      });
-    }
-    this.waiting += 1;
-    await this.turn.acquire();
+    const leave = await this.line.enter('');
     clearTimeout(this.idleTimer);
     try {
       this.worker ??= startWorker(this.options);
       this.worker.postMessage(task);
-      return ((await once(this.worker, 'message')) as [Result])[0];
+      const signal = AbortSignal.timeout(LONGEST_MS);
+      return ((await once(this.worker, 'message', {signal})) as [Result])[0];
     } catch (error) {
       await this.close();
       throw error;
     } finally {
       this.idleTimer = setTimeout(() => void this.close(), IDLE_MS).unref();
-      this.waiting -= 1;
-      this.turn.release();
+      leave();
     }
   }
 

@@ -13,7 +13,7 @@ export const catalog: ModuleFactory = platform => {
       ...productReadRoutes(platform),
       movementListRoute(platform),
       importRoute(platform, files),
-      exportRoute(platform, files),
+      exportRoute(platform),
     ],
     attach: api => api.addHook('onClose', () => files.close()),
   };

@@ -1,28 +1,17 @@
 import {
-  DECIMAL_MARK,
   findHeader,
   HEADER_WITHIN_ROWS,
   IMPORT_LIMITS,
   Refusal,
-  type ExportCell,
-  type Language,
   type SheetRow,
 } from '@erp/domain';
 import {CsvError, parse, type Options} from 'csv-parse/sync';
-import {stringify} from 'csv-stringify/sync';
 import {maxBy} from 'es-toolkit';
+import {FORMULA_GUARD} from '../../../platform/files/csv';
 import {MOST_ROWS_READ, tooManyCells} from './limits';
 import {UnreadableRow} from './sheet-tasks';
 
 const SEPARATORS = [',', ';', '\t'];
-
-/**
- * Text that a spreadsheet would run as a formula gets an apostrophe in front,
- * and so does text whose own apostrophe the import would take for that guard.
- * Shopify guards its barcodes' zeros the same way.
- */
-const NEEDS_GUARD = /^('*[=+\-@\t\r]|'+\d)/;
-const GUARD = /^'(?='*[=+\-@\t\r\d])/;
 
 function decode(file: Uint8Array, encoding: string): string {
   try {
@@ -83,7 +72,7 @@ export function readCsv(file: Uint8Array, encoding: string): SheetRow[] {
         while (rows.length < row - 1) {
           rows.push([]);
         }
-        rows.push(cells.map(cell => cell.replace(GUARD, '')));
+        rows.push(cells.map(cell => cell.replace(FORMULA_GUARD, '')));
         return null;
       },
     });
@@ -98,28 +87,4 @@ export function readCsv(file: Uint8Array, encoding: string): SheetRow[] {
       tr: `${row}. satırda kapanmayan ya da yanlış yerde bir tırnak işareti var`,
     });
   }
-}
-
-/** As a spreadsheet in that language opens it by a double click. */
-export function writeCsv(rows: ExportCell[][], language: Language): Uint8Array {
-  const text = (cell: ExportCell): string | null =>
-    typeof cell === 'string'
-      ? cell.replace(NEEDS_GUARD, "'$&")
-      : cell &&
-        cell.figure
-          // A fourth decimal keeps 1.250 from reading as thousands.
-          .replace(/\.\d{3}$/, '$&0')
-          .replace('.', DECIMAL_MARK[language]);
-  return Buffer.from(
-    stringify(
-      rows.map(cells => cells.map(text)),
-      {
-        bom: true,
-        delimiter: DECIMAL_MARK[language] === ',' ? ';' : ',',
-        record_delimiter: 'windows',
-        // Opened with another separator, no part of a text may start a cell.
-        quoted_match: /[;\t\r\n]|,\s*[=+\-@]/,
-      },
-    ),
-  );
 }

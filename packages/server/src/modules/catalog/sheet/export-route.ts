@@ -7,77 +7,92 @@ import {
   withVariants,
   type ExportCell,
 } from '@erp/domain';
-import {chunk, sortBy} from 'es-toolkit';
+import {chunk, keyBy, sortBy} from 'es-toolkit';
 import {
+  download,
   memberRoute,
-  nameFile,
+  TABLE_FILE,
+  TABLE_FORMATS,
   takingTurns,
+  type Db,
   type MemberCall,
   type Platform,
   type Route,
 } from '../../../platform';
-import type {SheetFiles} from './sheet-files';
-import {FILE_FORMATS} from './sheet-tasks';
+import {idsByBytes} from '../product-sizes';
 
-const PRODUCTS_PER_READ = 50;
-const MEDIA_TYPES = {
-  csv: 'text/csv; charset=utf-8',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-};
+/** With thousands of option values, a product alone can be megabytes. */
+const PRODUCTS_PER_READ = 20;
+const ROWS_PER_BATCH = 250;
 
-async function catalogueRows(
-  {database}: Platform,
-  {workspaceId, records, language}: MemberCall<unknown>,
-): Promise<ExportCell[][]> {
-  const live = await database.reader
+async function liveProductsByName(
+  reader: Db,
+  {workspaceId, records}: MemberCall<unknown>,
+): Promise<Array<{id: string}>> {
+  const live = await reader
     .selectFrom('products')
     .select('id')
     .where('workspace_id', '=', workspaceId)
     .where('archived', '=', 0)
     .execute();
   const letOthersIn = takingTurns();
-  const parts: Array<{key: string; rows: ExportCell[][]}> = [];
-  for (const ids of chunk(
-    live.map(row => row.id),
-    PRODUCTS_PER_READ,
-  )) {
-    const products = await records.get('products', ids);
-    for (const product of await withVariants(records, products)) {
-      const key = `${sortKey(product.name)} ${product.sku}`;
-      parts.push({key, rows: exportRows(product, language)});
+  const named: Array<{id: string; key: string}> = [];
+  for (const some of chunk(live, PRODUCTS_PER_READ)) {
+    const products = await records.get(
+      'products',
+      some.map(({id}) => id),
+    );
+    for (const {id, name, sku} of products) {
+      named.push({id, key: [sortKey(name), sku].join(' ')});
     }
     await letOthersIn();
   }
-  return sortBy(parts, ['key']).flatMap(part => part.rows);
+  return sortBy(named, ['key']).map(({id}) => ({id}));
 }
 
-export function exportRoute(platform: Platform, files: SheetFiles): Route {
+async function* catalogueRows(
+  reader: Db,
+  call: MemberCall<unknown>,
+): AsyncGenerator<ExportCell[][]> {
+  const {workspaceId, records, language} = call;
+  const live = await liveProductsByName(reader, call);
+  for await (const ids of idsByBytes(reader, workspaceId, live)) {
+    const products = keyBy(
+      await withVariants(records, await records.get('products', ids)),
+      product => product.id,
+    );
+    const rows = ids
+      .flatMap(id => products[id] ?? [])
+      .flatMap(product => exportRows(product, language));
+    yield* chunk(rows, ROWS_PER_BATCH);
+  }
+}
+
+export function exportRoute(platform: Platform): Route {
   return memberRoute({
     method: 'GET',
     path: '/exports/products',
     summary:
       'The live catalogue as a file that imports back unchanged, or with `template` an example to fill in',
     schema: field.shape({
-      format: field.choice(FILE_FORMATS).default('csv'),
+      format: field.choice(TABLE_FORMATS).default('csv'),
       template: field.queryFlag(),
     }),
     produces: 'application/octet-stream',
-    async handle(call) {
-      const {input, language, reply} = call;
+    handle(call) {
+      const {input, language} = call;
       const {format, template} = input;
-      const body = template
-        ? templateRows(language)
-        : await catalogueRows(platform, call);
-      const file = await files.write({
-        rows: [exportHeader(language), ...body],
-        format,
-        language,
-      });
       const name = template
         ? {en: 'products-template', tr: 'urun-sablonu'}
         : {en: 'products', tr: 'urunler'};
-      nameFile(reply.type(MEDIA_TYPES[format]), `${name[language]}.${format}`);
-      return file;
+      const content = TABLE_FILE[format]({
+        header: exportHeader(language),
+        batches: template
+          ? [templateRows(language)]
+          : catalogueRows(platform.database.reader, call),
+        language,
+      });
+      return download(platform, call, {name: name[language], format, content});
     },
   });
 }

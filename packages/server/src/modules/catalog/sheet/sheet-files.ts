@@ -1,28 +1,20 @@
 import {Refusal, type Language, type ReadSheet} from '@erp/domain';
 import {WorkThread} from '../../../platform';
-import type {ReadTask, SheetAnswer, SheetTask, WriteTask} from './sheet-tasks';
+import type {ReadTask, SheetAnswer} from './sheet-tasks';
 
-/** Reads and writes catalogue files off the main thread, under a memory cap. */
+/** Reads catalogue files off the main thread, under a memory cap. */
 export class SheetFiles {
-  private readonly thread = new WorkThread<SheetTask, SheetAnswer>({
+  private readonly thread = new WorkThread<ReadTask, SheetAnswer>({
     beside: import.meta.url,
     name: 'sheet-worker',
     mostWaiting: 8,
   });
 
-  read(task: ReadTask, language: Language): Promise<ReadSheet> {
-    return this.run(task, language) as Promise<ReadSheet>;
-  }
-
-  async write(task: WriteTask): Promise<Buffer> {
-    return Buffer.from((await this.run(task, task.language)) as Uint8Array);
-  }
-
   close(): Promise<void> {
     return this.thread.close();
   }
 
-  private async run(task: SheetTask, language: Language): Promise<unknown> {
+  async read(task: ReadTask, language: Language): Promise<ReadSheet> {
     const answer = await this.thread
       .run(task)
       .catch((error: NodeJS.ErrnoException) => {

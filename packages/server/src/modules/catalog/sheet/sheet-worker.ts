@@ -8,15 +8,10 @@ import {
   Refusal,
   type ReadSheet,
 } from '@erp/domain';
-import {readCsv, writeCsv} from './csv';
+import {readCsv} from './csv';
 import {MOST_ROWS_READ, tooManyCells} from './limits';
-import {
-  UnreadableRow,
-  type ReadTask,
-  type SheetAnswer,
-  type SheetTask,
-} from './sheet-tasks';
-import {readXlsx, writeXlsx} from './xlsx';
+import {UnreadableRow, type ReadTask, type SheetAnswer} from './sheet-tasks';
+import {readXlsx} from './xlsx';
 
 const ZIP = '504b0304';
 const OLD_EXCEL = 'd0cf11e0';
@@ -45,16 +40,9 @@ async function read(task: ReadTask): Promise<ReadSheet> {
   return readSheet(rows, task);
 }
 
-async function answer(task: SheetTask): Promise<SheetAnswer> {
+async function answer(task: ReadTask): Promise<SheetAnswer> {
   try {
-    if ('file' in task) {
-      return {result: await read(task)};
-    }
-    const {rows, format, language} = task;
-    return {
-      result:
-        format === 'csv' ? writeCsv(rows, language) : await writeXlsx(rows),
-    };
+    return {result: await read(task)};
   } catch (error) {
     if (error instanceof Refusal) {
       const row = error instanceof UnreadableRow ? error.row : 1;
@@ -64,6 +52,6 @@ async function answer(task: SheetTask): Promise<SheetAnswer> {
   }
 }
 
-parentPort?.on('message', async (task: SheetTask) => {
+parentPort?.on('message', async (task: ReadTask) => {
   parentPort?.postMessage(await answer(task));
 });

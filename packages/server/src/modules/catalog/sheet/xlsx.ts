@@ -3,17 +3,13 @@ import {
   findHeader,
   matchColumns,
   Refusal,
-  type ExportCell,
   type SheetCell,
   type SheetRow,
 } from '@erp/domain';
 import {maxBy} from 'es-toolkit';
 import {unzipSync, zipSync} from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
-import writeXlsxFile, {type Cell} from 'write-excel-file/node';
 import {refuseOversized, sprawlCheck} from './xlsx-limits';
-
-const COLUMN_WIDTH = 18;
 
 const asBuffer = (bytes: Uint8Array): Buffer =>
   Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -98,25 +94,4 @@ export async function readXlsx(file: Uint8Array): Promise<SheetRow[]> {
       tr: `Dosya okunabilir bir XLSX çalışma kitabı değil (${reason})`,
     });
   }
-}
-
-/** Text goes into text cells, which are never formulas. */
-export function writeXlsx([
-  header = [],
-  ...rows
-]: ExportCell[][]): Promise<Uint8Array> {
-  const toXlsx = (cell: ExportCell): Cell =>
-    typeof cell === 'string' || cell === null
-      ? {type: String, value: cell || undefined, format: '@'}
-      : {type: Number, value: Number(cell.figure)};
-  return writeXlsxFile(
-    [
-      header.map(value => ({
-        value: String(value),
-        fontWeight: 'bold' as const,
-      })),
-      ...rows.map(cells => cells.map(toXlsx)),
-    ],
-    {stickyRowsCount: 1, columns: header.map(() => ({width: COLUMN_WIDTH}))},
-  ).toBuffer();
 }
