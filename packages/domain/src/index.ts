@@ -4,6 +4,7 @@ export * from './commands';
 export * from './conflicts';
 export * from './contacts';
 export * from './core';
+export * from './documents';
 export * from './integrations';
 export * from './invoices';
 export * from './kinds';

@@ -1,4 +1,4 @@
-import {load} from '@erp/domain';
+import {load, orderSource, type OrderSource, type RecordReader} from '@erp/domain';
 import {
   idSchema,
   memberRoute,
@@ -11,10 +11,13 @@ import {
 import {invoicePrintout} from './invoice-printout';
 import {
   deliveryNotePrintout,
-  loadOrderSource,
   orderPrintout,
 } from './order-printouts';
 import type {Printout} from './printout';
+
+async function loadOrderSource(records: RecordReader, id: string): Promise<OrderSource> {
+  return orderSource(records, await load(records, 'orders', id));
+}
 
 export const documents: ModuleFactory = () => {
   const printer = new WorkThread<Printout, Uint8Array>({

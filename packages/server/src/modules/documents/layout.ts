@@ -218,7 +218,7 @@ function blanks(lead: string, labels: string[]): Content {
 
 /** The one layout of invoices, orders and delivery notes. */
 export function layOut(printout: Printout): TDocumentDefinitions {
-  const {title, number, stamp, totals, notes, pageWord} = printout;
+  const {title, number, stamp, totals, toFollow, notes, pageWord} = printout;
   const name = [title, number].filter(Boolean).join(' ');
   return {
     info: {title: name, author: printout.company.name},
@@ -259,6 +259,7 @@ export function layOut(printout: Printout): TDocumentDefinitions {
       },
       partyAndFacts(printout),
       itemTable(printout),
+      toFollow ? {marginTop: 18, stack: [itemTable({...printout, itemHeading: toFollow.heading, rows: toFollow.rows})]} : [],
       totals.length > 0 ? summary(printout) : [],
       notes.map(({heading, text}) => ({
         marginTop: 14,

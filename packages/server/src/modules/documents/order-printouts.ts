@@ -1,44 +1,7 @@
-import {
-  companyOf,
-  documentLines,
-  formatDate,
-  fulfilledOn,
-  load,
-  partyOf,
-  type InvoiceLine,
-  type Language,
-  type Order,
-  type Party,
-  type RecordReader,
-  type Workspace,
-} from '@erp/domain';
+import {formatDate, fulfilledOn, type Language, type OrderSource} from '@erp/domain';
 import type {Printout} from './printout';
-import {knownFacts, pricedParts, unpricedParts} from './printout-parts';
+import {knownFacts, pricedParts, unpricedParts, unpricedRows} from './printout-parts';
 import {TEXTS} from './texts';
-
-/** An order in today's wording: unlike an invoice, it freezes none. */
-interface OrderSource {
-  order: Order;
-  workspace: Workspace;
-  company: Party;
-  party: Party;
-  lines: InvoiceLine[];
-}
-
-export async function loadOrderSource(
-  records: RecordReader,
-  orderId: string,
-): Promise<OrderSource> {
-  const order = await load(records, 'orders', orderId);
-  const workspace = await load(records, 'workspaces', order.workspaceId);
-  return {
-    order,
-    workspace,
-    company: await companyOf(records, workspace),
-    party: partyOf(await load(records, 'contacts', order.contactId)),
-    lines: await documentLines(records, order),
-  };
-}
 
 export function orderPrintout(
   source: OrderSource,
@@ -60,6 +23,7 @@ export function orderPrintout(
     partyHeading: isSale ? t.customer : t.supplier,
     facts: knownFacts([
       [t.date, formatDate(order.date, language)],
+[t.restOf, source.firstNumber],
       [t.marketplaceNumber, order.marketplace?.orderNumber],
     ]),
     notes: order.note ? [{heading: t.note, text: order.note}] : [],
@@ -71,7 +35,7 @@ export function deliveryNotePrintout(
   language: Language,
 ): Printout {
   const t = TEXTS[language];
-  const {order, workspace} = source;
+  const {order, workspace, toFollow} = source;
   const isSale = order.kind === 'sales';
   const {status} = order;
   const fulfilled = fulfilledOn(order, workspace.timeZone);
@@ -84,6 +48,7 @@ export function deliveryNotePrintout(
     partyHeading: isSale ? t.deliverTo : t.supplier,
     facts: knownFacts([
       [t.orderDate, formatDate(order.date, language)],
+[t.restOf, source.firstNumber],
       [
         isSale ? t.shippedOn : t.receivedOn,
         fulfilled && formatDate(fulfilled, language),
@@ -91,6 +56,7 @@ export function deliveryNotePrintout(
       [t.marketplaceNumber, order.marketplace?.orderNumber],
     ]),
     notes: order.note ? [{heading: t.note, text: order.note}] : [],
+    toFollow: toFollow && {heading: `${t.toFollow} (${toFollow.number})`, rows: unpricedRows(toFollow.lines, language)},
     blanks: {lead: t.notWaybill, labels: t.deliveryBlanks},
   };
 }

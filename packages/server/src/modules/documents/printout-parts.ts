@@ -53,6 +53,14 @@ function quantityOf(line: InvoiceLine, language: Language): string {
   return `${formatQuantity(line.qty, language)} ${TEXTS[language].units[line.unit]}`;
 }
 
+export function unpricedRows(lines: InvoiceLine[], language: Language): Printout['rows'] {
+  return lines.map(line => ({
+    description: line.description,
+    sku: line.sku,
+    figures: [quantityOf(line, language)],
+  }));
+}
+
 /** What every document has: the parties, and the items with their quantities. */
 export function unpricedParts(
   source: {company: Party; party: Party; lines: InvoiceLine[]},
@@ -69,11 +77,8 @@ export function unpricedParts(
     eInvoice: null,
     itemHeading: t.item,
     figureHeadings: [t.quantity],
-    rows: source.lines.map(line => ({
-      description: line.description,
-      sku: line.sku,
-      figures: [quantityOf(line, language)],
-    })),
+    rows: unpricedRows(source.lines, language),
+    toFollow: null,
     vatTable: [],
     totals: [],
     notes: [],

@@ -31,6 +31,8 @@ export interface Printout {
   itemHeading: string;
   figureHeadings: string[];
   rows: ItemRow[];
+  /** Items that a later delivery brings, in a table of their own. */
+  toFollow: {heading: string; rows: ItemRow[]} | null;
   /** A heading row, then a row for each VAT rate. */
   vatTable: string[][];
   totals: Array<Fact & {strong?: boolean}>;
