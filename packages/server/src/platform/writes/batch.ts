@@ -5,6 +5,7 @@ import {v7 as newId} from 'uuid';
 import type {Db, Tables} from '../database/tables';
 import type {JobRequest, Jobs} from '../jobs';
 import type {FirstAnswers} from './first-answers';
+import {withPresentRole} from './sender';
 import type {Commit, CommitHook, WriteOrigin, WriteUnit} from './unit';
 
 export type Work<Result> = (unit: WriteUnit) => Promise<Result>;
@@ -32,11 +33,13 @@ export class Batch {
     private readonly head: Head,
     stored: RecordReader,
     private readonly answers: FirstAnswers,
+    private readonly apiKeyIds: string[],
   ) {
     this.records = new WorkingSet(stored);
   }
 
-  run(origin: WriteOrigin, now: Date, work: Work<unknown>): Promise<unknown> {
+  async run(asked: WriteOrigin, now: Date, work: Work<unknown>): Promise<unknown> {
+    const origin = await withPresentRole(asked, this.records, this.apiKeyIds);
     const apply = (): Promise<unknown> => this.apply(origin, now, work);
     return origin.idempotency
       ? this.answers.once(origin.idempotency, now, apply)

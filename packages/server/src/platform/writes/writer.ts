@@ -157,7 +157,7 @@ export class Writer {
     opening: Opening,
   ): Promise<Applied> {
     const {secrets, clock} = this.parts;
-    const {head, firstAnswers} = opening;
+    const {head, firstAnswers, apiKeyIds} = opening;
     const known = this.caches.get(workspaceId);
     const cache = known?.seq === head.seq ? known : new RecordCache(head.seq);
     const batch = new Batch(
@@ -166,6 +166,7 @@ export class Writer {
       head,
       cache.over(new SqlRecords(connection, workspaceId)),
       new FirstAnswers(workspaceId, firstAnswers, secrets),
+      apiKeyIds,
     );
     const replies: Applied['replies'] = [];
     for (const {origin, work, resolve, reject} of writes) {
