@@ -189,6 +189,36 @@ describe.runIf(isAvailable(pdfTools))('PDFs', () => {
     expect(note).not.toMatch(/₺|123|VAT/);
   });
 
+  test('a delivery note says what is still to follow, and a backorder names its first order', async () => {
+    const api = await server.owner();
+    const first = await orderOf(api, {}, ['confirm']);
+    async function shipOne({id, lines}) {
+      const {backorderId} = await api.post(`/orders/${id}/ship`, {
+        lines: [{id: lines[0].id, qty: 1}],
+      });
+      return api.get(`/orders/${backorderId}`);
+    }
+    const noteOf = ({id}) => pdfText(api, `/orders/${id}/delivery-note`);
+    const following = ({number}, qty) =>
+      new RegExp(
+        `1 pcs.*still to follow \\(${number}\\).*T-shirt.* ${qty} pcs`,
+        's',
+      );
+    expect(await noteOf(first)).not.toMatch(/follow|Backorder/);
+
+    const second = await shipOne(first);
+    expect(await noteOf(first)).toMatch(following(second, 2));
+    const third = await shipOne(second);
+    expect(await noteOf(first)).toMatch(following(third, 1));
+    expect(await noteOf(third)).toContain(`Backorder of ${first.number}`);
+    expect(await pdfText(api, `/orders/${third.id}/pdf`, 'tr')).toContain(
+      `İlk sipariş no ${first.number}`,
+    );
+
+    await api.post(`/orders/${third.id}/cancel`);
+    expect(await noteOf(first)).not.toContain('follow');
+  });
+
   test('a purchase order names its supplier, and an empty draft prints', async () => {
     const api = await server.owner();
     const {id} = await orderOf(api, {kind: 'purchase', lines: []});

@@ -7,7 +7,13 @@ import {serverForFile} from './support';
 const server = serverForFile();
 const CONTACT = JSON.stringify({type: 'customer', name: 'Late'});
 
-async function statusOfLate(sender, meanwhile, route = '/contacts', body = CONTACT, type = 'application/json') {
+async function statusOfLate(
+  sender,
+  meanwhile,
+  route = '/contacts',
+  body = CONTACT,
+  type = 'application/json',
+) {
   const identified = vi.spyOn(server.platform.callers, 'member');
   const request = http.request(`${server.url}/api${route}`, {
     method: 'POST',
@@ -46,7 +52,14 @@ test('a member writes with the role that they have by then, or not at all', asyn
     lines: [{variantId: (await owner.addProduct()).variants[0].id, qty: 99}],
   });
   const confirm = `/orders/${order.id}/confirm`;
-  expect(await statusOfLate(member, give('purchasing'), confirm, '{"override":true}')).toBe(403);
+  expect(
+    await statusOfLate(
+      member,
+      give('purchasing'),
+      confirm,
+      '{"override":true}',
+    ),
+  ).toBe(403);
 
   expect(await statusOfLate(member, give('sales'))).toBe(201);
   expect(await statusOfLate(member, () => owner.delete(path))).toBe(403);
@@ -57,14 +70,25 @@ test('a revoked API key writes nothing', async () => {
   const owner = await server.owner();
   const {id, key} = await owner.post('/api-keys', {name: 'A', role: 'sales'});
   const shop = {accessToken: key, workspace: owner.workspace};
-  expect(await statusOfLate(shop, () => owner.delete(`/api-keys/${id}`))).toBe(401);
+  expect(await statusOfLate(shop, () => owner.delete(`/api-keys/${id}`))).toBe(
+    401,
+  );
   expect(await owner.list('contacts')).toEqual([]);
 });
 
-test.each(['', '?dryRun=true'])("a removed member's import%s is refused", async query => {
-  const {owner, member, path} = await team();
-  expect(
-    await statusOfLate(member, () => owner.delete(path), `/imports/products${query}`, 'Name,SKU,Price\nMug,A,10', 'application/octet-stream'),
-  ).toBe(403);
-  expect(await owner.list('products')).toEqual([]);
-});
+test.each(['', '?dryRun=true'])(
+  "a removed member's import%s is refused",
+  async query => {
+    const {owner, member, path} = await team();
+    expect(
+      await statusOfLate(
+        member,
+        () => owner.delete(path),
+        `/imports/products${query}`,
+        'Name,SKU,Price\nMug,A,10',
+        'application/octet-stream',
+      ),
+    ).toBe(403);
+    expect(await owner.list('products')).toEqual([]);
+  },
+);

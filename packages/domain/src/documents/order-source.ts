@@ -1,6 +1,12 @@
 import type {Workspace} from '../accounts';
 import {load, type RecordReader} from '../core';
-import {companyOf, documentLines, partyOf, type InvoiceLine, type Party} from '../invoices';
+import {
+  companyOf,
+  documentLines,
+  partyOf,
+  type InvoiceLine,
+  type Party,
+} from '../invoices';
 import type {Order} from '../orders';
 
 /** All that an order's PDFs show, in today's wording: unlike an invoice, it freezes none. */

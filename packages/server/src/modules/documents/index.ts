@@ -1,4 +1,9 @@
-import {load, orderSource, type OrderSource, type RecordReader} from '@erp/domain';
+import {
+  load,
+  orderSource,
+  type OrderSource,
+  type RecordReader,
+} from '@erp/domain';
 import {
   idSchema,
   memberRoute,
@@ -9,13 +14,13 @@ import {
   type Route,
 } from '../../platform';
 import {invoicePrintout} from './invoice-printout';
-import {
-  deliveryNotePrintout,
-  orderPrintout,
-} from './order-printouts';
+import {deliveryNotePrintout, orderPrintout} from './order-printouts';
 import type {Printout} from './printout';
 
-async function loadOrderSource(records: RecordReader, id: string): Promise<OrderSource> {
+async function loadOrderSource(
+  records: RecordReader,
+  id: string,
+): Promise<OrderSource> {
   return orderSource(records, await load(records, 'orders', id));
 }
 

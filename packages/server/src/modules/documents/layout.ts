@@ -259,7 +259,18 @@ export function layOut(printout: Printout): TDocumentDefinitions {
       },
       partyAndFacts(printout),
       itemTable(printout),
-      toFollow ? {marginTop: 18, stack: [itemTable({...printout, itemHeading: toFollow.heading, rows: toFollow.rows})]} : [],
+      toFollow
+        ? {
+            marginTop: 18,
+            stack: [
+              itemTable({
+                ...printout,
+                itemHeading: toFollow.heading,
+                rows: toFollow.rows,
+              }),
+            ],
+          }
+        : [],
       totals.length > 0 ? summary(printout) : [],
       notes.map(({heading, text}) => ({
         marginTop: 14,

@@ -1,6 +1,16 @@
-import {formatDate, fulfilledOn, type Language, type OrderSource} from '@erp/domain';
+import {
+  formatDate,
+  fulfilledOn,
+  type Language,
+  type OrderSource,
+} from '@erp/domain';
 import type {Printout} from './printout';
-import {knownFacts, pricedParts, unpricedParts, unpricedRows} from './printout-parts';
+import {
+  knownFacts,
+  pricedParts,
+  unpricedParts,
+  unpricedRows,
+} from './printout-parts';
 import {TEXTS} from './texts';
 
 export function orderPrintout(
@@ -23,7 +33,7 @@ export function orderPrintout(
     partyHeading: isSale ? t.customer : t.supplier,
     facts: knownFacts([
       [t.date, formatDate(order.date, language)],
-[t.restOf, source.firstNumber],
+      [t.restOf, source.firstNumber],
       [t.marketplaceNumber, order.marketplace?.orderNumber],
     ]),
     notes: order.note ? [{heading: t.note, text: order.note}] : [],
@@ -48,7 +58,7 @@ export function deliveryNotePrintout(
     partyHeading: isSale ? t.deliverTo : t.supplier,
     facts: knownFacts([
       [t.orderDate, formatDate(order.date, language)],
-[t.restOf, source.firstNumber],
+      [t.restOf, source.firstNumber],
       [
         isSale ? t.shippedOn : t.receivedOn,
         fulfilled && formatDate(fulfilled, language),
@@ -56,7 +66,10 @@ export function deliveryNotePrintout(
       [t.marketplaceNumber, order.marketplace?.orderNumber],
     ]),
     notes: order.note ? [{heading: t.note, text: order.note}] : [],
-    toFollow: toFollow && {heading: `${t.toFollow} (${toFollow.number})`, rows: unpricedRows(toFollow.lines, language)},
+    toFollow: toFollow && {
+      heading: `${t.toFollow} (${toFollow.number})`,
+      rows: unpricedRows(toFollow.lines, language),
+    },
     blanks: {lead: t.notWaybill, labels: t.deliveryBlanks},
   };
 }

@@ -53,7 +53,10 @@ function quantityOf(line: InvoiceLine, language: Language): string {
   return `${formatQuantity(line.qty, language)} ${TEXTS[language].units[line.unit]}`;
 }
 
-export function unpricedRows(lines: InvoiceLine[], language: Language): Printout['rows'] {
+export function unpricedRows(
+  lines: InvoiceLine[],
+  language: Language,
+): Printout['rows'] {
   return lines.map(line => ({
     description: line.description,
     sku: line.sku,

@@ -38,7 +38,11 @@ export class Batch {
     this.records = new WorkingSet(stored);
   }
 
-  async run(asked: WriteOrigin, now: Date, work: Work<unknown>): Promise<unknown> {
+  async run(
+    asked: WriteOrigin,
+    now: Date,
+    work: Work<unknown>,
+  ): Promise<unknown> {
     const origin = await withPresentRole(asked, this.records, this.apiKeyIds);
     const apply = (): Promise<unknown> => this.apply(origin, now, work);
     return origin.idempotency

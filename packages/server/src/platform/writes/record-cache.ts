@@ -9,7 +9,11 @@ import type {
 import {LRUCache} from 'lru-cache';
 
 /** These change seldom and are small, so even their absence is worth remembering. */
-const SETTLED: Collection[] = ['memberships', 'integrations', 'eInvoiceProfiles'];
+const SETTLED: Collection[] = [
+  'memberships',
+  'integrations',
+  'eInvoiceProfiles',
+];
 
 interface Entry {
   collection: Collection;

@@ -15,7 +15,7 @@ export interface TextRun {
 /** A character with the marks and joiners that shape it. */
 const CLUSTER = /.[\p{M}\p{Join_Control}\p{Emoji_Modifier}]*/gsu;
 
-export function textRuns(text: string): TextRun[] {
+export async function textRuns(text: string): Promise<TextRun[]> {
   const {levels} = bidi.getEmbeddingLevels(text);
   const runs: TextRun[] = [];
   for (const {0: cluster, index} of text.matchAll(CLUSTER)) {
@@ -23,7 +23,7 @@ export function textRuns(text: string): TextRun[] {
     if (/\p{Bidi_Control}/u.test(cluster)) {
       continue;
     }
-    const file = fallbackFileFor(cluster);
+    const file = await fallbackFileFor(cluster);
     const level = levels[index] ?? 0;
     const last = runs.at(-1);
     if (last && last.file === file && last.level === level) {

@@ -1,12 +1,17 @@
+import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
+import path from 'node:path';
 import {memoize, once} from 'es-toolkit';
-import {openSync, type Font} from 'fontkit';
+import {create, type Font} from 'fontkit';
 
 const load = createRequire(import.meta.url);
 
 const robotoFile = (weight: string): string =>
   load.resolve(`pdfmake/fonts/Roboto/Roboto-${weight}.ttf`);
-export const ROBOTO = {normal: robotoFile('Regular'), bold: robotoFile('Medium')};
+export const ROBOTO = {
+  normal: robotoFile('Regular'),
+  bold: robotoFile('Medium'),
+};
 
 /** Tried in this order for what Roboto lacks. Each is a dependency in the root package.json. */
 const FALLBACK_FAMILIES = [
@@ -41,48 +46,59 @@ const fallbackFiles = once(() =>
   }),
 );
 
-const openFont = memoize((file: string) => openSync(load.resolve(file)) as Font);
+const roboto = create(readFileSync(ROBOTO.normal)) as Font;
 
-function hasAll(file: string, characters: string[]): boolean {
+// fontkit reads WOFF2 too, but then unpacks every outline: megabytes for each file of Chinese.
+const openFont = memoize(async (file: string): Promise<Font> => {
+  const {default: woff2} = await import('wawoff2');
+  const unpacked = await woff2.decompress(readFileSync(load.resolve(file)));
+  // Copied, since it lies in memory that the next file overwrites.
+  return create(Buffer.from(unpacked)) as Font;
+});
+
+function hasAll(font: Font, characters: string[]): boolean {
   return characters.every(character =>
-    openFont(file).hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+    font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
   );
 }
 
 export function isInRoboto(text: string): boolean {
-  return hasAll(ROBOTO.normal, text.match(/[^\n\r]/gu) ?? []);
+  return hasAll(roboto, text.match(/[^\n\r]/gu) ?? []);
 }
 
 /** The file that prints a letter with its marks, or at least the letter. None where Roboto does. */
-export function fallbackFileFor(cluster: string): string | undefined {
+export async function fallbackFileFor(
+  cluster: string,
+): Promise<string | undefined> {
   const characters = cluster.match(/[^\p{DI}\n\r]/gu) ?? [];
   const [letter = ''] = characters;
-  if (hasAll(ROBOTO.normal, characters)) {
+  if (hasAll(roboto, characters)) {
     return undefined;
   }
-  const files = fallbackFiles()
-    .filter(({covers}) => covers.test(letter))
-    .map(({file}) => file);
-  return (
-    files.find(file => hasAll(file, characters)) ??
-    files.find(file => hasAll(file, [letter]))
-  );
+  const candidates = fallbackFiles().filter(({covers}) => covers.test(letter));
+  for (const wanted of [characters, [letter]]) {
+    for (const {file} of candidates) {
+      if (hasAll(await openFont(file), wanted)) {
+        return file;
+      }
+    }
+  }
+  return undefined;
 }
 
 export type Direction = 'ltr' | 'rtl';
 
 /** A fallback font at one weight, as PDFKit takes it. */
-export function fallbackFont(
+export async function fallbackFont(
   file: string,
   weight: number,
   direction: Direction,
-): Font {
-  const roboto = openFont(ROBOTO.normal);
-  const font = openFont(file).getVariation({wght: weight});
+): Promise<Font> {
+  const font = (await openFont(file)).getVariation({wght: weight});
   const layout = font.layout.bind(font);
   return Object.defineProperties(font, {
     // PDFKit takes fonts of one name for the same font.
-    postscriptName: {value: `${font.postscriptName}-${weight}-${direction}`},
+    postscriptName: {value: `${path.parse(file).name}-${weight}-${direction}`},
     // Keeps a name on the same baseline as the figures beside it.
     ascent: {value: (roboto.ascent / roboto.unitsPerEm) * font.unitsPerEm},
     // fontkit would go by the script, and print Arabic numbers backwards.

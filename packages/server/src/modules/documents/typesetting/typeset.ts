@@ -15,37 +15,56 @@ pdfmake.setLocalAccessPolicy(file =>
 );
 enableRightToLeft();
 
-function toInlines({text, file, level}: TextRun, fonts: Fonts): object[] {
+/** The run as pdfmake takes it. Its font is added to `fonts`. */
+async function toInlines(
+  {text, file, level}: TextRun,
+  fonts: Fonts,
+): Promise<object[]> {
   const direction = level % 2 ? 'rtl' : 'ltr';
   if (!file) {
     // Spaces and punctuation between right-to-left words: each is placed by itself, and brackets turn.
     return direction === 'rtl'
-      ? [...text].map(sign => ({text: bidi.getMirroredCharacter(sign) ?? sign, level}))
+      ? [...text].map(sign => ({
+          text: bidi.getMirroredCharacter(sign) ?? sign,
+          level,
+        }))
       : [{text, level}];
   }
   const font = `${file} ${direction}`;
   fonts[font] ??= {
-    normal: [fallbackFont(file, 400, direction)],
-    bold: [fallbackFont(file, 600, direction)],
+    normal: [await fallbackFont(file, 400, direction)],
+    bold: [await fallbackFont(file, 600, direction)],
   };
   return [{text, level, font}];
 }
 
-/** Cuts each `text` that Roboto cannot print into runs, and adds their fonts to `fonts`. */
-function assignFonts(node: unknown, fonts: Fonts): void {
+function* textNodes(node: unknown): Generator<{text: unknown}> {
   if (isPlainObject(node) && typeof node.text === 'string') {
-    if (!isInRoboto(node.text)) {
-      node.text = textRuns(node.text.normalize().replaceAll('\t', ' ')).flatMap(run => toInlines(run, fonts));
-    }
+    yield node as {text: unknown};
   } else if (Array.isArray(node) || isPlainObject(node)) {
-    Object.values(node).forEach(part => assignFonts(part, fonts));
+    for (const part of Object.values(node)) {
+      yield* textNodes(part);
+    }
   }
 }
 
 /** The PDF, with every script in a font that has it. Users' words must stand in `{text}` nodes. */
-export function typeset(definition: TDocumentDefinitions): Promise<Uint8Array> {
+export async function typeset(
+  definition: TDocumentDefinitions,
+): Promise<Uint8Array> {
   const fonts: Fonts = {Roboto: ROBOTO};
-  assignFonts(definition.content, fonts);
+  for (const node of textNodes(definition.content)) {
+    const text = node.text as string;
+    if (!isInRoboto(text)) {
+      const inlines = [];
+      for (const run of await textRuns(
+        text.normalize().replaceAll('\t', ' '),
+      )) {
+        inlines.push(...(await toInlines(run, fonts)));
+      }
+      node.text = inlines;
+    }
+  }
   pdfmake.setFonts(fonts as TFontDictionary);
   return pdfmake.createPdf(definition).getBuffer();
 }
