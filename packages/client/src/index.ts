@@ -8,11 +8,12 @@ export type {ServerAnswer} from './database/answers';
 export * from './database/connection';
 export type {Topic} from './database/local-database';
 export * from './database/query';
+export * from './database/unfinished-work';
 export {Failure, isFailure, type FailureCode} from './failure';
 export {Observable} from './observable';
 export * from './platform';
-export {conflictOf, type Conflict} from './queue/conflict';
-export {inputKeepingMine} from './queue/outbox';
+export {inputKeepingMine, type Conflict} from './queue/conflict';
+export type {Fix} from './queue/fixes';
 export {
   isEdit,
   queueingOf,
@@ -20,7 +21,8 @@ export {
   type PendingChange,
 } from './queue/pending-change';
 export {dependentsOf} from './queue/queue-edits';
-export {recreation} from './queue/remedies';
+export type {Remedies} from './queue/remedies';
+export type {LeftBehind} from './session/left-behind';
 export {Session} from './session/session';
 export type {SessionState} from './session/state';
 export type {SyncState} from './sync/syncer';

@@ -1,19 +1,17 @@
 import {versionConflict} from '@erp/domain';
 import {describe, expect, test} from 'vitest';
 import {inputKeepingMine} from '../src';
-import {deviceOf, expectSettled, serverForFile, shopOn} from './support';
+import {
+  deviceOf,
+  expectSettled,
+  firstConflict,
+  keepMine,
+  serverForFile,
+  shopOn,
+  takeTheirs,
+} from './support';
 
 const server = serverForFile();
-
-async function firstConflict(device) {
-  const [change] = await device.queue();
-  return {id: change.id, ...(await device.store.outbox.conflictOf(change))};
-}
-
-async function keepMine(device) {
-  const {id, current} = await firstConflict(device);
-  await device.store.outbox.keepMine(id, current);
-}
 
 describe('conflicts', () => {
   async function contactInConflict() {
@@ -51,15 +49,9 @@ describe('conflicts', () => {
       await contactInConflict(),
     ];
     await pushed.device.sync();
-    await replayed.device.run('updateContact', {
-      id: replayed.id,
-      baseVersion: 2,
-      city: 'Van',
-    });
+    await replayed.device.run('deleteContact', {id: replayed.id});
     await replayed.device.sync();
-    await replayed.device.store.outbox.takeTheirs(
-      (await firstConflict(replayed.device)).id,
-    );
+    await takeTheirs(replayed.device);
     for (const {device} of [pushed, replayed]) {
       await device.restart();
       const [{refusal}] = await device.queue();
@@ -67,29 +59,31 @@ describe('conflicts', () => {
     }
   });
 
-  test('after take theirs, a later edit whose version happens to match is asked about too', async () => {
+  test('take theirs drops all of my edits, and a later step is asked about too', async () => {
     const {id, device, onServer} = await contactInConflict();
     await device.run('updateContact', {
       id,
       baseVersion: 2,
       phone: 'mine again',
     });
+    await device.run('deleteContact', {id});
     await device.sync();
     expect(await device.outline()).toEqual([
       'updateContact: refused',
       'updateContact: waiting',
+      'deleteContact: waiting',
     ]);
-    await device.store.outbox.takeTheirs((await firstConflict(device)).id);
+    await takeTheirs(device);
     await device.sync();
     expect(await onServer()).toMatchObject({version: 2, phone: 'theirs'});
-    expect(await device.outline()).toEqual(['updateContact: refused']);
+    expect(await device.outline()).toEqual(['deleteContact: refused']);
   });
 
   test('a form filled from my refused edit does not overwrite their version of the same number', async () => {
     const {id, device} = await contactInConflict();
     const form = await device.record('contacts', id);
     await device.sync();
-    await device.store.outbox.takeTheirs((await firstConflict(device)).id);
+    await takeTheirs(device);
     const input = {...form, baseVersion: form.version, name: 'Renamed'};
     await expect(
       device.run('updateContact', input, form),

@@ -1,6 +1,5 @@
 import {noop} from 'es-toolkit';
 import {describe, expect, test} from 'vitest';
-import {recreation} from '../src';
 import {expectSettled, serverForFile, shopOn} from './support';
 
 const server = serverForFile();
@@ -8,7 +7,8 @@ const server = serverForFile();
 async function refusedOn(device) {
   await device.sync();
   const [change] = await device.store.outbox.refused();
-  return {change, faulty: await device.store.outbox.faultyFields(change)};
+  const remedies = await device.store.outbox.remediesFor(change);
+  return {change, remedies, faulty: remedies.fixes?.map(fix => fix.path)};
 }
 
 describe('a change that the server cannot take', () => {
@@ -109,8 +109,8 @@ describe('a change that the server cannot take', () => {
 
 describe('create again', () => {
   async function recreate({device, api}) {
-    const {change} = await refusedOn(device);
-    expect(recreation(change)).not.toBeNull();
+    const {change, remedies} = await refusedOn(device);
+    expect(remedies).toEqual({situation: 'deleted', canRecreate: true});
     await device.store.outbox.recreate(change.id);
     await expectSettled(device, api);
   }
@@ -140,6 +140,22 @@ describe('create again', () => {
     expect(await shop.api.list('products')).toMatchObject([
       {id, name: 'Polo', variants: [{sku: 'TS-S'}, {sku: 'TS-M'}]},
     ]);
+  });
+
+  test('a confirmation refused for stock offers no override once its draft is deleted', async () => {
+    const shop = await shopOn(server);
+    const {api, device, small} = shop;
+    const {id} = await shop.draft(10);
+    await device.sync();
+    await device.run('confirmOrder', {id});
+    const adjust = qty =>
+      api.post('/stock-movements', {variantId: small.id, qty, note: 'Moved'});
+    await adjust(-1);
+    expect((await refusedOn(device)).remedies.declared).toHaveLength(1);
+    await api.delete(`/orders/${id}`);
+    await adjust(1);
+    await recreate(shop);
+    expect(await api.stockOf(small)).toBe('10 / 10');
   });
 
   test('a draft comes back with my lines, and my confirmation follows', async () => {
@@ -205,11 +221,10 @@ describe.each(['archived', 'deleted'])(
       });
       await device.run('confirmOrder', {id, override: true});
       await withdraw(api, `/products/${cup.id}`);
-      const {change, faulty} = await refusedOn(device);
+      const {change, faulty, remedies} = await refusedOn(device);
       expect(faulty).toEqual(['lines[1].variantId']);
 
-      const lines = change.payload.lines.slice(0, 1);
-      await device.store.outbox.retry(change.id, {lines});
+      await device.store.outbox.retry(change.id, remedies.fixes[0].without);
       await expectSettled(device, api);
       expect(await api.get(`/orders/${id}`)).toMatchObject({
         status: 'confirmed',

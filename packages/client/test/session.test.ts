@@ -172,6 +172,40 @@ describe('signing out', () => {
     });
     await eventually(() => filesOf(device)).toEqual([]);
   });
+
+  test.each(['signed in', 'signed out'])(
+    'a member removed while %s is shown what was not sent, until they discard it',
+    async when => {
+      const {api, contact, small} = await shopOn(server);
+      const seller = await api.addMember('sales');
+      const device = await deviceOf(seller);
+      await device.run('createOrder', {
+        kind: 'sales',
+        contactId: contact.id,
+        lines: [{variantId: small.id, qty: 2}],
+      });
+      if (when === 'signed out') await device.session.logout();
+      const {id} = (await api.list('memberships')).find(
+        m => m.role === 'sales',
+      );
+      await api.delete(`/memberships/${id}`);
+      await (when === 'signed out'
+        ? device.signIn(seller)
+        : device.session.loadWorkspaces());
+      expect(device.session.state.get().leftBehind).toHaveLength(1);
+
+      await device.restart();
+      const [left] = device.session.state.get().leftBehind;
+      expect(left).toMatchObject({
+        workspace: {name: 'Test Ltd'},
+        changes: [{command: 'createOrder'}],
+      });
+      expect(left.names.get(small.id)).toBe('T-shirt (S)');
+      await device.session.discardLeftBehind(left);
+      expect(device.session.state.get().leftBehind).toEqual([]);
+      expect(filesOf(device)).toEqual([]);
+    },
+  );
 });
 
 describe('storage', () => {

@@ -1,7 +1,7 @@
 import {range} from 'es-toolkit';
 import {expect, onTestFinished, test} from 'vitest';
 import {TestServer} from '../../server/test/support/test-server';
-import {simulate} from './simulation/world';
+import {simulate} from './simulation/simulate';
 
 const FIRST = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const COUNT = Number(process.env.SIMULATION_SEEDS ?? 6);
@@ -12,13 +12,20 @@ async function newServer() {
   return server;
 }
 
+let choices = 0;
+
 test.each(range(FIRST, FIRST + COUNT))(
   'three devices agree after partitions, lost replies and restarts: seed %i',
   async seed => {
-    const {commands} = await simulate(await newServer(), seed);
+    const {commands, checkedChoices} = await simulate(await newServer(), seed);
+    choices += checkedChoices;
     expect(commands).toBeGreaterThan(0);
   },
 );
+
+test('some of those seeds compared a conflict sheet with what was then stored', () => {
+  expect(choices).toBeGreaterThan(0);
+});
 
 test('without idempotency keys, the same checks fail', async () => {
   const server = await newServer();

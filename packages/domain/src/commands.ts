@@ -12,7 +12,7 @@ import {
   updateProduct,
 } from './catalog';
 import {createContact, deleteContact, updateContact} from './contacts';
-import type {Command} from './core';
+import type {Collection, Command} from './core';
 import {
   clearOrderFlag,
   mapOrderLine,
@@ -85,4 +85,16 @@ export function nameOfCommand(
   command: object | undefined,
 ): CommandName | undefined {
   return findKey(COMMANDS, each => each === command);
+}
+
+/** The commands that make and edit a kind of record, if it has both. */
+export function editorsOf(
+  collection: Collection,
+): {create: CommandName; edit: CommandName} | null {
+  const edit = findKey(
+    COMMANDS,
+    each => each.collection === collection && !!each.queue?.createdBy,
+  );
+  const create = edit && nameOfCommand(COMMANDS[edit].queue?.createdBy);
+  return create ? {create, edit} : null;
 }

@@ -18,6 +18,7 @@ test('every field that a pending change or a conflict can show has a name', () =
     'acceptedShortages',
     'at',
     'apiKey',
+    'archivedVariants',
   ];
   const shown = commands.flatMap(([, command]) =>
     command.queue?.effect === 'edit'

@@ -60,7 +60,7 @@ async function runAndResolve(
       (await store.outbox.conflictOfInput(name, input, seen));
     if (!conflict) throw error;
     const choice =
-      conflict.differences.length > 0 ? await askAbout(conflict) : 'theirs';
+      conflict.differences.length > 0 ? await askAbout(conflict) : 'mine';
     if (choice === null) throw error;
     return choice === 'mine'
       ? runAndResolve(store, name, inputKeepingMine(conflict), conflict.current)

@@ -34,6 +34,7 @@ export type SessionHandle = SessionState &
     | 'resetPassword'
     | 'logout'
     | 'countUnsent'
+    | 'discardLeftBehind'
     | 'loadWorkspaces'
     | 'createWorkspace'
     | 'joinWorkspace'

@@ -9,6 +9,7 @@ import {
   type Decimal,
   type Instant,
   type Wording,
+  type Workspace,
 } from '@erp/domain';
 import {useMemo} from 'react';
 import {getTimeZone} from 'react-native-localize';
@@ -37,11 +38,12 @@ export interface Format {
   wording(wording: Wording): string;
 }
 
-export function useFormat(): Format {
+/** `workspace` is for values that are not the open workspace's. */
+export function useFormat(workspace?: Workspace): Format {
   const language = useLanguage();
   const display = usePreference(currencyDisplayPreference);
-  const {currency = 'TRY', timeZone = getTimeZone()} =
-    useOptionalWorkspace()?.workspace ?? {};
+  const open = useOptionalWorkspace()?.workspace;
+  const {currency = 'TRY', timeZone = getTimeZone()} = workspace ?? open ?? {};
   return useMemo(
     () => ({
       money: value => formatMoney(value, currency, language, display),

@@ -16,6 +16,8 @@ export interface DeviceTables extends RecordTables {
   shadows: {collection: Collection; id: string; data: string | null};
   /** The server's last answers to reads that have no table here. */
   answers: {position: Generated<number>; key: string; data: string};
+  /** What a user has begun that is no change yet, such as an order's packed counts. */
+  unfinished_work: {key: string; data: string};
   /** Collections that the areas must follow afresh, after a migration. */
   due_refills: {collection: Collection};
   /** One row: how far this device has followed the server. */

@@ -115,7 +115,7 @@ function queueAfterRefused(
       queueingOf(each.command).effect === 'step',
   );
   const seen = queue.map(each =>
-    isAside(each) && !isEdit(each.command) ? {...each, adopts: true} : each,
+    isAside(each) && !isEdit(each.command) ? {...each, keepsMine: true} : each,
   );
   return redone ? release(seen, redone.id, change) : [...seen, change];
 }

@@ -1,21 +1,29 @@
 import {
   admit,
   commandNamed,
+  editorsOf,
   loadSubject,
+  Refusal,
   type CommandName,
   type Subject,
 } from '@erp/domain';
 import type {LocalDatabase} from '../database/local-database';
 import {inLanguage} from '../failure';
-import {conflictOf, type Conflict} from './conflict';
-import {basedOn} from './enqueue';
-import {type Payload, type PendingChange} from './pending-change';
-import {discard, release, resend} from './queue-edits';
-import {readQueue} from './queue-table';
+import {conflictOf, inputKeepingMine, type Conflict} from './conflict';
+import {
+  keepingMine,
+  laterChangesOf,
+  recreating,
+  takingTheirs,
+} from './decisions';
+import {basedOn, enqueue} from './enqueue';
+import type {Payload, PendingChange} from './pending-change';
+import {discard, resend} from './queue-edits';
+import {readQueue, UNSENT} from './queue-table';
 import {rebase} from './rebase';
-import {faultyFields, recreation} from './remedies';
+import {asEdit, remediesFor, type Remedies} from './remedies';
 import type {ReplayOptions} from './replay';
-import {align} from './rules';
+import {runRule} from './rules';
 import {hasShadow} from './shadows';
 
 type Decision = (
@@ -32,9 +40,7 @@ export class Outbox {
   ) {}
 
   list(): Promise<PendingChange[]> {
-    return readQueue(this.local, {
-      states: ['queued', 'sending', 'refused', 'waiting'],
-    });
+    return readQueue(this.local, {states: UNSENT});
   }
 
   refused(): Promise<PendingChange[]> {
@@ -47,10 +53,17 @@ export class Outbox {
 
   /** Null if the record is gone. */
   async conflictOf(change: PendingChange): Promise<Conflict | null> {
-    const {records} = this.local;
-    return conflictOf(
-      change,
-      await loadSubject(records, change.entity, change.entityId),
+    const {entity, entityId} = change;
+    const current = await loadSubject(this.local.records, entity, entityId);
+    if (!current) {
+      return null;
+    }
+    const waiting = await readQueue(this.local, {
+      entityId,
+      states: ['waiting'],
+    });
+    return this.tried(
+      conflictOf(asEdit(change), current, laterChangesOf(waiting, change)),
     );
   }
 
@@ -60,8 +73,8 @@ export class Outbox {
     input: unknown,
     seen?: Subject,
   ): Promise<Conflict | null> {
-    const {actor, workspace} = this.options().acting;
-    const payload = admit(commandNamed(name), actor.role, input) as Payload;
+    const {workspace} = this.options().acting;
+    const payload = this.admitted(name, input);
     const {current, ...based} = await basedOn(
       this.local.records,
       workspace.id,
@@ -69,39 +82,55 @@ export class Outbox {
       payload,
       seen,
     );
-    return conflictOf(based, current);
+    return current && conflictOf(based, current);
   }
 
-  faultyFields(change: PendingChange): Promise<string[]> {
-    return faultyFields(this.local.records, change);
+  remediesFor(change: PendingChange): Promise<Remedies> {
+    return remediesFor(this.local.records, change);
   }
 
-  /** `theirs` is the version that the user was shown; a still newer one conflicts again. */
-  keepMine(id: string, theirs: Subject): Promise<void> {
-    return this.decide(id, (queue, change) => {
-      const mine = {...change, base: change.base ?? theirs, adopts: true};
-      return resend(queue, align(mine, theirs) ?? mine, true);
-    });
+  /** Stores what the sheet marked as mine. A version newer than the one shown conflicts again. */
+  keepMine(id: string, shown: Conflict): Promise<void> {
+    return this.decide(id, (queue, change) =>
+      keepingMine(queue, change, shown),
+    );
   }
 
-  /** Drops only this change. Those that waited for it each take their own chance. */
-  takeTheirs(id: string): Promise<void> {
-    return this.decide(id, queue => release(queue, id, null));
+  /** Makes the new record that the conflict offers for what the old one can no longer take. */
+  async keepRest({entity, rest}: Conflict): Promise<Subject | null> {
+    const options = this.options();
+    const command = editorsOf(entity)?.create;
+    if (!command || !rest) {
+      return null;
+    }
+    return inLanguage(options.language, () => {
+      const input = this.admitted(command, rest.input);
+      return this.local.exclusively(() =>
+        enqueue(this.local, options, command, input),
+      );
+    }) as Promise<Subject>;
+  }
+
+  takeTheirs(id: string, shown: Conflict): Promise<void> {
+    return this.decide(id, (queue, change) =>
+      takingTheirs(queue, change, shown.current),
+    );
   }
 
   /** Sends it again, with corrected fields or `{override: true}` if given. */
   retry(id: string, corrections?: Payload): Promise<void> {
     return this.decide(id, (queue, change) => {
-      const payload = {...change.payload, ...corrections};
-      return resend(queue, this.admitted({...change, payload}), !!corrections);
+      const payload = this.admitted(change.command, {
+        ...change.payload,
+        ...corrections,
+      });
+      return resend(queue, {...change, payload}, !!corrections);
     });
   }
 
-  /** Makes the deleted record anew, as this edit left it. */
+  /** Makes the deleted record anew, as its user last saw it. */
   recreate(id: string): Promise<void> {
-    return this.decide(id, (queue, change) =>
-      resend(queue, this.admitted(recreation(change) ?? change), true),
-    );
+    return this.decide(id, recreating);
   }
 
   /** Drops it, and the changes that wait for it. */
@@ -109,13 +138,32 @@ export class Outbox {
     return this.decide(id, queue => discard(queue, id));
   }
 
-  private admitted(change: PendingChange): PendingChange {
+  private admitted(name: CommandName, input: unknown): Payload {
     const {role} = this.options().acting.actor;
-    const command = commandNamed(change.command);
-    return {
-      ...change,
-      payload: admit(command, role, change.payload) as Payload,
-    };
+    return admit(commandNamed(name), role, input) as Payload;
+  }
+
+  /** Runs "Keep mine" dry, so that it is not offered where the record's state rules it out. */
+  private async tried(conflict: Conflict): Promise<Conflict> {
+    const {acting} = this.options();
+    const now = new Date().toISOString();
+    try {
+      await runRule(
+        this.local.records,
+        acting,
+        conflict.command,
+        inputKeepingMine(conflict),
+        now,
+      );
+      return conflict;
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      return error.code === 'WRONG_STATE'
+        ? {...conflict, obstacle: error.wording}
+        : conflict;
+    }
   }
 
   private async decide(id: string, decision: Decision): Promise<void> {
@@ -130,10 +178,4 @@ export class Outbox {
     );
     this.onDecided();
   }
-}
-
-/** The input that puts my changes onto their version. */
-export function inputKeepingMine(conflict: Conflict): Payload {
-  const adopted = align({...conflict, adopts: true}, conflict.current);
-  return (adopted ?? conflict).payload;
 }

@@ -41,8 +41,8 @@ export interface PendingChange {
   refusal?: FailureBody;
   /** The refused changes that hold it back. */
   waitsFor?: string[];
-  /** The user has seen what its record has become, so that is no conflict. */
-  adopts?: boolean;
+  /** The user has seen what its record has become, so it goes onto that version unasked. */
+  keepsMine?: boolean;
   /** Made before a restore, so it is not sent until the restored records are all here. */
   predatesRestore?: boolean;
 }
@@ -58,8 +58,10 @@ export function isEdit(command: CommandName): boolean {
   return queueingOf(command).effect === 'edit';
 }
 
-function mentions({payload}: PendingChange): string[] {
-  return JSON.stringify(payload).match(/(?:[0-9a-f]+-){4}[0-9a-f]{12}/g) ?? [];
+export const ANY_ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+export function idsIn(payload: Payload): string[] {
+  return JSON.stringify(payload).match(ANY_ID) ?? [];
 }
 
 /** Changes that did not go through, and whether a later one depends on them. */
@@ -71,7 +73,7 @@ export class BlockedChanges {
   add(change: PendingChange): void {
     change.creates.forEach(id => this.created.add(id));
     [...change.creates, ...change.revises].forEach(id => this.touched.add(id));
-    mentions(change).forEach(id => this.mentioned.add(id));
+    idsIn(change.payload).forEach(id => this.mentioned.add(id));
   }
 
   holds(change: PendingChange): boolean {
@@ -81,7 +83,7 @@ export class BlockedChanges {
     const removes = change.op === 'delete' || change.payload.archived === true;
     return (
       change.revises.some(id => this.touched.has(id)) ||
-      mentions(change).some(id => this.created.has(id)) ||
+      idsIn(change.payload).some(id => this.created.has(id)) ||
       (removes && this.mentioned.has(change.entityId))
     );
   }

@@ -47,11 +47,11 @@ export function release(
   );
   const released = dependents.map((change): PendingChange => {
     const waitsFor = change.waitsFor?.filter(each => each !== id) ?? [];
-    const adopts =
-      change.adopts ||
-      (successor?.adopts && successor.entityId === change.entityId);
+    const keepsMine =
+      change.keepsMine ||
+      (successor?.keepsMine && successor.entityId === change.entityId);
     const state = waitsFor.length > 0 ? 'waiting' : 'queued';
-    return {...change, state, waitsFor, adopts};
+    return {...change, state, waitsFor, keepsMine};
   });
   return [...others, ...(successor ? [successor] : []), ...released];
 }
@@ -68,7 +68,7 @@ export function resend(
   const {id, entityId} = change;
   const informed = queue.map(each =>
     isAltered && each.entityId === entityId && each.waitsFor?.includes(id)
-      ? {...each, adopts: true}
+      ? {...each, keepsMine: true}
       : each,
   );
   return release(informed, id, {

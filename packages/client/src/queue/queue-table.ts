@@ -1,3 +1,4 @@
+import {KINDS, upgraded, type Kind, type Subject} from '@erp/domain';
 import type {Reader} from '../database/query';
 import {forIds} from '../database/statements';
 import type {Statement} from '../platform';
@@ -5,8 +6,18 @@ import type {ChangeState, PendingChange} from './pending-change';
 
 type Row = {id: string; state: string; data: string};
 
+export const UNSENT: ChangeState[] = [
+  'queued',
+  'sending',
+  'refused',
+  'waiting',
+];
+
 function parse({id, state, data}: Row): PendingChange {
-  return {...JSON.parse(data), id, state} as PendingChange;
+  const change = {...JSON.parse(data), id, state} as PendingChange;
+  // A field that a later release added must not look like a colleague's edit.
+  change.base &&= upgraded(KINDS[change.entity] as Kind<Subject>, change.base);
+  return change;
 }
 
 function dataOf({id, state, ...data}: PendingChange): string {

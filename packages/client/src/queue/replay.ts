@@ -1,15 +1,18 @@
 import {
-  loadSubject,
+  loadWhole,
   Refusal,
   versionConflict,
   WorkingSet,
   type Change,
   type Language,
   type RecordReader,
+  type Subject,
 } from '@erp/domain';
+import {isDoneAlready} from './conflict';
 import {BlockedChanges, type PendingChange} from './pending-change';
-import {refuse} from './queue-edits';
+import {refuse, release} from './queue-edits';
 import {align, runRule, type ActorInWorkspace} from './rules';
+import {withTheirIds} from './their-ids';
 
 export interface ReplayOptions {
   acting: ActorInWorkspace;
@@ -20,7 +23,8 @@ export interface ReplayOptions {
 
 /**
  * Applies the queue to the server's records. Gives the overlay to show, and
- * the queue with versions brought up to date and conflicts set aside.
+ * the queue with versions brought up to date, conflicts set aside, and without
+ * what a colleague has already done.
  */
 export async function replay(
   server: RecordReader,
@@ -33,17 +37,30 @@ export async function replay(
 
   for (let index = 0; index < queue.length; index++) {
     let change = queue[index] as PendingChange;
-    if (change.state === 'refused' || change.state === 'waiting') {
+    if (change.state === 'waiting') {
       continue;
     }
-    if (skipped.holds(change)) {
+    const isRefused = change.state === 'refused';
+    if (!isRefused && skipped.holds(change)) {
       skipped.add(change);
       continue;
     }
-    const current =
-      change.base &&
-      (await loadSubject(overlay, change.entity, change.entityId));
-    if (current && change.state === 'queued') {
+    const isUnsent = isRefused || change.state === 'queued';
+    const current = (await loadWhole(
+      overlay,
+      change.entity,
+      change.entityId,
+    )) as Subject | null;
+    if (isUnsent && isCurrent && isDoneAlready(change, current)) {
+      const rewritten = current ? withTheirIds(queue, change, current) : queue;
+      queue = release(rewritten, change.id, null);
+      index--;
+      continue;
+    }
+    if (isRefused) {
+      continue;
+    }
+    if (current && isUnsent) {
       const aligned = align(change, current);
       if (!aligned && isCurrent) {
         const refusal = versionConflict(current).toBody(language, true);

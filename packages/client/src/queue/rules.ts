@@ -7,13 +7,19 @@ import {
   type Actor,
   type Change,
   type CommandName,
+  type Content,
   type Instant,
   type RecordReader,
   type Subject,
   type Workspace,
 } from '@erp/domain';
 import {v7 as newId} from 'uuid';
-import {isEdit, type Payload, type PendingChange} from './pending-change';
+import {
+  isEdit,
+  queueingOf,
+  type Payload,
+  type PendingChange,
+} from './pending-change';
 
 export interface ActorInWorkspace {
   workspace: Workspace;
@@ -40,8 +46,20 @@ export async function runRule(
 
 export type Based = Pick<
   PendingChange,
-  'command' | 'payload' | 'entity' | 'base' | 'adopts'
+  'command' | 'payload' | 'entity' | 'base' | 'keepsMine'
 >;
+
+/** Only what the edit changed, put onto their content, as far as the record still takes it. */
+export function editOnto(
+  {command, entity, payload, base}: Based,
+  current: Subject,
+  theirs: Content = contentOf(entity, current),
+): Payload | null {
+  const seen = base ?? current;
+  const edit = keepMine(contentOf(entity, seen), payload, theirs);
+  const salvage = queueingOf(command).salvage?.(edit, current, seen);
+  return salvage ? salvage.savable : edit;
+}
 
 /**
  * The change as it applies to the record's current version; null if someone
@@ -57,24 +75,24 @@ export function align<Each extends Based>(
     return change;
   }
   const unaltered = sameContent(collection, base, current);
-  if (unaltered && payload.baseVersion === current.version && !change.adopts) {
+  if (
+    unaltered &&
+    payload.baseVersion === current.version &&
+    !change.keepsMine
+  ) {
     return change;
   }
-  if (!unaltered && !change.adopts) {
+  if (!unaltered && !change.keepsMine) {
     return null;
   }
   const edit =
     !unaltered && isEdit(change.command)
-      ? keepMine(
-          contentOf(collection, base),
-          payload,
-          contentOf(collection, current),
-        )
+      ? (editOnto(change, current) ?? payload)
       : payload;
   return {
     ...change,
     payload: {...edit, baseVersion: current.version},
     base: current,
-    adopts: false,
+    keepsMine: false,
   };
 }

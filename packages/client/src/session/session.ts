@@ -18,6 +18,7 @@ import type {Platform} from '../platform';
 import {WorkspaceStore} from '../workspace-store';
 import {callAuth, Credentials, revoke, revokeOwed} from './credentials';
 import {databaseName, eraseUnlessUnsent, unsentIn} from './device-files';
+import {findLeftBehind, type LeftBehind} from './left-behind';
 import {serverAddressOf} from './server-address';
 import {SIGNED_OUT, type Memory, type SessionState} from './state';
 
@@ -131,19 +132,19 @@ export class Session {
     if (remote.credentials !== this.credentials) {
       return;
     }
-    const before = this.databaseNames();
-    const {store} = this.state.get();
+    const {store, workspaces: before} = this.state.get();
     const open = store?.access.get().workspace;
     if (open && !items.some(({id}) => id === open.id)) {
       await this.leave({stage: 'user', removedFrom: open.name});
     }
     this.state.update({workspaces: items});
     await this.remember();
-    const after = this.databaseNames();
-    await eraseUnlessUnsent(
-      this.platform,
-      before.filter(name => !after.includes(name)),
-    );
+    await this.noteLeftBehind(before);
+  };
+
+  readonly discardLeftBehind = async ({file}: LeftBehind): Promise<void> => {
+    await this.platform.databases.remove(file);
+    await this.noteLeftBehind();
   };
 
   readonly createWorkspace = async (input: NewWorkspace): Promise<void> => {
@@ -210,11 +211,41 @@ export class Session {
     await credentials.keep(answer);
     const workspaces = await workspacesOf(new Remote(credentials));
     const {held} = this.state.get();
-    await this.leave({...SIGNED_OUT, user, workspaces, held});
+    const mayResume = workspaces.some(
+      ({id}) => id === held?.remote.workspaceId,
+    );
+    await this.leave({
+      ...SIGNED_OUT,
+      user,
+      workspaces,
+      held: mayResume ? held : null,
+    });
     this.credentials = credentials;
+    await this.noteLeftBehind();
+    if (this.state.get().leftBehind.length > 0 && !mayResume) {
+      return this.chooseWorkspace(null);
+    }
     const wasIn = expired?.user.id === user.id ? expired.workspaceId : null;
     const only = workspaces.length === 1 ? workspaces[0] : undefined;
     await this.chooseWorkspace(only?.id ?? wasIn);
+  }
+
+  private noteLeftBehind(earlier?: Workspace[]): Promise<void> {
+    return this.platform.tabs.lock('left behind', async () => {
+      const {server, user, workspaces} = this.state.get();
+      if (user) {
+        const owner = {server, userId: user.id};
+        const leftBehind = await findLeftBehind(
+          this.platform,
+          owner,
+          workspaces,
+          earlier,
+        );
+        if (this.state.get().user?.id === user.id) {
+          this.state.update({leftBehind});
+        }
+      }
+    });
   }
 
   private credentialsFor(server: string, user: User): Credentials {
@@ -252,6 +283,9 @@ export class Session {
       this.credentials = this.credentialsFor(memory.server, memory.user);
       await this.credentials.load();
       await this.chooseWorkspace(workspaceId);
+      if (!workspaceId) {
+        await this.noteLeftBehind();
+      }
     } else if (!memory.expired) {
       await this.leave({});
     }

@@ -1,5 +1,6 @@
 import type {JoinedWorkspace, User} from '@erp/domain';
 import type {WorkspaceStore} from '../workspace-store';
+import type {LeftBehind} from './left-behind';
 
 export interface SessionState {
   /** Signed out, signed in, or inside a workspace. */
@@ -17,6 +18,7 @@ export interface SessionState {
   held: WorkspaceStore | null;
   /** The name of the workspace that the user has just been removed from. */
   removedFrom: string | null;
+  leftBehind: LeftBehind[];
 }
 
 /** What lets the app open without a connection. It holds no secret. */
@@ -33,4 +35,5 @@ export const SIGNED_OUT = {
   expired: null,
   held: null,
   removedFrom: null,
+  leftBehind: [],
 } satisfies Omit<SessionState, 'server'>;

@@ -1,8 +1,8 @@
-import type {SyncPage} from '@erp/domain';
+import type {AnyRecord, SyncPage} from '@erp/domain';
 import type {Reader} from '../database/query';
 import type {PendingChange} from '../queue/pending-change';
 import {release} from '../queue/queue-edits';
-import {oldestIn} from '../queue/queue-table';
+import {oldestIn, readQueue} from '../queue/queue-table';
 import {rebase} from '../queue/rebase';
 import type {Feed} from './feed';
 import type {Round} from './link';
@@ -65,6 +65,29 @@ function withoutCovered(
   });
 }
 
+/** The changes set aside whose user agreed to a version that a colleague has changed again. */
+async function outdatedConsents(
+  reader: Reader,
+  {changes}: SyncPage,
+): Promise<Set<string>> {
+  const aside = await readQueue(reader, {states: ['refused', 'waiting']});
+  const ids = new Set<string>();
+  for (const {id, entity, entityId} of aside.filter(each => each.keepsMine)) {
+    const [shown] = await reader.records.get(entity, [entityId]);
+    const arrived = changes.findLast(
+      each => each.collection === entity && each.id === entityId,
+    );
+    if (versionOf(arrived?.record) > versionOf(shown)) {
+      ids.add(id);
+    }
+  }
+  return ids;
+}
+
+function versionOf(record: AnyRecord | null | undefined): number {
+  return record && 'version' in record ? record.version : 0;
+}
+
 /** Fetches the next changes and rebases on them. */
 export async function pull(
   {local, options, exclusively}: Round,
@@ -93,13 +116,17 @@ export async function pull(
       if ((await readPosition(local)).cursor !== cursor) {
         throw new Error('The device could not store the earlier pages.');
       }
+      const outdated = await outdatedConsents(local, page);
       await rebase(local, {
         ...options(),
         isCurrent: !page.hasMore,
         arrived: page.changes,
         wipe: page.reset,
         canWait: page.hasMore,
-        editQueue: queue => withoutCovered(queue, page),
+        editQueue: queue =>
+          withoutCovered(queue, page).map(each =>
+            outdated.has(each.id) ? {...each, keepsMine: false} : each,
+          ),
         statements: [
           {
             sql: 'update sync_position set cursor = ?, is_complete = ?',

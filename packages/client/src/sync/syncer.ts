@@ -148,7 +148,7 @@ export class Syncer {
       await pull(round, this.feed);
     }
     this.wasCutOff = false;
-    const stuck = await push(round).catch((error: unknown) => {
+    const stuck = await push(round, this.feed).catch((error: unknown) => {
       // A change that the server chokes on must not keep colleagues' changes out.
       if (!isFailure(error, 'SERVER_ERROR', 'TOO_MANY_REQUESTS', 'RESTORED')) {
         throw error;
@@ -162,7 +162,9 @@ export class Syncer {
     const progress = page.hasMore ? page.progress : null;
     await this.recount();
     this.state.update({isOnline: true, progress});
-    if (page.hasMore || page.reset) {
+    // A pull can settle a refused change, and so free those that waited for it.
+    const hasFreed = !stuck && this.state.get().pending > 0;
+    if (page.hasMore || page.reset || hasFreed) {
       this.request();
     }
     if (stuck) {

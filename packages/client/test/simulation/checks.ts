@@ -1,4 +1,5 @@
-import {sumOf} from '@erp/domain';
+import {momentOf, sumOf} from '@erp/domain';
+import {sortBy} from 'es-toolkit';
 import {expect} from 'vitest';
 import type {PendingChange} from '../../src';
 
@@ -19,9 +20,48 @@ export function expectStockToAddUp({variants}, movements) {
   }
 }
 
+/** Stock is the latest count plus what moved after it, whatever order they arrived in. */
+export function expectCountsToHold({variants}, movements) {
+  for (const {id, stockQty} of variants) {
+    const own = movements.filter(movement => movement.variantId === id);
+    const count = sortBy<any>(
+      own.filter(each => each.countedQty),
+      [momentOf],
+    ).at(-1);
+    if (!count) continue;
+    const since = own.filter(
+      each => !each.opening && momentOf(each) > momentOf(count),
+    );
+    expect(stockQty, 'counted').toBe(
+      sumOf([count.countedQty, ...since.map(each => each.qty)]).toFixed(),
+    );
+  }
+}
+
+/** No order is short by more than a user was shown and accepted. */
+export function expectOverridesToBeSeen({orders}, commands: PendingChange[]) {
+  const lineage = id =>
+    id
+      ? [id, ...lineage(orders.find(order => order.id === id).backorderOf)]
+      : [];
+  for (const {id, overriddenShortages = []} of orders) {
+    const accepted = commands
+      .filter(({entityId}) => lineage(id).includes(entityId))
+      .flatMap(({payload}): any => payload.acceptedShortages ?? []);
+    for (const {variantId, qty} of overriddenShortages)
+      expect(
+        accepted.some(
+          each => each.variantId === variantId && +each.qty >= +qty,
+        ),
+        `override on ${id}`,
+      ).toBe(true);
+  }
+}
+
 /**
  * Judges by the server's records alone. A command that was neither set aside
  * nor dropped by its user made its record once, and moved each version once.
+ * `commands` are in the order in which the server took them.
  */
 export function expectEachOnce(
   commands: PendingChange[],
@@ -40,10 +80,17 @@ export function expectEachOnce(
   const stored = new Map(versioned(end).map(record => [record.id, record]));
   const firstVersion = new Map(versioned(start).map(r => [r.id, r.version]));
 
+  const isCreation = (change, id) =>
+    change.op === 'create' && change.payload.id === id;
+
   for (const {id, version} of stored.values()) {
-    const moves = applied.filter(({revises}) => revises.includes(id)).length;
+    // A record that was deleted and created again starts afresh.
+    const born = applied.findLastIndex(change => isCreation(change, id));
+    const moves = applied
+      .slice(born + 1)
+      .filter(({revises}) => revises.includes(id)).length;
     expect(version, `version of ${id}`).toBe(
-      (firstVersion.get(id) ?? 1) + moves,
+      (born < 0 ? (firstVersion.get(id) ?? 1) : 1) + moves,
     );
   }
   for (const change of commands.filter(({op}) => op === 'create')) {
@@ -55,7 +102,9 @@ export function expectEachOnce(
       ? movements.filter(movement => movement.id === id).length
       : Number(stored.has(id) || wasDeleted);
     expect(made, `effects of ${change.command}`).toBe(
-      isWithheld(change.id) ? 0 : 1,
+      Number(
+        firstVersion.has(id) || applied.some(each => isCreation(each, id)),
+      ),
     );
   }
 }

@@ -38,3 +38,18 @@ export async function expectSettled(device: Device, api: ApiUser) {
 /** For what happens in the background; generous, since it is only reached on failure. */
 export const eventually = <T>(read: () => T) =>
   expect.poll(read, {timeout: 30_000, interval: 20});
+
+export async function firstConflict(device) {
+  const [change] = await device.queue();
+  return {id: change.id, ...(await device.store.outbox.conflictOf(change))};
+}
+
+export async function keepMine(device) {
+  const conflict = await firstConflict(device);
+  await device.store.outbox.keepMine(conflict.id, conflict);
+}
+
+export async function takeTheirs(device) {
+  const conflict = await firstConflict(device);
+  await device.store.outbox.takeTheirs(conflict.id, conflict);
+}

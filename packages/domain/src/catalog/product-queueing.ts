@@ -1,17 +1,22 @@
 // What a device's queue must know of product commands.
+import {countBy} from 'es-toolkit';
 import type {KeptRefusal, RecordReader} from '../core';
 import {optionsKey, type ProductWithVariants} from './product';
 import type {ProductEdit} from './product-schemas';
 import {findCodeClashes} from './unique-codes';
 
-/** The server names the first clash, and the user should meet them all at once. */
+/** The server names the first clash of codes or options, and the user should meet them all at once. */
 export async function clashingCodes(
   {code}: KeptRefusal,
   {id = '', sku = '', variants = []}: Partial<ProductEdit>,
   records: RecordReader,
 ): Promise<string[]> {
   if (code !== 'SKU_TAKEN' && code !== 'BARCODE_TAKEN') {
-    return [];
+    const keys = variants.map(({options}) => options && optionsKey(options));
+    const counts = countBy(keys, String);
+    return keys.flatMap((key, index) =>
+      key && counts[key] !== 1 ? `variants[${index}].options` : [],
+    );
   }
   const product = {id, sku, variants, archivedVariants: []};
   return (await findCodeClashes(records, product)).map(clash => clash.path);

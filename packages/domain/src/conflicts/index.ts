@@ -1,3 +1,4 @@
 export * from './content';
+export * from './differences';
 export * from './inputs';
-export * from './merge';
+export {keepMine, withEdit} from './merge';

@@ -11,6 +11,13 @@ export interface Remedy<Input> {
   corrections: Partial<Input>;
 }
 
+export interface Salvage<Input> {
+  /** Null if the record takes no edit at all. */
+  savable: Input | null;
+  /** A new record for what it cannot take: the offer, and the input of `createdBy`. */
+  rest: {title: Wording; input: object} | null;
+}
+
 /**
  * All that a device's queue knows of a command. In each method `current` is the
  * record that it is about as it now stands, and `seen` as its user saw it.
@@ -36,12 +43,8 @@ export interface Queueing<Input> {
   isDone?(input: Input, current: AnyRecord, seen: AnyRecord): boolean;
   /** The input with a colleague's ids for what both have made, such as the same size. */
   withTheirIds?(input: Input, current: AnyRecord, seen: AnyRecord): Input;
-  /** For an edit: what `current` can still take of it, and the input of `createdBy` for the rest. */
-  salvage?(
-    input: Input,
-    current: AnyRecord,
-    seen: AnyRecord,
-  ): {savable: Input | null; rest: object | null};
+  /** For an edit: what `current` can still take of it, and a way on for the rest. */
+  salvage?(input: Input, current: AnyRecord, seen: AnyRecord): Salvage<Input>;
   /** The paths in the input that are at fault, beyond the refusal's own `fields`. */
   blames?(
     refusal: KeptRefusal,

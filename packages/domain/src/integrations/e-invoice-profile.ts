@@ -134,7 +134,7 @@ export const saveEInvoiceProfile = defineCommand({
     return records.put('eInvoiceProfiles', profile);
   },
   queue: {
-    title: {en: 'E-invoice profile', tr: 'e-Fatura profili'},
+    title: {en: 'E-invoice profile', tr: 'E-fatura profili'},
     effect: 'edit',
     about: (_, workspaceId) => ['eInvoiceProfiles', workspaceId],
   },

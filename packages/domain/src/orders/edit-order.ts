@@ -32,6 +32,7 @@ import {
 import {overrideRemedy, shortQuantities} from './order-queueing';
 import {ORDER_KIND_RULES, orderObstacle} from './order-states';
 import {moveReservation} from './reservation';
+import {salvageOrderEdit} from './salvage-edit';
 import {overrideFields} from './step-fields';
 
 const orderFields = {
@@ -164,6 +165,8 @@ export const updateOrder = defineCommand({
     effect: 'edit',
     createdBy: createOrder,
     savesAsTyped: (order: Order) => order.status === 'draft',
+    salvage: (input, current: Order, seen: Order) =>
+      salvageOrderEdit(input, current, seen),
     blames: shortQuantities,
     remedies: overrideRemedy,
   },

@@ -1,4 +1,5 @@
 // An order while it is being packed.
+import type {Unit} from '../catalog';
 import {
   exact,
   formatQuantity,
@@ -9,6 +10,7 @@ import {
 } from '../core';
 import type {Order, OrderLine} from './order';
 import {readQuantity} from './editor-lines';
+import {quantitiesByVariant, type Quantities} from './order-stock';
 
 /** How much of each line is packed, by the line's id. */
 export type Packed = Readonly<Record<string, Decimal>>;
@@ -37,8 +39,9 @@ export function checkOff(
 export function readPacked(
   line: OrderLine,
   text: string,
+  unit?: Unit,
 ): {qty: Decimal; isFull: boolean; fault?: Wording} {
-  const {qty, fault} = readQuantity(text);
+  const {qty, fault} = readQuantity(text, unit, line.qty);
   const against = exact(qty).cmp(line.qty);
   const tooMany = (): Wording =>
     inEveryLanguage(language => {
@@ -68,10 +71,11 @@ export interface PackingState {
 export function packingState(
   order: Pick<Order, 'channel' | 'lines'>,
   texts: Readonly<Record<string, string>>,
+  unitOf?: (line: OrderLine) => Unit | undefined,
 ): PackingState {
   const counts = order.lines.map(line => ({
     id: line.id,
-    ...readPacked(line, texts[line.id] ?? ''),
+    ...readPacked(line, texts[line.id] ?? '', unitOf?.(line)),
   }));
   const picks = counts.flatMap(({id, qty}) => (qty === '0' ? [] : {id, qty}));
   const fullLines = counts.filter(count => count.isFull).length;
@@ -85,4 +89,28 @@ export function packingState(
     isBegun: hasFault || picks.length > 0,
     canShip: isEnough && !hasFault,
   };
+}
+
+export interface GoodsChange {
+  variantId: string;
+  from: Decimal;
+  to: Decimal;
+}
+
+/** How the goods to pack differ from those that the packer began with. */
+export function goodsChanges(
+  seen: Quantities,
+  lines: Quantities,
+): GoodsChange[] {
+  const [before, after] = [
+    quantitiesByVariant(seen),
+    quantitiesByVariant(lines),
+  ];
+  return [...new Set([...before.keys(), ...after.keys()])]
+    .map(variantId => ({
+      variantId,
+      from: toQuantity(before.get(variantId) ?? 0),
+      to: toQuantity(after.get(variantId) ?? 0),
+    }))
+    .filter(({from, to}) => from !== to);
 }

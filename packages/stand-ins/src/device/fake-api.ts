@@ -27,6 +27,8 @@ export class FakeApi implements Api {
   delayMs = 0;
   /** Decides about each request that the switches let through. */
   fateOf: (request: ApiRequest) => Fate = () => 'delivered';
+  /** Hears each of the server's replies, also one that is then lost. */
+  onReply?: (request: ApiRequest, reply: ApiReply) => Promise<void>;
   /** Off shows what idempotency keys prevent. */
   sendsIdempotencyKeys = true;
   /** Makes a small workspace's feed take several pages. */
@@ -88,6 +90,7 @@ export class FakeApi implements Api {
       await this.deliver(request);
     }
     const reply = await this.deliver(request);
+    await this.onReply?.(request, reply);
     if (fate === 'replyLost') {
       throw new Error('The reply was lost.');
     }

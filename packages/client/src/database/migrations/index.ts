@@ -6,6 +6,7 @@ import * as first from './001-first';
 import * as smallerIndexes from './002-smaller-indexes';
 import * as coveringIndexes from './003-covering-indexes';
 import * as recordLayouts from './004-record-layouts';
+import * as unfinishedWork from './005-unfinished-work';
 
 export interface Migration {
   statements(): Promise<string[]>;
@@ -19,6 +20,7 @@ export const MIGRATIONS: Migration[] = [
   smallerIndexes,
   coveringIndexes,
   recordLayouts,
+  unfinishedWork,
 ];
 
 /** Each migration is one batch with its number, so it is never half applied. */

@@ -2,7 +2,7 @@ import {defineQuery} from '@erp/client';
 import {isCurrencyFixed, updateWorkspace} from '@erp/domain';
 import {Card, Column, ScrollScreen, showToast, VERBATIM} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useCommand, useLocalQuery, useWorkspace} from '../../../data';
+import {useLocalQuery, useRun, useWorkspace} from '../../../data';
 import {
   Form,
   SaveBar,
@@ -24,10 +24,10 @@ const currencyFixed = defineQuery<null, boolean>({
 export function WorkspaceDetailsScreen(): ReactElement {
   const t = useT('accounts');
   const {goBack} = useAppNavigation();
-  const save = useCommand('updateWorkspace');
+  const run = useRun();
   // The version that the form started from, so that a colleague's edit meanwhile is noticed.
-  const [{id, version, name, taxNumber, currency, defaultVat, timeZone}] =
-    useState(useWorkspace().workspace);
+  const [seen] = useState(useWorkspace().workspace);
+  const {id, version, name, taxNumber, currency, defaultVat, timeZone} = seen;
   const isFixed = useLocalQuery(currencyFixed, null).data;
   const form = useForm({
     schema: updateWorkspace.schema,
@@ -40,7 +40,7 @@ export function WorkspaceDetailsScreen(): ReactElement {
     },
     toInput: values => ({...values, id, baseVersion: version}),
     async onSubmit(input) {
-      await save(input);
+      await run('updateWorkspace', input, seen);
       showToast({message: t('common:saved')});
       guard.release();
       goBack();

@@ -18,7 +18,7 @@ import {
   VERBATIM,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useCommand, useRecord, useWorkspace} from '../../../data';
+import {useRecord, useRun, useWorkspace} from '../../../data';
 import {
   Form,
   FormChoiceField,
@@ -115,7 +115,7 @@ function ProfileForm({
   const t = useT('eInvoice');
   const {workspace} = useWorkspace();
   const {goBack} = useAppNavigation();
-  const save = useCommand('saveEInvoiceProfile');
+  const run = useRun();
   const hasGateway = useHasGateway();
   // The version that the fields were filled from, whatever arrives meanwhile.
   const [base] = useState(profile);
@@ -137,7 +137,13 @@ function ProfileForm({
       apiKey: '',
     },
     async onSubmit(input) {
-      await save({...input, baseVersion: base?.version});
+      // Version 0 lets the server notice a colleague's first profile too.
+      const baseVersion = base?.version ?? 0;
+      await run(
+        'saveEInvoiceProfile',
+        {...input, baseVersion},
+        base ?? undefined,
+      );
       showToast({message: t('common:saved')});
       guard.release();
       goBack();

@@ -1,10 +1,11 @@
 import {isEdit, type Conflict, type PendingChange} from '@erp/client';
-import {Button, Row, Sheet, Text} from '@erp/ui';
-import {sortBy} from 'es-toolkit';
-import type {ReactElement} from 'react';
+import {Button, Checkbox, Notice, Row, Sheet, Text} from '@erp/ui';
+import {partition, sortBy, uniq} from 'es-toolkit';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useQueueQuery, useStore, withRetryToast} from '../../../data';
-import {useT} from '../../../shared';
-import {useRecordName} from '../data/records';
+import {useFormat, useT} from '../../../shared';
+import {useAppNavigation} from '../../../shell';
+import {useRecordDisplay, useRecordName} from '../data/records';
 import {useSyncWords} from '../data/wording';
 import {DifferenceRow, Side} from './DifferenceRow';
 
@@ -12,13 +13,17 @@ const MOST_ROWS = 40;
 
 interface ConflictSheetProps {
   conflict: Conflict;
-  onKeepMine(): unknown;
+  /** The offer for what the record can no longer take. */
+  children?: ReactNode;
+  /** Left out where nothing of mine can be kept. */
+  onKeepMine?(): unknown;
   onTakeTheirs(): unknown;
   onClose(): void;
 }
 
 export function ConflictSheet({
-  conflict: {command, entity, current, differences},
+  conflict: {command, entity, current, differences, later, obstacle},
+  children,
   onKeepMine,
   onTakeTheirs,
   onClose,
@@ -26,7 +31,15 @@ export function ConflictSheet({
   const t = useT('sync');
   const words = useSyncWords();
   const label = useRecordName(entity, current.id);
-  const mineFirst = sortBy(differences, [each => Number(!each.isMine)]);
+  const format = useFormat();
+  const [showsAll, setShowsAll] = useState(false);
+  const mineFirst = sortBy(differences, [
+    each => Number(!each.isMine),
+    each => Number(!each.isTooLate),
+  ]);
+  const rows = showsAll ? mineFirst : mineFirst.slice(0, MOST_ROWS);
+  const [edits, steps] = partition(later, each => isEdit(each.command));
+  const editCount = edits.length + Number(isEdit(command));
   return (
     <Sheet
       testID="conflict-sheet"
@@ -37,29 +50,51 @@ export function ConflictSheet({
         <>
           <Button
             grow
-            variant="outlined"
+            variant={onKeepMine ? 'outlined' : 'filled'}
             label={t('conflict.takeTheirs')}
             onPress={onTakeTheirs}
           />
-          <Button grow label={t('conflict.keepMine')} onPress={onKeepMine} />
+          {onKeepMine && (
+            <Button grow label={t('conflict.keepMine')} onPress={onKeepMine} />
+          )}
         </>
       }
     >
-      <Text variant="caption">
-        {t(isEdit(command) ? 'conflict.edit' : 'conflict.step')}
-      </Text>
+      {obstacle ? (
+        <Notice tone="caution" message={format.wording(obstacle)} />
+      ) : (
+        <Text variant="caption">
+          {t(isEdit(command) ? 'conflict.edit' : 'conflict.step')}
+        </Text>
+      )}
+      {edits.length > 0 && (
+        <Text variant="caption">
+          {t('conflict.allEdits', {count: editCount})}
+        </Text>
+      )}
       {differences.length > 0 && (
         <Row>
           <Side heading>{t('conflict.mine')}</Side>
           <Side heading>{t('conflict.theirs')}</Side>
         </Row>
       )}
-      {mineFirst.slice(0, MOST_ROWS).map((difference, index) => (
+      {rows.map((difference, index) => (
         <DifferenceRow key={index} entity={entity} difference={difference} />
       ))}
-      {differences.length > MOST_ROWS && (
-        <Text variant="caption" align="center">
-          {t('conflict.more', {count: differences.length - MOST_ROWS})}
+      {rows.length < differences.length && (
+        <Button
+          variant="text"
+          label={t('conflict.more', {count: differences.length - rows.length})}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {children}
+      {steps.length > 0 && (
+        <Text variant="caption">
+          {t('refused.waiting', {
+            count: steps.length,
+            list: uniq(steps.map(words.title)).join(', '),
+          })}
         </Text>
       )}
     </Sheet>
@@ -75,21 +110,40 @@ export function QueuedConflictSheet({
   onClose(): void;
 }): ReactElement | null {
   const {outbox} = useStore();
+  const format = useFormat();
+  const {navigate} = useAppNavigation();
+  const {screen} = useRecordDisplay()(change.entity);
+  const [wantsRest, setWantsRest] = useState(true);
   const {data: conflict} = useQueueQuery(
     ['conflict', change.id],
     () => outbox.conflictOf(change),
     [change.entity],
   );
-  const decide = (decision: () => Promise<void>): Promise<void> =>
+  if (!conflict) return null;
+  const {rest, obstacle, differences} = conflict;
+  const decide = (decision: () => Promise<void>) => () =>
     withRetryToast(() => decision().then(onClose));
-  return conflict ? (
+  const keepMine = async (): Promise<void> => {
+    const made = wantsRest ? await outbox.keepRest(conflict) : null;
+    await outbox.keepMine(change.id, conflict);
+    if (made && screen) navigate(screen, {id: made.id});
+  };
+  const keepsAny =
+    !obstacle || (rest && wantsRest) || differences.some(each => each.isMine);
+  return (
     <ConflictSheet
       conflict={conflict}
-      onKeepMine={() =>
-        decide(() => outbox.keepMine(change.id, conflict.current))
-      }
-      onTakeTheirs={() => decide(() => outbox.takeTheirs(change.id))}
+      onKeepMine={keepsAny ? decide(keepMine) : undefined}
+      onTakeTheirs={decide(() => outbox.takeTheirs(change.id, conflict))}
       onClose={onClose}
-    />
-  ) : null;
+    >
+      {rest && (
+        <Checkbox
+          label={format.wording(rest.title)}
+          value={wantsRest}
+          onChange={setWantsRest}
+        />
+      )}
+    </ConflictSheet>
+  );
 }

@@ -61,7 +61,7 @@ export function DifferenceRow(props: {
 }): ReactElement {
   const t = useT('sync');
   const words = useSyncWords();
-  const {field, part, mine, theirs, isMine} = props.difference;
+  const {field, part, mine, theirs, isMine, isTooLate} = props.difference;
   const names = [usePartName(part?.content), field && words.field(field)];
   const label = names.filter(Boolean).join(' · ');
   return (
@@ -76,8 +76,12 @@ export function DifferenceRow(props: {
         </Side>
       </Row>
       {!isMine && (
-        <Text variant="caption" align="right">
-          {t('conflict.staysEitherWay')}
+        <Text
+          variant="caption"
+          align="right"
+          tone={isTooLate ? 'error' : undefined}
+        >
+          {t(isTooLate ? 'conflict.tooLate' : 'conflict.staysEitherWay')}
         </Text>
       )}
     </Column>

@@ -1,7 +1,6 @@
-import type {Payload, PendingChange} from '@erp/client';
+import type {Fix, Payload, PendingChange} from '@erp/client';
 import {commandNamed, FIELDS, type Content} from '@erp/domain';
 import {Button, Notice, Sheet} from '@erp/ui';
-import {getIn} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {useStore, withRetryToast} from '../../../data';
 import {
@@ -17,13 +16,6 @@ import {ContactPicker} from '../../contacts';
 import {usePartName} from '../data/records';
 import {useSyncWords} from '../data/wording';
 
-const PATH = /^(?:(\w+)\[(\d+)\]\.)?(\w+)$/;
-
-function parsePath(path: string): {list?: string; at: number; field: string} {
-  const [, list, at, field = ''] = PATH.exec(path) ?? [];
-  return {list, at: Number(at), field};
-}
-
 /** A variant may share its product's SKU. The user then corrects both as one. */
 function withSharedSku(before: Payload, after: Payload): Payload {
   const variants = (after.variants as Content[] | undefined)?.map(variant =>
@@ -32,45 +24,29 @@ function withSharedSku(before: Payload, after: Payload): Payload {
   return variants ? {...after, variants} : after;
 }
 
-/** Whether this sheet has a way to correct the field. */
-export function canFix({payload}: PendingChange, path: string): boolean {
-  const {list, field} = parsePath(path);
-  const value: unknown = getIn(payload, path);
-  const followsProduct = list && field === 'sku' && value === payload.sku;
-  return (
-    value !== undefined &&
-    !followsProduct &&
-    (!!FIELDS[field]?.holds ||
-      field === 'contactId' ||
-      (!!list && field === 'variantId'))
-  );
-}
-
-function Remedy({
+function FixField({
   change: {payload, base},
-  path,
+  fix: {path, field, part, without},
   onCorrect,
 }: {
   change: PendingChange;
-  path: string;
+  fix: Fix;
   onCorrect(corrections: Payload): Promise<void>;
 }): ReactElement {
   const t = useT('sync');
   const words = useSyncWords();
   const [isPicking, setPicking] = useState(false);
-  const {list, at, field} = parsePath(path);
-  const parts = (list ? payload[list] : []) as Content[];
-  const name = usePartName(parts[at]);
+  const name = usePartName(part);
 
-  if (list && field === 'variantId')
+  if (without)
     return (
       <Button
         variant="outlined"
-        label={t('refused.removeLine', {name})}
-        onPress={() => onCorrect({[list]: parts.filter((_, i) => i !== at)})}
+        label={t('refused.sendWithout', {name: name || words.field(field)})}
+        onPress={() => onCorrect(without)}
       />
     );
-  if (field === 'contactId') {
+  if (FIELDS[field]?.refersTo === 'contacts') {
     const {kind} = {...base, ...payload} as Content;
     return (
       <>
@@ -82,7 +58,7 @@ function Remedy({
         {isPicking && (
           <ContactPicker
             type={kind === 'sales' ? 'customer' : 'supplier'}
-            onPick={contact => onCorrect({contactId: contact.id})}
+            onPick={contact => onCorrect({[field]: contact.id})}
             onClose={() => setPicking(false)}
           />
         )}
@@ -99,16 +75,21 @@ function Remedy({
 /** Corrects the fields that a refusal blames, and sends the change again. */
 export function FixSheet({
   change,
-  paths,
+  fixes,
   onClose,
 }: {
   change: PendingChange;
-  paths: string[];
+  fixes: Fix[];
   onClose(): void;
 }): ReactElement {
   const t = useT('sync');
   const words = useSyncWords();
   const {outbox} = useStore();
+  const sharedSku =
+    fixes.some(({path}) => path === 'sku') && change.payload.sku;
+  const shown = fixes.filter(
+    ({field, part}) => field !== 'sku' || part?.sku !== sharedSku,
+  );
   const send = (corrections: Payload): Promise<void> =>
     outbox.retry(change.id, corrections).then(onClose);
   const form = useForm<Payload, unknown>({
@@ -127,11 +108,11 @@ export function FixSheet({
         }
       >
         <Notice tone="caution" message={words.reason(change)} />
-        {paths.map(path => (
-          <Remedy
-            key={path}
+        {shown.map(fix => (
+          <FixField
+            key={fix.path}
             change={change}
-            path={path}
+            fix={fix}
             onCorrect={corrections => withRetryToast(() => send(corrections))}
           />
         ))}

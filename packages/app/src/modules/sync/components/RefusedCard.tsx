@@ -1,20 +1,14 @@
-import {queueingOf, recreation, type PendingChange} from '@erp/client';
+import type {PendingChange} from '@erp/client';
 import {Button, Card, Column, ConfirmSheet, Row, Text} from '@erp/ui';
 import {uniq} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
-import {
-  useQueueQuery,
-  useRecord,
-  useStore,
-  withRetryToast,
-} from '../../../data';
+import {useQueueQuery, useStore, withRetryToast} from '../../../data';
 import {useLanguage, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {isConflict} from '../data/queue';
 import {useRecordDisplay} from '../data/records';
 import {useSyncWords} from '../data/wording';
 import {QueuedConflictSheet} from './ConflictSheet';
-import {canFix, FixSheet} from './FixSheet';
+import {FixSheet} from './FixSheet';
 
 type Choice = {label: string; onPress(): unknown} | false | null | undefined;
 
@@ -35,49 +29,52 @@ export function RefusedCard({
   const [sheet, setSheet] = useState<'conflict' | 'fix' | 'discard'>();
   const {id, entity, entityId, refusal} = change;
   const ownerId = refusal?.productId;
-  const exists = !!useRecord(entity, entityId).data;
-  const faulty = useQueueQuery(
-    ['faulty', id],
-    () => outbox.faultyFields(change),
-    ['products', 'variants'],
+  const {data: remedies} = useQueueQuery(
+    ['remedies', change],
+    () => outbox.remediesFor(change),
+    [entity, 'products', 'variants'],
   );
-  const paths = faulty.data?.filter(path => canFix(change, path)) ?? [];
-  const detail = exists && displayOf(entity).screen;
+  const situation = remedies?.situation ?? 'refused';
   const waiting = {
     count: dependents.length,
     list: uniq(dependents.map(words.title)).join(', '),
   };
-  const declared =
-    refusal && queueingOf(change.command).remedies?.(refusal, change.payload);
   const close = (): void => setSheet(undefined);
   const act = (work: () => Promise<void>) => () => withRetryToast(work);
 
-  const choices: Choice[] =
-    isConflict(change) && exists
-      ? [{label: t('refused.compare'), onPress: () => setSheet('conflict')}]
-      : [
-          paths.length > 0
-            ? {label: t('refused.fix'), onPress: () => setSheet('fix')}
-            : detail && {
-                label: t(refusal?.shortages ? 'refused.fix' : 'refused.open'),
-                onPress: () => navigate(detail, {id: entityId}),
-              },
-          !!ownerId &&
-            ownerId !== entityId && {
-              label: t('refused.openOwner'),
-              onPress: () => navigate('ProductDetail', {id: ownerId}),
-            },
-          ...(declared ?? []).map(({title, corrections}) => ({
-            label: title[language],
-            onPress: act(() => outbox.retry(id, corrections)),
-          })),
-          recreation(change)
-            ? {
-                label: t('refused.recreate'),
-                onPress: act(() => outbox.recreate(id)),
-              }
-            : {label: t('common:retry'), onPress: act(() => outbox.retry(id))},
-        ];
+  function choices(): Choice[] {
+    if (!remedies) return [];
+    if (remedies.situation === 'conflict')
+      return [
+        {label: t('refused.compare'), onPress: () => setSheet('conflict')},
+      ];
+    if (remedies.situation === 'deleted')
+      return [
+        remedies.canRecreate && {
+          label: t('refused.recreate'),
+          onPress: act(() => outbox.recreate(id)),
+        },
+      ];
+    const detail = remedies.isStored && displayOf(entity).screen;
+    return [
+      remedies.fixes.length > 0
+        ? {label: t('refused.fix'), onPress: () => setSheet('fix')}
+        : detail && {
+            label: t(refusal?.shortages ? 'refused.fix' : 'refused.open'),
+            onPress: () => navigate(detail, {id: entityId}),
+          },
+      !!ownerId &&
+        ownerId !== entityId && {
+          label: t('refused.openOwner'),
+          onPress: () => navigate('ProductDetail', {id: ownerId}),
+        },
+      ...remedies.declared.map(({title, corrections}) => ({
+        label: title[language],
+        onPress: act(() => outbox.retry(id, corrections)),
+      })),
+      {label: t('common:retry'), onPress: act(() => outbox.retry(id))},
+    ];
+  }
 
   return (
     <Card tone="error" testID="refused-change">
@@ -86,12 +83,16 @@ export function RefusedCard({
           <Text bold>{words.title(change)}</Text>
           <Text variant="caption">{words.detail(change)}</Text>
         </Column>
-        <Text tone="error">{words.reason(change)}</Text>
+        <Text tone="error">
+          {situation === 'refused'
+            ? words.reason(change)
+            : t(`refused.${situation}`)}
+        </Text>
         {dependents.length > 0 && (
           <Text variant="caption">{t('refused.waiting', waiting)}</Text>
         )}
         <Row wrap>
-          {choices
+          {choices()
             .flatMap(choice => choice || [])
             .map((choice, index) => (
               <Button
@@ -113,8 +114,8 @@ export function RefusedCard({
       {sheet === 'conflict' && (
         <QueuedConflictSheet change={change} onClose={close} />
       )}
-      {sheet === 'fix' && (
-        <FixSheet change={change} paths={paths} onClose={close} />
+      {sheet === 'fix' && remedies?.situation === 'refused' && (
+        <FixSheet change={change} fixes={remedies.fixes} onClose={close} />
       )}
       <ConfirmSheet
         visible={sheet === 'discard'}

@@ -1,4 +1,4 @@
-import {recordName, type Collection} from '@erp/domain';
+import {recordName, type Collection, type Content} from '@erp/domain';
 import {useQueueQuery, useStore} from '../../../data';
 import {useT} from '../../../shared';
 import {useRegistry, type RecordDisplay} from '../../../shell';
@@ -25,12 +25,15 @@ export function useRecordName(
   return refers ? (data ?? t('conflict.unknown')) : null;
 }
 
-/** The name of a part of a record, such as a line or a variant. */
-export function usePartName(part: Record<string, unknown> = {}): string {
-  const {variantId, options, sku, description, name} = part;
+/** The name of a part that refers to no variant. */
+export function ownNameOf({options, description, name, sku}: Content): string {
   return (
-    useRecordName('variants', variantId) ??
-    (Object.values(options ?? {}).join(' / ') ||
-      String(description ?? name ?? sku ?? ''))
+    Object.values(options ?? {}).join(' / ') ||
+    String(description ?? name ?? sku ?? '')
   );
+}
+
+/** The name of a part of a record, such as a line or a variant. */
+export function usePartName(part: Content = {}): string {
+  return useRecordName('variants', part.variantId) ?? ownNameOf(part);
 }

@@ -1,5 +1,11 @@
-import {conflictOf, isEdit, queueingOf, type PendingChange} from '@erp/client';
-import {FIELDS, type Collection} from '@erp/domain';
+import {isEdit, queueingOf, type PendingChange} from '@erp/client';
+import {
+  contentOf,
+  differences,
+  FIELDS,
+  type Collection,
+  type Workspace,
+} from '@erp/domain';
 import {uniq} from 'es-toolkit';
 import {
   useFormat,
@@ -21,10 +27,10 @@ export interface SyncWords {
   value(entity: Collection, field: string, value: unknown): string;
 }
 
-export function useSyncWords(): SyncWords {
+export function useSyncWords(workspace?: Workspace): SyncWords {
   const t = useT('sync');
   const text = useText();
-  const format = useFormat();
+  const format = useFormat(workspace);
   const language = useLanguage();
 
   const displayOf = useRecordDisplay();
@@ -53,13 +59,11 @@ export function useSyncWords(): SyncWords {
         .filter(name => payload[name] !== undefined)
         .map(name => `${field(name)}: ${value(entity, name, payload[name])}`)
         .join(', ');
-    const edited = isEdit(command) ? conflictOf(change, base) : null;
-    const names = edited?.differences.map(
+    const seen = base && isEdit(command) ? contentOf(entity, base) : {};
+    const names = differences(seen, payload, seen).map(
       each => each.part?.list ?? each.field ?? '',
     );
-    return uniq(names ?? [])
-      .map(field)
-      .join(', ');
+    return uniq(names).map(field).join(', ');
   }
 
   return {

@@ -44,7 +44,9 @@ export const en = {
     fixTitle: 'Fix and send again',
     send: 'Send again',
     chooseContact: 'Choose another contact',
-    removeLine: 'Remove {{name}} from the order',
+    sendWithout: 'Send the rest without {{name}}',
+    deleted: 'Someone has deleted this record.',
+    conflict: 'Someone else changed this record in the meantime.',
   },
   conflict: {
     title: 'Changed by someone else',
@@ -55,8 +57,13 @@ export const en = {
     keepMine: 'Keep mine',
     takeTheirs: 'Take theirs',
     staysEitherWay: 'Their change stays either way',
-    more_one: 'and {{count}} more difference',
-    more_other: 'and {{count}} more differences',
+    tooLate: 'Yours can no longer be saved here',
+    allEdits_one:
+      'Your later edit is included, and is kept or dropped with it.',
+    allEdits_other:
+      'All {{count}} of your unsent edits are included, and are kept or dropped together.',
+    more_one: 'Show {{count}} more difference',
+    more_other: 'Show {{count}} more differences',
     empty: 'Empty',
     absent: 'Not there',
     yes: 'Yes',

@@ -46,7 +46,9 @@ export const tr: typeof en = {
     fixTitle: 'Düzeltip yeniden gönderin',
     send: 'Yeniden gönder',
     chooseContact: 'Başka bir cari seç',
-    removeLine: 'Siparişten çıkar: {{name}}',
+    sendWithout: '{{name}} olmadan gönder',
+    deleted: 'Bu kaydı başka biri sildi.',
+    conflict: 'Bu kaydı bu arada başka biri değiştirdi.',
   },
   conflict: {
     title: 'Başka biri değiştirmiş',
@@ -57,8 +59,13 @@ export const tr: typeof en = {
     keepMine: 'Benimkini koru',
     takeTheirs: 'Onunkini al',
     staysEitherWay: 'Onun değişikliği her iki durumda da kalır',
-    more_one: 've {{count}} fark daha',
-    more_other: 've {{count}} fark daha',
+    tooLate: 'Sizinki artık buraya kaydedilemez',
+    allEdits_one:
+      'Sonraki düzenlemeniz de dahildir; onunla birlikte korunur ya da silinir.',
+    allEdits_other:
+      'Gönderilmemiş {{count}} düzenlemenizin tümü dahildir; birlikte korunur ya da silinir.',
+    more_one: '{{count}} farkı daha göster',
+    more_other: '{{count}} farkı daha göster',
     empty: 'Boş',
     absent: 'Yok',
     yes: 'Evet',
