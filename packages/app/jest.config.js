@@ -1,5 +1,6 @@
 const shipsEsModules = [
   '@?react-native',
+  '@gorhom',
   '@react-navigation',
   'standard-navigation',
   'gifted-charts-core',

@@ -1,8 +1,9 @@
+export {Divider} from 'react-native-paper';
 export {Badge, type BadgeProps} from './basics/Badge';
 export {figureFit, figureWidth} from './basics/figures';
 export {Icon, type IconName} from './basics/Icon';
 export {IconTile} from './basics/IconTile';
-export {Column, Divider, Row} from './basics/Stack';
+export {Column, Row} from './basics/Stack';
 export {Text, type TextTone} from './basics/Text';
 export {Touchable} from './basics/Touchable';
 export {Button, type ButtonProps} from './buttons/Button';
@@ -34,6 +35,7 @@ export {
 export {SearchField} from './inputs/SearchField';
 export {TextField, VERBATIM, type TextFieldProps} from './inputs/TextField';
 export {Checkbox, RadioList, SwitchRow} from './inputs/Toggles';
+export {FieldScrollView} from './layout/keyboard';
 export {ActionBar, HeaderPanel} from './layout/Panels';
 export {Screen, ScrollScreen} from './layout/Screen';
 export {VirtualList, type VirtualListProps} from './layout/VirtualList';
@@ -41,6 +43,7 @@ export {ActionMenu, type MenuAction} from './overlays/ActionMenu';
 export {ConfirmSheet, type ConfirmSheetProps} from './overlays/ConfirmSheet';
 export {Covered} from './overlays/Covered';
 export {Sheet, type SheetProps} from './overlays/Sheet';
+export {SheetHost} from './overlays/SheetFrame';
 export {hideToast, showToast, ToastHost} from './overlays/toast';
 export {radius, size, space, useIsWide} from './theme/metrics';
 export type {Tone} from './theme/palette';

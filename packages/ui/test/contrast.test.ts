@@ -1,5 +1,11 @@
 import {describe, expect, test} from 'vitest';
-import {darkPalette, lightPalette} from '../src/theme/palette';
+import {
+  darkPalette,
+  lightPalette,
+  mainActionColor,
+  ON_MAIN_ACTION,
+  type Tone,
+} from '../src/theme/palette';
 
 function luminance(hex: string) {
   const [red, green, blue] = [1, 3, 5]
@@ -33,9 +39,10 @@ describe.each([
 
   test.each(Object.entries(palette.tones))(
     'keeps %s text readable',
-    (_name, tone) => {
+    (name, tone) => {
       const pairs = [
         [tone.onFill, tone.fill],
+        [ON_MAIN_ACTION, mainActionColor(name as Tone)],
         ...[tone.text, palette.text, palette.muted].flatMap(text =>
           [...grounds, tone.tint].map(ground => [text, ground]),
         ),

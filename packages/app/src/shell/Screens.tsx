@@ -1,4 +1,4 @@
-import {EmptyState, Screen, useIsWide} from '@erp/ui';
+import {EmptyState, makeStyles, Screen, useIsWide} from '@erp/ui';
 import {
   useNavigation,
   CommonActions,
@@ -7,7 +7,8 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import {useT} from '../shared';
 import {existsAt, NOT_FOUND, TABS} from './linking';
 import type {Stage} from './module';
@@ -26,11 +27,13 @@ interface LayoutProps {
 }
 
 function Layout({state, navigation, children}: LayoutProps): ReactElement {
+  const styles = useStyles();
   const wide = useIsWide();
   const inside = useStage() === 'member';
   const {modules} = useRegistry();
   return (
-    <View style={styles.layout}>
+    // In landscape the notch is at a side.
+    <SafeAreaView edges={['left', 'right']} style={styles.layout}>
       {wide && inside && <Rail state={state} dispatch={navigation.dispatch} />}
       <View role="main" style={styles.main}>
         {children}
@@ -39,7 +42,7 @@ function Layout({state, navigation, children}: LayoutProps): ReactElement {
         modules.map(
           ({name, overlay: Overlay}) => Overlay && <Overlay key={name} />,
         )}
-    </View>
+    </SafeAreaView>
   );
 }
 
@@ -87,7 +90,7 @@ export function Screens({stage}: {stage: Stage}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  layout: {flex: 1, flexDirection: 'row'},
+const useStyles = makeStyles(palette => ({
+  layout: {flex: 1, flexDirection: 'row', backgroundColor: palette.surface},
   main: {flex: 1, minWidth: 0},
-});
+}));

@@ -1,4 +1,4 @@
-import {ToastHost, UiProvider, type UiLabels} from '@erp/ui';
+import {SheetHost, ToastHost, UiProvider, type UiLabels} from '@erp/ui';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {Platform, StatusBar, useColorScheme} from 'react-native';
@@ -53,7 +53,9 @@ export function Shell({
         <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
         <RegistryContext value={registry}>
           <ErrorBoundary FallbackComponent={Crash}>
-            <Navigator />
+            <SheetHost>
+              <Navigator />
+            </SheetHost>
           </ErrorBoundary>
         </RegistryContext>
         <ToastHost />

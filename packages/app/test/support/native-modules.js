@@ -6,6 +6,14 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-reanimated', () =>
   require('react-native-reanimated/mock'),
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-teleport', () => require('react-native-teleport/jest'));
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -76,4 +84,10 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: jest.fn(),
   deleteDatabaseAsync: jest.fn(),
+}));
+
+// The portal's mock leaves a sheet inside what it covers, so hiding that from screen readers would hide the sheet too.
+jest.mock('../../../ui/src/overlays/sheetStack', () => ({
+  useIsAnySheetOpen: () => false,
+  useSheetsAbove: () => 0,
 }));

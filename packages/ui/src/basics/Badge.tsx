@@ -12,6 +12,7 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
+/** Our own, since rows hold several: Paper's chip takes eight times as long (`npm run bench controls`). */
 export function Badge({
   label,
   tone = 'neutral',

@@ -15,6 +15,13 @@ interface IconProps {
   color?: string;
 }
 
+/** For Paper's `icon` props. By name it would draw a glyph that screen readers spell out. */
+export const paperIcon =
+  (name: IconName) =>
+  ({size, color}: {size: number; color: string}): ReactElement => (
+    <Icon {...{name, size, color}} />
+  );
+
 /** Decoration only: screen readers skip it, so the control around it carries the label. */
 export function Icon({
   name,

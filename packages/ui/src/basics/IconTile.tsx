@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Avatar} from 'react-native-paper';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
-import {Icon, type IconName} from './Icon';
+import {paperIcon, type IconName} from './Icon';
 
 /** An icon on a tinted square, to lead a row, a figure or an empty state. */
 export function IconTile({
@@ -14,19 +14,7 @@ export function IconTile({
   tone?: Tone;
   size?: number;
 }): ReactElement {
-  const backgroundColor = usePalette().tones[tone].tint;
-  return (
-    <View
-      style={[
-        styles.tile,
-        {width: size, height: size, borderRadius: size / 3.5, backgroundColor},
-      ]}
-    >
-      <Icon name={icon} size={Math.round(size * 0.55)} tone={tone} />
-    </View>
-  );
+  const {tint, text} = usePalette().tones[tone];
+  const style = {borderRadius: size / 3.5, backgroundColor: tint};
+  return <Avatar.Icon icon={paperIcon(icon)} color={text} {...{size, style}} />;
 }
-
-const styles = StyleSheet.create({
-  tile: {alignItems: 'center', justifyContent: 'center'},
-});

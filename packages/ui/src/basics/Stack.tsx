@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
 import {space, type Space} from '../theme/metrics';
-import {usePalette} from '../theme/theme';
 
 interface StackProps extends ViewProps {
   gap?: Space | 'none';
@@ -47,15 +46,8 @@ export function Row({
   );
 }
 
-export function Divider(): ReactElement {
-  return (
-    <View style={[styles.divider, {backgroundColor: usePalette().divider}]} />
-  );
-}
-
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   grow: {flex: 1, minWidth: 0},
   wrap: {flexWrap: 'wrap'},
-  divider: {height: 1, alignSelf: 'stretch'},
 });

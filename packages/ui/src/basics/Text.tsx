@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type {Palette, Tone} from '../theme/palette';
-import {usePalette} from '../theme/theme';
+import {makeStyles} from '../theme/theme';
 
 type TextVariant = keyof typeof variants;
 export type TextTone = Tone | 'muted';
@@ -25,6 +25,7 @@ export function toneColor(palette: Palette, tone: TextTone | 'plain'): string {
   return tone === 'muted' ? palette.muted : palette.tones[tone].text;
 }
 
+/** Our own, since every row is full of it: Paper's is half as slow again (`npm run bench controls`). */
 export function Text({
   variant = 'body',
   tone,
@@ -35,15 +36,15 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const quiet = variant === 'caption' || variant === 'label';
-  const color = toneColor(usePalette(), tone ?? (quiet ? 'muted' : 'plain'));
+  const colors = useColors();
   return (
     <NativeText
       {...(heading && {role: 'heading', 'aria-level': heading})}
       {...rest}
       style={[
-        styles.figures,
         variants[variant],
-        {color, textAlign: align},
+        colors[tone ?? (quiet ? 'muted' : 'plain')],
+        align && styles[align],
         bold && styles.bold,
         style,
       ]}
@@ -61,7 +62,21 @@ const variants = StyleSheet.create({
   small: {fontSize: 12, lineHeight: 16, fontWeight: '600'},
 });
 
+const useColors = makeStyles(palette =>
+  Object.fromEntries(
+    ['plain', 'muted', ...Object.keys(palette.tones)].map(tone => [
+      tone,
+      {
+        color: toneColor(palette, tone as TextTone),
+        fontVariant: ['tabular-nums' as const],
+      },
+    ]),
+  ),
+);
+
 const styles = StyleSheet.create({
-  figures: {fontVariant: ['tabular-nums']},
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
   bold: {fontWeight: '700'},
 });

@@ -1,71 +1,67 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
+import type {KeyboardEvent, ReactElement, ReactNode, Ref} from 'react';
 import {
-  Pressable,
+  Platform,
   StyleSheet,
-  type PressableProps,
-  type StyleProp,
   type View,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import {countInput} from './inputCount';
+import {TouchableRipple} from 'react-native-paper';
+import {counted} from './inputCount';
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPress'
-> {
+export interface TouchableProps extends ViewProps {
   onPress?: () => unknown;
+  onLongPress?: () => unknown;
+  disabled?: boolean;
   /** Disabled without fading, as for too short a time to show it. */
   resting?: boolean;
-  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
 }
 
-interface WebKeyEvent {
-  key: string;
-  preventDefault(): void;
-}
+/** A grey that shows on light, dark and solid grounds. */
+export const RIPPLE = '#9292A640';
 
-/** The base of everything tappable: shows hover, press and disabled states, and works from the keyboard. */
+/** The base of everything tappable: Paper's ripple, which also works from the keyboard. */
 export function Touchable({
   role = 'button',
   style,
   onPress,
   disabled,
   resting,
+  children,
   ...rest
 }: TouchableProps): ReactElement {
-  function press(): void {
-    countInput();
-    onPress?.();
-  }
+  const press = counted(onPress);
   // react-native-web lets Space press buttons only; checkboxes, radios and switches need it too.
   const spaceKey = role !== 'button' && {
-    onKeyDown: (event: WebKeyEvent): void => {
+    onKeyDown(event: KeyboardEvent): void {
       if (event.key !== ' ' || disabled) return;
       event.preventDefault();
       press();
     },
   };
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
+      rippleColor={RIPPLE}
       {...spaceKey}
       {...rest}
       role={role}
       disabled={disabled || resting}
       onPress={press}
-      style={({pressed, hovered}: {pressed: boolean; hovered?: boolean}) => [
-        style,
-        hovered && styles.hovered,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
-    />
+      style={[styles.instant, style, disabled && styles.disabled]}
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  hovered: {opacity: 0.92},
-  pressed: {opacity: 0.65},
+  // Paper fades a new background in, which makes a choice look late.
+  instant: Platform.select({
+    web: {transition: 'none'} as ViewStyle,
+    default: {},
+  }),
   disabled: {opacity: 0.45},
 });

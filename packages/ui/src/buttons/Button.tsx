@@ -9,7 +9,7 @@ import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {radius, size, space} from '../theme/metrics';
-import type {Tone} from '../theme/palette';
+import {mainActionColor, ON_MAIN_ACTION, type Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
 import {useDoubleTapGuard} from './useDoubleTapGuard';
 import {useSinglePress} from './useSinglePress';
@@ -32,6 +32,7 @@ export interface ButtonProps {
   testID?: string;
 }
 
+/** On Paper's ripple. Its button takes four times as long (`npm run bench controls`), and cuts a long label short. */
 export function Button({
   label,
   onPress,
@@ -48,7 +49,8 @@ export function Button({
   const {resting, act} = useDoubleTapGuard(label, onPress);
   const {press, working} = useSinglePress(act);
   const waiting = busy || working;
-  const color = variant === 'filled' ? colors.onFill : colors.text;
+  const isMain = variant === 'filled' && !compact;
+  const color = isMain ? ON_MAIN_ACTION : colors.text;
   return (
     <Touchable
       {...rest}
@@ -58,8 +60,10 @@ export function Button({
       style={[
         styles.button,
         (compact || variant === 'text') && styles.compact,
-        variant !== 'text' && {borderColor: colors.solid},
-        variant === 'filled' && {backgroundColor: colors.fill},
+        variant !== 'text' && !isMain && {borderColor: colors.solid},
+        variant === 'filled' && {
+          backgroundColor: isMain ? mainActionColor(tone) : colors.tint,
+        },
         grow && styles.grow,
         style,
       ]}

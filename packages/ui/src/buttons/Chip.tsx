@@ -23,6 +23,7 @@ export interface ChipProps {
   tabIndex?: 0 | -1;
 }
 
+/** On Paper's ripple. Its chip takes four times as long (`npm run bench controls`), and cannot be a radio in a browser. */
 export function Chip({
   label,
   selected,

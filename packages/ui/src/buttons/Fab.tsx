@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {FAB} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, type IconName} from '../basics/Icon';
-import {Touchable} from '../basics/Touchable';
+import {paperIcon, type IconName} from '../basics/Icon';
+import {counted} from '../basics/inputCount';
 import {space} from '../theme/metrics';
-import {makeStyles, usePalette} from '../theme/theme';
+import {mainActionColor, ON_MAIN_ACTION} from '../theme/palette';
 import {useSinglePress} from './useSinglePress';
 
 const SIDE = 58;
@@ -18,29 +20,25 @@ interface FabProps {
 
 /** The floating + of a list screen. Put it last in the screen. */
 export function Fab({label, onPress, icon = 'plus'}: FabProps): ReactElement {
-  const styles = useStyles();
   const {press} = useSinglePress(onPress);
   return (
-    <Touchable
-      aria-label={label}
-      onPress={press}
+    <FAB
+      animated={false}
+      accessibilityLabel={label}
+      icon={paperIcon(icon)}
+      customSize={SIDE}
+      color={ON_MAIN_ACTION}
+      onPress={counted(press)}
       style={[styles.fab, {bottom: space.lg + useSafeAreaInsets().bottom}]}
-    >
-      <Icon name={icon} size={30} color={usePalette().surface} />
-    </Touchable>
+    />
   );
 }
 
-const useStyles = makeStyles(palette => ({
+const styles = StyleSheet.create({
   fab: {
     position: 'absolute',
     right: space.lg,
-    width: SIDE,
-    height: SIDE,
     borderRadius: SIDE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: palette.tones.primary.solid,
-    boxShadow: `0 4px 12px ${palette.tones.primary.solid}66`,
+    backgroundColor: mainActionColor('primary'),
   },
-}));
+});

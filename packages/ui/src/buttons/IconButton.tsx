@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Icon, type IconName} from '../basics/Icon';
-import {Touchable, type TouchableProps} from '../basics/Touchable';
+import {IconButton as PaperIconButton} from 'react-native-paper';
+import {paperIcon, type IconName} from '../basics/Icon';
+import {counted} from '../basics/inputCount';
+import {RIPPLE, type TouchableProps} from '../basics/Touchable';
 import {radius, size} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
 
-interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children' | 'ref'> {
   icon: IconName;
   /** Read out in place of the icon. */
   label: string;
@@ -23,27 +25,26 @@ export function IconButton({
   tone = 'neutral',
   large,
   style,
+  onPress,
   ...rest
 }: IconButtonProps): ReactElement {
   const colors = usePalette().tones[tone];
   return (
-    <Touchable
+    <PaperIconButton
+      hitSlop={0}
       {...rest}
       aria-label={label}
+      icon={paperIcon(icon)}
+      iconColor={variant === 'filled' ? colors.onFill : colors.text}
+      containerColor={variant === 'filled' ? colors.fill : 'transparent'}
+      rippleColor={RIPPLE}
+      onPress={counted(onPress)}
       style={[
         styles.button,
         large && styles.large,
-        variant !== 'plain' && {borderColor: colors.solid},
-        variant === 'filled' && {backgroundColor: colors.fill},
-        style,
+        variant !== 'plain' && [styles.edged, {borderColor: colors.solid}],
       ]}
-    >
-      <Icon
-        name={icon}
-        size={24}
-        color={variant === 'filled' ? colors.onFill : colors.text}
-      />
-    </Touchable>
+    />
   );
 }
 
@@ -51,11 +52,9 @@ const styles = StyleSheet.create({
   button: {
     width: size.target,
     height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: 'transparent',
+    margin: 0,
     borderRadius: radius.control,
   },
+  edged: {borderWidth: 2},
   large: {width: size.button, height: size.button},
 });

@@ -14,6 +14,7 @@ interface SegmentedControlProps<T> {
   onChange: (value: T) => void;
 }
 
+/** On Paper's ripple. Its segments take four times as long (`npm run bench controls`), and cannot be radios. */
 export function SegmentedControl<T>({
   label,
   options,

@@ -1,62 +1,43 @@
-import type {ReactElement, ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {Touchable} from '../basics/Touchable';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Touchable, type TouchableProps} from '../basics/Touchable';
 import {radius, size, space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {makeStyles, usePalette} from '../theme/theme';
 
-export interface CardProps {
-  children: ReactNode;
+export interface CardProps extends TouchableProps {
   /** Draws the status stripe. */
   tone?: Tone;
-  onPress?: () => void;
   selected?: boolean;
-  'aria-label'?: string;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
+/** On Paper's ripple. It is a long list's row, and Paper's card takes four times as long (`npm run bench controls`). */
 export function Card({
   children,
   tone,
-  onPress,
   selected,
   style,
   ...rest
 }: CardProps): ReactElement {
   const styles = useStyles();
   const {tones} = usePalette();
-  const look = [
-    styles.card,
-    tone && styles.striped,
-    selected && styles.selected,
-    style,
-  ];
-  const content = (
-    <>
+  const Box = rest.onPress ? Touchable : View;
+  return (
+    <Box
+      {...rest}
+      {...(selected && rest.onPress && {'aria-current': true})}
+      style={[
+        styles.card,
+        tone && styles.striped,
+        selected && styles.selected,
+        style,
+      ]}
+    >
       {tone && (
-        <View style={styles.clip}>
-          <View style={[styles.stripe, {backgroundColor: tones[tone].solid}]} />
-        </View>
+        <View style={[styles.stripe, {backgroundColor: tones[tone].solid}]} />
       )}
       {children}
-    </>
-  );
-  if (!onPress)
-    return (
-      <View {...rest} style={look}>
-        {content}
-      </View>
-    );
-  return (
-    <Touchable
-      {...rest}
-      {...(selected && {'aria-current': true})}
-      onPress={onPress}
-      style={look}
-    >
-      {content}
-    </Touchable>
+    </Box>
   );
 }
 
@@ -69,20 +50,10 @@ const useStyles = makeStyles(palette => ({
     backgroundColor: palette.surface,
     boxShadow: `0 1px 6px ${palette.shadow}`,
   },
-  striped: {paddingLeft: space.md + size.stripe},
+  striped: {paddingLeft: space.md + size.stripe, overflow: 'hidden'},
   selected: {
     backgroundColor: palette.tones.primary.tint,
     boxShadow: `0 0 0 2px ${palette.tones.primary.solid}`,
   },
-  clip: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: radius.card * 2,
-    borderRadius: radius.card,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-  stripe: {flex: 1, width: size.stripe},
+  stripe: {...StyleSheet.absoluteFillObject, width: size.stripe},
 }));

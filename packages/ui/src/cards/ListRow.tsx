@@ -30,8 +30,10 @@ export function ListRow({
   disabled,
   ...touchable
 }: ListRowProps): ReactElement {
-  const content = (
-    <>
+  const Box = touchable.onPress ? Touchable : View;
+  return (
+    // Not faded when it is off, since its subtitle says why.
+    <Box {...touchable} resting={disabled} style={[styles.row, style]}>
       {icon && (
         <IconTile icon={icon} tone={disabled ? 'neutral' : tone} size={36} />
       )}
@@ -49,23 +51,7 @@ export function ListRow({
       {trailing === undefined
         ? touchable.onPress && <Icon name="chevron-right" />
         : trailing}
-    </>
-  );
-  if (!touchable.onPress)
-    return (
-      <View testID={touchable.testID} style={[styles.row, style]}>
-        {content}
-      </View>
-    );
-  // Not faded when it is off, since its subtitle says why.
-  return (
-    <Touchable
-      {...touchable}
-      resting={Boolean(disabled)}
-      style={[styles.row, style]}
-    >
-      {content}
-    </Touchable>
+    </Box>
   );
 }
 
@@ -77,8 +63,8 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: 6,
     borderRadius: radius.control,
-    // The row has no padding of its own to keep the focus ring off its text.
-    outlineOffset: space.xs,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
   },
   value: {maxWidth: '50%'},
 });

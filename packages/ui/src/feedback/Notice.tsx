@@ -81,24 +81,16 @@ export function Band({
   testID,
 }: MessageProps & {onPress?: () => void}): ReactElement {
   const {fill, onFill} = usePalette().tones[tone];
-  const content = (
-    <>
-      <Icon name={icon ?? iconOfTone(tone)} size={16} color={onFill} />
-      <Text variant="label" style={[styles.bandText, {color: onFill}]}>
-        {message}
-      </Text>
-      {onPress && <Icon name="chevron-right" size={18} color={onFill} />}
-    </>
-  );
+  const Box = onPress ? Touchable : View;
   return (
     <View role="status" testID={testID} style={{backgroundColor: fill}}>
-      {onPress ? (
-        <Touchable hitSlop={6} onPress={onPress} style={styles.band}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.band}>{content}</View>
-      )}
+      <Box hitSlop={6} onPress={onPress} style={styles.band}>
+        <Icon name={icon ?? iconOfTone(tone)} size={16} color={onFill} />
+        <Text variant="label" style={[styles.bandText, {color: onFill}]}>
+          {message}
+        </Text>
+        {onPress && <Icon name="chevron-right" size={18} color={onFill} />}
+      </Box>
     </View>
   );
 }

@@ -18,31 +18,15 @@ export function ProgressBar({
   tone?: Tone;
 }): ReactElement {
   const styles = useStyles();
-  const color = usePalette().tones[tone].solid;
-  if (value === undefined) {
-    return (
-      <View style={styles.track}>
-        <PaperProgressBar
-          indeterminate
-          aria-label={label}
-          color={color}
-          style={styles.track}
-        />
-      </View>
-    );
-  }
-  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
   return (
-    <View
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View
-        style={[styles.track, {width: `${percent}%`, backgroundColor: color}]}
+    <View style={styles.track}>
+      <PaperProgressBar
+        aria-label={label}
+        aria-valuenow={value && Math.round(value * 100)}
+        indeterminate={value === undefined}
+        progress={value}
+        color={usePalette().tones[tone].solid}
+        style={styles.track}
       />
     </View>
   );
@@ -114,12 +98,7 @@ export function StepProgress({
 }
 
 const useStyles = makeStyles(palette => ({
-  track: {
-    height: 8,
-    borderRadius: 4,
-    overflow: 'hidden',
-    backgroundColor: palette.divider,
-  },
+  track: {height: 8, borderRadius: 4, backgroundColor: palette.divider},
   steps: {flexDirection: 'row'},
   step: {flex: 1, gap: space.xs},
   rail: {flexDirection: 'row', alignItems: 'center'},

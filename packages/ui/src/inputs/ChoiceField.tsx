@@ -35,11 +35,7 @@ export function ChoiceField<T>({
         <ChipRow
           wrap
           label={frame.label}
-          options={options.map(option => ({
-            value: option.value,
-            label: option.label,
-            disabled,
-          }))}
+          options={options.map(option => ({...option, disabled}))}
           value={value}
           onChange={onChange}
         />

@@ -17,7 +17,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {Icon, type IconName} from '../basics/Icon';
-import {countInput} from '../basics/inputCount';
+import {counted} from '../basics/inputCount';
 import {Text} from '../basics/Text';
 import {useFocusWhenShown} from '../overlays/sheetFocus';
 import {usePalette} from '../theme/theme';
@@ -57,7 +57,7 @@ function selectAll(target: unknown): void {
   );
 }
 
-/** Choose the keypad with `inputMode`. */
+/** Choose the keypad with `inputMode`. Our own, since grids hold hundreds: Paper's is half as slow again. */
 export function TextField({
   label,
   hideLabel,
@@ -110,10 +110,7 @@ export function TextField({
           {...described}
           {...input}
           ref={own}
-          onChangeText={text => {
-            countInput();
-            onChangeText?.(text);
-          }}
+          onChangeText={text => counted(() => onChangeText?.(text))()}
           selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
           onFocus={event => {
             if (selectTextOnFocus && Platform.OS === 'web')

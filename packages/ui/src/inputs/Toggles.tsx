@@ -1,11 +1,18 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {RadioButton, Switch} from 'react-native-paper';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {ListRow} from '../cards/ListRow';
 import {size, space} from '../theme/metrics';
-import {makeStyles} from '../theme/theme';
+
+/** The whole row is the control, and Paper's only shows its state. */
+const PICTURE = {
+  'aria-hidden': true,
+  inert: true,
+  pointerEvents: 'none',
+} as const;
 
 interface ToggleProps {
   label: string;
@@ -19,7 +26,6 @@ export function SwitchRow({
   value,
   onChange,
 }: ToggleProps & {hint?: string}): ReactElement {
-  const styles = useStyles();
   return (
     <ListRow
       role="switch"
@@ -29,21 +35,21 @@ export function SwitchRow({
       subtitle={hint}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.trackOn]}>
-          <View style={styles.thumb} />
+        <View {...PICTURE}>
+          <Switch value={value} />
         </View>
       }
     />
   );
 }
 
+/** On Paper's ripple. Long lists hold one a row, and Paper's takes four times as long (`npm run bench controls`). */
 export function Checkbox({
   label,
   hideLabel,
   value,
   onChange,
 }: ToggleProps & {hideLabel?: boolean}): ReactElement {
-  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
@@ -81,48 +87,29 @@ export function RadioList<T>({
 }): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
-      {options.map(option => {
-        const chosen = option.value === value;
-        return (
-          <ListRow
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            title={option.label}
-            subtitle={option.description}
-            onPress={() => onChange(option.value)}
-            trailing={
-              <Icon
-                name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
-                size={24}
-                tone={chosen ? 'primary' : 'muted'}
+      {options.map(option => (
+        <ListRow
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          title={option.label}
+          subtitle={option.description}
+          onPress={() => onChange(option.value)}
+          trailing={
+            <View {...PICTURE}>
+              <RadioButton.Android
+                value={option.label}
+                status={option.value === value ? 'checked' : 'unchecked'}
               />
-            }
-          />
-        );
-      })}
+            </View>
+          }
+        />
+      ))}
     </View>
   );
 }
 
-const useStyles = makeStyles(palette => ({
-  track: {
-    width: 48,
-    height: 28,
-    padding: 3,
-    borderRadius: 14,
-    backgroundColor: palette.outline,
-  },
-  trackOn: {
-    alignItems: 'flex-end',
-    backgroundColor: palette.tones.primary.solid,
-  },
-  thumb: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
-    backgroundColor: palette.surface,
-  },
+const styles = StyleSheet.create({
   checkbox: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -132,4 +119,4 @@ const useStyles = makeStyles(palette => ({
   },
   alone: {justifyContent: 'center'},
   label: {flexShrink: 1},
-}));
+});

@@ -1,48 +1,33 @@
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRefreshControl} from '../feedback/useRefreshControl';
 import {size, space} from '../theme/metrics';
 import {makeStyles} from '../theme/theme';
+import {AboveKeyboard, FieldScrollView} from './keyboard';
 
-/** The ground of a screen. It shrinks above the keyboard, so an action bar at its foot stays in view. */
-export function Screen({
-  children,
-  testID,
-}: {
+interface ScreenProps {
   children: ReactNode;
   testID?: string;
-}): ReactElement {
+}
+
+/** The ground of a screen. It shrinks above the keyboard, so an action bar at its foot stays in view. */
+export function Screen({children, testID}: ScreenProps): ReactElement {
   const styles = useStyles();
-  const frame = useRef<View>(null);
-  const [top, setTop] = useState(0);
   return (
-    <View
-      ref={frame}
-      testID={testID}
-      style={styles.screen}
-      onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={top}
-        style={styles.fill}
-      >
-        <View style={styles.fill}>{children}</View>
-      </KeyboardAvoidingView>
-    </View>
+    <AboveKeyboard testID={testID} style={styles.screen}>
+      <View style={styles.fill}>{children}</View>
+    </AboveKeyboard>
   );
 }
 
-interface ScrollScreenProps {
-  children: ReactNode;
+interface ScrollScreenProps extends ScreenProps {
   /** Pinned above the content: a `HeaderPanel`. */
   header?: ReactNode;
   /** Pinned below the content: an `ActionBar`. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   maxWidth?: number;
-  testID?: string;
 }
 
 /** A screen whose content scrolls, in one column with gaps between its children. */
@@ -59,7 +44,7 @@ export function ScrollScreen({
   return (
     <Screen testID={testID}>
       {header}
-      <ScrollView
+      <FieldScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
@@ -70,7 +55,7 @@ export function ScrollScreen({
         ]}
       >
         {children}
-      </ScrollView>
+      </FieldScrollView>
       {footer}
     </Screen>
   );

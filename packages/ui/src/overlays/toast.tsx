@@ -33,12 +33,8 @@ function present(): void {
 }
 
 export function showToast(options: ToastOptions): void {
-  latest = {
-    options,
-    until:
-      performance.now() +
-      (options.action || options.tone === 'error' ? LONG_MS : BRIEF_MS),
-  };
+  const isLong = options.action || options.tone === 'error';
+  latest = {options, until: performance.now() + (isLong ? LONG_MS : BRIEF_MS)};
   present();
 }
 

@@ -1,9 +1,4 @@
-import {
-  createContext,
-  useContext,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {createContext, use, type ReactElement, type ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {darkTheme, lightTheme} from './theme';
@@ -39,7 +34,7 @@ export function UiProvider({
 }
 
 export function useLabels(): UiLabels {
-  const labels = useContext(LabelsContext);
+  const labels = use(LabelsContext);
   if (!labels)
     throw new Error('Components of @erp/ui need a UiProvider above them');
   return labels;

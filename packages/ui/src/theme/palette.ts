@@ -90,3 +90,9 @@ export const darkPalette: Palette = {
     accent: dark('#C354F2', '#5E2877', '#352345', '#DFA6F7'),
   },
 };
+
+export const ON_MAIN_ACTION = '#FFFFFF';
+
+/** The ground of a screen's main action, in light and dark: deep enough for white text. */
+export const mainActionColor = (tone: Tone): string =>
+  tone === 'primary' ? '#5F5AF0' : lightPalette.tones[tone].text;

@@ -15,6 +15,8 @@ function buildTheme(base: MD3Theme, palette: Palette): Theme {
     ...base,
     palette,
     roundness: 2,
+    // In a browser Paper animates on the page's thread, just when a new screen needs it.
+    animation: {scale: 0},
     colors: {
       ...base.colors,
       primary: primary.solid,

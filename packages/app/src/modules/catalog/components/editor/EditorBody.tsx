@@ -1,5 +1,5 @@
 import {labeller, rowHasValue, rowKey} from '@erp/domain';
-import {Column, Section, size, space} from '@erp/ui';
+import {Column, FieldScrollView, Section, size, space} from '@erp/ui';
 import {memo, useMemo, useRef, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useT} from '../../../../shared';
@@ -43,6 +43,7 @@ export const EditorBody = memo((): ReactElement => {
 
   return (
     <FlatList
+      renderScrollComponent={FieldScrollView}
       data={entries}
       renderItem={({item}) => (
         <VariantRow index={item.index} label={item.label} />

@@ -1,5 +1,13 @@
 import type {OrderEditing} from '@erp/client';
-import {Button, Column, EmptyState, Notice, Row, space} from '@erp/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  FieldScrollView,
+  Notice,
+  Row,
+  space,
+} from '@erp/ui';
 import {
   memo,
   useCallback,
@@ -90,6 +98,7 @@ export const LineList = memo(function MemoLineList({
   return (
     <>
       <FlatList
+        renderScrollComponent={FieldScrollView}
         ref={list}
         testID="order-lines"
         data={ids}
