@@ -69,6 +69,16 @@ export function isAvailable(program) {
   return false;
 }
 
+export const pgBouncer = {
+  name: 'PgBouncer',
+  howToGet:
+    'Install it (Debian: apt install pgbouncer; macOS: brew install pgbouncer).',
+  find: () =>
+    [...onPath(['pgbouncer']), '/usr/sbin/pgbouncer'].find(file =>
+      fs.existsSync(file),
+    ),
+};
+
 export const pdfTools = {
   name: 'pdftotext',
   howToGet:

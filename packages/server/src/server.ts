@@ -74,12 +74,12 @@ export async function startServer(
     );
     await app.register(serveApi, {prefix: '/api', platform, modules, routes});
     await serveWeb(app, settings.webDir);
-    for (const job of modules.flatMap(module => module.startJobs ?? [])) {
-      await platform.jobs.enqueue(job);
-    }
     await app.listen({host: settings.host, port: settings.port});
     settings.port = (app.server.address() as AddressInfo).port;
-    platform.jobs.start(Object.assign({}, ...modules.map(m => m.jobs)));
+    await platform.jobs.start(
+      Object.assign({}, ...modules.map(m => m.jobs)),
+      modules.flatMap(module => module.startJobs ?? []),
+    );
     return {
       url: app.listeningOrigin,
       platform,

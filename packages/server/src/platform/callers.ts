@@ -4,6 +4,13 @@ import type {FastifyRequest} from 'fastify';
 import type {Db, Tables} from './database/tables';
 import {digest} from './secrets';
 
+const MINUTE_MS = 60_000;
+export const TOKEN_LIFETIME_MS = {
+  access: 15 * MINUTE_MS,
+  refresh: 60 * 24 * 60 * MINUTE_MS,
+  reset: 60 * MINUTE_MS,
+};
+
 export const API_KEY_PREFIX = 'erp_key_';
 
 /** A user or an API key, acting in a workspace. */

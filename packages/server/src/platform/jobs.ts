@@ -1,8 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {setMaxListeners} from 'node:events';
 import type {FastifyBaseLogger} from 'fastify';
-import {sql, type CompiledQuery, type Selectable} from 'kysely';
+import {
+  sql,
+  type CompiledQuery,
+  type RawBuilder,
+  type Selectable,
+} from 'kysely';
+import {CLOCK_TOLERANCE_MS} from './clock-jumps';
 import type {Database, Tables} from './database/tables';
+import {JobSlots, SLOTS_OF_WORKSPACE} from './job-slots';
 
 export interface JobRequest {
   kind: string;
@@ -13,6 +20,10 @@ export interface JobRequest {
    * forward, and makes it run once more if it is running.
    */
   key?: string;
+  /** Which outside service it calls, if its kind calls several: a stalled one then holds up no other. */
+  service?: string;
+  /** Whose share of the slots it uses. A write's jobs get the write's. */
+  workspaceId?: string;
 }
 
 /** Return this to run again later, for instance to poll. */
@@ -32,19 +43,29 @@ type JobRow = Selectable<Tables['jobs']>;
 
 const POLL_MS = 1000;
 const LEASE_MS = 15_000;
-const MOST_RUNNING = 16;
 const MINUTE_MS = 60_000;
 const DEFAULT_RETRY_DELAYS_MS = [0.1, 1, 5, 30, 120, 720].map(
   minutes => minutes * MINUTE_MS,
 );
 
+/** A wait or a lease that was set by a clock which has since come back is over. */
+function isDue(): RawBuilder<boolean> {
+  const now = Date.now();
+  const ahead = now + CLOCK_TOLERANCE_MS;
+  return sql`(run_at <= ${now} or scheduled_at > ${ahead})
+    and (claimed_until < ${now} or claimed_until > ${ahead + LEASE_MS})`;
+}
+
 export class Jobs {
+  private readonly slots = new JobSlots();
   private readonly running = new Map<string, Promise<void>>();
   private readonly stopping = new AbortController();
   private handlers: Record<string, JobHandler> = {};
   private timers: NodeJS.Timeout[] = [];
   private polling = Promise.resolve();
   private pollQueued = false;
+  private isFailing = false;
+  private unstored: JobRequest[] = [];
 
   constructor(
     private readonly database: Database,
@@ -55,14 +76,24 @@ export class Jobs {
   }
 
   /** The statement that stores a job, for the transaction that causes it. */
-  storeQuery({kind, key, payload, delayMs = 0}: JobRequest): CompiledQuery {
+  storeQuery({
+    kind,
+    key,
+    payload,
+    service,
+    workspaceId = '',
+    delayMs = 0,
+  }: JobRequest): CompiledQuery {
     return this.database.db
       .insertInto('jobs')
       .values({
         id: `${kind}:${key ?? randomUUID()}`,
         kind,
         payload: JSON.stringify(payload ?? null),
+        lane: service ? `${kind}:${service}` : kind,
+        workspace_id: workspaceId,
         run_at: Date.now() + delayMs,
+        scheduled_at: Date.now(),
         claimed_until: 0,
         failures: 0,
         requests: 1,
@@ -72,6 +103,9 @@ export class Jobs {
           payload: sql`excluded.payload`,
           run_at: sql`case when excluded.run_at < jobs.run_at
             then excluded.run_at else jobs.run_at end`,
+          scheduled_at: sql`excluded.scheduled_at`,
+          lane: sql`excluded.lane`,
+          workspace_id: sql`excluded.workspace_id`,
           failures: 0,
           requests: sql`jobs.requests + 1`,
         }),
@@ -85,21 +119,25 @@ export class Jobs {
     this.wake();
   }
 
-  start(handlers: Record<string, JobHandler>): void {
+  /** `first` are stored as soon as the database can be written to. */
+  start(
+    handlers: Record<string, JobHandler>,
+    first: JobRequest[],
+  ): Promise<void> {
     this.handlers = handlers;
+    this.unstored = [...first];
     this.timers = [
       setInterval(() => this.wake(), POLL_MS),
       setInterval(() => this.renewLeases(), LEASE_MS / 3),
     ];
     this.wake();
+    return this.polling;
   }
 
   wake(): void {
     if (this.timers.length > 0 && !this.pollQueued) {
       this.pollQueued = true;
-      this.polling = this.polling
-        .then(() => this.claimDue())
-        .catch(err => this.log.warn({err}, 'Could not look for jobs'));
+      this.polling = this.polling.then(() => this.poll());
     }
   }
 
@@ -110,31 +148,57 @@ export class Jobs {
     await Promise.all(this.running.values());
   }
 
-  private async claimDue(): Promise<void> {
+  private async poll(): Promise<void> {
     this.pollQueued = false;
+    try {
+      while (this.unstored[0]) {
+        await this.database.db.executeQuery(this.storeQuery(this.unstored[0]));
+        this.unstored.shift();
+      }
+      await this.claimDue();
+      this.isFailing = false;
+    } catch (err) {
+      // Once for each outage, since the log may be on the disk that is full.
+      if (!this.isFailing) {
+        this.log.warn({err}, 'Could not look for jobs');
+      }
+      this.isFailing = true;
+    }
+  }
+
+  private async claimDue(): Promise<void> {
     const {db, reader} = this.database;
+    const place = sql<number>`row_number() over (partition by lane, workspace_id order by run_at)`;
     const due = await reader
-      .selectFrom('jobs')
-      .select('id')
-      .where('run_at', '<=', Date.now())
-      .where('claimed_until', '<', Date.now())
-      .orderBy('run_at')
-      .limit(MOST_RUNNING - this.running.size)
+      .selectFrom(
+        reader
+          .selectFrom('jobs')
+          .select(['id', 'lane', 'workspace_id', place.as('place')])
+          .where(isDue())
+          .as('due'),
+      )
+      .selectAll()
+      .where('place', '<=', SLOTS_OF_WORKSPACE)
       .execute();
-    for (const {id} of due.filter(job => !this.running.has(job.id))) {
+    for (const next of this.slots.inFairOrder(due)) {
+      if (!this.slots.hasRoomFor(next)) {
+        continue;
+      }
+      const {id} = next;
       const job = await db
         .updateTable('jobs')
         .set({claimed_until: Date.now() + LEASE_MS})
         .where('id', '=', id)
-        .where('run_at', '<=', Date.now())
-        .where('claimed_until', '<', Date.now())
+        .where(isDue())
         .returningAll()
         .executeTakeFirst();
       if (job) {
+        this.slots.take(job);
         const done = this.attempt(job)
           .catch(err => this.log.warn({err, job: job.kind}, 'Job not settled'))
           .finally(() => {
             this.running.delete(id);
+            this.slots.free(job);
             this.wake();
           });
         this.running.set(id, done);
@@ -175,6 +239,7 @@ export class Jobs {
         await release
           .set({
             run_at: Date.now() + Math.round(afterMs),
+            scheduled_at: Date.now(),
             payload: JSON.stringify(payload),
             failures,
           })

@@ -1,6 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {throttle} from 'es-toolkit';
 import pg from 'pg';
+import {
+  connectionConfig,
+  PostgresWatch,
+  type Query,
+} from './database/postgres-watch';
 import {SERVING_LOCK} from './database/tables';
 import type {Relay, Signal, Signals} from './signals';
 
@@ -18,7 +23,8 @@ export class PostgresRelay implements Relay {
   private readonly unsent = new Map<string, Signal>();
   private readonly flushSoon = throttle(() => this.flush(), GATHER_MS);
   private client?: pg.Client;
-  private listening = false;
+  /** Set while it is listening. */
+  private query?: Query;
   private closed = false;
   private retry?: NodeJS.Timeout;
 
@@ -28,17 +34,12 @@ export class PostgresRelay implements Relay {
   ) {}
 
   async connect(): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.url,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10_000,
-      pipeline: true,
-    } as pg.ClientConfig);
+    const client = new pg.Client(connectionConfig(this.url));
     this.client = client;
     // Every failure also ends the connection, which is where it is handled.
     client.on('error', () => {});
     client.once('end', () => {
-      this.listening = false;
+      this.query = undefined;
       if (!this.closed) {
         this.retry = setTimeout(() => this.connect(), RECONNECT_MS);
       }
@@ -53,12 +54,13 @@ export class PostgresRelay implements Relay {
     });
     try {
       await client.connect();
-      await client.query(`select pg_advisory_lock_shared(${SERVING_LOCK})`);
-      await client.query(`listen ${CHANNEL}`);
+      const query = await new PostgresWatch(this.url).adopt(client);
+      await query({text: `select pg_advisory_lock_shared(${SERVING_LOCK})`});
+      await query({text: `listen ${CHANNEL}`});
+      this.query = query;
     } catch {
       return client.end();
     }
-    this.listening = true;
     this.signals.deliverToAll();
     this.flush();
   }
@@ -79,7 +81,7 @@ export class PostgresRelay implements Relay {
   }
 
   private flush(): void {
-    if (!this.listening || this.unsent.size === 0) {
+    if (!this.query || this.unsent.size === 0) {
       return;
     }
     const signals = [...this.unsent.values()];
@@ -87,11 +89,9 @@ export class PostgresRelay implements Relay {
     const payloads = signals.map(signal =>
       JSON.stringify({...signal, sender: this.sender}),
     );
-    this.client
-      ?.query('select pg_notify($1, each) from unnest($2::text[]) as each', [
-        CHANNEL,
-        payloads,
-      ])
-      .catch(() => signals.forEach(signal => this.send(signal)));
+    this.query({
+      text: 'select pg_notify($1, each) from unnest($2::text[]) as each',
+      values: [CHANNEL, payloads],
+    }).catch(() => signals.forEach(signal => this.send(signal)));
   }
 }

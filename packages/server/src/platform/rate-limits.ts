@@ -1,5 +1,6 @@
 import {Refusal} from '@erp/domain';
 import {sql} from 'kysely';
+import {CLOCK_TOLERANCE_MS} from './clock-jumps';
 import type {Db} from './database/tables';
 import {digest} from './secrets';
 
@@ -32,12 +33,15 @@ export class RateLimits {
   /** Counts an attempt before it is made, so parallel ones cannot slip past. */
   async spend(limit: RateLimit, subject: string, db = this.db): Promise<void> {
     const now = this.clock().getTime();
-    const over = sql`rate_windows.ends_at <= ${now}`;
+    const endsAt = now + limit.minutes * 60_000;
+    // A window that outlasts a new one was opened while the clock was ahead.
+    const over = sql`rate_windows.ends_at <= ${now}
+      or rate_windows.ends_at > ${endsAt + CLOCK_TOLERANCE_MS}`;
     const window = await db
       .insertInto('rate_windows')
       .values({
         key: keyOf(limit, subject),
-        ends_at: now + limit.minutes * 60_000,
+        ends_at: endsAt,
         hits: 1,
       })
       .onConflict(conflict =>

@@ -17,23 +17,28 @@ export interface PostgresCluster {
 }
 
 /** PostgreSQL refuses to run as root. */
-function clusterOwner(): {uid: number; gid: number} | undefined {
+export function clusterOwner(): {uid: number; gid: number} | undefined {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string): number =>
     Number(execFileSync('id', [flag, 'postgres']));
   return {uid: id('-u'), gid: id('-g')};
 }
 
-function untilReady(server: ChildProcess): Promise<void> {
+export function untilLogged(
+  server: ChildProcess,
+  words: string,
+): Promise<void> {
   return new Promise((resolve, reject) => {
     let log = '';
     server.stderr!.on('data', function read(chunk) {
       log += chunk;
-      if (!log.includes('ready to accept connections')) return;
+      if (!log.includes(words)) return;
       server.stderr!.off('data', read).resume();
       resolve();
     });
-    server.once('exit', () => reject(new Error(`PostgreSQL ended:\n${log}`)));
+    server.once('exit', () =>
+      reject(new Error(`${server.spawnfile} ended:\n${log}`)),
+    );
   });
 }
 
@@ -80,7 +85,7 @@ export async function startPostgresCluster({
         ...options,
         stdio: ['ignore', 'ignore', 'pipe'],
       });
-      await untilReady(server);
+      await untilLogged(server, 'ready to accept connections');
     },
     async stop({crash = false} = {}) {
       if (server?.kill(crash ? 'SIGQUIT' : 'SIGINT'))

@@ -48,7 +48,7 @@ export class TrendyolStandIn extends Loopback {
     {reads: number; items: object[]}
   >();
   private readonly sentBodies = new Map<string, number>();
-  private lastStreamed = 0;
+  private lastStreamed = -Infinity;
 
   /** The real gap between two calls of the stream is five seconds. */
   constructor(private readonly streamGapMs = 5000) {
@@ -152,10 +152,10 @@ export class TrendyolStandIn extends Loopback {
   }
 
   private stream({query}: Request, reply: FastifyReply): object {
-    if (Date.now() - this.lastStreamed < this.streamGapMs) {
+    if (performance.now() - this.lastStreamed < this.streamGapMs) {
       return refuse(reply, 429, 'too.many.requests', 'too.many.requests');
     }
-    this.lastStreamed = Date.now();
+    this.lastStreamed = performance.now();
     const to = Number(query.lastModifiedEndDate ?? Date.now());
     const from = Number(query.lastModifiedStartDate ?? to - 14 * DAY_MS);
     const size = Number(query.size ?? 50);

@@ -1,7 +1,6 @@
 import {TOKEN_STORAGE_HEADER, type SignedIn} from '@erp/domain';
 import {parseCookie, stringifySetCookie} from 'cookie';
-import type {Call} from '../../platform';
-import {LIFETIME_MS} from './sessions';
+import {TOKEN_LIFETIME_MS, type Call} from '../../platform';
 
 const NAME = 'erp_refresh';
 const PATH = '/api/auth';
@@ -34,7 +33,7 @@ export function handOver(
     secure:
       call.request.protocol === 'https' ||
       call.request.headers.origin?.startsWith('https:'),
-    maxAge: LIFETIME_MS.refresh / 1000,
+    maxAge: TOKEN_LIFETIME_MS.refresh / 1000,
   });
   call.reply.header('set-cookie', cookie);
   return rest;

@@ -3,6 +3,7 @@ import type {SignedIn, User} from '@erp/domain';
 import {
   digest,
   newToken,
+  TOKEN_LIFETIME_MS,
   toUser,
   unauthenticated,
   type Db,
@@ -12,14 +13,8 @@ import {
 
 type TokenKind = Tables['tokens']['kind'];
 
-const MINUTE_MS = 60_000;
-export const LIFETIME_MS: Record<TokenKind, number> = {
-  access: 15 * MINUTE_MS,
-  refresh: 60 * 24 * 60 * MINUTE_MS,
-  reset: 60 * MINUTE_MS,
-};
 /** How long a used refresh token still works, in case its reply was lost. */
-const GRACE_MS = MINUTE_MS;
+const GRACE_MS = 60_000;
 
 export async function issueToken(
   {clock}: Platform,
@@ -36,7 +31,7 @@ export async function issueToken(
       kind,
       user_id: userId,
       session_id: sessionId,
-      expires_at: clock().getTime() + LIFETIME_MS[kind],
+      expires_at: clock().getTime() + TOKEN_LIFETIME_MS[kind],
     })
     .execute();
   return token;

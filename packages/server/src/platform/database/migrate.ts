@@ -9,7 +9,8 @@ import * as first from './migrations/001-first';
 import * as grantors from './migrations/002-grantors';
 import * as smallerIndexes from './migrations/003-smaller-indexes';
 import * as recordLayouts from './migrations/004-record-layouts';
-import type {Database} from './tables';
+import * as jobLanes from './migrations/005-job-lanes';
+import {LONGEST_LOCK_WAIT_MS, type Database, type Db} from './tables';
 import {updateRecords} from './update-records';
 
 /** For the server's own tables. A released migration never changes. */
@@ -18,6 +19,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-grantors': grantors,
   '003-smaller-indexes': smallerIndexes,
   '004-record-layouts': recordLayouts,
+  '005-job-lanes': jobLanes,
 };
 
 export const MIGRATIONS_TABLE = 'kysely_migration';
@@ -63,19 +65,40 @@ export async function needsMigration(database: Database): Promise<boolean> {
   );
 }
 
+/** Another process's migration may hold its lock for longer than a request would wait. */
+function patiently<Result>(
+  {kind, db}: Database,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  return kind === 'sqlite'
+    ? work(db)
+    : db.connection().execute(async connection => {
+        await sql`set lock_timeout = '1h'`.execute(connection);
+        return work(connection).finally(() =>
+          sql`set lock_timeout = ${sql.lit(LONGEST_LOCK_WAIT_MS)}`.execute(
+            connection,
+          ),
+        );
+      });
+}
+
 /** Kysely holds a lock meanwhile, so processes that start together migrate once. */
 export async function migrate(
   database: Database,
   upTo?: string,
 ): Promise<void> {
-  await appliedMigrations(database);
-  const migrator = new Migrator({
-    db: database.db,
-    provider: {getMigrations: async () => MIGRATIONS},
+  const isNew = (await appliedMigrations(database)).length === 0;
+  // With nothing to do it writes nothing, so a server starts on a full disk.
+  if (!upTo && !isNew && !(await needsMigration(database))) {
+    return;
+  }
+  const {error} = await patiently(database, db => {
+    const migrator = new Migrator({
+      db,
+      provider: {getMigrations: async () => MIGRATIONS},
+    });
+    return upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest();
   });
-  const {error} = await (upTo
-    ? migrator.migrateTo(upTo)
-    : migrator.migrateToLatest());
   if (error) {
     throw error;
   }

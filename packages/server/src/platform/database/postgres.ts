@@ -1,5 +1,6 @@
 import {Kysely, PostgresDialect, type PostgresPoolClient} from 'kysely';
 import pg from 'pg';
+import {connectionConfig, PostgresWatch} from './postgres-watch';
 import type {Database, Db} from './tables';
 import {DatabaseUnavailable} from './unavailable';
 
@@ -12,12 +13,16 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 /** PostgreSQL's codes for a broken connection, a shutdown and having no room for another client. */
 const OUTAGE = /^(08|57P|53300|25P03)/;
 const DISK_FULL = '53100';
+const LOCK_TIMEOUT = '55P03';
 
 /** An error that PostgreSQL did not send comes from the connection to it. */
 function rethrow(error: Error): never {
   const code = error instanceof pg.DatabaseError ? error.code : undefined;
   if (code === DISK_FULL) {
     throw new DatabaseUnavailable('disk', error);
+  }
+  if (code === LOCK_TIMEOUT) {
+    throw new DatabaseUnavailable('busy', error);
   }
   throw !code || OUTAGE.test(code)
     ? new DatabaseUnavailable('connection', error)
@@ -33,38 +38,39 @@ function demandCommitted(result: pg.QueryResult): pg.QueryResult {
 }
 
 /** Prepares each statement that has parameters once on a connection. */
-function preparing(client: pg.PoolClient): PostgresPoolClient {
+async function preparing(
+  client: pg.PoolClient,
+  watch: PostgresWatch,
+): Promise<PostgresPoolClient> {
+  // A broken connection fails its queries; unheard, the event would end the process.
+  client.on('error', () => {});
+  const run = await watch
+    .adopt(client as pg.PoolClient & pg.Client)
+    .catch(error => {
+      client.release(true);
+      return rethrow(error);
+    });
   const names = new Map<string, string>();
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> => {
     if (values.length > 0 && !names.has(text) && names.size < MOST_PREPARED) {
       names.set(text, `s${names.size}`);
     }
-    const result = client
-      .query({name: names.get(text), text, values})
-      .catch(rethrow);
+    const result = run({name: names.get(text), text, values}).catch(rethrow);
     return text === 'commit' ? result.then(demandCommitted) : result;
   };
-  // A broken connection fails its queries; unheard, the event would end the process.
-  client.on('error', () => {});
   return {
     query,
     release: (discard?: boolean) => client.release(discard),
   } as unknown as PostgresPoolClient;
 }
 
-function connect(url: string, size: number): Db {
+function connect(url: string, size: number, watch: PostgresWatch): Db {
   const pool = new pg.Pool({
-    connectionString: url,
+    ...connectionConfig(url),
     max: size,
     types,
-    pipeline: true,
-    connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    // A machine that vanishes mid-write must not hold its workspace's lock for ever.
-    idle_in_transaction_session_timeout: 120_000,
-  } as pg.PoolConfig);
+  });
   // The pool drops an idle connection that breaks, and opens another when needed.
   pool.on('error', () => {});
   const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
@@ -73,7 +79,8 @@ function connect(url: string, size: number): Db {
       pool: {
         async connect() {
           const client = await pool.connect().catch(rethrow);
-          const prepared = clients.get(client) ?? preparing(client);
+          const prepared =
+            clients.get(client) ?? (await preparing(client, watch));
           clients.set(client, prepared);
           return prepared;
         },
@@ -84,9 +91,10 @@ function connect(url: string, size: number): Db {
 }
 
 export function openPostgres(url: string): Database {
+  const watch = new PostgresWatch(url);
   // Apart, so that writers waiting for a lock never starve the readers.
-  const db = connect(url, 10);
-  const reader = connect(url, 6);
+  const db = connect(url, 10, watch);
+  const reader = connect(url, 6, watch);
   return {
     kind: 'postgres',
     db,

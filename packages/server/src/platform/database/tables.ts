@@ -4,7 +4,10 @@ import type {CompiledQuery, Kysely} from 'kysely';
 
 /** Moments in the server's own tables are milliseconds since 1970. */
 export interface Tables extends RecordTables {
-  meta: {name: 'epoch' | 'key_fingerprint'; value: string};
+  meta: {
+    name: 'epoch' | 'key_fingerprint' | 'sweep_time' | 'write_probe';
+    value: string;
+  };
   /** A workspace's write lock, change sequence and number series. */
   workspace_heads: {workspace_id: string; seq: number; counts: string};
   /** What each idempotency key was answered, by `answerId`. */
@@ -20,7 +23,13 @@ export interface Tables extends RecordTables {
     id: string;
     kind: string;
     payload: string;
+    /** Its kind and the service that it calls. Each lane has slots of its own. */
+    lane: string;
+    /** Empty for a job of no workspace. */
+    workspace_id: string;
     run_at: number;
+    /** What the clock showed when `run_at` was set. */
+    scheduled_at: number;
     claimed_until: number;
     failures: number;
     /** Goes up when the job is asked for again, so that a running one repeats. */
@@ -66,6 +75,8 @@ export interface Tables extends RecordTables {
 
 /** Every running server shares this advisory lock of PostgreSQL's, which is how a restore knows of them. */
 export const SERVING_LOCK = 1_163_022_337;
+
+export const LONGEST_LOCK_WAIT_MS = 60_000;
 
 export type Db = Kysely<Tables>;
 

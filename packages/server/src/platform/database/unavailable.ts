@@ -9,6 +9,10 @@ const REASONS = {
     en: 'The server cannot reach its database. Try again in a moment',
     tr: 'Sunucu veritabanına ulaşamıyor. Biraz sonra yeniden deneyin',
   },
+  busy: {
+    en: 'The database is busy with other work. Try again in a moment',
+    tr: 'Veritabanı başka bir işle meşgul. Biraz sonra yeniden deneyin',
+  },
 } satisfies Record<string, Wording>;
 
 /** Not a Refusal: nothing is wrong with the request, and it will pass later. */
@@ -30,6 +34,9 @@ export function outageOf(
 ): DatabaseUnavailable | undefined {
   if (error instanceof DatabaseUnavailable) {
     return error;
+  }
+  if (error.code === 'SQLITE_BUSY') {
+    return new DatabaseUnavailable('busy', error);
   }
   return /^(SQLITE_FULL|SQLITE_IOERR|ENOSPC)/.test(String(error.code))
     ? new DatabaseUnavailable('disk', error)

@@ -47,7 +47,7 @@ export function updateRecords(
 ): Promise<void> {
   return pool.transaction().execute(async db => {
     if (kind === 'postgres') {
-      await sql`set local statement_timeout = 0`.execute(db);
+      await sql`set local lock_timeout = '1h'`.execute(db);
       await sql`select pg_advisory_xact_lock(${UPDATING_LOCK})`.execute(db);
     }
     const changes = await layoutChanges(db, kind, wanted);

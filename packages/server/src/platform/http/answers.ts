@@ -21,6 +21,7 @@ import type {
   User,
 } from '@erp/domain';
 import type {Page} from '../feeds';
+import type {Health} from '../health';
 
 type Records = {[Name in Collection]: RecordOf<Name>};
 type CommandResults = {[Name in CommandName]: ResultOf<Name>};
@@ -49,6 +50,6 @@ export interface Answers {
     '/einvoice-gateway': {configured: boolean};
     '/reports': Report;
     '/sync': SyncPage;
-    '/health': {status: 'ok'};
+    '/health': Health;
   };
 }

@@ -123,6 +123,6 @@ export class Batch {
         [seq, counts ? JSON.stringify(counts) : head.counts, workspaceId],
       );
     }
-    yield* this.jobs.map(job => jobs.storeQuery(job));
+    yield* this.jobs.map(job => jobs.storeQuery({workspaceId, ...job}));
   }
 }

@@ -130,5 +130,6 @@ export async function poll(
     await file.noteProblem(sent, failure);
   }
   const {eStatus} = await file.read();
-  return eStatus === 'sent' ? pollDelayMs(ageMs) : undefined;
+  // One that was sent while the clock was ahead is not watched closely until that date.
+  return eStatus === 'sent' ? pollDelayMs(Math.abs(ageMs)) : undefined;
 }

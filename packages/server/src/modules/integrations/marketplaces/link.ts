@@ -38,12 +38,19 @@ export const JOBS = {
 /** An integration has one job of each kind, so it never pulls or pushes twice at once. */
 export function jobFor(
   kind: 'pull' | 'push',
-  {workspaceId, id}: Target,
+  {workspaceId, id, marketplace: service}: Integration,
   delayMs = 0,
   more: object = {},
 ): JobRequest {
   const payload = {workspaceId, id, ...more};
-  return {kind: JOBS[kind], key: `${workspaceId}:${id}`, payload, delayMs};
+  return {
+    kind: JOBS[kind],
+    key: `${workspaceId}:${id}`,
+    payload,
+    delayMs,
+    service,
+    workspaceId,
+  };
 }
 
 /** Null once the marketplace has been disconnected. */

@@ -111,12 +111,16 @@ async function pull(
   const start = platform.clock();
   const until = start.toISOString();
   const lookBack = new Date(start.getTime() - LOOK_BACK_MS).toISOString();
-  const since = integration.syncedUntil ?? lookBack;
+  // A moment ahead of now was noted by a wrong clock, and says nothing.
+  const ifPast = (moment: Instant | null): Instant | null =>
+    moment && moment <= until ? moment : null;
+  const since = ifPast(integration.syncedUntil) ?? lookBack;
+  const firstSyncAt = ifPast(integration.firstSyncAt);
   const left: Leftovers = {bad: [], from: [until]};
   for await (const page of client.pull({
     since,
     until,
-    isFirst: integration.firstSyncAt === null,
+    isFirst: firstSyncAt === null,
     unshipped: () => unshippedOrders(platform, integration),
   })) {
     await takePage(link, page, left);
@@ -124,7 +128,7 @@ async function pull(
   // What was left is asked for again by every pull, until it is too old.
   const from = left.bad.length > 0 ? since : (left.from.sort()[0] as Instant);
   return {
-    firstSyncAt: integration.firstSyncAt ?? until,
+    firstSyncAt: firstSyncAt ?? until,
     lastSyncAt: platform.clock().toISOString(),
     syncedUntil: from < lookBack ? lookBack : from,
     syncError: left.bad.length > 0 ? describe(left.bad) : null,
@@ -156,7 +160,7 @@ export function pullOrders(platform: Platform): JobHandler<PullJob> {
         const lastRequestAt =
           requestedAt && requestedAt > startedAt ? requestedAt : startedAt;
         noteProgress(unit, current, {...progress, lastRequestAt});
-        unit.enqueue(jobFor('push', target));
+        unit.enqueue(jobFor('push', current));
       });
       const afterMs = progress.lastSyncAt ? EVERY_MS : AFTER_FAILURE_MS;
       return {afterMs, payload: target};

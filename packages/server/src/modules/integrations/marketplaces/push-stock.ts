@@ -148,7 +148,12 @@ async function pushBatch(
   await link.write(async unit => {
     await notePushed(unit, ids, id => quantities.get(id) ?? null);
     const payload: ResultJob = {...target, batchId, levels, reads: 0};
-    unit.enqueue({kind: JOBS.readResult, payload, delayMs: RESULT_WAITS_MS[0]});
+    unit.enqueue({
+      kind: JOBS.readResult,
+      service: link.integration.marketplace,
+      payload,
+      delayMs: RESULT_WAITS_MS[0],
+    });
   });
 }
 

@@ -22,13 +22,16 @@ export function syncRoute({jobs, clock}: Platform): Route {
         .default(LONGEST_WAIT_SECONDS),
     }),
     async handle({input, records}): Promise<Integration & {syncing: boolean}> {
-      const deadline = Date.now() + input.waitSeconds * 1000;
+      const deadline = performance.now() + input.waitSeconds * 1000;
       const requestedAt = clock().toISOString();
       let integration = await load(records, 'integrations', input.id);
       await jobs.enqueue(jobFor('pull', integration, 0, {requestedAt}));
+      // One that is ahead already was noted by a wrong clock.
+      const before = integration.lastRequestAt ?? '';
       const isSyncing = (): boolean =>
+        (before > requestedAt && integration.lastRequestAt === before) ||
         (integration.lastRequestAt ?? '') < requestedAt;
-      while (isSyncing() && Date.now() < deadline) {
+      while (isSyncing() && performance.now() < deadline) {
         await delay(LOOK_EVERY_MS);
         integration = await load(records, 'integrations', input.id);
       }

@@ -142,12 +142,12 @@ export class TrendyolClient implements MarketplaceClient {
     query: Record<string, string | number | undefined>,
   ): Promise<yup.InferType<typeof pageSchema>> {
     const url = this.url('order', 'orders/stream');
-    const due = (lastStreamed.get(url) ?? 0) + this.patience.pauseMs;
-    await delay(Math.max(0, due - Date.now()), this.patience);
+    const due = (lastStreamed.get(url) ?? -Infinity) + this.patience.pauseMs;
+    await delay(Math.max(0, due - performance.now()), this.patience);
     try {
       return (await this.caller.call(url, pageSchema, {query})).body;
     } finally {
-      lastStreamed.set(url, Date.now());
+      lastStreamed.set(url, performance.now());
     }
   }
 
