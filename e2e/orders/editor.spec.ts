@@ -147,7 +147,7 @@ test('a shortage names who holds the rest, and the lines can be cut', async ({
   await expectStock(api, small, '10 / 10');
 });
 
-test("a confirmed order's reservation follows an edit, and a shipped one takes only prices", async ({
+test("a confirmed order's reservation follows an edit, and a shipped one takes all but goods", async ({
   api,
   app,
 }) => {
@@ -167,14 +167,16 @@ test("a confirmed order's reservation follows an edit, and a shipped one takes o
 
   await button(app, 'Ship').click();
   await expectStatus(app, 'Shipped');
-  await chooseFromMenu(app, 'Correct prices');
-  await expect(quantity).not.toBeEditable();
+  await chooseFromMenu(app, 'Correct order');
+  await expect(quantity).toBeHidden();
+  await field(app, 'VAT: T-shirt (S)').fill('10');
+  await field(app, 'Note').fill('Reduced rate');
   await field(app, 'Unit price: T-shirt (S)').fill('90');
   await button(app, 'Save').click();
-  await expect(shown(app, 'totals')).toContainText('Total₺216.00');
+  await expect(shown(app, 'totals')).toContainText('Total₺198.00');
   await expect
     .poll(() => api.get(`/orders/${id}`))
-    .toMatchObject({grandTotal: '216.00'});
+    .toMatchObject({grandTotal: '198.00', note: 'Reduced rate'});
   await expectStock(api, small, '8 / 0');
 });
 
@@ -219,6 +221,11 @@ test.describe('on a wide window', () => {
     await expect(shown(app, 'orders')).toContainText('₺795.60');
     await expect(button(app, 'Ship')).toBeEnabled();
     await keys.press('Control+Enter');
+    await expect(
+      app.getByText('Press Enter for the next step: Ship'),
+    ).toBeVisible();
+    await expectStock(api, mug, '20 / 2');
+    await keys.press('Enter');
     await expectStock(api, mug, '18 / 0');
     await app.reload();
     await expectStatus(app, 'Shipped');

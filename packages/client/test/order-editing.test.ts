@@ -1,5 +1,5 @@
 import {expect, onTestFinished, test} from 'vitest';
-import {OrderEditing, orderList, orderTallies} from '../src';
+import {OrderEditing, orderList, orderTallies, overtakenHolds} from '../src';
 import {eventually, expectSettled, serverForFile, shopOn} from './support';
 
 const server = serverForFile();
@@ -73,7 +73,7 @@ test("an override does not confirm a colleague's change that came in after the w
     lines: [{id: lines[0].id, qty: 500}],
   });
   await device.sync();
-  await expect(editing.finish(seen, true)).rejects.toMatchObject({
+  await expect(editing.finish(seen, {override: true})).rejects.toMatchObject({
     code: 'VERSION_CONFLICT',
   });
   expect(await device.stockOf(small)).toBe('2 / 0');
@@ -97,6 +97,91 @@ test('once a colleague has confirmed the draft, typing no longer moves its reser
   await editing.finish(editing.state);
   await expectSettled(device, api);
   expect(await device.stockOf(small)).toBe('10 / 4');
+});
+
+test('a cut leaves a confirmed order what it holds, and can be undone', async () => {
+  const {small, device, draft} = await shopOn(server);
+  const [first, second] = [await draft(3), await draft(10)];
+  await device.run('confirmOrder', {id: first.id});
+  await device.run('confirmOrder', {id: second.id, override: true});
+  const editing = await editorOn(device, {id: first.id});
+  editing.type(first.lines[0].id, 'qty', '5');
+  const {shortages} = await editing.finish(editing.state).catch(error => error);
+
+  const {cuts, undo} = editing.cut(shortages);
+  expect(cuts).toEqual([{variantId: small.id, from: '5', to: '3'}]);
+  expect(editing.state.entry.lines).toMatchObject([{qty: '3'}]);
+  undo();
+  expect(editing.state.entry.lines).toMatchObject([{qty: '5'}]);
+});
+
+test('goods belong to the order that was confirmed first, and then to its backorder', async () => {
+  const {small, device, draft} = await shopOn(server);
+  const [late, early] = [await draft(10), await draft(3)];
+  await device.run('confirmOrder', {id: early.id});
+  await device.run('confirmOrder', {id: late.id, override: true});
+  const lines = qty => [{variantId: small.id, qty}];
+  const overtaken = async (orderId, qty) =>
+    (await device.store.read(overtakenHolds, {orderId, lines: lines(qty)})).map(
+      hold => hold.orderId,
+    );
+
+  expect(await overtaken(late.id, '8')).toEqual([early.id]);
+  expect(await overtaken(late.id, '7')).toEqual([]);
+  const {backorderId} = await device.run('shipOrder', {
+    id: early.id,
+    lines: lines('1'),
+  });
+  expect(await overtaken(backorderId, '2')).toEqual([]);
+  expect(await overtaken(late.id, '8')).toEqual([backorderId]);
+});
+
+test('when a colleague ships meanwhile, my price is kept and my further goods go on a new order', async () => {
+  const {api, contact, small, medium, device} = await shopOn(server);
+  const {id, lines} = await api.addOrder(
+    {
+      contactId: contact.id,
+      lines: [small, medium].map(each => ({variantId: each.id, qty: 2})),
+    },
+    ['confirm'],
+  );
+  await device.sync();
+  const editing = await editorOn(device, {id});
+  editing.type(lines[0].id, 'qty', '5');
+  editing.type(lines[0].id, 'unitPrice', '80');
+  editing.remove(lines[1].id);
+  await api.post(`/orders/${id}/ship`);
+  await device.sync();
+  await eventually(() => editing.state.late).toMatchObject({
+    more: [{variantId: small.id, qty: '3'}],
+    fewer: [{variantId: medium.id, qty: '2'}],
+  });
+
+  const extra = await editing.orderLateGoods();
+  await editing.finish(editing.state);
+  await expectSettled(device, api);
+  expect(extra.lines).toMatchObject([{qty: '3', unitPrice: '80.00'}]);
+  expect((await api.get(`/orders/${id}`)).lines).toMatchObject([
+    {qty: '2', unitPrice: '80.00'},
+    {qty: '2', unitPrice: '100.00'},
+  ]);
+});
+
+test('the editor takes whole pieces only, unless the line has a fraction already', async () => {
+  const {contact, small, device} = await shopOn(server);
+  const {id, lines} = await device.run('createOrder', {
+    kind: 'sales',
+    contactId: contact.id,
+    lines: [1, 1.5].map(qty => ({variantId: small.id, qty})),
+  });
+  const editing = await editorOn(device, {id});
+  lines.forEach(line => editing.type(line.id, 'qty', '2.5'));
+  expect(
+    editing.state.entry.lines.map(line => [line.qty, line.faults.qty?.en]),
+  ).toEqual([
+    ['1', 'Whole pieces only'],
+    ['2.5', undefined],
+  ]);
 });
 
 test('the kept counts equal the list through steps, deletions and refusals', async () => {

@@ -26,8 +26,14 @@ const line = (id: string, fields = {}) =>
     ...fields,
   });
 const item = (id: string, variant = {}) => ({
-  product: {salePrice: '80.00', purchasePrice: '50.00', vatRate: 10},
-  variant: {id, salePrice: null, ...variant},
+  product: {
+    name: 'Mug',
+    options: [],
+    salePrice: '80.00',
+    purchasePrice: '50.00',
+    vatRate: 10,
+  },
+  variant: {id, options: {}, salePrice: null, ...variant},
 });
 const entry = (lines, fields = {}) => ({
   contactId: 'c',
@@ -136,18 +142,34 @@ test('cutting serves earlier lines first and drops those left with nothing', () 
     {variantId: 'v', wanted: '9', available: '4.5'},
     {variantId: 'oversold', wanted: '1', available: '-2'},
   ]);
-  expect(quantities(cut)).toEqual(['1:3', '2:1.5', 'fine:1']);
+  expect(quantities(cut.lines)).toEqual(['1:3', '2:1.5', 'fine:1']);
+  expect(cut.cuts).toEqual([
+    {variantId: 'v', from: '9', to: '4.5'},
+    {variantId: 'oversold', from: '1', to: '0'},
+  ]);
 });
 
-test('ordering again leaves out prices and archived items', () => {
-  const order = {lines: [line('a', {discountPct: 5}), line('old')]};
+test('a cut takes nothing that the order holds already', () => {
+  const shortage = {variantId: 'a', wanted: '12', available: '7'};
+  const cut = cutToAvailable(
+    [line('a', {qty: '12'})],
+    [shortage],
+    [line('a', {qty: '10'})],
+  );
+  expect(quantities(cut.lines)).toEqual(['a:10']);
+});
+
+test('ordering again joins split lines, keeps their terms but not their prices, and names archived items', () => {
+  const order = {lines: [line('a', {discountPct: 5, vatRate: 1})]};
+  const backorder = {lines: [line('a', {qty: '2'}), line('old')]};
   const items = new Map([
     ['a', item('a')],
     ['old', item('old', {archived: true})],
   ]);
-  expect(linesToRepeat(order, items)).toEqual([
-    {variantId: 'a', qty: '1', discountPct: 5},
-  ]);
+  expect(linesToRepeat([order, backorder], items)).toEqual({
+    lines: [{variantId: 'a', qty: '3', discountPct: 5, vatRate: 1}],
+    skipped: ['Mug'],
+  });
 });
 
 test('a scan fills one line of its variant after another', () => {

@@ -1,7 +1,9 @@
 // Several users act at random, at the same time, through the real API. A model
 // is fed only the answers that said yes, and the server must agree with it.
+import {accepting} from '@erp/domain';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {checkBooks} from '../src/operations/check';
 import {serverForFile, type ApiUser} from './support';
 
 const server = serverForFile();
@@ -26,10 +28,13 @@ const choices = fc.record({
       'cancelInvoice',
       'pay',
       'adjust',
+      'count',
     ] as const),
   ),
   pick: fc.nat(1000),
   override: fc.boolean(),
+  /** How long the report was on its way. */
+  lateMs: fc.constantFrom(0, 0, 50, 60_000),
   twice: fc.boolean(),
   lines: fc.array(
     fc.record({variant: fc.nat(1), qty: fc.integer({min: 1, max: 5})}),
@@ -67,15 +72,18 @@ async function playAndCheck(seed: number) {
   const adjustments: Array<{variantId: string; qty: string}> = [];
   const issued = new Set<string>();
   const paid: number[] = [];
+  const overrides: Array<{taken: number; seen: number}> = [];
+  const counts = [];
   const refusals = new Set<string>();
   const learn = order =>
     order.version > (orders.get(order.id)?.version ?? 0) &&
     orders.set(order.id, order);
 
   async function act(user: ApiUser, step, key: string) {
-    const send = async (method: string, route: string, body: object) => {
+    const send = async (method: string, route: string, body) => {
+      const round = body.acceptedShortages ? 'again' : '';
       const attempt = () =>
-        user.attempt(method, route, body, {'idempotency-key': key});
+        user.attempt(method, route, body, {'idempotency-key': key + round});
       const replies = await Promise.all(
         step.twice ? [attempt(), attempt()] : [attempt()],
       );
@@ -83,9 +91,30 @@ async function playAndCheck(seed: number) {
       replies.forEach(
         ({body: answer}) => answer.code && refusals.add(answer.code),
       );
-      return replies.find(({status}) => status < 300)?.body;
+      const answer = (replies.find(({status}) => status < 300) ?? replies[0])
+        .body;
+      // The user accepts what was shown, while colleagues go on selling.
+      if (answer.canOverride && !round) {
+        const seen = accepting(answer.shortages);
+        const overridden = await send(method, route, {...body, ...seen});
+        if (route.endsWith('/confirm'))
+          for (const {variantId, qty} of overridden?.overriddenShortages ?? [])
+            overrides.push({
+              taken: Number(qty),
+              seen: Number(
+                seen.acceptedShortages.find(
+                  each => each.variantId === variantId,
+                )?.qty ?? 0,
+              ),
+            });
+        return overridden;
+      }
+      return answer.code ? undefined : answer;
     };
     const {override, pick} = step;
+    const at = step.lateMs
+      ? new Date(Date.now() - step.lateMs).toISOString()
+      : undefined;
     const lines = step.lines.map(({variant, qty}) => ({
       variantId: variantIds[variant],
       qty,
@@ -95,11 +124,20 @@ async function playAndCheck(seed: number) {
       .slice(-4);
     const order = recent[pick % recent.length];
 
+    if (step.kind === 'count') {
+      const count = await send('POST', '/stock-movements', {
+        variantId: lines[0].variantId,
+        countedQty: pick % 9,
+        at,
+      });
+      return count && counts.push(count);
+    }
     if (step.kind === 'adjust') {
       const change = {
         variantId: lines[0].variantId,
         qty: lines[0].qty * (override ? 1 : -1),
         note: 'Sayım',
+        at,
       };
       if (await send('POST', '/stock-movements', change))
         adjustments.push({...change, qty: String(change.qty)});
@@ -123,10 +161,11 @@ async function playAndCheck(seed: number) {
     } else if (step.kind === 'edit') {
       await send('PATCH', route, {baseVersion: order.version, lines, override});
     } else if (step.kind === 'cancel') {
-      await send('POST', `${route}/cancel`, {override});
+      await send('POST', `${route}/cancel`, {override, at});
     } else if (step.kind === 'shipPart' && order.status === 'confirmed') {
       const shipped = await send('POST', `${route}/ship`, {
         override,
+        at,
         lines: [{id: order.lines[0].id, qty: '0.5'}],
       });
       if (shipped?.backorderId)
@@ -142,7 +181,7 @@ async function playAndCheck(seed: number) {
       await send(
         'POST',
         `${route}/${order.status === 'draft' ? 'confirm' : fulfil}`,
-        {override},
+        {override, at},
       );
     }
     learn(await user.get(route));
@@ -180,7 +219,19 @@ async function playAndCheck(seed: number) {
       );
     expect(Number(reservedQty)).toBe(onOrders('sales', 'confirmed'));
     expect(Number(stockQty)).toBe(own(movements));
+    const moved = movements.filter(each => !each.countedQty && !each.offsetOf);
+    const latest = movements
+      .filter(
+        each =>
+          each.variantId === id && counts.some(count => count.id === each.id),
+      )
+      .sort((one, other) => one.at.localeCompare(other.at))
+      .pop() ?? {countedQty: OPENING_STOCK, at: ''};
     expect(Number(stockQty)).toBe(
+      Number(latest.countedQty) +
+        own(moved.filter(each => !each.opening && each.at > latest.at)),
+    );
+    expect(own(moved)).toBe(
       OPENING_STOCK +
         own(adjustments) +
         onOrders('purchase', 'received', 'invoiced') -
@@ -211,14 +262,24 @@ async function playAndCheck(seed: number) {
     ),
   ).toEqual([]);
 
-  return {invoices: issued.size, refusals: [...refusals]};
+  expect(overrides.filter(({taken, seen}) => taken > seen)).toEqual([]);
+
+  return {
+    overrides: overrides.length,
+    offsets: movements.filter(each => each.offsetOf).length,
+    invoices: issued.size,
+    refusals: [...refusals],
+  };
 }
 
 test('random users at the same time leave stock and money right', async () => {
   const runs = [];
   for (const seed of [1, 2, 3, 4]) runs.push(await playAndCheck(seed));
+  expect((await checkBooks(server.platform.database)).faults).toEqual([]);
   // The runs are worth something only if they got this far.
   expect(sum(runs.map(run => run.invoices))).toBeGreaterThan(4);
+  expect(sum(runs.map(run => run.overrides))).toBeGreaterThan(0);
+  expect(sum(runs.map(run => run.offsets))).toBeGreaterThan(0);
   expect(runs.flatMap(run => run.refusals)).toEqual(
     expect.arrayContaining(['INSUFFICIENT_STOCK', 'FORBIDDEN']),
   );

@@ -11,6 +11,7 @@ import type {Variant} from './product';
 import {
   momentOf,
   recordMovement,
+  reportedMoment,
   type MovementCause,
   type StockMovement,
 } from './stock';
@@ -22,9 +23,9 @@ import {
 async function quantitiesMovedAfter(
   records: RecordReader,
   {id, hasHistory, movedAt}: Variant,
-  at: Instant | undefined,
+  at: Instant,
 ): Promise<Decimal[]> {
-  if (!at || !hasHistory || (movedAt && movedAt <= at)) {
+  if (!hasHistory || (movedAt && movedAt <= at)) {
     return [];
   }
   return (await records.find('movements', 'variantId', [id]))
@@ -40,11 +41,11 @@ export async function countStock(
   details: Omit<MovementCause, 'reason' | 'opening'>,
 ): Promise<StockMovement> {
   const {records} = context;
-  const {at} = details;
+  const at = reportedMoment(context, variant, details.at);
   const cause = {...details, reason: 'adjustment' as const};
-  if (at && variant.countedAt && at < variant.countedAt) {
+  if (variant.countedAt && at < variant.countedAt) {
     const marks = {countedQty, superseded: true as const};
-    return recordMovement(context, variant, ZERO, cause, marks).movement;
+    return recordMovement(context, variant, ZERO, at, cause, marks).movement;
   }
   const difference = sumOf(await quantitiesMovedAfter(records, variant, at))
     .plus(countedQty)
@@ -53,9 +54,10 @@ export async function countStock(
     context,
     variant,
     difference,
+    at,
     cause,
     {countedQty},
   );
-  records.put('variants', {...counted, countedAt: momentOf(movement)});
+  records.put('variants', {...counted, countedAt: at});
   return movement;
 }

@@ -1,4 +1,12 @@
-import {exact, field, sumOf, toQuantity, type Decimal} from '../core';
+import {takeWhile} from 'es-toolkit';
+import {
+  exact,
+  field,
+  sumOf,
+  toQuantity,
+  type Decimal,
+  type DecimalSource,
+} from '../core';
 import {availableQty, isLowOnStock, type Item, type Variant} from './product';
 
 export interface StockFigures {
@@ -45,7 +53,7 @@ export const adjustmentForm = field.shape({
 });
 
 export interface AdjustmentOutcome {
-  /** The signed quantity to record. */
+  /** By how much stock on hand changes. */
   qty: Decimal;
   after: StockFigures;
   /** A decrease that would take stock below 0, which is refused. */
@@ -84,4 +92,17 @@ export function holdsLeftShort<Hold extends {qty: Decimal}>(
     left = left.minus(hold.qty);
     return left.lt(0);
   });
+}
+
+/** The holds before an order's own whose goods would go if it shipped `qty`. */
+export function holdsOvertaken<Hold extends {orderId: string; qty: Decimal}>(
+  oldestFirst: readonly Hold[],
+  orderId: string,
+  qty: DecimalSource,
+  onHand: Decimal,
+): Hold[] {
+  const earlier = takeWhile(oldestFirst, hold => hold.orderId !== orderId);
+  return exact(onHand).gt(0)
+    ? holdsLeftShort(earlier, toQuantity(exact(onHand).minus(qty)))
+    : [];
 }

@@ -56,17 +56,32 @@ export function isCountedSince({countedAt}: Variant, at?: Instant): boolean {
   return at !== undefined && countedAt !== undefined && at <= countedAt;
 }
 
+/** When a report counts as having happened. By default and at the latest that is now, after all that is known. */
+export function reportedMoment(
+  {now}: RuleContext,
+  {movedAt = now, countedAt}: Variant,
+  at: Instant | undefined,
+): Instant {
+  if (at && at <= now) {
+    return at;
+  }
+  const latest = movedAt > now ? movedAt : now;
+  return latest === countedAt
+    ? new Date(Date.parse(latest) + 1).toISOString()
+    : latest;
+}
+
 /** The only way that stock on hand changes. Goods that move go through `moveStock`. */
 export function recordMovement(
   context: RuleContext,
   variant: Variant,
   qty: DecimalSource,
-  cause: MovementCause,
+  at: Instant,
+  cause: Omit<MovementCause, 'at'>,
   marks?: Pick<StockMovement, 'countedQty' | 'superseded' | 'offsetOf'>,
 ): {movement: StockMovement; variant: Variant} {
   const {records, now} = context;
   const balance = toQuantity(exact(variant.stockQty).plus(qty));
-  const at = cause.at && cause.at < now ? cause.at : now;
   // History without a `movedAt` may be as recent as now.
   const {movedAt = variant.hasHistory ? now : at} = variant;
   return {
@@ -108,13 +123,15 @@ export function moveStock(
   qty: DecimalSource,
   cause: MovementCause,
 ): StockMovement {
-  const moved = recordMovement(context, variant, qty, cause);
-  if (isCountedSince(variant, cause.at)) {
+  const at = reportedMoment(context, variant, cause.at);
+  const moved = recordMovement(context, variant, qty, at, cause);
+  if (isCountedSince(variant, at)) {
     recordMovement(
       context,
       moved.variant,
       exact(qty).neg(),
-      {reason: 'adjustment', at: variant.countedAt},
+      variant.countedAt ?? at,
+      {reason: 'adjustment'},
       {offsetOf: moved.movement.id},
     );
   }

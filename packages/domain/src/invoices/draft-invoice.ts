@@ -44,3 +44,26 @@ export function issueDateOf(
     ? issueDate
     : today;
 }
+
+interface DatedDocument {
+  number: string | null;
+  date: CalendarDate;
+}
+
+/** The documents that an invoice is normally not dated before. */
+export type IssueNeighbours = Partial<
+  Record<'order' | 'lastOfSeries', DatedDocument>
+>;
+
+export type Backdating = DatedDocument & {before: keyof IssueNeighbours};
+
+/** What the app asks about before it issues on that date. */
+export function backdatingOf(
+  issueDate: CalendarDate,
+  neighbours: IssueNeighbours,
+): Backdating[] {
+  return (['order', 'lastOfSeries'] as const).flatMap(before => {
+    const {number = null, date = issueDate} = neighbours[before] ?? {};
+    return issueDate < date ? {before, number, date} : [];
+  });
+}

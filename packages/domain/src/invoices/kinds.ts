@@ -26,6 +26,7 @@ export const invoices = kindOf<Invoice>()({
     by_id: '(id)',
     by_age: '(kind, created_at, id)',
     by_status: '(kind, status, created_at, id)',
+    by_issue_date: '(kind, issue_date) where number is not null',
     by_contact: '(contact_id, created_at)',
     open: '(kind, created_at, due_date, open_cents, id) where open_cents > 0',
     open_by_contact: '(contact_id, kind, open_cents) where open_cents > 0',

@@ -1,18 +1,34 @@
 // What the app offers in one step, worked out as plain lines for the usual commands.
-import {isLive, type Item} from '../catalog';
-import {exact, toQuantity, type Shortage} from '../core';
+import {groupBy} from 'es-toolkit';
+import {isLive, itemName, type Item} from '../catalog';
+import {exact, sumOf, toQuantity, type Decimal, type Shortage} from '../core';
 import type {Order, OrderLine} from './order';
 import type {OrderLineInput} from './order-lines';
+import {quantitiesByVariant, type Quantities} from './order-stock';
 
-/** Earlier lines are served first, and a line that gets nothing is dropped. */
+export interface Cut {
+  variantId: string;
+  from: Decimal;
+  to: Decimal;
+}
+
+/**
+ * Earlier lines are served first, and a line that gets nothing is dropped.
+ * An order keeps at least what it has `held`.
+ */
 export function cutToAvailable<Line extends OrderLine>(
   lines: readonly Line[],
   shortages: readonly Shortage[],
-): Line[] {
-  const left = new Map(
-    shortages.map(({variantId, available}) => [variantId, exact(available)]),
-  );
-  return lines.flatMap(line => {
+  held: Quantities = [],
+): {lines: Line[]; cuts: Cut[]} {
+  const heldOf = quantitiesByVariant(held);
+  const cuts = shortages.map(({variantId, wanted, available}) => {
+    const least = heldOf.get(variantId) ?? 0;
+    const to = exact(available).gt(least) ? available : toQuantity(least);
+    return {variantId, from: wanted, to};
+  });
+  const left = new Map(cuts.map(({variantId, to}) => [variantId, exact(to)]));
+  const served = lines.flatMap(line => {
     const variantId = line.variantId ?? '';
     const available = left.get(variantId);
     if (!available) {
@@ -24,17 +40,33 @@ export function cutToAvailable<Line extends OrderLine>(
     }
     return available.gt(0) ? {...line, qty: toQuantity(available)} : [];
   });
+  return {lines: served, cuts};
 }
 
-/** The lines of "Order again": without prices or VAT rates, so that today's apply, and without archived items. */
+/**
+ * The lines of "Order again", from all the parts that an order was shipped in.
+ * They have no prices, so that today's apply. `skipped` names what cannot be ordered now.
+ */
 export function linesToRepeat(
-  order: Order,
+  parts: ReadonlyArray<Pick<Order, 'lines'>>,
   items: ReadonlyMap<string, Item>,
-): OrderLineInput[] {
-  return order.lines.flatMap(({variantId, qty, discountPct}) => {
+): {lines: OrderLineInput[]; skipped: string[]} {
+  const lines: OrderLineInput[] = [];
+  const skipped = new Set<string>();
+  // A line that is split keeps its id on the backorder.
+  const pieces = groupBy(
+    parts.flatMap(part => part.lines),
+    line => line.id,
+  );
+  for (const same of Object.values(pieces)) {
+    const {variantId, description, discountPct, vatRate} = same[0] as OrderLine;
     const item = items.get(variantId ?? '');
-    return item && isLive(item)
-      ? {variantId: item.variant.id, qty, discountPct}
-      : [];
-  });
+    if (item && isLive(item)) {
+      const qty = toQuantity(sumOf(same.map(line => line.qty)));
+      lines.push({variantId: item.variant.id, qty, discountPct, vatRate});
+    } else {
+      skipped.add(item ? itemName(item) : (description ?? ''));
+    }
+  }
+  return {lines, skipped: [...skipped]};
 }

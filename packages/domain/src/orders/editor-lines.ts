@@ -1,6 +1,6 @@
 // An order while it is being typed. Every function returns a new value and keeps
 // the identity of the lines that it leaves alone, so a screen redraws only one.
-import {groupBy, isEqual, omit} from 'es-toolkit';
+import {groupBy, omit} from 'es-toolkit';
 import {fractionFault, type Item, type Unit} from '../catalog';
 import {
   exact,
@@ -23,7 +23,12 @@ import {
 } from './order-lines';
 import {computeTotals, lineNetOf, type Totals} from './totals';
 
-export const LINE_FIELDS = ['qty', 'unitPrice', 'discountPct'] as const;
+export const LINE_FIELDS = [
+  'qty',
+  'unitPrice',
+  'discountPct',
+  'vatRate',
+] as const;
 export type LineField = (typeof LINE_FIELDS)[number];
 
 /** Its figures are the last good ones, so totals hold still while a field is half typed. */
@@ -46,11 +51,16 @@ export interface ItemPick {
 }
 
 export function toEntryLine(line: Omit<OrderLine, 'lineNet'>): EntryLine {
-  const {qty, unitPrice, discountPct} = line;
+  const {qty, unitPrice, discountPct, vatRate} = line;
   return {
     ...line,
     lineNet: lineNetOf(line),
-    typed: {qty, unitPrice, discountPct: discountPct ? `${discountPct}` : ''},
+    typed: {
+      qty,
+      unitPrice,
+      discountPct: discountPct ? `${discountPct}` : '',
+      vatRate: `${vatRate}`,
+    },
     faults: {},
   };
 }
@@ -76,15 +86,16 @@ export function toEntryInput(entry: OrderEntry | Order): EntryInput {
   };
 }
 
-/** Puts text in one field. An empty discount is no discount. */
+/** Puts text in one field. An empty discount is no discount. `faultOf` checks a good figure further. */
 export function typeInto(
   line: EntryLine,
   name: LineField,
   text: string,
+  faultOf?: (figure: Decimal) => Wording | undefined,
 ): EntryLine {
   const typed = {...line.typed, [name]: text};
   const input = {[name]: name === 'discountPct' ? text || '0' : text};
-  const fault = fieldErrorsOf(orderLineSchema, input)[name];
+  const fault = fieldErrorsOf(orderLineSchema, input)[name] ?? faultOf?.(text);
   if (fault) {
     return {...line, typed, faults: {...line.faults, [name]: fault}};
   }
@@ -156,46 +167,4 @@ export function entryTotals(lines: readonly EntryLine[]): Totals {
     })),
   );
   return omit(totals, ['lines']);
-}
-
-function followLine(
-  was: EntryLine,
-  mine: EntryLine,
-  theirs: EntryLine,
-): EntryLine {
-  if (isEqual(toLineInput(was), toLineInput(theirs))) {
-    return mine;
-  }
-  return LINE_FIELDS.filter(
-    name => mine.faults[name] || mine[name] !== was[name],
-  ).reduce((line, name) => typeInto(line, name, mine.typed[name]), theirs);
-}
-
-/** Takes in a colleague's change from `was` to `theirs`. What I typed since `was` stays. */
-export function followEntry(
-  was: OrderEntry,
-  mine: OrderEntry,
-  theirs: OrderEntry,
-): OrderEntry {
-  const byId = ({lines}: OrderEntry): Map<string, EntryLine> =>
-    new Map(lines.map(line => [line.id, line]));
-  const [before, own, now] = [byId(was), byId(mine), byId(theirs)];
-  const kept = mine.lines.flatMap(line => {
-    const [old, other] = [before.get(line.id), now.get(line.id)];
-    if (old && other) {
-      return followLine(old, line, other);
-    }
-    return old && isEqual(toLineInput(old), toLineInput(line)) ? [] : line;
-  });
-  const added = theirs.lines.filter(({id}) => !before.has(id) && !own.has(id));
-  const settle = <Key extends keyof OrderEntry>(key: Key): OrderEntry[Key] =>
-    mine[key] === was[key] && theirs[key] !== was[key]
-      ? theirs[key]
-      : mine[key];
-  return {
-    contactId: settle('contactId'),
-    date: settle('date'),
-    note: settle('note'),
-    lines: [...kept, ...added],
-  };
 }

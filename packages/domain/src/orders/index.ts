@@ -1,5 +1,7 @@
 export * from './assortment';
+export * from './backorders';
 export * from './edit-order';
+export * from './follow-entry';
 export * from './margin';
 export * from './marketplace-details';
 export * from './order';

@@ -85,6 +85,8 @@ export interface Order extends Versioned, Totals {
   backorderId: string | null;
   /** On a backorder: the order that it is the rest of. */
   backorderOf: string | null;
+  /** On a backorder: since when that order had held the goods. */
+  reservedAt?: Instant;
   /** Its one live invoice. */
   invoiceId: string | null;
   timeline: OrderEvent[];

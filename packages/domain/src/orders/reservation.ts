@@ -13,6 +13,7 @@ import {
   merged,
   toQuantity,
   ZERO,
+  type Instant,
   type RuleContext,
   type Shortage,
 } from '../core';
@@ -25,6 +26,14 @@ export type Reservation = Pick<Order, 'overriddenShortages'> & {
 };
 
 export const NOTHING_RESERVED: Reservation = {lines: []};
+
+/** An order's place in the line for its goods. Taking more by override puts it at the back. */
+export function heldSince({timeline, reservedAt, createdAt}: Order): Instant {
+  const claims = timeline.filter(
+    ({type, override}) => type === 'confirmed' || override,
+  );
+  return claims.pop()?.at ?? reservedAt ?? createdAt;
+}
 
 type ByVariant = Map<string, Big>;
 

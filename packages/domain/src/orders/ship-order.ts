@@ -32,7 +32,7 @@ import {
   overrideRemedy,
   withTheirBackorder,
 } from './order-queueing';
-import {moveReservation, shortagesLeft} from './reservation';
+import {heldSince, moveReservation, shortagesLeft} from './reservation';
 import {stepFields} from './step-fields';
 
 const pickSchema = field.shape({
@@ -79,7 +79,8 @@ function pickedQuantities(
   return picked;
 }
 
-function split(
+/** The lines that go, and those that are left for a backorder. Without picks, all go. */
+export function splitShipment(
   order: Order,
   picks: LinePick[] | undefined,
 ): {going: OrderLine[]; rest: OrderLine[]} {
@@ -131,7 +132,7 @@ export const shipOrder = defineCommand({
   }),
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'ship');
-    const {going, rest} = split(order, input.lines);
+    const {going, rest} = splitShipment(order, input.lines);
     if (going.length === 0) {
       throw needsLine();
     }
@@ -161,6 +162,7 @@ export const shipOrder = defineCommand({
               note: order.note,
               ...overrideOfRest(order.overriddenShortages, lacking, rest),
               backorderOf: order.id,
+              reservedAt: heldSince(order),
               lines: rest,
             },
             'backorderId',

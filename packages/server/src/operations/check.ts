@@ -1,12 +1,15 @@
 import {
   exact,
+  momentOf,
   numberIn,
+  quantitiesByVariant,
   statusAfterPaying,
   sumOf,
   type Collection,
   type Decimal,
   type Invoice,
   type RecordOf,
+  type Variant,
   type Workspace,
 } from '@erp/domain';
 import {parseRows, TABLE_OF} from '@erp/store';
@@ -51,6 +54,49 @@ async function* stockFaults(records: Records): Faults {
     }
     if (!exact(reservedQty).eq(ordered.of(id))) {
       yield `${sku} has ${reservedQty} reserved, but confirmed orders hold ${ordered.of(id)}`;
+    }
+  }
+}
+
+/** Counted stock is its latest count plus what moved after it. */
+async function* countFaults(records: Records): Faults {
+  const counted = new Map<string, Variant>();
+  for await (const variant of records('variants')) {
+    if (variant.countedAt) {
+      counted.set(variant.id, variant);
+    }
+  }
+  const counts = new Map<string, Decimal>();
+  const movedSince = new Tally();
+  for await (const movement of counted.size > 0 ? records('movements') : []) {
+    const {variantId, countedQty, qty} = movement;
+    const countedAt = counted.get(variantId)?.countedAt;
+    if (countedAt && momentOf(movement) > countedAt) {
+      movedSince.add(variantId, qty);
+    } else if (countedQty && momentOf(movement) === countedAt) {
+      counts.set(variantId, countedQty);
+    }
+  }
+  for (const {id, sku, stockQty} of counted.values()) {
+    const [count = '0', moved] = [counts.get(id), movedSince.of(id)];
+    if (!exact(count).plus(moved).eq(stockQty)) {
+      yield `${sku} has ${stockQty} in stock, but was counted as ${count} and has moved by ${moved} since`;
+    }
+  }
+}
+
+async function* overrideFaults(records: Records): Faults {
+  for await (const order of records('orders')) {
+    const {number, status, lines, overriddenShortages} = order;
+    if (status === 'confirmed' && overriddenShortages) {
+      const ordered = quantitiesByVariant(lines);
+      if (
+        overriddenShortages.some(({variantId, qty}) =>
+          exact(qty).gt(ordered.get(variantId) ?? 0),
+        )
+      ) {
+        yield `${number} has an accepted shortage of more than it orders`;
+      }
     }
   }
 }
@@ -170,6 +216,8 @@ export function checkBooks(
       const records = recordsOf(snapshot, id);
       for (const found of [
         stockFaults(records),
+        countFaults(records),
+        overrideFaults(records),
         invoiceFaults(records, JSON.parse(counts)),
       ]) {
         for await (const fault of found) {

@@ -14,7 +14,10 @@ test('erp check passes sound books, and names each fault in spoiled ones', async
   await api.delete(`/invoices/${overpaid.id}/payments/${payments[0].id}`);
   await pay('100');
   await api.post(`/invoices/${cancelled.id}/cancel`);
-  await api.addOrder(order, ['confirm']);
+  const confirmed = await api.addOrder(order, ['confirm']);
+  const variantId = variants[0].id;
+  await api.post('/stock-movements', {variantId, countedQty: 999_994});
+  await api.post('/stock-movements', {variantId, qty: 1, note: 'Found'});
   await api.addOrder(order, ['confirm', 'ship', 'cancel']);
   await api.addOrder(
     {
@@ -45,6 +48,9 @@ test('erp check passes sound books, and names each fault in spoiled ones', async
     };
     await spoil('variants', variants[0], {stockQty: '7'});
     await spoil('variants', variants[1], {reservedQty: '0'});
+    await spoil('orders', confirmed, {
+      overriddenShortages: [{variantId, qty: '2'}],
+    });
     await spoil('invoices', overpaid, {payments: [{amount: '300.00'}]});
     await spoil('invoices', repeated, {
       number: overpaid.number,
@@ -59,6 +65,8 @@ test('erp check passes sound books, and names each fault in spoiled ones', async
   expect(output.trim().replaceAll('Test Ltd: ', '').split('\n').sort()).toEqual(
     [
       'TS-S has 7 in stock, but its movements add up to 999995',
+      'TS-S has 7 in stock, but was counted as 999994 and has moved by 1 since',
+      `${confirmed.number} has an accepted shortage of more than it orders`,
       'TS-M has 0 reserved, but confirmed orders hold 1',
       `${series}-000001 shows 100.00 paid, but its payments add up to 300.00`,
       `${series}-000001 is overpaid: 300.00 of 240.00`,
@@ -67,7 +75,7 @@ test('erp check passes sound books, and names each fault in spoiled ones', async
       ...[2, 3, 4].map(count => `${series}-00000${count} is missing`),
       `${series}-000009 is past the counter of its series, and would be given again`,
       `${deleted.orderNumber} is invoiced, and has 0 live invoices`,
-      'Workspaces checked: 1. Faults: 11.',
+      'Workspaces checked: 1. Faults: 13.',
     ].sort(),
   );
 });

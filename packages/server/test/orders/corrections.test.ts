@@ -63,6 +63,21 @@ test('after its invoice is cancelled, all of an order but its goods can be corre
   });
 });
 
+test('a draft invoice shows what will be issued', async () => {
+  const {owner, contact, order, line} = await shopOn(server);
+  const shipped = await order([line(1)], ['confirm', 'ship']);
+  const {id} = await owner.post('/invoices', {orderId: shipped.id});
+  const rename = (name, baseVersion) =>
+    owner.patch(`/contacts/${contact.id}`, {name, baseVersion});
+  const buyer = async () => (await owner.get(`/invoices/${id}`)).party.name;
+
+  await rename('Deniz A.Ş.', 1);
+  expect(await buyer()).toBe('Deniz A.Ş.');
+  await owner.post(`/invoices/${id}/issue`);
+  await rename('Deniz Holding', 2);
+  expect(await buyer()).toBe('Deniz A.Ş.');
+});
+
 test("a supplier's number stands on one invoice of that supplier and year", async () => {
   const {owner, contact, line} = await shopOn(server);
   async function bill(fields: object, contactId = contact.id) {

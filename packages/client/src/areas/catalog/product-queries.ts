@@ -1,5 +1,10 @@
 import {
+  availableQty,
+  exact,
   codeKey,
+  heldSince,
+  holdsOvertaken,
+  quantitiesByVariant,
   sumOf,
   toQuantity,
   variantsWithCode,
@@ -7,8 +12,9 @@ import {
   type CalendarDate,
   type Decimal,
   type Order,
+  type Quantities,
 } from '@erp/domain';
-import {groupBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {LocalQuery} from '../../database/query';
 
@@ -54,7 +60,7 @@ export interface StockHold {
   qty: Decimal;
 }
 
-/** The holds on those variants, oldest order first. */
+/** The holds on those variants, the longest held first. */
 export const stockHolds: LocalQuery<string[], StockHold[]> = {
   name: 'stockHolds',
   reads: ['orders', 'contacts'],
@@ -68,10 +74,13 @@ export const stockHolds: LocalQuery<string[], StockHold[]> = {
         select 1 from order_variants
         where workspace_id = '' and order_id = orders.id
           and variant_id in (select value from json_each(${JSON.stringify(variantIds)})))
-      order by date, created_at`.execute(db);
+      order by created_at`.execute(db);
     const wanted = new Set(variantIds);
-    return rows.flatMap(({data, name}) => {
-      const {id, number, date, lines} = JSON.parse(data) as Order;
+    const orders = sortBy(
+      rows.map(({data, name}) => ({order: JSON.parse(data) as Order, name})),
+      [({order}) => heldSince(order)],
+    );
+    return orders.flatMap(({order: {id, number, date, lines}, name}) => {
       return Object.entries(groupBy(lines, line => line.variantId ?? ''))
         .filter(([variantId]) => wanted.has(variantId))
         .map(([variantId, own]) => ({
@@ -83,5 +92,32 @@ export const stockHolds: LocalQuery<string[], StockHold[]> = {
           qty: toQuantity(sumOf(own.map(line => line.qty))),
         }));
     });
+  },
+};
+
+/** The earlier orders' holds that shipping these lines of an order would take goods from. */
+export const overtakenHolds: LocalQuery<
+  {orderId: string; lines: Quantities},
+  StockHold[]
+> = {
+  name: 'overtakenHolds',
+  reads: [...stockHolds.reads, 'variants'],
+  async run(reader, {orderId, lines}) {
+    const going = quantitiesByVariant(lines);
+    const variants = await reader.records.get('variants', [...going.keys()]);
+    const oversold = variants.filter(each => exact(availableQty(each)).lt(0));
+    if (oversold.length === 0) {
+      return [];
+    }
+    const holds = groupBy(
+      await stockHolds.run(
+        reader,
+        oversold.map(variant => variant.id),
+      ),
+      hold => hold.variantId,
+    );
+    return oversold.flatMap(({id, stockQty}) =>
+      holdsOvertaken(holds[id] ?? [], orderId, going.get(id) ?? 0, stockQty),
+    );
   },
 };

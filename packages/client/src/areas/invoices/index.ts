@@ -1,1 +1,2 @@
+export * from './draft-queries';
 export * from './queries';

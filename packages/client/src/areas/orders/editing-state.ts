@@ -2,6 +2,7 @@ import {
   entryTotals,
   type CalendarDate,
   type Item,
+  type LateChanges,
   type Order,
   type OrderEntry,
   type OrderKind,
@@ -24,6 +25,8 @@ export interface EditingState {
   failure: Error | null;
   /** The colleague whose change was taken in last. */
   changedBy: string | null;
+  /** What was typed for goods that a colleague has moved meanwhile. */
+  late: LateChanges | null;
   /** How many changes of colleagues were taken in. A step names the count that the user saw. */
   takenIn: number;
 }
@@ -52,6 +55,7 @@ export function firstState({
     dirty: false,
     failure: null,
     changedBy: null,
+    late: null,
     takenIn: 0,
   };
 }

@@ -3,6 +3,8 @@ import {
   cutToAvailable,
   entryTotals,
   followEntry,
+  followShipment,
+  fractionFault,
   loadItems,
   MOST_LINES,
   orderObstacle,
@@ -10,14 +12,17 @@ import {
   sharedDiscount,
   toEntry,
   toEntryInput,
+  toLineInput,
   typeInto,
   versionConflict,
+  type Cut,
   type EntryLine,
   type Item,
   type ItemPick,
   type LineField,
   type Order,
   type OrderEntry,
+  type Override,
   type Shortage,
 } from '@erp/domain';
 import {debounce, isEqual} from 'es-toolkit';
@@ -96,9 +101,15 @@ export class OrderEditing extends Signal<void> {
   }
 
   type(id: string, name: LineField, text: string): void {
-    this.editLines(line =>
-      line.id === id ? typeInto(line, name, text) : line,
-    );
+    const {order, items} = this.state;
+    const stored = order?.lines.find(line => line.id === id)?.qty;
+    const typed = (line: EntryLine): EntryLine => {
+      const unit = items.get(line.variantId ?? '')?.product.unit;
+      return typeInto(line, name, text, figure =>
+        name === 'qty' ? fractionFault(unit, figure, stored) : undefined,
+      );
+    };
+    this.editLines(line => (line.id === id ? typed(line) : line));
   }
 
   discountAll(percent: number): void {
@@ -124,24 +135,32 @@ export class OrderEditing extends Signal<void> {
 
   /** Returns the undo. */
   remove(id: string): () => void {
-    const {lines} = this.state.entry;
-    const place = lines.findIndex(line => line.id === id);
-    const removed = lines.filter(line => line.id === id);
-    this.edit({lines: lines.filter(line => line.id !== id)});
-    return () => {
-      const rest = this.state.entry.lines.filter(line => line.id !== id);
-      rest.splice(place, 0, ...removed);
-      this.edit({lines: rest});
-    };
+    return this.shorten(this.state.entry.lines.filter(line => line.id !== id));
   }
 
-  cut(shortages: readonly Shortage[]): void {
-    const lines = cutToAvailable(this.state.entry.lines, shortages);
-    this.edit({
-      lines: lines.map(line =>
+  cut(shortages: readonly Shortage[]): {cuts: Cut[]; undo: () => void} {
+    const {order, entry} = this.state;
+    const held = order?.status === 'confirmed' ? order.lines : [];
+    const {lines, cuts} = cutToAvailable(entry.lines, shortages, held);
+    const undo = this.shorten(
+      lines.map(line =>
         line.qty === line.typed.qty ? line : typeInto(line, 'qty', line.qty),
       ),
+    );
+    return {cuts, undo};
+  }
+
+  /** Puts the goods that were added too late on a draft of their own. */
+  async orderLateGoods(): Promise<Order> {
+    const {kind, entry, late} = this.state;
+    const {more = [], fewer = []} = late ?? {};
+    const draft = await this.workspace.run('createOrder', {
+      kind,
+      contactId: entry.contactId ?? '',
+      lines: more.map(toLineInput),
     });
+    this.set({late: fewer.length > 0 ? {more: [], fewer} : null});
+    return draft;
   }
 
   /** Saves a draft now. A failure goes into the state. */
@@ -163,20 +182,20 @@ export class OrderEditing extends Signal<void> {
   }
 
   /** Stores what is on screen and confirms a draft, unless a colleague's change came in since `seen`. */
-  finish(seen: EditingState, override?: boolean): Promise<void> {
+  finish(seen: EditingState, override?: Override): Promise<void> {
     return this.inTurn(async () => {
       if (this.state.takenIn !== seen.takenIn) {
         throw versionConflict(this.state.order);
       }
       const order = await this.store(override);
-      const step = {id: order.id, baseVersion: order.version, override};
+      const step = {id: order.id, baseVersion: order.version, ...override};
       if (order.status === 'draft') {
         this.set({order: await this.workspace.run('confirmOrder', step)});
       }
     });
   }
 
-  private async store(override?: boolean): Promise<Order> {
+  private async store(override?: Override): Promise<Order> {
     const {kind, order, entry} = this.state;
     const input = {id: this.id, ...toEntryInput(entry)};
     let stored = order;
@@ -192,7 +211,7 @@ export class OrderEditing extends Signal<void> {
       stored = await this.workspace.run('updateOrder', {
         ...input,
         baseVersion,
-        override,
+        ...override,
       });
     }
     this.set({order: stored, failure: null, dirty: this.state.entry !== entry});
@@ -220,19 +239,36 @@ export class OrderEditing extends Signal<void> {
     } else if (isEqual(contentOf(was), contentOf(order))) {
       this.set({...edits, order, phase: 'open'});
     } else {
-      const theirs = toEntry(order);
-      const goodsMoved = orderObstacle(order, 'edit') !== null;
-      const restart = goodsMoved && order.status !== was.status;
+      const versions = [toEntry(was), entry, toEntry(order)] as const;
+      const hasJustClosed = !goodsAreFixed(was) && goodsAreFixed(order);
       this.set({
         ...edits,
+        ...(hasJustClosed
+          ? followShipment(...versions)
+          : {entry: followEntry(...versions)}),
         order,
         phase: 'open',
-        entry: restart ? theirs : followEntry(toEntry(was), entry, theirs),
-        dirty: this.state.dirty && !restart,
         takenIn: this.state.takenIn + 1,
         changedBy: order.timeline[order.timeline.length - 1]?.userName ?? null,
       });
     }
+  }
+
+  /** Lowers or removes lines. The undo puts back just those, whatever was typed since. */
+  private shorten(lines: EntryLine[]): () => void {
+    const before = this.state.entry.lines;
+    const untouched = new Set(lines);
+    this.edit({lines});
+    return () => {
+      const restored = [...this.state.entry.lines];
+      before.forEach((line, place) => {
+        if (!untouched.has(line)) {
+          const now = restored.findIndex(({id}) => id === line.id);
+          restored.splice(now < 0 ? place : now, now < 0 ? 0 : 1, line);
+        }
+      });
+      this.edit({lines: restored});
+    };
   }
 
   private editLines(change: (line: EntryLine) => EntryLine): void {
@@ -261,6 +297,10 @@ export class OrderEditing extends Signal<void> {
     }
     this.emit();
   }
+}
+
+function goodsAreFixed(order: Order): boolean {
+  return orderObstacle(order, 'edit') !== null;
 }
 
 function contentOf(order: Order): unknown {

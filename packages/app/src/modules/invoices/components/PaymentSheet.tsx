@@ -75,7 +75,7 @@ export function PaymentSheet({
             label: t(`methods.${value}`),
           }))}
         />
-        <FormDateField name="date" label={t('payments.date')} />
+        <FormDateField name="date" label={t('payments.date')} max={today} />
         <FormError />
       </FormSheet>
     </Form>

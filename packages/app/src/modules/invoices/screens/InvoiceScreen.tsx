@@ -1,3 +1,4 @@
+import {shownInvoice} from '@erp/client';
 import {invoiceActions, type Invoice} from '@erp/domain';
 import {
   ActionBar,
@@ -8,7 +9,7 @@ import {
   Section,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useRecord, useWorkspace} from '../../../data';
+import {useLocalQuery, useRecord, useWorkspace} from '../../../data';
 import {NoRecord, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {EInvoiceSection} from '../../e-invoice';
@@ -102,8 +103,11 @@ export function InvoiceScreen({
 }: ScreenProps<'InvoiceDetail'>): ReactElement {
   const t = useT('invoices');
   const record = useRecord('invoices', params.id);
-  return record.data ? (
-    <InvoiceView invoice={record.data} />
+  const isDraft = record.data?.status === 'draft';
+  const fresh = useLocalQuery(shownInvoice, params.id, {enabled: isDraft}).data;
+  const invoice = isDraft && fresh?.id === params.id ? fresh : record.data;
+  return invoice ? (
+    <InvoiceView invoice={invoice} />
   ) : (
     <NoRecord record={record} missing={t('missing')} />
   );

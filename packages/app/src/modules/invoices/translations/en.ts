@@ -42,6 +42,14 @@ export const en = {
     action: 'Issue invoice',
     note: 'Issuing gives it a number. After that it cannot be changed.',
     done: '{{number}} was issued',
+    backdated: 'Issue it dated {{date}}?',
+    before: {
+      order: 'That is before its order, which is dated {{date}}.',
+      lastOfSeries:
+        '{{number}} is dated {{date}}, so this invoice would have a later number and an earlier date.',
+    },
+    changeDate: 'Change the date',
+    anyway: 'Issue anyway',
   },
   payments: {
     title: 'Payments',

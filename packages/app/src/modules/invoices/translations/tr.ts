@@ -44,6 +44,14 @@ export const tr: typeof en = {
     action: 'Faturayı kes',
     note: 'Fatura kesilince numarasını alır ve artık değiştirilemez.',
     done: '{{number}} kesildi',
+    backdated: '{{date}} tarihiyle kesilsin mi?',
+    before: {
+      order: 'Bu tarih, {{date}} tarihli siparişinden önce.',
+      lastOfSeries:
+        '{{number}} numaralı fatura {{date}} tarihli. Bu faturanın numarası ondan sonra, tarihi ise önce olacak.',
+    },
+    changeDate: 'Tarihi değiştir',
+    anyway: 'Yine de kes',
   },
   payments: {
     title: 'Ödemeler',

@@ -1,16 +1,9 @@
 import {itemsById, stockHolds, type StockHold} from '@erp/client';
-import {
-  exact,
-  itemName,
-  toQuantity,
-  type Item,
-  type Shortage,
-} from '@erp/domain';
+import {itemName, missingQty, type Item, type Shortage} from '@erp/domain';
 import {
   Button,
   Column,
   Divider,
-  ListRow,
   Notice,
   Row,
   Sheet,
@@ -20,7 +13,7 @@ import {
 import {Fragment, type ReactElement} from 'react';
 import {useLocalQuery} from '../../../data';
 import {useFormat, useT} from '../../../shared';
-import {useAppNavigation} from '../../../shell';
+import {HolderRows} from './HolderRows';
 
 export type ShortStep = 'confirm' | 'save' | 'ship' | 'cancel';
 
@@ -52,21 +45,20 @@ function Figure(props: {
 }
 
 function ShortVariant({
-  shortage: {wanted, available},
+  shortage,
   item,
   holders,
   onHand,
-  onOpen,
+  onLeave,
 }: {
   shortage: Shortage;
   item: Item | undefined;
   holders: StockHold[];
   onHand: boolean;
-  onOpen: (orderId: string) => void;
+  onLeave: () => void;
 }): ReactElement {
   const t = useT('orders');
-  const format = useFormat();
-  const shown = holders.slice(0, 5);
+  const {wanted, available} = shortage;
   return (
     <Column gap="xs" testID="shortage">
       <Text variant="strong">{item && itemName(item)}</Text>
@@ -78,25 +70,11 @@ function ShortVariant({
         />
         <Figure
           label={t('shortage.missing')}
-          qty={toQuantity(exact(wanted).minus(available))}
+          qty={missingQty(shortage)}
           tone="error"
         />
       </Row>
-      {shown.length > 0 && <Text variant="label">{t('shortage.heldBy')}</Text>}
-      {shown.map(holder => (
-        <ListRow
-          key={holder.orderId}
-          title={holder.contactName}
-          subtitle={holder.number ?? t('unnumbered')}
-          value={format.quantity(holder.qty)}
-          onPress={() => onOpen(holder.orderId)}
-        />
-      ))}
-      {holders.length > shown.length && (
-        <Text variant="caption">
-          {t('shortage.moreHolders', {count: holders.length - shown.length})}
-        </Text>
-      )}
+      <HolderRows holders={holders} onLeave={onLeave} />
     </Column>
   );
 }
@@ -112,7 +90,6 @@ export function ShortageSheet({
   onClose,
 }: ShortageSheetProps): ReactElement {
   const t = useT('orders');
-  const {navigate} = useAppNavigation();
   const onHand = step === 'ship' || step === 'cancel';
   const variantIds = shortages.map(shortage => shortage.variantId);
   const items = useLocalQuery(itemsById, variantIds).data;
@@ -163,10 +140,7 @@ export function ShortageSheet({
             item={items?.[shortage.variantId]}
             holders={holdersOf(shortage.variantId)}
             onHand={onHand}
-            onOpen={id => {
-              onClose();
-              navigate('OrderDetail', {id});
-            }}
+            onLeave={onClose}
           />
         </Fragment>
       ))}

@@ -2,19 +2,31 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
 
+const MODIFIERS = ['Control', 'Meta'];
+
+/** The shortcut that was pressed last, on any screen, until another key or a click. */
+let lastShortcut: string | undefined;
+
 /**
  * Keyboard shortcuts of the screen in front, in a browser. They pause while a sheet is open. `Ctrl+` also stands for
  * ⌘, and a key without it is left to any field that has the cursor. `onStrayText` hears any other character that is typed
  * outside a field, in time to give one the cursor: a scanner's Enter would otherwise press the last button again.
+ * A handler is told when its keys are pressed twice in a row, by which time they may stand for another step.
  */
 export function useKeys(
-  handlers: Record<string, (() => unknown) | false | undefined>,
+  handlers: Record<
+    string,
+    ((isSecondPress: boolean) => unknown) | false | undefined
+  >,
   onStrayText?: () => void,
 ): void {
   const focused = useIsFocused();
   const handle = useEffectEvent((event: KeyboardEvent): void => {
     const chord = event.ctrlKey || event.metaKey;
-    const handler = handlers[`${chord ? 'Ctrl+' : ''}${event.key}`];
+    const shortcut = `${chord ? 'Ctrl+' : ''}${event.key}`;
+    const handler = handlers[shortcut];
+    const isSecondPress = shortcut === lastShortcut;
+    if (!MODIFIERS.includes(event.key)) lastShortcut = shortcut;
     const typing = (event.target as Element).matches('input, textarea');
     if (event.repeat || event.altKey || (typing && !chord)) return;
     if (document.querySelector('[aria-modal=true]')) return;
@@ -24,13 +36,18 @@ export function useKeys(
     }
     event.preventDefault();
     event.stopPropagation();
-    handler();
+    handler(isSecondPress);
   });
   useEffect(() => {
     if (!focused || Platform.OS !== 'web') return;
     const listener = (event: KeyboardEvent): void => handle(event);
+    const forget = (): void => (lastShortcut = undefined);
     // Text fields stop their keys from bubbling.
     window.addEventListener('keydown', listener, true);
-    return () => window.removeEventListener('keydown', listener, true);
+    window.addEventListener('pointerdown', forget, true);
+    return () => {
+      window.removeEventListener('keydown', listener, true);
+      window.removeEventListener('pointerdown', forget, true);
+    };
   }, [focused]);
 }

@@ -1,25 +1,41 @@
-import {isFailure} from '@erp/client';
-import type {Shortage} from '@erp/domain';
-import {showToast} from '@erp/ui';
-import {useRef, useState, type ReactElement} from 'react';
-import {describeFailure, useT} from '../../../shared';
+import {isFailure, itemsById, overtakenHolds} from '@erp/client';
 import {
-  ShortageSheet,
-  type ShortageSheetProps,
-  type ShortStep,
-} from '../components/ShortageSheet';
+  accepting,
+  itemName,
+  type Cut,
+  type Override,
+  type Quantities,
+  type Shortage,
+} from '@erp/domain';
+import {hideToast, showToast} from '@erp/ui';
+import {useRef, useState, type ReactElement} from 'react';
+import {useStore} from '../../../data';
+import {describeFailure, useFormat, useT} from '../../../shared';
+import {EarlierOrdersSheet} from '../components/EarlierOrdersSheet';
+import {ShortageSheet, type ShortStep} from '../components/ShortageSheet';
+import {useShortList} from './useShortList';
+
+export interface CutOutcome {
+  cuts: Cut[];
+  undo: () => unknown;
+}
 
 interface StockStep {
   step: ShortStep;
   orderId: string;
+  /** What is about to be shipped. */
+  going?: Quantities;
   /** Cuts the lines to what is available. */
-  cut?: (shortages: Shortage[]) => unknown;
+  cut?: (shortages: Shortage[]) => CutOutcome | Promise<CutOutcome>;
 }
 
 interface OrderStep {
-  /** Runs one step at a time and shows its failure. A shortage opens the sheet, from which `work` may run again. */
+  /**
+   * Runs one step at a time and shows its failure. A shortage opens a sheet,
+   * from which `work` may run again with the override of just that shortage.
+   */
   attempt(
-    work: (override?: true) => Promise<unknown>,
+    work: (override?: Override) => unknown,
     stock?: StockStep,
   ): Promise<void>;
   /** Render it anywhere in the screen. */
@@ -28,46 +44,84 @@ interface OrderStep {
 
 export function useOrderStep(): OrderStep {
   const t = useT('orders');
-  const [short, setShort] = useState<Omit<ShortageSheetProps, 'onClose'>>();
+  const {quantity} = useFormat();
+  const store = useStore();
+  const shortList = useShortList();
+  const [sheet, setSheet] = useState<ReactElement | null>(null);
   const busy = useRef(false);
+  const close = (): void => setSheet(null);
+
+  async function showCut({cuts, undo}: CutOutcome): Promise<void> {
+    const items = await store.read(
+      itemsById,
+      cuts.map(cut => cut.variantId),
+    );
+    const changes = cuts.map(({variantId, from, to}) => {
+      const item = items[variantId];
+      return t(to === '0' ? 'shortage.cutAway' : 'shortage.cutTo', {
+        name: item ? itemName(item) : '',
+        from: quantity(from),
+        to: quantity(to),
+      });
+    });
+    showToast({
+      tone: 'caution',
+      message: shortList(changes),
+      action: {label: t('common:undo'), onPress: () => attempt(undo)},
+    });
+  }
+
+  /** Takes the step, or gives the sheet that must be answered first. */
+  async function questionBefore(
+    work: (override?: Override) => unknown,
+    {going, ...stock}: StockStep,
+  ): Promise<ReactElement | null> {
+    const {step, orderId, cut} = stock;
+    const holds = going
+      ? await store.read(overtakenHolds, {orderId, lines: going})
+      : [];
+    if (holds.length > 0) {
+      const ship = (): Promise<void> => attempt(work, stock);
+      return <EarlierOrdersSheet holds={holds} onShip={ship} onClose={close} />;
+    }
+    try {
+      await work();
+      return null;
+    } catch (error) {
+      if (!isFailure(error, 'INSUFFICIENT_STOCK')) throw error;
+      const {shortages = [], canOverride = false} = error;
+      const overriding = (override: Override = accepting(shortages)): unknown =>
+        work(override);
+      return (
+        <ShortageSheet
+          {...{step, orderId, shortages, canOverride}}
+          onOverride={() => attempt(overriding, stock)}
+          onCut={
+            cut && (() => attempt(async () => showCut(await cut(shortages))))
+          }
+          onClose={close}
+        />
+      );
+    }
+  }
 
   const attempt: OrderStep['attempt'] = async (work, stock) => {
     if (busy.current) return;
     busy.current = true;
+    // An Undo that is still on offer would come too late.
+    hideToast();
     try {
+      if (stock) return setSheet(await questionBefore(work, stock));
       await work();
-      setShort(undefined);
+      close();
     } catch (error) {
-      if (!stock || !isFailure(error, 'INSUFFICIENT_STOCK')) {
-        setShort(undefined);
-        const {message, fields = {}} = describeFailure(error);
-        showToast({tone: 'error', message: fields.lines ?? message});
-        return;
-      }
-      const {shortages = [], canOverride = false} = error;
-      const {cut, ...target} = stock;
-      setShort({
-        ...target,
-        shortages,
-        canOverride,
-        onOverride: () => attempt(() => work(true)),
-        onCut:
-          cut &&
-          (() =>
-            attempt(async () => {
-              await cut(shortages);
-              showToast({message: t('shortage.wasCut')});
-            })),
-      });
+      close();
+      const {message, fields = {}} = describeFailure(error);
+      showToast({tone: 'error', message: fields.lines ?? message});
     } finally {
       busy.current = false;
     }
   };
 
-  return {
-    attempt,
-    sheet: short ? (
-      <ShortageSheet {...short} onClose={() => setShort(undefined)} />
-    ) : null,
-  };
+  return {attempt, sheet};
 }

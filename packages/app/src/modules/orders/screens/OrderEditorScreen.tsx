@@ -1,6 +1,6 @@
 import {OrderEditing} from '@erp/client';
 import {editReach, mayOrder} from '@erp/domain';
-import {EmptyState, Screen} from '@erp/ui';
+import {EmptyState, Screen, ScrollScreen} from '@erp/ui';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {useWorkspace, useStore} from '../../../data';
@@ -10,6 +10,7 @@ import {ContactPicker} from '../../contacts';
 import {NoOrder} from '../components/WithOrder';
 import {EditorBar} from '../components/editor/EditorBar';
 import {EditorBody} from '../components/editor/EditorBody';
+import {LateChangesNotice} from '../components/editor/LateChangesNotice';
 import {LineList} from '../components/editor/LineList';
 import {useEditing} from '../components/editor/useEditing';
 import {useSaveOnLeaving} from '../components/editor/useSaveOnLeaving';
@@ -27,29 +28,35 @@ function OpenEditor({editing}: {editing: OrderEditing}): ReactElement {
   if (!reach) {
     const permitted = mayOrder(role, kind);
     return (
-      <EmptyState
-        icon="lock-outline"
-        tone="neutral"
-        message={t(permitted ? 'editor.locked' : 'common:shell.notAllowed')}
-        action={
-          editing.state.order !== null && {
-            label: t('editor.openOrder'),
-            onPress: () => replace('OrderDetail', {id: editing.id}),
+      <ScrollScreen>
+        <LateChangesNotice editing={editing} />
+        <EmptyState
+          icon="lock-outline"
+          tone="neutral"
+          message={t(permitted ? 'editor.locked' : 'common:shell.notAllowed')}
+          action={
+            editing.state.order !== null && {
+              label: t('editor.openOrder'),
+              onPress: () => replace('OrderDetail', {id: editing.id}),
+            }
           }
-        }
-      />
+        />
+      </ScrollScreen>
     );
   }
-  if (reach === 'editPrices')
-    return (
-      <Screen>
-        <LineList pricesOnly editing={editing} onLineDone={Keyboard.dismiss} />
-        <EditorBar editing={editing} />
-      </Screen>
-    );
   return (
     <>
-      {hasContact ? (
+      {reach === 'editPrices' ? (
+        <Screen>
+          <LineList
+            goodsMoved
+            editing={editing}
+            onChooseContact={chooseContact}
+            onLineDone={Keyboard.dismiss}
+          />
+          <EditorBar editing={editing} />
+        </Screen>
+      ) : hasContact ? (
         <EditorBody
           editing={editing}
           choosingContact={choosing}

@@ -1,5 +1,10 @@
 import type {OrderView} from '@erp/client';
-import {orderActions, orderObstacle, shipsWhole} from '@erp/domain';
+import {
+  orderActions,
+  orderObstacle,
+  shipsWhole,
+  splitShipment,
+} from '@erp/domain';
 import {
   ActionBar,
   Button,
@@ -43,11 +48,15 @@ function PackingList({view}: {view: OrderView}): ReactElement {
     attempt(
       async override => {
         const seen = {id: order.id, baseVersion: order.version};
-        await run('shipOrder', {...seen, override, lines: picks});
+        await run('shipOrder', {...seen, ...override, lines: picks});
         guard.release();
         replace('OrderDetail', {id: order.id});
       },
-      {step: 'ship', orderId: order.id},
+      {
+        step: 'ship',
+        orderId: order.id,
+        going: splitShipment(order, picks).going,
+      },
     );
   const search = useRef<TextInput>(null);
   useKeys({'Ctrl+Enter': canShip && ship}, () => search.current?.focus());

@@ -11,6 +11,7 @@ import {
   ActionMenu,
   Button,
   IconButton,
+  Text,
   type MenuAction,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
@@ -46,6 +47,7 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
   const {navigate} = useAppNavigation();
   const {actionOf, sheets} = useOrderActions(view);
   const [menuOpen, setMenuOpen] = useState(false);
+  const [awaited, setAwaited] = useState<string>();
   const {order, pending} = view;
   const names = offered(view, useWorkspace().role);
   const firstOf = (wanted: DetailAction[]): DetailAction | undefined =>
@@ -85,7 +87,22 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
     entry('delete', {tone: 'error'}),
   ];
 
-  useKeys({'Ctrl+Enter': next && actionOf(next).onPress});
+  const step = next && actionOf(next);
+  const stepKey = `${order.id} ${next}`;
+  const awaitsEnter = awaited === stepKey;
+  function takeStep(): void {
+    setAwaited(undefined);
+    step?.onPress();
+  }
+  useKeys(
+    {
+      // The first press may have taken a step already, so the second only offers this one.
+      'Ctrl+Enter': isSecondPress =>
+        isSecondPress ? setAwaited(stepKey) : takeStep(),
+      Enter: awaitsEnter && takeStep,
+    },
+    () => setAwaited(undefined),
+  );
   const more = menu.some(Boolean) && {
     icon: 'dots-horizontal' as const,
     label: t('common:more'),
@@ -96,7 +113,16 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
   return (
     <>
       {hasBar && (
-        <ActionBar>
+        <ActionBar
+          summary={
+            awaitsEnter &&
+            step && (
+              <Text role="status" variant="label" align="right">
+                {t('actions.pressEnter', {step: step.label})}
+              </Text>
+            )
+          }
+        >
           {more && <IconButton large variant="outlined" {...more} />}
           {beside && (
             <Button

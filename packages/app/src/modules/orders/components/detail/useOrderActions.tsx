@@ -2,16 +2,25 @@ import type {OrderView} from '@erp/client';
 import {
   cutToAvailable,
   linesToRepeat,
+  loadItems,
   toLineInput,
+  withBackorders,
   type OrderAction,
+  type OrderLineInput,
   type Shortage,
 } from '@erp/domain';
-import {ConfirmSheet, showToast, type Action, type IconName} from '@erp/ui';
+import {
+  ConfirmSheet,
+  showToast,
+  Text,
+  type Action,
+  type IconName,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useRun} from '../../../../data';
+import {useRun, useStore} from '../../../../data';
 import {useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
-import {useOrderStep} from '../../data/useOrderStep';
+import {useOrderStep, type CutOutcome} from '../../data/useOrderStep';
 import {CancelSheet} from './CancelSheet';
 
 export type DetailAction = OrderAction | 'pack' | 'again' | 'openInvoice';
@@ -40,36 +49,52 @@ export function useOrderActions(view: OrderView): {
   const {navigate, goBack} = useAppNavigation();
   const {attempt, sheet} = useOrderStep();
   const [asking, setAsking] = useState<'cancel' | 'delete'>();
-  const {order, items} = view;
-  const {id, kind, contactId, version: baseVersion} = order;
+  const {records} = useStore().local;
+  const [partial, setPartial] = useState<ReturnType<typeof linesToRepeat>>();
+  const {order} = view;
+  const {id, kind, contactId, note, version: baseVersion} = order;
   const seen = {id, baseVersion};
 
-  const cut = (shortages: Shortage[]): Promise<unknown> =>
-    run('updateOrder', {
+  async function cut(shortages: Shortage[]): Promise<CutOutcome> {
+    const {lines, cuts} = cutToAvailable(order.lines, shortages);
+    const shorter = await run('updateOrder', {
       ...seen,
-      lines: cutToAvailable(order.lines, shortages).map(toLineInput),
+      lines: lines.map(toLineInput),
     });
+    const whole = {
+      id,
+      baseVersion: shorter.version,
+      lines: order.lines.map(toLineInput),
+    };
+    return {cuts, undo: () => run('updateOrder', whole, shorter)};
+  }
 
   async function invoice(): Promise<void> {
     const draft = await run('createInvoice', {orderId: id, baseVersion});
     navigate('InvoiceDetail', {id: draft.id});
   }
 
+  async function copy(lines: OrderLineInput[]): Promise<void> {
+    setPartial(undefined);
+    const draft = await run('createOrder', {kind, contactId, note, lines});
+    navigate('OrderEditor', {id: draft.id});
+    showToast({message: t('again.done')});
+  }
+
   async function repeat(): Promise<void> {
-    const lines = linesToRepeat(order, new Map(Object.entries(items)));
-    const copy = await run('createOrder', {kind, contactId, lines});
-    const count = order.lines.length - lines.length;
-    navigate('OrderEditor', {id: copy.id});
-    showToast(
-      count > 0
-        ? {tone: 'caution', message: t('again.skipped', {count})}
-        : {message: t('again.done')},
+    const parts = await withBackorders(records, order);
+    const variantIds = parts.flatMap(part =>
+      part.lines.flatMap(line => line.variantId ?? []),
     );
+    const repeated = linesToRepeat(parts, await loadItems(records, variantIds));
+    return repeated.skipped.length > 0
+      ? setPartial(repeated)
+      : copy(repeated.lines);
   }
 
   function cancel(): Promise<void> {
     setAsking(undefined);
-    return attempt(override => run('cancelOrder', {...seen, override}), {
+    return attempt(override => run('cancelOrder', {...seen, ...override}), {
       step: 'cancel',
       orderId: id,
     });
@@ -82,15 +107,16 @@ export function useOrderActions(view: OrderView): {
 
   const handlers: Record<DetailAction, () => unknown> = {
     confirm: () =>
-      attempt(override => run('confirmOrder', {...seen, override}), {
+      attempt(override => run('confirmOrder', {...seen, ...override}), {
         step: 'confirm',
         orderId: id,
         cut,
       }),
     ship: () =>
-      attempt(override => run('shipOrder', {...seen, override}), {
+      attempt(override => run('shipOrder', {...seen, ...override}), {
         step: 'ship',
         orderId: id,
+        going: order.lines,
       }),
     receive: () => attempt(() => run('receiveOrder', seen)),
     invoice: () => attempt(invoice),
@@ -115,6 +141,17 @@ export function useOrderActions(view: OrderView): {
         {sheet}
         {asking === 'cancel' && (
           <CancelSheet view={view} onConfirm={cancel} onClose={onClose} />
+        )}
+        {partial && (
+          <ConfirmSheet
+            title={t('again.withoutTitle')}
+            message={t('again.without')}
+            confirmLabel={t('again.rest')}
+            onConfirm={() => attempt(() => copy(partial.lines))}
+            onClose={() => setPartial(undefined)}
+          >
+            <Text variant="strong">{partial.skipped.join('\n')}</Text>
+          </ConfirmSheet>
         )}
         <ConfirmSheet
           visible={asking === 'delete'}

@@ -1,6 +1,6 @@
 import type {OrderEditing} from '@erp/client';
-import {hasFault, itemName, type Shortage} from '@erp/domain';
-import {ActionBar, Button, hideToast, Notice, showToast} from '@erp/ui';
+import {hasFault, itemName, type Override} from '@erp/domain';
+import {ActionBar, Button, Notice, showToast} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {describeFailure, useLeaveGuard, useT} from '../../../../shared';
@@ -67,9 +67,7 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
         tone: 'error',
         message: t('editor.fixLine', {name: itemName(item)}),
       });
-    // An Undo that is still on offer would come too late.
-    hideToast();
-    const finish = async (override?: true): Promise<void> => {
+    const finish = async (override?: Override): Promise<void> => {
       await editing.finish(seen, override);
       guard.release();
       showOrder();
@@ -77,7 +75,7 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
     return attempt(finish, {
       step: isDraft ? 'confirm' : 'save',
       orderId: editing.id,
-      cut: (shortages: Shortage[]) => editing.cut(shortages),
+      cut: shortages => editing.cut(shortages),
     });
   }
   useKeys({'Ctrl+Enter': !isEmpty && submit});

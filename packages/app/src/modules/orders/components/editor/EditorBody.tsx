@@ -132,7 +132,7 @@ export function EditorBody({
             >
               <LineList
                 editing={editing}
-                pricesOnly={false}
+                goodsMoved={false}
                 added={picker.added}
                 onChooseContact={onChooseContact}
                 onLineDone={toSearch}

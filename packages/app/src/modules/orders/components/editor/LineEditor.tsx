@@ -34,7 +34,7 @@ import {useEditing} from './useEditing';
 interface LineEditorProps {
   editing: OrderEditing;
   id: string;
-  pricesOnly: boolean;
+  goodsMoved: boolean;
   /** Name, fields and net fit on one row. */
   roomy: boolean;
   /** It was just added or raised. */
@@ -72,7 +72,7 @@ function LineCard({
   editing,
   line,
   item,
-  pricesOnly,
+  goodsMoved,
   roomy,
   marked,
   focusTurn,
@@ -89,6 +89,7 @@ function LineCard({
   }, [focusTurn]);
 
   const name = itemName(item);
+  const unit = units.nameOf(item.product.unit);
   const faulty = LINE_FIELDS.filter(
     each =>
       line.faults[each] &&
@@ -131,15 +132,12 @@ function LineCard({
 
   const fields = (
     <Row wrap={!roomy} align="flex-start" style={roomy && styles.fields}>
-      <Column gap="none" style={styles.qty}>
-        {caption(`${t('line.qty')} (${units.nameOf(item.product.unit)})`)}
-        <DecimalStepper
-          {...fieldOf('qty')}
-          ref={quantity}
-          min="1"
-          readOnly={pricesOnly}
-        />
-      </Column>
+      {!goodsMoved && (
+        <Column gap="none" style={styles.qty}>
+          {caption(`${t('line.qty')} (${unit})`)}
+          <DecimalStepper {...fieldOf('qty')} ref={quantity} min="1" />
+        </Column>
+      )}
       <Column gap="none" style={[styles.price, fitting('unitPrice')]}>
         {caption(`${t('line.unitPrice')} (${format.currency})`)}
         <DecimalField {...fieldOf('unitPrice')} inputStyle={styles.figure} />
@@ -152,6 +150,12 @@ function LineCard({
           inputStyle={styles.figure}
         />
       </Column>
+      {goodsMoved && (
+        <Column gap="none" style={[styles.discount, fitting('vatRate')]}>
+          {caption(`${t('line.vatRate')} %`)}
+          <DecimalField {...fieldOf('vatRate')} inputStyle={styles.figure} />
+        </Column>
+      )}
     </Row>
   );
   return (
@@ -165,14 +169,18 @@ function LineCard({
             <Text variant="label" style={styles.variant}>
               {variantLabel(item) || item.variant.sku}
             </Text>
-            {!pricesOnly && <Availability editing={editing} item={item} />}
+            {goodsMoved ? (
+              <Text variant="caption">{`${format.quantity(line.qty)} ${unit}`}</Text>
+            ) : (
+              <Availability editing={editing} item={item} />
+            )}
           </Row>
         </Column>
         {roomy && fields}
         <Text variant="strong" align="right" style={roomy && styles.net}>
           {format.money(line.lineNet)}
         </Text>
-        {!pricesOnly && (
+        {!goodsMoved && (
           <IconButton
             icon="trash-can-outline"
             label={`${t('common:remove')}: ${name}`}

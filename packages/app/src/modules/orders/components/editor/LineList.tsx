@@ -20,6 +20,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import {useT} from '../../../../shared';
 import type {Added} from '../picker/useItemPicker';
 import {DiscountSheet} from './DiscountSheet';
+import {LateChangesNotice} from './LateChangesNotice';
 import {LineEditor} from './LineEditor';
 import {NoteField, PartyAndDate} from './OrderFields';
 import {useEditing} from './useEditing';
@@ -28,10 +29,11 @@ const ROOMY_WIDTH = 700;
 
 function Notices({
   editing,
-  pricesOnly,
-}: Pick<LineListProps, 'editing' | 'pricesOnly'>): ReactElement {
+  goodsMoved,
+}: Pick<LineListProps, 'editing' | 'goodsMoved'>): ReactElement {
   const t = useT('orders');
   const changedBy = useEditing(editing, state => state.changedBy);
+  const isAllKept = useEditing(editing, state => state.late === null);
   const reserves = useEditing(
     editing,
     ({kind, order}) => kind === 'sales' && order?.status === 'confirmed',
@@ -41,21 +43,24 @@ function Notices({
       {changedBy !== null && (
         <Notice
           icon="account-edit-outline"
-          message={t('editor.changedBy', {name: changedBy})}
+          message={t(isAllKept ? 'editor.changedBy' : 'late.changedBy', {
+            name: changedBy,
+          })}
         />
       )}
+      <LateChangesNotice editing={editing} />
       {reserves && <Notice message={t('editor.reservationFollows')} />}
-      {pricesOnly && <Notice message={t('editor.pricesOnly')} />}
+      {goodsMoved && <Notice message={t('editor.goodsMoved')} />}
     </>
   );
 }
 
 interface LineListProps {
   editing: OrderEditing;
-  pricesOnly: boolean;
+  goodsMoved: boolean;
   /** The line to bring into view. */
   added?: Added;
-  onChooseContact?: () => void;
+  onChooseContact: () => void;
   onLineDone: () => void;
   /** Offered while there are no lines, where the products are not in view. */
   onScan?: () => void;
@@ -65,7 +70,7 @@ interface LineListProps {
 /** The order itself: its contact and date, its lines, and its note. */
 export const LineList = memo(function MemoLineList({
   editing,
-  pricesOnly,
+  goodsMoved,
   added,
   onChooseContact,
   onLineDone,
@@ -102,7 +107,7 @@ export const LineList = memo(function MemoLineList({
         ref={list}
         testID="order-lines"
         data={ids}
-        extraData={[added, roomy, pricesOnly]}
+        extraData={[added, roomy, goodsMoved]}
         keyExtractor={id => id}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
@@ -122,7 +127,7 @@ export const LineList = memo(function MemoLineList({
         renderItem={({item: id}) => (
           <Column style={styles.line}>
             <LineEditor
-              {...{editing, id, pricesOnly, roomy}}
+              {...{editing, id, goodsMoved, roomy}}
               marked={added?.lineId === id}
               focusTurn={
                 added?.lineId === id && added.wantsCount
@@ -135,10 +140,8 @@ export const LineList = memo(function MemoLineList({
         )}
         ListHeaderComponent={
           <>
-            <Notices editing={editing} pricesOnly={pricesOnly} />
-            {onChooseContact && (
-              <PartyAndDate {...{editing, onChooseContact}} />
-            )}
+            <Notices editing={editing} goodsMoved={goodsMoved} />
+            <PartyAndDate {...{editing, onChooseContact}} />
           </>
         }
         ListEmptyComponent={
@@ -164,7 +167,7 @@ export const LineList = memo(function MemoLineList({
                 />
               </Row>
             )}
-            {!pricesOnly && <NoteField editing={editing} />}
+            <NoteField editing={editing} />
           </>
         }
       />

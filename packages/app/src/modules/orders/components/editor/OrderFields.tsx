@@ -1,10 +1,10 @@
 import {type OrderEditing} from '@erp/client';
-import {field} from '@erp/domain';
+import {dateFault, field} from '@erp/domain';
 import {PickerField, Row, TextField} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useRecord} from '../../../../data';
-import {DateField, useT} from '../../../../shared';
+import {DateField, useFormat, useT} from '../../../../shared';
 import {useEditing} from './useEditing';
 
 export function PartyAndDate({
@@ -18,6 +18,11 @@ export function PartyAndDate({
   const contactId = useEditing(editing, state => state.entry.contactId);
   const date = useEditing(editing, state => state.entry.date);
   const contact = useRecord('contacts', contactId).data;
+  const format = useFormat();
+  const isStored = useEditing(editing, ({order}) => order?.date) === date;
+  const fault = isStored
+    ? undefined
+    : dateFault(date, 'planned', format.today());
   return (
     <Row align="flex-start">
       <PickerField
@@ -29,6 +34,7 @@ export function PartyAndDate({
       <DateField
         label={t('editor.date')}
         value={date}
+        error={fault && format.wording(fault)}
         style={styles.date}
         onChange={day => editing.describe({date: day})}
       />
@@ -50,4 +56,4 @@ export function NoteField({editing}: {editing: OrderEditing}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({date: {minWidth: 146}});
+const styles = StyleSheet.create({date: {minWidth: 146, maxWidth: '55%'}});

@@ -1,0 +1,22 @@
+import type {RecordReader} from '../core';
+import type {Order} from './order';
+
+async function chainFrom(
+  records: RecordReader,
+  order: Order,
+  link: 'backorderOf' | 'backorderId',
+): Promise<Order[]> {
+  const id = order[link];
+  const [next] = id ? await records.get('orders', [id]) : [];
+  return next ? [next, ...(await chainFrom(records, next, link))] : [];
+}
+
+/** The order as it was first placed: its first shipment, then each backorder. */
+export async function withBackorders(
+  records: RecordReader,
+  order: Order,
+): Promise<Order[]> {
+  const earlier = await chainFrom(records, order, 'backorderOf');
+  const later = await chainFrom(records, order, 'backorderId');
+  return [...earlier.reverse(), order, ...later];
+}
