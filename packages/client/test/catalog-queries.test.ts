@@ -126,11 +126,13 @@ test('a code leads to its owner, with or without the leading 0 of a UPC', async 
       productId: id,
       variantId: variants[0].id,
     });
+    const page = {search: code, limit: 5, offset: 0};
+ expect(await device.store.read(productList, page)).toHaveLength(1);
   }
   expect(await owner('ts')).toEqual({productId: id});
   expect(await owner('36000291452')).toBeNull();
 
   await device.run('updateProduct', {id, baseVersion: 1, archived: true});
   expect(await owner('İÇ-S')).toMatchObject({productId: id});
-  expect(await device.store.read(itemByCode, 'İÇ-S')).toBeNull();
+  expect(await device.store.read(itemByCode, 'İÇ-S')).toMatchObject({product: {archived: true}});
 });

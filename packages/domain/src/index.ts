@@ -5,6 +5,7 @@ export * from './conflicts';
 export * from './contacts';
 export * from './core';
 export * from './documents';
+export * from './importing';
 export * from './integrations';
 export * from './invoices';
 export * from './kinds';

@@ -4,6 +4,7 @@ import {catalogModule} from './catalog';
 import {contactsModule} from './contacts';
 import {documentsModule} from './documents';
 import {eInvoiceModule} from './e-invoice';
+import {importsModule} from './imports';
 import {invoicesModule} from './invoices';
 import {marketplacesModule} from './marketplaces';
 import {ordersModule} from './orders';
@@ -21,5 +22,6 @@ export const modules: readonly AppModule[] = [
   marketplacesModule,
   eInvoiceModule,
   documentsModule,
+  importsModule,
   syncModule,
 ];

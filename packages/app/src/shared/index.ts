@@ -10,6 +10,7 @@ export {
 } from './i18n/language';
 export type {Namespace, TextKey, Texts, Translate} from './i18n/types';
 export {definePreference, usePreference} from './preference';
+export {ScanTarget} from './forms/scans';
 export {ScanSheet} from './ScanSheet';
 export {describeFailure} from './failure';
 export {currencyDisplayPreference, useFormat, type Format} from './format';

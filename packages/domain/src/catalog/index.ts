@@ -13,3 +13,4 @@ export * from './variant-edits';
 export * from './variant-set';
 export * from './whole-units';
 export * from './sheet';
+export * from './scan-watch';

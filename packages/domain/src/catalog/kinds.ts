@@ -1,11 +1,11 @@
-import {codeKey, kindOf, PLACES, toScaled} from '../core';
+import {codeKey, kindOf, nameKey, PLACES, toScaled} from '../core';
 import type {Product, Variant} from './product';
 import type {StockMovement} from './stock';
 
 export const products = kindOf<Product>()({
   route: '/products',
   onDevices: true,
-  keys: {skuKey: product => codeKey(product.sku)},
+  keys: {skuKey: product => codeKey(product.sku), nameKey: product => nameKey(product.name)},
   numbers: {
     archived: product => Number(product.archived),
     purchasePriceScaled: ({purchasePrice}) =>

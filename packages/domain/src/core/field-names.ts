@@ -13,6 +13,7 @@ export const FIELDS: Record<string, FieldName> = {
   alias: {en: 'Sender alias', tr: 'Gönderici etiketi'},
   amount: {en: 'Amount', tr: 'Tutar', holds: 'money'},
   archived: {en: 'Archived', tr: 'Arşivde'},
+  archivedVariants: {en: 'Archived variants', tr: 'Arşivdeki varyantlar'},
   barcode: {en: 'Barcode', tr: 'Barkod', holds: 'text'},
   city: {en: 'City', tr: 'İl'},
   contactId: {en: 'Contact', tr: 'Cari', refersTo: 'contacts'},

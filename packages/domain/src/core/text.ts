@@ -9,6 +9,11 @@ export function codeKey(code: string): string {
     .toLowerCase();
 }
 
+/** What two names are compared by: as codes are, and however their words are spaced. */
+export function nameKey(name: string): string {
+  return codeKey(name).replace(/\s+/g, ' ');
+}
+
 /** What searches are compared by: no case and no accents. */
 export function searchKey(text: string): string {
   return codeKey(text).normalize('NFD').replace(ACCENTS, '');

@@ -2,6 +2,7 @@ import type {ModuleFactory} from '../platform';
 import {accounts} from './accounts';
 import {catalog} from './catalog';
 import {documents} from './documents';
+import {imports} from './imports';
 import {eInvoices, marketplaces} from './integrations';
 import {invoices} from './invoices';
 import {reports} from './reports';
@@ -10,6 +11,7 @@ import {sync} from './sync';
 export const MODULES: ModuleFactory[] = [
   accounts,
   catalog,
+  imports,
   invoices,
   marketplaces,
   reports,

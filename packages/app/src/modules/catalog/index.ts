@@ -8,6 +8,7 @@ import {en, tr} from './translations';
 export {priceRange} from './components/priceRange';
 export {useStockBadge} from './components/stock-badges';
 export {useUnits} from './components/useUnits';
+export {RestoreItemSheet} from './components/RestoreItemSheet';
 export {VariantPicker} from './components/VariantPicker';
 export {ProductList} from './components/list/ProductList';
 

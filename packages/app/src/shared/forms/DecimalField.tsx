@@ -13,6 +13,7 @@ import {
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useLanguage, useT} from '../i18n/language';
+import {useScanGuard} from './scans';
 
 interface NumberValue {
   /** A plain decimal such as `12.5`, or empty. Text that is no number is passed on as typed, for the schema to refuse. */
@@ -25,12 +26,10 @@ const isPlain = (value: string): boolean => /^-?\d+(\.\d+)?$/.test(value);
 const textOf = (value: string, language: Language): string =>
   isPlain(value) ? toTypedNumber(value, language) : value;
 
+type TypingProps = Pick<TextFieldProps, 'hint' | 'onBlur' | 'onSubmitEditing'>;
+
 /** Keeps what was typed, such as `2,`, on screen for as long as it still stands for the value. */
-function useTypedNumber({value, onChange}: NumberValue): {
-  text: string;
-  type: (text: string) => void;
-  reading: string | undefined;
-} {
+function useTypedNumber({value, onChange}: NumberValue, {hint, onBlur, onSubmitEditing}: TypingProps): TypingProps & {value: string; onChangeText: (text: string) => void} {
   const t = useT();
   const language = useLanguage();
   const [typed, setTyped] = useState<{
@@ -44,15 +43,19 @@ function useTypedNumber({value, onChange}: NumberValue): {
       (isPlain(value) && typed.value === toQuantity(value)));
   const text = stands ? typed.text : textOf(value, language);
   const read = stands ? readTypedNumber(text, language) : null;
+  const guard = useScanGuard(text, next => {
+    const meant = readTypedNumber(next, language)?.value ?? next.trim();
+    setTyped({text: next, value: meant, language});
+    onChange(meant);
+  });
   return {
-    text,
-    reading: read?.ambiguous
-      ? t('form.readAs', {value: toTypedNumber(read.value, language)})
-      : undefined,
-    type(next) {
-      const meant = readTypedNumber(next, language)?.value ?? next.trim();
-      setTyped({text: next, value: meant, language});
-      onChange(meant);
+    value: text,
+    hint: read?.ambiguous ? t('form.readAs', {value: toTypedNumber(read.value, language)}) : hint,
+    onChangeText: guard.onChangeText,
+    onSubmitEditing: event => guard.finish(() => onSubmitEditing?.(event)),
+    onBlur(event) {
+      guard.finish();
+      onBlur?.(event);
     },
   };
 }
@@ -64,19 +67,16 @@ type DecimalFieldProps = NumberValue &
 export function DecimalField({
   value,
   onChange,
-  hint,
   ...field
 }: DecimalFieldProps): ReactElement {
-  const {text, type, reading} = useTypedNumber({value, onChange});
+  const typing = useTypedNumber({value, onChange}, field);
   return (
     <TextField
       inputMode="decimal"
       selectTextOnFocus
       autoComplete="off"
       {...field}
-      value={text}
-      onChangeText={type}
-      hint={reading ?? hint}
+      {...typing}
     />
   );
 }
@@ -96,12 +96,11 @@ interface DecimalStepperProps
 export function DecimalStepper({
   value,
   onChange,
-  hint,
   min = '0',
   max,
   ...field
 }: DecimalStepperProps): ReactElement {
-  const {text, type, reading} = useTypedNumber({value, onChange});
+  const typing = useTypedNumber({value, onChange}, field);
   const now = exact(isPlain(value) ? value : 0);
   function step(by: number): void {
     const next = now.plus(by);
@@ -118,10 +117,8 @@ export function DecimalStepper({
       canDecrease={now.gt(min)}
       canIncrease={max === undefined || now.lt(max)}
       {...field}
-      value={text}
-      onChangeText={type}
+      {...typing}
       onStep={step}
-      hint={reading ?? hint}
     />
   );
 }

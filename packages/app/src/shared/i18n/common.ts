@@ -41,6 +41,7 @@ export const en = {
   },
   form: {
     fixFields: 'Check the marked fields.',
+    scannedCode: '{{code}} looks like a barcode, so the figure stays as it was.',
     readAs: 'Read as {{value}}',
     taxNumberHint: '10 or 11 digits. E-invoices need it.',
     checkDigit: 'The check digit does not match. Is there a typo?',
@@ -106,6 +107,7 @@ export const tr: typeof en = {
   },
   form: {
     fixFields: 'İşaretli alanları kontrol edin.',
+    scannedCode: '{{code}} bir barkoda benziyor; sayı değiştirilmedi.',
     readAs: '{{value}} olarak okundu',
     taxNumberHint: '10 veya 11 hane. E-fatura için gerekir.',
     checkDigit: 'Kontrol hanesi tutmuyor. Yazım hatası olabilir mi?',

@@ -107,7 +107,7 @@ export const itemsById: LocalQuery<string[], Record<string, Item>> = {
     Object.fromEntries(await loadItems(records, ids)),
 };
 
-/** The live item with exactly this barcode or, failing that, SKU. */
+/** The item with this barcode or, failing that, SKU. An archived one comes last. */
 export const itemByCode: LocalQuery<string, Item | null> = {
   name: 'itemByCode',
   reads: ['products', 'variants'],
@@ -116,6 +116,7 @@ export const itemByCode: LocalQuery<string, Item | null> = {
       variant => variant.id,
     );
     const items = await loadItems(records, ids);
-    return ids.flatMap(id => items.get(id) ?? []).find(isLive) ?? null;
+    const found = ids.flatMap(id => items.get(id) ?? []);
+    return found.find(isLive) ?? found[0] ?? null;
   },
 };

@@ -14,11 +14,13 @@ import {
   inDisplayOrder,
   MOST_VARIANTS,
   variantLabel,
+  type Unit,
   type Variant,
 } from '../product';
 import {reservedNameFault} from '../product-schemas';
 import {findCodeClashes, type CodeClash} from '../unique-codes';
 import {variantsKeptOnDrop} from '../variant-set';
+import {fractionFault} from '../whole-units';
 import {
   labeller,
   liveRows,
@@ -68,7 +70,7 @@ export type RowField = (typeof ROW_FIELDS)[number];
 type RowFaults = Partial<Record<RowField, Wording>>;
 
 /** A function that names a row's bad fields. It checks a figure that many rows share once. */
-export function rowChecker(): (row: DraftRow) => RowFaults {
+export function rowChecker(): (row: DraftRow, unit?: Unit) => RowFaults {
   const figure = (schema: Schema): ((typed: string) => Wording | undefined) =>
     memoize((typed: string) =>
       typed === '' ? undefined : fieldErrorsOf(schema, typed).body,
@@ -77,13 +79,13 @@ export function rowChecker(): (row: DraftRow) => RowFaults {
     field.textFault(typed.trim(), field.NAME_LENGTH) || undefined;
   const price = figure(field.price());
   const stock = figure(field.stockLevel());
-  return row =>
+  return (row, unit) =>
     row.on
       ? {
           sku: text(skuOf(row)),
           barcode: text(row.barcode),
           salePrice: price(row.salePrice),
-          stockQty: stock(row.stockQty),
+          stockQty: stock(row.stockQty) ?? fractionFault(unit, row.stockQty || '0'),
         }
       : {};
 }

@@ -1,8 +1,8 @@
 import {range} from 'es-toolkit';
 import type {Decimal, Language} from '../../core';
 import {MOST_OPTIONS, type ProductWithVariants} from '../product';
-import {UNIT_NAMES} from './cells';
-import {FIELD_NAMES} from './columns';
+import {PRODUCT_COLUMNS, type ProductField} from './columns';
+import {UNIT_NAMES} from './unit-cells';
 
 export type ExportCell = string | {figure: Decimal} | null;
 
@@ -11,8 +11,8 @@ const figure = (value: Decimal | number | null): ExportCell =>
 
 /** The import matches every one of these headers. */
 export function exportHeader(language: Language): string[] {
-  const named = (...fields: Array<keyof typeof FIELD_NAMES>): string[] =>
-    fields.map(name => FIELD_NAMES[name][language]);
+  const named = (...fields: ProductField[]): string[] =>
+    fields.map(name => PRODUCT_COLUMNS.nameOf(name)[language]);
   const options = range(1, MOST_OPTIONS + 1).flatMap(
     nth =>
       ({

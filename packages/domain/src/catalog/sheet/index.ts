@@ -2,4 +2,4 @@
 export * from './columns';
 export * from './export-rows';
 export * from './import-catalogue';
-export * from './sheet-lines';
+export {readCatalogue, type SheetLine} from './sheet-lines';

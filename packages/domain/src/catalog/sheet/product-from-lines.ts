@@ -1,209 +1,137 @@
 // Lays a product's lines over what it is now. A blank cell changes nothing.
-import {
-  codeKey,
-  field,
-  fieldMessages,
-  inEveryLanguage,
-  type Decimal,
-  type Wording,
-} from '../../core';
-import {
-  MOST_VARIANTS,
-  optionsKey,
-  type ProductWithVariants,
-  type Variant,
-} from '../product';
+import {partition} from 'es-toolkit';
+import {codeKey, field, fieldMessages, type Decimal, type Wording} from '../../core';
+import type {ImportLog} from '../../importing';
+import {barcodeSpellings} from '../barcodes';
 import type {NewProduct, VariantInput} from '../product-schemas';
-import {FIELD_NAMES} from './columns';
 import {generatedVariantSku} from './generated-skus';
-import {hasOptions, type LineGroup} from './group-lines';
-import type {RowError, SheetLine} from './sheet-lines';
-
-export interface PlacedLine {
-  line: SheetLine;
-  /** The variant that it is, if that exists. */
-  variant?: Variant;
-}
+import type {LineGroup} from './group-lines';
+import {placeLines, type PlacedLine, type Placement} from './place-lines';
+import {isNameOf} from './product-identity';
+import {aboutField, rowMessages} from './row-messages';
+import type {SheetLine} from './sheet-lines';
 
 export interface ProductPlan {
   input: NewProduct & {variants: VariantInput[]};
   /** The line behind each of the input's variants, where there is one. */
   sources: Array<PlacedLine | undefined>;
+  /** All the lines that it takes, the product's own first. */
+  lines: SheetLine[];
 }
 
-type Named = keyof typeof FIELD_NAMES;
+/** The first of the lines that fills the cell. */
+export const lineGiving = (lines: SheetLine[], name: keyof SheetLine): SheetLine | undefined =>
+  lines.find(line => line[name] !== undefined);
 
-const about = (name: Named, fault: Wording): Wording =>
-  inEveryLanguage(
-    language => `${FIELD_NAMES[name][language]}: ${fault[language]}`,
+/** The price that the lines give their product, if they give one. */
+function productPrice(
+  {placed, parent}: Placement,
+  current: Decimal | undefined,
+  speaksForAll: boolean,
+): Decimal | undefined {
+  const lines = placed.map(each => each.line);
+  const prices = [
+    ...lines.filter(line => !line.variantPrice),
+    ...lines.filter(line => line.variantPrice),
+  ].flatMap(line => line.salePrice ?? []);
+  const stays = current && (!speaksForAll || prices.includes(current));
+  return (
+    parent?.salePrice ??
+    (stays ? current : prices[0]) ??
+    current ??
+    lineGiving(lines, 'variantPrice')?.variantPrice
   );
+}
 
-const sameAs = (row: number): Wording => ({
-  en: `The same variant is already in row ${row}`,
-  tr: `Aynı varyant ${row}. satırda da var`,
-});
+function ownPrice({line, variant}: PlacedLine, price: Decimal): Decimal | null | undefined {
+  if (!line.salePrice) {
+    // Shopify prices every variant; one at its product's price just follows it.
+    return line.variantPrice === price && !variant?.salePrice ? undefined : line.variantPrice;
+  }
+  const follows = line.salePrice === price && variant?.salePrice !== price;
+  return line.variantPrice ?? (follows ? null : line.salePrice);
+}
 
-const differsFrom = (row: number): Wording => ({
-  en: `Differs from row ${row}, which is the same product`,
-  tr: `Aynı ürüne ait ${row}. satırdakinden farklı`,
-});
+function variantInput(source: PlacedLine, productSku: string, price: Decimal): VariantInput {
+  const {line, variant, options} = source;
+  const isSameBarcode = line.barcode && barcodeSpellings(line.barcode).includes(variant?.barcode ?? '');
+  return {
+    id: variant?.id,
+    sku: variant?.sku ?? line.sku ?? generatedVariantSku(productSku, options),
+    options,
+    barcode: isSameBarcode ? undefined : line.barcode,
+    salePrice: ownPrice(source, price),
+    stockQty: line.stockQty,
+  };
+}
 
-const TOO_MANY_VARIANTS: Wording = {
-  en: `A product has at most ${MOST_VARIANTS} variants`,
-  tr: `Bir ürünün en fazla ${MOST_VARIANTS} varyantı olabilir`,
-};
-
-/** Pairs each good line with its variant, and reports those that cannot be one. */
-function placeLines(
-  lines: SheetLine[],
-  existing: ProductWithVariants | undefined,
-  errors: RowError[],
-): {placed: PlacedLine[]; parent?: SheetLine} {
-  const variants = existing?.variants ?? [];
-  const bySku = new Map(variants.map(each => [codeKey(each.sku), each]));
-  const byOptions = new Map(
-    variants.map(each => [optionsKey(each.options), each]),
-  );
-  const rowOf = new Map<string, number>();
-  const placed: PlacedLine[] = [];
-  let parent: SheetLine | undefined;
-  let count = variants.filter(each => !each.archived).length;
-  const [first] = lines;
-
-  for (const line of lines) {
-    const options = optionsKey(line.options ?? {});
-    const variant = line.sku
-      ? bySku.get(codeKey(line.sku))
-      : byOptions.get(options);
-    const namesProduct =
-      !variant &&
-      !hasOptions(line) &&
-      codeKey(line.sku ?? '') === codeKey(existing?.sku ?? '?');
-    const keys = variant
-      ? [variant.id]
-      : [options, ...(line.sku ? [codeKey(line.sku)] : [])];
-    const repeated = keys.map(key => rowOf.get(key)).find(Boolean);
-    const differing = (['unit', 'vatRate'] as const).find(
-      name => (line[name] ?? first?.[name]) !== (first?.[name] ?? line[name]),
-    );
-    const hasPrice =
-      existing ||
-      (line.variantPrice ?? line.salePrice ?? (parent ?? first)?.salePrice);
-    const fault =
-      (repeated && sameAs(repeated)) ||
-      (differing && about(differing, differsFrom(first?.row ?? 0))) ||
-      (!hasPrice && about('salePrice', fieldMessages.required)) ||
-      (!variant &&
-        line.stockQty?.startsWith('-') &&
-        about('stockQty', fieldMessages.negative)) ||
-      (!variant && count >= MOST_VARIANTS && TOO_MANY_VARIANTS);
-
-    if (line.isParent || namesProduct) {
-      parent ??= line;
-    } else if (fault) {
-      errors.push({row: line.row, wording: fault});
-    } else if (!variant?.archived) {
-      keys.forEach(key => rowOf.set(key, line.row));
-      placed.push({line, variant});
-      count += Number(!variant);
+/** Says which filled cells the plan does not take. */
+function noteIdleCells({input, lines}: ProductPlan, {placed, parent}: Placement, log: ImportLog): void {
+  for (const name of ['purchasePrice', 'reorderLevel'] as const) {
+    const [first, ...rest] = lines.filter(line => line[name] !== undefined);
+    for (const {row} of rest.filter(line => line[name] !== input[name])) {
+      log.note(row, aboutField(name, rowMessages.takenFrom(first?.row ?? 0)));
     }
   }
-  return {placed, parent};
-}
-
-function ownPrice(
-  {line, variant}: PlacedLine,
-  productPrice: Decimal,
-): Decimal | null | undefined {
-  if (line.variantPrice || !line.salePrice) {
-    return line.variantPrice;
+  for (const name of ['barcode', 'variantPrice', 'stockQty'] as const) {
+    if (parent?.[name]) {
+      log.note(parent.row, aboutField(name, rowMessages.onlyOfVariants));
+    }
   }
-  const follows =
-    line.salePrice === productPrice && variant?.salePrice !== productPrice;
-  return follows ? null : line.salePrice;
+  // Below a product's own row, names and codes are the other shop's way of pointing at it.
+  for (const {line, options} of parent ? [] : placed) {
+    if (line.name && !isNameOf(input.name, line.name, [options])) {
+      log.note(line.row, aboutField('name', rowMessages.productKeeps(input.name)));
+    }
+    if (line.productSku && codeKey(line.productSku) !== codeKey(input.sku)) {
+      log.note(line.row, aboutField('productSku', rowMessages.productKeeps(input.sku)));
+    }
+  }
 }
 
-/** The product as its lines make it; null where they leave nothing to save. */
-export function planProduct(
-  group: LineGroup,
-  existing: ProductWithVariants | undefined,
-  errors: RowError[],
-): ProductPlan | null {
-  const good = group.lines.filter(line => !line.isBad);
-  const {placed, parent} = placeLines(good, existing, errors);
+function planPlaced(group: LineGroup, placement: Placement, log: ImportLog): ProductPlan | null {
+  const {existing} = group;
+  const {placed, parent} = placement;
   const lines = [...(parent ? [parent] : []), ...placed.map(each => each.line)];
-  if (placed.length === 0 && !(existing && parent)) {
-    if (parent && group.lines.length === 1) {
-      errors.push({
-        row: parent.row,
-        wording: {
-          en: 'This product has no variant rows',
-          tr: 'Bu ürünün varyant satırı yok',
-        },
-      });
-    }
+  const refuseAll = (reason: Wording): null => {
+    lines.forEach(({row}) => log.refuse(row, reason));
     return null;
+  };
+  if (placed.length === 0 && !(existing && parent)) {
+    return refuseAll(rowMessages.noVariantRows);
   }
-  const given = <Name extends keyof SheetLine>(
-    name: Name,
-    from = lines,
-  ): SheetLine[Name] | undefined =>
-    from.find(line => line[name] !== undefined)?.[name];
+  const given = <Name extends keyof SheetLine>(name: Name): SheetLine[Name] | undefined =>
+    lineGiving(lines, name)?.[name];
 
   const live = existing?.variants.filter(variant => !variant.archived) ?? [];
   const lineOf = new Map(placed.map(each => [each.variant, each]));
   // A list of only some variants must not rename or reprice the others.
-  const speaksForAll =
-    Boolean(parent) || live.every(variant => lineOf.has(variant));
-  const prices = lines.flatMap(line => line.salePrice ?? []);
-  const keepsPrice =
-    existing &&
-    !parent?.salePrice &&
-    (!speaksForAll || prices.includes(existing.salePrice));
-  const salePrice =
-    (keepsPrice ? undefined : prices[0]) ??
-    existing?.salePrice ??
-    (given('variantPrice') as Decimal);
+  const listsAll = live.every(variant => lineOf.has(variant));
+  const salePrice = productPrice(placement, existing?.salePrice, listsAll);
+  if (!salePrice) {
+    return refuseAll(aboutField('salePrice', fieldMessages.required));
+  }
+  const [idle, sound] = partition(placed, ({line}) =>
+    Boolean(line.variantPrice && line.salePrice && ![salePrice, line.variantPrice].includes(line.salePrice)),
+  );
+  if (idle.length > 0) {
+    idle.forEach(({line}) => log.refuse(line.row, aboutField('salePrice', rowMessages.idlePrice)));
+    return planPlaced(group, {parent, placed: sound}, log);
+  }
+
   const names = new Set(lines.flatMap(line => line.name ?? []));
   const name = existing
-    ? (parent?.name ??
-      (speaksForAll && names.size === 1 ? given('name') : undefined) ??
-      existing.name)
-    : (given('name') ??
-      given('name', group.lines)?.slice(0, field.NAME_LENGTH));
+    ? (parent?.name ?? (listsAll && names.size === 1 ? given('name') : undefined) ?? existing.name)
+    : (given('name') ?? lineGiving(group.lines, 'name')?.name?.slice(0, field.NAME_LENGTH));
   if (!name) {
-    placed.forEach(({line}) =>
-      errors.push({
-        row: line.row,
-        wording: about('name', fieldMessages.required),
-      }),
-    );
-    return null;
+    return refuseAll(aboutField('name', fieldMessages.required));
   }
 
   const sku = existing?.sku ?? group.sku;
-  const toInput = (source: PlacedLine): VariantInput => {
-    const {line, variant} = source;
-    const own = ownPrice(source, salePrice);
-    return {
-      id: variant?.id,
-      sku:
-        variant?.sku ??
-        line.sku ??
-        generatedVariantSku(sku, line.options ?? {}),
-      options: hasOptions(line) ? line.options : undefined,
-      barcode: line.barcode,
-      // Shopify prices every variant; one at its product's price just follows it.
-      salePrice:
-        !line.salePrice && own === salePrice && !variant?.salePrice
-          ? undefined
-          : own,
-      stockQty: line.stockQty,
-    };
-  };
   const added = placed.filter(each => !each.variant);
   const sources = [...live.map(variant => lineOf.get(variant)), ...added];
-  return {
+  const plan = {
+    lines,
     sources,
     input: {
       name,
@@ -214,8 +142,15 @@ export function planProduct(
       purchasePrice: given('purchasePrice'),
       reorderLevel: given('reorderLevel'),
       variants: sources.map((source, at) =>
-        source ? toInput(source) : {id: live[at]?.id, sku: live[at]?.sku ?? ''},
+        source ? variantInput(source, sku, salePrice) : {id: live[at]?.id, sku: live[at]?.sku ?? ''},
       ),
     },
   };
+  noteIdleCells(plan, placement, log);
+  return plan;
+}
+
+/** The product as its lines make it; null where they leave nothing to save. */
+export function planProduct(group: LineGroup, log: ImportLog): ProductPlan | null {
+  return planPlaced(group, placeLines(group, log), log);
 }

@@ -1,36 +1,12 @@
 // From a sheet's rows to clean lines, each of which is a variant or a product's own row.
 import {omit, pick, sortBy} from 'es-toolkit';
 import type {InferType} from 'yup';
-import {
-  field,
-  inEveryLanguage,
-  Refusal,
-  validate,
-  type DecimalMark,
-  type Wording,
-} from '../../core';
+import {field, Refusal, validate, type Wording} from '../../core';
+import {cellText, findTable, formulaFault, priceHeaderFault, priceRowCheck, readCode, readSheet, type ReadRow, type ReadSheet, type SheetOptions, type SheetRow, type SheetTable} from '../../importing';
+import type {OptionValues} from '../product';
 import {newProductSchema, variantSchema} from '../product-schemas';
-import {
-  AMBIGUOUS_NUMBER,
-  formulaFault,
-  numberReader,
-  readCode,
-  readUnit,
-  type Reading,
-} from './cells';
-import {
-  cellText,
-  FIELD_NAMES,
-  findHeader,
-  isRepeatable,
-  matchColumns,
-  type ColumnMatch,
-  type ImportField,
-  type SheetCell,
-  type SheetRow,
-} from './columns';
-import {priceHeaderFault, priceRowCheck} from './price-terms';
-import {tableBody} from './table-body';
+import {PRODUCT_COLUMNS, type ProductField} from './columns';
+import {readUnit} from './unit-cells';
 
 const valuesSchema = newProductSchema
   .pick([
@@ -59,237 +35,104 @@ export interface SheetLine extends LineValues {
   isBad?: boolean;
 }
 
-export interface RowError {
-  row: number;
-  wording: Wording;
-}
+export const hasOptions = (line: SheetLine): boolean =>
+  Object.keys(line.options ?? {}).length > 0;
 
-export interface SheetColumn {
-  header: string;
-  field: ImportField | null;
-  example: string;
-}
-
-export interface ReadSheet {
-  columns: SheetColumn[];
-  lines: SheetLine[];
-  errors: RowError[];
-  /** Some number could be read either way. */
-  needsDecimalMark: boolean;
-}
-
-export interface SheetOptions {
-  currency: string;
-  decimalMark?: DecimalMark;
-  /** The user's correction of the matched columns. */
-  match?: ColumnMatch;
-}
-
-const NUMBER_FIELDS: ImportField[] = [
-  'vatRate',
-  'purchasePrice',
-  'salePrice',
-  'variantPrice',
-  'stockQty',
-  'reorderLevel',
-];
+const PRICE_FIELDS = {sale: ['salePrice', 'variantPrice'], purchase: ['purchasePrice']};
 /** Shopify has a "Type" column too, of free text such as "External drives". */
 const WOOCOMMERCE_TYPE =
   /^(simple|variable|external|grouped)(, ?(downloadable|virtual))*$/;
 /** WooCommerce's stock for a variation that has none of its own. */
 const STOCK_OF_PARENT = 'parent';
-const SHOWN_LENGTH = 60;
-const shown = (cell: SheetCell | undefined): string =>
-  cellText(cell).slice(0, SHOWN_LENGTH);
 
-function headerFault(match: ColumnMatch): Wording | null {
-  const twice = match.find(
-    (each, at) => each && !isRepeatable(each) && match.indexOf(each) < at,
-  );
-  if (twice) {
-    return {
-      en: `More than one column could be "${FIELD_NAMES[twice].en}". Choose one`,
-      tr: `Birden çok sütun "${FIELD_NAMES[twice].tr}" olabilir. Birini seçin`,
-    };
-  }
-  return match.includes('name') || match.includes('sku')
-    ? null
-    : {
-        en: 'No column is named "Name" or "SKU". Add a header row, or match the columns',
-        tr: '"Ürün Adı" ya da "Stok Kodu" adlı bir sütun yok. Başlık satırı ekleyin ya da sütunları eşleştirin',
-      };
+const NO_KEY_COLUMN: Wording = {
+  en: 'No column is named "Name" or "SKU". Add a header row, or match the columns',
+  tr: '"Ürün Adı" ya da "Stok Kodu" adlı bir sütun yok. Başlık satırı ekleyin ya da sütunları eşleştirin',
+};
+const GROUP_ROW: Wording = {
+  en: 'Left out: a WooCommerce group is no product',
+  tr: 'Atlandı: WooCommerce grubu bir ürün değildir',
+};
+const PICTURE_ROW: Wording = {
+  en: 'Left out: it adds no variant to the product above it',
+  tr: 'Atlandı: üstündeki ürüne varyant eklemiyor',
+};
+
+/** A function that reads the options of each row in turn. */
+function optionsReader({headers, match}: SheetTable<ProductField>): (cells: SheetRow) => OptionValues {
+  const columnsOf = (name: ProductField): number[] =>
+    sortBy(
+      match.flatMap((each, at) => (each === name ? {at} : [])),
+      [({at}) => Number(/\d+/.exec(headers[at] ?? '') ?? 0)],
+    ).map(({at}) => at);
+  const nameColumns = columnsOf('optionName');
+  const columns = [
+    ...columnsOf('optionValue').map((at, nth) => ({at, nameAt: nameColumns[nth] ?? -1})),
+    ...columnsOf('option').map(at => ({at, nameAt: -1})),
+  ];
+  // Shopify names the options on a product's first row only.
+  const names = [...headers];
+  return cells =>
+    Object.fromEntries(
+      columns.flatMap(({at, nameAt}) => {
+        const name = cellText(cells[nameAt]) || cellText(names[at]);
+        const value = cellText(cells[at]);
+        names[at] = name;
+        return value && value !== 'Default Title' ? [[name, value]] : [];
+      }),
+    );
 }
 
-class LineReader {
-  needsDecimalMark = false;
-  private readonly readers: Array<
-    [ImportField, number, (cell: string | number) => Reading]
-  >;
-  private readonly optionColumns: Array<{name?: number; value: number}>;
-  private readonly checkPrices: (cells: SheetRow) => Wording[];
-  /** Shopify names the options on a product's first row only. */
-  private optionNames = new Map<number, string>();
-
-  constructor(
-    private readonly headers: string[],
-    private readonly match: ColumnMatch,
-    body: SheetRow[],
-    options: SheetOptions,
-  ) {
-    this.checkPrices = priceRowCheck(headers, match, options.currency);
-    const readerFor = (
-      name: ImportField,
-      at: number,
-    ): ((cell: string | number) => Reading) =>
-      NUMBER_FIELDS.includes(name)
-        ? numberReader(
-            body.map(cells => cells[at]),
-            {...options, isPercent: name === 'vatRate'},
-          )
-        : ({unit: readUnit, sku: readCode, barcode: readCode}[name as string] ??
-          cellText);
-    this.readers = match.flatMap((name, at) =>
-      name && !isRepeatable(name)
-        ? [[name, at, readerFor(name, at)] as LineReader['readers'][number]]
-        : [],
-    );
-    const columnsOf = (name: ImportField): number[] =>
-      sortBy(
-        match.flatMap((each, at) => (each === name ? {at} : [])),
-        [({at}) => Number(/\d+/.exec(headers[at] ?? '') ?? 0)],
-      ).map(({at}) => at);
-    const names = columnsOf('optionName');
-    this.optionColumns = [
-      ...columnsOf('optionValue').map((value, nth) => ({
-        name: names[nth],
-        value,
-      })),
-      ...columnsOf('option').map(value => ({value})),
-    ];
+function cleanValues(
+  {values, blame}: Pick<ReadRow<ProductField>, 'values' | 'blame'>,
+  options: OptionValues,
+): LineValues {
+  for (const fault of Object.values(options).flatMap(value => formulaFault(value) || [])) {
+    blame('options', fault);
   }
-
-  /** Null for a row that holds nothing to import. */
-  read(
-    cells: SheetRow,
-    row: number,
-  ): {line: SheetLine; faults: Wording[]} | null {
-    const faults: Wording[] = [];
-    const blame = (name: string, fault: Wording): void => {
-      const at = this.match.indexOf(name as ImportField);
-      const place = at < 0 ? '' : `${this.headers[at]} "${shown(cells[at])}": `;
-      faults.push(inEveryLanguage(language => place + fault[language]));
-    };
-    const read: Partial<Record<ImportField, string>> = {};
-    for (const [name, at, reader] of this.readers) {
-      const text = cellText(cells[at]);
-      if (name === 'stockQty' && text.toLowerCase() === STOCK_OF_PARENT) {
-        continue;
-      }
-      const reading =
-        text && (formulaFault(text) || reader(cells[at] as string | number));
-      if (typeof reading !== 'string') {
-        this.needsDecimalMark ||= reading === AMBIGUOUS_NUMBER;
-        blame(name, reading);
-      } else if (reading) {
-        read[name] = reading;
-      }
+  try {
+    return validate(valuesSchema, {...values, options});
+  } catch (error) {
+    if (!(error instanceof Refusal)) {
+      throw error;
     }
-
-    const {rowType = '', rowId, ...values} = read;
-    const [, type] = WOOCOMMERCE_TYPE.exec(rowType.toLowerCase()) ?? [];
-    const isParent = type === 'variable';
-    // The attributes of WooCommerce's other rows describe, and make no variants.
-    const options = type ? {} : this.optionsOf(cells);
-    const said = Object.keys({...values, ...options}).filter(
-      key => key !== 'productSku',
-    );
-    // A WooCommerce group is no product, and a Shopify row may only add a picture.
-    if (type === 'grouped' || (said.length === 0 && faults.length === 0)) {
-      return null;
-    }
-    faults.push(...this.checkPrices(cells));
-    if (cells.slice(this.headers.length).some(cellText)) {
-      faults.push({
-        en: 'The row has more cells than the header. Put quotes around text that holds the separator',
-        tr: 'Satırda başlıktan fazla hücre var. Ayırıcı içeren metni tırnak içine alın',
-      });
-    }
-    let clean: LineValues;
-    try {
-      clean = validate(valuesSchema, {...values, options});
-    } catch (error) {
-      if (!(error instanceof Refusal)) {
-        throw error;
-      }
-      Object.entries(error.fields ?? {}).forEach(entry => blame(...entry));
-      // What a bad line names is still looked up and may be stored, so it must be sound.
-      const names = pick(values, ['name', 'sku', 'productSku']);
-      clean = {
-        ...omit(names, Object.keys(error.fields ?? {}) as 'sku'[]),
-        options,
-      };
-    }
-    return {
-      line: {...clean, row, rowId, isParent, isBad: faults.length > 0},
-      faults,
-    };
-  }
-
-  private optionsOf(cells: SheetRow): Record<string, string> {
-    const pairs = this.optionColumns.map(({name, value}) => {
-      if (name !== undefined && cellText(cells[name])) {
-        this.optionNames.set(value, cellText(cells[name]));
-      }
-      return [
-        this.optionNames.get(value) ?? this.headers[value],
-        cellText(cells[value]),
-      ];
-    });
-    return Object.fromEntries(
-      pairs.filter(([, value]) => value && value !== 'Default Title'),
-    );
+    Object.entries(error.fields ?? {}).forEach(entry => blame(...entry));
+    // What a bad line names is still looked up and may be stored, so it must be sound.
+    const names = pick(values, ['name', 'sku', 'productSku']);
+    return {...omit(names, Object.keys(error.fields ?? {}) as 'sku'[]), options};
   }
 }
 
-export function readSheet(rows: SheetRow[], options: SheetOptions): ReadSheet {
-  const {index} = findHeader(rows);
-  const headers = (rows[index] ?? []).map(cellText);
-  const automatic = matchColumns(headers);
-  const match = headers.map(
-    (_, at) => (options.match ?? automatic)[at] ?? null,
-  );
-  const body = tableBody(rows, index, match);
-  const columns = headers.map((header, at) => ({
-    header: shown(header),
-    field: match[at] ?? null,
-    example: shown(body.find(cells => cellText(cells[at]))?.[at]),
-  }));
-  const fault =
-    headerFault(match) ??
-    priceHeaderFault(headers, match, options.currency, Boolean(options.match));
-  if (fault) {
-    return {
-      columns,
-      lines: [],
-      errors: [{row: index + 1, wording: fault}],
-      needsDecimalMark: false,
-    };
-  }
-
-  const reader = new LineReader(headers, match, body, options);
-  const lines: SheetLine[] = [];
-  const errors: RowError[] = [];
-  body.forEach((cells, at) => {
-    const {line, faults = []} = reader.read(cells, at + 1) ?? {};
-    if (line) {
-      lines.push(line);
-    }
-    if (faults.length > 0) {
-      const wording = inEveryLanguage(language =>
-        faults.map(each => each[language]).join('; '),
-      );
-      errors.push({row: at + 1, wording});
-    }
+export function readCatalogue(rows: SheetRow[], sheetOptions: SheetOptions): ReadSheet<SheetLine> {
+  const table = findTable(rows, PRODUCT_COLUMNS, 'sku', sheetOptions);
+  const hasKey = table.match.includes('name') || table.match.includes('sku');
+  const checkPrices = priceRowCheck(table, PRICE_FIELDS);
+  const optionsOf = optionsReader(table);
+  const productSkus = new Set<string>();
+  return readSheet<ProductField, SheetLine>(table, {
+    headerFault: hasKey ? priceHeaderFault(table, PRICE_FIELDS) : NO_KEY_COLUMN,
+    cells: {
+      sku: readCode, productSku: readCode, barcode: readCode, unit: readUnit, vatRate: 'percent',
+      purchasePrice: 'number', salePrice: 'number', variantPrice: 'number', stockQty: 'number', reorderLevel: 'number',
+    },
+    blanks: {stockQty: STOCK_OF_PARENT},
+    lineOf({row, cells, faults, blame, values: {rowType = '', rowId, ...values}}) {
+      const [, type] = WOOCOMMERCE_TYPE.exec(rowType.toLowerCase()) ?? [];
+      if (type === 'grouped') {
+        return {skipped: GROUP_ROW};
+      }
+      // The attributes of WooCommerce's other rows describe, and make no variants.
+      const options = type ? {} : optionsOf(cells);
+      const {productSku, ...said} = values;
+      if (Object.keys({...said, ...options}).length + faults.length === 0) {
+        return productSkus.has(productSku ?? '') ? {skipped: PICTURE_ROW} : null;
+      }
+      if (productSku) {
+        productSkus.add(productSku);
+      }
+      faults.push(...checkPrices(cells));
+      const clean = cleanValues({values, blame}, options);
+      return {line: {...clean, row, rowId, isParent: type === 'variable', isBad: faults.length > 0}};
+    },
   });
-  return {columns, lines, errors, needsDecimalMark: reader.needsDecimalMark};
 }

@@ -1,20 +1,13 @@
 import {type ModuleFactory} from '../../platform';
 import {movementListRoute} from './movement-list';
 import {productReadRoutes} from './product-feed';
-import {exportRoute} from './sheet/export-route';
-import {importRoute} from './sheet/import-route';
-import {SheetFiles} from './sheet/sheet-files';
+import {exportRoute} from './export-route';
 
-export const catalog: ModuleFactory = platform => {
-  const files = new SheetFiles();
-  return {
+export const catalog: ModuleFactory = platform => ({
     name: 'catalog',
     routes: [
       ...productReadRoutes(platform),
       movementListRoute(platform),
-      importRoute(platform, files),
       exportRoute(platform),
     ],
-    attach: api => api.addHook('onClose', () => files.close()),
-  };
-};
+});

@@ -22,7 +22,7 @@ import {HoldersSheet} from '../components/detail/HoldersSheet';
 import {ProductDetails} from '../components/detail/ProductDetails';
 import {ProductMenu} from '../components/detail/ProductMenu';
 import {ProductSummaryCard} from '../components/detail/ProductSummaryCard';
-import {RestoreVariantSheet} from '../components/detail/RestoreVariantSheet';
+import {RestoreItemSheet} from '../components/RestoreItemSheet';
 import {SelectedVariant} from '../components/detail/SelectedVariant';
 import {StockList} from '../components/detail/StockList';
 import {useSetArchived} from '../components/detail/useSetArchived';
@@ -167,10 +167,7 @@ function Product({
         <HoldersSheet product={product} variant={subject} onClose={close} />
       )}
       {sheet?.kind === 'restore' && subject && (
-        <RestoreVariantSheet
-          product={product}
-          variant={subject}
-          onClose={close}
+        <RestoreItemSheet item={{product, variant: subject}} onClose={close}
         />
       )}
       {sheet?.kind === 'adjust' &&

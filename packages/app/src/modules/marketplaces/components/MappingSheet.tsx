@@ -1,6 +1,7 @@
 import {itemByCode} from '@erp/client';
 import {
   findProduct,
+  isLive,
   itemName,
   liveItemsOf,
   MARKETPLACE_NAMES,
@@ -114,7 +115,8 @@ export function MappingSheet({
           onChangeText={setSearch}
           onSubmit={code =>
             void withRetryToast(async () =>
-              setItem((await store.read(itemByCode, code)) ?? undefined),
+{const found = await store.read(itemByCode, code);
+if (found && isLive(found)) setItem(found);}
             )
           }
         />

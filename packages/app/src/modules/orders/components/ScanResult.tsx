@@ -1,10 +1,11 @@
-import {Notice} from '@erp/ui';
+import {Notice, type Action} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {Platform, Vibration} from 'react-native';
 
 export interface ScanOutcome {
   good: boolean;
   message: string;
+  action?: Action | false;
 }
 
 /** Eyes are on the goods while scanning, so a wrong item buzzes longer than a right one. */
@@ -29,7 +30,7 @@ export function ScanResult({outcome}: {outcome: ScanOutcome}): ReactElement {
     <Notice
       testID="scan-result"
       tone={outcome.good ? 'success' : 'error'}
-      message={outcome.message}
+      message={outcome.message} action={outcome.action}
     />
   );
 }

@@ -61,7 +61,7 @@ export function SavingFrame({
     if (countFault) throw new Error(format.wording(countFault));
     const index = rows.findIndex(
       row =>
-        Object.values(store.faultsOf(row)).some(Boolean) ||
+        Object.values(store.faultsOf(row, state.facts.unit)).some(Boolean) ||
         clashOf(state, 'sku', row) ||
         clashOf(state, 'barcode', row),
     );
@@ -133,10 +133,10 @@ export function SavingFrame({
     onSubmit: save,
   });
   const guard = useLeaveGuard(form.dirty || edited);
-  const {name, sku, salePrice} = form.values;
+  const {name, sku, salePrice, unit} = form.values;
   useEffect(
-    () => store.setFacts({name, sku, salePrice}),
-    [store, name, sku, salePrice],
+    () => store.setFacts({name, sku, salePrice, unit}),
+    [store, name, sku, salePrice, unit],
   );
 
   return (

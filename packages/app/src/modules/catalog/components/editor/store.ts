@@ -15,6 +15,7 @@ import {
   type DraftRow,
   type RecordReader,
   type RowEdit,
+  type Unit,
   type VariantDraft,
 } from '@erp/domain';
 import {debounce} from 'es-toolkit';
@@ -28,6 +29,7 @@ interface ProductFacts {
   name: string;
   sku: string;
   salePrice: string;
+  unit: Unit;
 }
 
 interface EditorState {

@@ -42,11 +42,12 @@ export function useRowFields(index: number, row: DraftRow): RowFields {
   const language = useLanguage();
   const store = useEditorStore();
   const productPrice = useEditor(state => state.facts.salePrice);
+  const unit = useEditor(state => state.facts.unit);
   const skuClash = useEditor(state => clashOf(state, 'sku', row));
   const barcodeClash = useEditor(state => clashOf(state, 'barcode', row));
   const {facts} = store.state;
 
-  const faults = store.faultsOf(row);
+  const faults = store.faultsOf(row, unit);
   const clashes = {
     sku: skuClash && SKU_ALREADY_USED,
     barcode:

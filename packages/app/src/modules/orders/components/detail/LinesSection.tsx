@@ -1,9 +1,10 @@
 import type {OrderView} from '@erp/client';
-import {reservationShortages, variantLabel, type OrderLine} from '@erp/domain';
+import {isLive, reservationShortages, variantLabel, type OrderLine} from '@erp/domain';
 import {CollapsibleSection, Text} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../../shared';
+import {ArchivedMark} from '../ArchivedMark';
 import {DocumentLines} from '../DocumentLines';
 
 export function LinesSection({view}: {view: OrderView}): ReactElement {
@@ -26,6 +27,8 @@ export function LinesSection({view}: {view: OrderView}): ReactElement {
           {t('needsMapping')}
         </Text>
       );
+    const item = items[variantId];
+    if (item && !isLive(item) && order.status === 'draft') return <ArchivedMark item={item} />;
     const shortage = shortages.find(each => each.variantId === variantId);
     return (
       shortage && (

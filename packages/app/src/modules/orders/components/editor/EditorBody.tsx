@@ -21,7 +21,8 @@ import {
 } from 'react';
 import {Keyboard, View, type TextInput} from 'react-native';
 import {usePagedQuery} from '../../../../data';
-import {ScanSheet, useT} from '../../../../shared';
+import {ScanSheet, ScanTarget, useT} from '../../../../shared';
+import {RestoreItemSheet} from '../../../catalog';
 import {ScanResult} from '../ScanResult';
 import {ProductResults} from '../picker/ProductResults';
 import {useItemPicker} from '../picker/useItemPicker';
@@ -56,7 +57,7 @@ export function EditorBody({
   const toSearch = useCallback(() => {
     if (wide) search.current?.focus();
   }, [wide]);
-  const covered = choosingContact || scanning || picker.opened !== undefined;
+  const covered = choosingContact || scanning || Boolean(picker.opened ?? picker.restoring);
   useEffect(() => {
     // After the sheet has handed the focus back to whatever opened it.
     const timer = covered ? undefined : setTimeout(toSearch);
@@ -68,7 +69,10 @@ export function EditorBody({
 
   const seeking = !wide && (browsing || picker.text !== '');
   const highlighted = picker.cursor ?? (wide && picker.term ? 0 : undefined);
-  const {outcome} = picker;
+  const {outcome, restoring} = picker;
+  const restoreSheet = restoring && (
+    <RestoreItemSheet item={restoring.item} onRestored={item => picker.add([{item, qty: restoring.qty}])} onClose={picker.closeRestoring} />
+  );
   const searchPanel = (
     <HeaderPanel>
       <Row>
@@ -130,15 +134,14 @@ export function EditorBody({
               aria-hidden={seeking}
               {...{inert: seeking}}
             >
-              <LineList
+<ScanTarget onScan={picker.scan}><LineList
                 editing={editing}
                 goodsMoved={false}
                 added={picker.added}
                 onChooseContact={onChooseContact}
                 onLineDone={toSearch}
                 onScan={wide ? undefined : scan}
-                onBrowse={wide ? undefined : browse}
-              />
+                onBrowse={wide ? undefined : browse} /></ScanTarget>
             </View>
             {seeking && <View style={styles.cover}>{results}</View>}
           </View>
@@ -176,7 +179,9 @@ export function EditorBody({
             <Text variant="caption">{t('editor.scanHint')}</Text>
           )}
         </Column>
+{scanning && restoreSheet}
       </ScanSheet>
+{!scanning && restoreSheet}
     </Screen>
   );
 }

@@ -28,6 +28,7 @@ import {
   useT,
 } from '../../../../shared';
 import {useUnits} from '../../../catalog';
+import {ArchivedMark} from '../ArchivedMark';
 import {useItemText} from '../picker/useItemText';
 import {useEditing} from './useEditing';
 
@@ -175,6 +176,7 @@ function LineCard({
               <Availability editing={editing} item={item} />
             )}
           </Row>
+<ArchivedMark item={item} />
         </Column>
         {roomy && fields}
         <Text variant="strong" align="right" style={roomy && styles.net}>

@@ -1,5 +1,6 @@
 import {
   availableQty,
+  differingPriceOf,
   exact,
   readQuantity,
   toQuantity,
@@ -35,6 +36,12 @@ interface GridProps {
   onSubmit: () => void;
 }
 
+const cellPrice = (item: Item | undefined, kind: OrderKind): string | undefined =>
+  item && kind === 'sales' ? differingPriceOf(item) : undefined;
+
+export const raisedBy = (qty: string, text = ''): string =>
+  toQuantity(exact(readQuantity(text).qty).plus(qty));
+
 const Cell = memo(function MemoCell({
   item,
   text,
@@ -44,8 +51,9 @@ const Cell = memo(function MemoCell({
   onSubmit,
 }: GridProps & {item: Item; text: string; autoFocus: boolean}): ReactElement {
   const styles = useStyles();
-  const {quantity} = useFormat();
-  const {qty, fault} = readQuantity(text);
+  const {quantity, money} = useFormat();
+  const {qty, fault} = readQuantity(text, item.product.unit);
+  const price = cellPrice(item, kind);
   const available = availableQty(item.variant);
   const short =
     kind === 'sales' && (exact(qty).gt(available) || exact(available).lte(0));
@@ -66,6 +74,7 @@ const Cell = memo(function MemoCell({
       <Text variant="small" align="center" tone={short ? 'error' : 'muted'}>
         {quantity(available)}
       </Text>
+{price && <Text testID="cell-price" variant="small" align="center" bold>{money(price)}</Text>}
     </>
   );
 });
@@ -85,8 +94,9 @@ export function AssortmentRowView({
   const styles = useStyles();
   const itemText = useItemText(grid.kind);
   const items = row.cells.flatMap(cell => cell.item ?? []);
-  const {quantity} = useFormat();
+  const {quantity, money} = useFormat();
   const needed = Math.max(
+...items.flatMap(item => cellPrice(item, grid.kind) ?? []).map(price => figureWidth(money(price), 12)),
     size.target,
     ...row.cells.flatMap(({value, item}) => [
       Math.min(figureWidth(value, 12), WIDEST_TITLE),
@@ -101,7 +111,7 @@ export function AssortmentRowView({
   function addOneOfEach(): void {
     const raised = items.map(({variant: {id}}) => [
       id,
-      toQuantity(exact(readQuantity(cells[id] ?? '').qty).plus(1)),
+      raisedBy('1', cells[id]),
     ]);
     grid.onChange(Object.fromEntries(raised));
   }

@@ -2,6 +2,7 @@ import {
   availableQty,
   exact,
   itemsWith,
+  optionValue,
   type OptionValues,
   type ProductOption,
   type ProductWithVariants,
@@ -31,7 +32,7 @@ export function OptionChooser({
     const inStock = new Set(
       itemsWith(product, omit(chosen, [name]))
         .filter(({variant}) => exact(availableQty(variant)).gt(0))
-        .map(({variant}) => variant.options[name]),
+        .map(({variant}) => optionValue(variant.options, name)),
     );
     return values.map(value => ({
       value,
@@ -46,7 +47,7 @@ export function OptionChooser({
         wrap
         label={name}
         options={optionsOf({name, values})}
-        value={chosen[name]}
+        value={optionValue(chosen, name)}
         onChange={value => choose(name, value)}
       />
     </FieldFrame>

@@ -2,6 +2,7 @@ import {
   assortmentOf,
   exact,
   itemsWith,
+  itemWithCode,
   lineNetOf,
   listPriceOf,
   liveItemsOf,
@@ -20,7 +21,9 @@ import {
 import {
   Button,
   Column,
+  Notice,
   Row,
+  showToast,
   SegmentedControl,
   Text,
   useIsWide,
@@ -39,11 +42,13 @@ import {
   DecimalStepper,
   definePreference,
   GuardedSheet,
+  ScanTarget,
+  useLeaveGuard,
   useFormat,
   useT,
 } from '../../../../shared';
 import {useUnits} from '../../../catalog';
-import {AssortmentRowView, type Cells} from './AssortmentRowView';
+import {AssortmentRowView, raisedBy, type Cells} from './AssortmentRowView';
 import {OptionChooser} from './OptionChooser';
 import {useItemText} from './useItemText';
 
@@ -83,11 +88,13 @@ export function VariantSheet({
 
   const matching = mode === 'single' ? itemsWith(product, chosen) : [];
   const only = matching.length === 1 ? matching[0] : undefined;
-  const entries = (
-    mode === 'single'
-      ? (only ? [only] : []).map(item => ({item, text: single}))
-      : liveItemsOf(product).map(item => ({item, text: cells[item.variant.id]}))
-  ).flatMap(({item, text}) => (text ? {item, ...readQuantity(text)} : []));
+  const inGrid = liveItemsOf(product).flatMap(item => {
+    const text = cells[item.variant.id];
+    return text ? {item, ...readQuantity(text, product.unit)} : [];
+  });
+  const alone = only && single ? {item: only, ...readQuantity(single, product.unit)} : undefined;
+  // What is typed in the grid counts in either mode.
+  const entries = alone ? [...inGrid, alone] : inGrid;
   const picks = entries.filter(({qty}) => exact(qty).gt(0));
   const faulty = entries.find(entry => entry.fault);
   const ready = picks.length > 0 && !faulty;
@@ -112,6 +119,27 @@ export function VariantSheet({
     (changed: Cells) => setCells(before => ({...before, ...changed})),
     [],
   );
+  const raise = (id: string, qty: Decimal): void =>
+    setCells(before => ({...before, [id]: raisedBy(qty, before[id])}));
+
+  function scan(code: string): void {
+    const item = itemWithCode(liveItemsOf(product), code);
+    if (item) return raise(item.variant.id, '1');
+    showToast({tone: 'error', message: t('variants.otherCode', {code, name: product.name})});
+  }
+
+  function switchTo(next: typeof mode): void {
+    if (next === 'grid' && alone && !alone.fault && single !== '1') {
+      raise(alone.item.variant.id, alone.qty);
+      setChosen({});
+      setSingle('1');
+    }
+    setMode(next);
+    lastMode.set(next);
+  }
+
+  const dirty = single !== startQty || inGrid.length > 0;
+  const guard = useLeaveGuard(dirty);
   const drawRow = (row: AssortmentRow, index: number): ReactElement => (
     <AssortmentRowView
       key={row.key}
@@ -127,7 +155,7 @@ export function VariantSheet({
   const stock = itemText.stockOf(matching);
   return (
     <GuardedSheet
-      dirty={single !== startQty || Object.values(cells).some(Boolean)}
+      dirty={dirty}
       title={product.name}
       subtitle={product.sku}
       onClose={onClose}
@@ -140,10 +168,7 @@ export function VariantSheet({
             {value: 'single', label: t('variants.single'), icon: 'tag-outline'},
             {value: 'grid', label: t('variants.grid'), icon: 'grid'},
           ]}
-          onChange={next => {
-            setMode(next);
-            lastMode.set(next);
-          }}
+          onChange={switchTo}
         />
       }
       footer={
@@ -175,6 +200,7 @@ export function VariantSheet({
         </>
       }
     >
+<ScanTarget onScan={scan}>
       {mode === 'single' ? (
         <>
           <OptionChooser
@@ -197,6 +223,7 @@ export function VariantSheet({
             onChange={setSingle}
             onSubmitEditing={submit}
           />
+{inGrid.length > 0 && <Notice icon="grid" message={t('variants.withGrid', {picks: inGrid.map(({item, qty}) => `${format.quantity(qty)} × ${variantLabel(item)}`).join(', ')})} />}
         </>
       ) : large ? (
         <VirtualList
@@ -214,6 +241,8 @@ export function VariantSheet({
           {hint}
         </Column>
       )}
+</ScanTarget>
+{guard.sheet}
     </GuardedSheet>
   );
 }

@@ -2,15 +2,17 @@ import {itemByCode, productList, type OrderEditing} from '@erp/client';
 import {
   codeKey,
   findProduct,
+  isLive,
   itemName,
   liveItemsOf,
   MOST_LINES,
   type Decimal,
+  type Item,
   type ItemPick,
   type ProductWithVariants,
 } from '@erp/domain';
 import {useRef, useState} from 'react';
-import {useStore} from '../../../../data';
+import {useStore, useWorkspace} from '../../../../data';
 import {
   describeFailure,
   useFormat,
@@ -39,6 +41,8 @@ export interface ItemPicker {
   cursor: number | undefined;
   /** The product whose variants are being chosen, with the count that led its search. */
   opened: {product: ProductWithVariants; qty: Decimal} | undefined;
+  /** The archived item that is to be restored, and then added. */
+  restoring: ItemPick | undefined;
   outcome: ScanOutcome | undefined;
   added: Added | undefined;
   type(text: string): void;
@@ -49,6 +53,7 @@ export interface ItemPicker {
   choose(productId: string): void;
   add(picks: ItemPick[]): void;
   closeProduct(): void;
+  closeRestoring(): void;
 }
 
 /** The ways of getting an item onto the order. With `keyboard`, Enter takes the first of several results. */
@@ -64,6 +69,8 @@ export function useItemPicker(
     {text: ''},
   );
   const [opened, setOpened] = useState<ItemPicker['opened']>();
+  const {may} = useWorkspace();
+  const [restoring, setRestoring] = useState<ItemPick>();
   const [outcome, report] = useScanOutcome();
   const [added, setAdded] = useState<Added>();
   const queue = useRef<Promise<void>>(Promise.resolve());
@@ -105,6 +112,15 @@ export function useItemPicker(
     else if (item) add([{item, qty}], wantsCount);
   }
 
+  function addByCode(item: Item, qty: Decimal): void {
+    if (isLive(item)) return add([{item, qty}]);
+    report({
+      good: false,
+      message: t('archived.scanned', {name: itemName(item)}),
+      action: may('editProducts') && {label: t('common:restore'), onPress: () => setRestoring({item, qty})},
+    });
+  }
+
   const unknown = (code: string): void =>
     report({good: false, message: t('editor.unknownCode', {code})});
 
@@ -112,7 +128,7 @@ export function useItemPicker(
     const {qty, term} = splitCount(typed, language);
     const item =
       at === undefined && term ? await store.read(itemByCode, term) : null;
-    if (item) return add([{item, qty}]);
+    if (item) return addByCode(item, qty);
     if (!term && at === undefined) return;
     const page = {search: term, limit: 2, offset: at ?? 0};
     const [first, second] = await store.read(productList, page);
@@ -128,6 +144,7 @@ export function useItemPicker(
     term: splitCount(text, language).term,
     cursor,
     opened,
+    restoring,
     outcome,
     added,
     add,
@@ -144,12 +161,13 @@ export function useItemPicker(
     scan: code =>
       inOrder(async () => {
         const item = await store.read(itemByCode, code);
-        return item ? add([{item, qty: '1'}]) : unknown(code);
+        return item ? addByCode(item, '1') : unknown(code);
       }),
     choose(id) {
       setSearch({text: ''});
       inOrder(() => open(id, splitCount(text, language).qty, false));
     },
+    closeRestoring: () => setRestoring(undefined),
     closeProduct: () => setOpened(undefined),
   };
 }

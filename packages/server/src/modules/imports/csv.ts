@@ -1,13 +1,13 @@
 import {
-  findHeader,
   HEADER_WITHIN_ROWS,
   IMPORT_LIMITS,
   Refusal,
+  type ColumnVocabulary,
   type SheetRow,
 } from '@erp/domain';
 import {CsvError, parse, type Options} from 'csv-parse/sync';
 import {maxBy} from 'es-toolkit';
-import {FORMULA_GUARD} from '../../../platform/files/csv';
+import {FORMULA_GUARD} from '../../platform/files/csv';
 import {MOST_ROWS_READ, tooManyCells} from './limits';
 import {UnreadableRow} from './sheet-tasks';
 
@@ -36,7 +36,7 @@ const DIALECT: Options = {
   ignore_last_delimiters: IMPORT_LIMITS.columns + 1,
 };
 
-function separatorOf(text: Buffer): string | undefined {
+function separatorOf(text: Buffer, vocabulary: ColumnVocabulary): string | undefined {
   return maxBy(SEPARATORS, delimiter => {
     const trial = parse(text.subarray(0, HEADER_WITHIN_BYTES), {
       ...DIALECT,
@@ -44,19 +44,19 @@ function separatorOf(text: Buffer): string | undefined {
       to: HEADER_WITHIN_ROWS,
       skip_records_with_error: true,
     });
-    return findHeader(trial).score;
+    return vocabulary.findHeader(trial).score;
   });
 }
 
 /** Reads with the separator that gives the best header, and stops at the first row past a limit. */
-export function readCsv(file: Uint8Array, encoding: string): SheetRow[] {
+export function readCsv(file: Uint8Array, encoding: string, vocabulary: ColumnVocabulary): SheetRow[] {
   const text = Buffer.from(decode(file, encoding));
   const rows: SheetRow[] = [];
   let filled = 0;
   try {
     parse(text, {
       ...DIALECT,
-      delimiter: separatorOf(text),
+      delimiter: separatorOf(text, vocabulary),
       on_record(cells, {records, empty_lines, invalid_field_length}) {
         const row = records + empty_lines;
         filled += Number(cells.some(Boolean));

@@ -1,42 +1,37 @@
-import {
-  FIELD_NAMES,
-  IMPORT_FIELDS,
-  isRepeatable,
-  type ColumnMatch,
-  type ImportField,
-  type SheetColumn,
-} from '@erp/domain';
+import type {ColumnMatch, ColumnVocabulary, SheetColumn} from '@erp/domain';
 import {Button, ChoiceField, Column, Section, Text} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useLanguage, useT} from '../../../../shared';
+import {useLanguage, useT} from '../../../shared';
 
 const SKIP = 'skip';
 /** A shop's export has dozens of columns that mean nothing here. */
 const MOST_SHOWN_AT_FIRST = 12;
 
 export function ColumnsSection({
+  vocabulary,
   columns,
   onChange,
 }: {
+  vocabulary: ColumnVocabulary;
   columns: SheetColumn[];
   onChange: (match: ColumnMatch) => void;
 }): ReactElement {
-  const t = useT('catalog');
+  const t = useT('imports');
   const language = useLanguage();
   const [showsAll, setShowsAll] = useState(
     columns.length <= MOST_SHOWN_AT_FIRST,
   );
   const options = [
-    {value: SKIP, label: t('import.skipColumn')},
-    ...IMPORT_FIELDS.map(value => ({
+    {value: SKIP, label: t('skipColumn')},
+    ...vocabulary.fields.map(value => ({
       value,
-      label: FIELD_NAMES[value][language],
+      label: vocabulary.nameOf(value)[language],
     })),
   ];
 
   function assign(place: number, choice: string): void {
-    const chosen = choice === SKIP ? null : (choice as ImportField);
-    const leavesOthers = chosen && !isRepeatable(chosen);
+    const chosen = choice === SKIP ? null : choice;
+    const leavesOthers = chosen && !vocabulary.isRepeatable(chosen);
     onChange(
       columns.map(({field}, at) => {
         if (at === place) return chosen;
@@ -47,10 +42,10 @@ export function ColumnsSection({
 
   const matched = columns.filter(column => column.field).length;
   return (
-    <Section title={t('import.columns')} icon="table-column">
+    <Section title={t('columns')} icon="table-column">
       <Column>
         <Text tone="muted">
-          {t('import.columnsMatched', {matched, all: columns.length})}
+          {t('columnsMatched', {matched, all: columns.length})}
         </Text>
         {columns.map(
           ({header, field, example}, at) =>
@@ -58,8 +53,8 @@ export function ColumnsSection({
               <ChoiceField
                 key={at}
                 variant="sheet"
-                label={header || t('import.unnamedColumn', {place: at + 1})}
-                hint={example ? t('import.example', {example}) : undefined}
+                label={header || t('unnamedColumn', {place: at + 1})}
+                hint={example ? t('example', {example}) : undefined}
                 options={options}
                 value={field ?? SKIP}
                 onChange={choice => assign(at, choice)}
@@ -69,7 +64,7 @@ export function ColumnsSection({
         {!showsAll && (
           <Button
             variant="text"
-            label={t('import.allColumns')}
+            label={t('allColumns')}
             onPress={() => setShowsAll(true)}
           />
         )}

@@ -18,8 +18,8 @@ import {
   type MemberCall,
   type Platform,
   type Route,
-} from '../../../platform';
-import {idsByBytes} from '../product-sizes';
+} from '../../platform';
+import {idsByBytes} from './product-sizes';
 
 /** With thousands of option values, a product alone can be megabytes. */
 const PRODUCTS_PER_READ = 20;

@@ -1,8 +1,8 @@
 import {Button, Column, Row, Section, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
-import {useStore, useWorkspace, withRetryToast} from '../../../../data';
-import {files} from '../../../../device';
-import {useT} from '../../../../shared';
+import {useStore, useWorkspace, withRetryToast} from '../../../data';
+import {files} from '../../../device';
+import {useT} from '../../../shared';
 
 /** What the screen offers before a file is chosen: the template, and the export. */
 export function FileOffers({

@@ -1,8 +1,8 @@
-import {Refusal, type Language, type ReadSheet} from '@erp/domain';
-import {WorkThread} from '../../../platform';
-import type {ReadTask, SheetAnswer} from './sheet-tasks';
+import {Refusal, type Language} from '@erp/domain';
+import {WorkThread} from '../../platform';
+import type {ReadTask, SheetAnswer, SheetKind, SheetOf} from './sheet-tasks';
 
-/** Reads catalogue files off the main thread, under a memory cap. */
+/** Reads imported files off the main thread, under a memory cap. */
 export class SheetFiles {
   private readonly thread = new WorkThread<ReadTask, SheetAnswer>({
     beside: import.meta.url,
@@ -14,7 +14,7 @@ export class SheetFiles {
     return this.thread.close();
   }
 
-  async read(task: ReadTask, language: Language): Promise<ReadSheet> {
+  async read<Kind extends SheetKind>(task: ReadTask<Kind>, language: Language): Promise<SheetOf<Kind>> {
     const answer = await this.thread
       .run(task)
       .catch((error: NodeJS.ErrnoException) => {
@@ -32,6 +32,6 @@ export class SheetFiles {
         errors: [{row, message: wording[language]}],
       });
     }
-    return answer.result;
+    return answer.result as SheetOf<Kind>;
   }
 }

@@ -1,20 +1,17 @@
 // Prices here are in the workspace's currency and without VAT. A file that says
 // otherwise, in a header or in a column of its own, must not be read as if it did not.
-import {searchKey, type Wording} from '../../core';
-import {currencyOf} from './cells';
-import {
-  cellText,
-  includesVat,
-  type ColumnMatch,
-  type ImportField,
-  type SheetRow,
-} from './columns';
+import {searchKey, type Wording} from '../core';
+import {cellText, currencyOf, type SheetRow} from './cells';
+import type {SheetTable} from './sheet-table';
 
-const PRICE_FIELDS: Array<ImportField | null> = [
-  'salePrice',
-  'variantPrice',
-  'purchasePrice',
-];
+/** An import's fields that hold prices. */
+export interface PriceFields {
+  sale: string[];
+  purchase: string[];
+}
+
+const WITH_VAT =
+  /dahil|kdv\W?li\b|vergili|with (vat|tax)|\binc(l|luding|luded|lusive)?\b|gross|brut/;
 const NAMED_CURRENCY = /[₺$€£]|\b(tl|try|usd|eur|euro|avro|dolar|gbp)\b/;
 const SALE_PRICE_HEADER = /^(?!.*(alis|purchase|cost)).*(fiyat|price)/;
 const CURRENCY_HEADER =
@@ -32,18 +29,20 @@ const withVat = (place: string): Wording => ({
   tr: `${place}: Fiyatlar KDV hariç olmalı. Önce KDV'yi düşün`,
 });
 
-/** `isChosen`: the user has matched the columns, and so has seen which are left out. */
-export function priceHeaderFault(
-  headers: string[],
-  match: ColumnMatch,
-  currency: string,
-  isChosen: boolean,
-): Wording | null {
+export function includesVat(header: string): boolean {
+  return WITH_VAT.test(searchKey(header));
+}
+
+const isPrice = ({sale, purchase}: PriceFields, field: string | null = null): boolean =>
+  [...sale, ...purchase].includes(field ?? '');
+
+export function priceHeaderFault({headers, match, options}: SheetTable, fields: PriceFields): Wording | null {
+  const {currency} = options;
   const foreign = headers.find((header, at) => {
     const [named] = NAMED_CURRENCY.exec(searchKey(header)) ?? [];
     return (
       named &&
-      PRICE_FIELDS.includes(match[at] ?? null) &&
+      isPrice(fields, match[at]) &&
       currencyOf(named) !== currency
     );
   });
@@ -51,21 +50,18 @@ export function priceHeaderFault(
     return otherCurrency(foreign, currency);
   }
   const hasPrice =
-    match.includes('salePrice') || match.includes('variantPrice');
+    fields.sale.some(field => match.includes(field));
   const gross = headers.find(
     header => includesVat(header) && SALE_PRICE_HEADER.test(searchKey(header)),
   );
-  return gross && !hasPrice && !isChosen ? withVat(gross) : null;
+  // A user who has matched the columns has seen which are left out.
+  return gross && !hasPrice && !options.match ? withVat(gross) : null;
 }
 
 /** Returns the check of a row against its currency column and its "VAT included" column. */
-export function priceRowCheck(
-  headers: string[],
-  match: ColumnMatch,
-  currency: string,
-): (cells: SheetRow) => Wording[] {
+export function priceRowCheck({headers, match, options: {currency}}: SheetTable, fields: PriceFields): (cells: SheetRow) => Wording[] {
   const columnOf = (header: RegExp): number =>
-    match.some(name => PRICE_FIELDS.includes(name))
+    match.some(name => isPrice(fields, name))
       ? headers.findIndex(each => header.test(searchKey(each)))
       : -1;
   const currencyAt = columnOf(CURRENCY_HEADER);

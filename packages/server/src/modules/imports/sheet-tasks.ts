@@ -1,4 +1,6 @@
 import {
+  PRODUCT_COLUMNS,
+  readCatalogue,
   Refusal,
   type ReadSheet,
   type RefusalCode,
@@ -6,7 +8,15 @@ import {
   type Wording,
 } from '@erp/domain';
 
-export interface ReadTask extends SheetOptions {
+/** What a file can hold, and how its rows are read. */
+export const SHEET_KINDS = {
+  products: {vocabulary: PRODUCT_COLUMNS, read: readCatalogue},
+};
+export type SheetKind = keyof typeof SHEET_KINDS;
+export type SheetOf<Kind extends SheetKind> = ReturnType<(typeof SHEET_KINDS)[Kind]['read']>;
+
+export interface ReadTask<Kind extends SheetKind = SheetKind> extends SheetOptions {
+  kind: Kind;
   file: Uint8Array;
   encoding: string;
 }

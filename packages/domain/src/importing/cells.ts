@@ -6,12 +6,25 @@ import {
   type Decimal,
   type DecimalMark,
   type Wording,
-} from '../../core';
-import {UNITS, type Unit} from '../product';
-import {cellText, type SheetCell} from './columns';
+} from '../core';
+
+/** A spreadsheet's own number is exact, and needs no decimal mark. */
+export type SheetCell = string | number | null;
+export type SheetRow = SheetCell[];
+
+const SHOWN_LENGTH = 60;
+
+export function cellText(cell: SheetCell | undefined): string {
+  return String(cell ?? '').trim();
+}
+
+export function shownText(cell: SheetCell | undefined): string {
+  return cellText(cell).slice(0, SHOWN_LENGTH);
+}
 
 /** What a cell says, or why it cannot be read. */
 export type Reading = string | Wording;
+export type CellReader = (cell: string | number) => Reading;
 
 export const AMBIGUOUS_NUMBER: Wording = {
   en: "Could be thousands or decimals, and the column's other values do not tell. Choose the decimal mark",
@@ -54,7 +67,7 @@ function withoutSigns(text: string, currency: string): string {
 export function numberReader(
   column: Array<SheetCell | undefined>,
   options: {currency: string; decimalMark?: DecimalMark; isPercent: boolean},
-): (cell: string | number) => Reading {
+): CellReader {
   const readings = (text: string): Array<Decimal | null> => {
     const bare = options.isPercent
       ? text.replace(/^%|%$/, '')
@@ -89,30 +102,6 @@ export function numberReader(
     }
     return value ?? fieldMessages.notNumber;
   };
-}
-
-const UNIT_WORDS: Record<Unit, RegExp> = {
-  piece: /^(pieces?|pcs?|each|ea|unit|adet|adt?|tane)$/,
-  kg: /^(kg|kilo|kilograms?)$/,
-  m: /^(m|mt|metres?|meters?)$/,
-  box: /^(box|boxes|kutu|koli)$/,
-};
-
-export const UNIT_NAMES: Record<Unit, Wording> = {
-  piece: {en: 'piece', tr: 'adet'},
-  kg: {en: 'kg', tr: 'kg'},
-  m: {en: 'm', tr: 'm'},
-  box: {en: 'box', tr: 'kutu'},
-};
-
-export function readUnit(cell: SheetCell): Reading {
-  const word = searchKey(cellText(cell)).replace(/\.$/, '');
-  return (
-    UNITS.find(unit => UNIT_WORDS[unit].test(word)) ?? {
-      en: 'Must be piece, kg, m or box',
-      tr: 'Adet, kg, m ya da kutu olmalı',
-    }
-  );
 }
 
 const FORMULA_ERROR =

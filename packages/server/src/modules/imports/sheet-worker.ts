@@ -2,15 +2,13 @@
 import {parentPort} from 'node:worker_threads';
 import {
   cellText,
-  findHeader,
   IMPORT_LIMITS,
-  readSheet,
   Refusal,
   type ReadSheet,
 } from '@erp/domain';
 import {readCsv} from './csv';
 import {MOST_ROWS_READ, tooManyCells} from './limits';
-import {UnreadableRow, type ReadTask, type SheetAnswer} from './sheet-tasks';
+import {SHEET_KINDS, UnreadableRow, type ReadTask, type SheetAnswer} from './sheet-tasks';
 import {readXlsx} from './xlsx';
 
 const ZIP = '504b0304';
@@ -24,20 +22,21 @@ async function read(task: ReadTask): Promise<ReadSheet> {
       tr: 'Bu eski bir .xls dosyası ya da şifreli. Şifresiz XLSX veya CSV olarak kaydedin',
     });
   }
+  const {vocabulary, read: readRows} = SHEET_KINDS[task.kind];
   const rows =
     signature === ZIP
-      ? await readXlsx(task.file)
-      : readCsv(task.file, task.encoding);
+      ? await readXlsx(task.file, vocabulary)
+      : readCsv(task.file, task.encoding, vocabulary);
   const {rows: mostRows, columns} = IMPORT_LIMITS;
   if (
     rows.length > MOST_ROWS_READ ||
     rows.some(cells => cells.length > columns) ||
-    rows.slice(findHeader(rows).index + 1).filter(cells => cells.some(cellText))
+    rows.slice(vocabulary.findHeader(rows).index + 1).filter(cells => cells.some(cellText))
       .length > mostRows
   ) {
     throw tooManyCells();
   }
-  return readSheet(rows, task);
+  return readRows(rows, task);
 }
 
 async function answer(task: ReadTask): Promise<SheetAnswer> {

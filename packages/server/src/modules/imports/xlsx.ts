@@ -1,8 +1,7 @@
 import {
   cellText,
-  findHeader,
-  matchColumns,
   Refusal,
+  type ColumnVocabulary,
   type SheetCell,
   type SheetRow,
 } from '@erp/domain';
@@ -45,13 +44,13 @@ function toCell(value: unknown): SheetCell {
   return typeof value === 'boolean' ? String(value) : (value as SheetCell);
 }
 
-/** The sheet that looks most like a catalogue. Taking one of several such would lose the others' products. */
-function catalogueSheet(
+/** The sheet that looks most like the table. Taking one of several such would lose the others' rows. */
+function bestSheet(vocabulary: ColumnVocabulary,
   sheets: Array<{name: string; rows: SheetRow[]}>,
 ): SheetRow[] {
   const tables = sheets.map(({name, rows}) => {
-    const {index, score} = findHeader(rows);
-    const fields = matchColumns(rows[index] ?? [])
+    const {index, score} = vocabulary.findHeader(rows);
+    const fields = vocabulary.match(rows[index] ?? [])
       .filter(Boolean)
       .sort()
       .join();
@@ -65,20 +64,20 @@ function catalogueSheet(
   if (alike.length > 1) {
     const names = alike.map(({name}) => name).join(', ');
     throw new Refusal('INVALID', {
-      en: `Several sheets have products (${names}). Put them on one sheet, or import each as a file of its own`,
-      tr: `Birden çok sayfada ürün var (${names}). Tek sayfada toplayın ya da her birini ayrı dosya olarak içe aktarın`,
+      en: `Several sheets have rows to import (${names}). Put them on one sheet, or import each as a file of its own`,
+      tr: `Birden çok sayfada aktarılacak satır var (${names}). Tek sayfada toplayın ya da her birini ayrı dosya olarak içe aktarın`,
     });
   }
   return (alike[0] ?? best)?.rows ?? [];
 }
 
-export async function readXlsx(file: Uint8Array): Promise<SheetRow[]> {
+export async function readXlsx(file: Uint8Array, vocabulary: ColumnVocabulary): Promise<SheetRow[]> {
   try {
     await refuseOversized(asBuffer(file));
     const sheets = await readXlsxFile(
       new Blob([prepared(file) as Uint8Array<ArrayBuffer>]),
     );
-    return catalogueSheet(
+    return bestSheet(vocabulary,
       sheets.map(({sheet, data}) => ({
         name: sheet,
         rows: data.map(cells => cells.map(toCell)),

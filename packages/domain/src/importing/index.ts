@@ -1,0 +1,7 @@
+// What every import shares, whatever its rows hold. Files are the server's matter.
+export * from './cells';
+export * from './import-log';
+export * from './price-terms';
+export * from './read-sheet';
+export * from './sheet-table';
+export * from './vocabulary';

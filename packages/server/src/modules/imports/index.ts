@@ -1,0 +1,32 @@
+import {demand, field, importCatalogue, PRODUCT_COLUMNS, IMPORT_LIMITS} from '@erp/domain';
+import {memberRoute, takingTurns, type ModuleFactory} from '../../platform';
+import {importer, importFields} from './importer';
+import {SheetFiles} from './sheet-files';
+
+export const imports: ModuleFactory = platform => {
+  const files = new SheetFiles();
+  const runImport = importer(platform, files);
+  return {
+    name: 'imports',
+    routes: [
+      memberRoute({
+        method: 'POST',
+        path: '/imports/products',
+        summary: 'Create and update products from a CSV or XLSX file, all or nothing unless `skipInvalid`',
+        permissions: ['editProducts'],
+        schema: field.shape({...importFields(PRODUCT_COLUMNS), setStock: field.queryFlag()}),
+        uploadLimit: IMPORT_LIMITS.bytes,
+        handle(call) {
+          const {input: {setStock = false}, language, actor} = call;
+          if (setStock) {
+            demand(actor.role, 'adjustStock');
+          }
+          return runImport('products', call, (context, sheet) =>
+            importCatalogue(context, sheet, {setStock, language, pause: takingTurns()}),
+          );
+        },
+      }),
+    ],
+    attach: api => api.addHook('onClose', () => files.close()),
+  };
+};
