@@ -11,8 +11,7 @@ async function bundleServer() {
     absWorkingDir: root,
     entryPoints: {
       cli: 'packages/server/src/cli.ts',
-      'sheet-worker':
-        'packages/server/src/modules/imports/sheet-worker.ts',
+      'sheet-worker': 'packages/server/src/modules/imports/sheet-worker.ts',
       'pdf-worker': 'packages/server/src/modules/documents/pdf-worker.ts',
     },
     outdir: 'dist/server',

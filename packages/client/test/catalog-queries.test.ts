@@ -127,12 +127,14 @@ test('a code leads to its owner, with or without the leading 0 of a UPC', async 
       variantId: variants[0].id,
     });
     const page = {search: code, limit: 5, offset: 0};
- expect(await device.store.read(productList, page)).toHaveLength(1);
+    expect(await device.store.read(productList, page)).toHaveLength(1);
   }
   expect(await owner('ts')).toEqual({productId: id});
   expect(await owner('36000291452')).toBeNull();
 
   await device.run('updateProduct', {id, baseVersion: 1, archived: true});
   expect(await owner('İÇ-S')).toMatchObject({productId: id});
-  expect(await device.store.read(itemByCode, 'İÇ-S')).toMatchObject({product: {archived: true}});
+  expect(await device.store.read(itemByCode, 'İÇ-S')).toMatchObject({
+    product: {archived: true},
+  });
 });

@@ -1,4 +1,4 @@
-import type {Change, Collection, RecordOf} from '@erp/domain';
+import type {Change, Collection, RecordOf, RecordReader} from '@erp/domain';
 import type {Cell} from '@erp/store';
 import {isEqual} from 'es-toolkit';
 import {forIds, forRows} from '../database/statements';
@@ -11,8 +11,12 @@ export interface Area {
   /**
    * Statements for the batch that stores the changes. They run after the records are in.
    * After an update of the app, a stored record may come again as if it were new.
+   * `stored` reads the records as they are before the batch.
    */
-  follow(changes: Change[]): Iterable<Statement>;
+  follow(
+    changes: Change[],
+    stored: RecordReader,
+  ): Iterable<Statement> | Promise<Statement[]>;
 }
 
 export function changesOf<Name extends Collection>(

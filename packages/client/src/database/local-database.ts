@@ -1,4 +1,9 @@
-import {DEVICE_COLLECTIONS, type Change, type Collection} from '@erp/domain';
+import {
+  DEVICE_COLLECTIONS,
+  NO_RECORDS,
+  type Change,
+  type Collection,
+} from '@erp/domain';
 import {
   declaredLayouts,
   forStoredRecords,
@@ -141,10 +146,14 @@ export class LocalDatabase implements Reader {
 
   private async store(write: Write): Promise<void> {
     const {wipe = false, changes = [], statements = []} = write;
+    const stored = wipe ? NO_RECORDS : this.records;
+    const following = await Promise.all(
+      AREAS.map(async area => area.follow(changes, stored)),
+    );
     const all = [
       ...(wipe ? RECORD_TABLES : []).map(name => plain(`delete from ${name}`)),
       ...writeQueries(this.db, ONLY_WORKSPACE, changes),
-      ...AREAS.flatMap(area => [...area.follow(changes)]),
+      ...following.flatMap(each => [...each]),
       ...statements,
     ];
     await this.file.batch(

@@ -5,7 +5,10 @@ import type {StockMovement} from './stock';
 export const products = kindOf<Product>()({
   route: '/products',
   onDevices: true,
-  keys: {skuKey: product => codeKey(product.sku), nameKey: product => nameKey(product.name)},
+  keys: {
+    skuKey: product => codeKey(product.sku),
+    nameKey: product => nameKey(product.name),
+  },
   numbers: {
     archived: product => Number(product.archived),
     purchasePriceScaled: ({purchasePrice}) =>

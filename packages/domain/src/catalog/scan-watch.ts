@@ -25,7 +25,10 @@ export interface ScanSuspicion {
 function insertions(before: string, text: string): string[] {
   const found: string[] = [];
   for (let at = before.length; at >= 0; at--) {
-    if (text.startsWith(before.slice(0, at)) && text.endsWith(before.slice(at))) {
+    if (
+      text.startsWith(before.slice(0, at)) &&
+      text.endsWith(before.slice(at))
+    ) {
       found.push(text.slice(at, text.length - before.length + at));
     }
   }
@@ -34,7 +37,13 @@ function insertions(before: string, text: string): string[] {
 
 /** Follows the typing in a number field, to tell a scanned code from a figure. */
 export class ScanWatch {
-  private run?: {start: string; text: string; at: number; beforeBurst: string; burstKeys: number};
+  private run?: {
+    start: string;
+    text: string;
+    at: number;
+    beforeBurst: string;
+    burstKeys: number;
+  };
 
   typed(before: string, text: string, at: number): void {
     const run = this.run?.text === before ? this.run : undefined;
@@ -50,7 +59,12 @@ export class ScanWatch {
 
   /** Ends the typing, as a scanner's Enter or Tab does. */
   finish(): ScanSuspicion {
-    const {start = '', text = '', beforeBurst = '', burstKeys = 0} = this.run ?? {};
+    const {
+      start = '',
+      text = '',
+      beforeBurst = '',
+      burstKeys = 0,
+    } = this.run ?? {};
     this.run = undefined;
     const isBurst = burstKeys >= FEWEST_BURST_KEYS;
     if (!isBurst && text.length < SHORTEST_BARCODE && !/\p{L}/u.test(text)) {
@@ -59,14 +73,20 @@ export class ScanWatch {
     // A first key that replaces the same selected digit makes no change, and is not counted.
     const replacedAll = isBurst && burstKeys >= text.length - 1;
     const whole = {code: text, kept: replacedAll ? beforeBurst : start};
-    const inserted = (isBurst && burstKeys < text.length ? insertions(beforeBurst, text) : []).map(code => ({code, kept: beforeBurst}));
+    const inserted = (
+      isBurst && burstKeys < text.length ? insertions(beforeBurst, text) : []
+    ).map(code => ({code, kept: beforeBurst}));
     const endings = Array.from({length: LONGEST_FIGURE}, (_, at) => ({
       code: text.slice(at + 1),
       kept: text.slice(0, at + 1),
     })).filter(({code}) => code.length >= SHORTEST_BARCODE);
-    const isCertain = NO_FIGURE.test(text) || (burstKeys >= SHORTEST_BARCODE && !/[.,]/.test(text.slice(-burstKeys)));
+    const isCertain =
+      NO_FIGURE.test(text) ||
+      (burstKeys >= SHORTEST_BARCODE && !/[.,]/.test(text.slice(-burstKeys)));
     return {
-      readings: [...inserted, whole, ...endings].filter(({code}) => code.length >= SHORTEST_CODE || /\p{L}/u.test(code)),
+      readings: [...inserted, whole, ...endings].filter(
+        ({code}) => code.length >= SHORTEST_CODE || /\p{L}/u.test(code),
+      ),
       ...(isCertain && {certain: replacedAll ? whole : (inserted[0] ?? whole)}),
     };
   }

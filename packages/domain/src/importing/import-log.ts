@@ -74,13 +74,18 @@ export class ImportLog {
   count(outcome: RecordOutcome, changes: ImportChange[] = []): void {
     this.counts[outcome] += 1;
     this.changeCount += changes.length;
-    this.changes.push(...changes.slice(0, MOST_LISTED_CHANGES - this.changes.length));
+    this.changes.push(
+      ...changes.slice(0, MOST_LISTED_CHANGES - this.changes.length),
+    );
   }
 
   report(): ImportReport {
     const {counts, errors, notes, changeCount} = this;
     const listed = (messages: Map<number, string>): RowMessage[] =>
-      sortBy([...messages].map(([row, message]) => ({row, message})), ['row']).slice(0, MOST_LISTED_ROWS);
+      sortBy(
+        [...messages].map(([row, message]) => ({row, message})),
+        ['row'],
+      ).slice(0, MOST_LISTED_ROWS);
     const changes = sortBy(this.changes, ['row']);
     const outcome = [counts, errors.size, changeCount, changes];
     return {

@@ -33,24 +33,26 @@ export function includesVat(header: string): boolean {
   return WITH_VAT.test(searchKey(header));
 }
 
-const isPrice = ({sale, purchase}: PriceFields, field: string | null = null): boolean =>
-  [...sale, ...purchase].includes(field ?? '');
+const isPrice = (
+  {sale, purchase}: PriceFields,
+  field: string | null = null,
+): boolean => [...sale, ...purchase].includes(field ?? '');
 
-export function priceHeaderFault({headers, match, options}: SheetTable, fields: PriceFields): Wording | null {
+export function priceHeaderFault(
+  {headers, match, options}: SheetTable,
+  fields: PriceFields,
+): Wording | null {
   const {currency} = options;
   const foreign = headers.find((header, at) => {
     const [named] = NAMED_CURRENCY.exec(searchKey(header)) ?? [];
     return (
-      named &&
-      isPrice(fields, match[at]) &&
-      currencyOf(named) !== currency
+      named && isPrice(fields, match[at]) && currencyOf(named) !== currency
     );
   });
   if (foreign) {
     return otherCurrency(foreign, currency);
   }
-  const hasPrice =
-    fields.sale.some(field => match.includes(field));
+  const hasPrice = fields.sale.some(field => match.includes(field));
   const gross = headers.find(
     header => includesVat(header) && SALE_PRICE_HEADER.test(searchKey(header)),
   );
@@ -59,7 +61,10 @@ export function priceHeaderFault({headers, match, options}: SheetTable, fields: 
 }
 
 /** Returns the check of a row against its currency column and its "VAT included" column. */
-export function priceRowCheck({headers, match, options: {currency}}: SheetTable, fields: PriceFields): (cells: SheetRow) => Wording[] {
+export function priceRowCheck(
+  {headers, match, options: {currency}}: SheetTable,
+  fields: PriceFields,
+): (cells: SheetRow) => Wording[] {
   const columnOf = (header: RegExp): number =>
     match.some(name => isPrice(fields, name))
       ? headers.findIndex(each => header.test(searchKey(each)))

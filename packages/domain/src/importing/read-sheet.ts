@@ -1,6 +1,13 @@
 // From a table's rows to lines. Each row becomes a line, an error or a note.
 import {inEveryLanguage, type Wording} from '../core';
-import {AMBIGUOUS_NUMBER, cellText, formulaFault, numberReader, shownText, type CellReader} from './cells';
+import {
+  AMBIGUOUS_NUMBER,
+  cellText,
+  formulaFault,
+  numberReader,
+  shownText,
+  type CellReader,
+} from './cells';
 import type {SheetColumn, SheetTable, TableRow} from './sheet-table';
 
 export interface RowRemark {
@@ -50,7 +57,10 @@ const TAKEN_FOR_SUM: Wording = {
 };
 
 function repeatedFieldFault({vocabulary, match}: SheetTable): Wording | null {
-  const twice = match.find((each, at) => each && !vocabulary.isRepeatable(each) && match.indexOf(each) < at);
+  const twice = match.find(
+    (each, at) =>
+      each && !vocabulary.isRepeatable(each) && match.indexOf(each) < at,
+  );
   return twice
     ? {
         en: `More than one column could be "${vocabulary.nameOf(twice).en}". Choose one`,
@@ -69,11 +79,15 @@ function rowReader<Field extends string>(
     if (!field || vocabulary.isRepeatable(field)) {
       return [];
     }
-    const kind: 'number' | 'percent' | CellReader = reading.cells[field] ?? cellText;
+    const kind: 'number' | 'percent' | CellReader =
+      reading.cells[field] ?? cellText;
     const read =
       typeof kind === 'function'
         ? kind
-        : numberReader(body.map(({cells}) => cells[at]), {...options, isPercent: kind === 'percent'});
+        : numberReader(
+            body.map(({cells}) => cells[at]),
+            {...options, isPercent: kind === 'percent'},
+          );
     return {field, at, read, blank: reading.blanks?.[field]};
   });
   return ({row, cells}) => {
@@ -110,14 +124,24 @@ export function readSheet<Field extends string, Line>(
   table: SheetTable<Field>,
   reading: SheetReading<Field, Line>,
 ): ReadSheet<Line> {
-  const sheet: ReadSheet<Line> = {columns: table.columns, lines: [], errors: [], notes: [], needsDecimalMark: false};
+  const sheet: ReadSheet<Line> = {
+    columns: table.columns,
+    lines: [],
+    errors: [],
+    notes: [],
+    needsDecimalMark: false,
+  };
   const fault = repeatedFieldFault(table) ?? reading.headerFault;
   if (fault) {
     return {...sheet, errors: [{row: table.headerRow, wording: fault}]};
   }
 
   const {lines, errors, notes} = sheet;
-  const readRow = rowReader(table, reading, () => (sheet.needsDecimalMark = true));
+  const readRow = rowReader(
+    table,
+    reading,
+    () => (sheet.needsDecimalMark = true),
+  );
   table.sums.forEach(({row}) => notes.push({row, wording: TAKEN_FOR_SUM}));
   for (const each of table.body) {
     const read = readRow(each);
@@ -131,13 +155,20 @@ export function readSheet<Field extends string, Line>(
       lines.push(outcome.line);
     }
     if (faults.length > 0) {
-      const wording = inEveryLanguage(language => faults.map(one => one[language]).join('; '));
+      const wording = inEveryLanguage(language =>
+        faults.map(one => one[language]).join('; '),
+      );
       errors.push({row, wording});
     } else if (!outcome) {
       // A lone cell is a serial number or a footnote.
-      (cells.filter(cellText).length > 1 ? errors : notes).push({row, wording: NOTHING_MATCHED});
+      (cells.filter(cellText).length > 1 ? errors : notes).push({
+        row,
+        wording: NOTHING_MATCHED,
+      });
     }
   }
   // A file of which every row is left out has not been understood.
-  return lines.length > 0 ? sheet : {...sheet, errors: [...errors, ...notes], notes: []};
+  return lines.length > 0
+    ? sheet
+    : {...sheet, errors: [...errors, ...notes], notes: []};
 }

@@ -63,13 +63,21 @@ export function findTable<Field extends string>(
   const {index} = vocabulary.findHeader(rows);
   const headers = (rows[index] ?? []).map(cellText);
   const ownCurrency = new RegExp(`\\b${options.currency}$`, 'i');
-  const chosen = options.match ?? vocabulary.match(headers.map(header => header.replace(ownCurrency, '')));
-  const match = headers.map((_, at) => vocabulary.fields.find(field => field === chosen[at]) ?? null);
+  const chosen =
+    options.match ??
+    vocabulary.match(headers.map(header => header.replace(ownCurrency, '')));
+  const match = headers.map(
+    (_, at) => vocabulary.fields.find(field => field === chosen[at]) ?? null,
+  );
   const codeAt = match.indexOf(codeField);
   const body: TableRow[] = [];
   const sums: TableRow[] = [];
   rows.forEach((cells, at) => {
-    if (at > index && cells.some(cellText) && headers.some((header, column) => header !== cellText(cells[column]))) {
+    if (
+      at > index &&
+      cells.some(cellText) &&
+      headers.some((header, column) => header !== cellText(cells[column]))
+    ) {
       (isSum(cells, codeAt) ? sums : body).push({row: at + 1, cells});
     }
   });
@@ -78,5 +86,14 @@ export function findTable<Field extends string>(
     field: match[at] ?? null,
     example: shownText(body.find(({cells}) => cellText(cells[at]))?.cells[at]),
   }));
-  return {vocabulary, options, headerRow: index + 1, headers, match, columns, body, sums};
+  return {
+    vocabulary,
+    options,
+    headerRow: index + 1,
+    headers,
+    match,
+    columns,
+    body,
+    sums,
+  };
 }

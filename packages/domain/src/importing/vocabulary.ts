@@ -37,7 +37,11 @@ export class ColumnVocabulary<Field extends string = string> {
     for (const field of this.fields) {
       const {headers} = words[field];
       if (typeof headers === 'string') {
-        headers.split('|').forEach((header, rank) => this.known.set(headerKey(header), {field, rank}));
+        headers
+          .split('|')
+          .forEach((header, rank) =>
+            this.known.set(headerKey(header), {field, rank}),
+          );
       } else {
         this.patterns.push({field, pattern: headers});
       }
@@ -55,9 +59,15 @@ export class ColumnVocabulary<Field extends string = string> {
   match(row: SheetRow): ColumnMatch<Field> {
     const keys = row
       .map(cellText)
-      .map(header => (header.length > LONGEST_HEADER || this.isDoubtful(header) ? '' : headerKey(header)));
+      .map(header =>
+        header.length > LONGEST_HEADER || this.isDoubtful(header)
+          ? ''
+          : headerKey(header),
+      );
     const best = new Map<Field, number>();
-    for (const {field, rank} of keys.flatMap(key => this.known.get(key) ?? [])) {
+    for (const {field, rank} of keys.flatMap(
+      key => this.known.get(key) ?? [],
+    )) {
       best.set(field, Math.min(rank, best.get(field) ?? rank));
     }
     return keys.map(key => {

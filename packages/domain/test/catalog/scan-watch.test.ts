@@ -33,6 +33,9 @@ test.each([
   ['[2]', '', '4000000001001', 200, '2 + 4000000001001'],
   ['[2]', '1001', '', 0, '1001'],
   ['[2]', '25000000', '', 0, '25000000'],
-])('%s, typed %j, scanned %j at %i ms a key', (field, fingers, scanner, gap, expected) => {
-  expect(outcome(field, fingers, scanner, gap)).toBe(expected);
-});
+])(
+  '%s, typed %j, scanned %j at %i ms a key',
+  (field, fingers, scanner, gap, expected) => {
+    expect(outcome(field, fingers, scanner, gap)).toBe(expected);
+  },
+);

@@ -29,7 +29,10 @@ const textOf = (value: string, language: Language): string =>
 type TypingProps = Pick<TextFieldProps, 'hint' | 'onBlur' | 'onSubmitEditing'>;
 
 /** Keeps what was typed, such as `2,`, on screen for as long as it still stands for the value. */
-function useTypedNumber({value, onChange}: NumberValue, {hint, onBlur, onSubmitEditing}: TypingProps): TypingProps & {value: string; onChangeText: (text: string) => void} {
+function useTypedNumber(
+  {value, onChange}: NumberValue,
+  {hint, onBlur, onSubmitEditing}: TypingProps,
+): TypingProps & {value: string; onChangeText: (text: string) => void} {
   const t = useT();
   const language = useLanguage();
   const [typed, setTyped] = useState<{
@@ -50,7 +53,9 @@ function useTypedNumber({value, onChange}: NumberValue, {hint, onBlur, onSubmitE
   });
   return {
     value: text,
-    hint: read?.ambiguous ? t('form.readAs', {value: toTypedNumber(read.value, language)}) : hint,
+    hint: read?.ambiguous
+      ? t('form.readAs', {value: toTypedNumber(read.value, language)})
+      : hint,
     onChangeText: guard.onChangeText,
     onSubmitEditing: event => guard.finish(() => onSubmitEditing?.(event)),
     onBlur(event) {

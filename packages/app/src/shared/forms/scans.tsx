@@ -1,7 +1,16 @@
 import {codeOwner} from '@erp/client';
 import {ScanWatch, type ScanReading} from '@erp/domain';
 import {showToast} from '@erp/ui';
-import {createContext, useContext, useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useStore} from '../../data/workspace';
 import {useT} from '../i18n/language';
 
@@ -13,7 +22,13 @@ interface ScanReceiver {
 const ReceiverContext = createContext<ScanReceiver | undefined>(undefined);
 
 /** Gets the codes that are scanned into any number field inside it. */
-export function ScanTarget({onScan, children}: {onScan: (code: string) => unknown; children: ReactNode}): ReactElement {
+export function ScanTarget({
+  onScan,
+  children,
+}: {
+  onScan: (code: string) => unknown;
+  children: ReactNode;
+}): ReactElement {
   const store = useStore();
   const latest = useRef(onScan);
   useLayoutEffect(() => {
@@ -23,7 +38,9 @@ export function ScanTarget({onScan, children}: {onScan: (code: string) => unknow
   const receiver = useMemo(
     (): ScanReceiver => ({
       async firstKnown(readings) {
-        const owners = await Promise.all(readings.map(({code}) => store.read(codeOwner, code)));
+        const owners = await Promise.all(
+          readings.map(({code}) => store.read(codeOwner, code)),
+        );
         return readings.find((_, at) => owners[at]);
       },
       take: code => void latest.current(code),
@@ -40,7 +57,10 @@ interface ScanGuard {
 }
 
 /** Keeps a scanned code from becoming a number field's figure. */
-export function useScanGuard(text: string, type: (text: string) => void): ScanGuard {
+export function useScanGuard(
+  text: string,
+  type: (text: string) => void,
+): ScanGuard {
   const t = useT();
   const receiver = useContext(ReceiverContext);
   const [watch] = useState(() => new ScanWatch());
@@ -57,7 +77,10 @@ export function useScanGuard(text: string, type: (text: string) => void): ScanGu
         if (!scan) return otherwise?.();
         if (scan.kept !== certain?.kept) type(scan.kept);
         if (receiver) return receiver.take(scan.code);
-        showToast({tone: 'caution', message: t('form.scannedCode', {code: scan.code})});
+        showToast({
+          tone: 'caution',
+          message: t('form.scannedCode', {code: scan.code}),
+        });
       }
       if (!receiver || readings.length === 0) return settle();
       receiver.firstKnown(readings).then(settle, () => settle());

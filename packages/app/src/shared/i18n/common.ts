@@ -41,7 +41,8 @@ export const en = {
   },
   form: {
     fixFields: 'Check the marked fields.',
-    scannedCode: '{{code}} looks like a barcode, so the figure stays as it was.',
+    scannedCode:
+      '{{code}} looks like a barcode, so the figure stays as it was.',
     readAs: 'Read as {{value}}',
     taxNumberHint: '10 or 11 digits. E-invoices need it.',
     checkDigit: 'The check digit does not match. Is there a typo?',

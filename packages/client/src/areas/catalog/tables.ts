@@ -1,4 +1,14 @@
-import {PLACES, sortKey, toScaled, type Change} from '@erp/domain';
+import {
+  availableQty,
+  isLowOnStock,
+  PLACES,
+  salePriceOf,
+  sortKey,
+  toScaled,
+  type Change,
+  type Product,
+  type RecordReader,
+} from '@erp/domain';
 import {uniq} from 'es-toolkit';
 import {searchText} from '../../database/search';
 import {forIds} from '../../database/statements';
@@ -14,8 +24,6 @@ declare module '../../database/tables' {
       archived: number;
       sort_key: string;
       search: string;
-      price: number;
-      reorder_milli: number;
       /** The rest sums up its live variants. */
       variant_count: number;
       lowest_price: number;
@@ -30,8 +38,9 @@ declare module '../../database/tables' {
       archived: number;
       position: number;
       search: string;
-      /** Null follows the product's. */
+      /** Null until its product has arrived. */
       price: number | null;
+      is_low: number;
       available_milli: number;
     };
   }
@@ -49,40 +58,81 @@ function summarize(changes: Change[]): Statement[] {
     list => `update product_list
       set (variant_count, lowest_price, highest_price, available_milli, is_low) = (
         select count(*),
-          coalesce(min(coalesce(v.price, product_list.price)), product_list.price),
-          coalesce(max(coalesce(v.price, product_list.price)), product_list.price),
-          coalesce(sum(v.available_milli), 0),
-          coalesce(min(v.available_milli) <= product_list.reorder_milli, 0)
-            and not product_list.archived
+          coalesce(min(v.price), 0), coalesce(max(v.price), 0),
+          coalesce(sum(v.available_milli), 0), coalesce(max(v.is_low), 0)
         from variant_list v where v.product_id = product_list.id and v.archived = 0)
       where id in ${list}`,
   );
 }
 
+/** A variant's figures depend on its product too, so a changed product's variants come as if new. */
+async function variantsToFigure(
+  changes: Change[],
+  stored: RecordReader,
+): Promise<Change[]> {
+  const productIds = new Set(changesOf('products', changes).map(({id}) => id));
+  const siblings = await stored.find('variants', 'productId', [...productIds]);
+  const latest = new Map(
+    [
+      ...siblings.map(record => ({id: record.id, record, before: null})),
+      ...changesOf('variants', changes),
+    ].map(each => [each.id, each]),
+  );
+  return [...latest.values()].map(({id, record, before}) => ({
+    collection: 'variants',
+    id,
+    record,
+    before: productIds.has(record?.productId ?? '') ? null : before,
+  }));
+}
+
+async function productsOf(
+  changes: Change[],
+  stored: RecordReader,
+): Promise<Map<string, Product | null>> {
+  const products = new Map(
+    changesOf('products', changes).map(({id, record}) => [id, record]),
+  );
+  const others = changesOf('variants', changes)
+    .flatMap(({record}) => record?.productId ?? [])
+    .filter(id => !products.has(id));
+  for (const product of await stored.get('products', uniq(others))) {
+    products.set(product.id, product);
+  }
+  return products;
+}
+
 export const catalogArea: Area = {
   tables: ['product_list', 'variant_list'],
-  *follow(changes) {
-    yield* mirror('product_list', 'products', changes, product => ({
-      archived: Number(product.archived),
-      sort_key: sortKey(product.name),
-      search: searchText(product.name, product.sku),
-      price: toScaled(product.salePrice, PLACES.price),
-      reorder_milli: toScaled(product.reorderLevel, PLACES.quantity),
-    }));
-    yield* mirror('variant_list', 'variants', changes, variant => ({
-      product_id: variant.productId,
-      archived: Number(variant.archived),
-      position: variant.position,
-      search: searchText(
-        variant.sku,
-        variant.barcode,
-        ...Object.values(variant.options),
-      ),
-      price: variant.salePrice && toScaled(variant.salePrice, PLACES.price),
-      available_milli:
-        toScaled(variant.stockQty, PLACES.quantity) -
-        toScaled(variant.reservedQty, PLACES.quantity),
-    }));
-    yield* summarize(changes);
+  async follow(changes, stored) {
+    const [variants, products] = await Promise.all([
+      variantsToFigure(changes, stored),
+      productsOf(changes, stored),
+    ]);
+    return [
+      ...mirror('product_list', 'products', changes, product => ({
+        archived: Number(product.archived),
+        sort_key: sortKey(product.name),
+        search: searchText(product.name, product.sku),
+      })),
+      ...mirror('variant_list', 'variants', variants, variant => {
+        const product = products.get(variant.productId);
+        const item = product && {product, variant};
+        return {
+          product_id: variant.productId,
+          archived: Number(variant.archived),
+          position: variant.position,
+          search: searchText(
+            variant.sku,
+            variant.barcode,
+            ...Object.values(variant.options),
+          ),
+          price: item ? toScaled(salePriceOf(item), PLACES.price) : null,
+          is_low: item ? Number(isLowOnStock(item)) : 0,
+          available_milli: toScaled(availableQty(variant), PLACES.quantity),
+        };
+      }),
+      ...summarize(changes),
+    ];
   },
 };

@@ -7,6 +7,7 @@ import * as smallerIndexes from './002-smaller-indexes';
 import * as coveringIndexes from './003-covering-indexes';
 import * as recordLayouts from './004-record-layouts';
 import * as unfinishedWork from './005-unfinished-work';
+import * as variantFigures from './006-variant-figures';
 
 export interface Migration {
   statements(): Promise<string[]>;
@@ -21,6 +22,7 @@ export const MIGRATIONS: Migration[] = [
   coveringIndexes,
   recordLayouts,
   unfinishedWork,
+  variantFigures,
 ];
 
 /** Each migration is one batch with its number, so it is never half applied. */

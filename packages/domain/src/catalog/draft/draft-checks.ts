@@ -85,7 +85,8 @@ export function rowChecker(): (row: DraftRow, unit?: Unit) => RowFaults {
           sku: text(skuOf(row)),
           barcode: text(row.barcode),
           salePrice: price(row.salePrice),
-          stockQty: stock(row.stockQty) ?? fractionFault(unit, row.stockQty || '0'),
+          stockQty:
+            stock(row.stockQty) ?? fractionFault(unit, row.stockQty || '0'),
         }
       : {};
 }

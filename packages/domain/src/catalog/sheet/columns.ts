@@ -3,24 +3,80 @@ import {ColumnVocabulary, includesVat} from '../../importing';
 
 /** Our headers in both languages, what shops commonly write, and Shopify's and WooCommerce's. */
 const COLUMNS = {
-name: {name: {en: 'Name', tr: 'Ürün Adı'}, headers: 'Name|Ürün Adı|Product name|Title|Product title|Ürün İsmi|Stok Adı|Malzeme Adı|Item name|İsim|Ad|Adı|Başlık|Product|Ürün|Item'},
-sku: {name: {en: 'SKU', tr: 'Stok Kodu'}, headers: 'SKU|Stok Kodu|Variant SKU|Varyant Kodu|Stock code|Ürün Kodu|Product code|Item code|Kod|Code'},
-productSku: {name: {en: 'Product SKU', tr: 'Ana Ürün Kodu'}, headers: 'Product SKU|Ana Ürün Kodu|Parent SKU|Parent|Ebeveyn|Model Kodu|Handle|URL handle|Product handle'},
-barcode: {name: {en: 'Barcode', tr: 'Barkod'}, headers: 'Barcode|Barkod|Variant Barcode|Barkod No|EAN|GTIN|UPC|GTIN, UPC, EAN, or ISBN'},
-unit: {name: {en: 'Unit', tr: 'Birim'}, headers: 'Unit|Birim|Birimi|Ölçü Birimi'},
-vatRate: {name: {en: 'VAT rate', tr: 'KDV Oranı'}, headers: 'VAT rate|KDV Oranı|VAT|KDV|Tax rate'},
-purchasePrice: {name: {en: 'Purchase price', tr: 'Alış Fiyatı'}, headers: 'Purchase price|Alış Fiyatı|Cost per item|Cost price|Cost|Maliyet|Alış'},
-// WooCommerce's "Sale price" is a promotion, so its regular price comes first.
-salePrice: {name: {en: 'Sale price', tr: 'Satış Fiyatı'}, headers: 'Regular price|Normal fiyat|Sale price|Satış Fiyatı|Sales price|Selling price|Price|Fiyat|Fiyatı|Unit price|Birim Fiyat|Birim Fiyatı|Liste Fiyatı|Satış'},
-variantPrice: {name: {en: 'Variant price', tr: 'Varyant Fiyatı'}, headers: 'Variant price|Varyant Fiyatı'},
-stockQty: {name: {en: 'Stock', tr: 'Stok'}, headers: 'Stock|Stok|Variant Inventory Qty|Inventory quantity|Stock quantity|Stok Miktarı|Stok Adedi|On hand|Quantity|Qty|Miktar|Adet'},
-reorderLevel: {name: {en: 'Reorder level', tr: 'Kritik Stok'}, headers: 'Reorder level|Kritik Stok|Low stock amount|Düşük stok miktarı|Minimum Stok|Min stock|Asgari Stok'},
-rowType: {name: {en: 'Row type (WooCommerce)', tr: 'Satır türü (WooCommerce)'}, headers: 'Type|Tür'},
-rowId: {name: {en: 'Row id (WooCommerce)', tr: 'Satır kimliği (WooCommerce)'}, headers: 'ID|Kimlik'},
-// A column such as Size, whose header is the option's name.
-option: {name: {en: 'Option, such as size', tr: 'Seçenek, örneğin beden'}, headers: /^(size|beden|numara|boyut|ebat|colou?r|renk|material|malzeme)$/},
-optionName: {name: {en: "An option's name", tr: 'Seçenek adı'}, headers: /^(option|attribute|secenek|nitelik)\d*(name|adi|ismi)$/},
-optionValue: {name: {en: "An option's value", tr: 'Seçenek değeri'}, headers: /^(option|attribute|secenek|nitelik)\d*(values?|degeri?)$/},
+  name: {
+    name: {en: 'Name', tr: 'Ürün Adı'},
+    headers:
+      'Name|Ürün Adı|Product name|Title|Product title|Ürün İsmi|Stok Adı|Malzeme Adı|Item name|İsim|Ad|Adı|Başlık|Product|Ürün|Item',
+  },
+  sku: {
+    name: {en: 'SKU', tr: 'Stok Kodu'},
+    headers:
+      'SKU|Stok Kodu|Variant SKU|Varyant Kodu|Stock code|Ürün Kodu|Product code|Item code|Kod|Code',
+  },
+  productSku: {
+    name: {en: 'Product SKU', tr: 'Ana Ürün Kodu'},
+    headers:
+      'Product SKU|Ana Ürün Kodu|Parent SKU|Parent|Ebeveyn|Model Kodu|Handle|URL handle|Product handle',
+  },
+  barcode: {
+    name: {en: 'Barcode', tr: 'Barkod'},
+    headers:
+      'Barcode|Barkod|Variant Barcode|Barkod No|EAN|GTIN|UPC|GTIN, UPC, EAN, or ISBN',
+  },
+  unit: {
+    name: {en: 'Unit', tr: 'Birim'},
+    headers: 'Unit|Birim|Birimi|Ölçü Birimi',
+  },
+  vatRate: {
+    name: {en: 'VAT rate', tr: 'KDV Oranı'},
+    headers: 'VAT rate|KDV Oranı|VAT|KDV|Tax rate',
+  },
+  purchasePrice: {
+    name: {en: 'Purchase price', tr: 'Alış Fiyatı'},
+    headers:
+      'Purchase price|Alış Fiyatı|Cost per item|Cost price|Cost|Maliyet|Alış',
+  },
+  // WooCommerce's "Sale price" is a promotion, so its regular price comes first.
+  salePrice: {
+    name: {en: 'Sale price', tr: 'Satış Fiyatı'},
+    headers:
+      'Regular price|Normal fiyat|Sale price|Satış Fiyatı|Sales price|Selling price|Price|Fiyat|Fiyatı|Unit price|Birim Fiyat|Birim Fiyatı|Liste Fiyatı|Satış',
+  },
+  variantPrice: {
+    name: {en: 'Variant price', tr: 'Varyant Fiyatı'},
+    headers: 'Variant price|Varyant Fiyatı',
+  },
+  stockQty: {
+    name: {en: 'Stock', tr: 'Stok'},
+    headers:
+      'Stock|Stok|Variant Inventory Qty|Inventory quantity|Stock quantity|Stok Miktarı|Stok Adedi|On hand|Quantity|Qty|Miktar|Adet',
+  },
+  reorderLevel: {
+    name: {en: 'Reorder level', tr: 'Kritik Stok'},
+    headers:
+      'Reorder level|Kritik Stok|Low stock amount|Düşük stok miktarı|Minimum Stok|Min stock|Asgari Stok',
+  },
+  rowType: {
+    name: {en: 'Row type (WooCommerce)', tr: 'Satır türü (WooCommerce)'},
+    headers: 'Type|Tür',
+  },
+  rowId: {
+    name: {en: 'Row id (WooCommerce)', tr: 'Satır kimliği (WooCommerce)'},
+    headers: 'ID|Kimlik',
+  },
+  // A column such as Size, whose header is the option's name.
+  option: {
+    name: {en: 'Option, such as size', tr: 'Seçenek, örneğin beden'},
+    headers: /^(size|beden|numara|boyut|ebat|colou?r|renk|material|malzeme)$/,
+  },
+  optionName: {
+    name: {en: "An option's name", tr: 'Seçenek adı'},
+    headers: /^(option|attribute|secenek|nitelik)\d*(name|adi|ismi)$/,
+  },
+  optionValue: {
+    name: {en: "An option's value", tr: 'Seçenek değeri'},
+    headers: /^(option|attribute|secenek|nitelik)\d*(values?|degeri?)$/,
+  },
 };
 export type ProductField = keyof typeof COLUMNS;
 

@@ -3,7 +3,12 @@ import {chunk, memoize, uniq} from 'es-toolkit';
 import {codeKey, nameKey, type RecordReader, type Wording} from '../../core';
 import type {ImportLog} from '../../importing';
 import {barcodeSpellings} from '../barcodes';
-import {withVariants, type Product, type ProductWithVariants, type Variant} from '../product';
+import {
+  withVariants,
+  type Product,
+  type ProductWithVariants,
+  type Variant,
+} from '../product';
 import {familiesOf, type LineFamily} from './line-families';
 import {lineOfOtherProduct, wordsOf, type FileFacts} from './product-identity';
 import {rowMessages} from './row-messages';
@@ -27,8 +32,15 @@ class KnownProducts {
   private readonly byName = new Map<string, Product[]>();
 
   /** Reads in bulk, so that each product's own checks find their records in memory too. */
-  async read(records: RecordReader, families: LineFamily[], pause: () => Promise<void>): Promise<void> {
-    const inTurns = async (keys: string[], read: (some: string[]) => Promise<unknown>): Promise<void> => {
+  async read(
+    records: RecordReader,
+    families: LineFamily[],
+    pause: () => Promise<void>,
+  ): Promise<void> {
+    const inTurns = async (
+      keys: string[],
+      read: (some: string[]) => Promise<unknown>,
+    ): Promise<void> => {
       for (const some of chunk(uniq(keys), KEYS_PER_READ)) {
         await read(some);
         await pause();
@@ -37,10 +49,14 @@ class KnownProducts {
     const lines = families.flatMap(family => family.lines);
     const skus = [...families, ...lines].flatMap(each => each.sku ?? []);
     await inTurns(skus, some => this.readOwners(records, some.map(codeKey)));
-    await inTurns(lines.flatMap(line => line.barcode ?? []), some =>
-      records.find('variants', 'barcode', some.flatMap(barcodeSpellings)),
+    await inTurns(
+      lines.flatMap(line => line.barcode ?? []),
+      some =>
+        records.find('variants', 'barcode', some.flatMap(barcodeSpellings)),
     );
-    const names = families.flatMap(({name, skuSource}) => (name && skuSource === 'name' ? nameKey(name) : []));
+    const names = families.flatMap(({name, skuSource}) =>
+      name && skuSource === 'name' ? nameKey(name) : [],
+    );
     await inTurns(names, async some => {
       const found = await records.find('products', 'nameKey', some);
       some.forEach(key => this.byName.set(key, []));
@@ -62,12 +78,20 @@ class KnownProducts {
     return this.byName.get(nameKey(name)) ?? [];
   }
 
-  private async readOwners(records: RecordReader, keys: string[]): Promise<void> {
+  private async readOwners(
+    records: RecordReader,
+    keys: string[],
+  ): Promise<void> {
     const ids = [
-      ...(await records.find('variants', 'skuKey', keys)).map(each => each.productId),
+      ...(await records.find('variants', 'skuKey', keys)).map(
+        each => each.productId,
+      ),
       ...(await records.find('products', 'skuKey', keys)).map(each => each.id),
     ].filter(id => !this.byId.has(id));
-    for (const product of await withVariants(records, await records.get('products', ids))) {
+    for (const product of await withVariants(
+      records,
+      await records.get('products', ids),
+    )) {
       this.byId.set(product.id, product);
       this.owners.set(codeKey(product.sku), product);
       for (const variant of product.variants) {
@@ -80,7 +104,12 @@ class KnownProducts {
 }
 
 /** Refuses one line, and with it the others of its product. */
-export function refuseProduct(log: ImportLog, lines: SheetLine[], row: number, reason: Wording): void {
+export function refuseProduct(
+  log: ImportLog,
+  lines: SheetLine[],
+  row: number,
+  reason: Wording,
+): void {
   log.refuse(row, reason);
   lines.forEach(line => log.refuse(line.row, rowMessages.leftOutWith(row)));
 }
@@ -92,18 +121,29 @@ interface Sorting extends FileFacts {
   codedRows: Map<string, number | undefined>;
 }
 
-function sortingOf(families: LineFamily[], known: KnownProducts, log: ImportLog): Sorting {
-  const variantOf = (line: SheetLine): Variant | undefined => known.variantOf(line.sku);
+function sortingOf(
+  families: LineFamily[],
+  known: KnownProducts,
+  log: ImportLog,
+): Sorting {
+  const variantOf = (line: SheetLine): Variant | undefined =>
+    known.variantOf(line.sku);
   const listed = new Set(families.flatMap(({lines}) => lines.map(variantOf)));
-  const fresh = families.filter(family => ![family, ...family.lines].some(({sku}) => known.ownerOf(sku)));
+  const fresh = families.filter(
+    family => ![family, ...family.lines].some(({sku}) => known.ownerOf(sku)),
+  );
   return {
     known,
     log,
     variantOf,
     listsAllOf: memoize((id: string) =>
-      (known.byId.get(id)?.variants ?? []).every(variant => variant.archived || listed.has(variant)),
+      (known.byId.get(id)?.variants ?? []).every(
+        variant => variant.archived || listed.has(variant),
+      ),
     ),
-    newFirstWords: new Set(fresh.flatMap(({name}) => wordsOf(name).slice(0, 1))),
+    newFirstWords: new Set(
+      fresh.flatMap(({name}) => wordsOf(name).slice(0, 1)),
+    ),
     codedRows: new Map(
       families.flatMap(({name, skuSource, lines}) =>
         name && skuSource !== 'name' ? [[nameKey(name), lines[0]?.row]] : [],
@@ -113,11 +153,16 @@ function sortingOf(families: LineFamily[], known: KnownProducts, log: ImportLog)
 }
 
 /** What is wrong with finding a family's product by its name alone. */
-function namesakeFault({sku, name = ''}: LineFamily, {known, codedRows}: Sorting): Wording | undefined {
+function namesakeFault(
+  {sku, name = ''}: LineFamily,
+  {known, codedRows}: Sorting,
+): Wording | undefined {
   const owner = known.ownerOf(sku);
   const others = known.named(name).filter(each => each.id !== owner?.id);
   if (others.length > 0) {
-    return owner ? rowMessages.ofSeveral([owner, ...others]) : rowMessages.doublesName(others);
+    return owner
+      ? rowMessages.ofSeveral([owner, ...others])
+      : rowMessages.doublesName(others);
   }
   const row = owner ? undefined : codedRows.get(nameKey(name));
   return row ? rowMessages.doublesRow(row) : undefined;
@@ -135,18 +180,29 @@ function groupsOfFamily(family: LineFamily, sorting: Sorting): LineGroup[] {
   for (const line of lines) {
     const owner = known.ownerOf(line.sku);
     if (owner) {
-      byOwner.set(owner, byOwner.get(owner) ?? []).get(owner)?.push(line);
+      byOwner
+        .set(owner, byOwner.get(owner) ?? [])
+        .get(owner)
+        ?.push(line);
     }
   }
   const owners = [...byOwner.keys()];
   const [first = named, second] = owners;
   const refuseFor = (line: SheetLine, owner: Product): LineGroup[] => {
     const code = known.ownerOf(line.sku) ? line.sku : undefined;
-    refuseProduct(log, lines, line.row, rowMessages.ofOtherProduct(code ?? sku, owner));
+    refuseProduct(
+      log,
+      lines,
+      line.row,
+      rowMessages.ofOtherProduct(code ?? sku, owner),
+    );
     return [];
   };
 
-  const doubt = skuSource === 'name' && owners.length === 0 && namesakeFault(family, sorting);
+  const doubt =
+    skuSource === 'name' &&
+    owners.length === 0 &&
+    namesakeFault(family, sorting);
   if (doubt) {
     lines.forEach(line => log.refuse(line.row, doubt));
     return [];
@@ -158,12 +214,15 @@ function groupsOfFamily(family: LineFamily, sorting: Sorting): LineGroup[] {
     const stranger =
       skuSource === 'given' && existing !== first
         ? own[0]
-        : existing && lineOfOtherProduct(existing, {...family, lines: own}, sorting);
+        : existing &&
+          lineOfOtherProduct(existing, {...family, lines: own}, sorting);
     if (existing && stranger) {
       return refuseFor(stranger, existing);
     }
   }
-  for (const line of second ? lines.filter(each => !known.ownerOf(each.sku)) : []) {
+  for (const line of second
+    ? lines.filter(each => !known.ownerOf(each.sku))
+    : []) {
     log.refuse(line.row, rowMessages.ofSeveral(owners));
   }
   return groups;

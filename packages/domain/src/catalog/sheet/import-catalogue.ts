@@ -1,5 +1,19 @@
-import {fieldMessages, invalid, Refusal, WorkingSet, type Language, type RuleContext, type Wording} from '../../core';
-import {ImportLog, type ImportChange, type RecordOutcome, type ImportReport, type ReadSheet} from '../../importing';
+import {
+  fieldMessages,
+  invalid,
+  Refusal,
+  WorkingSet,
+  type Language,
+  type RuleContext,
+  type Wording,
+} from '../../core';
+import {
+  ImportLog,
+  type ImportChange,
+  type RecordOutcome,
+  type ImportReport,
+  type ReadSheet,
+} from '../../importing';
 import {findProduct, type ProductWithVariants} from '../product';
 import {createProduct, updateProduct} from '../product-commands';
 import {adjustStock} from '../stock-adjustment';
@@ -17,18 +31,38 @@ export interface CatalogueImportOptions {
   pause: () => Promise<void>;
 }
 
-const COUNT_NOTE: Wording = {en: 'Set by an import', tr: 'İçe aktarmayla ayarlandı'};
+const COUNT_NOTE: Wording = {
+  en: 'Set by an import',
+  tr: 'İçe aktarmayla ayarlandı',
+};
 
-async function countListedStock(context: RuleContext, {sources}: ProductPlan, note: string): Promise<void> {
+async function countListedStock(
+  context: RuleContext,
+  {sources}: ProductPlan,
+  note: string,
+): Promise<void> {
   for (const [at, source] of sources.entries()) {
     const countedQty = source?.line.stockQty;
-    if (!source?.variant || !countedQty || countedQty === source.variant.stockQty) {
+    if (
+      !source?.variant ||
+      !countedQty ||
+      countedQty === source.variant.stockQty
+    ) {
       continue;
     }
     if (countedQty.startsWith('-')) {
-      throw invalid({[`variants[${at}].stockQty`]: aboutField('stockQty', fieldMessages.negative)});
+      throw invalid({
+        [`variants[${at}].stockQty`]: aboutField(
+          'stockQty',
+          fieldMessages.negative,
+        ),
+      });
     }
-    await adjustStock.run(context, {variantId: source.variant.id, countedQty, note});
+    await adjustStock.run(context, {
+      variantId: source.variant.id,
+      countedQty,
+      note,
+    });
   }
 }
 
@@ -39,7 +73,11 @@ async function updateFromPlan(
   {setStock, language}: CatalogueImportOptions,
 ): Promise<ImportChange[]> {
   const {id, version: baseVersion} = existing;
-  let saved = await updateProduct.run(context, {...plan.input, id, baseVersion});
+  let saved = await updateProduct.run(context, {
+    ...plan.input,
+    id,
+    baseVersion,
+  });
   if (setStock) {
     await countListedStock(context, plan, COUNT_NOTE[language]);
     saved = (await findProduct(context.records, id)) ?? saved;
@@ -48,8 +86,13 @@ async function updateFromPlan(
   return listedChanges(existing, saved, plan, {currency, language});
 }
 
-function logRefusal(log: ImportLog, refusal: Refusal, {sources, lines}: ProductPlan): void {
-  const [path = '', wording = refusal.wording] = Object.entries(refusal.fields ?? {})[0] ?? [];
+function logRefusal(
+  log: ImportLog,
+  refusal: Refusal,
+  {sources, lines}: ProductPlan,
+): void {
+  const [path = '', wording = refusal.wording] =
+    Object.entries(refusal.fields ?? {})[0] ?? [];
   const at = Number(/^variants\[(\d+)\]/.exec(path)?.[1]);
   const blamed = sources[at]?.line ?? lines[0];
   refuseProduct(log, lines, blamed?.row ?? 0, wording);

@@ -17,7 +17,9 @@ function skuOfFamily(
   parents: Map<string | undefined, SheetLine>,
 ): Pick<LineFamily, 'sku' | 'skuSource'> {
   const parent = parents.get(line.productSku);
-  const given = parent ? parent.sku : (line.productSku ?? (line.isParent && line.sku));
+  const given = parent
+    ? parent.sku
+    : (line.productSku ?? (line.isParent && line.sku));
   if (given) {
     return {sku: given, skuSource: 'given'};
   }
@@ -29,7 +31,9 @@ function skuOfFamily(
 export function familiesOf(lines: SheetLine[]): LineFamily[] {
   // WooCommerce names a parent by its SKU or, lacking one, as "id:44".
   const parents = new Map<string | undefined, SheetLine>(
-    lines.filter(line => line.isParent && line.rowId).map(line => [`id:${line.rowId}`, line]),
+    lines
+      .filter(line => line.isParent && line.rowId)
+      .map(line => [`id:${line.rowId}`, line]),
   );
   const families = new Map<string, LineFamily>();
   let lastName = '';
@@ -39,7 +43,9 @@ export function familiesOf(lines: SheetLine[]): LineFamily[] {
     const own = skuOfFamily(line, lastName, parents);
     const key = codeKey(own.sku);
     const family = families.get(key) ?? {...own, name: undefined, lines: []};
-    const name = line.name ?? (own.skuSource === 'name' && lastName ? lastName : undefined);
+    const name =
+      line.name ??
+      (own.skuSource === 'name' && lastName ? lastName : undefined);
     family.name = line.isParent ? (name ?? family.name) : (family.name ?? name);
     family.lines.push(line);
     families.set(key, family);

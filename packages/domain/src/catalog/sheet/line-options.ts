@@ -1,5 +1,10 @@
 import {codeKey} from '../../core';
-import {optionValue, type OptionValues, type ProductOption, type Variant} from '../product';
+import {
+  optionValue,
+  type OptionValues,
+  type ProductOption,
+  type Variant,
+} from '../product';
 import type {SheetLine} from './sheet-lines';
 
 export interface OptionReading {
@@ -16,13 +21,19 @@ export function readOptionsAs(
   variantOf: (line: SheetLine) => Variant | undefined,
 ): OptionReading {
   const fileNames = new Map(
-    lines.flatMap(line => Object.keys(line.options ?? {})).map(name => [codeKey(name), name]),
+    lines
+      .flatMap(line => Object.keys(line.options ?? {}))
+      .map(name => [codeKey(name), name]),
   );
   const names = new Map(options.map(({name}) => [codeKey(name), name]));
   const otherNames = new Map<string, string>();
   const known = lines.filter(variantOf);
-  for (const [key, fileName] of [...fileNames].filter(([each]) => !names.has(each))) {
-    const filled = known.filter(line => optionValue(line.options ?? {}, fileName));
+  for (const [key, fileName] of [...fileNames].filter(
+    ([each]) => !names.has(each),
+  )) {
+    const filled = known.filter(line =>
+      optionValue(line.options ?? {}, fileName),
+    );
     const valueKey = (values: OptionValues | undefined, name: string): string =>
       codeKey(optionValue(values ?? {}, name) ?? '');
     const same = options.find(
@@ -30,7 +41,11 @@ export function readOptionsAs(
         !fileNames.has(codeKey(name)) &&
         !otherNames.has(name) &&
         filled.length > 0 &&
-        filled.every(line => valueKey(line.options, fileName) === valueKey(variantOf(line)?.options, name)),
+        filled.every(
+          line =>
+            valueKey(line.options, fileName) ===
+            valueKey(variantOf(line)?.options, name),
+        ),
     );
     if (same) {
       names.set(key, same.name);
@@ -39,7 +54,11 @@ export function readOptionsAs(
   }
 
   const values = new Map<string, string>();
-  const firstSpelling = (seen: Map<string, string>, text: string, scope = ''): string => {
+  const firstSpelling = (
+    seen: Map<string, string>,
+    text: string,
+    scope = '',
+  ): string => {
     const key = scope + codeKey(text);
     const spelling = seen.get(key) ?? text;
     seen.set(key, spelling);
@@ -49,9 +68,14 @@ export function readOptionsAs(
     const own = firstSpelling(names, name);
     return [own, firstSpelling(values, value, `${own}\0`)];
   };
-  options.forEach(option => option.values.forEach(value => spell(option.name, value)));
+  options.forEach(option =>
+    option.values.forEach(value => spell(option.name, value)),
+  );
   return {
     otherNames,
-    optionsOf: line => Object.fromEntries(Object.entries(line.options ?? {}).map(pair => spell(...pair))),
+    optionsOf: line =>
+      Object.fromEntries(
+        Object.entries(line.options ?? {}).map(pair => spell(...pair)),
+      ),
   };
 }

@@ -1,6 +1,12 @@
 // Lays a product's lines over what it is now. A blank cell changes nothing.
 import {partition} from 'es-toolkit';
-import {codeKey, field, fieldMessages, type Decimal, type Wording} from '../../core';
+import {
+  codeKey,
+  field,
+  fieldMessages,
+  type Decimal,
+  type Wording,
+} from '../../core';
 import type {ImportLog} from '../../importing';
 import {barcodeSpellings} from '../barcodes';
 import type {NewProduct, VariantInput} from '../product-schemas';
@@ -20,8 +26,10 @@ export interface ProductPlan {
 }
 
 /** The first of the lines that fills the cell. */
-export const lineGiving = (lines: SheetLine[], name: keyof SheetLine): SheetLine | undefined =>
-  lines.find(line => line[name] !== undefined);
+export const lineGiving = (
+  lines: SheetLine[],
+  name: keyof SheetLine,
+): SheetLine | undefined => lines.find(line => line[name] !== undefined);
 
 /** The price that the lines give their product, if they give one. */
 function productPrice(
@@ -43,18 +51,29 @@ function productPrice(
   );
 }
 
-function ownPrice({line, variant}: PlacedLine, price: Decimal): Decimal | null | undefined {
+function ownPrice(
+  {line, variant}: PlacedLine,
+  price: Decimal,
+): Decimal | null | undefined {
   if (!line.salePrice) {
     // Shopify prices every variant; one at its product's price just follows it.
-    return line.variantPrice === price && !variant?.salePrice ? undefined : line.variantPrice;
+    return line.variantPrice === price && !variant?.salePrice
+      ? undefined
+      : line.variantPrice;
   }
   const follows = line.salePrice === price && variant?.salePrice !== price;
   return line.variantPrice ?? (follows ? null : line.salePrice);
 }
 
-function variantInput(source: PlacedLine, productSku: string, price: Decimal): VariantInput {
+function variantInput(
+  source: PlacedLine,
+  productSku: string,
+  price: Decimal,
+): VariantInput {
   const {line, variant, options} = source;
-  const isSameBarcode = line.barcode && barcodeSpellings(line.barcode).includes(variant?.barcode ?? '');
+  const isSameBarcode =
+    line.barcode &&
+    barcodeSpellings(line.barcode).includes(variant?.barcode ?? '');
   return {
     id: variant?.id,
     sku: variant?.sku ?? line.sku ?? generatedVariantSku(productSku, options),
@@ -66,7 +85,11 @@ function variantInput(source: PlacedLine, productSku: string, price: Decimal): V
 }
 
 /** Says which filled cells the plan does not take. */
-function noteIdleCells({input, lines}: ProductPlan, {placed, parent}: Placement, log: ImportLog): void {
+function noteIdleCells(
+  {input, lines}: ProductPlan,
+  {placed, parent}: Placement,
+  log: ImportLog,
+): void {
   for (const name of ['purchasePrice', 'reorderLevel'] as const) {
     const [first, ...rest] = lines.filter(line => line[name] !== undefined);
     for (const {row} of rest.filter(line => line[name] !== input[name])) {
@@ -81,15 +104,25 @@ function noteIdleCells({input, lines}: ProductPlan, {placed, parent}: Placement,
   // Below a product's own row, names and codes are the other shop's way of pointing at it.
   for (const {line, options} of parent ? [] : placed) {
     if (line.name && !isNameOf(input.name, line.name, [options])) {
-      log.note(line.row, aboutField('name', rowMessages.productKeeps(input.name)));
+      log.note(
+        line.row,
+        aboutField('name', rowMessages.productKeeps(input.name)),
+      );
     }
     if (line.productSku && codeKey(line.productSku) !== codeKey(input.sku)) {
-      log.note(line.row, aboutField('productSku', rowMessages.productKeeps(input.sku)));
+      log.note(
+        line.row,
+        aboutField('productSku', rowMessages.productKeeps(input.sku)),
+      );
     }
   }
 }
 
-function planPlaced(group: LineGroup, placement: Placement, log: ImportLog): ProductPlan | null {
+function planPlaced(
+  group: LineGroup,
+  placement: Placement,
+  log: ImportLog,
+): ProductPlan | null {
   const {existing} = group;
   const {placed, parent} = placement;
   const lines = [...(parent ? [parent] : []), ...placed.map(each => each.line)];
@@ -100,8 +133,9 @@ function planPlaced(group: LineGroup, placement: Placement, log: ImportLog): Pro
   if (placed.length === 0 && !(existing && parent)) {
     return refuseAll(rowMessages.noVariantRows);
   }
-  const given = <Name extends keyof SheetLine>(name: Name): SheetLine[Name] | undefined =>
-    lineGiving(lines, name)?.[name];
+  const given = <Name extends keyof SheetLine>(
+    name: Name,
+  ): SheetLine[Name] | undefined => lineGiving(lines, name)?.[name];
 
   const live = existing?.variants.filter(variant => !variant.archived) ?? [];
   const lineOf = new Map(placed.map(each => [each.variant, each]));
@@ -112,17 +146,26 @@ function planPlaced(group: LineGroup, placement: Placement, log: ImportLog): Pro
     return refuseAll(aboutField('salePrice', fieldMessages.required));
   }
   const [idle, sound] = partition(placed, ({line}) =>
-    Boolean(line.variantPrice && line.salePrice && ![salePrice, line.variantPrice].includes(line.salePrice)),
+    Boolean(
+      line.variantPrice &&
+      line.salePrice &&
+      ![salePrice, line.variantPrice].includes(line.salePrice),
+    ),
   );
   if (idle.length > 0) {
-    idle.forEach(({line}) => log.refuse(line.row, aboutField('salePrice', rowMessages.idlePrice)));
+    idle.forEach(({line}) =>
+      log.refuse(line.row, aboutField('salePrice', rowMessages.idlePrice)),
+    );
     return planPlaced(group, {parent, placed: sound}, log);
   }
 
   const names = new Set(lines.flatMap(line => line.name ?? []));
   const name = existing
-    ? (parent?.name ?? (listsAll && names.size === 1 ? given('name') : undefined) ?? existing.name)
-    : (given('name') ?? lineGiving(group.lines, 'name')?.name?.slice(0, field.NAME_LENGTH));
+    ? (parent?.name ??
+      (listsAll && names.size === 1 ? given('name') : undefined) ??
+      existing.name)
+    : (given('name') ??
+      lineGiving(group.lines, 'name')?.name?.slice(0, field.NAME_LENGTH));
   if (!name) {
     return refuseAll(aboutField('name', fieldMessages.required));
   }
@@ -142,7 +185,9 @@ function planPlaced(group: LineGroup, placement: Placement, log: ImportLog): Pro
       purchasePrice: given('purchasePrice'),
       reorderLevel: given('reorderLevel'),
       variants: sources.map((source, at) =>
-        source ? variantInput(source, sku, salePrice) : {id: live[at]?.id, sku: live[at]?.sku ?? ''},
+        source
+          ? variantInput(source, sku, salePrice)
+          : {id: live[at]?.id, sku: live[at]?.sku ?? ''},
       ),
     },
   };
@@ -151,6 +196,9 @@ function planPlaced(group: LineGroup, placement: Placement, log: ImportLog): Pro
 }
 
 /** The product as its lines make it; null where they leave nothing to save. */
-export function planProduct(group: LineGroup, log: ImportLog): ProductPlan | null {
+export function planProduct(
+  group: LineGroup,
+  log: ImportLog,
+): ProductPlan | null {
   return planPlaced(group, placeLines(group, log), log);
 }

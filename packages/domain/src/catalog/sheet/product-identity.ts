@@ -10,12 +10,21 @@ export const wordsOf = (text = ''): string[] =>
   searchKey(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** Whether a row's name is the product's, perhaps with the variant's values, as in "Shirt - M". */
-export function isNameOf(productName: string, name: string, options: Array<OptionValues | undefined>): boolean {
+export function isNameOf(
+  productName: string,
+  name: string,
+  options: Array<OptionValues | undefined>,
+): boolean {
   if (name === productName) {
     return true;
   }
-  const values = wordsOf(options.flatMap(each => Object.values(each ?? {})).join(' '));
-  const bare = (text: string): string => wordsOf(text).filter(word => !values.includes(word)).join('');
+  const values = wordsOf(
+    options.flatMap(each => Object.values(each ?? {})).join(' '),
+  );
+  const bare = (text: string): string =>
+    wordsOf(text)
+      .filter(word => !values.includes(word))
+      .join('');
   return bare(name) === bare(productName);
 }
 
@@ -35,27 +44,38 @@ export function lineOfOtherProduct(
 ): SheetLine | undefined {
   const known = lines.filter(variantOf);
   const addsVariants = lines.some(
-    line => line.sku && !line.isParent && !variantOf(line) && codeKey(line.sku) !== codeKey(product.sku),
+    line =>
+      line.sku &&
+      !line.isParent &&
+      !variantOf(line) &&
+      codeKey(line.sku) !== codeKey(product.sku),
   );
   const hasParent = lines.some(line => line.isParent);
 
   return (known.length > 0 ? known : lines).find(line => {
     const name = hasParent ? familyName : (line.name ?? familyName);
     const variant = variantOf(line);
-    if (!name || isNameOf(product.name, name, [line.options, variant?.options])) {
+    if (
+      !name ||
+      isNameOf(product.name, name, [line.options, variant?.options])
+    ) {
       return false;
     }
     if (skuSource !== 'row' && codeKey(sku) === codeKey(product.sku)) {
       return addsVariants && known.every(each => each.isParent);
     }
     const values = Object.values(variant?.options ?? {}).map(codeKey);
-    const changesOptions = Object.values(line.options ?? {}).some(value => !values.includes(codeKey(value)));
+    const changesOptions = Object.values(line.options ?? {}).some(
+      value => !values.includes(codeKey(value)),
+    );
     if (skuSource === 'given' || addsVariants || changesOptions) {
       return true;
     }
     const words = wordsOf(name);
     const changesBarcode =
-      line.barcode && variant?.barcode && !barcodeSpellings(variant.barcode).includes(line.barcode);
+      line.barcode &&
+      variant?.barcode &&
+      !barcodeSpellings(variant.barcode).includes(line.barcode);
     return (
       !wordsOf(product.name).some(word => words.includes(word)) &&
       (changesBarcode ||

@@ -6,10 +6,15 @@ import {PRODUCT_COLUMNS, type ProductField} from './columns';
 const MOST_NAMED = 3;
 
 const named = (products: Product[]): string =>
-  products.slice(0, MOST_NAMED).map(({name, sku}) => `${name} (${sku})`).join(', ');
+  products
+    .slice(0, MOST_NAMED)
+    .map(({name, sku}) => `${name} (${sku})`)
+    .join(', ');
 
 export const aboutField = (name: ProductField, fault: Wording): Wording =>
-  inEveryLanguage(language => `${PRODUCT_COLUMNS.nameOf(name)[language]}: ${fault[language]}`);
+  inEveryLanguage(
+    language => `${PRODUCT_COLUMNS.nameOf(name)[language]}: ${fault[language]}`,
+  );
 
 export const rowMessages = {
   ofOtherProduct: (sku: string, owner: Product) => ({

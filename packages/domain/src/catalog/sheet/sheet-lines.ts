@@ -2,7 +2,20 @@
 import {omit, pick, sortBy} from 'es-toolkit';
 import type {InferType} from 'yup';
 import {field, Refusal, validate, type Wording} from '../../core';
-import {cellText, findTable, formulaFault, priceHeaderFault, priceRowCheck, readCode, readSheet, type ReadRow, type ReadSheet, type SheetOptions, type SheetRow, type SheetTable} from '../../importing';
+import {
+  cellText,
+  findTable,
+  formulaFault,
+  priceHeaderFault,
+  priceRowCheck,
+  readCode,
+  readSheet,
+  type ReadRow,
+  type ReadSheet,
+  type SheetOptions,
+  type SheetRow,
+  type SheetTable,
+} from '../../importing';
 import type {OptionValues} from '../product';
 import {newProductSchema, variantSchema} from '../product-schemas';
 import {PRODUCT_COLUMNS, type ProductField} from './columns';
@@ -38,7 +51,10 @@ export interface SheetLine extends LineValues {
 export const hasOptions = (line: SheetLine): boolean =>
   Object.keys(line.options ?? {}).length > 0;
 
-const PRICE_FIELDS = {sale: ['salePrice', 'variantPrice'], purchase: ['purchasePrice']};
+const PRICE_FIELDS = {
+  sale: ['salePrice', 'variantPrice'],
+  purchase: ['purchasePrice'],
+};
 /** Shopify has a "Type" column too, of free text such as "External drives". */
 const WOOCOMMERCE_TYPE =
   /^(simple|variable|external|grouped)(, ?(downloadable|virtual))*$/;
@@ -59,7 +75,10 @@ const PICTURE_ROW: Wording = {
 };
 
 /** A function that reads the options of each row in turn. */
-function optionsReader({headers, match}: SheetTable<ProductField>): (cells: SheetRow) => OptionValues {
+function optionsReader({
+  headers,
+  match,
+}: SheetTable<ProductField>): (cells: SheetRow) => OptionValues {
   const columnsOf = (name: ProductField): number[] =>
     sortBy(
       match.flatMap((each, at) => (each === name ? {at} : [])),
@@ -67,7 +86,10 @@ function optionsReader({headers, match}: SheetTable<ProductField>): (cells: Shee
     ).map(({at}) => at);
   const nameColumns = columnsOf('optionName');
   const columns = [
-    ...columnsOf('optionValue').map((at, nth) => ({at, nameAt: nameColumns[nth] ?? -1})),
+    ...columnsOf('optionValue').map((at, nth) => ({
+      at,
+      nameAt: nameColumns[nth] ?? -1,
+    })),
     ...columnsOf('option').map(at => ({at, nameAt: -1})),
   ];
   // Shopify names the options on a product's first row only.
@@ -87,7 +109,9 @@ function cleanValues(
   {values, blame}: Pick<ReadRow<ProductField>, 'values' | 'blame'>,
   options: OptionValues,
 ): LineValues {
-  for (const fault of Object.values(options).flatMap(value => formulaFault(value) || [])) {
+  for (const fault of Object.values(options).flatMap(
+    value => formulaFault(value) || [],
+  )) {
     blame('options', fault);
   }
   try {
@@ -99,11 +123,17 @@ function cleanValues(
     Object.entries(error.fields ?? {}).forEach(entry => blame(...entry));
     // What a bad line names is still looked up and may be stored, so it must be sound.
     const names = pick(values, ['name', 'sku', 'productSku']);
-    return {...omit(names, Object.keys(error.fields ?? {}) as 'sku'[]), options};
+    return {
+      ...omit(names, Object.keys(error.fields ?? {}) as 'sku'[]),
+      options,
+    };
   }
 }
 
-export function readCatalogue(rows: SheetRow[], sheetOptions: SheetOptions): ReadSheet<SheetLine> {
+export function readCatalogue(
+  rows: SheetRow[],
+  sheetOptions: SheetOptions,
+): ReadSheet<SheetLine> {
   const table = findTable(rows, PRODUCT_COLUMNS, 'sku', sheetOptions);
   const hasKey = table.match.includes('name') || table.match.includes('sku');
   const checkPrices = priceRowCheck(table, PRICE_FIELDS);
@@ -112,11 +142,25 @@ export function readCatalogue(rows: SheetRow[], sheetOptions: SheetOptions): Rea
   return readSheet<ProductField, SheetLine>(table, {
     headerFault: hasKey ? priceHeaderFault(table, PRICE_FIELDS) : NO_KEY_COLUMN,
     cells: {
-      sku: readCode, productSku: readCode, barcode: readCode, unit: readUnit, vatRate: 'percent',
-      purchasePrice: 'number', salePrice: 'number', variantPrice: 'number', stockQty: 'number', reorderLevel: 'number',
+      sku: readCode,
+      productSku: readCode,
+      barcode: readCode,
+      unit: readUnit,
+      vatRate: 'percent',
+      purchasePrice: 'number',
+      salePrice: 'number',
+      variantPrice: 'number',
+      stockQty: 'number',
+      reorderLevel: 'number',
     },
     blanks: {stockQty: STOCK_OF_PARENT},
-    lineOf({row, cells, faults, blame, values: {rowType = '', rowId, ...values}}) {
+    lineOf({
+      row,
+      cells,
+      faults,
+      blame,
+      values: {rowType = '', rowId, ...values},
+    }) {
       const [, type] = WOOCOMMERCE_TYPE.exec(rowType.toLowerCase()) ?? [];
       if (type === 'grouped') {
         return {skipped: GROUP_ROW};
@@ -125,14 +169,24 @@ export function readCatalogue(rows: SheetRow[], sheetOptions: SheetOptions): Rea
       const options = type ? {} : optionsOf(cells);
       const {productSku, ...said} = values;
       if (Object.keys({...said, ...options}).length + faults.length === 0) {
-        return productSkus.has(productSku ?? '') ? {skipped: PICTURE_ROW} : null;
+        return productSkus.has(productSku ?? '')
+          ? {skipped: PICTURE_ROW}
+          : null;
       }
       if (productSku) {
         productSkus.add(productSku);
       }
       faults.push(...checkPrices(cells));
       const clean = cleanValues({values, blame}, options);
-      return {line: {...clean, row, rowId, isParent: type === 'variable', isBad: faults.length > 0}};
+      return {
+        line: {
+          ...clean,
+          row,
+          rowId,
+          isParent: type === 'variable',
+          isBad: faults.length > 0,
+        },
+      };
     },
   });
 }

@@ -25,4 +25,3 @@ export function readUnit(cell: SheetCell): Reading {
     }
   );
 }
-

@@ -4,10 +4,10 @@ import {productReadRoutes} from './product-feed';
 import {exportRoute} from './export-route';
 
 export const catalog: ModuleFactory = platform => ({
-    name: 'catalog',
-    routes: [
-      ...productReadRoutes(platform),
-      movementListRoute(platform),
-      exportRoute(platform),
-    ],
+  name: 'catalog',
+  routes: [
+    ...productReadRoutes(platform),
+    movementListRoute(platform),
+    exportRoute(platform),
+  ],
 });

@@ -36,7 +36,10 @@ const DIALECT: Options = {
   ignore_last_delimiters: IMPORT_LIMITS.columns + 1,
 };
 
-function separatorOf(text: Buffer, vocabulary: ColumnVocabulary): string | undefined {
+function separatorOf(
+  text: Buffer,
+  vocabulary: ColumnVocabulary,
+): string | undefined {
   return maxBy(SEPARATORS, delimiter => {
     const trial = parse(text.subarray(0, HEADER_WITHIN_BYTES), {
       ...DIALECT,
@@ -49,7 +52,11 @@ function separatorOf(text: Buffer, vocabulary: ColumnVocabulary): string | undef
 }
 
 /** Reads with the separator that gives the best header, and stops at the first row past a limit. */
-export function readCsv(file: Uint8Array, encoding: string, vocabulary: ColumnVocabulary): SheetRow[] {
+export function readCsv(
+  file: Uint8Array,
+  encoding: string,
+  vocabulary: ColumnVocabulary,
+): SheetRow[] {
   const text = Buffer.from(decode(file, encoding));
   const rows: SheetRow[] = [];
   let filled = 0;

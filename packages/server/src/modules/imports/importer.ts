@@ -1,5 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {field, fieldMessages, load, refuseUnagreedImport, WorkingSet, type ColumnMatch, type ColumnVocabulary, type DecimalMark, type ImportReport, type RuleContext} from '@erp/domain';
+import {
+  field,
+  fieldMessages,
+  load,
+  refuseUnagreedImport,
+  WorkingSet,
+  type ColumnMatch,
+  type ColumnVocabulary,
+  type DecimalMark,
+  type ImportReport,
+  type RuleContext,
+} from '@erp/domain';
 import {attempt} from 'es-toolkit';
 import type {MemberCall, Platform} from '../../platform';
 import type {SheetFiles} from './sheet-files';
@@ -36,13 +47,19 @@ const COMMON_FIELDS = {
   decimalMark: field.choice(['.', ','] as const),
 };
 
-export function importFields({fields}: ColumnVocabulary): typeof COMMON_FIELDS & {columns: ReturnType<typeof field.text>} {
+export function importFields({
+  fields,
+}: ColumnVocabulary): typeof COMMON_FIELDS & {
+  columns: ReturnType<typeof field.text>;
+} {
   return {
     ...COMMON_FIELDS,
     /** Each column's field in order, with commas between; empty skips a column. */
     columns: field.text(
       LONGEST_MATCH,
-      columns => toMatch(columns).some(name => name && !fields.includes(name)) && fieldMessages.oneOf(fields.join(', ')),
+      columns =>
+        toMatch(columns).some(name => name && !fields.includes(name)) &&
+        fieldMessages.oneOf(fields.join(', ')),
     ),
   };
 }
@@ -75,9 +92,17 @@ export function importer({clock}: Platform, files: SheetFiles): Importer {
       return report;
     };
     // A file that is known to fail is tried without the lock, like a dry run.
-    const mayWrite = !input.dryRun && (input.skipInvalid || sheet.errors.length === 0);
+    const mayWrite =
+      !input.dryRun && (input.skipInvalid || sheet.errors.length === 0);
     return mayWrite
       ? call.write(apply, {lengthy: true})
-      : apply({records: new WorkingSet(records), workspace, actor, now: clock().toISOString(), newId: randomUUID, nextCount: () => null});
+      : apply({
+          records: new WorkingSet(records),
+          workspace,
+          actor,
+          now: clock().toISOString(),
+          newId: randomUUID,
+          nextCount: () => null,
+        });
   };
 }

@@ -1,4 +1,10 @@
-import {demand, field, importCatalogue, PRODUCT_COLUMNS, IMPORT_LIMITS} from '@erp/domain';
+import {
+  demand,
+  field,
+  importCatalogue,
+  PRODUCT_COLUMNS,
+  IMPORT_LIMITS,
+} from '@erp/domain';
 import {memberRoute, takingTurns, type ModuleFactory} from '../../platform';
 import {importer, importFields} from './importer';
 import {SheetFiles} from './sheet-files';
@@ -12,17 +18,29 @@ export const imports: ModuleFactory = platform => {
       memberRoute({
         method: 'POST',
         path: '/imports/products',
-        summary: 'Create and update products from a CSV or XLSX file, all or nothing unless `skipInvalid`',
+        summary:
+          'Create and update products from a CSV or XLSX file, all or nothing unless `skipInvalid`',
         permissions: ['editProducts'],
-        schema: field.shape({...importFields(PRODUCT_COLUMNS), setStock: field.queryFlag()}),
+        schema: field.shape({
+          ...importFields(PRODUCT_COLUMNS),
+          setStock: field.queryFlag(),
+        }),
         uploadLimit: IMPORT_LIMITS.bytes,
         handle(call) {
-          const {input: {setStock = false}, language, actor} = call;
+          const {
+            input: {setStock = false},
+            language,
+            actor,
+          } = call;
           if (setStock) {
             demand(actor.role, 'adjustStock');
           }
           return runImport('products', call, (context, sheet) =>
-            importCatalogue(context, sheet, {setStock, language, pause: takingTurns()}),
+            importCatalogue(context, sheet, {
+              setStock,
+              language,
+              pause: takingTurns(),
+            }),
           );
         },
       }),

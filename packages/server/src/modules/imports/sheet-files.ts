@@ -14,7 +14,10 @@ export class SheetFiles {
     return this.thread.close();
   }
 
-  async read<Kind extends SheetKind>(task: ReadTask<Kind>, language: Language): Promise<SheetOf<Kind>> {
+  async read<Kind extends SheetKind>(
+    task: ReadTask<Kind>,
+    language: Language,
+  ): Promise<SheetOf<Kind>> {
     const answer = await this.thread
       .run(task)
       .catch((error: NodeJS.ErrnoException) => {

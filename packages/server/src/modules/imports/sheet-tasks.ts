@@ -13,9 +13,13 @@ export const SHEET_KINDS = {
   products: {vocabulary: PRODUCT_COLUMNS, read: readCatalogue},
 };
 export type SheetKind = keyof typeof SHEET_KINDS;
-export type SheetOf<Kind extends SheetKind> = ReturnType<(typeof SHEET_KINDS)[Kind]['read']>;
+export type SheetOf<Kind extends SheetKind> = ReturnType<
+  (typeof SHEET_KINDS)[Kind]['read']
+>;
 
-export interface ReadTask<Kind extends SheetKind = SheetKind> extends SheetOptions {
+export interface ReadTask<
+  Kind extends SheetKind = SheetKind,
+> extends SheetOptions {
   kind: Kind;
   file: Uint8Array;
   encoding: string;

@@ -1,14 +1,14 @@
 // Runs in a worker thread, and is an entry point of the bundle.
 import {parentPort} from 'node:worker_threads';
-import {
-  cellText,
-  IMPORT_LIMITS,
-  Refusal,
-  type ReadSheet,
-} from '@erp/domain';
+import {cellText, IMPORT_LIMITS, Refusal, type ReadSheet} from '@erp/domain';
 import {readCsv} from './csv';
 import {MOST_ROWS_READ, tooManyCells} from './limits';
-import {SHEET_KINDS, UnreadableRow, type ReadTask, type SheetAnswer} from './sheet-tasks';
+import {
+  SHEET_KINDS,
+  UnreadableRow,
+  type ReadTask,
+  type SheetAnswer,
+} from './sheet-tasks';
 import {readXlsx} from './xlsx';
 
 const ZIP = '504b0304';
@@ -31,8 +31,9 @@ async function read(task: ReadTask): Promise<ReadSheet> {
   if (
     rows.length > MOST_ROWS_READ ||
     rows.some(cells => cells.length > columns) ||
-    rows.slice(vocabulary.findHeader(rows).index + 1).filter(cells => cells.some(cellText))
-      .length > mostRows
+    rows
+      .slice(vocabulary.findHeader(rows).index + 1)
+      .filter(cells => cells.some(cellText)).length > mostRows
   ) {
     throw tooManyCells();
   }

@@ -45,12 +45,14 @@ function toCell(value: unknown): SheetCell {
 }
 
 /** The sheet that looks most like the table. Taking one of several such would lose the others' rows. */
-function bestSheet(vocabulary: ColumnVocabulary,
+function bestSheet(
+  vocabulary: ColumnVocabulary,
   sheets: Array<{name: string; rows: SheetRow[]}>,
 ): SheetRow[] {
   const tables = sheets.map(({name, rows}) => {
     const {index, score} = vocabulary.findHeader(rows);
-    const fields = vocabulary.match(rows[index] ?? [])
+    const fields = vocabulary
+      .match(rows[index] ?? [])
       .filter(Boolean)
       .sort()
       .join();
@@ -71,13 +73,17 @@ function bestSheet(vocabulary: ColumnVocabulary,
   return (alike[0] ?? best)?.rows ?? [];
 }
 
-export async function readXlsx(file: Uint8Array, vocabulary: ColumnVocabulary): Promise<SheetRow[]> {
+export async function readXlsx(
+  file: Uint8Array,
+  vocabulary: ColumnVocabulary,
+): Promise<SheetRow[]> {
   try {
     await refuseOversized(asBuffer(file));
     const sheets = await readXlsxFile(
       new Blob([prepared(file) as Uint8Array<ArrayBuffer>]),
     );
-    return bestSheet(vocabulary,
+    return bestSheet(
+      vocabulary,
       sheets.map(({sheet, data}) => ({
         name: sheet,
         rows: data.map(cells => cells.map(toCell)),

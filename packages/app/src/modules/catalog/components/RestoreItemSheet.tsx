@@ -17,7 +17,12 @@ interface RestoreItemSheetProps {
 }
 
 /** The variant's values may have left the product, so it is given one of each option. */
-function RestoreSheet({product, item: {variant}, onRestored, onClose}: RestoreItemSheetProps & {product: ProductWithVariants}): ReactElement {
+function RestoreSheet({
+  product,
+  item: {variant},
+  onRestored,
+  onClose,
+}: RestoreItemSheetProps & {product: ProductWithVariants}): ReactElement {
   const t = useT('catalog');
   const run = useRun();
   const choices = restoreChoices(product, variant);
@@ -26,8 +31,16 @@ function RestoreSheet({product, item: {variant}, onRestored, onClose}: RestoreIt
 
   async function restore(): Promise<void> {
     try {
-      const edit = variantEdit(product, variant.id, variant.archived ? {options} : {});
-      const saved = await run('updateProduct', {...edit, ...(product.archived && {archived: false})}, product);
+      const edit = variantEdit(
+        product,
+        variant.id,
+        variant.archived ? {options} : {},
+      );
+      const saved = await run(
+        'updateProduct',
+        {...edit, ...(product.archived && {archived: false})},
+        product,
+      );
       onClose();
       const restored = saved.variants.find(({id}) => id === variant.id);
       if (restored) onRestored?.({product: saved, variant: restored});
@@ -39,28 +52,35 @@ function RestoreSheet({product, item: {variant}, onRestored, onClose}: RestoreIt
 
   return (
     <ConfirmSheet
-      title={t(product.archived ? 'detail.restoreProduct' : 'detail.restoreVariant')}
-      message={t('detail.restoreMessage', {name: product.archived ? product.name : itemName({product, variant})})}
+      title={t(
+        product.archived ? 'detail.restoreProduct' : 'detail.restoreVariant',
+      )}
+      message={t('detail.restoreMessage', {
+        name: product.archived ? product.name : itemName({product, variant}),
+      })}
       confirmLabel={t('common:restore')}
       onClose={onClose}
       onConfirm={restore}
     >
-      {variant.archived && choices.options.map(({name, values}) => (
-        <ChoiceField
-          key={name}
-          label={name}
-          options={values.map(value => ({value, label: value}))}
-          value={options[name]}
-          onChange={value => setOptions({...options, [name]: value})}
-        />
-      ))}
+      {variant.archived &&
+        choices.options.map(({name, values}) => (
+          <ChoiceField
+            key={name}
+            label={name}
+            options={values.map(value => ({value, label: value}))}
+            value={options[name]}
+            onChange={value => setOptions({...options, [name]: value})}
+          />
+        ))}
       {failure && <Notice tone="error" message={failure} />}
     </ConfirmSheet>
   );
 }
 
 /** Restores whichever is archived: the variant, its product or both. */
-export function RestoreItemSheet(props: RestoreItemSheetProps): ReactElement | null {
+export function RestoreItemSheet(
+  props: RestoreItemSheetProps,
+): ReactElement | null {
   const {data: product} = useRecord('products', props.item.product.id);
   return product ? <RestoreSheet {...props} product={product} /> : null;
 }

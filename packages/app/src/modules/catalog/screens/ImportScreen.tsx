@@ -21,7 +21,11 @@ export function ImportScreen(): ReactElement {
     );
   }
   return (
-    <ImportFlow work={work} vocabulary={PRODUCT_COLUMNS} labels={{created: t('import.created'), updated: t('import.updated')}}>
+    <ImportFlow
+      work={work}
+      vocabulary={PRODUCT_COLUMNS}
+      labels={{created: t('import.created'), updated: t('import.updated')}}
+    >
       {may('adjustStock') && (setStock || updated + unchanged > 0) && (
         <SwitchRow
           label={t('import.setStock')}

@@ -167,8 +167,7 @@ function Product({
         <HoldersSheet product={product} variant={subject} onClose={close} />
       )}
       {sheet?.kind === 'restore' && subject && (
-        <RestoreItemSheet item={{product, variant: subject}} onClose={close}
-        />
+        <RestoreItemSheet item={{product, variant: subject}} onClose={close} />
       )}
       {sheet?.kind === 'adjust' &&
         (subject ? (

@@ -111,8 +111,8 @@ export const en = {
       'This product is archived. It stays on its orders and is hidden from pickers.',
     archivedVariants: 'Archived variants',
     restoreVariant: 'Restore the variant',
-restoreProduct: 'Restore the product',
-restoreMessage: '{{name}} comes back with its codes, stock and history.',
+    restoreProduct: 'Restore the product',
+    restoreMessage: '{{name}} comes back with its codes, stock and history.',
   },
   history: {
     title: 'Stock movements',

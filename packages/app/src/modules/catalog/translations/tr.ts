@@ -113,8 +113,8 @@ export const tr: typeof en = {
       'Bu ürün arşivde. Siparişlerinde görünür, ürün seçiminde listelenmez.',
     archivedVariants: 'Arşivdeki varyantlar',
     restoreVariant: 'Varyantı arşivden çıkar',
-restoreProduct: 'Ürünü arşivden çıkar',
-restoreMessage: '{{name}}; kodları, stoğu ve geçmişiyle geri gelir.',
+    restoreProduct: 'Ürünü arşivden çıkar',
+    restoreMessage: '{{name}}; kodları, stoğu ve geçmişiyle geri gelir.',
   },
   history: {
     title: 'Stok hareketleri',

@@ -27,19 +27,15 @@ export function ImportFlow(props: ImportProps): ReactElement {
   async function save(): Promise<void> {
     setIsSaving(true);
     const report = await work.save().finally(() => setIsSaving(false));
-    const [created, updated] = [report.created, report.updated].map(count => format.quantity(count));
+    const [created, updated] = [report.created, report.updated].map(count =>
+      format.quantity(count),
+    );
     showToast({tone: 'success', message: t('done', {created, updated})});
     goBack();
   }
 
   const isBusy = isSaving || work.isChecking;
-  const step = t(
-    sent < 1
-      ? 'sending'
-      : isSaving
-        ? 'saving'
-        : 'checking',
-  );
+  const step = t(sent < 1 ? 'sending' : isSaving ? 'saving' : 'checking');
   const hasErrors = Boolean(preview?.errorCount);
   const obstacle =
     (hasErrors && !skipInvalid && t('blocked')) ||

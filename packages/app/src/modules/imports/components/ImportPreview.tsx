@@ -41,7 +41,7 @@ export function ImportPreview({
               value={format.quantity(report[count])}
             />
           ))}
-{children}
+          {children}
         </Column>
       </Section>
       {(report.needsDecimalMark || choices.decimalMark) && (
@@ -57,15 +57,37 @@ export function ImportPreview({
           />
         </Section>
       )}
-<ReportList title={t('badRows')} icon="alert-circle-outline" entries={report.errors} count={report.errorCount}
- renderEntry={({row, message}) => <Notice tone="error" title={t('row', {row})} message={message} />} />
-<ReportList title={t('changes')} icon="swap-horizontal" entries={report.changes} count={report.changeCount}
- renderEntry={(change, previous) => <ChangeLine change={change} previous={previous} />} />
-<ReportList title={t('notes')} icon="information-outline" entries={report.notes} count={report.noteCount}
- renderEntry={({row, message}) => <Notice tone="caution" title={t('row', {row})} message={message} />} />
+      <ReportList
+        title={t('badRows')}
+        icon="alert-circle-outline"
+        entries={report.errors}
+        count={report.errorCount}
+        renderEntry={({row, message}) => (
+          <Notice tone="error" title={t('row', {row})} message={message} />
+        )}
+      />
+      <ReportList
+        title={t('changes')}
+        icon="swap-horizontal"
+        entries={report.changes}
+        count={report.changeCount}
+        renderEntry={(change, previous) => (
+          <ChangeLine change={change} previous={previous} />
+        )}
+      />
+      <ReportList
+        title={t('notes')}
+        icon="information-outline"
+        entries={report.notes}
+        count={report.noteCount}
+        renderEntry={({row, message}) => (
+          <Notice tone="caution" title={t('row', {row})} message={message} />
+        )}
+      />
       <ColumnsSection
         key={fileName}
-vocabulary={vocabulary} columns={columns}
+        vocabulary={vocabulary}
+        columns={columns}
         onChange={match => choose({match})}
       />
     </>

@@ -30,9 +30,18 @@ export function ReportList<Entry>({
           <Fragment key={at}>{renderEntry(entry, entries[at - 1])}</Fragment>
         ))}
         {shown < entries.length ? (
-          <Button variant="text" label={t('showMore')} aria-label={`${t('showMore')}: ${title}`} onPress={() => setShown(shown + SHOWN_PER_TAP)} />
+          <Button
+            variant="text"
+            label={t('showMore')}
+            aria-label={`${t('showMore')}: ${title}`}
+            onPress={() => setShown(shown + SHOWN_PER_TAP)}
+          />
         ) : (
-          count > entries.length && <Text tone="muted">{t('unlisted', {more: quantity(count - entries.length)})}</Text>
+          count > entries.length && (
+            <Text tone="muted">
+              {t('unlisted', {more: quantity(count - entries.length)})}
+            </Text>
+          )
         )}
       </Column>
     </Section>

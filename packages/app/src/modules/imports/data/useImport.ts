@@ -82,7 +82,9 @@ export function useImport(path: string): FileImport {
     const file = await files.pick(['.csv', '.tsv', '.txt', '.xlsx']);
     if (!file) return;
     if ((file.size ?? 0) > IMPORT_LIMITS.bytes) {
-      throw new Error(t('tooLarge', {megabytes: IMPORT_LIMITS.bytes / 2 ** 20}));
+      throw new Error(
+        t('tooLarge', {megabytes: IMPORT_LIMITS.bytes / 2 ** 20}),
+      );
     }
     const bytes = await file.read();
     setSkipInvalid(false);
@@ -92,7 +94,10 @@ export function useImport(path: string): FileImport {
 
   function choose(choices: ImportChoices): void {
     setLastPreview(last => check.data ?? last);
-    setAttempt(now => now && {...now, id: newId(), choices: {...now.choices, ...choices}});
+    setAttempt(
+      now =>
+        now && {...now, id: newId(), choices: {...now.choices, ...choices}},
+    );
   }
 
   return {

@@ -114,10 +114,10 @@ export function MappingSheet({
           value={search}
           onChangeText={setSearch}
           onSubmit={code =>
-            void withRetryToast(async () =>
-{const found = await store.read(itemByCode, code);
-if (found && isLive(found)) setItem(found);}
-            )
+            void withRetryToast(async () => {
+              const found = await store.read(itemByCode, code);
+              if (found && isLive(found)) setItem(found);
+            })
           }
         />
       }

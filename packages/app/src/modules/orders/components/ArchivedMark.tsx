@@ -13,9 +13,17 @@ function Mark({item}: {item: Item}): ReactElement {
     <Row wrap>
       <Badge tone="caution" icon="archive-outline" label={t('archived')} />
       {may('editProducts') && (
-        <Button compact variant="text" label={t('restore')} aria-label={`${t('restore')}: ${itemName(item)}`} onPress={() => setRestoring(true)} />
+        <Button
+          compact
+          variant="text"
+          label={t('restore')}
+          aria-label={`${t('restore')}: ${itemName(item)}`}
+          onPress={() => setRestoring(true)}
+        />
       )}
-      {restoring && <RestoreItemSheet item={item} onClose={() => setRestoring(false)} />}
+      {restoring && (
+        <RestoreItemSheet item={item} onClose={() => setRestoring(false)} />
+      )}
     </Row>
   );
 }

@@ -30,7 +30,8 @@ export function ScanResult({outcome}: {outcome: ScanOutcome}): ReactElement {
     <Notice
       testID="scan-result"
       tone={outcome.good ? 'success' : 'error'}
-      message={outcome.message} action={outcome.action}
+      message={outcome.message}
+      action={outcome.action}
     />
   );
 }

@@ -6,17 +6,27 @@ import {useT} from '../../../shared';
 
 interface ArchivedQuestion {
   /** Confirms at once, unless some of the lines' items are archived. */
-  confirm(items: Array<Item | undefined>, step: () => Promise<void>): Promise<void> | void;
+  confirm(
+    items: Array<Item | undefined>,
+    step: () => Promise<void>,
+  ): Promise<void> | void;
   /** Render it anywhere in the screen. */
   sheet: ReactElement | undefined;
 }
 
 export function useArchivedQuestion(): ArchivedQuestion {
   const t = useT('orders');
-  const [asked, setAsked] = useState<{names: string[]; step: () => Promise<void>}>();
+  const [asked, setAsked] = useState<{
+    names: string[];
+    step: () => Promise<void>;
+  }>();
   return {
     confirm(items, step) {
-      const names = uniq(compact(items).filter(item => !isLive(item)).map(itemName));
+      const names = uniq(
+        compact(items)
+          .filter(item => !isLive(item))
+          .map(itemName),
+      );
       return names.length > 0 ? setAsked({names, step}) : step();
     },
     sheet: asked && (
@@ -31,7 +41,9 @@ export function useArchivedQuestion(): ArchivedQuestion {
         }}
       >
         {asked.names.map(name => (
-          <Text key={name} variant="strong">{name}</Text>
+          <Text key={name} variant="strong">
+            {name}
+          </Text>
         ))}
       </ConfirmSheet>
     ),

@@ -130,10 +130,15 @@ export const en = {
     off: '{{percent}} off',
   },
   archived: {
- scanned: '{{name}} is archived.', title: 'Confirm with archived items?', message: 'These have been taken out of the catalogue. The order can still be finished with them.', confirm: 'Confirm with them',
-},
+    scanned: '{{name}} is archived.',
+    title: 'Confirm with archived items?',
+    message:
+      'These have been taken out of the catalogue. The order can still be finished with them.',
+    confirm: 'Confirm with them',
+  },
   variants: {
- withGrid: 'Also added, from the grid: {{picks}}', otherCode: '{{code}} is not a variant of {{name}}.',
+    withGrid: 'Also added, from the grid: {{picks}}',
+    otherCode: '{{code}} is not a variant of {{name}}.',
     how: 'How to choose',
     single: 'One variant',
     grid: 'Grid',

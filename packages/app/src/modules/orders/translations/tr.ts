@@ -136,10 +136,15 @@ export const tr: typeof en = {
     off: '{{percent}} iskonto',
   },
   archived: {
- scanned: '{{name}} arşivde.', title: 'Arşivdeki ürünlerle onaylansın mı?', message: 'Bunlar katalogdan çıkarılmış. Sipariş yine de bunlarla tamamlanabilir.', confirm: 'Bunlarla onayla',
-},
+    scanned: '{{name}} arşivde.',
+    title: 'Arşivdeki ürünlerle onaylansın mı?',
+    message:
+      'Bunlar katalogdan çıkarılmış. Sipariş yine de bunlarla tamamlanabilir.',
+    confirm: 'Bunlarla onayla',
+  },
   variants: {
- withGrid: 'Tablodakiler de eklenecek: {{picks}}', otherCode: '{{code}}, {{name}} ürününün bir varyantı değil.',
+    withGrid: 'Tablodakiler de eklenecek: {{picks}}',
+    otherCode: '{{code}}, {{name}} ürününün bir varyantı değil.',
     how: 'Seçim biçimi',
     single: 'Tek varyant',
     grid: 'Asorti',

@@ -1,5 +1,10 @@
 import type {OrderView} from '@erp/client';
-import {isLive, reservationShortages, variantLabel, type OrderLine} from '@erp/domain';
+import {
+  isLive,
+  reservationShortages,
+  variantLabel,
+  type OrderLine,
+} from '@erp/domain';
 import {CollapsibleSection, Text} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
@@ -28,7 +33,8 @@ export function LinesSection({view}: {view: OrderView}): ReactElement {
         </Text>
       );
     const item = items[variantId];
-    if (item && !isLive(item) && order.status === 'draft') return <ArchivedMark item={item} />;
+    if (item && !isLive(item) && order.status === 'draft')
+      return <ArchivedMark item={item} />;
     const shortage = shortages.find(each => each.variantId === variantId);
     return (
       shortage && (

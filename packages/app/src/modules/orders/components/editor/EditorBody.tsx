@@ -57,7 +57,8 @@ export function EditorBody({
   const toSearch = useCallback(() => {
     if (wide) search.current?.focus();
   }, [wide]);
-  const covered = choosingContact || scanning || Boolean(picker.opened ?? picker.restoring);
+  const covered =
+    choosingContact || scanning || Boolean(picker.opened ?? picker.restoring);
   useEffect(() => {
     // After the sheet has handed the focus back to whatever opened it.
     const timer = covered ? undefined : setTimeout(toSearch);
@@ -71,7 +72,11 @@ export function EditorBody({
   const highlighted = picker.cursor ?? (wide && picker.term ? 0 : undefined);
   const {outcome, restoring} = picker;
   const restoreSheet = restoring && (
-    <RestoreItemSheet item={restoring.item} onRestored={item => picker.add([{item, qty: restoring.qty}])} onClose={picker.closeRestoring} />
+    <RestoreItemSheet
+      item={restoring.item}
+      onRestored={item => picker.add([{item, qty: restoring.qty}])}
+      onClose={picker.closeRestoring}
+    />
   );
   const searchPanel = (
     <HeaderPanel>
@@ -134,14 +139,17 @@ export function EditorBody({
               aria-hidden={seeking}
               {...{inert: seeking}}
             >
-<ScanTarget onScan={picker.scan}><LineList
-                editing={editing}
-                goodsMoved={false}
-                added={picker.added}
-                onChooseContact={onChooseContact}
-                onLineDone={toSearch}
-                onScan={wide ? undefined : scan}
-                onBrowse={wide ? undefined : browse} /></ScanTarget>
+              <ScanTarget onScan={picker.scan}>
+                <LineList
+                  editing={editing}
+                  goodsMoved={false}
+                  added={picker.added}
+                  onChooseContact={onChooseContact}
+                  onLineDone={toSearch}
+                  onScan={wide ? undefined : scan}
+                  onBrowse={wide ? undefined : browse}
+                />
+              </ScanTarget>
             </View>
             {seeking && <View style={styles.cover}>{results}</View>}
           </View>
@@ -179,9 +187,9 @@ export function EditorBody({
             <Text variant="caption">{t('editor.scanHint')}</Text>
           )}
         </Column>
-{scanning && restoreSheet}
+        {scanning && restoreSheet}
       </ScanSheet>
-{!scanning && restoreSheet}
+      {!scanning && restoreSheet}
     </Screen>
   );
 }

@@ -176,7 +176,7 @@ function LineCard({
               <Availability editing={editing} item={item} />
             )}
           </Row>
-<ArchivedMark item={item} />
+          <ArchivedMark item={item} />
         </Column>
         {roomy && fields}
         <Text variant="strong" align="right" style={roomy && styles.net}>

@@ -36,7 +36,10 @@ interface GridProps {
   onSubmit: () => void;
 }
 
-const cellPrice = (item: Item | undefined, kind: OrderKind): string | undefined =>
+const cellPrice = (
+  item: Item | undefined,
+  kind: OrderKind,
+): string | undefined =>
   item && kind === 'sales' ? differingPriceOf(item) : undefined;
 
 export const raisedBy = (qty: string, text = ''): string =>
@@ -74,7 +77,11 @@ const Cell = memo(function MemoCell({
       <Text variant="small" align="center" tone={short ? 'error' : 'muted'}>
         {quantity(available)}
       </Text>
-{price && <Text testID="cell-price" variant="small" align="center" bold>{money(price)}</Text>}
+      {price && (
+        <Text testID="cell-price" variant="small" align="center" bold>
+          {money(price)}
+        </Text>
+      )}
     </>
   );
 });
@@ -96,7 +103,9 @@ export function AssortmentRowView({
   const items = row.cells.flatMap(cell => cell.item ?? []);
   const {quantity, money} = useFormat();
   const needed = Math.max(
-...items.flatMap(item => cellPrice(item, grid.kind) ?? []).map(price => figureWidth(money(price), 12)),
+    ...items
+      .flatMap(item => cellPrice(item, grid.kind) ?? [])
+      .map(price => figureWidth(money(price), 12)),
     size.target,
     ...row.cells.flatMap(({value, item}) => [
       Math.min(figureWidth(value, 12), WIDEST_TITLE),

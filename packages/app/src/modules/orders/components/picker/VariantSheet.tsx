@@ -92,7 +92,10 @@ export function VariantSheet({
     const text = cells[item.variant.id];
     return text ? {item, ...readQuantity(text, product.unit)} : [];
   });
-  const alone = only && single ? {item: only, ...readQuantity(single, product.unit)} : undefined;
+  const alone =
+    only && single
+      ? {item: only, ...readQuantity(single, product.unit)}
+      : undefined;
   // What is typed in the grid counts in either mode.
   const entries = alone ? [...inGrid, alone] : inGrid;
   const picks = entries.filter(({qty}) => exact(qty).gt(0));
@@ -125,7 +128,10 @@ export function VariantSheet({
   function scan(code: string): void {
     const item = itemWithCode(liveItemsOf(product), code);
     if (item) return raise(item.variant.id, '1');
-    showToast({tone: 'error', message: t('variants.otherCode', {code, name: product.name})});
+    showToast({
+      tone: 'error',
+      message: t('variants.otherCode', {code, name: product.name}),
+    });
   }
 
   function switchTo(next: typeof mode): void {
@@ -200,49 +206,61 @@ export function VariantSheet({
         </>
       }
     >
-<ScanTarget onScan={scan}>
-      {mode === 'single' ? (
-        <>
-          <OptionChooser
-            product={product}
-            chosen={only?.variant.options ?? chosen}
-            marksSoldOut={kind === 'sales'}
-            onChange={setChosen}
+      <ScanTarget onScan={scan}>
+        {mode === 'single' ? (
+          <>
+            <OptionChooser
+              product={product}
+              chosen={only?.variant.options ?? chosen}
+              marksSoldOut={kind === 'sales'}
+              onChange={setChosen}
+            />
+            <Row wrap justify="space-between">
+              <Text variant="strong">{itemText.priceOf(matching)}</Text>
+              <Text variant="label" tone={stock.tone}>
+                {stock.text}
+              </Text>
+            </Row>
+            <DecimalStepper
+              label={t('line.qty')}
+              min="1"
+              value={single}
+              hint={only ? only.variant.sku : t('variants.chooseEach')}
+              onChange={setSingle}
+              onSubmitEditing={submit}
+            />
+            {inGrid.length > 0 && (
+              <Notice
+                icon="grid"
+                message={t('variants.withGrid', {
+                  picks: inGrid
+                    .map(
+                      ({item, qty}) =>
+                        `${format.quantity(qty)} × ${variantLabel(item)}`,
+                    )
+                    .join(', '),
+                })}
+              />
+            )}
+          </>
+        ) : large ? (
+          <VirtualList
+            items={rows}
+            keyOf={row => row.key}
+            renderItem={drawRow}
+            extraData={cells}
+            footer={hint}
+            clearFab={false}
+            empty={{message: t('common:noMatches')}}
           />
-          <Row wrap justify="space-between">
-            <Text variant="strong">{itemText.priceOf(matching)}</Text>
-            <Text variant="label" tone={stock.tone}>
-              {stock.text}
-            </Text>
-          </Row>
-          <DecimalStepper
-            label={t('line.qty')}
-            min="1"
-            value={single}
-            hint={only ? only.variant.sku : t('variants.chooseEach')}
-            onChange={setSingle}
-            onSubmitEditing={submit}
-          />
-{inGrid.length > 0 && <Notice icon="grid" message={t('variants.withGrid', {picks: inGrid.map(({item, qty}) => `${format.quantity(qty)} × ${variantLabel(item)}`).join(', ')})} />}
-        </>
-      ) : large ? (
-        <VirtualList
-          items={rows}
-          keyOf={row => row.key}
-          renderItem={drawRow}
-          extraData={cells}
-          footer={hint}
-          clearFab={false}
-          empty={{message: t('common:noMatches')}}
-        />
-      ) : (
-        <Column gap="xs">
-          {rows.map(drawRow)}
-          {hint}
-        </Column>
-      )}
-</ScanTarget>
-{guard.sheet}
+        ) : (
+          <Column gap="xs">
+            {rows.map(drawRow)}
+            {hint}
+          </Column>
+        )}
+      </ScanTarget>
+      {guard.sheet}
     </GuardedSheet>
   );
 }

@@ -117,7 +117,10 @@ export function useItemPicker(
     report({
       good: false,
       message: t('archived.scanned', {name: itemName(item)}),
-      action: may('editProducts') && {label: t('common:restore'), onPress: () => setRestoring({item, qty})},
+      action: may('editProducts') && {
+        label: t('common:restore'),
+        onPress: () => setRestoring({item, qty}),
+      },
     });
   }
 
