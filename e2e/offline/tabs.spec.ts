@@ -24,6 +24,8 @@ const holdsTheFiles = (page: Page) =>
 
 /** Lets the server save the tab's change, and holds the reply back until told. */
 async function savePhoneUnanswered(page: Page, phone: string) {
+  // Tabs share the queue, so with a second one open either might be the sender.
+  expect(page.context().pages()).toHaveLength(1);
   const saved = deferred();
   const answered = deferred();
   await page.route('**/api/contacts/*', async route => {
@@ -43,8 +45,8 @@ test('a tab closed while it sends leaves the change to another, which sends it o
 }) => {
   const contact = await api.addContact();
   await openContact(app, contact);
-  const otherTab = await anotherTabOn(app, contact);
   await savePhoneUnanswered(app, '0212 555');
+  const otherTab = await anotherTabOn(app, contact);
   const saved = () => api.get(`/contacts/${contact.id}`);
   await expect.poll(saved).toMatchObject({phone: '0212 555'});
   await app.close();
