@@ -18,12 +18,15 @@ export default defineConfig({
     ? [['list'], ['./e2e/support/no-skips-reporter.ts']]
     : 'list',
   use: {
-    serviceWorkers: process.env.SW ? 'block':'allow',
+    serviceWorkers: process.env.SW ? 'block' : 'allow',
     viewport: PHONE,
     locale: 'en-US',
     timezoneId: 'Europe/Istanbul',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: chromium.find(), args: ['--disable-quic', ...(process.env.XA?.split('|') ?? [])]},
+    launchOptions: {
+      executablePath: chromium.find(),
+      args: ['--disable-quic', ...(process.env.XA?.split('|') ?? [])],
+    },
   },
 });

@@ -20,5 +20,8 @@ mend('react-native-date-picker/package.json', text => {
 
 // This resolver fetches JDK 17 where it is missing. 0.5.0 uses a constant that Gradle 9 has removed.
 mend('@react-native/gradle-plugin/settings.gradle.kts', text =>
-  text.replace(/(?<=foojay-resolver-convention"\)\.version\(")0\.5\.0/, '1.0.0'),
+  text.replace(
+    /(?<=foojay-resolver-convention"\)\.version\(")0\.5\.0/,
+    '1.0.0',
+  ),
 );

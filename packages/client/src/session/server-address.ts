@@ -4,14 +4,21 @@ import ipaddr from 'ipaddr.js';
 const ADDRESS =
   /^(https?:\/\/)?(\[[\da-f:.]+\]|[\p{L}\d._-]+)(:\d{1,5})?((?:\/[^\s?#]*)?)$/iu;
 /** iOS blocks plain HTTP to each of these unless Info.plist allows it. */
-export const LOCAL_DOMAINS = ['local', 'localhost', 'lan', 'internal', 'home.arpa'];
+export const LOCAL_DOMAINS = [
+  'local',
+  'localhost',
+  'lan',
+  'internal',
+  'home.arpa',
+];
 const LOCAL_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal'];
 
 function isOnLocalNetwork(host: string): boolean {
   const bare = host.replace(/^\[|\]$/g, '');
   return ipaddr.isValid(bare)
     ? LOCAL_RANGES.includes(ipaddr.process(bare).range())
-    : !host.includes('.') || LOCAL_DOMAINS.some(domain => host.endsWith(`.${domain}`));
+    : !host.includes('.') ||
+        LOCAL_DOMAINS.some(domain => host.endsWith(`.${domain}`));
 }
 
 /**
