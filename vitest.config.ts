@@ -2,6 +2,8 @@ import {defineConfig, type TestProjectInlineConfiguration} from 'vitest/config';
 import {noSkipsReporter} from './scripts/lib/no-skips-reporter.ts';
 import {isAvailable, postgres} from './scripts/lib/programs.js';
 
+const freezeRecords = '../domain/test/freeze-records.ts';
+
 function project(
   folder: string,
   test: TestProjectInlineConfiguration['test'] = {},
@@ -12,6 +14,7 @@ function project(
       root: `packages/${folder}`,
       include: ['test/**/*.test.ts'],
       exclude: process.env.WITHOUT_CI_TESTS ? ['**/*.ci.test.ts'] : [],
+      setupFiles: [freezeRecords],
       testTimeout: 60_000,
       hookTimeout: 60_000,
       ...test,
@@ -23,7 +26,7 @@ const buildServer = 'test/support/build-global-setup.ts';
 const serverOnPostgres = project('server', {
   name: 'server-postgres',
   globalSetup: [buildServer, 'test/support/postgres-global-setup.ts'],
-  setupFiles: 'test/support/postgres-environment.ts',
+  setupFiles: [freezeRecords, 'test/support/postgres-environment.ts'],
 });
 
 export default defineConfig({

@@ -39,6 +39,7 @@ const installable = VitePWA({
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     navigateFallbackDenylist: [/^\/api(\/|$)/],
     clientsClaim: true,
+    importScripts: ['take-over.js'],
   },
 });
 

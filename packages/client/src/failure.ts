@@ -21,6 +21,10 @@ const DEVICE_WORDING = {
     en: 'This is too large for the server to take',
     tr: 'Bu, sunucunun kabul edebileceğinden büyük',
   },
+  NEWER_DATA: {
+    en: 'A newer version of the app has stored the records on this device. Update the app to open them; nothing is lost',
+    tr: 'Bu cihazdaki kayıtları uygulamanın daha yeni bir sürümü kaydetmiş. Açmak için uygulamayı güncelleyin; hiçbir şey kaybolmadı',
+  },
   UNSENT_CHANGE: {
     en: 'An earlier change to this record needs your attention first',
     tr: 'Önce bu kayıttaki gönderilemeyen değişikliği çözün',
@@ -37,6 +41,8 @@ const PASSING: FailureCode[] = [
   'SERVER_ERROR',
   'UNAVAILABLE',
   'TOO_MANY_REQUESTS',
+  'APP_OUTDATED',
+  'SERVER_OUTDATED',
 ];
 
 /** A "no" from the device's rules, the server or the network, ready to show. */

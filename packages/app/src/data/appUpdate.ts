@@ -2,11 +2,11 @@ import {Observable} from '@erp/client';
 import {useSyncExternalStore} from 'react';
 import {watchAppUpdate} from '../device';
 
-const update = new Observable<{apply: (() => void) | null}>({apply: null});
+const update = new Observable({isReady: false});
 
-watchAppUpdate(apply => update.update({apply}));
+watchAppUpdate(() => update.update({isReady: true}));
 
-/** What switches to a newer version of the web app, once one is ready. */
-export function useAppUpdate(): (() => void) | null {
-  return useSyncExternalStore(update.subscribe, update.get).apply;
+/** Whether a newer version of the web app has been downloaded. */
+export function useIsUpdateReady(): boolean {
+  return useSyncExternalStore(update.subscribe, update.get).isReady;
 }

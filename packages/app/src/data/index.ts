@@ -1,5 +1,5 @@
 export {Failure, isFailure, newId} from '@erp/client';
-export {useAppUpdate} from './appUpdate';
+export {useIsUpdateReady} from './appUpdate';
 export {
   openConflict,
   useCommand,

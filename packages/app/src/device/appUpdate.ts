@@ -1,2 +1,5 @@
-/** Calls back when a newer version is ready, with what switches to it. Phones update through their stores. */
-export function watchAppUpdate(_onReady: (apply: () => void) => void): void {}
+/** Calls back when a newer version has been downloaded. */
+export function watchAppUpdate(_onReady: () => void): void {}
+
+/** Switches to the server's version. Phones update through their stores instead. */
+export const updateApp: (() => void) | undefined = undefined;

@@ -1,4 +1,4 @@
-export {watchAppUpdate} from './appUpdate';
+export {updateApp, watchAppUpdate} from './appUpdate';
 export {BarcodeCamera} from './BarcodeCamera';
 export {databases} from './database';
 export {DatePicker, type DatePickerProps} from './DatePicker';

@@ -1,4 +1,4 @@
-import {REFUSAL_STATUS} from '@erp/domain';
+import {DATA_VERSION, DATA_VERSION_HEADER, REFUSAL_STATUS} from '@erp/domain';
 import {attempt, isNil} from 'es-toolkit';
 import {deviceFailure, Failure, type FailureBody} from '../failure';
 import type {Platform} from '../platform';
@@ -68,7 +68,12 @@ export async function callServer(
     .request({
       method,
       url: `${server}/api${path}${queryString(options.query)}`,
-      headers: {'accept-language': language, ...headers, ...options.headers},
+      headers: {
+        'accept-language': language,
+        [DATA_VERSION_HEADER]: `${DATA_VERSION}`,
+        ...headers,
+        ...options.headers,
+      },
       body,
       wantsBytes: options.wantsBytes,
       onProgress: options.onProgress,

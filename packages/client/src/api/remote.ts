@@ -1,3 +1,9 @@
+import {
+  DATA_VERSION,
+  DATA_VERSION_HEADER,
+  expectSameDataVersion,
+} from '@erp/domain';
+import {inLanguage} from '../failure';
 import type {Credentials} from '../session/credentials';
 import type {ApiReply, Method} from './api';
 import {readJson, type CallOptions} from './call';
@@ -25,7 +31,15 @@ export class Remote {
     options: CallOptions = {},
   ): Promise<Answer> {
     const reply = await this.send(method, path, options);
-    return readJson(this.credentials.platform, reply);
+    const {platform} = this.credentials;
+    const answer = readJson<Answer>(platform, reply);
+    // A server that names a version has compared it with ours; an older one has not.
+    await inLanguage(platform.language(), async () => {
+      if (this.workspaceId) {
+        expectSameDataVersion(DATA_VERSION, reply.header(DATA_VERSION_HEADER));
+      }
+    });
+    return answer;
   }
 
   async download(

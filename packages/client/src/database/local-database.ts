@@ -9,6 +9,7 @@ import {
   forStoredRecords,
   layoutChanges,
   LINKS_OF,
+  NewerDataError,
   SqlRecords,
   TABLE_OF,
   writeQueries,
@@ -16,6 +17,7 @@ import {
 import {uniq} from 'es-toolkit';
 import type {Kysely} from 'kysely';
 import {AREAS} from '../areas/tables';
+import {deviceFailure} from '../failure';
 import {Signal} from '../observable';
 import type {DeviceDatabase, Platform, Statement, Tabs} from '../platform';
 import {kyselyOver} from './kysely';
@@ -69,7 +71,7 @@ export class LocalDatabase implements Reader {
   }
 
   static async open(
-    {databases, tabs}: Platform,
+    {databases, tabs, language}: Platform,
     name: string,
   ): Promise<LocalDatabase> {
     const file = await databases.open(name);
@@ -78,7 +80,9 @@ export class LocalDatabase implements Reader {
       await local.exclusively(() => local.bringUpToDate());
     } catch (error) {
       await local.close();
-      throw error;
+      throw error instanceof NewerDataError
+        ? deviceFailure('NEWER_DATA', language())
+        : error;
     }
     return local;
   }

@@ -1,7 +1,7 @@
 import type {SyncPage} from '@erp/domain';
 import {noop} from 'es-toolkit';
 import type {Topic} from '../database/local-database';
-import {isFailure, type Failure} from '../failure';
+import {isFailure, type Failure, type FailureCode} from '../failure';
 import {Observable} from '../observable';
 import type {Platform} from '../platform';
 import {countByState, countUnsent, oldestIn} from '../queue/queue-table';
@@ -17,6 +17,11 @@ const POLL_MS = 60_000;
 /** So many server errors, about half a minute of them, put a change under Needs attention. */
 const MOST_TRIES = 8;
 
+const OUTDATED: Partial<Record<FailureCode, SyncState['outdated']>> = {
+  APP_OUTDATED: 'app',
+  SERVER_OUTDATED: 'server',
+};
+
 export interface SyncState {
   /** False without a network, and when the server is out of reach. */
   isOnline: boolean;
@@ -30,6 +35,8 @@ export interface SyncState {
   progress: number | null;
   /** Why the last sync failed, if not for the connection. */
   error: string | null;
+  /** Which of the two must be updated before they can sync. */
+  outdated: 'app' | 'server' | null;
 }
 
 /** Keeps the device and the server in step: one round at a time, push and then pull. */
@@ -41,14 +48,15 @@ export class Syncer {
     isComplete: false,
     progress: null,
     error: null,
+    outdated: null,
   });
   private readonly backoff = new Backoff();
   private stops: Array<() => void> = [];
   private running: Promise<unknown> = Promise.resolve();
   private nextRound: Promise<void> | null = null;
   private readonly feed: Feed;
-  /** The server was out of reach, or the device says that it has no network. */
-  private wasCutOff = false;
+  /** False from the start and after an outage, until the server has shown that it is there, in our version. */
+  private isInTouch = false;
   /** The change that the server answers with an error. */
   private failing: {id: string; tries: number} | null = null;
   private isCounting = false;
@@ -83,7 +91,7 @@ export class Syncer {
       this.platform.network.watch(isConnected => {
         // Only a request tells for sure: a server on this very machine needs no network.
         if (!isConnected) {
-          this.wasCutOff = true;
+          this.isInTouch = false;
           this.state.update({isOnline: false});
         }
         live.stop();
@@ -143,11 +151,11 @@ export class Syncer {
   }
 
   private async run(round: Round): Promise<void> {
-    if (this.wasCutOff && (await countUnsent(this.link.local)) > 0) {
+    if (!this.isInTouch && (await countUnsent(this.link.local)) > 0) {
       // Until the server answers, the queue stays untouched and so can still be joined.
       await pull(round, this.feed);
     }
-    this.wasCutOff = false;
+    this.isInTouch = true;
     const stuck = await push(round, this.feed).catch((error: unknown) => {
       // A change that the server chokes on must not keep colleagues' changes out.
       if (!isFailure(error, 'SERVER_ERROR', 'TOO_MANY_REQUESTS', 'RESTORED')) {
@@ -161,7 +169,7 @@ export class Syncer {
     }
     const progress = page.hasMore ? page.progress : null;
     await this.recount();
-    this.state.update({isOnline: true, progress});
+    this.state.update({isOnline: true, progress, outdated: null});
     // A pull can settle a refused change, and so free those that waited for it.
     const hasFreed = !stuck && this.state.get().pending > 0;
     if (page.hasMore || page.reset || hasFreed) {
@@ -198,8 +206,10 @@ export class Syncer {
 
   private noteFailure(error: unknown): void {
     const isUnreachable = isFailure(error) && error.isUnreachable;
-    this.wasCutOff ||= isUnreachable;
+    const outdated = (isFailure(error) && OUTDATED[error.code]) || null;
+    this.isInTouch &&= !isUnreachable && !outdated;
     this.state.update({
+      outdated,
       isOnline: !isUnreachable,
       error: isUnreachable ? null : (error as Error).message,
     });

@@ -10,19 +10,16 @@ import {
   deviceFileOf,
   everythingIn,
   FACTS_FILE,
+  readSample,
+  RELEASES,
   SECRET_KEY,
   SERVER_FILE,
 } from './sample';
 
-const releases = fs
-  .readdirSync(import.meta.dirname)
-  .filter(name => /^\d/.test(name));
-
-test.each(releases)(
+test.each(RELEASES)(
   "release %s's server database and device queue open whole",
   async release => {
-    const read = (name: string) =>
-      fs.readFileSync(path.join(import.meta.dirname, release, name));
+    const read = (name: string) => readSample(release, name);
     const {email, workspace, apiKey, gatewayKey, stored, queue, afterSync} =
       JSON.parse(String(read(FACTS_FILE)));
     const DATA_DIR = fs.mkdtempSync(path.join(os.tmpdir(), 'erp-released-'));

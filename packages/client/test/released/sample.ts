@@ -1,3 +1,9 @@
+import {hash} from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import {COMMANDS} from '@erp/domain';
+import {mapValues} from 'es-toolkit';
+import answers from '../../../server/src/platform/http/answers.schema.json';
 import type {ApiUser} from '../../../server/test/support/api-user';
 import {databaseName} from '../../src/session/device-files';
 
@@ -27,3 +33,16 @@ export async function everythingIn(api: ApiUser) {
 
 export const deviceFileOf = ({serverUrl, user, workspace}: ApiUser) =>
   databaseName(serverUrl, user.id, workspace.id);
+
+export const RELEASES = fs
+  .readdirSync(import.meta.dirname)
+  .filter(name => /^\d/.test(name));
+
+export const readSample = (release: string, name: string) =>
+  fs.readFileSync(path.join(import.meta.dirname, release, name));
+
+/** Changes with any record's type or command's input. */
+export function dataForm() {
+  const inputs = mapValues(COMMANDS, ({schema}) => schema.describe());
+  return hash('sha256', JSON.stringify([answers, inputs]));
+}

@@ -3,6 +3,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {gzipSync} from 'node:zlib';
+import {DATA_VERSION} from '@erp/domain';
 import Sqlite from 'better-sqlite3';
 import {inRoot, readJson} from '../../../../scripts/lib/project.js';
 import {ApiUser} from '../../../server/test/support/api-user';
@@ -10,6 +11,7 @@ import {PROFILE} from '../../../server/test/support/e-invoice-scene';
 import {ServerProcess} from '../../../server/test/support/server-process';
 import {Device} from '../support/device';
 import {
+  dataForm,
   DEVICE_FILE,
   deviceFileOf,
   everythingIn,
@@ -78,6 +80,8 @@ await device.run('confirmOrder', {id});
 await device.run('shipOrder', {id, lines: [{variantId: small.id, qty: 1}]});
 
 const facts = {
+  dataVersion: DATA_VERSION,
+  form: dataForm(),
   email: api.email,
   workspace: api.workspace,
   apiKey,

@@ -4,6 +4,10 @@ import type {Wording} from './wording';
 export const fieldMessages = {
   required: {en: 'Required', tr: 'Zorunlu alan'},
   empty: {en: 'Cannot be empty', tr: 'Boş olamaz'},
+  unknown: {
+    en: 'This request has no such field',
+    tr: 'Bu istekte böyle bir alan yok',
+  },
   wrongType: {en: 'Has the wrong type', tr: 'Türü hatalı'},
   notText: {en: 'Must be text', tr: 'Metin olmalı'},
   notNumber: {en: 'Must be a number', tr: 'Sayı olmalı'},

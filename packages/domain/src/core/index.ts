@@ -1,6 +1,7 @@
 export * from './command';
 export * from './context';
 export * from './date-limits';
+export * from './data-version';
 export * from './dates';
 export * from './decimal';
 export * from './field-messages';

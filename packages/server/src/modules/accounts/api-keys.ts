@@ -1,5 +1,6 @@
 import {
   apiKeySchema,
+  field,
   notFound,
   type ApiKey,
   type NewApiKey,
@@ -11,6 +12,7 @@ import {
   idSchema,
   memberRoute,
   newToken,
+  pageFields,
   type Platform,
   type Route,
   type Tables,
@@ -30,6 +32,7 @@ export function apiKeyRoutes({database}: Platform): Route[] {
       path: '/api-keys',
       summary: "List the workspace's API keys, without the keys themselves",
       permissions: ['administer'],
+      schema: field.shape(pageFields),
       async handle({workspaceId}): Promise<{items: ApiKey[]}> {
         const rows = await database.reader
           .selectFrom('api_keys')

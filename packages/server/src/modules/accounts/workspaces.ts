@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   admitMember,
+  field,
   foundWorkspace,
   idTaken,
   load,
@@ -16,6 +17,7 @@ import {
   idSchema,
   memberRoute,
   userRoute,
+  pageFields,
   type Page,
   type Platform,
   type Route,
@@ -107,6 +109,7 @@ export function workspaceRoutes(platform: Platform): Route[] {
       method: 'GET',
       path: '/workspaces',
       summary: 'List all your workspaces, each with your role',
+      schema: field.shape(pageFields),
       async handle({user}): Promise<Page<JoinedWorkspace>> {
         const items = await workspacesOf(platform, user);
         return {items, deleted: [], cursor: '', hasMore: false, reset: false};

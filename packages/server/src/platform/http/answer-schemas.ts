@@ -1,8 +1,8 @@
 // Finds a route's answer among the generated schemas.
 import {COLLECTIONS, COMMANDS, KINDS, type FieldTree} from '@erp/domain';
-import {findKey, memoize} from 'es-toolkit';
+import {compact, findKey, memoize} from 'es-toolkit';
 import generated from './answers.schema.json';
-import {isSameRoute, takesQuery, type Route} from './route';
+import {isSameRoute, takesQuery, type Route, type RouteAddress} from './route';
 
 interface JsonSchema {
   type?: unknown;
@@ -30,7 +30,7 @@ function pageOf(item: JsonSchema | undefined): JsonSchema {
   return {...page, properties: {...page.properties, items}};
 }
 
-export function answerSchemaOf(route: Route): JsonSchema | undefined {
+export function answerSchemaOf(route: RouteAddress): JsonSchema | undefined {
   const {method, path} = route;
   const resource = `/${path.split('/')[1]}`;
   const command = findKey(COMMANDS, each => isSameRoute(each, route));
@@ -61,10 +61,11 @@ function fieldsOf(schema: JsonSchema | undefined): FieldTree {
  * sent back. An action has none: `lines` sent to it would not mean the record's own.
  */
 export const recordFieldsOf = memoize((route: Route): FieldTree | undefined => {
-  const [, , ...below] = route.path.replace('/:id', '').split('/');
+  const [, resource, ...below] = route.path.replace('/:id', '').split('/');
   if (takesQuery(route) || (below.length > 0 && !route.newIdField)) {
     return undefined;
   }
-  const fields = fieldsOf(answerSchemaOf(route));
+  const read = answerSchemaOf({method: 'GET', path: `/${resource}/:id`});
+  const fields = fieldsOf({anyOf: compact([read, answerSchemaOf(route)])});
   return below[0] ? fields.get(below[0]) : fields;
 });

@@ -1,29 +1,27 @@
 import {
+  DATA_VERSION,
+  DATA_VERSION_HEADER,
   demand,
-  field,
   fieldMessages,
   invalid,
-  notFound,
-  validate,
   type User,
 } from '@erp/domain';
 import {SqlRecords} from '@erp/store';
-import {isPlainObject, pickBy} from 'es-toolkit';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {bearerOf, type Member} from '../callers';
 import type {Platform} from '../platform';
 import {digest} from '../secrets';
 import type {Idempotency} from '../writes/unit';
+import {refuseOtherApps} from './app-version';
+import {inputOf, type Params} from './input';
 import {languageOf} from './language';
-import {namesWorkspace, takesQuery, type Route} from './route';
+import {namesWorkspace, type Route} from './route';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: User | Member | null;
   }
 }
-
-type Params = Record<string, string>;
 
 const LONGEST_KEY = 255;
 
@@ -36,6 +34,7 @@ async function identify(
   if (route.access !== 'member') {
     return route.access === 'user' ? callers.user(token) : null;
   }
+  refuseOtherApps(route, request);
   const named = namesWorkspace(route)
     ? encodeURIComponent((request.params as Params).id as string)
     : (request.headers['x-workspace-id'] as string | undefined);
@@ -44,25 +43,6 @@ async function identify(
     demand(member.actor.role, ...route.permissions);
   }
   return member;
-}
-
-function inputOf(route: Route, request: FastifyRequest): unknown {
-  const params = request.params as Params;
-  if (!Object.values(params).every(id => field.isId(id.toLowerCase()))) {
-    throw notFound();
-  }
-  const given = takesQuery(route)
-    ? // `?limit=` gives no limit.
-      pickBy({...(request.query as Params)}, value => value !== '')
-    : (request.body ?? {});
-  if (!isPlainObject(given)) {
-    throw invalid({body: fieldMessages.wrongType});
-  }
-  const newId = route.newIdField &&
-    given.id !== params.id && {[route.newIdField]: given.id};
-  return (
-    route.schema && validate(route.schema, {...newId, ...given, ...params})
-  );
 }
 
 function idempotencyOf(
@@ -93,7 +73,10 @@ function handle(
 ): Promise<unknown> {
   const input = inputOf(route, request);
   const language = languageOf(request);
-  reply.code(route.status ?? 200).header('cache-control', 'no-store');
+  reply
+    .code(route.status ?? 200)
+    .header('cache-control', 'no-store')
+    .header(DATA_VERSION_HEADER, DATA_VERSION);
   if (route.access === 'public') {
     return route.handle({input, language, request, reply});
   }

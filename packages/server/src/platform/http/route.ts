@@ -77,9 +77,9 @@ export function memberRoute<Input>(route: MemberRoute<Input>): Route {
   return {...route, access: 'member'} as Route;
 }
 
-type Address = Pick<Route, 'method' | 'path'>;
+export type RouteAddress = Pick<Route, 'method' | 'path'>;
 
-export function isSameRoute(one: Address, other: Address): boolean {
+export function isSameRoute(one: RouteAddress, other: RouteAddress): boolean {
   return one.method === other.method && one.path === other.path;
 }
 

@@ -1,6 +1,7 @@
 import {Band, ProgressBar, type IconName, type Tone} from '@erp/ui';
 import {useEffect, useState, type ReactElement} from 'react';
-import {useAppUpdate, useStore, useSyncState} from '../../../data';
+import {useIsUpdateReady, useStore, useSyncState} from '../../../data';
+import {updateApp} from '../../../device';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 
@@ -34,8 +35,9 @@ function useNotice(): Notice | null {
   const t = useT('sync');
   const format = useFormat();
   const {worksOffline} = useStore();
-  const update = useAppUpdate();
-  const {isOnline, pending, error, progress, isComplete} = useSyncState();
+  const isUpdateReady = useIsUpdateReady();
+  const {isOnline, pending, error, outdated, progress, isComplete} =
+    useSyncState();
   const isStarting = useHasLasted(!isComplete, SLOW_START_MS);
   const isSlow = useHasLasted(pending > 0, SLOW_SEND_MS);
   const count = {count: pending};
@@ -46,6 +48,19 @@ function useNotice(): Notice | null {
         pending > 0 ? t('band.offlinePending', count) : t('band.offline'),
       tone: 'caution',
       icon: 'cloud-off-outline',
+    };
+  if (outdated === 'server')
+    return {
+      message: t('update.serverOutdated'),
+      tone: 'caution',
+      icon: 'update',
+    };
+  if (outdated)
+    return {
+      message: t(updateApp ? 'update.tapToUpdate' : 'update.appOutdated'),
+      tone: 'caution',
+      icon: 'update',
+      ...(updateApp && {onPress: updateApp}),
     };
   if (error) return {message: t('band.failing'), tone: 'caution'};
   if (progress !== null || isStarting)
@@ -60,12 +75,12 @@ function useNotice(): Notice | null {
       icon: 'cloud-download-outline',
     };
   if (isSlow) return {message: t('band.sending', count), tone: 'progress'};
-  if (update)
+  if (isUpdateReady)
     return {
       message: `${t('update.ready')} – ${t('update.reload')}`,
       tone: 'info',
       icon: 'update',
-      onPress: update,
+      onPress: updateApp,
     };
   return worksOffline ? null : {message: t('band.onlineOnly'), tone: 'neutral'};
 }

@@ -70,5 +70,13 @@ export const en = {
     no: 'No',
     unknown: 'Deleted record',
   },
-  update: {ready: 'A new version is ready', reload: 'Update'},
+  update: {
+    appOutdated: 'Update the app to sync again. Your changes are kept',
+    tapToUpdate:
+      'This app is out of date. Tap to update; your changes are kept',
+    serverOutdated:
+      'The server needs an update. Your changes are kept until then',
+    ready: 'A new version is ready',
+    reload: 'Update',
+  },
 };

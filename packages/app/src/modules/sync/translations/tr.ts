@@ -72,5 +72,14 @@ export const tr: typeof en = {
     no: 'Hayır',
     unknown: 'Silinmiş kayıt',
   },
-  update: {ready: 'Yeni sürüm hazır', reload: 'Güncelle'},
+  update: {
+    appOutdated:
+      'Eşitlemek için uygulamayı güncelleyin. Değişiklikleriniz saklanıyor',
+    tapToUpdate:
+      'Uygulama güncel değil. Güncellemek için dokunun; değişiklikleriniz saklanıyor',
+    serverOutdated:
+      'Sunucunun güncellenmesi gerekiyor. Değişiklikleriniz o zamana kadar saklanır',
+    ready: 'Yeni sürüm hazır',
+    reload: 'Güncelle',
+  },
 };
