@@ -15,8 +15,8 @@ interface LookupIndex {
   keysOf: (record: AnyRecord) => string[];
   /** Keys that the base has been asked for. */
   asked: Set<string>;
-  /** Ids that have had each key; `find` checks that they still do. */
-  candidates: Map<string, Set<string>>;
+  /** Ids that have had each key; `find` checks that they still do. Most keys have one, which needs no set. */
+  candidates: Map<string, [string] | Set<string>>;
 }
 
 class CollectionCache {
@@ -36,8 +36,13 @@ class CollectionCache {
 
 function addToIndex(index: LookupIndex, record: AnyRecord | null): void {
   for (const key of record ? index.keysOf(record) : []) {
-    const ids = index.candidates.get(key) ?? new Set();
-    index.candidates.set(key, ids.add((record as AnyRecord).id));
+    const {id} = record as AnyRecord;
+    const ids = index.candidates.get(key);
+    if (ids instanceof Set) {
+      ids.add(id);
+    } else if (ids?.[0] !== id) {
+      index.candidates.set(key, ids ? new Set([...ids, id]) : [id]);
+    }
   }
 }
 

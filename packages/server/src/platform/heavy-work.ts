@@ -1,3 +1,4 @@
+import {MEGABYTE} from './heap-room';
 import {WaitingLine} from './waiting-line';
 
 /** The kinds of work that hold much memory. Each workspace is a party in their lines. */
@@ -8,17 +9,21 @@ export type HeavyWork = Record<
 
 /** With every line full, the heap must stay under 256 MB: `npm run bench memory`. */
 export function heavyWork(): HeavyWork {
-  const quick = {eachWaiting: 500, longestWaitMs: 60_000};
-  const slow = {eachAtOnce: 1, eachWaiting: 8, longestWaitMs: 180_000};
+  const large = {
+    eachAtOnce: 1,
+    eachWaiting: 8,
+    longestWaitMs: 180_000,
+    heapBytes: 128 * MEGABYTE,
+  };
   return {
-    pages: new WaitingLine({...quick, atOnce: 4, eachAtOnce: 3}),
-    largeBodies: new WaitingLine({
-      ...quick,
-      atOnce: 3,
-      eachAtOnce: 1,
-      eachWaiting: 64,
+    pages: new WaitingLine({
+      atOnce: 4,
+      eachAtOnce: 3,
+      eachWaiting: 1000,
+      longestWaitMs: 60_000,
     }),
-    imports: new WaitingLine({...slow, atOnce: 1}),
-    downloads: new WaitingLine({...slow, atOnce: 3}),
+    largeBodies: new WaitingLine({...large, atOnce: 3, eachWaiting: 100}),
+    imports: new WaitingLine({...large, atOnce: 1}),
+    downloads: new WaitingLine({...large, atOnce: 2}),
   };
 }

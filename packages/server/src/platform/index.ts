@@ -6,6 +6,7 @@ export * from './feeds';
 export * from './files/download';
 export type * from './files/table';
 export * from './files/zip';
+export {takingTurnsWithinHeap} from './heap-room';
 export * from './http/record-routes';
 export * from './http/route';
 export type * from './jobs';

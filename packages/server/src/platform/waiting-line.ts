@@ -1,4 +1,8 @@
 import {Refusal} from '@erp/domain';
+import {delay} from 'es-toolkit';
+import {hasRoomFor} from './heap-room';
+
+const LOOK_FOR_ROOM_MS = 3000;
 
 export interface LineLimits {
   atOnce: number;
@@ -7,6 +11,8 @@ export interface LineLimits {
   /** How many more of one party's may wait. */
   eachWaiting: number;
   longestWaitMs: number;
+  /** A turn begins only once this much of the heap is free. */
+  heapBytes?: number;
 }
 
 interface Party {
@@ -41,7 +47,21 @@ export class WaitingLine {
   }
 
   /** Waits for a turn, and gives the function that ends it. */
-  enter(name: string): Promise<() => void> {
+  async enter(name: string): Promise<() => void> {
+    const {heapBytes, longestWaitMs} = this.limits;
+    const deadline = performance.now() + longestWaitMs;
+    const leave = await this.reachFront(name);
+    while (heapBytes && !hasRoomFor(heapBytes)) {
+      if (performance.now() > deadline) {
+        leave();
+        throw tooBusy();
+      }
+      await delay(LOOK_FOR_ROOM_MS);
+    }
+    return leave;
+  }
+
+  private reachFront(name: string): Promise<() => void> {
     const party = this.parties.get(name) ?? {running: 0, waiting: new Set()};
     if (party.waiting.size >= this.limits.eachWaiting) {
       return Promise.reject(tooBusy());

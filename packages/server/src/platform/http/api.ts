@@ -1,24 +1,16 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
-import {jsonOf} from '@erp/store';
 import type {FastifyInstance} from 'fastify';
 import type {ServerModule} from '../module';
 import type {Platform} from '../platform';
+import {
+  makeHeavyRequestsTakeTurns,
+  readJsonOnly,
+  serialise,
+} from './heavy-requests';
 import {mountRoute} from './mount';
 import {openApiDocument} from './openapi';
 import type {Route} from './route';
-
-function readJsonOnly(api: FastifyInstance): void {
-  const parse = api.getDefaultJsonParser('error', 'ignore');
-  api.removeAllContentTypeParsers();
-  // Clients often send the JSON content type with an action's empty body.
-  api.addContentTypeParser(
-    'application/json',
-    {parseAs: 'string'},
-    (request, body: string, done) =>
-      body === '' ? done(null, {}) : parse(request, body, done),
-  );
-}
 
 function readFilesOnly(api: FastifyInstance): void {
   api.removeAllContentTypeParsers();
@@ -37,7 +29,8 @@ export async function serveApi(
   }: {platform: Platform; modules: ServerModule[]; routes: Route[]},
 ): Promise<void> {
   api.decorateRequest('caller', null);
-  api.setReplySerializer(jsonOf);
+  api.setReplySerializer(serialise);
+  makeHeavyRequestsTakeTurns(api, platform.heavy, routes);
   readJsonOnly(api);
   routes
     .filter(route => !route.uploadLimit)

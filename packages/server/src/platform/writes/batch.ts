@@ -1,10 +1,12 @@
 import {load, WorkingSet, type RecordReader} from '@erp/domain';
 import {statement, writeQueries} from '@erp/store';
+import {sumBy} from 'es-toolkit';
 import {sql, type CompiledQuery} from 'kysely';
 import {v7 as newId} from 'uuid';
 import type {Db, Tables} from '../database/tables';
 import type {JobRequest, Jobs} from '../jobs';
 import type {FirstAnswers} from './first-answers';
+import {sizeOf} from './record-cache';
 import {withPresentRole} from './sender';
 import type {Commit, CommitHook, WriteOrigin, WriteUnit} from './unit';
 
@@ -18,12 +20,16 @@ export interface Outcome {
   hasJobs: boolean;
 }
 
+/** Shipping one large order changes 2,000 records, and all are held until the commit. */
+const MOST_CHANGES = 2000;
+
 /**
  * The writes that share one transaction. Each sees those before it, and a
  * refused one leaves no trace on the others.
  */
 export class Batch {
   private readonly records: WorkingSet;
+  private size = 0;
   private readonly jobs: JobRequest[] = [];
   private counts: Record<string, number> | undefined;
 
@@ -36,6 +42,10 @@ export class Batch {
     private readonly apiKeyIds: string[],
   ) {
     this.records = new WorkingSet(stored);
+  }
+
+  get isFull(): boolean {
+    return this.size >= MOST_CHANGES;
   }
 
   async run(
@@ -82,7 +92,9 @@ export class Batch {
           return connection;
         },
       });
-      this.records.apply(records.changes());
+      const changes = records.changes();
+      this.records.apply(changes);
+      this.size += sumBy(changes, ({record}) => (record ? sizeOf(record) : 1));
       this.counts = counts;
       jobs.forEach(job => this.jobs.push(job));
       return result;

@@ -15,6 +15,11 @@ const SETTLED: Collection[] = [
   'eInvoiceProfiles',
 ];
 
+/** Each line counts as a record of its own. */
+export function sizeOf(record: AnyRecord): number {
+  return 1 + ('lines' in record ? record.lines.length : 0);
+}
+
 interface Entry {
   collection: Collection;
   record: AnyRecord;
@@ -28,8 +33,7 @@ export class RecordCache {
   /** By id alone, which saves building a key; another collection's record is a miss. */
   private readonly records = new LRUCache<string, Entry>({
     maxSize: 2000,
-    sizeCalculation: ({record}) =>
-      1 + ('lines' in record ? record.lines.length : 0),
+    sizeCalculation: ({record}) => sizeOf(record),
   });
   private readonly settled = new Map<string, AnyRecord[]>();
 

@@ -174,6 +174,10 @@ export class Writer {
         result => replies.push(() => resolve(result)),
         error => replies.push(() => reject(error)),
       );
+      if (batch.isFull) {
+        // The rest go back to wait for the next batch.
+        this.queues.get(workspaceId)?.unshift(...writes.splice(replies.length));
+      }
     }
     return {
       opening,
