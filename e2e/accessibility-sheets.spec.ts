@@ -63,7 +63,7 @@ async function tradeWays(
     [`/products/${shirt.id}`, /: 2 reserved/],
     [`/products/${shirt.id}`, MORE, /^Delete/],
     [`/products/edit?id=${shirt.id}`, 'Edit S'],
-    ['/orders', 'Filter by date'],
+    ['/orders', 'Filters'],
     [`/orders/${short.id}`, 'Confirm'],
     [`/orders/${confirmed.id}`, MORE, /^Cancel order/],
     [`/orders/${unmapped.id}`, 'Pick the product', /T-shirt/, /TS-M/],

@@ -83,7 +83,7 @@ test('each card equals the list that it opens', async ({page, api}) => {
   await home.click();
   await page.getByTestId('unpaid-invoices').click();
   await expect(rows).toHaveText([/₺1,000\.00/, /₺960\.00/]);
-  await expect(page.getByTestId('open-sum')).toHaveText(
+  await expect(page.getByTestId('list-sum').filter({visible: true})).toHaveText(
     '2 invoices₺1,960.00 open',
   );
 });

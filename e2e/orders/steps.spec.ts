@@ -246,7 +246,8 @@ test('the list counts by status, and finds by number, customer, product and date
   await expect(chips.first()).toHaveText('All1');
 
   await search.fill('');
-  await button(app, 'Filter by date').click();
+  await button(app, 'Filters').click();
+  await button(app, 'Dates').click();
   await button(app, 'Last 7 days').click();
   await expect(cards).toHaveCount(2);
   await chips.filter({hasText: 'Draft'}).click();

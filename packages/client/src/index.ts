@@ -28,3 +28,4 @@ export type {SessionState} from './session/state';
 export type {SyncState} from './sync/syncer';
 export {oneAtATime} from './turns';
 export {WorkspaceStore, type Loose} from './workspace-store';
+export {readSort, type Sort} from './database/list-order';

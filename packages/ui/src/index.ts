@@ -14,7 +14,12 @@ export {SegmentedControl} from './buttons/SegmentedControl';
 export {Card} from './cards/Card';
 export {KeyValue} from './cards/KeyValue';
 export {ListRow} from './cards/ListRow';
-export {RecordCard, useRecordHeight, type RecordLine} from './cards/RecordCard';
+export {
+  RecordCard,
+  useRecordHeight,
+  type ListedCardProps,
+  type RecordLine,
+} from './cards/RecordCard';
 export {CollapsibleSection, Section} from './cards/Section';
 export {Band, Notice} from './feedback/Notice';
 export {ProgressBar, StepProgress} from './feedback/Progress';

@@ -6,6 +6,7 @@ import {documentsModule} from './documents';
 import {eInvoiceModule} from './e-invoice';
 import {importsModule} from './imports';
 import {invoicesModule} from './invoices';
+import {listsModule} from './lists';
 import {marketplacesModule} from './marketplaces';
 import {ordersModule} from './orders';
 import {reportsModule} from './reports';
@@ -23,5 +24,6 @@ export const modules: readonly AppModule[] = [
   eInvoiceModule,
   documentsModule,
   importsModule,
+  listsModule,
   syncModule,
 ];

@@ -1,4 +1,4 @@
-import {EmptyState, makeStyles, useIsWide} from '@erp/ui';
+import {makeStyles, useIsWide} from '@erp/ui';
 import {
   useIsFocused,
   useNavigation,
@@ -8,7 +8,6 @@ import {
 import {memo, useEffect, type ComponentType, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {isEqual} from 'es-toolkit';
-import {useT} from '../shared';
 import {useRegistry, type RegisteredScreen} from './registry';
 import {ScreenFrame} from './ScreenFrame';
 import {
@@ -45,7 +44,6 @@ function ListAndDetail({
   params,
 }: FramedProps & {detail: RegisteredScreen}): ReactElement {
   const styles = useStyles();
-  const t = useT();
   const wide = useIsWide();
   const focused = useIsFocused();
   const navigation = useNavigation();
@@ -61,23 +59,15 @@ function ListAndDetail({
 
   return (
     <View style={styles.split}>
-      <View style={wide ? styles.list : styles.fill}>
+      <View style={wide && selection ? styles.list : styles.fill}>
         <SelectedIdContext value={wide ? selection?.id : undefined}>
           <Framed screen={screen} params={withoutSelection(params)} />
         </SelectedIdContext>
       </View>
-      {wide && (
+      {wide && selection && (
         <View style={styles.fill}>
           <InPaneContext value>
-            {selection ? (
-              <Framed key={selection.id} screen={detail} params={selection} />
-            ) : (
-              <EmptyState
-                icon={screen.tab?.icon ?? screen.rail?.icon}
-                tone="neutral"
-                message={t('shell.selectRecord')}
-              />
-            )}
+            <Framed key={selection.id} screen={detail} params={selection} />
           </InPaneContext>
         </View>
       )}
@@ -109,9 +99,9 @@ const useStyles = makeStyles(palette => ({
   split: {flex: 1, flexDirection: 'row', backgroundColor: palette.screen},
   fill: {flex: 1, minWidth: 0},
   list: {
-    width: '38%',
-    minWidth: 360,
-    maxWidth: 480,
+    width: '48%',
+    minWidth: 400,
+    maxWidth: 760,
     borderRightWidth: 1,
     borderRightColor: palette.divider,
   },

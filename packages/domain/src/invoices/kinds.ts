@@ -16,7 +16,10 @@ export const invoices = kindOf<Invoice>()({
     dueDate: invoice => invoice.dueDate,
     createdAt: invoice => invoice.createdAt,
   },
-  numbers: {openCents: invoice => toCents(openAmountOf(invoice))},
+  numbers: {
+    totalCents: invoice => toCents(invoice.grandTotal),
+    openCents: invoice => toCents(openAmountOf(invoice)),
+  },
   // Few invoices are open, however many there have been.
   serverIndexes: {
     by_open:
@@ -27,6 +30,10 @@ export const invoices = kindOf<Invoice>()({
     by_age: '(kind, created_at, id)',
     by_status: '(kind, status, created_at, id)',
     by_issue_date: '(kind, issue_date) where number is not null',
+    by_number: '(kind, number, status, id)',
+    by_date: '(kind, issue_date, status, id)',
+    by_due: '(kind, due_date, status, id)',
+    by_total: '(kind, total_cents, status, id)',
     by_contact: '(contact_id, created_at)',
     open: '(kind, created_at, due_date, open_cents, id) where open_cents > 0',
     open_by_contact: '(contact_id, kind, open_cents) where open_cents > 0',

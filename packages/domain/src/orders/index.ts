@@ -18,3 +18,4 @@ export * from './reservation';
 export * from './ship-order';
 export * from './step-fields';
 export * from './totals';
+export * from './print-limit';

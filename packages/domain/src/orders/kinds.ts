@@ -51,7 +51,9 @@ export const orders = kindOf<Order>()({
   deviceIndexes: {
     by_id: '(id)',
     by_date: '(kind, date, created_at)',
-    by_status: '(kind, status, date, created_at, total_cents, needs_mapping)',
+    by_status: '(kind, status, date, created_at, total_cents, channel)',
+    by_number: '(kind, status, number, date, channel)',
+    by_total: '(kind, status, total_cents, date, channel)',
     by_contact: '(workspace_id, contact_id, date, created_at)',
     unmapped: '(kind, status, date, created_at) where needs_mapping = 1',
   },

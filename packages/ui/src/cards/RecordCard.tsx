@@ -28,6 +28,12 @@ interface RecordCardProps extends Omit<CardProps, 'children'> {
   trailing?: ReactNode;
 }
 
+/** What a list gives the card of each row. */
+export type ListedCardProps = Pick<
+  RecordCardProps,
+  'height' | 'selected' | 'trailing' | 'onPress' | 'onLongPress'
+>;
+
 const LINE_HEIGHT = 22;
 const LINE_GAP = 2;
 

@@ -34,6 +34,8 @@ export interface VirtualListProps<T> {
   extraData?: unknown;
   /** Keeps the last row clear of a floating button. Turn it off inside a sheet or above an action bar. */
   clearFab?: boolean;
+  /** A table's rows: edge to edge, with their parts side by side. */
+  dense?: boolean;
   ref?: Ref<FlatList<T>>;
   testID?: string;
 }
@@ -54,12 +56,13 @@ export function VirtualList<T>({
   onRefresh,
   header,
   footer,
-  clearFab = true,
+  dense,
+  clearFab = !dense,
   ...rest
 }: VirtualListProps<T>): ReactElement {
   const {bottom} = useSafeAreaInsets();
   const failure = error ? <ErrorState error={error} onRetry={onRetry} /> : null;
-  const stride = (itemHeight ?? 0) + GAP;
+  const stride = (itemHeight ?? 0) + (dense ? 0 : GAP);
   return (
     <FlatList
       {...rowKeys.list}
@@ -69,7 +72,10 @@ export function VirtualList<T>({
       renderItem={({item, index}) => (
         <View
           {...rowKeys.row}
-          style={[styles.row, itemHeight !== undefined && {height: stride}]}
+          style={[
+            dense ? styles.denseRow : styles.row,
+            itemHeight !== undefined && {height: stride},
+          ]}
         >
           {renderItem(item, index)}
         </View>
@@ -80,7 +86,7 @@ export function VirtualList<T>({
           ? (_, index) => ({
               index,
               length: stride,
-              offset: space.md + index * stride,
+              offset: (dense ? 0 : space.md) + index * stride,
             })
           : undefined
       }
@@ -101,12 +107,13 @@ export function VirtualList<T>({
       onEndReached={() => {
         if (items?.length && !loadingMore && !error) onEndReached?.();
       }}
-      onEndReachedThreshold={2}
-      windowSize={7}
+      onEndReachedThreshold={dense ? 1 : 2}
+      windowSize={dense ? 3 : 7}
+      initialNumToRender={dense ? 25 : 10}
       refreshControl={useRefreshControl(onRefresh)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
-        styles.content,
+        dense ? styles.denseContent : styles.content,
         clearFab && {paddingBottom: FAB_CLEARANCE + bottom},
       ]}
     />
@@ -123,4 +130,6 @@ const styles = StyleSheet.create({
   },
   header: {gap: space.md, marginBottom: space.md},
   row: {paddingBottom: GAP},
+  denseContent: {flexGrow: 1},
+  denseRow: {flexDirection: 'row'},
 });

@@ -8,8 +8,8 @@ function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
   const row = event.currentTarget;
   // Rows with fields or several buttons are tabbed through as usual.
   if (
-    event.target !== row.firstElementChild ||
-    !row.firstElementChild.matches('button')
+    event.target !== row.lastElementChild ||
+    !row.lastElementChild.matches('button')
   )
     return;
   const rows = [

@@ -1,14 +1,13 @@
 import type {AppModule} from '../../shell';
+import type {DocumentFilters} from '../orders';
 import {contactInvoices} from './components/contactInvoices';
 import {InvoiceScreen} from './screens/InvoiceScreen';
 import {InvoicesScreen} from './screens/InvoicesScreen';
 import {en, tr} from './translations';
 
-export {InvoiceCard} from './components/InvoiceCard';
-
 declare module '../../shell/module' {
   interface Routes {
-    Invoices: {kind?: 'sales' | 'purchase'; filter?: string};
+    Invoices: DocumentFilters & {kind?: 'sales' | 'purchase'; filter?: string};
     InvoiceDetail: {id: string};
   }
 }

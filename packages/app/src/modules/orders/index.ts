@@ -1,5 +1,6 @@
 import type {AppModule} from '../../shell';
 import {contactOrders} from './components/contactOrders';
+import type {DocumentFilters} from './components/list/useDocumentFilters';
 import {OrderEditorScreen} from './screens/OrderEditorScreen';
 import {OrderScreen} from './screens/OrderScreen';
 import {OrdersScreen} from './screens/OrdersScreen';
@@ -7,18 +8,16 @@ import {PackingScreen} from './screens/PackingScreen';
 import {en, tr} from './translations';
 
 export {DocumentLines} from './components/DocumentLines';
-export {OrderCard} from './components/OrderCard';
+export {
+  useDocumentFilters,
+  type DocumentFilters,
+} from './components/list/useDocumentFilters';
 export {TotalsBlock} from './components/TotalsBlock';
 export {useOrderBadges} from './data/statuses';
 
 declare module '../../shell/module' {
   interface Routes {
-    Orders: {
-      kind?: 'sales' | 'purchase';
-      filter?: string;
-      from?: string;
-      to?: string;
-    };
+    Orders: DocumentFilters & {kind?: 'sales' | 'purchase'; filter?: string};
     OrderPacking: {id: string};
     OrderDetail: {id: string};
     OrderEditor: {id?: string; kind?: 'sales' | 'purchase'; contactId?: string};

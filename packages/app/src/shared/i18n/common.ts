@@ -57,7 +57,6 @@ export const en = {
   },
   shell: {
     navigation: 'Main navigation',
-    selectRecord: 'Choose a record from the list to see it here.',
     crashed: 'Something went wrong on this screen. Your saved work is safe.',
     notFound: 'There is no page at this address.',
     notAllowed: 'Your role does not allow this.',
@@ -123,7 +122,6 @@ export const tr: typeof en = {
   },
   shell: {
     navigation: 'Ana menü',
-    selectRecord: 'Ayrıntılarını görmek için listeden bir kayıt seçin.',
     crashed: 'Bu ekranda bir sorun oluştu. Kaydettikleriniz güvende.',
     notFound: 'Bu adreste bir sayfa yok.',
     notAllowed: 'Rolünüz bu işleme izin vermiyor.',

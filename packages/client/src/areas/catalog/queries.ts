@@ -12,6 +12,7 @@ import {
   type Product,
 } from '@erp/domain';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {readSort, sortTerms, type Sort} from '../../database/list-order';
 import type {LocalQuery, PagedQuery, Reader} from '../../database/query';
 import {
   containsTerm,
@@ -20,7 +21,15 @@ import {
   rareTerms,
 } from '../../database/search';
 
+const SORT_COLUMNS = {
+  name: 'sort_key',
+  price: 'lowest_price',
+  stock: 'available_milli',
+};
+
 export interface ProductFilter {
+  /** By name unless given. */
+  sort?: Sort<keyof typeof SORT_COLUMNS>;
   search?: string;
   lowStock?: boolean;
   archived?: boolean;
@@ -57,7 +66,10 @@ async function productMatches(
 export const productList: PagedQuery<ProductFilter, ProductSummary> = {
   name: 'productList',
   reads: ['products', 'variants'],
-  async run({db}, {search, lowStock = false, archived = false, ...page}) {
+  async run(
+    {db},
+    {search, lowStock = false, archived = false, sort = 'name', ...page},
+  ) {
     const rows = await db
       .selectFrom('product_list')
       .selectAll()
@@ -69,8 +81,7 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
       .where('archived', '=', Number(archived))
       .$if(lowStock, query => query.where('is_low', '=', 1))
       .where(await productMatches(db, search))
-      .orderBy('sort_key')
-      .orderBy('id')
+      .orderBy(sortTerms(sort, [SORT_COLUMNS[readSort(sort).by], 'id']))
       .limit(page.limit)
       .offset(page.offset)
       .execute();
@@ -83,6 +94,27 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
       isLow: row.is_low === 1,
     }));
   },
+};
+
+/** How many products the list has, and their live variants. Null during a search, which must stay quick. */
+export const productCounts: LocalQuery<
+  ProductFilter,
+  {count: number; variants: number} | null
+> = {
+  name: 'productCounts',
+  reads: ['products', 'variants'],
+  run: async ({db}, {search, lowStock = false, archived = false}) =>
+    search?.trim()
+      ? null
+      : db
+          .selectFrom('product_list')
+          .select([
+            db.fn.countAll<number>().as('count'),
+            sql<number>`total(variant_count)`.as('variants'),
+          ])
+          .where('archived', '=', Number(archived))
+          .$if(lowStock, query => query.where('is_low', '=', 1))
+          .executeTakeFirstOrThrow(),
 };
 
 /** The length of the list with `lowStock`. */

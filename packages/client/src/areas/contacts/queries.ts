@@ -1,6 +1,7 @@
 import {fromCents, type Contact, type Decimal} from '@erp/domain';
 import {textSum} from '@erp/store';
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {readSort, sortTerms, type Sort} from '../../database/list-order';
 import type {LocalQuery, PagedQuery} from '../../database/query';
 import {everyTerm, hasTerm} from '../../database/search';
 
@@ -11,6 +12,8 @@ export interface ContactFilter {
   archived?: boolean;
   /** Puts the most recently ordered first. */
   recentFirst?: boolean;
+  /** In the Turkish alphabet's order unless given. */
+  sort?: Sort<'name' | 'balance'>;
 }
 
 export interface ContactSummary {
@@ -26,11 +29,21 @@ function balanceOf(contactId: RawBuilder<unknown>): RawBuilder<string> {
     where contact_id = ${contactId} and open_cents > 0)`;
 }
 
-/** In the Turkish alphabet's order. */
+function contactMatches({
+  type,
+  search,
+  archived = false,
+}: ContactFilter): RawBuilder<SqlBool> {
+  return sql`archived = ${Number(archived)}
+    and ${type ? sql`type in (${type}, 'both')` : sql`1`}
+    and ${everyTerm(search, term => hasTerm('contact_list', term))}`;
+}
+
 export const contactList: PagedQuery<ContactFilter, ContactSummary> = {
   name: 'contactList',
   reads: ['contacts', 'invoices', 'orders'],
-  async run({db}, {type, search, archived = false, recentFirst, ...page}) {
+  async run({db}, {recentFirst, sort = 'name', limit, offset, ...filter}) {
+    const {by, descending} = readSort(sort);
     const rows = await db
       .selectFrom('contact_list')
       .select([
@@ -39,19 +52,45 @@ export const contactList: PagedQuery<ContactFilter, ContactSummary> = {
         ),
         balanceOf(sql`contact_list.id`).as('balance'),
       ])
-      .where('archived', '=', Number(archived))
-      .$if(!!type, query => query.where('type', 'in', [type ?? '', 'both']))
-      .where(everyTerm(search, term => hasTerm('contact_list', term)))
+      .where(contactMatches(filter))
       .$if(!!recentFirst, query => query.orderBy('last_ordered', 'desc'))
-      .orderBy('sort_key')
-      .orderBy('id')
-      .limit(page.limit)
-      .offset(page.offset)
+      .$if(by === 'balance', query =>
+        query.orderBy(
+          sql`cast(${balanceOf(sql`contact_list.id`)} as integer)`,
+          descending ? 'desc' : 'asc',
+        ),
+      )
+      .orderBy(sortTerms(by === 'name' ? sort : 'name', ['sort_key', 'id']))
+      .limit(limit)
+      .offset(offset)
       .execute();
     return rows.map(row => ({
       contact: JSON.parse(row.data) as Contact,
       balance: fromCents(row.balance),
     }));
+  },
+};
+
+/** How many contacts match, and their balances together. */
+export const contactSums: LocalQuery<
+  ContactFilter,
+  {count: number; total: Decimal}
+> = {
+  name: 'contactSums',
+  reads: ['contacts', 'invoices'],
+  async run({db}, filter) {
+    const {count, cents} = await db
+      .selectNoFrom([
+        sql<number>`(select count(*) from contact_list where ${contactMatches(filter)})`.as(
+          'count',
+        ),
+        sql<string>`(select ${textSum(sql`cast(${balanceOf(sql`contact_list.id`)} as integer)`)}
+          from (select distinct contact_id from invoices where open_cents > 0) as owing
+          cross join contact_list on contact_list.id = owing.contact_id
+          where ${contactMatches(filter)})`.as('cents'),
+      ])
+      .executeTakeFirstOrThrow();
+    return {count, total: fromCents(cents)};
   },
 };
 

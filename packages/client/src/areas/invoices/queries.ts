@@ -13,14 +13,29 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
+import {
+  numberFirst,
+  readSort,
+  sortTerms,
+  type Sort,
+} from '../../database/list-order';
 import type {LocalQuery, PagedQuery, Reader} from '../../database/query';
 import {
   containsTerm,
   everyTerm,
   idsWithTerm,
   rareTerms,
+  searchTerms,
 } from '../../database/search';
 import type {DeviceTables} from '../../database/tables';
+
+const SORT_COLUMNS = {
+  age: 'created_at',
+  number: 'number',
+  date: 'issue_date',
+  due: 'due_date',
+  total: 'total_cents',
+};
 
 export interface InvoiceFilter {
   kind?: OrderKind;
@@ -31,6 +46,11 @@ export interface InvoiceFilter {
   contactId?: string;
   /** In its numbers, or the name that it was made out to. */
   search?: string;
+  /** Issue dates. Both ends are included. */
+  from?: CalendarDate;
+  to?: CalendarDate;
+  /** Newest first unless given. */
+  sort?: Sort<keyof typeof SORT_COLUMNS>;
 }
 
 export interface Sums {
@@ -55,36 +75,104 @@ async function invoiceMatches(
   );
 }
 
+/** The part of the filter that `invoice_tallies` can answer too. */
+function tallied({
+  kind,
+  statuses,
+  from,
+  to,
+  contactId,
+}: InvoiceFilter): RawBuilder<SqlBool> {
+  // The plus keeps SQLite on the contact's index.
+  const kindColumn = sql.raw(contactId ? '+kind' : 'kind');
+  const tests = [
+    kind ? sql`${kindColumn} = ${kind}` : sql`+kind is not null`,
+    statuses && sql`status in (${sql.join(statuses)})`,
+    (from || to) &&
+      sql`issue_date between ${from ?? '0'} and ${to ?? '9999-12-31'}`,
+  ];
+  return sql`${sql.join(tests.filter(Boolean), sql` and `)}`;
+}
+
 /** The one filter behind the list and its sums, so that they cannot differ. */
 function matching(
   db: Reader['db'],
-  {kind, statuses, unpaid, dueBefore, contactId}: InvoiceFilter,
+  filter: InvoiceFilter,
 ): SelectQueryBuilder<DeviceTables, 'invoices', object> {
+  const {unpaid, dueBefore, contactId} = filter;
   return (
     db
       .selectFrom('invoices')
-      .$if(!!kind, query => query.where('kind', '=', kind ?? 'sales'))
-      .$if(!!statuses, query => query.where('status', 'in', statuses ?? []))
+      .where(tallied(filter))
       // A literal, so that SQLite sees that the index of open invoices fits.
       .$if(!!unpaid, query => query.where('open_cents', '>', sql.lit(0)))
-      .$if(!!dueBefore, query => query.where('due_date', '<', `${dueBefore}`))
+      .$if(!!dueBefore, query =>
+        query.where(sql`+due_date`, '<', `${dueBefore}`),
+      )
       .$if(!!contactId, query => query.where('contact_id', '=', `${contactId}`))
   );
 }
 
-/** Newest first. */
+function orderFor({sort, from, unpaid}: InvoiceFilter): RawBuilder<unknown> {
+  const chosen = sort ?? (from ? '-date' : '-age');
+  const {by} = readSort(chosen);
+  // Few invoices are open: the plus has SQLite sort those, rather than walk all in order.
+  return sortTerms(
+    chosen,
+    by === 'age'
+      ? ['created_at', 'id']
+      : [(unpaid ? '+' : '') + SORT_COLUMNS[by], 'status', 'id'],
+  );
+}
+
 export const invoiceList: PagedQuery<InvoiceFilter, Invoice> = {
   name: 'invoiceList',
   reads: ['invoices'],
-  async run({db}, {limit, offset, ...filter}) {
-    const rows = await matching(db, filter)
-      .where(await invoiceMatches(db, filter.search))
-      .select('data')
-      .orderBy('created_at', 'desc')
-      .limit(limit)
-      .offset(offset)
-      .execute();
-    return parseRows('invoices', rows);
+  run: ({db}, filter) =>
+    numberFirst<Invoice>(
+      filter,
+      invoice => invoice,
+      async ({search, exceptIds = [], limit, offset}) => {
+        const rows = await matching(db, filter)
+          .where(await invoiceMatches(db, search))
+          .where('id', 'not in', exceptIds)
+          .select('data')
+          .orderBy(orderFor(filter))
+          .limit(limit)
+          .offset(offset)
+          .execute();
+        return parseRows('invoices', rows);
+      },
+    ),
+};
+
+/** How many invoices of each status match, and their total. Null for a search too broad to add up between two keystrokes. */
+export const invoiceTallies: LocalQuery<
+  InvoiceFilter,
+  Array<Sums & {status: InvoiceStatus}> | null
+> = {
+  name: 'invoiceTallies',
+  reads: ['invoices'],
+  async run({db}, filter) {
+    const {search, contactId, unpaid, dueBefore} = filter;
+    const [rare] = await rareTerms(db, 'invoice_list', search, MANY_INVOICES);
+    if (!rare && searchTerms(search).length > 0) {
+      return null;
+    }
+    const rows =
+      rare || contactId || unpaid || dueBefore
+        ? matching(db, filter)
+            .where(await invoiceMatches(db, search))
+            .select(['status', sql`1`.as('count'), 'total_cents as cents'])
+        : sql`(select * from invoice_tallies where ${tallied(filter)})`;
+    type Row = {status: InvoiceStatus; count: number; cents: string};
+    const sums =
+      await sql<Row>`select status, sum(count) as count, ${textSum('cents')} as cents
+      from ${rows} group by status`.execute(db);
+    return sums.rows.map(({cents, ...row}) => ({
+      ...row,
+      total: fromCents(cents),
+    }));
   },
 };
 

@@ -1,13 +1,23 @@
 import {
+  fromCents,
   ORDER_STATUSES,
   type CalendarDate,
+  type Channel,
+  type Decimal,
   type Order,
   type OrderKind,
   type OrderStatus,
 } from '@erp/domain';
+import {textSum} from '@erp/store';
 import {minBy} from 'es-toolkit';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
-import type {LocalQuery, PagedQuery, Reader} from '../../database/query';
+import {
+  numberFirst,
+  readSort,
+  sortTerms,
+  type Sort,
+} from '../../database/list-order';
+import type {LocalQuery, Page, PagedQuery, Reader} from '../../database/query';
 import {everyTerm, searchTerms} from '../../database/search';
 import {placesWithTerm, rowHasTerm} from './order-search';
 
@@ -15,6 +25,16 @@ import {placesWithTerm, rowHasTerm} from './order-search';
 const MANY_MATCHES = 3000;
 /** How far back a search of common terms looks row by row before it gathers all their matches. */
 const RECENT_ORDERS = 1000;
+
+/** The two columns that each order of the list goes by, and the index that has it for each status. */
+const SORTS = {
+  date: {keys: 'date as major, created_at as minor', index: 'orders_by_status'},
+  number: {keys: 'number as major, date as minor', index: 'orders_by_number'},
+  total: {
+    keys: 'total_cents as major, date as minor',
+    index: 'orders_by_total',
+  },
+};
 
 export interface OrderFilter {
   kind?: OrderKind;
@@ -26,6 +46,10 @@ export interface OrderFilter {
   to?: CalendarDate;
   /** In the number, the contact or a line's product. */
   search?: string;
+  channel?: Channel;
+  exceptIds?: string[];
+  /** Newest first unless given. */
+  sort?: Sort<keyof typeof SORTS>;
 }
 
 export interface OrderSummary {
@@ -37,11 +61,14 @@ export interface OrderSummary {
 
 /** The list's filter without its statuses and search. The Dashboard adds up by it too. */
 export function orderMatches(filter: OrderFilter): RawBuilder<SqlBool> {
-  const {kind, needsMapping, contactId, from, to} = filter;
+  const {kind, needsMapping, contactId, channel, from, to, exceptIds} = filter;
   const tests = [
     kind ? sql`kind = ${kind}` : sql`kind is not null`,
     needsMapping && sql`needs_mapping = 1`,
     contactId && sql`workspace_id = '' and contact_id = ${contactId}`,
+    channel && sql`channel = ${channel}`,
+    exceptIds?.length &&
+      sql`orders.rowid not in (select rowid from orders where id in (${sql.join(exceptIds)}))`,
     from && sql`date >= ${from}`,
     to && sql`date <= ${to}`,
   ];
@@ -73,122 +100,131 @@ function startingFrom(first: string, filter: OrderFilter): RawBuilder<unknown> {
       and ${everyTerm(search, term => (term === first ? sql`1` : rowHasTerm(term)))}`;
 }
 
-const PLACE = sql`orders.rowid as place, date, created_at`;
-const NEWEST_FIRST = sql`order by date desc, created_at desc, place desc`;
-
-/** Left to itself, SQLite may walk all orders by date and read each for its status. */
-function indexFor({
-  kind,
-  statuses,
-  contactId,
-  needsMapping,
-}: OrderFilter): RawBuilder<unknown> {
-  return kind && statuses && !contactId && !needsMapping
-    ? sql`indexed by orders_by_status`
-    : sql``;
-}
+const placeFor = ({sort = '-date'}: OrderFilter): RawBuilder<unknown> =>
+  sql.raw(`orders.rowid as place, ${SORTS[readSort(sort).by].keys}`);
+const orderFor = ({sort = '-date'}: OrderFilter): RawBuilder<unknown> =>
+  sql`order by ${sortTerms(sort, ['major', 'minor', 'place'])}`;
 
 /** One arm for each status, which SQLite merges from their indexes instead of sorting them all. */
 function inListOrder(
   filter: OrderFilter,
   test: RawBuilder<SqlBool> = sql`1`,
 ): RawBuilder<unknown> {
-  const arms = (filter.statuses ?? [null]).map(
-    status => sql`select ${PLACE} from orders ${indexFor(filter)}
+  const {kind, contactId, needsMapping, channel, sort} = filter;
+  const statuses = filter.statuses ?? (sort || channel ? ORDER_STATUSES : null);
+  // Left to itself, SQLite may walk all orders by date and read each for its status.
+  const index = contactId
+    ? 'orders_by_contact'
+    : kind &&
+      statuses &&
+      !needsMapping &&
+      SORTS[readSort(sort ?? 'date').by].index;
+  const arms = (statuses ?? [null]).map(
+    status => sql`select ${placeFor(filter)} from orders ${sql.raw(index ? `indexed by ${index}` : '')}
       where ${orderMatches(filter)}
         and ${status ? sql`status = ${status}` : sql`1`} and ${test}`,
   );
-  return sql`${sql.join(arms, sql` union all `)} ${NEWEST_FIRST}`;
+  return sql`${sql.join(arms, sql` union all `)} ${orderFor(filter)}`;
 }
 
-/** Newest first. */
-export const orderList: PagedQuery<OrderFilter, OrderSummary> = {
-  name: 'orderList',
-  reads: ['orders', 'contacts', 'queue'],
-  async run({db}, {limit, offset, ...filter}) {
-    async function pageOf(
-      places: RawBuilder<unknown>,
-    ): Promise<OrderSummary[]> {
-      const {rows} = await sql<{data: string; name: string; pending: number}>`
+async function readOrders(
+  db: Reader['db'],
+  {limit, offset, ...filter}: OrderFilter & Page,
+): Promise<OrderSummary[]> {
+  async function pageOf(places: RawBuilder<unknown>): Promise<OrderSummary[]> {
+    const {rows} = await sql<{data: string; name: string; pending: number}>`
         select data,
           (select data ->> 'name' from contacts where id = orders.contact_id) as name,
           exists (select 1 from shadows where shadows.id = orders.id) as pending
         from (${places} limit ${limit} offset ${offset}) as page
         cross join orders on orders.rowid = page.place
-        order by page.date desc, page.created_at desc, page.place desc`.execute(
-        db,
-      );
-      return rows.map(row => ({
-        order: JSON.parse(row.data) as Order,
-        contactName: row.name ?? '',
-        pending: row.pending === 1,
-      }));
-    }
+        ${orderFor(filter)}`.execute(db);
+    return rows.map(row => ({
+      order: JSON.parse(row.data) as Order,
+      contactName: row.name ?? '',
+      pending: row.pending === 1,
+    }));
+  }
 
-    const {search} = filter;
-    if (searchTerms(search).length === 0) {
-      return pageOf(inListOrder(filter));
-    }
-    const rare = await rarestTerm(db, search);
-    if (rare !== undefined) {
-      return pageOf(
-        sql`select ${PLACE} from ${startingFrom(rare, filter)} ${NEWEST_FIRST}`,
-      );
-    }
-    const recent = await pageOf(sql`select recent.*
+  const {search} = filter;
+  if (searchTerms(search).length === 0) {
+    return pageOf(inListOrder(filter));
+  }
+  const rare = await rarestTerm(db, search);
+  if (rare !== undefined) {
+    return pageOf(
+      sql`select ${placeFor(filter)} from ${startingFrom(rare, filter)} ${orderFor(filter)}`,
+    );
+  }
+  const recent = await pageOf(sql`select recent.*
       from (${inListOrder(filter)} limit ${RECENT_ORDERS}) as recent
       cross join orders on orders.rowid = recent.place
       where ${everyTerm(search, rowHasTerm)}`);
-    const older = sql`${inListOrder(filter)} limit 1 offset ${RECENT_ORDERS}`;
-    if (
-      recent.length === limit ||
-      (await older.execute(db)).rows.length === 0
-    ) {
-      return recent;
-    }
-    // The plus keeps SQLite on the list's own index.
-    const gathered = everyTerm(
-      search,
-      term => sql`+orders.rowid in (${placesWithTerm(term)})`,
-    );
-    return pageOf(inListOrder(filter, gathered));
-  },
+  const older = sql`${inListOrder(filter)} limit 1 offset ${RECENT_ORDERS}`;
+  if (recent.length === limit || (await older.execute(db)).rows.length === 0) {
+    return recent;
+  }
+  // The plus keeps SQLite on the list's own index.
+  const gathered = everyTerm(
+    search,
+    term => sql`+orders.rowid in (${placesWithTerm(term)})`,
+  );
+  return pageOf(inListOrder(filter, gathered));
+}
+
+export const orderList: PagedQuery<OrderFilter, OrderSummary> = {
+  name: 'orderList',
+  reads: ['orders', 'contacts', 'queue'],
+  run: ({db}, args) =>
+    numberFirst<OrderSummary>(
+      args,
+      row => row.order,
+      page => readOrders(db, {...args, ...page}),
+    ),
 };
 
 export interface OrderTally {
   status: OrderStatus;
   needsMapping: boolean;
   count: number;
+  total: Decimal;
 }
 
-/** How many orders of each status pass the filter. Null for a search too broad to count between two keystrokes. */
+/** How many orders of each status pass the filter, and their total. Null for a search too broad to count between two keystrokes. */
 export const orderTallies: LocalQuery<
-  Pick<OrderFilter, 'from' | 'to' | 'search'> & {kind: OrderKind},
+  Pick<OrderFilter, 'from' | 'to' | 'search' | 'channel' | 'contactId'> & {
+    kind: OrderKind;
+  },
   OrderTally[] | null
 > = {
   name: 'orderTallies',
   reads: ['orders', 'contacts'],
   async run({db}, filter) {
-    const countIn = (rows: RawBuilder<unknown>): RawBuilder<unknown> =>
-      sql`select status, needs_mapping, count(*) as count from ${rows}
-        group by +status, +needs_mapping`;
-    let query = sql`select * from order_tallies where kind = ${filter.kind}`;
-    if (searchTerms(filter.search).length > 0) {
-      const rare = await rarestTerm(db, filter.search);
-      if (rare === undefined) {
-        return null;
-      }
-      query = countIn(startingFrom(rare, filter));
-    } else if (filter.from || filter.to) {
-      query = countIn(sql`orders indexed by orders_by_status
-        where ${orderMatches(filter)} and status in (${sql.join(ORDER_STATUSES)})`);
+    const isSearch = searchTerms(filter.search).length > 0;
+    const rare = await rarestTerm(db, filter.search);
+    if (isSearch && rare === undefined) {
+      return null;
     }
-    type Row = {status: OrderStatus; needs_mapping: number; count: number};
-    const {rows} = await sql<Row>`${query}`.execute(db);
-    return rows.map(({status, needs_mapping, count}) => ({
+    const few = rare
+      ? startingFrom(rare, filter)
+      : filter.contactId &&
+        sql`orders indexed by orders_by_contact where ${orderMatches(filter)}`;
+    const sums = few
+      ? sql`count(*) as count, ${textSum('total_cents')} as cents from ${few}`
+      : sql`sum(count) as count, ${textSum('cents')} as cents from order_tallies where ${orderMatches(filter)}`;
+    type Row = {
+      status: OrderStatus;
+      needs_mapping: number;
+      count: number;
+      cents: string;
+    };
+    const {rows} = await sql<Row>`select status, needs_mapping, ${sums}
+      group by status, needs_mapping`.execute(db);
+    return rows.map(({status, needs_mapping, count, cents}) => ({
       status,
       needsMapping: needs_mapping === 1,
       count,
+      total: fromCents(cents),
     }));
   },
 };

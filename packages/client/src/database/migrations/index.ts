@@ -8,6 +8,7 @@ import * as coveringIndexes from './003-covering-indexes';
 import * as recordLayouts from './004-record-layouts';
 import * as unfinishedWork from './005-unfinished-work';
 import * as variantFigures from './006-variant-figures';
+import * as listSums from './007-list-sums';
 
 export interface Migration {
   statements(): Promise<string[]>;
@@ -23,6 +24,7 @@ export const MIGRATIONS: Migration[] = [
   recordLayouts,
   unfinishedWork,
   variantFigures,
+  listSums,
 ];
 
 /** Each migration is one batch with its number, so it is never half applied. */

@@ -1,6 +1,11 @@
 import type {ProductSummary} from '@erp/client';
 import {stockLevel} from '@erp/domain';
-import {RecordCard, useRecordHeight, type BadgeProps} from '@erp/ui';
+import {
+  RecordCard,
+  useRecordHeight,
+  type BadgeProps,
+  type ListedCardProps,
+} from '@erp/ui';
 import {isEqual} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
@@ -8,26 +13,25 @@ import {useFormat, useT} from '../../../shared';
 import {priceRange} from './priceRange';
 import {useStockBadge} from './stock-badges';
 
-interface ProductCardProps {
+interface ProductCardProps extends ListedCardProps {
   summary: ProductSummary;
-  selected?: boolean;
-  onPress: (productId: string) => void;
+  /** In a picker. */
+  onPick?: (productId: string) => void;
 }
 
 export const useProductCardHeight = (): number => useRecordHeight(2);
 
-export const ProductCard = memo(
-  ({summary, selected, onPress}: ProductCardProps): ReactElement => {
-    const t = useT('catalog');
-    const format = useFormat();
-    const badgeOf = useStockBadge();
-    const {product, variantCount: count, available, isLow} = summary;
-    const hasVariants = product.options.length > 0;
-    const pending = useIsPending(product.id);
-
+/** A function that gives a product's badges: its stock, and whether it is archived or has a low variant. */
+export function useProductBadges(): (summary: ProductSummary) => {
+  stock: BadgeProps;
+  status: BadgeProps | false;
+} {
+  const t = useT('catalog');
+  const badgeOf = useStockBadge();
+  return ({product, available, isLow}) => {
     // One low variant among many does not make the total low, so each has its own badge.
     const stock = badgeOf(
-      stockLevel(available, isLow && !hasVariants),
+      stockLevel(available, isLow && product.options.length === 0),
       available,
     );
     const warning: BadgeProps | false = isLow &&
@@ -35,12 +39,23 @@ export const ProductCard = memo(
     const status: BadgeProps | false = product.archived
       ? {label: t('common:archived')}
       : warning;
+    return {stock, status};
+  };
+}
 
+export const ProductCard = memo(
+  ({summary, onPick, ...card}: ProductCardProps): ReactElement => {
+    const t = useT('catalog');
+    const format = useFormat();
+    const {product, variantCount: count} = summary;
+    const hasVariants = product.options.length > 0;
+    const pending = useIsPending(product.id);
+
+    const {stock, status} = useProductBadges()(summary);
     return (
       <RecordCard
         height={useProductCardHeight()}
         tone={status ? (status.tone ?? 'neutral') : stock.tone}
-        selected={selected}
         testID="product-card"
         title={product.name}
         lines={[
@@ -59,7 +74,8 @@ export const ProductCard = memo(
           },
         ]}
         badges={status ? [status, stock] : [stock]}
-        onPress={() => onPress(product.id)}
+        onPress={() => onPick?.(product.id)}
+        {...card}
       />
     );
   },

@@ -1,20 +1,11 @@
-import {codeOwner, lowStockCount, productList} from '@erp/client';
 import {
-  ChipRow,
-  Fab,
-  HeaderPanel,
-  Screen,
-  SearchField,
-  useIsWide,
-  type EmptyStateProps,
-} from '@erp/ui';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+  codeOwner,
+  lowStockCount,
+  productCounts,
+  productList,
+} from '@erp/client';
+import {ChipRow, SearchField, useIsWide, type EmptyStateProps} from '@erp/ui';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {
   showFailure,
   useLocalQuery,
@@ -22,14 +13,10 @@ import {
   useWorkspace,
 } from '../../../data';
 import {ScanSheet, useFormat, useT} from '../../../shared';
-import {
-  useAppNavigation,
-  useHeader,
-  useSelectedId,
-  type ScreenProps,
-} from '../../../shell';
-import {ProductList} from '../components/list/ProductList';
+import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
+import {RecordList} from '../../lists';
 import {UnknownCode} from '../components/list/UnknownCode';
+import {useProductList} from '../components/list/useProductList';
 
 /** Typed text that could be a barcode, rather than a word that was searched for. */
 const CODE_LIKE = /^(?=.*\d)\S{4,}$/;
@@ -57,10 +44,25 @@ export function ProductsScreen({
 
   const create = (): void => navigate('ProductForm');
   const importFile = (): void => navigate('ProductImport');
-  const open = useCallback(
-    (id: string) => navigate('ProductDetail', {id}),
-    [navigate],
-  );
+  const wanted = {
+    search,
+    lowStock: filter === 'low',
+    archived: filter === 'archived',
+  };
+  const counts = useLocalQuery(productCounts, wanted, {
+    keepPrevious: true,
+  }).data;
+  const word = useT('lists');
+  const sum = counts && {
+    count: word('counts.products', {
+      count: counts.count,
+      shown: format.number(counts.count),
+    }),
+    total: t('variantCount', {
+      count: counts.variants,
+      figure: format.number(counts.variants),
+    }),
+  };
 
   useHeader({
     actions: [
@@ -110,9 +112,19 @@ export function ProductsScreen({
   };
 
   return (
-    <Screen>
-      <HeaderPanel>
+    <RecordList
+      list={useProductList()}
+      filter={wanted}
+      sum={sum}
+      create={mayEdit && {label: t('list.new'), onPress: create}}
+      empty={
+        search.trim()
+          ? {icon: 'magnify', message: t('common:noMatches')}
+          : (empty[filter ?? 'all'] ?? empty.all)
+      }
+      search={
         <SearchField
+          grow
           autoFocus={wide}
           label={t('list.search')}
           value={search}
@@ -120,6 +132,8 @@ export function ProductsScreen({
           onSubmit={typed => typed.trim() && void follow(typed.trim(), false)}
           onScan={() => setScanning(true)}
         />
+      }
+      chips={
         <ChipRow
           label={t('list.filter')}
           value={filter}
@@ -142,19 +156,8 @@ export function ProductsScreen({
             setParams<'Products'>({filter: next});
           }}
         />
-      </HeaderPanel>
-      <ProductList
-        key={filter}
-        filter={{
-          search,
-          lowStock: filter === 'low',
-          archived: filter === 'archived',
-        }}
-        empty={empty[filter ?? 'all'] ?? empty.all}
-        selectedId={useSelectedId()}
-        onPress={open}
-      />
-      {mayEdit && <Fab label={t('list.new')} onPress={create} />}
+      }
+    >
       <ScanSheet
         visible={scanning}
         onClose={() => setScanning(false)}
@@ -169,6 +172,6 @@ export function ProductsScreen({
           onClose={() => setUnknownCode(undefined)}
         />
       )}
-    </Screen>
+    </RecordList>
   );
 }

@@ -1,18 +1,16 @@
 import {exact, type Contact, type Decimal} from '@erp/domain';
-import {RecordCard, type RecordLine} from '@erp/ui';
+import {RecordCard, type ListedCardProps, type RecordLine} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {placeOf} from './ContactFacts';
 
-interface ContactCardProps {
+interface ContactCardProps extends ListedCardProps {
   contact: Contact;
   balance: Decimal;
-  onPress: (contact: Contact) => void;
-  selected: boolean;
-  /** `useRecordHeight(1)`. */
-  height: number;
+  /** In a picker. It stays the same from row to row, so that the card need not draw again. */
+  onPick?: (contact: Contact) => void;
 }
 
 /** What best tells two contacts of one name apart. */
@@ -31,7 +29,7 @@ function lineOf(contact: Contact): RecordLine | undefined {
 export const ContactCard = memo(function ContactListCard({
   contact,
   balance,
-  onPress,
+  onPick,
   ...card
 }: ContactCardProps): ReactElement {
   const t = useT('contacts');
@@ -40,7 +38,6 @@ export const ContactCard = memo(function ContactListCard({
   const kind = t(`kinds.${contact.type}`);
   return (
     <RecordCard
-      {...card}
       tone={contact.archived ? 'neutral' : 'primary'}
       title={contact.name}
       amount={exact(balance).eq(0) ? undefined : format.money(balance)}
@@ -48,7 +45,8 @@ export const ContactCard = memo(function ContactListCard({
       badges={[
         pending && {label: t('common:pending'), icon: 'cloud-upload-outline'},
       ]}
-      onPress={() => onPress(contact)}
+      onPress={() => onPick?.(contact)}
+      {...card}
     />
   );
 });

@@ -24,6 +24,8 @@ import {QuickContactSheet} from './QuickContactSheet';
 interface ContactPickerProps {
   visible?: boolean;
   type: 'customer' | 'supplier';
+  /** Does not offer to add one, as in a filter. */
+  existingOnly?: boolean;
   /** The caller closes the sheet. */
   onPick: (contact: Contact) => void;
   onClose: () => void;
@@ -39,10 +41,15 @@ export function ContactPicker({
   return visible ? <OpenPicker {...picker} /> : null;
 }
 
-function OpenPicker({type, onPick, onClose}: ContactPickerProps): ReactElement {
+function OpenPicker({
+  type,
+  existingOnly,
+  onPick,
+  onClose,
+}: ContactPickerProps): ReactElement {
   const t = useT('contacts');
   const store = useStore();
-  const mayCreate = useWorkspace().may('editContacts');
+  const mayCreate = useWorkspace().may('editContacts') && !existingOnly;
   const wide = useIsWide();
   const height = useRecordHeight(1);
   const rows = useRef<FlatList<ContactSummary>>(null);
@@ -117,7 +124,7 @@ function OpenPicker({type, onPick, onClose}: ContactPickerProps): ReactElement {
             {...row}
             height={height}
             selected={index === cursor && (wide || cursor > 0)}
-            onPress={onPick}
+            onPick={onPick}
           />
         )}
       />

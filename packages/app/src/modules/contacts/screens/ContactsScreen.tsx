@@ -1,26 +1,16 @@
-import {contactList} from '@erp/client';
-import type {Contact} from '@erp/domain';
+import {contactSums} from '@erp/client';
 import {
   Chip,
-  Fab,
-  HeaderPanel,
-  Row,
-  Screen,
   SearchField,
   SegmentedControl,
-  useRecordHeight,
-  VirtualList,
   type EmptyStateProps,
 } from '@erp/ui';
-import {useCallback, useState, type ReactElement} from 'react';
-import {usePagedQuery, useWorkspace} from '../../../data';
-import {useT} from '../../../shared';
-import {
-  useAppNavigation,
-  useSelectedId,
-  type ScreenProps,
-} from '../../../shell';
-import {ContactCard} from '../components/ContactCard';
+import {useState, type ReactElement} from 'react';
+import {useLocalQuery, useWorkspace} from '../../../data';
+import {useFormat, useT} from '../../../shared';
+import {useAppNavigation, type ScreenProps} from '../../../shell';
+import {RecordList} from '../../lists';
+import {useContactList} from '../components/useContactList';
 
 const SIDES = ['customer', 'supplier'] as const;
 
@@ -30,16 +20,20 @@ export function ContactsScreen({
   const t = useT('contacts');
   const {navigate, setParams} = useAppNavigation();
   const mayEdit = useWorkspace().may('editContacts');
-  const selectedId = useSelectedId();
-  const height = useRecordHeight(1);
+  const word = useT('lists');
+  const format = useFormat();
   const type = params.type === 'supplier' ? 'supplier' : 'customer';
   const archived = params.filter === 'archived';
   const [search, setSearch] = useState('');
-  const list = usePagedQuery(contactList, {type, search, archived});
-  const open = useCallback(
-    ({id}: Contact) => navigate('ContactDetail', {id}),
-    [navigate],
-  );
+  const filter = {type, search, archived} as const;
+  const sums = useLocalQuery(contactSums, filter, {keepPrevious: true}).data;
+  const sum = sums && {
+    count: word('counts.contacts', {
+      count: sums.count,
+      shown: format.number(sums.count),
+    }),
+    total: word('balance', {amount: format.money(sums.total)}),
+  };
   const create = {
     label: t(`${type}.create`),
     onPress: () => navigate('ContactForm', {type}),
@@ -56,15 +50,21 @@ export function ContactsScreen({
   }
 
   return (
-    <Screen>
-      <HeaderPanel>
+    <RecordList
+      {...{filter, sum}}
+      list={useContactList()}
+      empty={emptyState()}
+      create={mayEdit && create}
+      segments={
         <SegmentedControl<(typeof SIDES)[number]>
           label={t('fields.type')}
           options={SIDES.map(value => ({value, label: t(`${value}.list`)}))}
           value={type}
           onChange={side => setParams<'Contacts'>({type: side})}
         />
-        <Row>
+      }
+      search={
+        <>
           <SearchField
             grow
             label={t(`${type}.search`)}
@@ -78,24 +78,8 @@ export function ContactsScreen({
               setParams<'Contacts'>({filter: archived ? undefined : 'archived'})
             }
           />
-        </Row>
-      </HeaderPanel>
-      <VirtualList
-        {...list}
-        keyOf={row => row.contact.id}
-        itemHeight={height}
-        extraData={selectedId}
-        empty={emptyState()}
-        renderItem={row => (
-          <ContactCard
-            {...row}
-            height={height}
-            selected={row.contact.id === selectedId}
-            onPress={open}
-          />
-        )}
-      />
-      {mayEdit && <Fab {...create} />}
-    </Screen>
+        </>
+      }
+    />
   );
 }

@@ -1,5 +1,5 @@
 import {openAmountOf, UNPAID_INVOICE_STATUSES, type Invoice} from '@erp/domain';
-import {RecordCard, type RecordLine} from '@erp/ui';
+import {RecordCard, type ListedCardProps, type RecordLine} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -7,13 +7,10 @@ import {useAppNavigation} from '../../../shell';
 import {useEInvoiceBadge} from '../../e-invoice';
 import {INVOICE_TONES, lateness} from '../data/statuses';
 
-interface InvoiceCardProps {
+interface InvoiceCardProps extends ListedCardProps {
   invoice: Invoice;
   /** On the contact's own screen, where the number is the title. */
   withoutParty?: boolean;
-  selected?: boolean;
-  /** `useRecordHeight(2)`, in a list of equal rows. */
-  height?: number;
 }
 
 /** Opens its invoice. A partly paid one shows what is still open, so the unpaid list adds up. */
@@ -52,7 +49,6 @@ export const InvoiceCard = memo(function InvoiceListCard({
   };
   return (
     <RecordCard
-      {...card}
       tone={tone}
       title={withoutParty ? number : invoice.party.name}
       amount={format.money(unpaid ? openAmountOf(invoice) : invoice.grandTotal)}
@@ -70,6 +66,7 @@ export const InvoiceCard = memo(function InvoiceListCard({
           : eInvoice,
       ]}
       onPress={() => navigate('InvoiceDetail', {id: invoice.id})}
+      {...card}
     />
   );
 });

@@ -1,4 +1,4 @@
-import {invoiceList, openInvoiceSums, type InvoiceFilter} from '@erp/client';
+import {invoiceTallies, openInvoiceSums, type InvoiceFilter} from '@erp/client';
 import {
   INVOICE_STATUSES,
   ORDER_KIND_RULES,
@@ -8,26 +8,18 @@ import {
 } from '@erp/domain';
 import {
   ChipRow,
-  HeaderPanel,
-  Row,
-  Screen,
   SearchField,
   SegmentedControl,
-  Text,
-  useRecordHeight,
-  VirtualList,
   type ChipOption,
   type EmptyStateProps,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useLocalQuery, usePagedQuery, useWorkspace} from '../../../data';
+import {useLocalQuery, useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
-import {
-  useAppNavigation,
-  useSelectedId,
-  type ScreenProps,
-} from '../../../shell';
-import {InvoiceCard} from '../components/InvoiceCard';
+import {useAppNavigation, type ScreenProps} from '../../../shell';
+import {RecordList, useTalliedSum, type ListSum} from '../../lists';
+import {useDocumentFilters} from '../../orders';
+import {useInvoiceList} from '../components/useInvoiceList';
 import {INVOICE_TONES} from '../data/statuses';
 
 const CHOICES = ['all', 'unpaid', 'overdue', ...INVOICE_STATUSES] as const;
@@ -40,21 +32,24 @@ function filterOf(choice: Choice, today: CalendarDate): InvoiceFilter {
   return {statuses: [choice]};
 }
 
-function OpenSum({filter}: {filter: InvoiceFilter}): ReactElement {
+/** Unpaid invoices add up to what is open on them, and others to their totals. */
+function useInvoiceSum(filter: InvoiceFilter): ListSum | undefined {
   const t = useT('invoices');
   const format = useFormat();
-  const {data} = useLocalQuery(openInvoiceSums, filter, {keepPrevious: true});
-  const {count, total} = data ?? {count: 0, total: '0'};
-  return (
-    <Row justify="space-between" testID="open-sum" aria-busy={!data}>
-      <Text variant="caption">
-        {data && t('list.count', {count, shown: format.number(count)})}
-      </Text>
-      <Text variant="label" tone="plain">
-        {data ? t('openAmount', {amount: format.money(total)}) : ' '}
-      </Text>
-    </Row>
-  );
+  const keepPrevious = true;
+  const tallies = useLocalQuery(invoiceTallies, filter, {keepPrevious}).data;
+  const open = useLocalQuery(openInvoiceSums, filter, {
+    keepPrevious,
+    enabled: Boolean(filter.unpaid),
+  }).data;
+  const sum = useTalliedSum(tallies, figures => t('list.count', figures));
+  return filter.unpaid
+    ? sum &&
+        open && {
+          ...sum,
+          total: t('openAmount', {amount: format.money(open.total)}),
+        }
+    : sum;
 }
 
 export function InvoicesScreen({
@@ -63,13 +58,17 @@ export function InvoicesScreen({
   const t = useT('invoices');
   const {navigate, setParams} = useAppNavigation();
   const {may, today} = useWorkspace();
-  const selectedId = useSelectedId();
-  const height = useRecordHeight(2);
   const [search, setSearch] = useState('');
   const kind = params.kind === 'purchase' ? 'purchase' : 'sales';
   const choice = CHOICES.find(each => each === params.filter) ?? 'all';
-  const filter: InvoiceFilter = {kind, search, ...filterOf(choice, today())};
-  const list = usePagedQuery(invoiceList, filter);
+  const narrowing = useDocumentFilters(params, setParams<'Invoices'>, {kind});
+  const filter: InvoiceFilter = {
+    kind,
+    search,
+    ...narrowing.filters,
+    ...filterOf(choice, today()),
+  };
+  const isNarrowed = narrowing.isNarrowed || search.trim() !== '';
   const chips: Array<ChipOption<Choice>> = [
     {value: 'all', label: t('common:all')},
     {value: 'unpaid', label: t('unpaid')},
@@ -82,9 +81,9 @@ export function InvoicesScreen({
   ];
 
   function emptyState(): EmptyStateProps {
-    if (choice === 'unpaid' && !search.trim())
+    if (choice === 'unpaid' && !isNarrowed)
       return {icon: 'check-all', tone: 'success', message: t('list.allPaid')};
-    if (choice !== 'all' || search.trim())
+    if (choice !== 'all' || isNarrowed)
       return {icon: 'magnify', message: t('common:noMatches')};
     return {
       icon: 'receipt-text-outline',
@@ -98,8 +97,12 @@ export function InvoicesScreen({
   }
 
   return (
-    <Screen>
-      <HeaderPanel>
+    <RecordList
+      list={useInvoiceList(kind)}
+      filter={filter}
+      sum={useInvoiceSum(filter)}
+      empty={emptyState()}
+      segments={
         <SegmentedControl<OrderKind>
           label={t('list.kind')}
           options={ORDER_KINDS.map(value => ({
@@ -107,41 +110,37 @@ export function InvoicesScreen({
             label: t(`kinds.${value}`),
           }))}
           value={kind}
-          onChange={chosen => setParams<'Invoices'>({kind: chosen})}
-        />
-        <SearchField
-          label={t('list.search')}
-          value={search}
-          onChangeText={setSearch}
-        />
-        <ChipRow
-          label={t('list.status')}
-          options={chips}
-          value={choice}
           onChange={chosen =>
-            setParams<'Invoices'>({
-              filter: chosen === 'all' ? undefined : chosen,
-            })
+            setParams<'Invoices'>({kind: chosen, contactId: undefined})
           }
         />
-        {filter.unpaid && Boolean(list.items?.length) && (
-          <OpenSum filter={filter} />
-        )}
-      </HeaderPanel>
-      <VirtualList
-        {...list}
-        clearFab={false}
-        keyOf={invoice => invoice.id}
-        itemHeight={height}
-        extraData={selectedId}
-        empty={emptyState()}
-        renderItem={invoice => (
-          <InvoiceCard
-            {...{invoice, height}}
-            selected={invoice.id === selectedId}
+      }
+      search={
+        <>
+          <SearchField
+            grow
+            label={t('list.search')}
+            value={search}
+            onChangeText={setSearch}
           />
-        )}
-      />
-    </Screen>
+          {narrowing.button}
+        </>
+      }
+      chips={
+        <>
+          <ChipRow
+            label={t('list.status')}
+            options={chips}
+            value={choice}
+            onChange={chosen =>
+              setParams<'Invoices'>({
+                filter: chosen === 'all' ? undefined : chosen,
+              })
+            }
+          />
+          {narrowing.chips}
+        </>
+      }
+    />
   );
 }

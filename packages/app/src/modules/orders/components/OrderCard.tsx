@@ -1,19 +1,16 @@
 import {attentionOf, type Order} from '@erp/domain';
-import {RecordCard} from '@erp/ui';
+import {RecordCard, type ListedCardProps} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {useOrderBadges} from '../data/statuses';
 
-interface OrderCardProps {
+interface OrderCardProps extends ListedCardProps {
   order: Order;
   /** Leave it out on the contact's own screen: the number is then the title. */
   contactName?: string;
   /** It has changes that the server has not seen. */
   pending?: boolean;
-  selected?: boolean;
-  /** `useRecordHeight(2)`, in a list of equal rows. */
-  height?: number;
 }
 
 /** Opens its order. */
@@ -34,7 +31,6 @@ export const OrderCard = memo(function MemoOrderCard({
   const date = format.date(order.date);
   return (
     <RecordCard
-      {...card}
       tone={status.tone}
       title={contactName ?? number}
       amount={format.money(order.grandTotal)}
@@ -57,6 +53,7 @@ export const OrderCard = memo(function MemoOrderCard({
         pending && {label: t('common:pending'), icon: 'cloud-upload-outline'},
       ]}
       onPress={() => navigate('OrderDetail', {id: order.id})}
+      {...card}
     />
   );
 });

@@ -41,7 +41,6 @@ export const en = {
     today: "Today's sales",
     invoices: 'Invoices',
     dates: 'Filter by date',
-    clearDates: 'Clear the dates: {{range}}',
     from: 'From',
     to: 'To',
     lastDays: 'Last {{count}} days',

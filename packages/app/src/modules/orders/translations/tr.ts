@@ -47,7 +47,6 @@ export const tr: typeof en = {
     today: 'Bugünkü satışlar',
     invoices: 'Faturalar',
     dates: 'Tarihe göre filtrele',
-    clearDates: 'Tarihleri temizle: {{range}}',
     from: 'Başlangıç',
     to: 'Bitiş',
     lastDays: 'Son {{count}} gün',

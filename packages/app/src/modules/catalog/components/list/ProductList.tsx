@@ -14,14 +14,12 @@ interface ProductListProps {
   filter: ProductFilter;
   /** For when there is no search to blame. */
   empty: EmptyStateProps;
-  selectedId?: string;
   onPress: (productId: string) => void;
 }
 
 export function ProductList({
   filter,
   empty,
-  selectedId,
   onPress,
 }: ProductListProps): ReactElement {
   const t = useT('catalog');
@@ -35,19 +33,12 @@ export function ProductList({
       {...usePagedQuery(productList, filter)}
       keyOf={({product}) => product.id}
       itemHeight={useProductCardHeight()}
-      extraData={selectedId}
       empty={
         filter.search?.trim()
           ? {icon: 'magnify', message: t('common:noMatches')}
           : empty
       }
-      renderItem={summary => (
-        <ProductCard
-          summary={summary}
-          selected={summary.product.id === selectedId}
-          onPress={onPress}
-        />
-      )}
+      renderItem={summary => <ProductCard summary={summary} onPick={onPress} />}
     />
   );
 }

@@ -45,11 +45,16 @@ export function statusFilterOf(name: FilterName): StatusFilter {
   }
 }
 
-export function countOf(name: FilterName, tallies: OrderTally[]): number {
+export function talliesOf(
+  name: FilterName,
+  tallies: OrderTally[],
+): OrderTally[] {
   const {statuses = ORDER_STATUSES, needsMapping} = statusFilterOf(name);
-  return sumBy(tallies, tally =>
-    statuses.includes(tally.status) && (tally.needsMapping || !needsMapping)
-      ? tally.count
-      : 0,
+  return tallies.filter(
+    tally =>
+      statuses.includes(tally.status) && (tally.needsMapping || !needsMapping),
   );
 }
+
+export const countOf = (name: FilterName, tallies: OrderTally[]): number =>
+  sumBy(talliesOf(name, tallies), tally => tally.count);

@@ -1,0 +1,67 @@
+import {
+  productList,
+  type ProductFilter,
+  type ProductSummary,
+} from '@erp/client';
+import {useWorkspace} from '../../../../data';
+import {useFormat, useT} from '../../../../shared';
+import {useAppNavigation} from '../../../../shell';
+import {useArchiveActions, type ListDefinition} from '../../../lists';
+import {priceRange} from '../priceRange';
+import {ProductCard, useProductBadges} from '../ProductCard';
+
+export function useProductList(): ListDefinition<
+  ProductFilter,
+  ProductSummary
+> {
+  const t = useT('catalog');
+  const word = useT('lists');
+  const format = useFormat();
+  const {navigate} = useAppNavigation();
+  const badgesOf = useProductBadges();
+  const archiving = useArchiveActions<ProductSummary>(
+    'updateProduct',
+    row => row.product,
+  );
+  return {
+    query: productList,
+    defaultSort: 'name',
+    idOf: ({product}) => product.id,
+    nameOf: ({product}) => product.name,
+    open: ({product}) => navigate('ProductDetail', {id: product.id}),
+    cardLines: 2,
+    card: (summary, props) => <ProductCard summary={summary} {...props} />,
+    columns: [
+      {
+        title: word('columns.name'),
+        width: 150,
+        kind: 'name',
+        essential: true,
+        sort: 'name',
+        cell: ({product}) => product.name,
+      },
+      {title: t('fields.sku'), width: 120, cell: ({product}) => product.sku},
+      {
+        title: word('columns.stock'),
+        width: 220,
+        essential: true,
+        sort: 'stock',
+        cell: row => Object.values(badgesOf(row)),
+      },
+      {
+        title: word('columns.price'),
+        width: 180,
+        kind: 'figure',
+        sort: 'price',
+        cell: row => priceRange(format, [row.lowestPrice, row.highestPrice]),
+      },
+      {
+        title: word('columns.variants'),
+        width: 90,
+        kind: 'figure',
+        cell: row => format.number(row.variantCount),
+      },
+    ],
+    actions: useWorkspace().may('editProducts') ? archiving : [],
+  };
+}

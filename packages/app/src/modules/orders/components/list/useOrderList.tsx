@@ -1,0 +1,106 @@
+import {orderList, type OrderFilter, type OrderSummary} from '@erp/client';
+import {attentionOf, orderActions, type OrderKind} from '@erp/domain';
+import {useRun, useWorkspace} from '../../../../data';
+import {useFormat, useT} from '../../../../shared';
+import {useAppNavigation} from '../../../../shell';
+import {type BulkAction, type ListDefinition} from '../../../lists';
+import {useOrderBadges} from '../../data/statuses';
+import {OrderCard} from '../OrderCard';
+
+type OrdersAction = BulkAction<OrderSummary>;
+const idOf = ({order}: OrderSummary): string => order.id;
+
+export function useOrderList(
+  kind: OrderKind,
+): ListDefinition<OrderFilter, OrderSummary> {
+  const t = useT('orders');
+  const word = useT('lists');
+  const format = useFormat();
+  const badges = useOrderBadges();
+  const {navigate} = useAppNavigation();
+  const {role} = useWorkspace();
+  const run = useRun();
+  const numberOf = ({order}: OrderSummary): string =>
+    order.number ?? t('unnumbered');
+  const step = (
+    name: 'confirm' | 'ship' | 'receive' | 'invoice',
+    icon: OrdersAction['icon'],
+    take: (seen: {id: string; baseVersion: number}) => Promise<unknown>,
+  ): OrdersAction => ({
+    label: t(`actions.${name}`),
+    icon,
+    appliesTo: ({order}) => orderActions(order, role).includes(name),
+    each: ({order}) => take({id: order.id, baseVersion: order.version}),
+  });
+
+  return {
+    query: orderList,
+    defaultSort: '-date',
+    idOf,
+    nameOf: row => `${numberOf(row)} · ${row.contactName}`,
+    open: row => navigate('OrderDetail', {id: idOf(row)}),
+    cardLines: 2,
+    card: (row, props) => <OrderCard {...row} {...props} />,
+    columns: [
+      {
+        title: word('columns.number'),
+        width: 130,
+        essential: true,
+        sort: '-number',
+        cell: numberOf,
+      },
+      {
+        title: word('columns.date'),
+        width: 100,
+        sort: '-date',
+        cell: ({order}) => format.date(order.date),
+      },
+      {
+        title: t(`${kind}.contact`),
+        width: 110,
+        kind: 'name',
+        essential: true,
+        cell: row => row.contactName,
+      },
+      {
+        title: word('columns.channel'),
+        width: 200,
+        cell({order}) {
+          const attention = attentionOf(order);
+          return [
+            badges.channel(order.channel),
+            attention && {
+              tone: 'caution',
+              label: t(attention === 'flag' ? 'flagged' : 'needsMapping'),
+            },
+          ];
+        },
+      },
+      {
+        title: word('columns.status'),
+        width: 115,
+        essential: true,
+        cell: ({order, pending}) => [
+          badges.status(order.status),
+          pending && {label: t('common:pending')},
+        ],
+      },
+      {
+        title: word('columns.total'),
+        width: 100,
+        kind: 'figure',
+        essential: true,
+        sort: '-total',
+        cell: ({order}) => format.money(order.grandTotal),
+      },
+    ],
+    actions: [
+      step('confirm', 'check', seen => run('confirmOrder', seen)),
+      step('ship', 'truck-outline', seen => run('shipOrder', seen)),
+      step('receive', 'tray-arrow-down', seen => run('receiveOrder', seen)),
+      step('invoice', 'receipt-text-plus-outline', ({id, baseVersion}) =>
+        run('createInvoice', {orderId: id, baseVersion}),
+      ),
+    ],
+  };
+}
