@@ -89,6 +89,9 @@ test.describe('at a desk', () => {
     await button(app, 'Issue invoice').click();
     await expect(dialog).toContainText('Done: 2');
     await button(app, 'Done').click();
+    const download = app.waitForEvent('download');
+    await button(app, 'Print (2)').click();
+    expect((await download).suggestedFilename()).toMatch(/^INV-.*\.pdf$/);
   });
 });
 

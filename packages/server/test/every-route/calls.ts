@@ -174,6 +174,7 @@ export async function sceneWithEveryRoute() {
 
     readable('orders', draft);
     add(ROLES, 'GET /orders/:id/pdf', [draft]);
+    add(ROLES, 'GET /orders/pdf?ids=:id', [draft]);
     add(orderRoles, 'POST /orders', [], {kind, ...fields});
     add(orderRoles, 'PATCH /orders/:id', [draft], {baseVersion: 1, ...fields});
     add(orderRoles, 'POST /orders/:id/confirm', [draft], {override: false});
@@ -189,6 +190,7 @@ export async function sceneWithEveryRoute() {
     });
     readable('invoices', issued);
     add(ROLES, 'GET /invoices/:id/pdf', [issued]);
+    add(ROLES, 'GET /invoices/pdf?ids=:id', [issued]);
     add(invoiceRoles, 'POST /invoices', [], {
       orderId: await order('confirm', fulfil),
       issue: true,
@@ -205,6 +207,7 @@ export async function sceneWithEveryRoute() {
     ]);
     if (kind === 'sales') {
       add(ROLES, 'GET /orders/:id/delivery-note', [await order('confirm')]);
+      add(ROLES, 'GET /orders/delivery-note?ids=:id', [await order('confirm')]);
       add(STAFF, 'POST /orders/:id/map', [draft], {
         lineId: randomUUID(),
         variantId: small.id,

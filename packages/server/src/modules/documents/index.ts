@@ -1,5 +1,7 @@
 import {
+  field,
   load,
+  MOST_PRINTED_TOGETHER,
   orderSource,
   type OrderSource,
   type RecordReader,
@@ -24,49 +26,81 @@ async function loadOrderSource(
   return orderSource(records, await load(records, 'orders', id));
 }
 
+const idsSchema = field.shape({
+  ids: field
+    .text(10_000, text => {
+      const ids = text.split(',');
+      return (
+        !(ids.length <= MOST_PRINTED_TOGETHER && ids.every(field.isId)) && {
+          en: `Give at most ${MOST_PRINTED_TOGETHER} ids, with commas between them.`,
+          tr: `Aralarında virgülle en çok ${MOST_PRINTED_TOGETHER} kimlik verin.`,
+        }
+      );
+    })
+    .required(),
+});
+
 export const documents: ModuleFactory = () => {
-  const printer = new WorkThread<Printout, Uint8Array>({
+  const printer = new WorkThread<Printout[], Uint8Array>({
     beside: import.meta.url,
     name: 'pdf-worker',
     mostWaiting: 200,
   });
 
-  function pdfRoute(
+  /** The route of one record's PDF, and the same without `:id` for several records in one PDF. */
+  function pdfRoutes(
     path: string,
     summary: string,
     describe: (call: MemberCall<{id: string}>) => Promise<Printout>,
-  ): Route {
-    return memberRoute({
-      method: 'GET',
-      path,
-      summary,
-      schema: idSchema,
-      produces: 'application/pdf',
-      async handle(call) {
-        const printout = await describe(call);
-        const pdf = Buffer.from(await printer.run(printout));
-        nameFile(call.reply, `${printout.fileName}.pdf`);
-        return pdf;
-      },
-    });
+  ): Route[] {
+    async function print(
+      call: MemberCall<unknown>,
+      ids: string[],
+    ): Promise<Buffer> {
+      const printouts: Printout[] = [];
+      for (const id of ids) {
+        printouts.push(await describe({...call, input: {id}}));
+      }
+      const pdf = Buffer.from(await printer.run(printouts));
+      const others = ids.length > 1 ? `+${ids.length - 1}` : '';
+      nameFile(call.reply, `${printouts[0]?.fileName}${others}.pdf`);
+      return pdf;
+    }
+    const common = {method: 'GET', produces: 'application/pdf'} as const;
+    return [
+      memberRoute({
+        ...common,
+        path,
+        summary,
+        schema: idSchema,
+        handle: call => print(call, [call.input.id]),
+      }),
+      memberRoute({
+        ...common,
+        path: path.replace('/:id', ''),
+        summary: `${summary}, for several in one file`,
+        schema: idsSchema,
+        handle: call => print(call, call.input.ids.toLowerCase().split(',')),
+      }),
+    ];
   }
 
   return {
     name: 'documents',
     routes: [
-      pdfRoute(
+      ...pdfRoutes(
         '/invoices/:id/pdf',
         'The invoice as a PDF',
         async ({records, input, language}) =>
           invoicePrintout(await load(records, 'invoices', input.id), language),
       ),
-      pdfRoute(
+      ...pdfRoutes(
         '/orders/:id/pdf',
         'The order as a PDF: a quotation while it is a draft',
         async ({records, input, language}) =>
           orderPrintout(await loadOrderSource(records, input.id), language),
       ),
-      pdfRoute(
+      ...pdfRoutes(
         '/orders/:id/delivery-note',
         "The order's delivery note as a PDF, without prices",
         async ({records, input, language}) =>

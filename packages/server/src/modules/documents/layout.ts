@@ -217,9 +217,13 @@ function blanks(lead: string, labels: string[]): Content {
 }
 
 /** The one layout of invoices, orders and delivery notes. */
-export function layOut(printout: Printout): TDocumentDefinitions {
+function layOut(printout: Printout, isAlone: boolean): TDocumentDefinitions {
   const {title, number, stamp, totals, toFollow, notes, pageWord} = printout;
   const name = [title, number].filter(Boolean).join(' ');
+  // Among others, its pages are counted from its own first, and how many follow is not known.
+  let first: number | undefined;
+  const pageOf = (page: number, pageCount: number): string =>
+    isAlone ? `${page} / ${pageCount}` : `${page - (first ??= page) + 1}`;
   return {
     info: {title: name, author: printout.company.name},
     language: printout.language,
@@ -248,7 +252,7 @@ export function layOut(printout: Printout): TDocumentDefinitions {
       color: MUTED,
       columns: [
         name,
-        {text: `${pageWord} ${page} / ${pageCount}`, alignment: 'right'},
+        {text: `${pageWord} ${pageOf(page, pageCount)}`, alignment: 'right'},
       ],
     }),
     content: [
@@ -283,5 +287,17 @@ export function layOut(printout: Printout): TDocumentDefinitions {
         ? blanks(printout.blanks.lead, printout.blanks.labels)
         : [],
     ],
+  };
+}
+
+/** Each starts on a new page, with its own footer and stamp. */
+export function layOutTogether(printouts: Printout[]): TDocumentDefinitions {
+  const parts = printouts.map(each => layOut(each, printouts.length === 1));
+  return {
+    ...parts[0],
+    content: parts.map(
+      ({content, footer, watermark = null}) =>
+        ({section: content, footer, watermark}) as Content,
+    ),
   };
 }

@@ -12,7 +12,7 @@ import {useRun, useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {useEInvoiceBadge} from '../../e-invoice';
-import {type ListDefinition} from '../../lists';
+import {usePrintTogether, type ListDefinition} from '../../lists';
 import {INVOICE_TONES, lateness} from '../data/statuses';
 import {InvoiceCard} from './InvoiceCard';
 
@@ -33,6 +33,7 @@ export function useInvoiceList(
   const {navigate} = useAppNavigation();
   const {role} = useWorkspace();
   const run = useRun();
+  const print = usePrintTogether();
   return {
     query: invoiceList,
     idOf,
@@ -111,6 +112,12 @@ export function useInvoiceList(
         appliesTo: invoice => invoiceActions(invoice, role).includes('issue'),
         each: ({id, version}) =>
           run('issueInvoice', {id, baseVersion: version}),
+      },
+      {
+        label: word('print.action'),
+        icon: 'printer-outline',
+        appliesTo: () => true,
+        together: rows => print('/invoices/pdf', rows.map(idOf)),
       },
     ],
   };

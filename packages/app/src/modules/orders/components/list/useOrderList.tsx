@@ -1,9 +1,18 @@
 import {orderList, type OrderFilter, type OrderSummary} from '@erp/client';
-import {attentionOf, orderActions, type OrderKind} from '@erp/domain';
+import {
+  attentionOf,
+  orderActions,
+  orderPapers,
+  type OrderKind,
+} from '@erp/domain';
 import {useRun, useWorkspace} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
-import {type BulkAction, type ListDefinition} from '../../../lists';
+import {
+  usePrintTogether,
+  type BulkAction,
+  type ListDefinition,
+} from '../../../lists';
 import {useOrderBadges} from '../../data/statuses';
 import {OrderCard} from '../OrderCard';
 
@@ -20,6 +29,7 @@ export function useOrderList(
   const {navigate} = useAppNavigation();
   const {role} = useWorkspace();
   const run = useRun();
+  const print = usePrintTogether();
   const numberOf = ({order}: OrderSummary): string =>
     order.number ?? t('unnumbered');
   const step = (
@@ -101,6 +111,18 @@ export function useOrderList(
       step('invoice', 'receipt-text-plus-outline', ({id, baseVersion}) =>
         run('createInvoice', {orderId: id, baseVersion}),
       ),
+      {
+        label: word('print.action'),
+        icon: 'printer-outline',
+        appliesTo: ({order}) => orderPapers(order).length > 0,
+        together: rows => print('/orders/pdf', rows.map(idOf)),
+      },
+      {
+        label: word('print.deliveryNotes'),
+        icon: 'file-pdf-box',
+        appliesTo: ({order}) => orderPapers(order).includes('deliveryNote'),
+        together: rows => print('/orders/delivery-note', rows.map(idOf)),
+      },
     ],
   };
 }
