@@ -116,7 +116,7 @@ test('an adjustment shows its result first, and the orders that it leaves short'
   );
 });
 
-test('a count records the difference, offline too', async ({app, api}) => {
+test('a count made offline stands, whatever the device had not heard of', async ({app, api}) => {
   const {id, variants} = await addShirt(api);
   await app.goto(`/products/${id}`);
   await expect(app.getByTestId('movement')).toHaveCount(6);
@@ -125,15 +125,19 @@ test('a count records the difference, offline too', async ({app, api}) => {
   await sheet(app).getByRole('searchbox').fill('869000000003');
   await app.keyboard.press('Enter');
   await sheet(app).getByRole('radio', {name: 'I counted'}).click();
+  await expect(sheet(app)).toContainText('picked but not yet shipped');
+  await api.post('/stock-movements', {variantId: variants[3].id, qty: -3, note: 'Lost'});
   await field(app, 'Counted quantity').fill('12,5');
+  await expect(sheet(app)).toContainText('Whole pieces only');
+  await field(app, 'Counted quantity').fill('12');
   await inSheet(app, 'Save').click();
-  await expect(stockOf(app, 'M / Beyaz', '12.5 / 0 / 12.5')).toBeVisible();
+  await expect(stockOf(app, 'M / Beyaz', '12 / 0 / 12')).toBeVisible();
 
   await app.context().setOffline(false);
   await expect(app.getByTestId('movement').first()).toContainText(
-    /Stock count.*\+2\.5/s,
+    /Counted 12.*\+5/s,
   );
-  expect(await api.stockOf(variants[3])).toBe('12.5 / 0');
+  expect(await api.stockOf(variants[3])).toBe('12 / 0');
 });
 
 test('the history is paged, filters by variant and links to the order', async ({

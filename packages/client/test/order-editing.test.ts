@@ -168,7 +168,7 @@ test('when a colleague ships meanwhile, my price is kept and my further goods go
 });
 
 test('the editor takes whole pieces only, unless the line has a fraction already', async () => {
-  const {contact, small, device} = await shopOn(server);
+  const {contact, product, small, medium, device} = await shopOn(server);
   const {id, lines} = await device.run('createOrder', {
     kind: 'sales',
     contactId: contact.id,
@@ -182,6 +182,8 @@ test('the editor takes whole pieces only, unless the line has a fraction already
     ['1', 'Whole pieces only'],
     ['2.5', undefined],
   ]);
+  const picked = editing.add([{item: {product, variant: medium}, qty: '2.5'}]);
+  expect(picked.faults.qty.en).toBe('Whole pieces only');
 });
 
 test('the kept counts equal the list through steps, deletions and refusals', async () => {

@@ -141,16 +141,18 @@ export function addPicks(
     const place = places.get(item.variant.id) ?? next.length;
     const line = next[place];
     places.set(item.variant.id, place);
-    next[place] = line
-      ? typeInto(line, 'qty', toQuantity(exact(line.qty).plus(qty)))
-      : toEntryLine({
+    const total = toQuantity(exact(line?.qty ?? 0).plus(qty));
+    const target = line ?? toEntryLine({
           id: start.newId(),
           variantId: item.variant.id,
-          qty,
+          qty: '1',
           unitPrice: listPriceOf(item, start.kind),
           discountPct: start.discountPct,
           vatRate: item.product.vatRate,
         });
+    next[place] = typeInto(target, 'qty', total, figure =>
+      fractionFault(item.product.unit, figure, target.qty),
+    );
   }
   return next;
 }

@@ -3,12 +3,15 @@ import {
   adjustmentForm,
   adjustmentOutcome,
   fieldErrorsOf,
+  fractionFault,
   holdsLeftShort,
   itemName,
   stockFiguresOf,
   type AdjustmentKind,
   type AdjustmentOutcome,
+  type Decimal,
   type Item,
+  type Wording,
 } from '@erp/domain';
 import {
   Button,
@@ -103,24 +106,27 @@ export function AdjustSheet({
   const run = useRun();
   const wide = useIsWide();
   const {variant} = item;
+  const unitFault = (figure: Decimal): Wording | undefined =>
+    fractionFault(item.product.unit, figure, variant.stockQty);
   const form = useForm({
     schema: adjustmentForm,
     initialValues: {kind: 'add' as AdjustmentKind, figure: '', note: ''},
     async onSubmit({kind, figure, note}) {
+      if (unitFault(figure)) return;
       const {qty, after} = adjustmentOutcome(variant, kind, figure);
-      if (qty !== '0') {
-        await run('adjustStock', {variantId: variant.id, qty, note});
-        showToast({
-          tone: 'success',
-          message: t('adjust.saved', {qty: format.quantity(after.onHand)}),
-        });
-      }
+      // A count is sent even if it matches: this device may be behind.
+      const report = kind === 'count' ? {countedQty: figure} : {qty};
+      await run('adjustStock', {variantId: variant.id, note, ...report});
+      showToast({
+        tone: 'success',
+        message: t(kind === 'count' ? 'adjust.countSaved' : 'adjust.saved', {qty: format.quantity(after.onHand)}),
+      });
       onClose();
     },
   });
 
   const {kind, figure, note} = form.values;
-  const fault = fieldErrorsOf(adjustmentForm, form.values).figure;
+  const fault = fieldErrorsOf(adjustmentForm, form.values).figure ?? unitFault(figure);
   const outcome = fault ? undefined : adjustmentOutcome(variant, kind, figure);
   const reasonsOf = (of: AdjustmentKind): string[] =>
     REASONS[of].map(reason => t(`adjust.reasons.${reason}`));
@@ -145,7 +151,7 @@ export function AdjustSheet({
         footer={
           <Button
             grow
-            label={t(outcome?.qty === '0' ? 'common:done' : 'common:save')}
+            label={t('common:save')}
             disabled={outcome?.exceedsStock}
             onPress={form.submitForm}
           />
@@ -167,6 +173,7 @@ export function AdjustSheet({
           placeholder="0"
           value={figure}
           error={error}
+          hint={kind === 'count' ? t('adjust.countHint') : undefined}
           onChange={value => void form.setFieldValue('figure', value)}
         />
         <Column gap="xs">

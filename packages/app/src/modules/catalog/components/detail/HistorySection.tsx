@@ -1,4 +1,5 @@
 import {
+  momentOf,
   variantLabel,
   type ProductWithVariants,
   type StockMovement,
@@ -17,7 +18,7 @@ import {
   Text,
   type IconName,
 } from '@erp/ui';
-import {keyBy} from 'es-toolkit';
+import {compact, keyBy} from 'es-toolkit';
 import {Fragment, useMemo, useState, type ReactElement} from 'react';
 import {useServerQuery} from '../../../../data';
 import {describeFailure, useFormat, useT} from '../../../../shared';
@@ -26,7 +27,17 @@ import {VariantPicker} from '../VariantPicker';
 
 const PAGE_SIZE = 15;
 
-const ICONS: Record<StockMovement['reason'] | 'opening', IconName> = {
+type MovementKind = StockMovement['reason'] | 'opening' | 'count' | 'offset';
+
+function kindOf(movement: StockMovement): MovementKind {
+  if (movement.countedQty) return 'count';
+  if (movement.offsetOf) return 'offset';
+  return movement.opening ? 'opening' : movement.reason;
+}
+
+const ICONS: Record<MovementKind, IconName> = {
+  count: 'counter',
+  offset: 'scale-balance',
   opening: 'flag-outline',
   adjustment: 'plus-minus-variant',
   sale: 'truck-outline',
@@ -45,26 +56,26 @@ function Movement({
   const t = useT('catalog');
   const format = useFormat();
   const {navigate} = useAppNavigation();
-  const {qty, refId, refNumber, note} = movement;
-  const kind = movement.opening ? 'opening' : movement.reason;
+  const {qty, refId, refNumber, note, countedQty = '0'} = movement;
+  const kind = kindOf(movement);
+  const name = t(`history.${kind}`, {qty: format.quantity(countedQty)});
   const isOut = qty.startsWith('-');
   return (
     <ListRow
       testID="movement"
       icon={ICONS[kind]}
       tone={refId ? 'primary' : 'neutral'}
-      title={
-        note ?? [t(`history.${kind}`), refNumber].filter(Boolean).join(' ')
-      }
-      subtitle={[
-        [label, movement.userName].filter(Boolean).join(' · '),
-        format.dateTime(movement.createdAt),
-      ].join('\n')}
+      title={(kind !== 'count' && note) || compact([name, refNumber]).join(' ')}
+      subtitle={compact([
+        compact([label, movement.userName, kind === 'count' && note]).join(' · '),
+        format.dateTime(momentOf(movement)),
+        movement.superseded && t('history.superseded'),
+      ]).join('\n')}
       onPress={refId ? () => navigate('OrderDetail', {id: refId}) : undefined}
       trailing={
         <Column gap="none" align="flex-end">
-          <Text bold tone={isOut ? 'error' : 'success'}>
-            {isOut ? '−' : '+'}
+          <Text bold tone={qty === '0' ? 'muted' : isOut ? 'error' : 'success'}>
+            {qty !== '0' && (isOut ? '−' : '+')}
             {format.quantity(qty.replace('-', ''))}
           </Text>
           <Text variant="small" tone="muted">
