@@ -116,7 +116,10 @@ test('an adjustment shows its result first, and the orders that it leaves short'
   );
 });
 
-test('a count made offline stands, whatever the device had not heard of', async ({app, api}) => {
+test('a count made offline stands, whatever the device had not heard of', async ({
+  app,
+  api,
+}) => {
   const {id, variants} = await addShirt(api);
   await app.goto(`/products/${id}`);
   await expect(app.getByTestId('movement')).toHaveCount(6);
@@ -126,7 +129,11 @@ test('a count made offline stands, whatever the device had not heard of', async 
   await app.keyboard.press('Enter');
   await sheet(app).getByRole('radio', {name: 'I counted'}).click();
   await expect(sheet(app)).toContainText('picked but not yet shipped');
-  await api.post('/stock-movements', {variantId: variants[3].id, qty: -3, note: 'Lost'});
+  await api.post('/stock-movements', {
+    variantId: variants[3].id,
+    qty: -3,
+    note: 'Lost',
+  });
   await field(app, 'Counted quantity').fill('12,5');
   await expect(sheet(app)).toContainText('Whole pieces only');
   await field(app, 'Counted quantity').fill('12');

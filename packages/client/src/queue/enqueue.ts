@@ -15,6 +15,7 @@ import {isUndefined, omitBy, pick} from 'es-toolkit';
 import {v7 as newId} from 'uuid';
 import type {LocalDatabase} from '../database/local-database';
 import type {Reader} from '../database/query';
+import {nextStamp} from '../sync/clock';
 import {footprintOf, targetOf} from './describe';
 import {
   isEdit,
@@ -133,18 +134,19 @@ export async function enqueue(
 ): Promise<unknown> {
   const records = new WorkingSet(local.records);
   const workspaceId = options.acting.workspace.id;
+  const createdAt = await nextStamp(local);
+  const takesMoment = fieldsOf(commandNamed(command)).includes('at');
   const {current, ...asked} = await basedOn(
     records,
     workspaceId,
     command,
-    input,
+    takesMoment ? {...input, at: input.at ?? createdAt} : input,
     seen,
   );
   const based = current ? align(asked, current) : asked;
   if (!based) {
     throw versionConflict(current);
   }
-  const createdAt = new Date().toISOString();
   const {result, changes} = await runRule(
     records,
     options.acting,

@@ -1,5 +1,6 @@
 import type {SyncPage} from '@erp/domain';
-import type {Remote} from '../api/remote';
+import {noteServerTime} from './clock';
+import type {Link} from './link';
 
 const LARGEST_PAGE = 2000;
 const SMALLEST_PAGE = 50;
@@ -9,7 +10,7 @@ export class Feed {
   private limit = LARGEST_PAGE;
   private ahead: {cursor: string; page: Promise<SyncPage | null>} | null = null;
 
-  constructor(private readonly remote: Remote) {}
+  constructor(private readonly link: Link) {}
 
   /** `keys` names the changes whose fate the page is to tell, which one fetched earlier cannot. */
   async after(cursor: string | null, keys: string | null): Promise<SyncPage> {
@@ -30,11 +31,15 @@ export class Feed {
     this.limit = Math.max(SMALLEST_PAGE, Math.floor(this.limit / 4));
   }
 
-  private fetch(
+  private async fetch(
     updatedSince: string | null,
     keys: string | null,
   ): Promise<SyncPage> {
     const query = {updatedSince, limit: this.limit, keys};
-    return this.remote.call('GET', '/sync', {query});
+    const {remote, local} = this.link;
+    const askedAtMs = Date.now();
+    const page = await remote.call<SyncPage>('GET', '/sync', {query});
+    await noteServerTime(local, page.serverTime, askedAtMs);
+    return page;
   }
 }

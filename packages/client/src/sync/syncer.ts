@@ -67,7 +67,7 @@ export class Syncer {
     private readonly platform: Platform,
     private readonly onForbidden: () => void,
   ) {
-    this.feed = new Feed(link.remote);
+    this.feed = new Feed(link);
   }
 
   async start(): Promise<void> {

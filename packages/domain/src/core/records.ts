@@ -1,3 +1,4 @@
+import type {Instant} from './dates';
 import type {Kind} from './kind';
 
 /** The areas' kinds of record, by collection. `../kinds.ts` fills it in. */
@@ -63,4 +64,6 @@ export interface SyncPage {
   progress: number;
   /** Those of the asked idempotency keys whose writes the server has applied. */
   appliedKeys: string[];
+  /** The server's clock, by which a device corrects its own. */
+  serverTime: Instant;
 }

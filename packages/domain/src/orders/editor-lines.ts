@@ -142,14 +142,16 @@ export function addPicks(
     const line = next[place];
     places.set(item.variant.id, place);
     const total = toQuantity(exact(line?.qty ?? 0).plus(qty));
-    const target = line ?? toEntryLine({
-          id: start.newId(),
-          variantId: item.variant.id,
-          qty: '1',
-          unitPrice: listPriceOf(item, start.kind),
-          discountPct: start.discountPct,
-          vatRate: item.product.vatRate,
-        });
+    const target =
+      line ??
+      toEntryLine({
+        id: start.newId(),
+        variantId: item.variant.id,
+        qty: '1',
+        unitPrice: listPriceOf(item, start.kind),
+        discountPct: start.discountPct,
+        vatRate: item.product.vatRate,
+      });
     next[place] = typeInto(target, 'qty', total, figure =>
       fractionFault(item.product.unit, figure, target.qty),
     );

@@ -9,6 +9,7 @@ import * as recordLayouts from './004-record-layouts';
 import * as unfinishedWork from './005-unfinished-work';
 import * as variantFigures from './006-variant-figures';
 import * as listSums from './007-list-sums';
+import * as serverClock from './008-server-clock';
 
 export interface Migration {
   statements(): Promise<string[]>;
@@ -25,6 +26,7 @@ export const MIGRATIONS: Migration[] = [
   unfinishedWork,
   variantFigures,
   listSums,
+  serverClock,
 ];
 
 /** Each migration is one batch with its number, so it is never half applied. */

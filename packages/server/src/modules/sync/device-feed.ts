@@ -16,7 +16,7 @@ import {
 const LONGEST_PAGE = 2000;
 const LONGEST_KEY_LIST = 10_000;
 
-export function deviceFeedRoute({feeds, database}: Platform): Route {
+export function deviceFeedRoute({feeds, database, clock}: Platform): Route {
   return memberRoute({
     method: 'GET',
     path: '/sync',
@@ -47,6 +47,7 @@ export function deviceFeedRoute({feeds, database}: Platform): Route {
           ({collection, id, data}) =>
             ({collection, id, record: data && JSON.parse(data)}) as RecordState,
         ),
+        serverTime: clock().toISOString(),
         progress: page.hasMore ? Math.min(1, seq / headSeq) : 1,
         appliedKeys: input.keys
           ? await appliedKeys(

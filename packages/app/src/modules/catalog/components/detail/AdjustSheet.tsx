@@ -119,14 +119,17 @@ export function AdjustSheet({
       await run('adjustStock', {variantId: variant.id, note, ...report});
       showToast({
         tone: 'success',
-        message: t(kind === 'count' ? 'adjust.countSaved' : 'adjust.saved', {qty: format.quantity(after.onHand)}),
+        message: t(kind === 'count' ? 'adjust.countSaved' : 'adjust.saved', {
+          qty: format.quantity(after.onHand),
+        }),
       });
       onClose();
     },
   });
 
   const {kind, figure, note} = form.values;
-  const fault = fieldErrorsOf(adjustmentForm, form.values).figure ?? unitFault(figure);
+  const fault =
+    fieldErrorsOf(adjustmentForm, form.values).figure ?? unitFault(figure);
   const outcome = fault ? undefined : adjustmentOutcome(variant, kind, figure);
   const reasonsOf = (of: AdjustmentKind): string[] =>
     REASONS[of].map(reason => t(`adjust.reasons.${reason}`));

@@ -67,7 +67,9 @@ function Movement({
       tone={refId ? 'primary' : 'neutral'}
       title={(kind !== 'count' && note) || compact([name, refNumber]).join(' ')}
       subtitle={compact([
-        compact([label, movement.userName, kind === 'count' && note]).join(' · '),
+        compact([label, movement.userName, kind === 'count' && note]).join(
+          ' · ',
+        ),
         format.dateTime(momentOf(movement)),
         movement.superseded && t('history.superseded'),
       ]).join('\n')}

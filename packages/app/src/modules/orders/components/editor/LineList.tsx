@@ -50,7 +50,7 @@ function Notices({
       )}
       <LateChangesNotice editing={editing} />
       {reserves && <Notice message={t('editor.reservationFollows')} />}
-      {goodsMoved && <Notice message={t('editor.goodsMoved')} />}
+      {goodsMoved && isAllKept && <Notice message={t('editor.goodsMoved')} />}
     </>
   );
 }
