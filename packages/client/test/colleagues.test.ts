@@ -295,3 +295,37 @@ test('an override covers the shortages on its card, and a new one is asked about
   await expectSettled(device, api);
   expect(await api.stockOf(medium)).toBe('5 / 10');
 });
+
+test('a line that I repriced and then removed, on an order shipped meanwhile, is stored as shown', async () => {
+  const {api, contact, small, medium, device} = await shopOn(server);
+  const {
+    id,
+    lines: [first, second],
+  } = await api.addOrder(
+    {
+      contactId: contact.id,
+      lines: [small, medium].map(each => ({variantId: each.id, qty: 1})),
+    },
+    ['confirm'],
+  );
+  await device.sync();
+  await device.run('updateOrder', {
+    id,
+    baseVersion: 2,
+    lines: [{id: first.id, unitPrice: 80}, {id: second.id}],
+  });
+  await device.run('updateOrder', {
+    id,
+    baseVersion: 3,
+    lines: [{id: second.id}],
+  });
+  await api.post(`/orders/${id}/ship`);
+  await device.sync();
+  const {differences} = await firstConflict(device);
+  expect(differences.filter(each => each.isMine)).toMatchObject([
+    {field: 'unitPrice', mine: '80.00'},
+  ]);
+  await keepMine(device);
+  await expectSettled(device, api);
+  expect((await api.get(`/orders/${id}`)).lines[0].unitPrice).toBe('80.00');
+});

@@ -21,6 +21,7 @@ export {
 } from './queries';
 export {useServerFile, useServerQuery, type ServerData} from './serverQueries';
 export {createSession, useSession, type SessionHandle} from './session';
+export {useUnfinished, type Unfinished} from './useUnfinished';
 export {
   useIsOnline,
   useOptionalWorkspace,

@@ -1,6 +1,7 @@
 import {
   commandNamed,
   contentOf,
+  fieldsOf,
   keepMine,
   sameContent,
   WorkingSet,
@@ -13,6 +14,7 @@ import {
   type Subject,
   type Workspace,
 } from '@erp/domain';
+import {pick} from 'es-toolkit';
 import {v7 as newId} from 'uuid';
 import {
   isEdit,
@@ -56,8 +58,14 @@ export function editOnto(
   theirs: Content = contentOf(entity, current),
 ): Payload | null {
   const seen = base ?? current;
-  const edit = keepMine(contentOf(entity, seen), payload, theirs);
-  const salvage = queueingOf(command).salvage?.(edit, current, seen);
+  const declared = commandNamed(command);
+  // A PUT replaces the record, so it also carries what stays as they left it.
+  const edit = {
+    ...(declared.method === 'PUT' && pick(theirs, fieldsOf(declared))),
+    ...keepMine(contentOf(entity, seen), payload, theirs),
+  };
+  const standing = {...current, ...theirs};
+  const salvage = queueingOf(command).salvage?.(edit, standing, seen);
   return salvage ? salvage.savable : edit;
 }
 

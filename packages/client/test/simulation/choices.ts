@@ -51,7 +51,12 @@ function correct(
   contactId: string,
   random: Random,
 ) {
-  const typed = {sku: `F${random.between(1, 1e9)}`, qty: 1, contactId}[field];
+  const typed = {
+    sku: `F${random.between(1, 1e9)}`,
+    qty: 1,
+    amount: 1,
+    contactId,
+  }[field];
   if (without) return without;
   expect(typed, `a value for ${path}`).toBeDefined();
   if (!part) return {[field]: typed};

@@ -6,9 +6,6 @@ import type {Collection} from './records';
 import {demand, type Permission} from './roles';
 import {validate} from './validate';
 
-export * from './field-names';
-export * from './queueing';
-
 /**
  * A named intent. The server makes a route of it and the device queues it;
  * both run the same rule.

@@ -62,8 +62,6 @@ export interface PackingState {
   /** The lines that have something packed. */
   picks: Array<{id: string; qty: Decimal}>;
   fullLines: number;
-  /** Something is entered, good or not. */
-  isBegun: boolean;
   canShip: boolean;
 }
 
@@ -86,7 +84,6 @@ export function packingState(
   return {
     picks,
     fullLines,
-    isBegun: hasFault || picks.length > 0,
     canShip: isEnough && !hasFault,
   };
 }

@@ -4,6 +4,8 @@ import {SyncOverlay} from './components/SyncOverlay';
 import {PendingChangesScreen} from './screens/PendingChangesScreen';
 import {en, tr} from './translations';
 
+export {LeftBehindNotices} from './components/LeftBehindNotices';
+
 declare module '../../shell/module' {
   interface Routes {
     PendingChanges: object;

@@ -4,6 +4,7 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import {useSession, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
+import {LeftBehindNotices} from '../../sync';
 import {PAGE_WIDTH} from '../components/layout';
 import {useSignOut} from '../components/useSignOut';
 import {CreateWorkspaceForm} from './CreateWorkspaceScreen';
@@ -48,11 +49,16 @@ export function WorkspacesScreen(): ReactElement {
     opening.current = false;
   }
 
-  const removal = removedFrom !== null && (
-    <Notice
-      tone="caution"
-      message={t('workspaces.removed', {name: removedFrom})}
-    />
+  const removal = (
+    <>
+      {removedFrom !== null && (
+        <Notice
+          tone="caution"
+          message={t('workspaces.removed', {name: removedFrom})}
+        />
+      )}
+      <LeftBehindNotices />
+    </>
   );
   const join = (
     <>

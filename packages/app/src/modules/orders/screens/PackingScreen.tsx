@@ -10,6 +10,7 @@ import {
   Button,
   EmptyState,
   HeaderPanel,
+  LoadingState,
   ProgressBar,
   Screen,
   SearchField,
@@ -19,28 +20,39 @@ import {
 } from '@erp/ui';
 import {useRef, useState, type ReactElement} from 'react';
 import type {TextInput} from 'react-native';
-import {useWorkspace, useRun} from '../../../data';
-import {ScanSheet, useFormat, useLeaveGuard, useT} from '../../../shared';
+import {
+  useRun,
+  useUnfinished,
+  useWorkspace,
+  type Unfinished,
+} from '../../../data';
+import {ScanSheet, useFormat, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {ScanResult} from '../components/ScanResult';
 import {WithOrder} from '../components/WithOrder';
+import {GoodsChanged} from '../components/packing/GoodsChanged';
 import {PackLine} from '../components/packing/PackLine';
-import {usePacking} from '../components/packing/usePacking';
+import {usePacking, type PackingWork} from '../components/packing/usePacking';
 import {useKeys} from '../components/useKeys';
 import {useOrderStep} from '../data/useOrderStep';
 
-function PackingList({view}: {view: OrderView}): ReactElement {
+function PackingList({
+  view,
+  work,
+}: {
+  view: OrderView;
+  work: Unfinished<PackingWork>;
+}): ReactElement {
   const t = useT('orders');
   const run = useRun();
   const wide = useIsWide();
   const {replace} = useAppNavigation();
   const {attempt, sheet} = useOrderStep();
-  const packing = usePacking(view);
+  const packing = usePacking(view, work);
   const [code, setCode] = useState('');
   const [scanning, setScanning] = useState(false);
   const {order, items} = view;
   const {picks, fullLines, canShip, outcome} = packing;
-  const guard = useLeaveGuard(packing.isBegun);
 
   const total = order.lines.length;
   const partial = fullLines < total;
@@ -49,7 +61,7 @@ function PackingList({view}: {view: OrderView}): ReactElement {
       async override => {
         const seen = {id: order.id, baseVersion: order.version};
         await run('shipOrder', {...seen, ...override, lines: picks});
-        guard.release();
+        work.keep(null);
         replace('OrderDetail', {id: order.id});
       },
       {
@@ -85,6 +97,13 @@ function PackingList({view}: {view: OrderView}): ReactElement {
           }}
         />
         {outcome && !scanning && <ScanResult outcome={outcome} />}
+        {packing.changes.length > 0 && (
+          <GoodsChanged
+            order={order}
+            changes={packing.changes}
+            onAcknowledge={packing.acknowledge}
+          />
+        )}
       </HeaderPanel>
       <VirtualList
         items={order.lines}
@@ -143,7 +162,6 @@ function PackingList({view}: {view: OrderView}): ReactElement {
         {meter}
       </ScanSheet>
       {sheet}
-      {guard.sheet}
     </Screen>
   );
 }
@@ -154,11 +172,16 @@ function Packing({view}: {view: OrderView}): ReactElement {
   const {role} = useWorkspace();
   const {replace} = useAppNavigation();
   const {order, contact} = view;
+  const work = useUnfinished<PackingWork>(`packing ${order.id}`);
   useHeader({
     subtitle: [order.number, contact?.name].filter(Boolean).join(' · '),
   });
   if (orderActions(order, role).includes('ship'))
-    return <PackingList view={view} />;
+    return work.left === undefined ? (
+      <LoadingState />
+    ) : (
+      <PackingList view={view} work={work} />
+    );
   const obstacle = orderObstacle(order, 'ship');
   return (
     <EmptyState

@@ -48,6 +48,19 @@ export const en = {
     deleted: 'Someone has deleted this record.',
     conflict: 'Someone else changed this record in the meantime.',
   },
+  leftBehind: {
+    notice_one:
+      '{{count}} change of yours was not sent before you were removed.',
+    notice_other:
+      '{{count}} changes of yours were not sent before you were removed.',
+    title: 'Not sent',
+    advice:
+      'Copy these for someone on the team to enter. If you join again, this device sends them itself, so discard them once they are entered.',
+    discard: 'Discard all',
+    discardTitle: 'Discard these changes?',
+    discardMessage:
+      'They are erased from this device, and cannot be brought back.',
+  },
   conflict: {
     title: 'Changed by someone else',
     edit: 'Someone changed this record while you were editing it. Keeping yours puts only what you changed onto their version.',

@@ -50,6 +50,18 @@ export const tr: typeof en = {
     deleted: 'Bu kaydı başka biri sildi.',
     conflict: 'Bu kaydı bu arada başka biri değiştirdi.',
   },
+  leftBehind: {
+    notice_one:
+      'Ekipten çıkarılmadan önce yaptığınız {{count}} değişiklik gönderilemedi.',
+    notice_other:
+      'Ekipten çıkarılmadan önce yaptığınız {{count}} değişiklik gönderilemedi.',
+    title: 'Gönderilemeyenler',
+    advice:
+      'Ekipten birinin girmesi için bunları kopyalayın. Yeniden katılırsanız bu cihaz hepsini kendisi gönderir; bu yüzden girildikten sonra silin.',
+    discard: 'Tümünü sil',
+    discardTitle: 'Bu değişiklikler silinsin mi?',
+    discardMessage: 'Bu cihazdan silinecek ve geri getirilemeyecekler.',
+  },
   conflict: {
     title: 'Başka biri değiştirmiş',
     edit: 'Siz düzenlerken bu kaydı başka biri değiştirdi. Sizinkini korursanız yalnızca değiştirdikleriniz onun sürümüne işlenir.',

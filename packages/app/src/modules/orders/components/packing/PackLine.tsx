@@ -27,14 +27,14 @@ export const PackLine = memo(function MemoPackLine({
   line: OrderLine;
   item: Item | undefined;
   text: string;
-  onChange: (lineId: string, text: string) => void;
+  onChange: (line: OrderLine, text: string) => void;
 }): ReactElement {
   const t = useT('orders');
   const format = useFormat();
   const wide = useIsWide();
   const units = useUnits();
   const name = item ? itemName(item) : (line.description ?? '');
-  const {qty, isFull: full, fault} = readPacked(line, text);
+  const {qty, isFull: full, fault} = readPacked(line, text, item?.product.unit);
   const error = fault && format.wording(fault);
   const begun = qty === '0' ? 'neutral' : 'progress';
   return (
@@ -52,7 +52,7 @@ export const PackLine = memo(function MemoPackLine({
             styles.check,
             !wide && name.length > LONG_NAME && styles.above,
           ]}
-          onPress={() => onChange(line.id, full ? '0' : line.qty)}
+          onPress={() => onChange(line, full ? '0' : line.qty)}
         >
           <Icon
             name={full ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -74,7 +74,7 @@ export const PackLine = memo(function MemoPackLine({
           value={text}
           max={line.qty}
           style={styles.stepper}
-          onChange={next => onChange(line.id, next)}
+          onChange={next => onChange(line, next)}
         />
       </Row>
       {error && (

@@ -1,70 +1,122 @@
 import {itemByCode, type OrderView} from '@erp/client';
 import {
   checkOff,
+  goodsChanges,
   itemName,
+  itemWithCode,
   packingState,
   readQuantity,
+  type GoodsChange,
+  type OrderLine,
   type PackingState,
 } from '@erp/domain';
-import {mapValues} from 'es-toolkit';
-import {useCallback, useRef, useState} from 'react';
-import {useStore} from '../../../../data';
+import {mapValues, pick} from 'es-toolkit';
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {useStore, type Unfinished} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useScanOutcome, type ScanOutcome} from '../ScanResult';
 
 type Texts = Readonly<Record<string, string>>;
 
+/** What stays on the device while an order is being packed. */
+export interface PackingWork {
+  /** What each line's field holds, by `countKey`. */
+  counts: Texts;
+  /** The goods that the packer knows the order to have. */
+  seen: Array<Pick<OrderLine, 'variantId' | 'qty'>>;
+}
+
+/** A count does not pass to another item that takes the line's place. */
+const countKey = ({id, variantId}: OrderLine): string => `${id} ${variantId}`;
+
+const textsOf = (lines: OrderLine[], {counts}: PackingWork): Texts =>
+  Object.fromEntries(
+    lines.map(line => [line.id, counts[countKey(line)] ?? '0']),
+  );
+
+const goodsOf = (lines: OrderLine[]): PackingWork['seen'] =>
+  lines.map(line => pick(line, ['variantId', 'qty']));
+
 interface Packing extends PackingState {
   /** What each line's field holds, by the line's id. */
   texts: Texts;
   outcome: ScanOutcome | undefined;
-  type(lineId: string, text: string): void;
+  changes: GoodsChange[];
+  acknowledge(): void;
+  type(line: OrderLine, text: string): void;
   packAll(): void;
   scan(code: string): Promise<void>;
 }
 
-export function usePacking({order, items}: OrderView): Packing {
+export function usePacking(
+  {order, items}: OrderView,
+  {left, keep}: Unfinished<PackingWork>,
+): Packing {
   const {lines} = order;
   const t = useT('orders');
   const format = useFormat();
   const store = useStore();
   const [outcome, report] = useScanOutcome();
-  const [texts, setTexts] = useState<Texts>({});
+  const [work, setWork] = useState(
+    () => left ?? {counts: {}, seen: goodsOf(lines)},
+  );
   // A scanner is quicker than a render, and each scan must see the one before it.
-  const latest = useRef(texts);
-  const merge = useCallback((changed: Texts) => {
-    latest.current = {...latest.current, ...changed};
-    setTexts(latest.current);
-  }, []);
+  const latest = useRef(work);
+  const update = useCallback(
+    (changed: Partial<PackingWork>) => {
+      latest.current = {...latest.current, ...changed};
+      setWork(latest.current);
+      keep(latest.current);
+    },
+    [keep],
+  );
+  const type = useCallback(
+    (line: OrderLine, text: string) =>
+      update({counts: {...latest.current.counts, [countKey(line)]: text}}),
+    [update],
+  );
+  const texts = useMemo(() => textsOf(lines, work), [lines, work]);
 
   async function scan(code: string): Promise<void> {
     // The order's own items come first, since they may be archived by now.
     const item =
-      Object.values(items).find(({variant}) =>
-        [variant.barcode, variant.sku].includes(code),
-      ) ?? (await store.read(itemByCode, code));
+      itemWithCode(Object.values(items), code) ??
+      (await store.read(itemByCode, code));
     if (!item)
       return report({good: false, message: t('editor.unknownCode', {code})});
     const name = itemName(item);
-    const packed = mapValues(latest.current, text => readQuantity(text).qty);
+    const packed = mapValues(
+      textsOf(lines, latest.current),
+      text => readQuantity(text).qty,
+    );
     const result = checkOff(lines, packed, item.variant.id);
     if (result.outcome !== 'packed')
       return report({
         good: false,
         message: t(`pack.${result.outcome}`, {name}),
       });
-    merge({[result.line.id]: result.qty});
+    type(result.line, result.qty);
     const [qty, total] = [result.qty, result.line.qty].map(format.quantity);
     report({good: true, message: t('pack.packed', {name, qty, total})});
   }
 
   return {
-    ...packingState(order, texts),
+    ...packingState(
+      order,
+      texts,
+      line => items[line.variantId ?? '']?.product.unit,
+    ),
     texts,
     outcome,
     scan,
-    type: useCallback((lineId, text) => merge({[lineId]: text}), [merge]),
+    type,
+    changes: useMemo(() => goodsChanges(work.seen, lines), [work.seen, lines]),
+    acknowledge: () => update({seen: goodsOf(lines)}),
     packAll: () =>
-      merge(Object.fromEntries(lines.map(({id, qty}) => [id, qty]))),
+      update({
+        counts: Object.fromEntries(
+          lines.map(line => [countKey(line), line.qty]),
+        ),
+      }),
   };
 }
