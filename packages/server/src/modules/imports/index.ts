@@ -5,7 +5,11 @@ import {
   PRODUCT_COLUMNS,
   IMPORT_LIMITS,
 } from '@erp/domain';
-import {memberRoute, takingTurns, type ModuleFactory} from '../../platform';
+import {
+  memberRoute,
+  takingTurnsWithinHeap,
+  type ModuleFactory,
+} from '../../platform';
 import {importer, importFields} from './importer';
 import {SheetFiles} from './sheet-files';
 
@@ -39,7 +43,7 @@ export const imports: ModuleFactory = platform => {
             importCatalogue(context, sheet, {
               setStock,
               language,
-              pause: takingTurns(),
+              pause: takingTurnsWithinHeap(),
             }),
           );
         },
