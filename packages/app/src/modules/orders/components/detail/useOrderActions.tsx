@@ -48,6 +48,7 @@ export function useOrderActions(view: OrderView): {
   const run = useRun();
   const {navigate, goBack} = useAppNavigation();
   const {attempt, sheet} = useOrderStep();
+  const archived = useArchivedQuestion();
   const [asking, setAsking] = useState<'cancel' | 'delete'>();
   const {records} = useStore().local;
   const [partial, setPartial] = useState<ReturnType<typeof linesToRepeat>>();
@@ -107,11 +108,11 @@ export function useOrderActions(view: OrderView): {
 
   const handlers: Record<DetailAction, () => unknown> = {
     confirm: () =>
-      attempt(override => run('confirmOrder', {...seen, ...override}), {
+archived.confirm(Object.values(view.items), () => attempt(override => run('confirmOrder', {...seen, ...override}), {
         step: 'confirm',
         orderId: id,
         cut,
-      }),
+      })),
     ship: () =>
       attempt(override => run('shipOrder', {...seen, ...override}), {
         step: 'ship',
@@ -139,6 +140,7 @@ export function useOrderActions(view: OrderView): {
     sheets: (
       <>
         {sheet}
+{archived.sheet}
         {asking === 'cancel' && (
           <CancelSheet view={view} onConfirm={cancel} onClose={onClose} />
         )}

@@ -6,6 +6,7 @@ import {StyleSheet} from 'react-native';
 import {describeFailure, useLeaveGuard, useT} from '../../../../shared';
 import {useAppNavigation, useHeader} from '../../../../shell';
 import {useKeys} from '../useKeys';
+import {useArchivedQuestion} from '../../data/useArchivedQuestion';
 import {useOrderStep} from '../../data/useOrderStep';
 import {LiveBreakdown, LiveTotal} from './LiveTotals';
 import {useEditing} from './useEditing';
@@ -46,6 +47,7 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
   const t = useT('orders');
   const {replace} = useAppNavigation();
   const {attempt, sheet} = useOrderStep();
+  const archived = useArchivedQuestion();
   const isDraft = useEditing(editing, () => editing.savesItself);
   const isEmpty = useEditing(editing, state => state.lineIds.length === 0);
   const failure = useEditing(editing, state => state.failure);
@@ -72,11 +74,13 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
       guard.release();
       showOrder();
     };
-    return attempt(finish, {
+    const step = (): Promise<void> => attempt(finish, {
       step: isDraft ? 'confirm' : 'save',
       orderId: editing.id,
       cut: shortages => editing.cut(shortages),
     });
+const ordered = entry.lines.map(line => items.get(line.variantId ?? ''));
+return isDraft ? archived.confirm(ordered, step) : step();
   }
   useKeys({'Ctrl+Enter': !isEmpty && submit});
 
@@ -114,6 +118,7 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
         />
       </ActionBar>
       {sheet}
+{archived.sheet}
       {guard.sheet}
     </>
   );
