@@ -18,6 +18,9 @@ async function settingsWays(api: ApiUser): Promise<Way[]> {
   await api.post('/api-keys', {name: 'Web shop', role: 'sales'});
   return [
     ['/settings', 'Connect a phone'],
+    ['/settings', 'Change your name'],
+    ['/settings', 'Change password'],
+    ['/settings/workspace', /^Time zone/],
     ['/settings/team', 'Invite someone'],
     ['/settings/team', /\(You\)/],
     ['/settings/team', /Invited/, 'Withdraw the invitation'],

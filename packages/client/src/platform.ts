@@ -75,6 +75,8 @@ export interface Platform {
   tabs: Tabs;
   network: Network;
   language(): Language;
+  /** Removes the copies that showing, saving and sharing a file leave on a phone. */
+  removeCachedFiles?(): Promise<void>;
   /** A browser's own origin. A phone is told its server at sign-in. */
   fixedServer?: string;
   /** Syncs only when told to, for tests that decide when things happen. */

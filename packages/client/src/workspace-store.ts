@@ -52,9 +52,8 @@ interface StoreSettings {
 /** One user's view of one workspace: what screens read, and where their commands go. */
 export class WorkspaceStore {
   readonly name: string;
-  readonly user: User;
   readonly remote: Remote;
-  readonly access: Observable<{workspace: Workspace; role: Role}>;
+  readonly access: Observable<{workspace: Workspace; user: User; role: Role}>;
   readonly syncer: Syncer;
   readonly outbox: Outbox;
   private readonly platform: Platform;
@@ -71,9 +70,8 @@ export class WorkspaceStore {
     const link = {local, remote, options, isClosed: () => this.isClosed};
     this.platform = platform;
     this.name = name;
-    this.user = user;
     this.remote = remote;
-    this.access = new Observable({workspace, role});
+    this.access = new Observable({workspace, user, role});
     this.syncer = new Syncer(link, platform, onForbidden);
     this.outbox = new Outbox(local, options, this.syncer.request);
   }
@@ -222,8 +220,8 @@ export class WorkspaceStore {
   }
 
   private replayOptions(): ReplayOptions {
-    const {workspace, role} = this.access.get();
-    const actor = {userId: this.user.id, name: this.user.displayName, role};
+    const {workspace, user, role} = this.access.get();
+    const actor = {userId: user.id, name: user.displayName, role};
     const {isComplete, progress} = this.syncer.state.get();
     return {
       acting: {workspace, actor},
@@ -237,7 +235,12 @@ export class WorkspaceStore {
     const {id} = this.access.get().workspace;
     const [workspace] = await records.get('workspaces', [id]);
     const team = await records.find('memberships', 'status', ['active']);
-    const role = team.find(member => member.userId === this.user.id)?.role;
-    this.access.update({...(workspace && {workspace}), ...(role && {role})});
+    const {user} = this.access.get();
+    const own = team.find(member => member.userId === user.id);
+    this.access.update({
+      ...(workspace && {workspace}),
+      // The name may have been changed on another device.
+      ...(own && {role: own.role, user: {...user, displayName: own.displayName ?? user.displayName}}),
+    });
   }
 }

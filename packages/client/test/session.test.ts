@@ -141,6 +141,19 @@ describe('signing out', () => {
     expect(await device.outline()).toEqual(['createContact: queued']);
   });
 
+  test('removes kept PDFs and reports from a file that stays for its unsent changes', async () => {
+    const {api, device} = await shopOn(server);
+    const keep = () =>
+      device.store.keeping('file /a.pdf', () => device.store.remote.call('GET', '/contacts'));
+    await keep();
+    await device.run('createContact', newContact);
+    await device.session.logout();
+    await device.signIn(api);
+    expect(await device.session.countUnsent()).toBe(1);
+    device.api.setOffline(true);
+    await expect(keep()).rejects.toThrow();
+  });
+
   test('offline, ends the sign-in on the server once it can', async () => {
     const {api, device} = await shopOn(server);
     const {accessToken} = JSON.parse((await device.keystore.get('tokens'))!);

@@ -30,18 +30,39 @@ export function useServerQuery<Data>(
   return useAnswer(result, isOnline && isSettled && options.enabled !== false);
 }
 
-/** A file that the server makes from its records, once this device's changes have reached it. */
+export interface ServerFile {
+  bytes: Uint8Array;
+  fetchedAt: string;
+  /** It is a kept copy, and its records have changed since. */
+  isOutdated: boolean;
+}
+
+/**
+ * A file that the server makes from its records, once this device's changes have reached it.
+ * It waits for a `fingerprint` of those records, and is fetched again when that changes.
+ */
 export function useServerFile(
   path: string,
   language: string,
-): ServerData<Uint8Array> {
+  fingerprint: string | null | undefined,
+): ServerData<ServerFile> {
   const store = useStore();
-  const result = useRead(['file', path, language], [], async () => {
+  async function read(): Promise<ServerAnswer<ServerFile> & {isStale: boolean}> {
     const answer = await store.keeping(`file ${path}`, async () => {
       if ((await store.countUnsent()) > 0) await store.syncer.sync();
-      return fromByteArray((await store.remote.download(path)).bytes);
+      const {bytes} = await store.remote.download(path);
+      return `${fromByteArray(bytes)} ${fingerprint ?? ''}`;
     });
-    return {...answer, data: toByteArray(answer.data)};
+    const [base64 = '', madeFrom] = answer.data.split(' ');
+    const file = {
+      bytes: toByteArray(base64),
+      fetchedAt: answer.fetchedAt,
+      isOutdated: Boolean(madeFrom) && madeFrom !== fingerprint,
+    };
+    return {...answer, data: file};
+  }
+  const result = useRead(['file', path, language, fingerprint ?? null], [], read, {
+    enabled: fingerprint !== undefined,
   });
   return useAnswer(result, useIsOnline());
 }

@@ -5,7 +5,7 @@ import {
   type SessionState,
 } from '@erp/client';
 import {createContext, use, useMemo, useSyncExternalStore} from 'react';
-import {databases, keystore, network, ownServer, tabs} from '../device';
+import {databases, files, keystore, network, ownServer, tabs} from '../device';
 import {currentLanguage} from '../shared/i18n/language';
 
 /** Tests replace parts of the platform, such as its `api`. */
@@ -17,6 +17,7 @@ export function createSession(parts: Partial<Platform> = {}): Session {
     network,
     tabs,
     language: currentLanguage,
+    removeCachedFiles: files.removeCached,
     fixedServer: ownServer,
     ...parts,
   });
@@ -32,6 +33,8 @@ export type SessionHandle = SessionState &
     | 'login'
     | 'requestReset'
     | 'resetPassword'
+    | 'editAccount'
+    | 'changePassword'
     | 'logout'
     | 'countUnsent'
     | 'discardLeftBehind'

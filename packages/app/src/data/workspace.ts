@@ -42,7 +42,6 @@ export function useOptionalWorkspace(): WorkspaceAccess | null {
       store && access
         ? {
             ...access,
-            user: store.user,
             may: permission => may(access.role, permission),
             today: () =>
               localMoment(new Date(), access.workspace.timeZone).date,

@@ -6,6 +6,10 @@ import NativeDatePicker from 'react-native-date-picker';
 export interface DatePickerProps {
   value: string;
   onChange(date: string): void;
+  /** On the web: what is typed, while that is unfinished or out of bounds. */
+  unusable?: string;
+  /** Typing passes through dates that nobody meant, so `before` is the one that it started from. */
+  onUnusable?(typed: string, before: string): void;
   min?: string;
   max?: string;
   /** Names the field for screen readers, and titles the picker. */

@@ -1,18 +1,25 @@
-import {type CSSProperties, type ReactElement, useState} from 'react';
+import {usePalette} from '@erp/ui';
+import {type CSSProperties, type ReactElement, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {DatePickerProps} from './DatePicker';
 
-/** The browser's own date input lies unseen over the field, so its calendar and its keyboard entry both work. */
+/** The browser's own date input lies over the field, and is seen only while it is typed in. */
 export function DatePicker({
   value,
   onChange,
+  unusable,
+  onUnusable,
   min = '1900-01-01',
-  max = '9999-12-31',
+  max = '2999-12-31',
   label,
   children,
 }: DatePickerProps): ReactElement {
-  // While the input has the focus it holds what is typed, which passes through years such as 0020.
+  const palette = usePalette();
+  // While the input has the focus it holds what is typed, whenever `value` may follow.
   const [typed, setTyped] = useState<string | null>(null);
+  const [usesKeys, setUsesKeys] = useState(false);
+  const beforeTyping = useRef(value);
+  const isUnusable = unusable !== undefined;
   return (
     <View style={typed !== null && styles.focused}>
       <View aria-hidden>{children}</View>
@@ -20,29 +27,49 @@ export function DatePicker({
         type="date"
         required
         aria-label={label}
-        value={typed ?? value}
+        aria-invalid={isUnusable}
+        value={typed ?? unusable ?? value}
         min={min}
         max={max}
-        style={overlay}
-        onFocus={() => setTyped(value)}
-        onBlur={() => setTyped(null)}
+        style={{
+          ...overlay,
+          opacity: usesKeys || isUnusable ? 1 : 0,
+          color: palette.text,
+          backgroundColor: palette.surface,
+        }}
+        onFocus={() => {
+          beforeTyping.current = value;
+          setTyped(unusable ?? value);
+        }}
+        onBlur={() => {
+          setTyped(null);
+          setUsesKeys(false);
+        }}
+        onKeyDown={() => setUsesKeys(true)}
+        onKeyUp={() => setUsesKeys(true)}
         onClick={event => event.currentTarget.showPicker()}
         onChange={({target}) => {
           setTyped(current => (current === null ? null : target.value));
           if (target.validity.valid) onChange(target.value);
+          else onUnusable?.(target.value, beforeTyping.current);
         }}
       />
     </View>
   );
 }
 
+/** Just inside the field's border. */
 const overlay: CSSProperties = {
   position: 'absolute',
-  inset: 0,
-  width: '100%',
-  height: '100%',
+  inset: 1,
+  width: 'calc(100% - 2px)',
+  height: 'calc(100% - 2px)',
   boxSizing: 'border-box',
-  opacity: 0,
+  padding: '0 8px 0 12px',
+  border: 0,
+  borderRadius: 6,
+  outline: 0,
+  font: '16px system-ui, sans-serif',
   cursor: 'pointer',
 };
 

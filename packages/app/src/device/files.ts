@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  readDir,
   readFile,
   unlink,
   writeFile,
@@ -37,6 +38,8 @@ export interface Files {
   shareText(text: string): Promise<'shared' | 'copied' | 'unavailable'>;
   /** `extensions`, such as `.csv`, filter a browser's dialog. Phones label file types too unreliably to filter. */
   pick(extensions?: string[]): Promise<PickedFile | null>;
+  /** Removes the copies that saving, sharing and the PDF viewer leave in a phone's cache folder. */
+  removeCached(): Promise<void>;
 }
 
 function nullIfCancelled(error: unknown): null {
@@ -83,6 +86,13 @@ export const files: Files = {
   async shareText(message) {
     await Share.open({message, failOnCancel: false});
     return 'shared';
+  },
+  async removeCached() {
+    const cached = await readDir(CachesDirectoryPath);
+    // The folders there are the system's and other libraries'.
+    await Promise.allSettled(
+      cached.filter(entry => entry.isFile()).map(({path}) => unlink(path)),
+    );
   },
   async pick() {
     const picked = await pick().catch(nullIfCancelled);

@@ -35,6 +35,8 @@ export const files: Files = {
       () => 'unavailable',
     );
   },
+  // A browser is told not to store them.
+  async removeCached() {},
   async pick(extensions = []) {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',

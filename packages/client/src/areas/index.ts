@@ -1,5 +1,6 @@
 export * from './catalog';
 export * from './contacts';
+export * from './documents';
 export * from './integrations';
 export * from './invoices';
 export * from './orders';

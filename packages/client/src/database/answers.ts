@@ -36,3 +36,7 @@ export function keepAnswer(
     ],
   });
 }
+
+export function forgetAnswers(local: LocalDatabase): Promise<void> {
+  return local.write({statements: [plain('delete from answers')]});
+}

@@ -1,4 +1,5 @@
 import {v5 as uuidFromName} from 'uuid';
+import {forgetAnswers} from '../database/answers';
 import {LocalDatabase} from '../database/local-database';
 import type {Platform} from '../platform';
 import {countUnsent} from '../queue/queue-table';
@@ -21,7 +22,7 @@ export async function unsentIn(
   return countUnsent(local).finally(() => local.close());
 }
 
-/** A file with unsent changes stays for its user's next sign-in. */
+/** A file with unsent changes stays for its user's next sign-in, without its PDFs and reports. */
 export async function eraseUnlessUnsent(
   platform: Platform,
   names: string[],
@@ -29,6 +30,12 @@ export async function eraseUnlessUnsent(
   for (const name of names) {
     if ((await unsentIn(platform, name)) === 0) {
       await platform.databases.remove(name);
+    } else {
+      const local = await LocalDatabase.open(platform, name);
+      await forgetAnswers(local).finally(() => local.close());
     }
+  }
+  if (names.length > 0) {
+    await platform.removeCachedFiles?.();
   }
 }

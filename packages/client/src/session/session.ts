@@ -1,9 +1,11 @@
 import type {
+  AccountEdit,
   JoinedWorkspace,
   LoginInput,
   Mailing,
   Membership,
   NewWorkspace,
+  PasswordChange,
   RegisterInput,
   ResetPasswordInput,
   SignedIn,
@@ -96,6 +98,19 @@ export class Session {
 
   readonly resetPassword = (input: ResetPasswordInput): Promise<void> =>
     this.signIn('reset', input);
+
+  readonly editAccount = async (body: AccountEdit): Promise<void> => {
+    const user = await this.remote.call<User>('PATCH', '/account', {body});
+    if (user.id === this.state.get().user?.id) {
+      this.state.update({user});
+      await this.remember();
+      await this.state.get().store?.syncer.sync().catch(noop);
+    }
+  };
+
+  readonly changePassword = async (body: PasswordChange): Promise<void> => {
+    await this.remote.call('POST', '/account/password', {body});
+  };
 
   /** How many of the user's changes, in all workspaces, the server lacks. */
   readonly countUnsent = async (): Promise<number> => {

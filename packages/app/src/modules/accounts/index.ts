@@ -1,4 +1,5 @@
 import type {AppModule} from '../../shell';
+import {UndeliveredBand} from './components/UndeliveredBand';
 import {ApiKeysScreen} from './screens/ApiKeysScreen';
 import {CreateWorkspaceScreen} from './screens/CreateWorkspaceScreen';
 import {ForgotPasswordScreen} from './screens/ForgotPasswordScreen';
@@ -42,6 +43,7 @@ const fromMail = {stages: ['guest', 'user', 'member']} as const;
 export const accountsModule: AppModule = {
   name: 'accounts',
   translations: {en, tr},
+  band: UndeliveredBand,
   // Outside a workspace the app starts on the first screen that exists.
   screens: {
     SignIn: {

@@ -112,9 +112,16 @@ export function FormChoiceField<T>({
   return <ChoiceField {...field} {...useFormField<T>(name)} />;
 }
 
+/** The form does not save while a date is half typed. */
 export function FormDateField({
   name,
   ...field
 }: Bound<DateFieldProps>): ReactElement {
-  return <DateField {...field} {...useFormField<string>(name)} />;
+  const {registerField, unregisterField} = useFormikContext();
+  const fault = useRef<string>(undefined);
+  useEffect(() => {
+    registerField(name, {validate: () => fault.current});
+    return () => unregisterField(name);
+  }, [name, registerField, unregisterField]);
+  return <DateField {...field} {...useFormField<string>(name)} onFault={message => (fault.current = message)} />;
 }

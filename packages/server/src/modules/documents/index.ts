@@ -1,5 +1,6 @@
 import {
   field,
+  asIssuedNow,
   load,
   MOST_PRINTED_TOGETHER,
   orderSource,
@@ -91,8 +92,12 @@ export const documents: ModuleFactory = () => {
       ...pdfRoutes(
         '/invoices/:id/pdf',
         'The invoice as a PDF',
-        async ({records, input, language}) =>
-          invoicePrintout(await load(records, 'invoices', input.id), language),
+        async ({records, workspaceId, input, language}) => {
+          const workspace = await load(records, 'workspaces', workspaceId);
+          const stored = await load(records, 'invoices', input.id);
+          const invoice = await asIssuedNow(records, workspace, stored);
+          return invoicePrintout(invoice, language);
+        },
       ),
       ...pdfRoutes(
         '/orders/:id/pdf',

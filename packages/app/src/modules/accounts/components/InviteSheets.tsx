@@ -1,8 +1,9 @@
 import {inviteMember, type Invitation, type Role} from '@erp/domain';
-import {Button, Sheet, showToast, Text} from '@erp/ui';
+import {Button, Notice, Sheet, showToast, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {
   useCommand,
+  useRecord,
   useSession,
   useWorkspace,
   withRetryToast,
@@ -60,7 +61,7 @@ export function InviteSheet({
 }
 
 export function InvitationSheet({
-  invitation: {email, mailed, inviteCode: code},
+  invitation: {id, email, mailed, inviteCode: code},
   onClose,
 }: {
   invitation: Invitation;
@@ -69,6 +70,7 @@ export function InvitationSheet({
   const t = useT('accounts');
   const {server} = useSession();
   const {workspace} = useWorkspace();
+  const hasFailed = useRecord('memberships', id).data?.mailFailedAt;
 
   async function share(): Promise<void> {
     const outcome = await files.shareText(
@@ -101,7 +103,7 @@ export function InvitationSheet({
         </>
       }
     >
-      <Text>{t(mailed ? 'team.mailed' : 'team.notMailed', {email})}</Text>
+{hasFailed ? <Notice tone="error" message={t('team.mailFailed', {email})} /> : <Text>{t(mailed ? 'team.mailed' : 'team.notMailed', {email})}</Text>}
       <Text variant="caption">{t('team.codeLimits')}</Text>
       <CopyField label={t('fields.inviteCode')} value={code} />
     </Sheet>

@@ -23,6 +23,7 @@ import {
   useForm,
   useT,
 } from '../../../shared';
+import {isUndelivered} from '../data/mailFailures';
 import {useInvite} from './InviteSheets';
 import {RoleField} from './roles';
 
@@ -109,6 +110,7 @@ export function MemberSheet({
           <SubmitButton grow label={t('common:save')} disabled={!form.dirty} />
         }
       >
+        {isUndelivered(member) && <Notice tone="error" message={t('team.undeliveredHelp')} />}
         <RoleField />
         {isActiveOwner(member) && form.dirty && <GrantsNotice />}
         <FormError />

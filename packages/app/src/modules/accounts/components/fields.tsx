@@ -25,9 +25,11 @@ export function EmailField({
 }
 
 export function PasswordField({
+  name = 'password',
   label,
   isNew,
 }: {
+  name?: string;
   label: string;
   isNew?: boolean;
 }): ReactElement {
@@ -36,7 +38,7 @@ export function PasswordField({
   return (
     <FormTextField
       {...VERBATIM}
-      name="password"
+      name={name}
       label={label}
       hint={isNew ? t('fields.passwordHint') : undefined}
       autoComplete={isNew ? 'new-password' : 'current-password'}
@@ -49,6 +51,13 @@ export function PasswordField({
         />
       }
     />
+  );
+}
+
+export function DisplayNameField(): ReactElement {
+  const t = useT('accounts');
+  return (
+    <FormTextField name="displayName" label={t('fields.displayName')} autoComplete="name" autoCapitalize="words" />
   );
 }
 

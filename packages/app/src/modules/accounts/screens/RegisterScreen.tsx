@@ -5,13 +5,13 @@ import {isFailure, useSession, withRetryToast} from '../../../data';
 import {
   Form,
   FormError,
-  FormTextField,
   SubmitButton,
   useForm,
   useT,
 } from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {
+  DisplayNameField,
   EmailField,
   InviteCodeField,
   PasswordField,
@@ -69,12 +69,7 @@ export function RegisterScreen({
       >
         {code ? <Notice message={t('signIn.invited')} /> : null}
         <ServerField />
-        <FormTextField
-          name="displayName"
-          label={t('fields.displayName')}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <DisplayNameField />
         <EmailField />
         <PasswordField isNew label={t('fields.password')} />
         {hasCode && <InviteCodeField />}

@@ -1,7 +1,5 @@
 import {
-  Badge,
   Button,
-  Card,
   Column,
   KeyValue,
   ListRow,
@@ -12,9 +10,9 @@ import type {ReactElement} from 'react';
 import {useWorkspace} from '../../../data';
 import {useFormat, useT, useText} from '../../../shared';
 import {useAppNavigation, useRegistry} from '../../../shell';
+import {AccountCard} from '../components/AccountCard';
 import {DeviceSettings} from '../components/DeviceSettings';
 import {PAGE_WIDTH} from '../components/layout';
-import {ROLE_TONES} from '../components/roles';
 import {useSignOut} from '../components/useSignOut';
 
 export function SettingsScreen(): ReactElement {
@@ -22,7 +20,7 @@ export function SettingsScreen(): ReactElement {
   const text = useText();
   const format = useFormat();
   const {navigate} = useAppNavigation();
-  const {workspace, user, role, may} = useWorkspace();
+  const {workspace, may} = useWorkspace();
   const {signOut, sheet} = useSignOut();
   const isOwner = may('administer');
   const entries = useRegistry().screens.filter(
@@ -30,16 +28,7 @@ export function SettingsScreen(): ReactElement {
   );
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH}>
-      <Card>
-        <ListRow
-          icon="account-outline"
-          title={user.displayName}
-          subtitle={user.email}
-          trailing={
-            <Badge label={t(`roles.${role}`)} tone={ROLE_TONES[role]} />
-          }
-        />
-      </Card>
+      <AccountCard />
       <DeviceSettings />
       <Section title={workspace.name}>
         {!isOwner && (

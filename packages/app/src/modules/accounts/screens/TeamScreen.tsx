@@ -6,6 +6,7 @@ import {useT} from '../../../shared';
 import {InvitationSheet, InviteSheet} from '../components/InviteSheets';
 import {LastOwnerSheet, MemberSheet} from '../components/MemberSheet';
 import {ROLE_TONES} from '../components/roles';
+import {isUndelivered, useMarkMailFailuresSeen} from '../data/mailFailures';
 import {useTeam} from '../data/useTeam';
 
 type OpenSheet =
@@ -17,6 +18,7 @@ export function TeamScreen(): ReactElement {
   const t = useT('accounts');
   const {user} = useWorkspace();
   const {data, error, retry} = useTeam();
+  useMarkMailFailuresSeen();
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = (): void => setSheet(undefined);
   const invite = (): void => setSheet({kind: 'invite'});
@@ -51,6 +53,7 @@ export function TeamScreen(): ReactElement {
                     text: t('team.invited'),
                   }
                 : {icon: 'email-outline', text: member.email},
+              isUndelivered(member) && {icon: 'email-alert-outline', tone: 'error', text: t('team.undelivered')},
             ]}
             badges={[
               {label: t(`roles.${member.role}`), tone: ROLE_TONES[member.role]},

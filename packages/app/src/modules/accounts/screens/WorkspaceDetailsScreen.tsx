@@ -1,18 +1,18 @@
 import {defineQuery} from '@erp/client';
 import {isCurrencyFixed, updateWorkspace} from '@erp/domain';
-import {Card, Column, ScrollScreen, showToast, VERBATIM} from '@erp/ui';
+import {Card, Column, ScrollScreen, showToast} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useLocalQuery, useRun, useWorkspace} from '../../../data';
 import {
   Form,
   SaveBar,
-  FormTextField,
   useForm,
   useLeaveGuard,
   useT,
 } from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {PAGE_WIDTH} from '../components/layout';
+import {TimeZoneField} from '../components/TimeZoneField';
 import {WorkspaceFields} from '../components/WorkspaceFields';
 
 const currencyFixed = defineQuery<null, boolean>({
@@ -53,12 +53,7 @@ export function WorkspaceDetailsScreen(): ReactElement {
         <Card>
           <Column gap="lg">
             <WorkspaceFields currencyFixed={isFixed} />
-            <FormTextField
-              {...VERBATIM}
-              name="timeZone"
-              label={t('fields.timeZone')}
-              hint={t('fields.timeZoneHint')}
-            />
+            <TimeZoneField />
           </Column>
         </Card>
         {guard.sheet}

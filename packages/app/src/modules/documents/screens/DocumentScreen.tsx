@@ -1,3 +1,4 @@
+import {documentFingerprint, type PrintedRecord} from '@erp/client';
 import {
   ActionBar,
   Band,
@@ -8,7 +9,7 @@ import {
   Screen,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useServerFile, withRetryToast} from '../../../data';
+import {useIsOnline, useLocalQuery, useServerFile, withRetryToast} from '../../../data';
 import {files, PdfView} from '../../../device';
 import {useFormat, useLanguage, useT} from '../../../shared';
 import {useHeader, type ScreenProps} from '../../../shell';
@@ -19,27 +20,33 @@ const PDF_ROUTE = /^\/(invoices|orders)\/[\da-f-]{36}\/(pdf|delivery-note)$/;
 function Document({path, title}: {path: string; title: string}): ReactElement {
   const t = useT('documents');
   const format = useFormat();
-  const {
-    data: bytes,
-    error,
-    retry,
-    staleSince,
-  } = useServerFile(path, useLanguage());
+  const [, collection, id] = path.split('/');
+  const fingerprint = useLocalQuery(documentFingerprint, {collection, id} as PrintedRecord);
+  const {data: pdf, error, retry, staleSince} = useServerFile(
+    path,
+    useLanguage(),
+    fingerprint.error ? null : fingerprint.data,
+  );
+  const isCutOff = !useIsOnline() || staleSince !== null;
   const [unshown, setUnshown] = useState<Uint8Array>();
   useHeader({title});
-  if (!bytes)
+  if (!pdf)
     return error ? (
       <ErrorState error={error} onRetry={retry} />
     ) : (
       <LoadingState />
     );
 
+  const {bytes, fetchedAt, isOutdated} = pdf;
   const file = {name: `${title}.pdf`, mimeType: 'application/pdf', bytes};
   return (
     <Screen>
-      {staleSince ? (
-        <Band message={t('stale', {time: format.dateTime(staleSince)})} />
-      ) : null}
+      {isCutOff && (
+        <Band
+          tone={isOutdated ? 'error' : 'caution'}
+          message={t(isOutdated ? 'outdated' : 'stale', {time: format.dateTime(fetchedAt)})}
+        />
+      )}
       {unshown === bytes ? (
         <EmptyState icon="file-pdf-box" message={t('unshown')} />
       ) : (
