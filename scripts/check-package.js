@@ -44,12 +44,12 @@ try {
   const api = await ApiUser.owner(server.url);
   const {variants} = await api.addProduct();
   const invoice = await api.addInvoice({
-    contactId: (await api.addContact()).id,
+    contactId: (await api.addContact({name: 'شركة 北京'})).id,
     lines: [{variantId: variants[0].id, qty: 3, discountPct: 10}],
   });
   assert.equal(invoice.grandTotal, '324.00');
   const pdf = await api.fetch('GET', `/invoices/${invoice.id}/pdf`);
-  assert.match(await pdf.text(), /^%PDF/);
+  assert.match(await pdf.text(), /^%PDF.*vazirmatn.*noto-sans-sc/s);
   console.log(`${source} installs, serves the web app and issues an invoice.`);
 } finally {
   await server.remove();

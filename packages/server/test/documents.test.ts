@@ -79,13 +79,15 @@ describe.runIf(isAvailable(pdfTools))('PDFs', () => {
     expect(await pdfText(api, pdfOf(invoice))).toBe(before);
   });
 
-  test('drafts and cancelled invoices are marked', async () => {
+  test("drafts and cancelled invoices are marked, and a draft has today's names", async () => {
     const api = await server.owner();
     const order = await orderOf(api, {}, ['confirm', 'ship']);
     const invoice = await api.post('/invoices', {orderId: order.id});
     const mark = async () =>
       (await pdfText(api, pdfOf(invoice))).match(/DRAFT|CANCELLED/)?.[0];
     expect(await mark()).toBe('DRAFT');
+    await api.patch(`/contacts/${order.contactId}`, {name: 'Renamed', baseVersion: 1});
+    expect(await pdfText(api, pdfOf(invoice))).toContain('Renamed');
     await api.post(`/invoices/${invoice.id}/issue`);
     expect(await mark()).toBeUndefined();
     await api.post(`/invoices/${invoice.id}/cancel`);
