@@ -13,6 +13,7 @@ import {
 import {Text} from 'react-native';
 import Share from 'react-native-share';
 import {useCameraPermission} from 'react-native-vision-camera';
+import {createSession} from '../src/data';
 import {BarcodeCamera, DatePicker, files} from '../src/device';
 
 const bytes = Uint8Array.of(0, 255, 128, 10);
@@ -85,6 +86,14 @@ test('a shared file stays inside the cache folder, whatever its name', async () 
   const path = decodeURIComponent(Share.open.mock.lastCall[0].url);
   expect(path).toBe('file:///caches/..-Ürün listesi.csv');
   expect(await readFile(path.replace('file://', ''))).toBe('AP+ACg==');
+});
+
+test('signing out empties the cache folder', async () => {
+  await files.share({name: 'INV-1.pdf', mimeType: 'application/pdf', bytes});
+  expect(await readFile('/caches/INV-1.pdf')).toBeDefined();
+  const request = () => Promise.reject(new Error('The network is off.'));
+  await createSession({api: {request, listen: () => () => {}}}).logout();
+  expect(await readFile('/caches/INV-1.pdf')).toBeUndefined();
 });
 
 test('a picked file is read as its exact bytes', async () => {

@@ -35,7 +35,5 @@ export async function eraseUnlessUnsent(
       await forgetAnswers(local).finally(() => local.close());
     }
   }
-  if (names.length > 0) {
-    await platform.removeCachedFiles?.();
-  }
+  await platform.removeCachedFiles?.();
 }
