@@ -55,6 +55,12 @@ export const en = {
       'No camera can be used here. Type the code, or use a barcode scanner.',
     code: 'Type or scan a code',
   },
+  date: {
+    unfinished: 'Type the whole date, with a four-digit year',
+    tooLate: 'Cannot be after {{date}}',
+    tooEarly: 'Cannot be before {{date}}',
+    notTaken: 'The typed date was not taken. It stays {{date}}.',
+  },
   shell: {
     navigation: 'Main navigation',
     crashed: 'Something went wrong on this screen. Your saved work is safe.',
@@ -119,6 +125,12 @@ export const tr: typeof en = {
     unavailable:
       'Burada kamera kullanılamıyor. Kodu yazın ya da barkod okuyucu kullanın.',
     code: 'Kodu yazın ya da okutun',
+  },
+  date: {
+    unfinished: 'Tarihi dört haneli yılıyla tam yazın',
+    tooLate: '{{date}} tarihinden sonra olamaz',
+    tooEarly: '{{date}} tarihinden önce olamaz',
+    notTaken: 'Yazılan tarih alınmadı. Tarih {{date}} olarak kaldı.',
   },
   shell: {
     navigation: 'Ana menü',
