@@ -8,7 +8,7 @@ test('a half-typed date is shown as such, and never becomes an order’s date', 
   const {small, order} = await shop(api);
   const {id, date} = await order([[small, 1]]);
   await app.goto(`/orders/edit?id=${id}`);
-  const input = app.getByLabel('Date', {exact: true});
+  const input = app.getByLabel('Order date');
   await input.pressSequentially('122026');
   await expect(input).toHaveCSS('opacity', '1');
   await expect(app.getByText(UNFINISHED)).toBeVisible();

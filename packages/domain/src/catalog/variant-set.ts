@@ -140,25 +140,24 @@ function refuseRepeats(live: Variant[], archived: Variant[]): void {
   );
   const names = new Set<string>();
   live.forEach(({id, options}, index) => {
+    const badOptions = (fault: Wording): Error => invalid({[`variants[${index}].options`]: fault}, {variants: live});
     const key = optionsKey(options);
     const archivedSku = archivedSkus.get(key);
     if (archivedSku) {
-      throw invalid({
-        [`variants[${index}].options`]: sameAsArchived(archivedSku),
-      });
+      throw badOptions(sameAsArchived(archivedSku));
     }
     if (keys.has(key)) {
-      throw invalid({[`variants[${index}].options`]: SAME_OPTIONS});
+      throw badOptions(SAME_OPTIONS);
     }
     if (ids.has(id)) {
       throw invalid({[`variants[${index}].id`]: fieldMessages.repeated});
     }
     Object.keys(options).forEach(name => names.add(name));
     if (names.size > MOST_OPTIONS) {
-      throw invalid({[`variants[${index}].options`]: TOO_MANY_OPTIONS});
+      throw badOptions(TOO_MANY_OPTIONS);
     }
     if (new Set([...names].map(codeKey)).size < names.size) {
-      throw invalid({[`variants[${index}].options`]: fieldMessages.repeated});
+      throw badOptions(fieldMessages.repeated);
     }
     keys.add(key);
     ids.add(id);

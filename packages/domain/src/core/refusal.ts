@@ -1,4 +1,6 @@
 import {mapValues} from 'es-toolkit';
+import {fieldLabel} from './field-label';
+import {fieldMessages} from './field-messages';
 import {inEveryLanguage, type Language, type Wording} from './wording';
 
 export const REFUSAL_STATUS = {
@@ -90,10 +92,13 @@ export class Refusal extends Error {
 
 const FIELDS_IN_MESSAGE = 3;
 
-export function invalid(fields: FieldErrors): Refusal {
+/** The message names the fields in words, and with `input` a variant by its SKU too. */
+export function invalid(fields: FieldErrors, input?: unknown): Refusal {
   const named = Object.entries(fields).slice(0, FIELDS_IN_MESSAGE);
   const wording = inEveryLanguage(language =>
-    named.map(([path, error]) => `${path}: ${error[language]}`).join('; '),
+    named.map(([path, error]) => {
+ const label = error === fieldMessages.unknown ? path : fieldLabel(path, language, input);
+ return `${label}: ${error[language]}`;}).join('; '),
   );
   return new Refusal('INVALID', wording, {}, fields);
 }

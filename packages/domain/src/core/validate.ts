@@ -18,7 +18,7 @@ export function validate<Value>(schema: Schema<Value>, input: unknown): Value {
       // Our schemas give Yup a Wording wherever its types expect a string.
       fields[fault.path || 'body'] ??= fault.errors[0] as unknown as Wording;
     }
-    throw invalid(fields);
+    throw invalid(fields, input);
   }
 }
 

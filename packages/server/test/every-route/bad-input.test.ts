@@ -96,13 +96,14 @@ test('every route refuses bad input with a 4xx that names the cause, and changes
       status,
       code,
       message = '',
+      fields = {},
     } = await send(owner, call.method, url, body);
     tried += 1;
     if (
       status < 400 ||
       status >= 500 ||
       !code ||
-      !message.includes(cause) ||
+      !`${Object.keys(fields)} ${message}`.includes(cause) ||
       message.length > 2000
     )
       faults.push(
