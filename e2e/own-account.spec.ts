@@ -2,7 +2,11 @@ import {once} from 'node:events';
 import {SMTPServer} from 'smtp-server';
 import {button, expect, field, inSheet, sheet, signIn, test} from './support';
 
-test('a user changes their name, their password and the time zone', async ({api, app, openDevice}) => {
+test('a user changes their name, their password and the time zone', async ({
+  api,
+  app,
+  openDevice,
+}) => {
   const tablet = await openDevice(api);
   await tablet.goto('/settings');
   await app.goto('/settings');
@@ -34,11 +38,23 @@ test('a user changes their name, their password and the time zone', async ({api,
   await search.press('Enter');
   await button(app, 'Save').click();
   await expect(app.getByText('Saved')).toBeVisible();
-  Object.assign(api, await api.post('/auth/login', {email: api.email, password: 'a brand new one'}));
-  expect(await api.list('workspaces')).toMatchObject([{timeZone: 'America/New_York'}]);
+  Object.assign(
+    api,
+    await api.post('/auth/login', {
+      email: api.email,
+      password: 'a brand new one',
+    }),
+  );
+  expect(await api.list('workspaces')).toMatchObject([
+    {timeZone: 'America/New_York'},
+  ]);
 });
 
-test('an owner learns that an invitation was not delivered, wherever they are', async ({api, page, server}) => {
+test('an owner learns that an invitation was not delivered, wherever they are', async ({
+  api,
+  page,
+  server,
+}) => {
   const relay = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
@@ -61,7 +77,9 @@ test('an owner learns that an invitation was not delivered, wherever they are', 
     await button(page, 'Invite someone').click();
     await field(page, 'E-mail').fill('can@example.com');
     await inSheet(page, 'Send invitation').click();
-    await expect(sheet(page)).toContainText('can@example.com could not be delivered');
+    await expect(sheet(page)).toContainText(
+      'can@example.com could not be delivered',
+    );
   } finally {
     await server.restart({SMTP_URL: ''});
     relay.server.close();

@@ -240,7 +240,10 @@ export class WorkspaceStore {
     this.access.update({
       ...(workspace && {workspace}),
       // The name may have been changed on another device.
-      ...(own && {role: own.role, user: {...user, displayName: own.displayName ?? user.displayName}}),
+      ...(own && {
+        role: own.role,
+        user: {...user, displayName: own.displayName ?? user.displayName},
+      }),
     });
   }
 }

@@ -144,7 +144,9 @@ describe('signing out', () => {
   test('removes kept PDFs and reports from a file that stays for its unsent changes', async () => {
     const {api, device} = await shopOn(server);
     const keep = () =>
-      device.store.keeping('file /a.pdf', () => device.store.remote.call('GET', '/contacts'));
+      device.store.keeping('file /a.pdf', () =>
+        device.store.remote.call('GET', '/contacts'),
+      );
     await keep();
     await device.run('createContact', newContact);
     await device.session.logout();

@@ -2,7 +2,10 @@ import {expect, test} from 'vitest';
 import * as domain from '../src';
 
 const namesIn = ({fields = {}, innerType}) => [
-  ...Object.entries(fields).flatMap(([name, inner]) => [name, ...namesIn(inner)]),
+  ...Object.entries(fields).flatMap(([name, inner]) => [
+    name,
+    ...namesIn(inner),
+  ]),
   ...(innerType ? namesIn(innerType) : []),
 ];
 

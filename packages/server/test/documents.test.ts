@@ -86,7 +86,10 @@ describe.runIf(isAvailable(pdfTools))('PDFs', () => {
     const mark = async () =>
       (await pdfText(api, pdfOf(invoice))).match(/DRAFT|CANCELLED/)?.[0];
     expect(await mark()).toBe('DRAFT');
-    await api.patch(`/contacts/${order.contactId}`, {name: 'Renamed', baseVersion: 1});
+    await api.patch(`/contacts/${order.contactId}`, {
+      name: 'Renamed',
+      baseVersion: 1,
+    });
     expect(await pdfText(api, pdfOf(invoice))).toContain('Renamed');
     await api.post(`/invoices/${invoice.id}/issue`);
     expect(await mark()).toBeUndefined();

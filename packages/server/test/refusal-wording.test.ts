@@ -6,7 +6,8 @@ const server = serverForFile();
 test('a refusal names the line, variant or field in words, and keys `fields` by path', async () => {
   const api = await server.owner();
   const refusal = async (route, body, language = 'en') =>
-    (await api.attempt('POST', route, body, {'accept-language': language})).body;
+    (await api.attempt('POST', route, body, {'accept-language': language}))
+      .body;
   const variantId = (await api.addProduct()).variants[0].id;
   const order = {
     kind: 'sales',

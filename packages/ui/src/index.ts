@@ -3,6 +3,7 @@ export {Badge, type BadgeProps} from './basics/Badge';
 export {figureFit, figureWidth} from './basics/figures';
 export {Icon, type IconName} from './basics/Icon';
 export {IconTile} from './basics/IconTile';
+export {counted} from './basics/inputCount';
 export {Column, Row} from './basics/Stack';
 export {Text, type TextTone} from './basics/Text';
 export {Touchable} from './basics/Touchable';

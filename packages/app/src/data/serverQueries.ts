@@ -47,7 +47,9 @@ export function useServerFile(
   fingerprint: string | null | undefined,
 ): ServerData<ServerFile> {
   const store = useStore();
-  async function read(): Promise<ServerAnswer<ServerFile> & {isStale: boolean}> {
+  async function read(): Promise<
+    ServerAnswer<ServerFile> & {isStale: boolean}
+  > {
     const answer = await store.keeping(`file ${path}`, async () => {
       if ((await store.countUnsent()) > 0) await store.syncer.sync();
       const {bytes} = await store.remote.download(path);
@@ -61,9 +63,14 @@ export function useServerFile(
     };
     return {...answer, data: file};
   }
-  const result = useRead(['file', path, language, fingerprint ?? null], [], read, {
-    enabled: fingerprint !== undefined,
-  });
+  const result = useRead(
+    ['file', path, language, fingerprint ?? null],
+    [],
+    read,
+    {
+      enabled: fingerprint !== undefined,
+    },
+  );
   return useAnswer(result, useIsOnline());
 }
 

@@ -1,4 +1,4 @@
-import {usePalette} from '@erp/ui';
+import {counted, usePalette} from '@erp/ui';
 import {type CSSProperties, type ReactElement, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {DatePickerProps} from './DatePicker';
@@ -45,7 +45,7 @@ export function DatePicker({
           setTyped(null);
           setUsesKeys(false);
         }}
-        onKeyDown={() => setUsesKeys(true)}
+        onKeyDown={counted(() => setUsesKeys(true))}
         onKeyUp={() => setUsesKeys(true)}
         onClick={event => event.currentTarget.showPicker()}
         onChange={({target}) => {

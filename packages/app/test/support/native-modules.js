@@ -51,7 +51,10 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     CachesDirectoryPath: '/caches',
     writeFile: async (path, content) => disk.set(path, content),
     readFile: async path => disk.get(path),
-    readDir: async folder => [...disk.keys()].filter(path => path.startsWith(folder)).map(path => ({path, isFile: () => true})),
+    readDir: async folder =>
+      [...disk.keys()]
+        .filter(path => path.startsWith(folder))
+        .map(path => ({path, isFile: () => true})),
     unlink: async path => disk.delete(path),
   };
 });

@@ -129,7 +129,10 @@ export class Session {
   /** Erases the user's records here. Unsent changes wait for their next sign-in. */
   readonly logout = async (): Promise<void> => {
     const {server, leftBehind} = this.state.get();
-    const names = [...this.databaseNames(), ...leftBehind.map(({file}) => file)];
+    const names = [
+      ...this.databaseNames(),
+      ...leftBehind.map(({file}) => file),
+    ];
     const refreshToken = await this.credentials?.end();
     // All at once: the page may be closed as soon as it looks signed out.
     await Promise.all([

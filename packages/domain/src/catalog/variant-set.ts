@@ -140,7 +140,8 @@ function refuseRepeats(live: Variant[], archived: Variant[]): void {
   );
   const names = new Set<string>();
   live.forEach(({id, options}, index) => {
-    const badOptions = (fault: Wording): Error => invalid({[`variants[${index}].options`]: fault}, {variants: live});
+    const badOptions = (fault: Wording): Error =>
+      invalid({[`variants[${index}].options`]: fault}, {variants: live});
     const key = optionsKey(options);
     const archivedSku = archivedSkus.get(key);
     if (archivedSku) {

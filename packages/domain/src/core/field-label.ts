@@ -7,7 +7,11 @@ type Part = Record<string, unknown> | undefined;
  * A path such as `variants[3].options` in words: "Variant 4 (TS-M), Options". The SKU comes from
  * `input`. What only programs send, such as a header or a setting, keeps its own name.
  */
-export function fieldLabel(path: string, language: Language, input?: unknown): string {
+export function fieldLabel(
+  path: string,
+  language: Language,
+  input?: unknown,
+): string {
   let part = input as Part;
   const labels = path.split('.').map(step => {
     const [name = '', index] = step.split(/[[\]]/);
@@ -20,7 +24,9 @@ export function fieldLabel(path: string, language: Language, input?: unknown): s
     part = part?.[index] as Part;
     const place = `${known?.item?.[language] ?? label} ${Number(index) + 1}`;
     const sku = part?.sku;
-    return typeof sku === 'string' && /^\S.{0,39}$/.test(sku) ? `${place} (${sku})` : place;
+    return typeof sku === 'string' && /^\S.{0,39}$/.test(sku)
+      ? `${place} (${sku})`
+      : place;
   });
   return labels.join(', ');
 }

@@ -11,14 +11,22 @@ export interface FieldName extends Wording {
 }
 
 export const FIELDS: Record<string, FieldName> = {
-  acceptedShortages: {en: 'Accepted shortages', tr: 'Kabul edilen eksikler', item: {en: 'Accepted shortage', tr: 'Kabul edilen eksik'}},
+  acceptedShortages: {
+    en: 'Accepted shortages',
+    tr: 'Kabul edilen eksikler',
+    item: {en: 'Accepted shortage', tr: 'Kabul edilen eksik'},
+  },
   address: {en: 'Address', tr: 'Adres'},
   alias: {en: 'Sender alias', tr: 'Gönderici etiketi'},
   amount: {en: 'Amount', tr: 'Tutar', holds: 'money'},
   apiKey: {en: 'API key', tr: 'API anahtarı'},
   apiSecret: {en: 'API secret', tr: 'API gizli anahtarı'},
   archived: {en: 'Archived', tr: 'Arşivde'},
-  archivedVariants: {en: 'Archived variants', tr: 'Arşivdeki varyantlar', item: {en: 'Archived variant', tr: 'Arşivdeki varyant'}},
+  archivedVariants: {
+    en: 'Archived variants',
+    tr: 'Arşivdeki varyantlar',
+    item: {en: 'Archived variant', tr: 'Arşivdeki varyant'},
+  },
   at: {en: 'Time', tr: 'Zaman'},
   backorderId: {en: 'Backorder', tr: 'Kalan sipariş'},
   barcode: {en: 'Barcode', tr: 'Barkod', holds: 'text'},
@@ -61,7 +69,11 @@ export const FIELDS: Record<string, FieldName> = {
   method: {en: 'Payment method', tr: 'Ödeme yöntemi'},
   name: {en: 'Name', tr: 'Ad', holds: 'text'},
   note: {en: 'Note', tr: 'Not', holds: 'text'},
-  options: {en: 'Options', tr: 'Seçenekler', item: {en: 'Option', tr: 'Seçenek'}},
+  options: {
+    en: 'Options',
+    tr: 'Seçenekler',
+    item: {en: 'Option', tr: 'Seçenek'},
+  },
   orderId: {en: 'Order', tr: 'Sipariş'},
   override: {en: 'Stock override', tr: 'Stok aşımı onayı'},
   paidAmount: {en: 'Paid', tr: 'Ödenen', holds: 'money'},
@@ -100,6 +112,10 @@ export const FIELDS: Record<string, FieldName> = {
   unitPrice: {en: 'Unit price', tr: 'Birim fiyat', holds: 'money'},
   values: {en: 'Values', tr: 'Değerler', item: {en: 'Value', tr: 'Değer'}},
   variantId: {en: 'Product', tr: 'Ürün', refersTo: 'variants'},
-  variants: {en: 'Variants', tr: 'Varyantlar', item: {en: 'Variant', tr: 'Varyant'}},
+  variants: {
+    en: 'Variants',
+    tr: 'Varyantlar',
+    item: {en: 'Variant', tr: 'Varyant'},
+  },
   vatRate: {en: 'VAT rate', tr: 'KDV oranı', holds: 'percent'},
 };

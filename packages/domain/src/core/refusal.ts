@@ -96,9 +96,15 @@ const FIELDS_IN_MESSAGE = 3;
 export function invalid(fields: FieldErrors, input?: unknown): Refusal {
   const named = Object.entries(fields).slice(0, FIELDS_IN_MESSAGE);
   const wording = inEveryLanguage(language =>
-    named.map(([path, error]) => {
- const label = error === fieldMessages.unknown ? path : fieldLabel(path, language, input);
- return `${label}: ${error[language]}`;}).join('; '),
+    named
+      .map(([path, error]) => {
+        const label =
+          error === fieldMessages.unknown
+            ? path
+            : fieldLabel(path, language, input);
+        return `${label}: ${error[language]}`;
+      })
+      .join('; '),
   );
   return new Refusal('INVALID', wording, {}, fields);
 }

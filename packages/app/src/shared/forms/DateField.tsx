@@ -1,5 +1,12 @@
 import {formatDate, isCalendarDate, type CalendarDate} from '@erp/domain';
-import {FieldFrame, Icon, showToast, Text, useInputStyles, type FieldProps} from '@erp/ui';
+import {
+  FieldFrame,
+  Icon,
+  showToast,
+  Text,
+  useInputStyles,
+  type FieldProps,
+} from '@erp/ui';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {DatePicker} from '../../device';
@@ -71,14 +78,10 @@ export function DateField({
         cancelLabel={t('cancel')}
       >
         <View
-          style={[
-            styles.box,
-            styles.picked,
-            Boolean(error) && styles.invalid,
-          ]}
+          style={[styles.box, styles.picked, Boolean(error) && styles.invalid]}
         >
           <Text numberOfLines={1} style={styles.pickedText}>
-{shown}
+            {shown}
           </Text>
           <Icon name="calendar-outline" />
         </View>

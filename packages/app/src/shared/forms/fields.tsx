@@ -123,5 +123,11 @@ export function FormDateField({
     registerField(name, {validate: () => fault.current});
     return () => unregisterField(name);
   }, [name, registerField, unregisterField]);
-  return <DateField {...field} {...useFormField<string>(name)} onFault={message => (fault.current = message)} />;
+  return (
+    <DateField
+      {...field}
+      {...useFormField<string>(name)}
+      onFault={message => (fault.current = message)}
+    />
+  );
 }

@@ -1,4 +1,10 @@
-import {asIssuedNow, load, orderSource, Refusal, type RecordReader} from '@erp/domain';
+import {
+  asIssuedNow,
+  load,
+  orderSource,
+  Refusal,
+  type RecordReader,
+} from '@erp/domain';
 import {v5 as uuidFromName} from 'uuid';
 import {defineQuery} from '../../database/query';
 
@@ -22,7 +28,15 @@ export interface PrintedRecord {
 /** Changes whenever the record's PDFs would. Null while the device lacks a part of them. */
 export const documentFingerprint = defineQuery<PrintedRecord, string | null>({
   name: 'documentFingerprint',
-  reads: ['invoices', 'orders', 'contacts', 'products', 'variants', 'workspaces', 'eInvoiceProfiles'],
+  reads: [
+    'invoices',
+    'orders',
+    'contacts',
+    'products',
+    'variants',
+    'workspaces',
+    'eInvoiceProfiles',
+  ],
   async run({records}, {collection, id}) {
     try {
       const source = await SOURCES[collection](records, id);

@@ -2,7 +2,14 @@ import {accountEditSchema, passwordChangeSchema} from '@erp/domain';
 import {Badge, Card, Column, ListRow, showToast, Text} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useSession, useWorkspace} from '../../../data';
-import {Form, FormError, FormSheet, SubmitButton, useForm, useT} from '../../../shared';
+import {
+  Form,
+  FormError,
+  FormSheet,
+  SubmitButton,
+  useForm,
+  useT,
+} from '../../../shared';
 import {DisplayNameField, PasswordField} from './fields';
 import {ROLE_TONES} from './roles';
 
@@ -20,7 +27,11 @@ function NameSheet({onClose}: {onClose: () => void}): ReactElement {
   });
   return (
     <Form form={form}>
-      <FormSheet title={t('account.changeName')} onClose={onClose} footer={<SubmitButton grow label={t('common:save')} />}>
+      <FormSheet
+        title={t('account.changeName')}
+        onClose={onClose}
+        footer={<SubmitButton grow label={t('common:save')} />}
+      >
         <DisplayNameField />
         <FormError />
       </FormSheet>
@@ -42,8 +53,15 @@ function PasswordSheet({onClose}: {onClose: () => void}): ReactElement {
   });
   return (
     <Form form={form}>
-      <FormSheet title={t('account.changePassword')} onClose={onClose} footer={<SubmitButton grow label={t('common:save')} />}>
-        <PasswordField name="currentPassword" label={t('fields.currentPassword')} />
+      <FormSheet
+        title={t('account.changePassword')}
+        onClose={onClose}
+        footer={<SubmitButton grow label={t('common:save')} />}
+      >
+        <PasswordField
+          name="currentPassword"
+          label={t('fields.currentPassword')}
+        />
         <PasswordField isNew label={t('fields.newPassword')} />
         <Text variant="caption">{t('reset.endsOthers')}</Text>
         <FormError />
@@ -65,10 +83,20 @@ export function AccountCard(): ReactElement {
           icon="account-outline"
           title={user.displayName}
           subtitle={user.email}
-          trailing={<Badge label={t(`roles.${role}`)} tone={ROLE_TONES[role]} />}
+          trailing={
+            <Badge label={t(`roles.${role}`)} tone={ROLE_TONES[role]} />
+          }
         />
-        <ListRow icon="pencil-outline" title={t('account.changeName')} onPress={() => setChanging('name')} />
-        <ListRow icon="lock-outline" title={t('account.changePassword')} onPress={() => setChanging('password')} />
+        <ListRow
+          icon="pencil-outline"
+          title={t('account.changeName')}
+          onPress={() => setChanging('name')}
+        />
+        <ListRow
+          icon="lock-outline"
+          title={t('account.changePassword')}
+          onPress={() => setChanging('password')}
+        />
       </Column>
       {changing === 'name' && <NameSheet onClose={close} />}
       {changing === 'password' && <PasswordSheet onClose={close} />}

@@ -103,7 +103,11 @@ export function InvitationSheet({
         </>
       }
     >
-{hasFailed ? <Notice tone="error" message={t('team.mailFailed', {email})} /> : <Text>{t(mailed ? 'team.mailed' : 'team.notMailed', {email})}</Text>}
+      {hasFailed ? (
+        <Notice tone="error" message={t('team.mailFailed', {email})} />
+      ) : (
+        <Text>{t(mailed ? 'team.mailed' : 'team.notMailed', {email})}</Text>
+      )}
       <Text variant="caption">{t('team.codeLimits')}</Text>
       <CopyField label={t('fields.inviteCode')} value={code} />
     </Sheet>

@@ -110,7 +110,9 @@ export function MemberSheet({
           <SubmitButton grow label={t('common:save')} disabled={!form.dirty} />
         }
       >
-        {isUndelivered(member) && <Notice tone="error" message={t('team.undeliveredHelp')} />}
+        {isUndelivered(member) && (
+          <Notice tone="error" message={t('team.undeliveredHelp')} />
+        )}
         <RoleField />
         {isActiveOwner(member) && form.dirty && <GrantsNotice />}
         <FormError />

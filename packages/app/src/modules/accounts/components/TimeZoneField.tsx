@@ -1,5 +1,12 @@
 import {isTimeZone, localMoment} from '@erp/domain';
-import {PickerField, RecordCard, SearchField, Sheet, useRecordHeight, VirtualList} from '@erp/ui';
+import {
+  PickerField,
+  RecordCard,
+  SearchField,
+  Sheet,
+  useRecordHeight,
+  VirtualList,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useFormField, useT} from '../../../shared';
 import {timeZoneLabel, useTimeZones} from '../data/useTimeZones';
@@ -14,7 +21,11 @@ interface TimeZoneSheetProps {
 const timeIn = (name: string): string | undefined =>
   isTimeZone(name) ? localMoment(new Date(), name).time : undefined;
 
-function TimeZoneSheet({chosen, onPick, onClose}: TimeZoneSheetProps): ReactElement {
+function TimeZoneSheet({
+  chosen,
+  onPick,
+  onClose,
+}: TimeZoneSheetProps): ReactElement {
   const t = useT('accounts');
   const height = useRecordHeight(1);
   const [search, setSearch] = useState('');

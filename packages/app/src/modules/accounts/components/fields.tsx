@@ -57,7 +57,12 @@ export function PasswordField({
 export function DisplayNameField(): ReactElement {
   const t = useT('accounts');
   return (
-    <FormTextField name="displayName" label={t('fields.displayName')} autoComplete="name" autoCapitalize="words" />
+    <FormTextField
+      name="displayName"
+      label={t('fields.displayName')}
+      autoComplete="name"
+      autoCapitalize="words"
+    />
   );
 }
 

@@ -6,7 +6,8 @@ import {useEffect, useSyncExternalStore} from 'react';
 import {preferences} from '../../../device';
 import {useTeam} from './useTeam';
 
-const keyOf = ({workspaceId}: Membership): string => `mailFailureSeen.${workspaceId}`;
+const keyOf = ({workspaceId}: Membership): string =>
+  `mailFailureSeen.${workspaceId}`;
 const lastSeen = new Observable({failedAt: ''});
 
 export const isUndelivered = ({status, mailFailedAt}: Membership): boolean =>
@@ -14,9 +15,13 @@ export const isUndelivered = ({status, mailFailedAt}: Membership): boolean =>
 
 /** The earliest invitation whose mail failed since this device last showed the team. */
 export function useUnseenMailFailure(): Membership | undefined {
-  const failed = sortBy((useTeam().data ?? []).filter(isUndelivered), ['mailFailedAt']);
+  const failed = sortBy((useTeam().data ?? []).filter(isUndelivered), [
+    'mailFailedAt',
+  ]);
   return useSyncExternalStore(lastSeen.subscribe, () =>
-    failed.find(each => (each.mailFailedAt ?? '') > (preferences.get(keyOf(each)) ?? '')),
+    failed.find(
+      each => (each.mailFailedAt ?? '') > (preferences.get(keyOf(each)) ?? ''),
+    ),
   );
 }
 

@@ -2,13 +2,7 @@ import {registerSchema} from '@erp/domain';
 import {Button, Notice} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {isFailure, useSession, withRetryToast} from '../../../data';
-import {
-  Form,
-  FormError,
-  SubmitButton,
-  useForm,
-  useT,
-} from '../../../shared';
+import {Form, FormError, SubmitButton, useForm, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {
   DisplayNameField,

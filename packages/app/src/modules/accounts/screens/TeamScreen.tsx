@@ -53,7 +53,11 @@ export function TeamScreen(): ReactElement {
                     text: t('team.invited'),
                   }
                 : {icon: 'email-outline', text: member.email},
-              isUndelivered(member) && {icon: 'email-alert-outline', tone: 'error', text: t('team.undelivered')},
+              isUndelivered(member) && {
+                icon: 'email-alert-outline',
+                tone: 'error',
+                text: t('team.undelivered'),
+              },
             ]}
             badges={[
               {label: t(`roles.${member.role}`), tone: ROLE_TONES[member.role]},

@@ -3,13 +3,7 @@ import {isCurrencyFixed, updateWorkspace} from '@erp/domain';
 import {Card, Column, ScrollScreen, showToast} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useLocalQuery, useRun, useWorkspace} from '../../../data';
-import {
-  Form,
-  SaveBar,
-  useForm,
-  useLeaveGuard,
-  useT,
-} from '../../../shared';
+import {Form, SaveBar, useForm, useLeaveGuard, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {PAGE_WIDTH} from '../components/layout';
 import {TimeZoneField} from '../components/TimeZoneField';

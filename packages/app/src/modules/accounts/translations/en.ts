@@ -36,7 +36,10 @@ export const en = {
     role: 'Role',
   },
   account: {changeName: 'Change your name', changePassword: 'Change password'},
-  timeZones: {search: 'City or country', none: 'No time zone matches. Try the nearest large city.'},
+  timeZones: {
+    search: 'City or country',
+    none: 'No time zone matches. Try the nearest large city.',
+  },
   signIn: {
     tagline: 'Orders, stock and invoices, with or without a signal.',
     submit: 'Sign in',
@@ -121,10 +124,12 @@ export const en = {
       'An e-mail to {{email}} carries this code, and you can also pass it on yourself.',
     notMailed:
       'This server is not set up to send e-mail, so pass this code on to {{email}} yourself.',
-    mailFailed: 'The e-mail to {{email}} could not be delivered. Check the address, or pass this code on yourself.',
+    mailFailed:
+      'The e-mail to {{email}} could not be delivered. Check the address, or pass this code on yourself.',
     undelivered: 'E-mail not delivered',
     undeliveredTo: 'The invitation to {{email}} was not delivered',
-    undeliveredHelp: 'The e-mail was not delivered. If the address is right, send a new code and pass it on yourself.',
+    undeliveredHelp:
+      'The e-mail was not delivered. If the address is right, send a new code and pass it on yourself.',
     codeLimits:
       'It works once, for two weeks, with that address, and is shown only now.',
     shareText:

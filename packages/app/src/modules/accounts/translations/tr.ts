@@ -37,8 +37,14 @@ export const tr: typeof en = {
     timeZoneHint: 'İş gününün ne zaman başlayıp bittiğini belirler.',
     role: 'Rol',
   },
-  account: {changeName: 'Adınızı değiştirin', changePassword: 'Şifrenizi değiştirin'},
-  timeZones: {search: 'Şehir veya ülke', none: 'Eşleşen saat dilimi yok. En yakın büyük şehri İngilizce adıyla deneyin.'},
+  account: {
+    changeName: 'Adınızı değiştirin',
+    changePassword: 'Şifrenizi değiştirin',
+  },
+  timeZones: {
+    search: 'Şehir veya ülke',
+    none: 'Eşleşen saat dilimi yok. En yakın büyük şehri İngilizce adıyla deneyin.',
+  },
   signIn: {
     tagline: 'Sipariş, stok ve fatura; internet olsa da olmasa da.',
     submit: 'Giriş yap',
@@ -124,10 +130,12 @@ export const tr: typeof en = {
       'Bu kod {{email}} adresine e-postayla gider; kendiniz de iletebilirsiniz.',
     notMailed:
       'Bu sunucu e-posta göndermiyor. Kodu {{email}} adresinin sahibine kendiniz iletin.',
-    mailFailed: '{{email}} adresine e-posta iletilemedi. Adresi kontrol edin ya da bu kodu kendiniz iletin.',
+    mailFailed:
+      '{{email}} adresine e-posta iletilemedi. Adresi kontrol edin ya da bu kodu kendiniz iletin.',
     undelivered: 'E-posta iletilemedi',
     undeliveredTo: '{{email}} adresine davet iletilemedi',
-    undeliveredHelp: 'E-posta iletilemedi. Adres doğruysa yeni bir kod gönderip kodu kendiniz iletin.',
+    undeliveredHelp:
+      'E-posta iletilemedi. Adres doğruysa yeni bir kod gönderip kodu kendiniz iletin.',
     codeLimits:
       'İki hafta içinde, yalnızca o adresle, bir kez kullanılır ve bir daha gösterilmez.',
     shareText:

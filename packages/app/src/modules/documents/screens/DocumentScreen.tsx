@@ -9,7 +9,12 @@ import {
   Screen,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useIsOnline, useLocalQuery, useServerFile, withRetryToast} from '../../../data';
+import {
+  useIsOnline,
+  useLocalQuery,
+  useServerFile,
+  withRetryToast,
+} from '../../../data';
 import {files, PdfView} from '../../../device';
 import {useFormat, useLanguage, useT} from '../../../shared';
 import {useHeader, type ScreenProps} from '../../../shell';
@@ -21,8 +26,16 @@ function Document({path, title}: {path: string; title: string}): ReactElement {
   const t = useT('documents');
   const format = useFormat();
   const [, collection, id] = path.split('/');
-  const fingerprint = useLocalQuery(documentFingerprint, {collection, id} as PrintedRecord);
-  const {data: pdf, error, retry, staleSince} = useServerFile(
+  const fingerprint = useLocalQuery(documentFingerprint, {
+    collection,
+    id,
+  } as PrintedRecord);
+  const {
+    data: pdf,
+    error,
+    retry,
+    staleSince,
+  } = useServerFile(
     path,
     useLanguage(),
     fingerprint.error ? null : fingerprint.data,
@@ -44,7 +57,9 @@ function Document({path, title}: {path: string; title: string}): ReactElement {
       {isCutOff && (
         <Band
           tone={isOutdated ? 'error' : 'caution'}
-          message={t(isOutdated ? 'outdated' : 'stale', {time: format.dateTime(fetchedAt)})}
+          message={t(isOutdated ? 'outdated' : 'stale', {
+            time: format.dateTime(fetchedAt),
+          })}
         />
       )}
       {unshown === bytes ? (

@@ -5,7 +5,8 @@ export const tr: typeof en = {
   pages: '{{name}} sayfaları',
   download: 'İndir',
   stale: 'Bağlantı yok. Bu kopya {{time}} tarihlidir, güncel olmayabilir.',
-  outdated: 'Belge, {{time}} tarihli bu kopyadan sonra değişti. Yenisi için internete bağlanın.',
+  outdated:
+    'Belge, {{time}} tarihli bu kopyadan sonra değişti. Yenisi için internete bağlanın.',
   unshown:
     'Sayfalar burada gösterilemiyor. Dosyayı indirebilir ya da paylaşabilirsiniz.',
 };
