@@ -100,28 +100,24 @@ function matching(
   filter: InvoiceFilter,
 ): SelectQueryBuilder<DeviceTables, 'invoices', object> {
   const {unpaid, dueBefore, contactId} = filter;
-  return (
-    db
-      .selectFrom('invoices')
-      .where(tallied(filter))
-      // A literal, so that SQLite sees that the index of open invoices fits.
-      .$if(!!unpaid, query => query.where('open_cents', '>', sql.lit(0)))
-      .$if(!!dueBefore, query =>
-        query.where(sql`+due_date`, '<', `${dueBefore}`),
-      )
-      .$if(!!contactId, query => query.where('contact_id', '=', `${contactId}`))
-  );
+  // Left to itself, SQLite may read every invoice to see whether it is open.
+  const index = contactId ? 'invoices_open_by_contact' : 'invoices_open';
+  const source = unpaid
+    ? `(select * from invoices indexed by ${index} where open_cents > 0)`
+    : 'invoices';
+  return db
+    .selectFrom(sql.raw<DeviceTables['invoices']>(source).as('invoices'))
+    .where(tallied(filter))
+    .$if(!!dueBefore, query => query.where('due_date', '<', `${dueBefore}`))
+    .$if(!!contactId, query => query.where('contact_id', '=', `${contactId}`));
 }
 
-function orderFor({sort, from, unpaid}: InvoiceFilter): RawBuilder<unknown> {
+function orderFor({sort, from}: InvoiceFilter): RawBuilder<unknown> {
   const chosen = sort ?? (from ? '-date' : '-age');
   const {by} = readSort(chosen);
-  // Few invoices are open: the plus has SQLite sort those, rather than walk all in order.
   return sortTerms(
     chosen,
-    by === 'age'
-      ? ['created_at', 'id']
-      : [(unpaid ? '+' : '') + SORT_COLUMNS[by], 'status', 'id'],
+    by === 'age' ? ['created_at', 'id'] : [SORT_COLUMNS[by], 'status', 'id'],
   );
 }
 
