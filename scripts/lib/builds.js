@@ -12,6 +12,7 @@ async function bundleServer() {
     entryPoints: {
       cli: 'packages/server/src/cli.ts',
       'sheet-worker': 'packages/server/src/modules/imports/sheet-worker.ts',
+      'verify-worker': 'packages/server/src/operations/verify-worker.ts',
       'pdf-worker': 'packages/server/src/modules/documents/pdf-worker.ts',
     },
     outdir: 'dist/server',

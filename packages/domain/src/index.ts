@@ -9,5 +9,7 @@ export * from './importing';
 export * from './integrations';
 export * from './invoices';
 export * from './kinds';
+export * from './numbering';
 export * from './orders';
 export * from './reports';
+export * from './restores';

@@ -4,6 +4,7 @@ import * as contacts from './contacts/kinds';
 import type {Collection, Kinds, RecordReader} from './core';
 import * as integrations from './integrations/kinds';
 import * as invoices from './invoices/kinds';
+import * as numbering from './numbering/kinds';
 import * as orders from './orders/kinds';
 
 const DECLARED = {
@@ -13,6 +14,7 @@ const DECLARED = {
   ...orders,
   ...invoices,
   ...integrations,
+  ...numbering,
 };
 type Declared = typeof DECLARED;
 

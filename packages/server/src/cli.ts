@@ -1,7 +1,8 @@
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {program} from 'commander';
-import {newBackupPath, writeBackup} from './operations/backup';
+import {writeBackup} from './operations/backup';
+import {newBackupPath} from './operations/backup-files';
 import {checkBooks} from './operations/check';
 import {usingExisting} from './operations/databases';
 import {explain} from './operations/explain';
@@ -30,20 +31,16 @@ program
 program
   .command('backup')
   .description(
-    'write the database and its key to one file; servers may keep running',
+    'write the database to one file and check it; servers may keep running',
   )
   .argument('[file]', 'a new file (default: one in DATA_DIR/backups)')
   .action(async (name?: string) => {
     const file = path.resolve(name ?? newBackupPath(settings(), 'manual'));
-    const {hasKey} = await usingExisting(settings(), database =>
+    await usingExisting(settings(), database =>
       writeBackup(database, settings(), file),
     );
     console.log(`Backed up to ${file}`);
-    console.log(
-      hasKey
-        ? 'It holds the secret key. Keep it private, and on another disk.'
-        : 'The secret key is neither in DATA_DIR nor in SECRET_KEY here, so the backup lacks it. Restoring will need SECRET_KEY.',
-    );
+    console.log('It has passed its check. Keep it private, and on another disk. It does not hold the secret key: keep a copy of that apart from it.');
   });
 
 program
@@ -54,13 +51,18 @@ program
   .argument('<file>', 'a file from "erp backup" or from DATA_DIR/backups')
   .option('--replace', 'replace an existing database, keeping a copy of it')
   .action(async (file: string, {replace = false}: {replace?: boolean}) => {
-    const kept = await restore(settings(), path.resolve(file), replace);
+    const {kept, lostCredentials} = await restore(settings(), path.resolve(file), replace);
     console.log(
       'Restored. Devices will fetch everything afresh and keep their unsent changes.',
     );
     console.log(
-      'Invoices issued after the backup was made are gone, and their numbers will be given again.',
+      "Each workspace now waits for its owner's review in the app. Until then it issues no invoice, calls no outside service and accepts no API key.",
     );
+    if (lostCredentials > 0) {
+      console.log(
+        "The backup's secret key is neither in DATA_DIR nor in SECRET_KEY, so owners will be asked for their connections' credentials again. If you have the key, put it there and restore again.",
+      );
+    }
     if (kept) {
       console.log(`The replaced database is kept in ${kept}`);
     }

@@ -3,10 +3,8 @@ import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import fastify, {LogController, type FastifyInstance} from 'fastify';
 import {MODULES} from './modules';
-import {
-  backUpBeforeMigration,
-  dailyBackup,
-} from './operations/automatic-backups';
+import {dailyBackup} from './operations/automatic-backups';
+import {beforeMigration, demandDatabaseFile} from './operations/before-start';
 import type {Platform, Route, Settings} from './platform';
 import {housekeeping} from './platform/housekeeping';
 import {serveApi} from './platform/http/api';
@@ -16,6 +14,7 @@ import {allRoutes} from './platform/http/record-routes';
 import {setSecurityHeaders} from './platform/http/security-headers';
 import {serveWeb} from './platform/http/web';
 import {openPlatform} from './platform/platform';
+import {heldDuringReview} from './platform/review-hold';
 
 export interface RunningServer {
   /** Without /api. */
@@ -43,6 +42,7 @@ export async function startServer(
   clock = (): Date => new Date(),
 ): Promise<RunningServer> {
   const settings = {...given};
+  demandDatabaseFile(settings);
   const app = fastify({
     logger: {level: settings.logLevel, stream: process.stdout},
     logController: new LogController({disableRequestLogging: true}),
@@ -58,7 +58,7 @@ export async function startServer(
     settings,
     app.log,
     clock,
-    backUpBeforeMigration,
+    beforeMigration,
   );
   app.addHook('onClose', () => platform.close());
   try {
@@ -74,10 +74,13 @@ export async function startServer(
     );
     await app.register(serveApi, {prefix: '/api', platform, modules, routes});
     await serveWeb(app, settings.webDir);
+    for (const module of modules) {
+      await module.beforeServing?.();
+    }
     await app.listen({host: settings.host, port: settings.port});
     settings.port = (app.server.address() as AddressInfo).port;
     await platform.jobs.start(
-      Object.assign({}, ...modules.map(m => m.jobs)),
+      heldDuringReview(platform.database.reader, Object.assign({}, ...modules.map(m => m.jobs))),
       modules.flatMap(module => module.startJobs ?? []),
     );
     return {

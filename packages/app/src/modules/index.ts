@@ -10,6 +10,7 @@ import {listsModule} from './lists';
 import {marketplacesModule} from './marketplaces';
 import {ordersModule} from './orders';
 import {reportsModule} from './reports';
+import {restoresModule} from './restores';
 import {syncModule} from './sync';
 
 /** Tabs, the side rail and Settings list their entries in this order. */
@@ -25,5 +26,6 @@ export const modules: readonly AppModule[] = [
   documentsModule,
   importsModule,
   listsModule,
+  restoresModule,
   syncModule,
 ];

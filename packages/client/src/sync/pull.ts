@@ -6,6 +6,7 @@ import {oldestIn, readQueue} from '../queue/queue-table';
 import {rebase} from '../queue/rebase';
 import type {Feed} from './feed';
 import type {Round} from './link';
+import {tellNumbers} from './tell-numbers';
 
 /** As many as fit in a URL that any proxy takes. */
 const MOST_KEYS = 80;
@@ -90,7 +91,7 @@ function versionOf(record: AnyRecord | null | undefined): number {
 
 /** Fetches the next changes and rebases on them. */
 export async function pull(
-  {local, options, exclusively}: Round,
+  {local, remote, options, exclusively}: Round,
   feed: Feed,
 ): Promise<SyncPage> {
   const {cursor, isComplete} = await readPosition(local);
@@ -110,6 +111,9 @@ export async function pull(
     page = {...next, changes: [...earlier, ...next.changes]};
   }
 
+  if (page.reset && cursor) {
+    await tellNumbers({local, remote}, cursor);
+  }
   if (page.cursor !== cursor || keys || (!isComplete && !page.hasMore)) {
     const complete = !page.hasMore || (isComplete && !page.reset);
     await exclusively(async () => {

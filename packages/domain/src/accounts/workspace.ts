@@ -9,10 +9,21 @@ import {
   isTimeZone,
   load,
   revise,
+  wrongState,
   type Instant,
   type RecordReader,
   type Role,
 } from '../core';
+
+export interface RestoreReview {
+  /** Random. It is part of the numbers that are given meanwhile. */
+  code: string;
+  /** A backup was restored, the data went back some other way, or a device brought numbers after the last review. */
+  cause: 'restore' | 'rewind' | 'lateDevice';
+  backupAt: Instant | null;
+  noticedAt: Instant;
+  gatewayAskedAt: Instant | null;
+}
 
 export interface Workspace {
   id: string;
@@ -24,6 +35,9 @@ export interface Workspace {
   eInvoiceAlias: string | null;
   /** Marks the sample company of `npm run demo`. No request can set it. */
   demo?: true;
+  /** Set while it waits for an owner's review, after a restore. */
+  review?: RestoreReview | null;
+  wasRestored?: true;
   version: number;
   createdAt: Instant;
   updatedAt: Instant;
@@ -82,6 +96,17 @@ export function foundWorkspace(
     createdAt: now,
     updatedAt: now,
   };
+}
+
+export const AWAITS_REVIEW = {
+  en: 'This workspace was restored from a backup. An owner must first finish its review in the app',
+  tr: 'Bu çalışma alanı yedekten geri yüklendi. Önce sahibinin uygulamada incelemeyi bitirmesi gerekiyor',
+};
+
+export function demandReviewed({review}: Workspace): void {
+  if (review) {
+    throw wrongState(AWAITS_REVIEW);
+  }
 }
 
 export async function isCurrencyFixed(records: RecordReader): Promise<boolean> {

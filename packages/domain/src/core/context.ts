@@ -40,19 +40,33 @@ export function todayOf({now, workspace}: RuleContext): CalendarDate {
   return localMoment(now, workspace.timeZone).date;
 }
 
-/** Takes the next number of a yearly series, such as INV-2027-000001. */
+export function seriesOf(prefix: string, date: CalendarDate): string {
+  return `${prefix}-${date.slice(0, 4)}`;
+}
+
+/**
+ * Takes the next number of a yearly series, such as INV-2027-000001. While a restore
+ * is under review nobody knows where that stands, so the review has a series of its own.
+ */
 export function takeNumber(
   context: RuleContext,
   prefix: string,
   date: CalendarDate,
 ): string | null {
-  const series = `${prefix}-${date.slice(0, 4)}`;
+  const {review} = context.workspace;
+  const series = seriesOf(prefix, date) + (review ? `-R${review.code}` : '');
   const count = context.nextCount(series);
-  return count === null ? null : numberIn(series, count);
+  if (count === null) {
+    return null;
+  }
+  return review ? `${series}-${count}` : numberIn(series, count);
 }
 
+/** A series without a hyphen, such as ABC2027, is one of legal e-invoice numbers. */
 export function numberIn(series: string, count: number): string {
-  return `${series}-${String(count).padStart(6, '0')}`;
+  return series.includes('-')
+    ? `${series}-${String(count).padStart(6, '0')}`
+    : series + String(count).padStart(9, '0');
 }
 
 /** Reads a record. `field` is the input's field that named it, if one did. */

@@ -1,4 +1,5 @@
-import {load, type RuleContext} from '../core';
+import {demandReviewed} from '../accounts';
+import {load, numberIn, type RuleContext} from '../core';
 import {
   totalBeforeDiscount,
   type EDocument,
@@ -6,6 +7,7 @@ import {
   type InternetSale,
   type Invoice,
 } from '../invoices';
+import {reclaimEDocument} from '../numbering';
 import {fulfilledOn, MARKETPLACE_NAMES, type Order} from '../orders';
 import {
   eDocumentObstacles,
@@ -69,6 +71,7 @@ export async function createEDocument(
   if (hasEDocument(facts.invoice)) {
     return facts.invoice;
   }
+  demandReviewed(workspace);
   refuseObstacles(eDocumentObstacles(facts));
   const {invoice} = facts;
   const profile = facts.profile as EInvoiceProfile;
@@ -80,14 +83,15 @@ export async function createEDocument(
   const exemptionCode = invoice.vatByRate.some(({rate}) => rate === 0)
     ? profile.exemptionCode
     : null;
+  const lost = await reclaimEDocument(context, invoice);
   const numbered: InvoiceWithEDocument = {
     ...invoice,
     ...eInvoiceParties(facts),
     issueDate,
-    eUuid: invoice.eUuid ?? context.newId(),
+    eUuid: lost?.uuid ?? invoice.eUuid ?? context.newId(),
     eDocument: {
       type,
-      number: series + String(context.nextCount(series)).padStart(9, '0'),
+      number: lost?.number ?? numberIn(series, context.nextCount(series) as number),
       scenario: type === 'eInvoice' ? profile.scenario : 'EARSIVFATURA',
       typeCode:
         exemptionCode && exemptionCode !== NO_EXEMPTION ? 'ISTISNA' : 'SATIS',

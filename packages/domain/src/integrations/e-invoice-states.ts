@@ -1,5 +1,6 @@
 // These moves leave an invoice's `version` alone: they are the provider's
 // doing, and must not put a colleague's payment in conflict.
+import {demandReviewed} from '../accounts';
 import {
   actionFields,
   always,
@@ -137,6 +138,7 @@ export async function queueEInvoice(
   const facts = await loadEInvoiceFacts(context.records, context.workspace, id);
   const {invoice} = facts;
   expectVersion(invoice, baseVersion);
+  demandReviewed(context.workspace);
   refuseObstacles(eInvoiceObstacles(facts, hasGateway));
   const ready = {
     ...invoice,

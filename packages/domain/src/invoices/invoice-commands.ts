@@ -9,7 +9,6 @@ import {
   merged,
   refuseUnlikelyDate,
   revise,
-  takeNumber,
   todayOf,
   withResultId,
   type CalendarDate,
@@ -20,26 +19,35 @@ import {openOrder, ORDER_KIND_RULES, recordStep, type Order} from '../orders';
 import {currentWording, issueDateOf} from './draft-invoice';
 import {needsCancellingAtProvider} from './e-document-cancelling';
 import type {Invoice} from './invoice';
+import {numberInvoice} from './invoice-number';
 import {openInvoice, statusAfterPaying} from './invoice-states';
 import {refuseTakenSupplierNumber} from './supplier-number';
 
 export const INVOICE_PERMISSIONS: Permission[] = ['salesInvoices', 'purchases'];
+
+/** A number that its series lacks, in place of the next. */
+const earlierNumber = field.text().transform(field.inCase('toUpperCase'));
 
 const issueFields = {
   issueDate: field.date(),
   supplierNumber: field.text().nullable(),
 };
 
+export const earlierNumberSchema = field.shape({
+  ...actionFields,
+  ...issueFields,
+  number: earlierNumber.required(),
+});
+
 function refuseIssueDate(context: RuleContext, date?: CalendarDate): void {
   refuseUnlikelyDate(date, 'happened', todayOf(context), 'issueDate');
 }
 
-async function issued(context: RuleContext, draft: Invoice): Promise<Invoice> {
-  const issueDate = issueDateOf(draft, todayOf(context));
+async function issued(context: RuleContext, draft: Invoice, asked?: string): Promise<Invoice> {
+  const {number, issueDate} = await numberInvoice(context, draft, issueDateOf(draft, todayOf(context)), asked);
   const contact = await load(context.records, 'contacts', draft.contactId);
-  const {invoicePrefix} = ORDER_KIND_RULES[draft.kind];
   return merged(draft, {
-    number: takeNumber(context, invoicePrefix, issueDate),
+    number,
     issueDate,
     dueDate: addDays(issueDate, contact.paymentTermsDays),
     status: statusAfterPaying(draft.grandTotal, draft.paidAmount),
@@ -117,7 +125,7 @@ export const issueInvoice = defineCommand({
   path: '/invoices/:id/issue',
   collection: 'invoices',
   permissions: INVOICE_PERMISSIONS,
-  schema: field.shape({...actionFields, ...issueFields}),
+  schema: field.shape({...actionFields, ...issueFields, number: earlierNumber}),
   needsConnection: always,
   async run(context, input): Promise<Invoice> {
     const draft = await openInvoice(context, input, 'issue');
@@ -128,7 +136,7 @@ export const issueInvoice = defineCommand({
       issueDate: input.issueDate,
       supplierNumber: input.supplierNumber,
     });
-    const invoice = await issued(context, ready);
+    const invoice = await issued(context, ready, input.number);
     await refuseTakenSupplierNumber(context.records, invoice, draft);
     return context.records.put('invoices', invoice);
   },

@@ -6,6 +6,7 @@ import {imports} from './imports';
 import {eInvoices, marketplaces} from './integrations';
 import {invoices} from './invoices';
 import {reports} from './reports';
+import {restores} from './restores';
 import {sync} from './sync';
 
 export const MODULES: ModuleFactory[] = [
@@ -17,5 +18,6 @@ export const MODULES: ModuleFactory[] = [
   reports,
   documents,
   eInvoices,
+  restores,
   sync,
 ];

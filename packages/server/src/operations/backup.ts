@@ -1,37 +1,22 @@
-// A backup is one SQLite file, whichever database it came from, with one more table for the key.
+// A backup is one SQLite file, whichever database it came from. It never holds the secret key.
 import fs from 'node:fs';
 import path from 'node:path';
 import BetterSqlite from 'better-sqlite3';
 import {migrateLike} from '../platform/database/migrate';
 import {openSqlite} from '../platform/database/sqlite';
 import type {Database} from '../platform/database/tables';
-import {findKey} from '../platform/secrets';
 import type {Settings} from '../platform/settings';
+import {removeSqlite, renameDurably, syncToDisk} from './backup-files';
+import {LABEL_TABLE} from './backup-label';
 import {copyTables} from './copy-tables';
 import {sqliteFile, using} from './databases';
-
-export const KEY_TABLE = 'backup_key';
+import {verifyFile} from './verify';
 
 const PAGES_PER_TURN = 200;
 
-export function backupFolder({dataDir}: Settings): string {
-  return path.join(dataDir, 'backups');
-}
-
-/** Names of one kind sort by age. */
-export function newBackupPath(
-  settings: Settings,
-  kind: string,
-  now = new Date(),
-): string {
-  const moment = now.toISOString().replace(/[:.]/g, '-');
-  return path.join(backupFolder(settings), `${kind}-${moment}.sqlite`);
-}
-
-export function removeSqlite(file: string): void {
-  for (const suffix of ['', '-wal', '-shm', '-journal']) {
-    fs.rmSync(file + suffix, {force: true});
-  }
+interface BackupOptions {
+  now?: Date;
+  stopping?: AbortSignal;
 }
 
 async function copySqlite(
@@ -54,47 +39,69 @@ async function copySqlite(
   }
 }
 
-async function copyPostgres(source: Database, to: string): Promise<void> {
+async function copyPostgres(source: Database, to: string, stopping?: AbortSignal): Promise<void> {
   await using(openSqlite(to), async copy => {
     await migrateLike(copy, source);
-    await copy.db.transaction().execute(target => copyTables(source, target));
+    await copy.db.transaction().execute(target => copyTables(source, target, stopping));
   });
 }
 
-function finish(file: string, key: string | undefined): void {
+function label(file: string, now: Date): void {
   const backup = new BetterSqlite(file);
   try {
-    backup.pragma('journal_mode = delete');
-    backup.exec(`create table ${KEY_TABLE} (key text)`);
-    backup.prepare(`insert into ${KEY_TABLE} values (?)`).run(key ?? null);
+    backup.exec(`pragma journal_mode = delete; pragma secure_delete = on;
+      drop table if exists ${LABEL_TABLE};
+      create table ${LABEL_TABLE} (key text, made_at text)`);
+    backup
+      .prepare(`insert into ${LABEL_TABLE} (made_at) values (?)`)
+      .run(now.toISOString());
   } finally {
     backup.close();
   }
 }
 
-/** Copies the database as of one moment, while servers go on writing. The file appears only once it is whole. */
-export async function writeBackup(
-  database: Database,
-  settings: Settings,
+/** The file appears only once it is whole, checked and on the disk. */
+async function writeVerified(
   file: string,
-  stopping?: AbortSignal,
-): Promise<{hasKey: boolean}> {
+  now: Date,
+  copyTo: (partial: string) => Promise<void>,
+): Promise<void> {
   if (fs.existsSync(file)) {
     throw new Error(`${file} already exists. Name a new file for the backup.`);
   }
-  const key = await findKey(database.reader, settings);
   const partial = `${file}.partial`;
-  fs.mkdirSync(path.dirname(file), {recursive: true, mode: 0o700});
+  const created = fs.mkdirSync(path.dirname(file), {recursive: true, mode: 0o700});
+  if (created) {
+    await syncToDisk(path.dirname(created));
+  }
   removeSqlite(partial);
   fs.writeFileSync(partial, '', {mode: 0o600});
   try {
-    await (database.kind === 'sqlite'
-      ? copySqlite(sqliteFile(settings), partial, stopping)
-      : copyPostgres(database, partial));
-    finish(partial, key);
-    fs.renameSync(partial, file);
+    await copyTo(partial);
+    label(partial, now);
+    await verifyFile(partial);
+    await renameDurably(partial, file);
   } finally {
     removeSqlite(partial);
   }
-  return {hasKey: key !== undefined};
+}
+
+export function backUpSqliteFile(
+  source: string,
+  file: string,
+  {now = new Date(), stopping}: BackupOptions = {},
+): Promise<void> {
+  return writeVerified(file, now, to => copySqlite(source, to, stopping));
+}
+
+/** Copies the database as of one moment, while servers go on writing. */
+export function writeBackup(
+  database: Database,
+  settings: Settings,
+  file: string,
+  {now = new Date(), stopping}: BackupOptions = {},
+): Promise<void> {
+  return database.kind === 'sqlite'
+    ? backUpSqliteFile(sqliteFile(settings), file, {now, stopping})
+    : writeVerified(file, now, to => copyPostgres(database, to, stopping));
 }

@@ -9,6 +9,7 @@ import {
   type Decimal,
   type Invoice,
   type RecordOf,
+  type SeriesNotes,
   type Variant,
   type Workspace,
 } from '@erp/domain';
@@ -122,10 +123,11 @@ function* paymentFaults(invoice: Invoice): Generator<string> {
   }
 }
 
-/** Each series must hold every count from 1 to its counter exactly once. */
+/** Each series must hold every count from 1 to its counter exactly once, but for its noted gaps. */
 function* numberFaults(
   numbers: string[],
   counters: Record<string, number>,
+  gaps: Map<string, SeriesNotes['gaps']>,
 ): Generator<string> {
   const uses = new Map<string, number>();
   numbers.forEach(number => uses.set(number, (uses.get(number) ?? 0) + 1));
@@ -135,6 +137,11 @@ function* numberFaults(
       /^P?INV-\d{4}$/.test(series) && count <= last;
       count++
     ) {
+      const gap = gaps.get(series)?.find(({from}) => from === count);
+      if (gap) {
+        count = gap.to;
+        continue;
+      }
       const number = numberIn(series, count);
       const times = uses.get(number) ?? 0;
       if (times !== 1) {
@@ -146,7 +153,7 @@ function* numberFaults(
     }
   }
   for (const number of uses.keys()) {
-    yield `${number} is past the counter of its series, and would be given again`;
+    yield `${number} is past the counter of its series or in a gap, and would be given again`;
   }
 }
 
@@ -165,7 +172,11 @@ async function* invoiceFaults(
       liveByOrder.add(invoice.orderId, '1');
     }
   }
-  yield* numberFaults(numbers, counters);
+  const gaps = new Map<string, SeriesNotes['gaps']>();
+  for await (const notes of records('seriesNotes')) {
+    gaps.set(notes.id, notes.gaps);
+  }
+  yield* numberFaults(numbers, counters, gaps);
   for await (const {id, number, status} of records('orders')) {
     if (liveByOrder.of(id) !== (status === 'invoiced' ? '1' : '0')) {
       yield `${number} is ${status}, and has ${liveByOrder.of(id)} live invoices`;

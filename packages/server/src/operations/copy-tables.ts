@@ -1,26 +1,33 @@
-import {chunk} from 'es-toolkit';
-import {sql} from 'kysely';
-import {MIGRATIONS_TABLE} from '../platform/database/migrate';
+import {chunk, clamp} from 'es-toolkit';
+import {sql, type TableMetadata} from 'kysely';
 import type {Database, Db} from '../platform/database/tables';
-import {inSnapshot, type Snapshot} from './snapshot';
+import {inSnapshot, ROWS_AT_ONCE, type Snapshot} from './snapshot';
 
 /** Below what either database allows in one statement. */
 const MOST_PARAMETERS = 30_000;
+const BYTES_AT_ONCE = 8 * 1024 * 1024;
 
-/** Every table that holds data, whichever migration made it. */
-async function tableNames({kind, db}: Snapshot): Promise<string[]> {
-  const {rows} = await (
-    kind === 'sqlite'
-      ? sql<{
-          name: string;
-        }>`select name from sqlite_master where type = 'table' and name not like 'sqlite%'`
-      : sql<{
-          name: string;
-        }>`select tablename as name from pg_tables where schemaname = current_schema()`
-  ).execute(db);
-  return rows
-    .map(({name}) => name)
-    .filter(name => !name.startsWith(MIGRATIONS_TABLE));
+/** Every table that holds data, whichever migration or kind made it. */
+async function tablesOf({kind, db}: Snapshot): Promise<TableMetadata[]> {
+  const ours = sql<{name: string}>`select current_schema() as name`;
+  const schema =
+    kind === 'postgres' ? (await ours.execute(db)).rows[0]?.name : undefined;
+  // Kysely leaves out its own tables of migrations.
+  return (await db.introspection.getTables()).filter(
+    table => table.schema === schema && !table.isView,
+  );
+}
+
+/** Fewer where rows are large, as pictures and long orders are. */
+async function rowsAtOnce(db: Db, {name, columns}: TableMetadata): Promise<number> {
+  const lengths = columns
+    .filter(({dataType}) => /^(text|bytea|blob)$/i.test(dataType))
+    .map(column => sql`coalesce(octet_length(${sql.ref(column.name)}), 0)`);
+  const {rows} = await sql<{bytes: number | null}>`
+    select max(${sql.join([sql`1`, ...lengths], sql` + `)}) as bytes
+    from ${sql.table(name)}`.execute(db);
+  const largest = rows[0]?.bytes ?? 1;
+  return clamp(Math.floor(BYTES_AT_ONCE / largest), 1, ROWS_AT_ONCE);
 }
 
 async function insert(
@@ -41,15 +48,17 @@ async function insert(
  * Replaces the target's rows with the source's, and returns how many. Both must have
  * had the same migrations, and `target` must be a transaction, so it is all or nothing.
  */
-export function copyTables(source: Database, target: Db): Promise<number> {
+export function copyTables(source: Database, target: Db, stopping?: AbortSignal): Promise<number> {
   return inSnapshot(source, async snapshot => {
     let copied = 0;
-    for (const table of await tableNames(snapshot)) {
-      await sql`delete from ${sql.table(table)}`.execute(target);
+    for (const table of await tablesOf(snapshot)) {
+      await sql`delete from ${sql.table(table.name)}`.execute(target);
       for await (const rows of snapshot.batches(
-        sql<object>`select * from ${sql.table(table)}`,
+        sql<object>`select * from ${sql.table(table.name)}`,
+        await rowsAtOnce(snapshot.db, table),
       )) {
-        await insert(target, table, rows);
+        stopping?.throwIfAborted();
+        await insert(target, table.name, rows);
         copied += rows.length;
       }
     }

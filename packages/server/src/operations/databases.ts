@@ -16,6 +16,10 @@ export function sqliteFile({dataDir}: Settings): string {
   return path.join(dataDir, SQLITE_FILE_NAME);
 }
 
+export function movedSqliteFile(settings: Settings): string {
+  return `${sqliteFile(settings)}.moved`;
+}
+
 export async function using<Result>(
   database: Database,
   work: (database: Database) => Promise<Result>,

@@ -1,5 +1,6 @@
 import {resolve} from 'node:path';
 import {DatabaseUnavailable, outageOf} from '../platform/database/unavailable';
+import {isDamage} from './verify';
 
 const LISTEN_FAULTS: Record<string, string> = {
   EADDRINUSE: 'PORT: Another program is using this port',
@@ -25,8 +26,8 @@ function causeOf(error: NodeJS.ErrnoException): string | undefined {
   if (WRONG_DATABASE.test(code)) {
     return 'DATABASE_URL: PostgreSQL refused it';
   }
-  if (/^SQLITE_(CORRUPT|NOTADB)/.test(code)) {
-    return 'The database file is damaged; "erp restore" brings a backup back';
+  if (isDamage(error)) {
+    return 'The database is damaged; "erp restore" brings a backup back';
   }
   const isOurs = path?.startsWith(resolve(process.env.DATA_DIR || 'data'));
   return isOurs || /^SQLITE_(CANTOPEN|READONLY)/.test(code)

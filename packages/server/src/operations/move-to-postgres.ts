@@ -3,11 +3,13 @@ import {migrate} from '../platform/database/migrate';
 import {openDatabase} from '../platform/database/open';
 import type {Settings} from '../platform/settings';
 import {backUpBeforeMigration} from './automatic-backups';
+import {renameDurably} from './backup-files';
 import {copyTables} from './copy-tables';
 import {
   demandPostgresUnused,
   demandSqliteUnused,
   hasAccounts,
+  movedSqliteFile,
   sqliteFile,
   using,
   usingExisting,
@@ -43,7 +45,7 @@ export async function moveToPostgres(
       }),
   );
   // Out of the way, so that a server started without DATABASE_URL cannot keep a second set of books.
-  const kept = `${file}.moved`;
-  fs.renameSync(file, kept);
+  const kept = movedSqliteFile(settings);
+  await renameDurably(file, kept);
   return {rows, kept};
 }

@@ -1,19 +1,20 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Database, Db} from '../platform/database/tables';
 
-const ROWS_AT_ONCE = 500;
+export const ROWS_AT_ONCE = 500;
 
 /** The whole database as it stood at one moment, however long the reading takes. */
 export interface Snapshot {
   kind: Database['kind'];
   db: Db;
   /** Reads any number of rows in little memory. One such query runs at a time. */
-  batches<Row>(query: RawBuilder<Row>): AsyncGenerator<Row[]>;
+  batches<Row>(query: RawBuilder<Row>, size?: number): AsyncGenerator<Row[]>;
 }
 
 async function* sqliteBatches<Row>(
   db: Db,
   query: RawBuilder<Row>,
+ size: number,
 ): AsyncGenerator<Row[]> {
   let batch: Row[] = [];
   for await (const {rows} of db.getExecutor().stream<Row>(
@@ -21,9 +22,9 @@ async function* sqliteBatches<Row>(
       .selectFrom(sql`(${query})`.as('q'))
       .selectAll()
       .compile(),
-    ROWS_AT_ONCE,
+    size,
   )) {
-    if (batch.push(...rows) >= ROWS_AT_ONCE) {
+    if (batch.push(...rows) >= size) {
       yield batch;
       batch = [];
     }
@@ -34,14 +35,15 @@ async function* sqliteBatches<Row>(
 async function* postgresBatches<Row>(
   db: Db,
   query: RawBuilder<Row>,
+ size: number,
 ): AsyncGenerator<Row[]> {
   await sql`declare reading no scroll cursor for ${query}`.execute(db);
   let rows: Row[];
   do {
     ({rows} =
-      await sql<Row>`fetch ${sql.lit(ROWS_AT_ONCE)} from reading`.execute(db));
+      await sql<Row>`fetch ${sql.lit(size)} from reading`.execute(db));
     yield rows;
-  } while (rows.length === ROWS_AT_ONCE);
+  } while (rows.length === size);
   await sql`close reading`.execute(db);
 }
 
@@ -53,5 +55,5 @@ export function inSnapshot<Result>(
   return reader
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute(db => read({kind, db, batches: query => batches(db, query)}));
+    .execute(db => read({kind, db, batches: (query, size = ROWS_AT_ONCE) => batches(db, query, size)}));
 }

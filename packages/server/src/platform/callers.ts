@@ -1,7 +1,8 @@
-import {Refusal, type Actor, type Role, type User} from '@erp/domain';
+import {AWAITS_REVIEW, Refusal, type Actor, type Role, type User} from '@erp/domain';
 import {selectRows} from '@erp/store';
 import type {FastifyRequest} from 'fastify';
 import type {Db, Tables} from './database/tables';
+import {openReviewOf} from './review-hold';
 import {digest} from './secrets';
 
 const MINUTE_MS = 60_000;
@@ -110,6 +111,9 @@ export class Callers {
       .executeTakeFirstOrThrow(unauthenticated);
     if (workspaceId && workspaceId !== key.workspace_id) {
       throw notMember();
+    }
+    if (await openReviewOf(this.reader, key.workspace_id)) {
+      throw new Refusal('FORBIDDEN', AWAITS_REVIEW);
     }
     const actor = {userId: key.id, name: key.name, role: key.role};
     return {workspaceId: key.workspace_id, actor, isApiKey: true};

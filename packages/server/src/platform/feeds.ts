@@ -1,14 +1,12 @@
 import {
   field,
-  invalid,
-  Refusal,
   type Collection,
   type RecordOf,
 } from '@erp/domain';
 import {parseRows} from '@erp/store';
 import type {Db} from './database/tables';
 import {firstPageOf, readChanges, type FeedRow} from './feed-rows';
-import {digest} from './secrets';
+import type {History} from './history';
 
 const LONGEST_PAGE = 1000;
 
@@ -42,8 +40,6 @@ export interface FeedRows<Row> {
   reset: boolean;
 }
 
-const CURSOR = /^([\w-]{10})\.(\d{1,15})$/;
-
 /**
  * Lists in the order of change. Commits take their sequence numbers under the
  * workspace's lock, so following cursors never misses one.
@@ -51,36 +47,8 @@ const CURSOR = /^([\w-]{10})\.(\d{1,15})$/;
 export class Feeds {
   constructor(
     private readonly reader: Db,
-    private readonly epoch: string,
+    private readonly history: History,
   ) {}
-
-  cursorAt(workspaceId: string, seq: number): string {
-    return `${this.tagOf(workspaceId)}.${seq}`;
-  }
-
-  /** The cursor's place; null if it is from another workspace or before a restore. */
-  seqOf(workspaceId: string, cursor: string, name: string): number | null {
-    const [, tag, seq] = CURSOR.exec(cursor) ?? [];
-    if (!tag) {
-      throw invalid({
-        [name]: {
-          en: 'Must be the cursor of an earlier answer',
-          tr: 'Önceki bir yanıtın imleci olmalı',
-        },
-      });
-    }
-    return tag === this.tagOf(workspaceId) ? Number(seq) : null;
-  }
-
-  /** Versions read before a restore mean nothing after it: the same number may be another edit. */
-  refuseIfRestoredSince(workspaceId: string, cursor: string): void {
-    if (this.seqOf(workspaceId, cursor, 'X-Sync-Cursor') === null) {
-      throw new Refusal('RESTORED', {
-        en: 'The server was restored from a backup. Check the record and try again',
-        tr: 'Sunucu yedekten geri yüklendi. Kaydı kontrol edip yeniden deneyin',
-      });
-    }
-  }
 
   /**
    * `read` gives the next `most` rows after `since`, in the order of `seq`. It may
@@ -91,19 +59,12 @@ export class Feeds {
     {updatedSince, limit}: PageRequest,
     read: (since: number, most: number) => Promise<Row[]>,
   ): Promise<FeedRows<Row>> {
-    const {seq: headSeq} = await this.reader
-      .selectFrom('workspace_heads')
-      .select('seq')
-      .where('workspace_id', '=', workspaceId)
-      .executeTakeFirstOrThrow();
-    const asked = updatedSince
-      ? this.seqOf(workspaceId, updatedSince, 'updatedSince')
-      : 0;
-    const reset = asked === null || asked > headSeq;
+    const {seq: asked, headSeq, era} = await this.history.locate(workspaceId, updatedSince, 'updatedSince');
+    const reset = asked === null;
     const found = await read(reset ? 0 : asked, limit + 1);
     const {rows, hasMore} = firstPageOf(found, limit);
     const seq = Math.max(rows.at(-1)?.seq ?? 0, hasMore ? 0 : headSeq);
-    const cursor = this.cursorAt(workspaceId, seq);
+    const cursor = await this.history.cursorAt(workspaceId, era, seq);
     return {rows, seq, headSeq, cursor, hasMore, reset};
   }
 
@@ -116,10 +77,6 @@ export class Feeds {
       readChanges(this.reader, workspaceId, [collection], since, most),
     );
     return toPage(collection, feed);
-  }
-
-  private tagOf(workspaceId: string): string {
-    return digest(`${this.epoch}:${workspaceId}`).slice(0, 10);
   }
 }
 

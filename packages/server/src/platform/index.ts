@@ -1,5 +1,6 @@
 // What modules are written against.
 export * from './callers';
+export * from './database/meta';
 export type * from './database/tables';
 export * from './feed-rows';
 export * from './feeds';
@@ -7,6 +8,7 @@ export * from './files/download';
 export type * from './files/table';
 export * from './files/zip';
 export {takingTurnsWithinHeap} from './heap-room';
+export {beginEra, RESTORE_ACTOR} from './history';
 export * from './http/record-routes';
 export * from './http/route';
 export type * from './jobs';
@@ -14,6 +16,7 @@ export * from './mail';
 export type * from './module';
 export type {Platform} from './platform';
 export type {RateLimit} from './rate-limits';
+export {releaseHeldJobs} from './review-hold';
 export {digest, newToken} from './secrets';
 export type {Settings} from './settings';
 export * from './turns';

@@ -14,6 +14,8 @@ export interface ServerModule {
   startJobs?: JobRequest[];
   /** Runs under the lock on every commit that changes records, so keep it cheap. */
   beforeCommit?: CommitHook;
+  /** Runs at every start, before the first request or job. */
+  beforeServing?(): Promise<void>;
   /** For what is no ordinary route, such as a WebSocket. */
   attach?(api: FastifyInstance): void;
 }

@@ -6,6 +6,7 @@ import {openDatabase} from './database/open';
 import type {Database} from './database/tables';
 import {Feeds} from './feeds';
 import {heavyWork, type HeavyWork} from './heavy-work';
+import {History} from './history';
 import {Jobs} from './jobs';
 import {RateLimits} from './rate-limits';
 import {loadSecrets, type Secrets} from './secrets';
@@ -23,6 +24,7 @@ export interface Platform {
   credentials: Credentials;
   callers: Callers;
   rateLimits: RateLimits;
+  history: History;
   feeds: Feeds;
   signals: Signals;
   jobs: Jobs;
@@ -56,6 +58,8 @@ export async function openPlatform(
       signals.relay = relay;
       await relay.connect();
     }
+    const writer = new Writer({database, secrets, jobs, signals, clock});
+    const history = new History(reader, writer, epoch.value);
     return {
       settings,
       log,
@@ -65,11 +69,12 @@ export async function openPlatform(
       credentials: new Credentials(reader, secrets),
       callers: new Callers(reader, clock),
       rateLimits: new RateLimits(db, clock),
-      feeds: new Feeds(reader, epoch.value),
+      history,
+ feeds: new Feeds(reader, history),
       signals,
       jobs,
       heavy: heavyWork(),
-      writer: new Writer({database, secrets, jobs, signals, clock}),
+      writer,
       async close() {
         await jobs.stop();
         await signals.relay?.close();

@@ -7,6 +7,7 @@ import {
 } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import {readMeta} from './database/meta';
 import type {Db} from './database/tables';
 import type {Settings} from './settings';
 
@@ -71,14 +72,8 @@ function givenKey(settings: KeySettings): string | undefined {
   );
 }
 
-async function knownFingerprint(db: Db): Promise<string | undefined> {
-  const row = await db
-    .selectFrom('meta')
-    .select('value')
-    .where('name', '=', 'key_fingerprint')
-    .executeTakeFirst();
-  return row?.value;
-}
+const knownFingerprint = (db: Db): Promise<string | undefined> =>
+  readMeta(db, 'key_fingerprint');
 
 /** The key in SECRET_KEY or the data folder, if it is this database's. */
 export async function findKey(
@@ -130,7 +125,7 @@ export async function loadSecrets(
   const key = await findKey(db, settings);
   if (!key) {
     throw new Error(
-      `This database was set up with a secret key that this server does not have. Set SECRET_KEY to the contents of the first server's ${KEY_FILE_NAME}, or copy that file to ${keyFile(settings)}.`,
+      `This database was set up with a secret key that this server does not have. Set SECRET_KEY to the contents of the first server's ${KEY_FILE_NAME}, or copy that file to ${keyFile(settings)}. If the key is lost, run "erp backup" and restore that file with --replace: everything comes back but the connections' credentials.`,
     );
   }
   return new Secrets(key);

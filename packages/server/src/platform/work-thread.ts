@@ -14,6 +14,8 @@ export interface WorkThreadOptions {
   /** The worker's file, without its ending; it is an entry point of the bundle. */
   name: string;
   mostWaiting: number;
+  /** For work that may take longer than three minutes. */
+  longestMs?: number;
 }
 
 function startWorker({beside, name}: WorkThreadOptions): Worker {
@@ -55,7 +57,7 @@ export class WorkThread<Task, Result> {
     try {
       this.worker ??= startWorker(this.options);
       this.worker.postMessage(task);
-      const signal = AbortSignal.timeout(LONGEST_MS);
+      const signal = AbortSignal.timeout(this.options.longestMs ?? LONGEST_MS);
       return ((await once(this.worker, 'message', {signal})) as [Result])[0];
     } catch (error) {
       await this.close();

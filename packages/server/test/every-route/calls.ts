@@ -1,6 +1,8 @@
 // A good call of every route, with the roles that may make it. The roles are
 // written out here from the rules, not read from the code under test.
 import {randomUUID} from 'node:crypto';
+import {EInvoiceStandIn} from '@erp/stand-ins';
+import {onTestFinished} from 'vitest';
 import {PROFILE} from '../support/e-invoice-scene';
 import {openShop} from '../marketplaces/shop';
 
@@ -22,6 +24,9 @@ export interface Call {
 
 export async function sceneWithEveryRoute() {
   const {server, owner, small, trendyol, hepsiburada} = await openShop();
+  const gateway = await EInvoiceStandIn.start();
+  onTestFinished(() => gateway.close());
+  server.platform.settings.eInvoiceUrl = gateway.url;
   const contactId = (await owner.addContact({type: 'both'})).id;
   const line = {
     variantId: small.id,
@@ -217,6 +222,13 @@ export async function sceneWithEveryRoute() {
       add(ROLES, 'GET /invoices/:id/einvoice/xml', [issued]);
     }
   }
+
+  add(OWNER, 'GET /backups');
+  add(ROLES, 'GET /number-series');
+  add(OWNER, 'PUT /number-series', [], {series: 'INV-2020', last: 5});
+  add(OWNER, 'POST /number-series/ask-gateway');
+  add(OWNER, 'POST /restore-review/finish', [], {withoutGateway: true});
+  add(ROLES, 'POST /restore-review/sightings', [], {cursor: (await owner.get('/sync')).cursor, sightings: []});
 
   add(ROLES, 'GET /einvoice-gateway');
   add(ROLES, 'GET /einvoice-profile');

@@ -7,7 +7,7 @@ import {
   type Verdict,
 } from './held-document';
 
-type Call = 'lookup' | 'send' | 'status' | 'cancel';
+type Call = 'lookup' | 'send' | 'status' | 'cancel' | 'series';
 type Channel = HeldDocument['channel'];
 
 export type EInvoiceFault =
@@ -90,6 +90,7 @@ export class EInvoiceStandIn {
       this.route('send', `POST /${channel}/Send/Xml`, (_, request) =>
         this.receive(channel, request),
       );
+      this.route('series', `GET /${channel}/Series`, () => this.listSeries(channel));
       this.route('status', `GET /${channel}/${folder}/:key/Status`, uuid =>
         statusBody(this.find(channel, uuid)),
       );
@@ -182,6 +183,22 @@ export class EInvoiceStandIn {
           },
         ]
       : [];
+  }
+
+  private listSeries(channel: Channel): object {
+    const numbers = [...this.documents.values()]
+      .filter(document => document.channel === channel)
+      .map(document => document.number);
+    const latest = new Map(numbers.sort().map(each => [each.slice(0, 7), each]));
+    return {
+      Page: 1,
+      TotalPages: 1,
+      Content: [...latest.values()].map(number => ({
+        Name: number.slice(0, 3),
+        IsActive: true,
+        Details: [{Year: number.slice(3, 7), OrdinalNumber: Number(number.slice(7))}],
+      })),
+    };
   }
 
   private async receive(

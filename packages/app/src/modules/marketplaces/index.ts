@@ -7,6 +7,7 @@ export {
   CancelWarning,
   MarketplaceNotices,
 } from './components/MarketplaceNotices';
+export {useIntegrationCalls} from './data/useIntegrationCalls';
 
 declare module '../../shell/module' {
   interface Routes {

@@ -1,6 +1,7 @@
 import type {InferType} from 'yup';
 import {
   field,
+  wrongState,
   type Instant,
   type RuleContext,
   type Versioned,
@@ -27,6 +28,8 @@ export interface SyncProgress {
   syncError: Wording | null;
   stockError: Wording | null;
   stockFailures: StockFailure[];
+  /** After a restore, no stock is sent until the missed orders have lowered it. */
+  awaitsPull?: boolean;
 }
 
 export interface Integration extends Versioned, SyncProgress {
@@ -34,6 +37,8 @@ export interface Integration extends Versioned, SyncProgress {
   sellerId: string;
   /** Names the credentials, which stay encrypted on the server. */
   credentialRef: string;
+  /** They were lost with the server's secret key. */
+  needsCredentials?: boolean;
   enabled: boolean;
   /** The errors above as one English text, for clients that show only this. */
   lastError: string | null;
@@ -49,6 +54,17 @@ export const NEVER_SYNCED: SyncProgress & {lastError: null} = {
   stockFailures: [],
   lastError: null,
 };
+
+export const CREDENTIALS_LOST: Wording = {
+  en: 'The restore could not bring the credentials back. Enter them again.',
+  tr: 'Geri yükleme erişim bilgilerini getiremedi. Bilgileri yeniden girin.',
+};
+
+export function demandCredentials({needsCredentials}: Integration): void {
+  if (needsCredentials) {
+    throw wrongState(CREDENTIALS_LOST);
+  }
+}
 
 export function noteProgress(
   {records, now}: RuleContext,

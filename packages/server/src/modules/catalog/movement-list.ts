@@ -43,7 +43,7 @@ function movementsBeside(
     order by seq ${order}`;
 }
 
-export function movementListRoute({feeds, database}: Platform): Route {
+export function movementListRoute({feeds, history, database}: Platform): Route {
   return memberRoute({
     method: 'GET',
     path: '/stock-movements',
@@ -72,16 +72,14 @@ export function movementListRoute({feeds, database}: Platform): Route {
         );
         return toPage('movements', feed);
       }
-      const before =
-        (input.before
-          ? feeds.seqOf(workspaceId, input.before, 'before')
-          : null) ?? Number.MAX_SAFE_INTEGER;
+      const {seq, era} = await history.locate(workspaceId, input.before, 'before');
+      const before = (input.before ? seq : null) ?? Number.MAX_SAFE_INTEGER;
       const found = await read('<', before, limit + 1);
       const {rows, hasMore} = firstPageOf(found, limit);
       return {
         items: parseRows('movements', rows),
         deleted: [],
-        cursor: feeds.cursorAt(workspaceId, rows.at(-1)?.seq ?? 0),
+        cursor: await history.cursorAt(workspaceId, era, rows.at(-1)?.seq ?? 0),
         hasMore,
       };
     },

@@ -1,2 +1,2 @@
 export {marketplaces} from './marketplaces';
-export {cancellationOutcome, eInvoices} from './e-invoice';
+export {cancellationOutcome, eInvoices, lastCountsAtGateway} from './e-invoice';

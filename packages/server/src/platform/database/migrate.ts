@@ -10,6 +10,7 @@ import * as grantors from './migrations/002-grantors';
 import * as smallerIndexes from './migrations/003-smaller-indexes';
 import * as recordLayouts from './migrations/004-record-layouts';
 import * as jobLanes from './migrations/005-job-lanes';
+import * as history from './migrations/006-history';
 import {LONGEST_LOCK_WAIT_MS, type Database, type Db} from './tables';
 import {updateRecords} from './update-records';
 
@@ -20,9 +21,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   '003-smaller-indexes': smallerIndexes,
   '004-record-layouts': recordLayouts,
   '005-job-lanes': jobLanes,
+  '006-history': history,
 };
 
-export const MIGRATIONS_TABLE = 'kysely_migration';
+const MIGRATIONS_TABLE = 'kysely_migration';
 
 /** The migrations that the database has had, in order. One from a newer release is refused. */
 export async function appliedMigrations({

@@ -5,11 +5,15 @@ import type {CompiledQuery, Kysely} from 'kysely';
 /** Moments in the server's own tables are milliseconds since 1970. */
 export interface Tables extends RecordTables {
   meta: {
-    name: 'epoch' | 'key_fingerprint' | 'sweep_time' | 'write_probe';
+    name: 'epoch' | 'key_fingerprint' | 'backup_state' | 'restored_from' | 'tables_id' | 'sweep_time' | 'write_probe';
     value: string;
   };
   /** A workspace's write lock, change sequence and number series. */
-  workspace_heads: {workspace_id: string; seq: number; counts: string};
+  workspace_heads: {workspace_id: string; seq: number; counts: string;
+    /** With spaces between: one for each restore that was noticed, the present one last. */
+    eras: string | null};
+  /** Each mark holds from its `seq` up to the next one's. */
+  history_marks: {workspace_id: string; seq: number; mark: string};
   /** What each idempotency key was answered, by `answerId`. */
   first_answers: {
     id: string;

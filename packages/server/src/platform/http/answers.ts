@@ -2,6 +2,7 @@
 // answers.schema.json, from which the OpenAPI document takes them.
 import type {
   ApiKey,
+  BackupState,
   Collection,
   CommandName,
   EInvoiceProfile,
@@ -16,6 +17,8 @@ import type {
   Removal,
   Report,
   ResultOf,
+  SeriesList,
+  SeriesState,
   SignedIn,
   SyncPage,
   User,
@@ -49,6 +52,11 @@ export interface Answers {
     '/einvoice-profile': EInvoiceProfile;
     '/einvoice-gateway': {configured: boolean};
     '/reports': Report;
+    '/backups': BackupState;
+    '/number-series': SeriesList;
+    'PUT /number-series': SeriesState;
+    'POST /restore-review/finish': RecordOf<'workspaces'>;
+    'POST /restore-review/sightings': {lacking: number};
     '/sync': SyncPage;
     '/health': Health;
   };

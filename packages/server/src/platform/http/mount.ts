@@ -65,7 +65,7 @@ function idempotencyOf(
   return {senderId, key, fingerprint, secret: route.secretAnswer};
 }
 
-function handle(
+async function handle(
   platform: Platform,
   route: Route,
   request: FastifyRequest,
@@ -88,7 +88,7 @@ function handle(
   const {workspaceId, actor, isApiKey} = request.caller as Member;
   const cursor = request.headers['x-sync-cursor'] as string | undefined;
   if (cursor) {
-    platform.feeds.refuseIfRestoredSince(workspaceId, cursor);
+    await platform.history.refuseIfRestoredSince(workspaceId, cursor);
   }
   const idempotency = idempotencyOf(route, request, actor.userId, input);
   const sender = {isApiKey, permissions: route.permissions};

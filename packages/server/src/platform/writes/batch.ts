@@ -1,4 +1,4 @@
-import {load, WorkingSet, type RecordReader} from '@erp/domain';
+import {load, WorkingSet, type Counters, type RecordReader} from '@erp/domain';
 import {statement, writeQueries} from '@erp/store';
 import {sumBy} from 'es-toolkit';
 import {sql, type CompiledQuery} from 'kysely';
@@ -69,6 +69,12 @@ export class Batch {
     const records = new WorkingSet(this.records);
     const jobs: JobRequest[] = [];
     let {counts} = this;
+    const counters: Counters = {
+      all: () => (counts ??= JSON.parse(this.head.counts)),
+      set(series, count) {
+        counts = {...counters.all(), [series]: count};
+      },
+    };
     let savepoint: Promise<unknown> | undefined;
     try {
       const result = await work({
@@ -79,12 +85,11 @@ export class Batch {
         actor: origin.actor,
         now: now.toISOString(),
         newId,
-        nextCount: series => {
-          counts = {...(counts ?? JSON.parse(this.head.counts))} as Record<
-            string,
-            number
-          >;
-          return (counts[series] = (counts[series] ?? 0) + 1);
+        counters,
+        nextCount(series) {
+          const count = (counters.all()[series] ?? 0) + 1;
+          counters.set(series, count);
+          return count;
         },
         enqueue: job => jobs.push(job),
         async transaction() {
@@ -124,9 +129,10 @@ export class Batch {
     return {seq, changes, hasJobs: this.jobs.length > 0};
   }
 
-  *queries({seq, changes}: Outcome, jobs: Jobs): Generator<CompiledQuery> {
+  *queries({seq, changes}: Outcome, jobs: Jobs, marks: Iterable<CompiledQuery>): Generator<CompiledQuery> {
     const {connection, workspaceId, head, counts} = this;
     yield* writeQueries(connection, workspaceId, changes);
+    yield* marks;
     yield* this.answers.storeQueries(connection, seq);
     if (seq !== head.seq || counts) {
       yield statement(

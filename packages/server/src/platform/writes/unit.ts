@@ -1,8 +1,8 @@
 import type {
   Actor,
+  CountingContext,
   Permission,
   RecordReader,
-  RuleContext,
   Workspace,
 } from '@erp/domain';
 import type {StoredChange} from '@erp/store';
@@ -10,7 +10,7 @@ import type {Db} from '../database/tables';
 import type {JobRequest} from '../jobs';
 
 /** One write under the workspace's lock. If it throws, none of it is stored. */
-export interface WriteUnit extends RuleContext {
+export interface WriteUnit extends CountingContext {
   /** Stores a job in the same transaction. */
   enqueue(job: JobRequest): void;
   /** For the server's own tables. Records are read and written through `records`. */

@@ -8,6 +8,7 @@ import type {Secrets} from '../secrets';
 import type {Signals} from '../signals';
 import {Batch, type Outcome, type Work} from './batch';
 import {FirstAnswers} from './first-answers';
+import {HistoryMarks} from './history-marks';
 import {RecordCache} from './record-cache';
 import {
   beginLocked,
@@ -59,6 +60,7 @@ function takeBatch(queue: Waiting[]): Waiting[] {
  */
 export class Writer {
   readonly hooks: CommitHook[] = [];
+  private readonly marks = new HistoryMarks();
   private readonly queues = new Map<string, Waiting[]>();
   private readonly caches = new LRUCache<string, RecordCache>({
     max: CACHED_WORKSPACES,
@@ -93,7 +95,7 @@ export class Writer {
   }
 
   private async commit(workspaceId: string, writes: Waiting[]): Promise<void> {
-    const {database, jobs} = this.parts;
+    const {database, jobs, clock} = this.parts;
     const origins = writes.map(write => write.origin);
     const early = origins[0]?.lengthy
       ? await this.apply(
@@ -116,10 +118,11 @@ export class Writer {
           early && isEqual(early.opening, opening)
             ? early
             : await this.apply(connection, workspaceId, writes, opening);
+        const marks = this.marks.queries(connection, workspaceId, opening.head.seq, applied.outcome.seq, clock());
         await storeAndCommit(
           database,
           connection,
-          applied.batch.queries(applied.outcome, jobs),
+          applied.batch.queries(applied.outcome, jobs, marks),
         );
         return applied;
       },

@@ -7,6 +7,7 @@ import {ActionMenu, ConfirmSheet, showToast} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, withRetryToast} from '../../../data';
 import {useFormat, useT} from '../../../shared';
+import {useEarlierNumber} from '../../restores';
 
 /** Cancelling, or the reason why it cannot be done yet. */
 export function InvoiceMenu({
@@ -22,6 +23,7 @@ export function InvoiceMenu({
   const format = useFormat();
   const cancelInvoice = useCommand('cancelInvoice');
   const [asking, setAsking] = useState(false);
+  const earlierNumber = useEarlierNumber(invoice);
   const obstacle = invoiceObstacle(invoice, 'cancel');
 
   const atProvider = needsCancellingAtProvider(invoice);
@@ -38,6 +40,7 @@ export function InvoiceMenu({
         {...{visible, onClose}}
         title={invoice.number ?? t('draftTitle')}
         actions={[
+...earlierNumber.actions,
           {
             icon: 'close-circle-outline',
             tone: 'error',
@@ -48,6 +51,7 @@ export function InvoiceMenu({
           },
         ]}
       />
+      {earlierNumber.sheet}
       <ConfirmSheet
         visible={asking}
         tone="error"

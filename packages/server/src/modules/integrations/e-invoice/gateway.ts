@@ -12,6 +12,12 @@ export type DocumentState =
   | {state: 'missing' | 'pending' | 'accepted' | 'cancelled'}
   | {state: 'undelivered' | 'refused' | 'buyerRejected'; detail: string};
 
+/** The last count used in a series such as ABC2027. */
+export interface LastCount {
+  series: string;
+  count: number;
+}
+
 /** What the product needs of an e-invoice provider. Each call fails with a GatewayError. */
 export interface EInvoiceGateway {
   /** The buyer's e-Fatura mailbox; null for one who is not registered. */
@@ -20,6 +26,7 @@ export interface EInvoiceGateway {
   send(key: DocumentKey, xml: string, alias: string | null): Promise<void>;
   stateOf(key: DocumentKey): Promise<DocumentState>;
   cancelArchive(uuid: string): Promise<void>;
+  lastCounts(): Promise<LastCount[]>;
 }
 
 export class GatewayError extends Error {

@@ -5,11 +5,12 @@ import {
   sendEInvoice,
 } from '@erp/domain';
 import {commandRoute, memberRoute, type ModuleFactory} from '../../../platform';
-import {API_KEY_REF} from './invoice-file';
 import {E_INVOICE_JOB, eInvoiceJob, enqueueEInvoiceWork} from './job';
+import {API_KEY_REF} from './workspace-gateway';
 import {xmlRoute} from './xml-route';
 
 export {cancellationOutcome} from './cancelling';
+export {lastCountsAtGateway} from './workspace-gateway';
 
 export const eInvoices: ModuleFactory = platform => {
   const hasGateway = Boolean(platform.settings.eInvoiceUrl);

@@ -6,10 +6,8 @@ import {
 } from '@erp/domain';
 import {SqlRecords} from '@erp/store';
 import {systemActor, type Platform, type WriteUnit} from '../../../platform';
-import {GatewayError, type EInvoiceGateway} from './gateway';
-import {nilveraGateway} from './nilvera';
-
-export const API_KEY_REF = 'e-invoice';
+import type {EInvoiceGateway, GatewayError} from './gateway';
+import {gatewayOf} from './workspace-gateway';
 
 export interface InvoiceRef {
   workspaceId: string;
@@ -60,21 +58,8 @@ export class InvoiceFile {
     }
   }
 
-  async gateway(): Promise<EInvoiceGateway> {
-    const {settings, credentials} = this.platform;
-    if (!settings.eInvoiceUrl) {
-      throw new GatewayError('unreachable', 'EINVOICE_URL is not set');
-    }
-    const apiKey = await credentials.read<string>(
-      this.ref.workspaceId,
-      API_KEY_REF,
-    );
-    if (!apiKey) {
-      throw new GatewayError('unauthorised');
-    }
-    return nilveraGateway(settings.eInvoiceUrl, apiKey, {
-      stopping: this.stopping,
-    });
+  gateway(): Promise<EInvoiceGateway> {
+    return gatewayOf(this.platform, this.ref.workspaceId, this.stopping);
   }
 
   /** The buyer's e-Fatura mailbox; null if the buyer gets an e-Arşiv invoice. */

@@ -6,11 +6,13 @@ import {
   type DocumentKey,
   type DocumentState,
   type EInvoiceGateway,
+  type LastCount,
 } from './gateway';
 
 /** A lookup and an upload that both stall still end within 30 seconds. */
 const TIMEOUT_MS = 12_000;
 const LONGEST_DETAIL = 500;
+const MOST_SERIES_PAGES = 20;
 
 const UUID_EXISTS = 1001;
 const DOCUMENT_MISSING = 3003;
@@ -48,6 +50,16 @@ const archiveStatusBody = yup.object({
   CancelStatus: yup.boolean().nullable(),
 });
 const cancelBody = yup.array().required();
+const seriesYear = yup.object({
+  Year: yup.number().integer().required(),
+  OrdinalNumber: yup.number().integer().required(),
+});
+const seriesBody = yup.object({
+  TotalPages: yup.number(),
+  Content: yup
+    .array(yup.object({Name: yup.string().required(), Details: yup.array(seriesYear).required()}))
+    .required(),
+});
 
 interface Reply {
   status: number;
@@ -224,6 +236,25 @@ export function nilveraGateway(
         return {state: 'missing'};
       }
       return isInvoice ? invoiceState(reply, key) : archiveState(reply);
+    },
+
+    async lastCounts() {
+      const counts: LastCount[] = [];
+      for (const channel of ['einvoice', 'earchive']) {
+        for (let page = 1, pages = 1; page <= pages; page++) {
+          const {Content, TotalPages = 1} = bodyOf(
+            await call('GET', `/${channel}/Series?Page=${page}&PageSize=20`),
+            seriesBody,
+          );
+          pages = Math.min(TotalPages, MOST_SERIES_PAGES);
+          for (const {Name, Details} of Content) {
+            for (const {Year, OrdinalNumber} of Details) {
+              counts.push({series: Name + Year, count: OrdinalNumber});
+            }
+          }
+        }
+      }
+      return counts;
     },
 
     async cancelArchive(uuid) {

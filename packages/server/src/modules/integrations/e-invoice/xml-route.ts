@@ -1,7 +1,6 @@
 import {
   createEDocument,
   E_DOCUMENT_TYPES,
-  E_INVOICE_PROBLEMS,
   field,
   hasEDocument,
   load,
@@ -16,9 +15,9 @@ import {
   type Platform,
   type Route,
 } from '../../../platform';
-import {GatewayError} from './gateway';
 import {InvoiceFile} from './invoice-file';
 import {ublOf} from './ubl';
+import {refuseAsGatewayDid} from './workspace-gateway';
 
 async function typeAtProvider(
   platform: Platform,
@@ -27,11 +26,7 @@ async function typeAtProvider(
   const {workspaceId, id: invoiceId} = invoice;
   const alias = await new InvoiceFile(platform, {workspaceId, invoiceId})
     .buyerAlias(invoice)
-    .catch((error: unknown) => {
-      throw error instanceof GatewayError
-        ? wrongState(E_INVOICE_PROBLEMS[error.problem])
-        : error;
-    });
+    .catch(refuseAsGatewayDid);
   return alias ? 'eInvoice' : 'eArchive';
 }
 

@@ -3,11 +3,13 @@ import {
   firstVersion,
   connectionSchema,
   credentialsSchema,
+  demandCredentials,
   expectVersion,
   field,
   load,
   MARKETPLACE_NAMES,
   NEVER_SYNCED,
+  noteProgress,
   Refusal,
   revise,
   validate,
@@ -135,11 +137,12 @@ export function connectionRoutes(platform: Platform): Route[] {
               renewed.credentials,
             );
           }
-          const next = revise(unit, current, {enabled: input.enabled});
+          const next = revise(unit, current, {enabled: input.enabled, needsCredentials: renewed && false});
           if (next.enabled && !current.enabled) {
+ demandCredentials(next);
             unit.enqueue(jobFor('pull', next));
           }
-          return unit.records.put('integrations', next);
+          return noteProgress(unit, next, renewed && current.needsCredentials ? {syncError: null} : {});
         });
       },
     }),

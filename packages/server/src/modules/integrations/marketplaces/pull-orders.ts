@@ -131,6 +131,7 @@ async function pull(
     firstSyncAt: firstSyncAt ?? until,
     lastSyncAt: platform.clock().toISOString(),
     syncedUntil: from < lookBack ? lookBack : from,
+    awaitsPull: false,
     syncError: left.bad.length > 0 ? describe(left.bad) : null,
   };
 }

@@ -162,7 +162,7 @@ export function pushStock(platform: Platform): JobHandler<Target> {
     retryDelaysMs: PUSH_RETRIES_MS,
     async run(target, stopping) {
       const link = await openLink(platform, target, stopping);
-      if (!link?.integration.enabled) {
+      if (!link?.integration.enabled || link.integration.awaitsPull) {
         return;
       }
       try {

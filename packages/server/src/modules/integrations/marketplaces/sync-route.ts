@@ -1,4 +1,4 @@
-import {field, load, type Integration} from '@erp/domain';
+import {demandCredentials, demandReviewed, field, load, type Integration} from '@erp/domain';
 import {delay} from 'es-toolkit';
 import {memberRoute, type Platform, type Route} from '../../../platform';
 import {jobFor} from './link';
@@ -21,10 +21,12 @@ export function syncRoute({jobs, clock}: Platform): Route {
         .wholeNumber(0, LONGEST_WAIT_SECONDS)
         .default(LONGEST_WAIT_SECONDS),
     }),
-    async handle({input, records}): Promise<Integration & {syncing: boolean}> {
+    async handle({input, records, workspaceId}): Promise<Integration & {syncing: boolean}> {
       const deadline = performance.now() + input.waitSeconds * 1000;
       const requestedAt = clock().toISOString();
       let integration = await load(records, 'integrations', input.id);
+      demandReviewed(await load(records, 'workspaces', workspaceId));
+      demandCredentials(integration);
       await jobs.enqueue(jobFor('pull', integration, 0, {requestedAt}));
       // One that is ahead already was noted by a wrong clock.
       const before = integration.lastRequestAt ?? '';

@@ -1,0 +1,3 @@
+export * from './lost-numbers';
+export * from './series';
+export * from './sightings';

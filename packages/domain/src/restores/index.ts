@@ -1,0 +1,3 @@
+export * from './backup-state';
+export * from './review';
+export * from './series-list';
