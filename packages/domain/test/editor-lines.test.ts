@@ -5,6 +5,7 @@ import {
   assortmentOf,
   checkOff,
   computeTotals,
+  PLAIN_TERMS,
   cutToAvailable,
   entryTotals,
   followEntry,
@@ -90,7 +91,7 @@ describe('typing', () => {
     });
     fc.assert(
       fc.property(fc.array(figures, {maxLength: 30}), all => {
-        const {lines, ...totals} = computeTotals(all);
+        const {lines, ...totals} = computeTotals(all, PLAIN_TERMS);
         expect(entryTotals(all.map(each => line('a', each)))).toEqual(totals);
       }),
       {seed: 4},

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {computeTotals, spread, withLineVat} from '../src';
+import {computeTotals, PLAIN_TERMS, spread, withLineVat} from '../src';
 
 const line = (qty, unitPrice, vatRate, discountPct = 0) => ({
   qty,
@@ -9,7 +9,7 @@ const line = (qty, unitPrice, vatRate, discountPct = 0) => ({
   discountPct,
 });
 const figures = lines => {
-  const {subtotal, vatTotal, grandTotal} = computeTotals(lines);
+  const {subtotal, vatTotal, grandTotal} = computeTotals(lines, PLAIN_TERMS);
   return `${subtotal} + ${vatTotal} = ${grandTotal}`;
 };
 
@@ -98,9 +98,9 @@ describe('for any lines', () => {
           (sum, [rate, net]) => sum + net + divideRounding(net * rate, 10_000n),
           0n,
         );
-        expect(cents(computeTotals(lines.map(toLine)).grandTotal)).toBe(
-          expected,
-        );
+        expect(
+          cents(computeTotals(lines.map(toLine), PLAIN_TERMS).grandTotal),
+        ).toBe(expected);
       }),
       seeded,
     );
@@ -113,8 +113,8 @@ describe('for any lines', () => {
           ...toLine(each),
           gross: fromGross ? decimal(each.price, 2) : null,
         }));
-        const totals = computeTotals(source);
-        const lines = withLineVat(totals.lines, totals.vatByRate);
+        const totals = computeTotals(source, PLAIN_TERMS);
+        const lines = withLineVat({...PLAIN_TERMS, ...totals});
         expect(total(lines.map(each => each.lineNet))).toBe(
           cents(totals.subtotal),
         );

@@ -15,6 +15,12 @@ export const products = kindOf<Product>()({
       purchasePrice === null ? null : toScaled(purchasePrice, PLACES.price),
   },
   deviceIndexes: {by_id: '(id)'},
+  upgrades: [
+    product => ({
+      ...product,
+      pricesIncludeVat: product.pricesIncludeVat ?? false,
+    }),
+  ],
 });
 
 export const variants = kindOf<Variant>()({

@@ -113,6 +113,7 @@ export const createProduct = defineCommand({
       vatRate: input.vatRate ?? context.workspace.defaultVat,
       purchasePrice: input.purchasePrice ?? null,
       salePrice: input.salePrice,
+      pricesIncludeVat: input.pricesIncludeVat ?? false,
       reorderLevel: input.reorderLevel ?? 0,
       options: input.options ?? [],
       archived: false,

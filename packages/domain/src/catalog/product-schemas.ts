@@ -84,6 +84,7 @@ const productFields = {
   vatRate: field.percent(),
   purchasePrice: field.price().nullable(),
   salePrice: field.price(),
+  pricesIncludeVat: field.flag(),
   reorderLevel: field.wholeNumber(0, 999_999_999),
   /** Only gives the order; the variants say which options and values exist. */
   options: field.list(optionSchema, MOST_OPTIONS),

@@ -31,6 +31,8 @@ export interface Product extends Versioned {
   vatRate: number;
   purchasePrice: Decimal | null;
   salePrice: Decimal;
+  /** Of its sale price and its variants'. The purchase price never does. */
+  pricesIncludeVat: boolean;
   reorderLevel: number;
   /** The live variants' options and values, in the order to show them. */
   options: ProductOption[];

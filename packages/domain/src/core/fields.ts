@@ -194,6 +194,10 @@ export function amount(): Text {
   return decimal(PLACES.amount, TOTAL_LIMIT, toAmount, aboveZero);
 }
 
+export function amountOrZero(): Text {
+  return decimal(PLACES.amount, TOTAL_LIMIT, toAmount, notNegative);
+}
+
 export function quantity(faultOf = aboveZero): Text {
   return decimal(PLACES.quantity, FIGURE_LIMIT, toQuantity, faultOf);
 }

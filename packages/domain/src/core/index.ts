@@ -18,5 +18,6 @@ export * from './text';
 export * from './typed-number';
 export * from './unknown-fields';
 export * from './validate';
+export * from './vat';
 export * from './wording';
 export * from './working-set';

@@ -91,7 +91,8 @@ export async function createEDocument(
     eUuid: lost?.uuid ?? invoice.eUuid ?? context.newId(),
     eDocument: {
       type,
-      number: lost?.number ?? numberIn(series, context.nextCount(series) as number),
+      number:
+        lost?.number ?? numberIn(series, context.nextCount(series) as number),
       scenario: type === 'eInvoice' ? profile.scenario : 'EARSIVFATURA',
       typeCode:
         exemptionCode && exemptionCode !== NO_EXEMPTION ? 'ISTISNA' : 'SATIS',
@@ -118,7 +119,7 @@ export function eInvoiceQrText(invoice: InvoiceWithEDocument): string {
     no: eDocument.number,
     ettn: invoice.eUuid,
     parabirimi: invoice.currency,
-    malhizmettoplam: totalBeforeDiscount(invoice.lines),
+    malhizmettoplam: totalBeforeDiscount(invoice),
     ...Object.fromEntries(
       invoice.vatByRate.flatMap(({rate, net, vat}) => [
         [`kdvmatrah(${rate})`, net],

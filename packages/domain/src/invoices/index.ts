@@ -5,4 +5,5 @@ export * from './invoice';
 export * from './invoice-commands';
 export * from './invoice-content';
 export * from './invoice-states';
+export * from './net-figures';
 export * from './payments';

@@ -43,8 +43,17 @@ function refuseIssueDate(context: RuleContext, date?: CalendarDate): void {
   refuseUnlikelyDate(date, 'happened', todayOf(context), 'issueDate');
 }
 
-async function issued(context: RuleContext, draft: Invoice, asked?: string): Promise<Invoice> {
-  const {number, issueDate} = await numberInvoice(context, draft, issueDateOf(draft, todayOf(context)), asked);
+async function issued(
+  context: RuleContext,
+  draft: Invoice,
+  asked?: string,
+): Promise<Invoice> {
+  const {number, issueDate} = await numberInvoice(
+    context,
+    draft,
+    issueDateOf(draft, todayOf(context)),
+    asked,
+  );
   const contact = await load(context.records, 'contacts', draft.contactId);
   return merged(draft, {
     number,
@@ -89,6 +98,8 @@ export const createInvoice = defineCommand({
       currency: context.workspace.currency,
       issueDate: input.issueDate ?? null,
       dueDate: null,
+      pricesIncludeVat: order.pricesIncludeVat,
+      discountAmount: order.discountAmount,
       subtotal: order.subtotal,
       vatTotal: order.vatTotal,
       grandTotal: order.grandTotal,

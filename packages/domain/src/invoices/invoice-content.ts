@@ -1,13 +1,6 @@
 import {itemName, loadItems} from '../catalog';
 import type {Contact} from '../contacts';
-import {
-  exact,
-  sumOf,
-  toAmount,
-  type Decimal,
-  type RecordOf,
-  type RecordReader,
-} from '../core';
+import {type RecordOf, type RecordReader} from '../core';
 import type {Workspace} from '../accounts';
 import {withLineVat, type Order} from '../orders';
 import type {InvoiceLine, Party} from './invoice';
@@ -52,10 +45,11 @@ export async function documentLines(
     records,
     order.lines.flatMap(line => line.variantId ?? []),
   );
-  return withLineVat(order.lines, order.vatByRate).map(line => {
+  return withLineVat(order).map(line => {
     const item = items.get(line.variantId ?? '');
     return {
       id: line.id,
+      type: line.type,
       variantId: line.variantId,
       description: item ? itemName(item) : (line.description ?? ''),
       sku: item?.variant.sku ?? null,
@@ -66,18 +60,8 @@ export async function documentLines(
       vatRate: line.vatRate,
       lineNet: line.lineNet,
       lineVat: line.lineVat,
+      ...(line.discountShare && {discountShare: line.discountShare}),
       ...(line.gross && {gross: line.gross}),
     };
   });
-}
-
-/** A line's amount before its discount. The discount is what that leaves above its net. */
-export function amountBeforeDiscount(line: InvoiceLine): Decimal {
-  return line.gross
-    ? line.lineNet
-    : toAmount(exact(line.qty).times(line.unitPrice));
-}
-
-export function totalBeforeDiscount(lines: InvoiceLine[]): Decimal {
-  return toAmount(sumOf(lines.map(amountBeforeDiscount)));
 }

@@ -7,7 +7,13 @@ import {
   type Instant,
   type Versioned,
 } from '../core';
-import type {Channel, OrderKind, PricedLine, Totals} from '../orders';
+import type {
+  Channel,
+  OrderKind,
+  PricedLine,
+  PriceTerms,
+  Totals,
+} from '../orders';
 import type {EDocument, EInvoiceProblem} from './e-document';
 
 export const INVOICE_STATUSES = [
@@ -63,7 +69,7 @@ export interface InvoiceLine extends PricedLine {
   lineVat: Decimal;
 }
 
-export interface Invoice extends Versioned, Totals {
+export interface Invoice extends Versioned, PriceTerms, Totals {
   kind: OrderKind;
   /** Null until it is issued. */
   number: string | null;

@@ -1,4 +1,5 @@
 import {kindOf, toCents} from '../core';
+import {withPriceTerms} from '../orders';
 import type {Invoice} from './invoice';
 import {openAmountOf} from './invoice';
 import {supplierNumberKey} from './supplier-number';
@@ -38,4 +39,5 @@ export const invoices = kindOf<Invoice>()({
     open: '(kind, created_at, due_date, open_cents, id) where open_cents > 0',
     open_by_contact: '(contact_id, kind, open_cents) where open_cents > 0',
   },
+  upgrades: [withPriceTerms],
 });

@@ -45,7 +45,7 @@ export function cutToAvailable<Line extends OrderLine>(
 
 /**
  * The lines of "Order again", from all the parts that an order was shipped in.
- * They have no prices, so that today's apply. `skipped` names what cannot be ordered now.
+ * Goods have no prices, so that today's apply. `skipped` names what cannot be ordered now.
  */
 export function linesToRepeat(
   parts: ReadonlyArray<Pick<Order, 'lines'>>,
@@ -59,10 +59,13 @@ export function linesToRepeat(
     line => line.id,
   );
   for (const same of Object.values(pieces)) {
-    const {variantId, description, discountPct, vatRate} = same[0] as OrderLine;
+    const {type, variantId, description, unitPrice, discountPct, vatRate} =
+      same[0] as OrderLine;
     const item = items.get(variantId ?? '');
-    if (item && isLive(item)) {
-      const qty = toQuantity(sumOf(same.map(line => line.qty)));
+    const qty = toQuantity(sumOf(same.map(line => line.qty)));
+    if (type === 'service') {
+      lines.push({description, qty, unitPrice, discountPct, vatRate});
+    } else if (item && isLive(item)) {
       lines.push({variantId: item.variant.id, qty, discountPct, vatRate});
     } else {
       skipped.add(item ? itemName(item) : (description ?? ''));

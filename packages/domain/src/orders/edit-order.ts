@@ -18,6 +18,7 @@ import {
 import {MOST_LINES, ORDER_KINDS, type Order} from './order';
 import {
   orderLineSchema,
+  quotedAs,
   resolveLines,
   toLineInput,
   type OrderLineInput,
@@ -34,12 +35,15 @@ import {ORDER_KIND_RULES, orderObstacle} from './order-states';
 import {moveReservation} from './reservation';
 import {salvageOrderEdit} from './salvage-edit';
 import {overrideFields} from './step-fields';
+import {isGoods} from './totals';
 
 const orderFields = {
   contactId: field.id(),
   date: field.date(),
   note: field.text(field.NOTE_LENGTH).nullable(),
   lines: field.list(orderLineSchema, MOST_LINES),
+  pricesIncludeVat: field.flag(),
+  discountAmount: field.amountOrZero(),
 };
 
 export function needsLine(): Refusal {
@@ -73,11 +77,17 @@ export const createOrder = defineCommand({
     demand(context.actor.role, ORDER_KIND_RULES[input.kind].permission);
     refuseUnlikelyDate(input.date, 'planned', todayOf(context));
     await demandLiveContact(context, input.contactId);
+    const {kind, pricesIncludeVat = false} = input;
     return insertOrder(
       context,
       merged(input, {
         note: input.note ?? null,
-        lines: await resolveLines(context, input.kind, input.lines ?? [], []),
+        lines: await resolveLines(
+          context,
+          {kind, pricesIncludeVat},
+          input.lines ?? [],
+          [],
+        ),
       }),
     );
   },
@@ -85,24 +95,28 @@ export const createOrder = defineCommand({
     ...input,
     id: order.id,
     date: order.date,
+    pricesIncludeVat: order.pricesIncludeVat,
     lines: order.lines.map(toLineInput),
   }),
   queue: {title: {en: 'New order', tr: 'Yeni sipariş'}},
 });
 
-/** Once goods have moved no line can be new, so one without an id is the one in its place. */
+/** Once goods have moved only a service can be new, so goods without an id are those in their place. */
 function inPlace(inputs: OrderLineInput[], order: Order): OrderLineInput[] {
   return inputs.map((input, index) => ({
     ...input,
-    id: input.id ?? order.lines[index]?.id,
+    id: input.id ?? (input.description ? undefined : order.lines[index]?.id),
   }));
 }
 
 function changesGoods(order: Order, lines: UnpricedLine[]): boolean {
-  const known = new Map(order.lines.map(line => [line.id, line]));
+  const known = new Map(
+    order.lines.filter(isGoods).map(line => [line.id, line]),
+  );
+  const goods = lines.filter(isGoods);
   return (
-    lines.length !== known.size ||
-    lines.some(({id, variantId, qty}) => {
+    goods.length !== known.size ||
+    goods.some(({id, variantId, qty}) => {
       const line = known.get(id);
       return line?.variantId !== variantId || line.qty !== qty;
     })
@@ -120,15 +134,19 @@ export const updateOrder = defineCommand({
     const order = await openOrder(context, input, 'editPrices');
     const goodsMoved = orderObstacle(order, 'edit') !== null;
     const {contactId = order.contactId, date = order.date} = input;
-    const {note = order.note} = input;
+    const {note = order.note, pricesIncludeVat = order.pricesIncludeVat} =
+      input;
+    const pricing = {kind: order.kind, pricesIncludeVat};
+    const kept = quotedAs(order, pricing);
+    const {discountAmount = kept.discountAmount} = input;
     const lines = input.lines
       ? await resolveLines(
           context,
-          order.kind,
+          pricing,
           goodsMoved ? inPlace(input.lines, order) : input.lines,
-          order.lines,
+          kept.lines,
         )
-      : order.lines;
+      : kept.lines;
 
     if (goodsMoved && changesGoods(order, lines)) {
       throw wrongState({
@@ -154,7 +172,7 @@ export const updateOrder = defineCommand({
       date,
       note,
       ...reserved?.edits,
-      ...fromLines(lines),
+      ...fromLines(lines, {pricesIncludeVat, discountAmount}),
     };
     return recordStep(context, order, 'edited', edits, reserved?.tookOverride);
   },

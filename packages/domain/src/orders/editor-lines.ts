@@ -21,7 +21,7 @@ import {
   toLineInput,
   type OrderLineInput,
 } from './order-lines';
-import {computeTotals, lineNetOf, type Totals} from './totals';
+import {computeTotals, lineAmountOf, PLAIN_TERMS, type Totals} from './totals';
 
 export const LINE_FIELDS = [
   'qty',
@@ -54,7 +54,7 @@ export function toEntryLine(line: Omit<OrderLine, 'lineNet'>): EntryLine {
   const {qty, unitPrice, discountPct, vatRate} = line;
   return {
     ...line,
-    lineNet: lineNetOf(line),
+    lineNet: lineAmountOf(line),
     typed: {
       qty,
       unitPrice,
@@ -101,7 +101,7 @@ export function typeInto(
   }
   const good = {...line, ...validate(orderLineSchema, input)};
   const faults = omit(line.faults, [name]);
-  return {...good, typed, faults, lineNet: lineNetOf(good)};
+  return {...good, typed, faults, lineNet: lineAmountOf(good)};
 }
 
 const countSchema = field.shape({qty: field.stockLevel()});
@@ -146,9 +146,10 @@ export function addPicks(
       line ??
       toEntryLine({
         id: start.newId(),
+        type: 'goods',
         variantId: item.variant.id,
         qty: '1',
-        unitPrice: listPriceOf(item, start.kind),
+        unitPrice: listPriceOf(item, {...PLAIN_TERMS, ...start}),
         discountPct: start.discountPct,
         vatRate: item.product.vatRate,
       });
@@ -164,11 +165,13 @@ export function entryTotals(lines: readonly EntryLine[]): Totals {
   const rates = Object.entries(groupBy(lines, line => line.vatRate));
   const totals = computeTotals(
     rates.map(([rate, group]) => ({
+      type: 'goods',
       qty: '1',
       unitPrice: toAmount(sumOf(group.map(line => line.lineNet))),
       discountPct: 0,
       vatRate: Number(rate),
     })),
+    PLAIN_TERMS,
   );
   return omit(totals, ['lines']);
 }

@@ -2,6 +2,7 @@ import {kindOf, toCents} from '../core';
 import {costOf} from './margin';
 import {attentionOf} from './marketplace-details';
 import type {Order} from './order';
+import {withPriceTerms} from './stored-terms';
 
 /** By an order's lines, which most of its steps leave as they are. */
 const costs = new WeakMap<Order['lines'], {cost: number; uncosted: number}>();
@@ -57,4 +58,5 @@ export const orders = kindOf<Order>()({
     by_contact: '(workspace_id, contact_id, date, created_at)',
     unmapped: '(kind, status, date, created_at) where needs_mapping = 1',
   },
+  upgrades: [withPriceTerms],
 });

@@ -20,7 +20,14 @@ import {
   ORDER_KIND_RULES,
   type OrderAction,
 } from './order-states';
-import {computeTotals, type Totals} from './totals';
+import {discountFault} from './order-discount';
+import {
+  computeTotals,
+  isGoods,
+  PLAIN_TERMS,
+  type PriceTerms,
+  type Totals,
+} from './totals';
 
 export type UnpricedLine = Omit<OrderLine, 'lineNet'>;
 
@@ -38,15 +45,24 @@ export async function openOrder(
   return order;
 }
 
-/** The fields of an order that follow from its lines. */
+/** The fields of an order that follow from its lines and terms. */
 export function fromLines(
   lines: UnpricedLine[],
-): Totals & Pick<Order, 'lines' | 'needsMapping'> {
-  const totals = computeTotals(lines);
+  {pricesIncludeVat, discountAmount}: PriceTerms,
+): PriceTerms & Totals & Pick<Order, 'lines' | 'needsMapping'> {
+  const fault = discountFault(discountAmount, lines);
+  if (fault) {
+    throw invalid({discountAmount: fault});
+  }
+  const totals = computeTotals(lines, {pricesIncludeVat, discountAmount});
   if (exact(totals.grandTotal).gte(TOTAL_LIMIT)) {
     throw invalid({grandTotal: fieldMessages.tooLarge(TOTAL_LIMIT)});
   }
-  return merged(totals, {needsMapping: lines.some(line => !line.variantId)});
+  return merged(totals, {
+    pricesIncludeVat,
+    discountAmount,
+    needsMapping: lines.some(line => isGoods(line) && !line.variantId),
+  });
 }
 
 function eventOf(
@@ -69,7 +85,14 @@ export type NewOrderFields = Pick<Order, 'kind' | 'contactId'> &
 /** Numbers and stores a new order. It reserves nothing. */
 export async function insertOrder(
   context: RuleContext,
-  {id, lines, date, ...fields}: NewOrderFields,
+  {
+    id,
+    lines,
+    date,
+    pricesIncludeVat = false,
+    discountAmount = PLAIN_TERMS.discountAmount,
+    ...fields
+  }: NewOrderFields,
   idField?: string,
 ): Promise<Order> {
   const today = todayOf(context);
@@ -89,7 +112,7 @@ export async function insertOrder(
       invoiceId: null,
       timeline: [eventOf(context, 'created')],
       ...fields,
-      ...fromLines(lines),
+      ...fromLines(lines, {pricesIncludeVat, discountAmount}),
     }),
   );
 }

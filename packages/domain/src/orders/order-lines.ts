@@ -1,6 +1,7 @@
 import type {InferType} from 'yup';
 import {isLive, loadItems, salePriceOf, type Item} from '../catalog';
 import {
+  convertPrice,
   field,
   fieldMessages,
   invalid,
@@ -9,12 +10,16 @@ import {
   type Decimal,
   type RuleContext,
 } from '../core';
-import type {OrderKind, OrderLine} from './order';
+import type {Order, OrderLine} from './order';
 import type {UnpricedLine} from './load-and-save';
+import {discountInProportion} from './order-discount';
+import {isGoods, PLAIN_TERMS, type PriceTerms} from './totals';
 
 export const orderLineSchema = field.shape({
   id: field.id(),
-  variantId: field.id(),
+  variantId: field.id().nullable(),
+  /** Makes a line without a variant a service. */
+  description: field.text(),
   qty: field.quantity(),
   unitPrice: field.price(),
   discountPct: field.percent(),
@@ -22,11 +27,41 @@ export const orderLineSchema = field.shape({
 });
 export type OrderLineInput = InferType<typeof orderLineSchema>;
 
-/** The price that a new line starts from. */
-export function listPriceOf(item: Item, kind: OrderKind): Decimal {
-  return kind === 'sales'
-    ? salePriceOf(item)
-    : (item.product.purchasePrice ?? '0.00');
+export type OrderPricing = Pick<Order, 'kind' | 'pricesIncludeVat'>;
+
+/** The price that a new line starts from. A purchase price never includes VAT. */
+export function listPriceOf(item: Item, order: OrderPricing): Decimal {
+  const {product} = item;
+  return order.kind === 'sales'
+    ? convertPrice(salePriceOf(item), product.vatRate, product, order)
+    : convertPrice(
+        product.purchasePrice ?? '0.00',
+        product.vatRate,
+        PLAIN_TERMS,
+        order,
+      );
+}
+
+/** The same prices and discount, with or without VAT. */
+export function quotedAs<Line extends UnpricedLine>(
+  order: PriceTerms & {lines: Line[]},
+  to: Pick<PriceTerms, 'pricesIncludeVat'>,
+): {lines: Line[]; discountAmount: Decimal} {
+  if (order.pricesIncludeVat === to.pricesIncludeVat) {
+    return order;
+  }
+  const lines = order.lines.map(line => ({
+    ...line,
+    unitPrice: convertPrice(line.unitPrice, line.vatRate, order, to),
+  }));
+  return {
+    lines,
+    discountAmount: discountInProportion(
+      order.discountAmount,
+      order.lines,
+      lines,
+    ),
+  };
 }
 
 /** The input that gives exactly this line again. */
@@ -34,7 +69,9 @@ export function toLineInput(line: OrderLine): OrderLineInput {
   const {id, variantId, qty, unitPrice, discountPct, vatRate} = line;
   return {
     id,
-    variantId: variantId ?? undefined,
+    ...(isGoods(line)
+      ? {variantId: variantId ?? undefined}
+      : {description: line.description}),
     qty,
     unitPrice,
     discountPct,
@@ -45,7 +82,7 @@ export function toLineInput(line: OrderLine): OrderLineInput {
 /** Fills in what the inputs leave out: from the known line, else from the product. */
 export async function resolveLines(
   context: RuleContext,
-  kind: OrderKind,
+  order: OrderPricing,
   inputs: OrderLineInput[],
   existing: OrderLine[],
 ): Promise<UnpricedLine[]> {
@@ -77,7 +114,34 @@ export async function resolveLines(
         discountPct: input.discountPct ?? start.discountPct,
         vatRate: input.vatRate ?? start.vatRate,
       });
-    if (known && (input.variantId ?? known.variantId) === known.variantId) {
+    const variantId = input.variantId ?? known?.variantId ?? null;
+    const {description = known?.description} = input;
+    if (variantId && input.description) {
+      throw invalid({
+        [`${path}.description`]: {
+          en: 'Only a service has one; goods take the name of their product',
+          tr: 'Yalnızca hizmet satırında olur; ürün satırı ürünün adını alır',
+        },
+      });
+    }
+    if (!variantId && description) {
+      const unitPrice = input.unitPrice ?? known?.unitPrice;
+      if (!unitPrice) {
+        throw invalid({[`${path}.unitPrice`]: fieldMessages.required});
+      }
+      const {discountPct = 0, vatRate = context.workspace.defaultVat} =
+        known ?? {};
+      return given({
+        id,
+        type: 'service',
+        variantId,
+        description,
+        unitPrice,
+        discountPct,
+        vatRate,
+      });
+    }
+    if (known && variantId === known.variantId) {
       return given(known);
     }
 
@@ -91,8 +155,9 @@ export async function resolveLines(
     }
     return given({
       id,
+      type: 'goods',
       variantId: item.variant.id,
-      unitPrice: listPriceOf(item, kind),
+      unitPrice: listPriceOf(item, order),
       discountPct: known?.discountPct ?? 0,
       vatRate: item.product.vatRate,
     });

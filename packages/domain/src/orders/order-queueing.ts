@@ -44,10 +44,10 @@ export function movedSameGoods(
   const variantOf = new Map(seen.lines.map(line => [line.id, line.variantId]));
   const goodsOf = (lines: LineInputs): string[] =>
     lines
-      .map(
-        ({id = '', variantId, qty}) =>
-          `${variantId ?? variantOf.get(id)} ${qty}`,
-      )
+      .flatMap(({id = '', variantId, qty}) => {
+        const variant = variantId ?? variantOf.get(id);
+        return variant ? `${variant} ${qty}` : [];
+      })
       .sort();
   return (
     hasReached('shipped', 'received', 'invoiced')(input, current) &&

@@ -11,7 +11,7 @@ import type {
   ListingCodes,
   MarketplaceDetails,
 } from './marketplace-details';
-import type {PricedLine, Totals} from './totals';
+import type {PricedLine, PriceTerms, Totals} from './totals';
 
 export const ORDER_KINDS = ['sales', 'purchase'] as const;
 export type OrderKind = (typeof ORDER_KINDS)[number];
@@ -30,10 +30,10 @@ export const MOST_LINES = 1000;
 
 export interface OrderLine extends PricedLine {
   id: string;
-  /** Null on a marketplace line that needs mapping. */
+  /** Null on a service, and on a marketplace line that needs mapping. */
   variantId: string | null;
   lineNet: Decimal;
-  /** A marketplace's own text for the line. */
+  /** What a service is, or a marketplace's own text for the line. */
   description?: string;
   /** A marketplace's id of the line, and its codes for what was sold. */
   externalId?: string;
@@ -64,7 +64,7 @@ export interface OrderEvent {
   override?: true;
 }
 
-export interface Order extends Versioned, Totals {
+export interface Order extends Versioned, PriceTerms, Totals {
   kind: OrderKind;
   /** Null until the server has seen the order. */
   number: string | null;

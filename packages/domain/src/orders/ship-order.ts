@@ -25,8 +25,10 @@ import {needsLine} from './edit-order';
 import {refuseHugeCost} from './margin';
 import {MOST_LINES, type Order, type OrderLine} from './order';
 import {fromLines, insertOrder, openOrder, recordStep} from './load-and-save';
+import {splitDiscount} from './order-discount';
 import {moveGoods, onHandShortages, quantitiesByVariant} from './order-stock';
 import {shipsWhole} from './packing';
+import {isGoods} from './totals';
 import {
   movedSameGoods,
   overrideRemedy,
@@ -79,7 +81,7 @@ function pickedQuantities(
   return picked;
 }
 
-/** The lines that go, and those that are left for a backorder. Without picks, all go. */
+/** The lines that go, and those that are left for a backorder. Services go, and without picks all do. */
 export function splitShipment(
   order: Order,
   picks: LinePick[] | undefined,
@@ -88,6 +90,9 @@ export function splitShipment(
     return {going: order.lines, rest: []};
   }
   const picked = pickedQuantities(order, picks);
+  for (const service of order.lines.filter(line => !isGoods(line))) {
+    picked.set(service.id, service.qty);
+  }
   const part = (qtyOf: (line: OrderLine) => Decimal): OrderLine[] =>
     order.lines
       .map(line => ({...line, qty: qtyOf(line)}))
@@ -133,7 +138,7 @@ export const shipOrder = defineCommand({
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'ship');
     const {going, rest} = splitShipment(order, input.lines);
-    if (going.length === 0) {
+    if (input.lines?.length === 0) {
       throw needsLine();
     }
     if (rest.length > 0 && shipsWhole(order)) {
@@ -149,6 +154,8 @@ export const shipOrder = defineCommand({
     const reason = order.channel === 'direct' ? 'sale' : 'marketplace';
     await moveGoods(context, order, going, 'out', reason, input.at);
 
+    const {pricesIncludeVat} = order;
+    const [discountAmount, restDiscount] = splitDiscount(order, going, rest);
     const backorder =
       rest.length > 0
         ? await insertOrder(
@@ -164,6 +171,8 @@ export const shipOrder = defineCommand({
               backorderOf: order.id,
               reservedAt: heldSince(order),
               lines: rest,
+              pricesIncludeVat,
+              discountAmount: restDiscount,
             },
             'backorderId',
           )
@@ -180,10 +189,13 @@ export const shipOrder = defineCommand({
       }),
     );
     refuseHugeCost({lines: costed});
-    const edits = merged(fromLines(costed), {
-      status: 'shipped' as const,
-      backorderId: backorder?.id ?? null,
-    });
+    const edits = merged(
+      fromLines(costed, {pricesIncludeVat, discountAmount}),
+      {
+        status: 'shipped' as const,
+        backorderId: backorder?.id ?? null,
+      },
+    );
     return recordStep(context, order, 'shipped', edits, override);
   },
   pin: (input, order) => ({

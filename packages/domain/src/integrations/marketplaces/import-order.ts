@@ -113,6 +113,7 @@ async function takeNew(
     externalId: report.externalId,
     marketplace: details,
     date: details.paymentDate,
+    pricesIncludeVat: true,
     lines,
   });
   const edits = {status: 'confirmed' as const, ...reserved.edits};

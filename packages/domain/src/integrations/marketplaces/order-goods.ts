@@ -1,6 +1,5 @@
 // The steps that importing and mapping share.
-import Big from 'big.js';
-import {exact, PLACES, toPrice, type RuleContext} from '../../core';
+import {exact, roundedPrice, type RuleContext} from '../../core';
 import {
   fromLines,
   moveReservation,
@@ -36,16 +35,14 @@ export async function linesOf(
   const lines: UnpricedLine[] = [];
   for (const line of reported) {
     const known = heldById.get(line.externalId);
-    const netPrice = exact(line.gross)
-      .times(100)
-      .div(exact(line.vatRate).plus(100).times(line.qty));
     lines.push({
       ...line,
+      type: 'goods',
       id: known?.id ?? context.newId(),
       variantId:
         known?.variantId ??
         (await matchListing(context, marketplace, line.listing)),
-      unitPrice: toPrice(netPrice.round(PLACES.price, Big.roundHalfUp)),
+      unitPrice: roundedPrice(exact(line.gross).div(line.qty)),
       discountPct: 0,
     });
   }
@@ -63,7 +60,7 @@ export async function replaceLines(
   const reserved = await moveReservation(seller, order, lines, {
     override: true,
   });
-  const edits = {...fromLines(lines), ...reserved.edits};
+  const edits = {...fromLines(lines, order), ...reserved.edits};
   return recordStep(
     context,
     order,

@@ -6,7 +6,9 @@ import {
   formatQuantity,
   isCompany,
   toAmount,
-  totalBeforeDiscount,
+  lineAmountOf,
+  sumOf,
+  type PriceTerms,
   type Decimal,
   type InvoiceLine,
   type Language,
@@ -91,26 +93,42 @@ export function unpricedParts(
 }
 
 export function pricedParts(
-  source: Totals & {currency: string; lines: InvoiceLine[]},
+  source: PriceTerms & Totals & {currency: string; lines: InvoiceLine[]},
   language: Language,
 ): Pick<Printout, 'figureHeadings' | 'rows' | 'vatTable' | 'totals'> {
   const t = TEXTS[language];
   const money = (value: Decimal): string =>
     formatMoney(value, source.currency, language);
   const percent = (value: number): string => formatPercent(value, language);
-  const beforeDiscount = totalBeforeDiscount(source.lines);
-  const discount = exact(beforeDiscount).minus(source.subtotal);
-  const ifDiscounted = <Item>(...items: Item[]): Item[] =>
-    discount.gt(0) ? items : [];
+  const {lines, pricesIncludeVat} = source;
+  const asQuoted = (label: string): string =>
+    pricesIncludeVat ? `${label} (${t.withVat})` : label;
+  // A marketplace's amount includes VAT, even beside a price that was stored without.
+  const amountOf = (line: InvoiceLine): Decimal =>
+    line.gross && !pricesIncludeVat ? line.lineNet : lineAmountOf(line);
+  const beforeDiscount = sumOf(
+    lines.map(line => amountOf({...line, discountPct: 0})),
+  );
+  const lineDiscounts = toAmount(
+    beforeDiscount.minus(sumOf(lines.map(amountOf))),
+  );
+  const ifAny = (amount: Decimal): string | null =>
+    exact(amount).gt(0) ? money(amount) : null;
+  const discounts = knownFacts([
+    [asQuoted(t.discount), ifAny(lineDiscounts)],
+    [asQuoted(t.orderDiscount), ifAny(source.discountAmount)],
+  ]);
+  const ifDiscounted = (cell: string): string[] =>
+    exact(lineDiscounts).gt(0) ? [cell] : [];
   return {
     figureHeadings: [
       t.quantity,
-      t.unitPrice,
+      asQuoted(t.unitPrice),
       ...ifDiscounted(t.discount),
       t.vat,
-      t.amount,
+      asQuoted(t.amount),
     ],
-    rows: source.lines.map(line => ({
+    rows: lines.map(line => ({
       description: line.description,
       sku: line.sku,
       figures: [
@@ -118,7 +136,7 @@ export function pricedParts(
         formatNumber(line.unitPrice, language),
         ...ifDiscounted(line.discountPct ? percent(line.discountPct) : ''),
         percent(line.vatRate),
-        formatNumber(line.lineNet, language),
+        formatNumber(amountOf(line), language),
       ],
     })),
     vatTable: [
@@ -130,10 +148,15 @@ export function pricedParts(
       ]),
     ],
     totals: [
-      ...ifDiscounted(
-        {label: t.beforeDiscount, value: money(beforeDiscount)},
-        {label: t.discount, value: money(toAmount(discount))},
-      ),
+      ...(discounts.length > 0
+        ? [
+            {
+              label: asQuoted(t.beforeDiscount),
+              value: money(toAmount(beforeDiscount)),
+            },
+          ]
+        : []),
+      ...discounts,
       {label: t.net, value: money(source.subtotal)},
       {label: t.vat, value: money(source.vatTotal)},
       {label: t.total, value: money(source.grandTotal), strong: true},

@@ -4,6 +4,7 @@ import {
   exact,
   EXEMPTION_REASONS,
   isCompany,
+  netPriceOf,
   NO_EXEMPTION,
   toAmount,
   totalBeforeDiscount,
@@ -99,11 +100,12 @@ function taxTotal(
 }
 
 function lineNode(
+  invoice: InvoiceWithEDocument,
   line: InvoiceLine,
   position: number,
-  exemptionCode: string | null,
 ): XmlNode {
-  const base = amountBeforeDiscount(line);
+  const {exemptionCode} = invoice.eDocument;
+  const base = amountBeforeDiscount(invoice, line);
   const discount = exact(base).minus(line.lineNet);
   const share = {rate: line.vatRate, net: line.lineNet, vat: line.lineVat};
   return {
@@ -113,9 +115,9 @@ function lineNode(
     'cac:AllowanceCharge': discount.gt(0)
       ? {
           'cbc:ChargeIndicator': 'false',
-          'cbc:MultiplierFactorNumeric': exact(line.discountPct)
-            .div(100)
-            .toFixed(),
+          'cbc:MultiplierFactorNumeric': line.discountShare
+            ? null
+            : exact(line.discountPct).div(100).toFixed(),
           'cbc:Amount': lira(toAmount(discount)),
           'cbc:BaseAmount': lira(base),
         }
@@ -125,7 +127,7 @@ function lineNode(
       'cbc:Name': line.description,
       'cac:SellersItemIdentification': line.sku && {'cbc:ID': line.sku},
     },
-    'cac:Price': {'cbc:PriceAmount': lira(line.unitPrice)},
+    'cac:Price': {'cbc:PriceAmount': lira(netPriceOf(invoice, line))},
   };
 }
 
@@ -133,7 +135,7 @@ function lineNode(
 export function ublOf(invoice: InvoiceWithEDocument): string {
   const {eDocument, company, lines} = invoice;
   const {exemptionCode} = eDocument;
-  const beforeDiscount = totalBeforeDiscount(lines);
+  const beforeDiscount = totalBeforeDiscount(invoice);
   return toXml({
     Invoice: {
       '@xmlns': `${UBL}:Invoice-2`,
@@ -190,7 +192,7 @@ export function ublOf(invoice: InvoiceWithEDocument): string {
         'cbc:PayableAmount': lira(invoice.grandTotal),
       },
       'cac:InvoiceLine': lines.map((line, index) =>
-        lineNode(line, index + 1, exemptionCode),
+        lineNode(invoice, line, index + 1),
       ),
     },
   });

@@ -20,6 +20,7 @@ import {useState, type ReactElement} from 'react';
 import {useRun, useStore} from '../../../../data';
 import {useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
+import {useArchivedQuestion} from '../../data/useArchivedQuestion';
 import {useOrderStep, type CutOutcome} from '../../data/useOrderStep';
 import {CancelSheet} from './CancelSheet';
 
@@ -108,11 +109,13 @@ export function useOrderActions(view: OrderView): {
 
   const handlers: Record<DetailAction, () => unknown> = {
     confirm: () =>
-archived.confirm(Object.values(view.items), () => attempt(override => run('confirmOrder', {...seen, ...override}), {
-        step: 'confirm',
-        orderId: id,
-        cut,
-      })),
+      archived.confirm(Object.values(view.items), () =>
+        attempt(override => run('confirmOrder', {...seen, ...override}), {
+          step: 'confirm',
+          orderId: id,
+          cut,
+        }),
+      ),
     ship: () =>
       attempt(override => run('shipOrder', {...seen, ...override}), {
         step: 'ship',
@@ -140,7 +143,7 @@ archived.confirm(Object.values(view.items), () => attempt(override => run('confi
     sheets: (
       <>
         {sheet}
-{archived.sheet}
+        {archived.sheet}
         {asking === 'cancel' && (
           <CancelSheet view={view} onConfirm={cancel} onClose={onClose} />
         )}

@@ -3,7 +3,7 @@ import {
   exact,
   itemsWith,
   itemWithCode,
-  lineNetOf,
+  lineAmountOf,
   listPriceOf,
   liveItemsOf,
   readQuantity,
@@ -103,11 +103,10 @@ export function VariantSheet({
   const ready = picks.length > 0 && !faulty;
   const net = sumOf(
     picks.map(({item, qty}) =>
-      lineNetOf({
+      lineAmountOf({
         qty,
-        unitPrice: listPriceOf(item, kind),
+        unitPrice: listPriceOf(item, {kind, pricesIncludeVat: false}),
         discountPct: 0,
-        vatRate: 0,
       }),
     ),
   );

@@ -30,7 +30,10 @@ export function useItemText(kind: OrderKind): ItemText {
   return {
     prices,
     available,
-    priceOf: items => prices(items.map(item => listPriceOf(item, kind))),
+    priceOf: items =>
+      prices(
+        items.map(item => listPriceOf(item, {kind, pricesIncludeVat: false})),
+      ),
     stockOf: items =>
       available(stockFiguresOf(items.map(item => item.variant)).available),
   };
