@@ -18,7 +18,6 @@ export default defineConfig({
     ? [['list'], ['./e2e/support/no-skips-reporter.ts']]
     : 'list',
   use: {
-    serviceWorkers: process.env.SW ? 'block' : 'allow',
     viewport: PHONE,
     locale: 'en-US',
     timezoneId: 'Europe/Istanbul',
@@ -26,7 +25,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromium.find(),
-      args: ['--disable-quic', ...(process.env.XA?.split('|') ?? [])],
+      args: ['--disable-quic'],
     },
   },
 });

@@ -22,6 +22,7 @@ import type {
   SignedIn,
   SyncPage,
   User,
+  Workspace,
 } from '@erp/domain';
 import type {Page} from '../feeds';
 import type {Health} from '../health';
@@ -55,7 +56,7 @@ export interface Answers {
     '/backups': BackupState;
     '/number-series': SeriesList;
     'PUT /number-series': SeriesState;
-    'POST /restore-review/finish': RecordOf<'workspaces'>;
+    'POST /restore-review/finish': Workspace;
     'POST /restore-review/sightings': {lacking: number};
     '/sync': SyncPage;
     '/health': Health;
