@@ -13,3 +13,4 @@ export * from './numbering';
 export * from './orders';
 export * from './reports';
 export * from './restores';
+export * from './returns';

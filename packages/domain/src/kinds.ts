@@ -6,6 +6,7 @@ import * as integrations from './integrations/kinds';
 import * as invoices from './invoices/kinds';
 import * as numbering from './numbering/kinds';
 import * as orders from './orders/kinds';
+import * as returns from './returns/kinds';
 
 const DECLARED = {
   ...accounts,
@@ -15,6 +16,7 @@ const DECLARED = {
   ...invoices,
   ...integrations,
   ...numbering,
+  ...returns,
 };
 type Declared = typeof DECLARED;
 

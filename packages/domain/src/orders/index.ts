@@ -4,6 +4,7 @@ export * from './edit-order';
 export * from './follow-entry';
 export * from './margin';
 export * from './marketplace-details';
+export * from './named-lines';
 export * from './order';
 export * from './editor-lines';
 export * from './order-discount';

@@ -7,10 +7,14 @@ import {
   wrongState,
   type Decimal,
 } from '../core';
-import type {Order} from './order';
+import type {Order, OrderLine} from './order';
 
 /** What a shipped order's goods cost, and the net of lines with no known cost. */
-export function costOf({lines}: Pick<Order, 'lines'>): {
+export function costOf({
+  lines,
+}: {
+  lines: Array<Pick<OrderLine, 'qty' | 'unitCost' | 'lineNet'>>;
+}): {
   cost: Decimal;
   netWithoutCost: Decimal;
 } {

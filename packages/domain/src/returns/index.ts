@@ -1,0 +1,3 @@
+export * from './picks';
+export * from './return';
+export * from './return-credit';
