@@ -2,6 +2,7 @@ export * from './barcodes';
 export * from './draft';
 export * from './product';
 export * from './product-commands';
+export * from './product-groups';
 export * from './product-schemas';
 export * from './shortages';
 export * from './stock';

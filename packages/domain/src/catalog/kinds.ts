@@ -1,5 +1,6 @@
 import {codeKey, kindOf, nameKey, PLACES, toScaled} from '../core';
 import type {Product, Variant} from './product';
+import {groupKey} from './product-groups';
 import type {StockMovement} from './stock';
 
 export const products = kindOf<Product>()({
@@ -8,17 +9,30 @@ export const products = kindOf<Product>()({
   keys: {
     skuKey: product => codeKey(product.sku),
     nameKey: product => nameKey(product.name),
+    categoryKey: product => groupKey(product.category),
+    brandKey: product => groupKey(product.brand),
   },
   numbers: {
     archived: product => Number(product.archived),
     purchasePriceScaled: ({purchasePrice}) =>
       purchasePrice === null ? null : toScaled(purchasePrice, PLACES.price),
   },
-  deviceIndexes: {by_id: '(id)'},
+  deviceIndexes: {
+    by_id: '(id)',
+    by_category_key:
+      '(workspace_id, category_key, archived, id) where category_key is not null',
+    by_brand_key:
+      '(workspace_id, brand_key, archived, id) where brand_key is not null',
+  },
   upgrades: [
     product => ({
       ...product,
       pricesIncludeVat: product.pricesIncludeVat ?? false,
+    }),
+    product => ({
+      ...product,
+      category: product.category ?? null,
+      brand: product.brand ?? null,
     }),
   ],
 });

@@ -109,6 +109,8 @@ export const createProduct = defineCommand({
       ...(await firstVersion(context, 'products', input.id)),
       name: input.name,
       sku: input.sku,
+      category: input.category ?? null,
+      brand: input.brand ?? null,
       unit: input.unit,
       vatRate: input.vatRate ?? context.workspace.defaultVat,
       purchasePrice: input.purchasePrice ?? null,

@@ -80,6 +80,8 @@ const optionSchema = field.shape({
 const productFields = {
   name: field.text(),
   sku: field.text(),
+  category: field.text().nullable(),
+  brand: field.text().nullable(),
   unit: field.choice(UNITS),
   vatRate: field.percent(),
   purchasePrice: field.price().nullable(),

@@ -27,6 +27,8 @@ export interface ProductOption {
 export interface Product extends Versioned {
   name: string;
   sku: string;
+  category: string | null;
+  brand: string | null;
   unit: Unit;
   vatRate: number;
   purchasePrice: Decimal | null;

@@ -32,6 +32,8 @@ export const FIELDS: Record<string, FieldName> = {
   barcode: {en: 'Barcode', tr: 'Barkod', holds: 'text'},
   baseVersion: {en: 'Record version', tr: 'Kayıt sürümü'},
   body: {en: 'Request', tr: 'İstek'},
+  brand: {en: 'Brand', tr: 'Marka', holds: 'text'},
+  category: {en: 'Category', tr: 'Kategori', holds: 'text'},
   city: {en: 'City', tr: 'İl'},
   contactId: {en: 'Contact', tr: 'Cari', refersTo: 'contacts'},
   countedQty: {en: 'Counted quantity', tr: 'Sayılan miktar', holds: 'quantity'},

@@ -10,11 +10,15 @@ export {useStockBadge} from './components/stock-badges';
 export {useUnits} from './components/useUnits';
 export {RestoreItemSheet} from './components/RestoreItemSheet';
 export {VariantPicker} from './components/VariantPicker';
+export {
+  GroupFilterFields,
+  useGroupFilters,
+} from './components/groups/GroupFilters';
 export {ProductList} from './components/list/ProductList';
 
 declare module '../../shell/module' {
   interface Routes {
-    Products: {filter?: 'low' | 'archived'};
+    Products: {filter?: 'low' | 'archived'; category?: string; brand?: string};
     ProductDetail: {id: string; variantId?: string};
     ProductForm: {id?: string; copyOf?: string; barcode?: string};
     ProductImport: object;

@@ -1,2 +1,3 @@
+export * from './group-queries';
 export * from './product-queries';
 export * from './queries';

@@ -8,6 +8,7 @@ import {
   variantsWithCode,
   withShortBarcodes,
   type Decimal,
+  type GroupFilter,
   type Item,
   type Product,
 } from '@erp/domain';
@@ -20,6 +21,7 @@ import {
   hasTerm,
   rareTerms,
 } from '../../database/search';
+import {productInGroups} from './group-queries';
 
 const SORT_COLUMNS = {
   name: 'sort_key',
@@ -27,7 +29,7 @@ const SORT_COLUMNS = {
   stock: 'available_milli',
 };
 
-export interface ProductFilter {
+export interface ProductFilter extends GroupFilter {
   /** By name unless given. */
   sort?: Sort<keyof typeof SORT_COLUMNS>;
   search?: string;
@@ -68,7 +70,15 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
   reads: ['products', 'variants'],
   async run(
     {db},
-    {search, lowStock = false, archived = false, sort = 'name', ...page},
+    {
+      search,
+      lowStock = false,
+      archived = false,
+      sort = 'name',
+      limit,
+      offset,
+      ...groups
+    },
   ) {
     const rows = await db
       .selectFrom('product_list')
@@ -80,10 +90,11 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
       )
       .where('archived', '=', Number(archived))
       .$if(lowStock, query => query.where('is_low', '=', 1))
+      .where(productInGroups('id', groups))
       .where(await productMatches(db, search))
       .orderBy(sortTerms(sort, [SORT_COLUMNS[readSort(sort).by], 'id']))
-      .limit(page.limit)
-      .offset(page.offset)
+      .limit(limit)
+      .offset(offset)
       .execute();
     return rows.map(row => ({
       product: JSON.parse(row.data) as Product,
@@ -103,7 +114,7 @@ export const productCounts: LocalQuery<
 > = {
   name: 'productCounts',
   reads: ['products', 'variants'],
-  run: async ({db}, {search, lowStock = false, archived = false}) =>
+  run: async ({db}, {search, lowStock = false, archived = false, ...groups}) =>
     search?.trim()
       ? null
       : db
@@ -114,6 +125,7 @@ export const productCounts: LocalQuery<
           ])
           .where('archived', '=', Number(archived))
           .$if(lowStock, query => query.where('is_low', '=', 1))
+          .where(productInGroups('id', groups))
           .executeTakeFirstOrThrow(),
 };
 

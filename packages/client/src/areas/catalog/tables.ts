@@ -113,7 +113,12 @@ export const catalogArea: Area = {
       ...mirror('product_list', 'products', changes, product => ({
         archived: Number(product.archived),
         sort_key: sortKey(product.name),
-        search: searchText(product.name, product.sku),
+        search: searchText(
+          product.name,
+          product.sku,
+          product.category,
+          product.brand,
+        ),
       })),
       ...mirror('variant_list', 'variants', variants, variant => {
         const product = products.get(variant.productId);

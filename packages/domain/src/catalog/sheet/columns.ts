@@ -56,6 +56,15 @@ const COLUMNS = {
     headers:
       'Reorder level|Kritik Stok|Low stock amount|Düşük stok miktarı|Minimum Stok|Min stock|Asgari Stok',
   },
+  category: {
+    name: {en: 'Category', tr: 'Kategori'},
+    headers:
+      'Category|Kategori|Kategori Adı|Kategori İsmi|Ürün Kategorisi|Categories|Kategoriler|Product category|Ürün Grubu|Stok Grubu',
+  },
+  brand: {
+    name: {en: 'Brand', tr: 'Marka'},
+    headers: 'Brand|Marka|Marka Adı|Markası|Brands|Markalar|Vendor',
+  },
   rowType: {
     name: {en: 'Row type (WooCommerce)', tr: 'Satır türü (WooCommerce)'},
     headers: 'Type|Tür',

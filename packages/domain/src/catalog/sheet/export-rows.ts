@@ -31,6 +31,8 @@ export function exportHeader(language: Language): string[] {
       'variantPrice',
       'stockQty',
       'reorderLevel',
+      'category',
+      'brand',
     ),
   ];
 }
@@ -64,6 +66,8 @@ export function exportRows(
         figure(variant.salePrice),
         figure(variant.stockQty),
         figure(product.reorderLevel),
+        product.category,
+        product.brand,
       ];
     });
 }
@@ -87,6 +91,8 @@ export function templateRows(language: Language): ExportCell[][] {
     ...[value && size, value, '', '', '', ''],
     UNIT_NAMES.piece[language],
     ...[20, null, price, null, 10, 2].map(figure),
+    null,
+    null,
   ];
   return [
     row(shirt, 'GM', 'S', '499.90'),

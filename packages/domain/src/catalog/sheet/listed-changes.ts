@@ -54,6 +54,8 @@ export function listedChanges(
   const ofProduct = comparing<Product>(before, after, () => before.name);
   const productFields = {
     name: product => product.name,
+    category: product => product.category,
+    brand: product => product.brand,
     unit: product => UNIT_NAMES[product.unit][language],
     vatRate: product => formatPercent(product.vatRate, language),
     purchasePrice: product => money(product.purchasePrice),

@@ -9,6 +9,7 @@ import {
 } from '../../core';
 import type {ImportLog} from '../../importing';
 import {barcodeSpellings} from '../barcodes';
+import {GROUPINGS} from '../product-groups';
 import type {NewProduct, VariantInput} from '../product-schemas';
 import {generatedVariantSku} from './generated-skus';
 import type {LineGroup} from './group-lines';
@@ -90,7 +91,7 @@ function noteIdleCells(
   {placed, parent}: Placement,
   log: ImportLog,
 ): void {
-  for (const name of ['purchasePrice', 'reorderLevel'] as const) {
+  for (const name of ['purchasePrice', 'reorderLevel', ...GROUPINGS] as const) {
     const [first, ...rest] = lines.filter(line => line[name] !== undefined);
     for (const {row} of rest.filter(line => line[name] !== input[name])) {
       log.note(row, aboutField(name, rowMessages.takenFrom(first?.row ?? 0)));
@@ -180,6 +181,8 @@ function planPlaced(
       name,
       sku,
       salePrice,
+      category: given('category'),
+      brand: given('brand'),
       unit: given('unit') ?? existing?.unit ?? 'piece',
       vatRate: given('vatRate'),
       purchasePrice: given('purchasePrice'),

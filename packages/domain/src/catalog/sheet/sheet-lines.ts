@@ -25,6 +25,8 @@ const valuesSchema = newProductSchema
   .pick([
     'name',
     'sku',
+    'category',
+    'brand',
     'unit',
     'vatRate',
     'purchasePrice',

@@ -33,6 +33,8 @@ function Editor({params, source}: EditorProps): ReactElement {
         ? t('form.copyName', {name: copied.name})
         : (source?.name ?? ''),
       sku: copied ? '' : (source?.sku ?? ''),
+      category: source?.category ?? null,
+      brand: source?.brand ?? null,
       unit: source?.unit ?? 'piece',
       vatRate: String(source?.vatRate ?? defaultVat),
       salePrice: source?.salePrice ?? '',

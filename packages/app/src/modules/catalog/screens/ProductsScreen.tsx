@@ -15,6 +15,7 @@ import {
 import {ScanSheet, useFormat, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {RecordList} from '../../lists';
+import {useGroupFilters} from '../components/groups/GroupFilters';
 import {UnknownCode} from '../components/list/UnknownCode';
 import {useProductList} from '../components/list/useProductList';
 
@@ -22,7 +23,7 @@ import {useProductList} from '../components/list/useProductList';
 const CODE_LIKE = /^(?=.*\d)\S{4,}$/;
 
 export function ProductsScreen({
-  params: {filter},
+  params: {filter, category, brand},
 }: ScreenProps<'Products'>): ReactElement {
   const t = useT('catalog');
   const format = useFormat();
@@ -44,8 +45,13 @@ export function ProductsScreen({
 
   const create = (): void => navigate('ProductForm');
   const importFile = (): void => navigate('ProductImport');
+  const groups = useGroupFilters({category, brand}, change =>
+    setParams<'Products'>(change),
+  );
   const wanted = {
     search,
+    category,
+    brand,
     lowStock: filter === 'low',
     archived: filter === 'archived',
   };
@@ -118,44 +124,50 @@ export function ProductsScreen({
       sum={sum}
       create={mayEdit && {label: t('list.new'), onPress: create}}
       empty={
-        search.trim()
+        search.trim() || groups.isNarrowed
           ? {icon: 'magnify', message: t('common:noMatches')}
           : (empty[filter ?? 'all'] ?? empty.all)
       }
       search={
-        <SearchField
-          grow
-          autoFocus={wide}
-          label={t('list.search')}
-          value={search}
-          onChangeText={setSearch}
-          onSubmit={typed => typed.trim() && void follow(typed.trim(), false)}
-          onScan={() => setScanning(true)}
-        />
+        <>
+          <SearchField
+            grow
+            autoFocus={wide}
+            label={t('list.search')}
+            value={search}
+            onChangeText={setSearch}
+            onSubmit={typed => typed.trim() && void follow(typed.trim(), false)}
+            onScan={() => setScanning(true)}
+          />
+          {groups.button}
+        </>
       }
       chips={
-        <ChipRow
-          label={t('list.filter')}
-          value={filter}
-          options={[
-            {value: undefined, label: t('common:all')},
-            {
-              value: 'low' as const,
-              label: t('stock.low'),
-              tone: 'caution',
-              count: lowCount ? format.quantity(lowCount) : undefined,
-            },
-            {
-              value: 'archived' as const,
-              label: t('common:archived'),
-              tone: 'neutral',
-            },
-          ]}
-          onChange={next => {
-            chosenHere.current = next;
-            setParams<'Products'>({filter: next});
-          }}
-        />
+        <>
+          <ChipRow
+            label={t('list.filter')}
+            value={filter}
+            options={[
+              {value: undefined, label: t('common:all')},
+              {
+                value: 'low' as const,
+                label: t('stock.low'),
+                tone: 'caution',
+                count: lowCount ? format.quantity(lowCount) : undefined,
+              },
+              {
+                value: 'archived' as const,
+                label: t('common:archived'),
+                tone: 'neutral',
+              },
+            ]}
+            onChange={next => {
+              chosenHere.current = next;
+              setParams<'Products'>({filter: next});
+            }}
+          />
+          {groups.chips}
+        </>
       }
     >
       <ScanSheet

@@ -22,6 +22,27 @@ export const en = {
     setStock: 'Set the stock of existing variants',
     setStockHint: 'A figure that differs is recorded as a count.',
   },
+  groups: {
+    category: {
+      name: 'Category',
+      all: 'All categories',
+      none: 'No category',
+      empty: 'No categories yet',
+    },
+    brand: {
+      name: 'Brand',
+      all: 'All brands',
+      none: 'No brand',
+      empty: 'No brands yet',
+    },
+    none: 'None',
+    search: 'Search',
+    searchOrAdd: 'Search, or type a new one',
+    add: 'Add “{{name}}”',
+    noMatch: 'None has this name.',
+    typeFirst: 'Type the first one above.',
+    giveInForm: 'Give products one in their form, or by an import.',
+  },
   units: {
     piece: 'Piece',
     kg: 'Kilogram',

@@ -24,6 +24,27 @@ export const tr: typeof en = {
     setStock: 'Mevcut varyantların stoğunu ayarla',
     setStockHint: 'Farklı olan her miktar sayım olarak kaydedilir.',
   },
+  groups: {
+    category: {
+      name: 'Kategori',
+      all: 'Tüm kategoriler',
+      none: 'Kategorisiz',
+      empty: 'Henüz kategori yok',
+    },
+    brand: {
+      name: 'Marka',
+      all: 'Tüm markalar',
+      none: 'Markasız',
+      empty: 'Henüz marka yok',
+    },
+    none: 'Yok',
+    search: 'Ara',
+    searchOrAdd: 'Arayın ya da yenisini yazın',
+    add: '“{{name}}” ekle',
+    noMatch: 'Bu adda bir kayıt yok.',
+    typeFirst: 'İlkini yukarıya yazın.',
+    giveInForm: 'Ürün formundan ya da içe aktararak ekleyebilirsiniz.',
+  },
   units: {
     piece: 'Adet',
     kg: 'Kilogram',

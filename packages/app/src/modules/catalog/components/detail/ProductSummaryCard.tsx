@@ -44,7 +44,14 @@ export function ProductSummaryCard({
         </Text>
         <Row wrap>
           <Text variant="caption" selectable>
-            {product.sku} · {t(`units.${product.unit}`)}
+            {[
+              product.sku,
+              t(`units.${product.unit}`),
+              product.category,
+              product.brand,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
           {isLow && <Badge tone="caution" label={t('stock.low')} />}
           {product.archived && <Badge label={t('common:archived')} />}

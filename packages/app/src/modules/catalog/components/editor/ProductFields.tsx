@@ -1,5 +1,6 @@
 import {
   fieldErrorsOf,
+  GROUPINGS,
   newProductSchema,
   priceWithVat,
   SKU_ALREADY_USED,
@@ -17,12 +18,15 @@ import {
   useFormat,
   useT,
 } from '../../../../shared';
+import {GroupField} from '../groups/GroupField';
 import {OwnerLink} from './OwnerLink';
 import {clashOf, useEditor} from './store';
 
 export interface ProductValues {
   name: string;
   sku: string;
+  category: string | null;
+  brand: string | null;
   unit: Unit;
   vatRate: string;
   salePrice: string;
@@ -35,7 +39,7 @@ const pricing = newProductSchema.pick(['salePrice', 'vatRate']);
 export function ProductFields(): ReactElement {
   const t = useT('catalog');
   const format = useFormat();
-  const {values} = useFormikContext<ProductValues>();
+  const {values, setFieldValue} = useFormikContext<ProductValues>();
   const productSku = useEditor(state => state.productSku);
   const isNew = useEditor(state => !state.draft.product);
   const clash = useEditor(state => clashOf(state, 'sku'));
@@ -100,6 +104,18 @@ export function ProductFields(): ReactElement {
         label={t('fields.unit')}
         options={UNITS.map(unit => ({value: unit, label: t(`units.${unit}`)}))}
       />
+      <Row align="flex-start" gap="md">
+        {GROUPINGS.map(grouping => (
+          <GroupField
+            key={grouping}
+            grow
+            canAdd
+            grouping={grouping}
+            value={values[grouping]}
+            onChange={name => void setFieldValue(grouping, name)}
+          />
+        ))}
+      </Row>
     </Card>
   );
 }
