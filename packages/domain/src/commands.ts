@@ -35,6 +35,13 @@ import {
   shipOrder,
   updateOrder,
 } from './orders';
+import {
+  changePrices,
+  createPriceList,
+  deletePriceList,
+  setListPrices,
+  updatePriceList,
+} from './prices';
 
 /** Devices store these names in their queues, so a name never changes. */
 export const COMMANDS = {
@@ -48,6 +55,11 @@ export const COMMANDS = {
   createProduct,
   updateProduct,
   deleteProduct,
+  createPriceList,
+  updatePriceList,
+  deletePriceList,
+  setListPrices,
+  changePrices,
   adjustStock,
   createOrder,
   updateOrder,

@@ -11,6 +11,7 @@ export * from './invoices';
 export * from './kinds';
 export * from './numbering';
 export * from './orders';
+export * from './prices';
 export * from './reports';
 export * from './restores';
 export * from './returns';

@@ -6,12 +6,14 @@ import * as integrations from './integrations/kinds';
 import * as invoices from './invoices/kinds';
 import * as numbering from './numbering/kinds';
 import * as orders from './orders/kinds';
+import * as prices from './prices/kinds';
 import * as returns from './returns/kinds';
 
 const DECLARED = {
   ...accounts,
   ...contacts,
   ...catalog,
+  ...prices,
   ...orders,
   ...invoices,
   ...integrations,

@@ -189,6 +189,11 @@ export const deleteProduct = defineCommand({
     for (const opening of await records.find('movements', 'variantId', ids)) {
       records.remove('movements', opening.id);
     }
+    for (const {id} of await records.find('listPrices', 'productId', [
+      product.id,
+    ])) {
+      records.remove('listPrices', id);
+    }
     ids.forEach(id => records.remove('variants', id));
     records.remove('products', product.id);
     return {outcome: 'deleted'};

@@ -1,4 +1,4 @@
-import {isEqual, sortBy} from 'es-toolkit';
+import {isEqual, sortBy, uniq} from 'es-toolkit';
 import {
   codeKey,
   exact,
@@ -165,6 +165,24 @@ function refuseRepeats(live: Variant[], archived: Variant[]): void {
   });
 }
 
+async function deleteVariants(
+  {records}: RuleContext,
+  variants: Variant[],
+): Promise<void> {
+  const ids = new Set(variants.map(variant => variant.id));
+  const productIds = uniq(variants.map(variant => variant.productId));
+  for (const price of await records.find(
+    'listPrices',
+    'productId',
+    productIds,
+  )) {
+    if (ids.has(price.variantId ?? '')) {
+      records.remove('listPrices', price.id);
+    }
+  }
+  ids.forEach(id => records.remove('variants', id));
+}
+
 /** Makes the inputs the product's whole set of live variants, and returns those. */
 export async function replaceVariants(
   context: RuleContext,
@@ -230,9 +248,10 @@ export async function replaceVariants(
   });
   refuseRepeats(live, archived);
 
-  for (const variant of dropped.filter(each => !kept.has(each))) {
-    records.remove('variants', variant.id);
-  }
+  await deleteVariants(
+    context,
+    dropped.filter(each => !kept.has(each)),
+  );
   archived.forEach((variant, index) => {
     if (!isEqual(variant, archiving[index]?.variant)) {
       records.put('variants', variant);

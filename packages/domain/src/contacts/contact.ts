@@ -12,11 +12,17 @@ import {
   type Removal,
   type Versioned,
 } from '../core';
+import {
+  checkSalesTerms,
+  salesTermsFields,
+  salesTermsOf,
+  type SalesTerms,
+} from './sales-terms';
 
 export const CONTACT_TYPES = ['customer', 'supplier', 'both'] as const;
 export type ContactType = (typeof CONTACT_TYPES)[number];
 
-export interface Contact extends Versioned {
+export interface Contact extends Versioned, SalesTerms {
   type: ContactType;
   name: string;
   taxNumber: string | null;
@@ -45,6 +51,7 @@ const contactFields = {
   district: field.text().nullable(),
   city: field.text().nullable(),
   paymentTermsDays: field.wholeNumber(0, LONGEST_TERMS_DAYS),
+  ...salesTermsFields,
 };
 
 export const createContact = defineCommand({
@@ -60,6 +67,7 @@ export const createContact = defineCommand({
     name: contactFields.name.required(),
   }),
   async run(context, input): Promise<Contact> {
+    await checkSalesTerms(context, input);
     return context.records.put('contacts', {
       ...(await firstVersion(context, 'contacts', input.id)),
       type: input.type,
@@ -72,6 +80,7 @@ export const createContact = defineCommand({
       district: input.district ?? null,
       city: input.city ?? null,
       paymentTermsDays: input.paymentTermsDays ?? 0,
+      ...salesTermsOf(input),
       archived: false,
     });
   },
@@ -93,6 +102,7 @@ export const updateContact = defineCommand({
   async run(context, {id, baseVersion, ...edits}): Promise<Contact> {
     const contact = await load(context.records, 'contacts', id);
     expectVersion(contact, baseVersion);
+    await checkSalesTerms(context, edits, contact);
     return context.records.put('contacts', revise(context, contact, edits));
   },
   queue: {

@@ -1,2 +1,3 @@
 export * from './contact';
+export * from './sales-terms';
 export * from './tax-number';

@@ -11,6 +11,7 @@ export interface FieldName extends Wording {
 }
 
 export const FIELDS: Record<string, FieldName> = {
+  acceptedExcess: {en: 'Accepted excess', tr: 'Kabul edilen aşım'},
   acceptedShortages: {
     en: 'Accepted shortages',
     tr: 'Kabul edilen eksikler',
@@ -34,10 +35,16 @@ export const FIELDS: Record<string, FieldName> = {
   body: {en: 'Request', tr: 'İstek'},
   brand: {en: 'Brand', tr: 'Marka', holds: 'text'},
   category: {en: 'Category', tr: 'Kategori', holds: 'text'},
+  changes: {
+    en: 'Price changes',
+    tr: 'Fiyat değişiklikleri',
+    item: {en: 'Price change', tr: 'Fiyat değişikliği'},
+  },
   city: {en: 'City', tr: 'İl'},
   contactId: {en: 'Contact', tr: 'Cari', refersTo: 'contacts'},
   countedQty: {en: 'Counted quantity', tr: 'Sayılan miktar', holds: 'quantity'},
   credentials: {en: 'Credentials', tr: 'Erişim bilgileri'},
+  creditLimit: {en: 'Credit limit', tr: 'Risk limiti', holds: 'money'},
   currency: {en: 'Currency', tr: 'Para birimi'},
   currentPassword: {en: 'Current password', tr: 'Mevcut şifre'},
   date: {en: 'Date', tr: 'Tarih', holds: 'date'},
@@ -76,7 +83,9 @@ export const FIELDS: Record<string, FieldName> = {
   marketplace: {en: 'Marketplace', tr: 'Pazaryeri'},
   method: {en: 'Payment method', tr: 'Ödeme yöntemi'},
   name: {en: 'Name', tr: 'Ad', holds: 'text'},
+  newPrice: {en: 'New price', tr: 'Yeni fiyat', holds: 'money'},
   note: {en: 'Note', tr: 'Not', holds: 'text'},
+  oldPrice: {en: 'Old price', tr: 'Eski fiyat', holds: 'money'},
   options: {
     en: 'Options',
     tr: 'Seçenekler',
@@ -84,6 +93,7 @@ export const FIELDS: Record<string, FieldName> = {
   },
   orderId: {en: 'Order', tr: 'Sipariş'},
   override: {en: 'Stock override', tr: 'Stok aşımı onayı'},
+  overrideCredit: {en: 'Credit override', tr: 'Limit aşımı onayı'},
   paidAmount: {en: 'Paid', tr: 'Ödenen', holds: 'money'},
   password: {en: 'Password', tr: 'Şifre'},
   paymentId: {en: 'Payment', tr: 'Ödeme'},
@@ -93,7 +103,11 @@ export const FIELDS: Record<string, FieldName> = {
     holds: 'quantity',
   },
   phone: {en: 'Phone', tr: 'Telefon'},
+  price: {en: 'Price', tr: 'Fiyat', holds: 'money'},
+  priceListId: {en: 'Price list', tr: 'Fiyat listesi', refersTo: 'priceLists'},
+  prices: {en: 'Prices', tr: 'Fiyatlar', item: {en: 'Row', tr: 'Satır'}},
   pricesIncludeVat: {en: 'Prices include VAT', tr: 'Fiyatlara KDV dahil'},
+  productId: {en: 'Product', tr: 'Ürün', refersTo: 'products'},
   purchasePrice: {en: 'Purchase price', tr: 'Alış fiyatı', holds: 'money'},
   qty: {en: 'Quantity', tr: 'Miktar', holds: 'quantity'},
   refreshToken: {en: 'Refresh token', tr: 'Yenileme anahtarı'},
@@ -103,6 +117,7 @@ export const FIELDS: Record<string, FieldName> = {
   scenario: {en: 'Scenario', tr: 'Senaryo'},
   sellerId: {en: 'Seller id', tr: 'Satıcı numarası'},
   serviceKey: {en: 'Service key', tr: 'Servis anahtarı'},
+  skipChanged: {en: 'Skip changed prices', tr: 'Değişen fiyatları atla'},
   sku: {en: 'SKU', tr: 'Stok kodu', holds: 'text'},
   status: {en: 'Status', tr: 'Durum'},
   stockQty: {en: 'Opening stock', tr: 'Açılış stoğu', holds: 'quantity'},

@@ -10,6 +10,8 @@ const ROLE_TABLE = {
   adjustStock: ['owner', 'purchasing'],
   salesOrders: ['owner', 'sales', 'purchasing'],
   overrideShortage: ['owner', 'sales'],
+  /** Setting a credit limit, and confirming past it. */
+  grantCredit: ['owner'],
   salesInvoices: ['owner', 'sales'],
   /** Purchase orders, purchase invoices and their payments. */
   purchases: ['owner', 'purchasing'],

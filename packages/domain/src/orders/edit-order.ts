@@ -15,6 +15,7 @@ import {
   type Removal,
   type RuleContext,
 } from '../core';
+import {loadCustomerTerms} from '../prices';
 import {MOST_LINES, ORDER_KINDS, type Order} from './order';
 import {
   orderLineSchema,
@@ -61,6 +62,22 @@ async function demandLiveContact(
   }
 }
 
+/** A sales order that brings no price is quoted as its customer's list is. */
+async function takesVatFromList(
+  {records}: RuleContext,
+  {
+    kind,
+    contactId,
+    lines = [],
+  }: Pick<Order, 'kind' | 'contactId'> & {lines?: OrderLineInput[]},
+): Promise<boolean> {
+  if (kind !== 'sales' || lines.some(line => line.unitPrice)) {
+    return false;
+  }
+  const {list} = await loadCustomerTerms(records, contactId);
+  return list?.pricesIncludeVat ?? false;
+}
+
 export const createOrder = defineCommand({
   summary: 'Create a draft order',
   method: 'POST',
@@ -77,14 +94,16 @@ export const createOrder = defineCommand({
     demand(context.actor.role, ORDER_KIND_RULES[input.kind].permission);
     refuseUnlikelyDate(input.date, 'planned', todayOf(context));
     await demandLiveContact(context, input.contactId);
-    const {kind, pricesIncludeVat = false} = input;
+    const {kind, contactId} = input;
+    const pricesIncludeVat =
+      input.pricesIncludeVat ?? (await takesVatFromList(context, input));
     return insertOrder(
       context,
       merged(input, {
         note: input.note ?? null,
         lines: await resolveLines(
           context,
-          {kind, pricesIncludeVat},
+          {kind, contactId, pricesIncludeVat},
           input.lines ?? [],
           [],
         ),
@@ -136,7 +155,7 @@ export const updateOrder = defineCommand({
     const {contactId = order.contactId, date = order.date} = input;
     const {note = order.note, pricesIncludeVat = order.pricesIncludeVat} =
       input;
-    const pricing = {kind: order.kind, pricesIncludeVat};
+    const pricing = {kind: order.kind, contactId, pricesIncludeVat};
     const kept = quotedAs(order, pricing);
     const {discountAmount = kept.discountAmount} = input;
     const lines = input.lines

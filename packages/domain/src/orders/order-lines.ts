@@ -1,5 +1,5 @@
 import type {InferType} from 'yup';
-import {isLive, loadItems, salePriceOf, type Item} from '../catalog';
+import {isLive, loadItems} from '../catalog';
 import {
   convertPrice,
   field,
@@ -10,6 +10,13 @@ import {
   type Decimal,
   type RuleContext,
 } from '../core';
+import {
+  loadCustomerTerms,
+  NO_TERMS,
+  offeredPriceOf,
+  withListPrices,
+  type OfferedItem,
+} from '../prices';
 import type {Order, OrderLine} from './order';
 import type {UnpricedLine} from './load-and-save';
 import {discountInProportion} from './order-discount';
@@ -30,10 +37,10 @@ export type OrderLineInput = InferType<typeof orderLineSchema>;
 export type OrderPricing = Pick<Order, 'kind' | 'pricesIncludeVat'>;
 
 /** The price that a new line starts from. A purchase price never includes VAT. */
-export function listPriceOf(item: Item, order: OrderPricing): Decimal {
+export function listPriceOf(item: OfferedItem, order: OrderPricing): Decimal {
   const {product} = item;
   return order.kind === 'sales'
-    ? convertPrice(salePriceOf(item), product.vatRate, product, order)
+    ? offeredPriceOf(item, order)
     : convertPrice(
         product.purchasePrice ?? '0.00',
         product.vatRate,
@@ -79,19 +86,28 @@ export function toLineInput(line: OrderLine): OrderLineInput {
   };
 }
 
-/** Fills in what the inputs leave out: from the known line, else from the product. */
+/** Fills in what the inputs leave out: from the known line, else from the customer's terms and the product. */
 export async function resolveLines(
   context: RuleContext,
-  order: OrderPricing,
+  order: OrderPricing & Pick<Order, 'contactId'>,
   inputs: OrderLineInput[],
   existing: OrderLine[],
 ): Promise<UnpricedLine[]> {
   const byId = new Map(existing.map(line => [line.id, line]));
   const onOrder = new Set(existing.map(line => line.variantId));
-  const items = await loadItems(
-    context.records,
+  const {records} = context;
+  const terms =
+    order.kind === 'sales' && inputs.some(input => !input.unitPrice)
+      ? await loadCustomerTerms(records, order.contactId)
+      : NO_TERMS;
+  const plain = await loadItems(
+    records,
     inputs.flatMap(input => input.variantId ?? []),
   );
+  const offered = await withListPrices(records, terms.list, [
+    ...plain.values(),
+  ]);
+  const items = new Map(offered.map(item => [item.variant.id, item]));
   const ids = new Set<string>();
 
   return inputs.map((input, index) => {
@@ -158,7 +174,8 @@ export async function resolveLines(
       type: 'goods',
       variantId: item.variant.id,
       unitPrice: listPriceOf(item, order),
-      discountPct: known?.discountPct ?? 0,
+      discountPct:
+        known?.discountPct ?? (input.unitPrice ? 0 : terms.discountPct),
       vatRate: item.product.vatRate,
     });
   });

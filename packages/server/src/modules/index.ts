@@ -5,6 +5,7 @@ import {documents} from './documents';
 import {imports} from './imports';
 import {eInvoices, marketplaces} from './integrations';
 import {invoices} from './invoices';
+import {prices} from './prices';
 import {reports} from './reports';
 import {restores} from './restores';
 import {sync} from './sync';
@@ -12,6 +13,7 @@ import {sync} from './sync';
 export const MODULES: ModuleFactory[] = [
   accounts,
   catalog,
+  prices,
   imports,
   invoices,
   marketplaces,

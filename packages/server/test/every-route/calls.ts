@@ -145,6 +145,26 @@ export async function sceneWithEveryRoute() {
   add(STAFF, 'DELETE /products/:id', [spare.id]);
   add(STAFF, 'POST /imports/products?skipInvalid=true&encoding=utf-8');
   add(ROLES, 'GET /exports/products?format=csv');
+  const priceList = async () =>
+    (await owner.post('/price-lists', {name: 'A'})).id;
+  const priceListId = await priceList();
+  const target = {productId: small.productId, variantId: small.id};
+  readable('price-lists', priceListId);
+  add(STAFF, 'POST /price-lists', [], {name: 'A', pricesIncludeVat: true});
+  add(STAFF, 'PATCH /price-lists/:id', [priceListId], {
+    baseVersion: 1,
+    name: 'B',
+  });
+  add(STAFF, 'DELETE /price-lists/:id', [await priceList()]);
+  add(STAFF, 'PUT /price-lists/:id/prices', [priceListId], {
+    prices: [{...target, price: '1'}],
+  });
+  add(ROLES, 'GET /price-lists/:id/prices?limit=5', [priceListId]);
+  add(STAFF, 'POST /price-changes', [], {
+    priceListId,
+    changes: [{...target, oldPrice: '1', newPrice: '2'}],
+    skipChanged: true,
+  });
   readable('stock-movements', movement.id);
   add(BUYERS, 'POST /stock-movements', [], {
     variantId: small.id,
@@ -228,7 +248,10 @@ export async function sceneWithEveryRoute() {
   add(OWNER, 'PUT /number-series', [], {series: 'INV-2020', last: 5});
   add(OWNER, 'POST /number-series/ask-gateway');
   add(OWNER, 'POST /restore-review/finish', [], {withoutGateway: true});
-  add(ROLES, 'POST /restore-review/sightings', [], {cursor: (await owner.get('/sync')).cursor, sightings: []});
+  add(ROLES, 'POST /restore-review/sightings', [], {
+    cursor: (await owner.get('/sync')).cursor,
+    sightings: [],
+  });
 
   add(ROLES, 'GET /einvoice-gateway');
   add(ROLES, 'GET /einvoice-profile');

@@ -48,6 +48,7 @@ export interface Answers {
     'POST /api-keys': NewApiKey;
     'DELETE /api-keys/:id': Removal;
     '/products': ProductWithVariants;
+    'GET /price-lists/:id/prices': Page<RecordOf<'listPrices'>>;
     '/imports': ImportReport;
     'DELETE /integrations/:id': Removal;
     '/einvoice-profile': EInvoiceProfile;

@@ -1,0 +1,5 @@
+export * from './customer-prices';
+export * from './list-prices';
+export * from './price-changes';
+export * from './price-list';
+export * from './price-rule';
