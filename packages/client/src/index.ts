@@ -10,6 +10,7 @@ export type {Topic} from './database/local-database';
 export * from './database/query';
 export * from './database/unfinished-work';
 export {Failure, isFailure, type FailureCode} from './failure';
+export {bytesOfDataUri} from './images/data-uri';
 export {Observable} from './observable';
 export * from './platform';
 export {inputKeepingMine, type Conflict} from './queue/conflict';

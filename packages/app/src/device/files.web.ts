@@ -14,6 +14,20 @@ async function openShareSheet(data: ShareData): Promise<boolean> {
   );
 }
 
+export async function chooseFiles(
+  settings: Partial<Pick<HTMLInputElement, 'accept' | 'capture' | 'multiple'>>,
+): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    ...settings,
+  });
+  await new Promise(resolve => {
+    input.onchange = input.oncancel = resolve;
+    input.click();
+  });
+  return Array.from(input.files ?? []);
+}
+
 export const files: Files = {
   async save(file) {
     const href = URL.createObjectURL(toFile(file));
@@ -38,15 +52,7 @@ export const files: Files = {
   // A browser is told not to store them.
   async removeCached() {},
   async pick(extensions = []) {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: extensions.join(','),
-    });
-    await new Promise(resolve => {
-      input.onchange = input.oncancel = resolve;
-      input.click();
-    });
-    const file = input.files?.[0];
+    const [file] = await chooseFiles({accept: extensions.join(',')});
     if (!file) return null;
     return {
       name: file.name,

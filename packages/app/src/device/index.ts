@@ -3,6 +3,7 @@ export {BarcodeCamera} from './BarcodeCamera';
 export {databases} from './database';
 export {DatePicker, type DatePickerProps} from './DatePicker';
 export {files, type OutgoingFile, type PickedFile} from './files';
+export {images, type ImageSource, type PickedImage} from './images';
 export {keystore} from './keystore';
 export {network} from './network';
 export {PdfView} from './PdfView';

@@ -30,3 +30,4 @@ export {SaveBar} from './forms/SaveBar';
 export {SubmitButton} from './forms/SubmitButton';
 export {NotAllowed} from './NotAllowed';
 export {TaxNumberField} from './forms/TaxNumberField';
+export {useImagePicker, type ShrunkImage} from './useImagePicker';

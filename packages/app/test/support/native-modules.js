@@ -45,6 +45,16 @@ jest.mock('@react-native-documents/picker', () => ({
   saveDocuments: jest.fn(),
 }));
 
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: {manipulate: jest.fn()},
+  SaveFormat: {WEBP: 'webp'},
+}));
+
 jest.mock('@dr.pogodin/react-native-fs', () => {
   const disk = new Map();
   return {

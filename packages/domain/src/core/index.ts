@@ -8,6 +8,7 @@ export * from './field-messages';
 export * from './field-names';
 export * as field from './fields';
 export * from './format';
+export * from './images';
 export * from './kind';
 export * from './merged';
 export * from './records';

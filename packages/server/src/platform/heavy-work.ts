@@ -3,7 +3,7 @@ import {WaitingLine} from './waiting-line';
 
 /** The kinds of work that hold much memory. Each workspace is a party in their lines. */
 export type HeavyWork = Record<
-  'pages' | 'largeBodies' | 'imports' | 'downloads',
+  'pages' | 'largeBodies' | 'imports' | 'images' | 'downloads',
   WaitingLine
 >;
 
@@ -24,6 +24,13 @@ export function heavyWork(): HeavyWork {
     }),
     largeBodies: new WaitingLine({...large, atOnce: 3, eachWaiting: 100}),
     imports: new WaitingLine({...large, atOnce: 1}),
+    // Their pixels are outside the heap.
+    images: new WaitingLine({
+      ...large,
+      atOnce: 2,
+      eachWaiting: 16,
+      heapBytes: 0,
+    }),
     downloads: new WaitingLine({...large, atOnce: 2}),
   };
 }

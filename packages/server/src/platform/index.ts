@@ -11,6 +11,7 @@ export {takingTurnsWithinHeap} from './heap-room';
 export {beginEra, RESTORE_ACTOR} from './history';
 export * from './http/record-routes';
 export * from './http/route';
+export * from './images';
 export type * from './jobs';
 export * from './mail';
 export type * from './module';

@@ -47,6 +47,13 @@ export const en = {
     taxNumberHint: '10 or 11 digits. E-invoices need it.',
     checkDigit: 'The check digit does not match. Is there a typo?',
   },
+  images: {
+    add: 'Add a photo',
+    take: 'Take a photo',
+    choose: 'Choose from the device',
+    denied:
+      'The camera is not allowed. Allow it in the settings of your device.',
+  },
   camera: {
     label: 'Camera view',
     denied:
@@ -117,6 +124,12 @@ export const tr: typeof en = {
     readAs: '{{value}} olarak okundu',
     taxNumberHint: '10 veya 11 hane. E-fatura için gerekir.',
     checkDigit: 'Kontrol hanesi tutmuyor. Yazım hatası olabilir mi?',
+  },
+  images: {
+    add: 'Fotoğraf ekle',
+    take: 'Fotoğraf çek',
+    choose: 'Cihazdan seç',
+    denied: 'Kameraya izin verilmemiş. Cihazınızın ayarlarından izin verin.',
   },
   camera: {
     label: 'Kamera görüntüsü',

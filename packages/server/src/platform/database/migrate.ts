@@ -11,6 +11,7 @@ import * as smallerIndexes from './migrations/003-smaller-indexes';
 import * as recordLayouts from './migrations/004-record-layouts';
 import * as jobLanes from './migrations/005-job-lanes';
 import * as history from './migrations/006-history';
+import * as images from './migrations/007-images';
 import {LONGEST_LOCK_WAIT_MS, type Database, type Db} from './tables';
 import {updateRecords} from './update-records';
 
@@ -22,6 +23,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '004-record-layouts': recordLayouts,
   '005-job-lanes': jobLanes,
   '006-history': history,
+  '007-images': images,
 };
 
 const MIGRATIONS_TABLE = 'kysely_migration';

@@ -5,13 +5,24 @@ import type {CompiledQuery, Kysely} from 'kysely';
 /** Moments in the server's own tables are milliseconds since 1970. */
 export interface Tables extends RecordTables {
   meta: {
-    name: 'epoch' | 'key_fingerprint' | 'backup_state' | 'restored_from' | 'tables_id' | 'sweep_time' | 'write_probe';
+    name:
+      | 'epoch'
+      | 'key_fingerprint'
+      | 'backup_state'
+      | 'restored_from'
+      | 'tables_id'
+      | 'sweep_time'
+      | 'write_probe';
     value: string;
   };
   /** A workspace's write lock, change sequence and number series. */
-  workspace_heads: {workspace_id: string; seq: number; counts: string;
+  workspace_heads: {
+    workspace_id: string;
+    seq: number;
+    counts: string;
     /** With spaces between: one for each restore that was noticed, the present one last. */
-    eras: string | null};
+    eras: string | null;
+  };
   /** Each mark holds from its `seq` up to the next one's. */
   history_marks: {workspace_id: string; seq: number; mark: string};
   /** What each idempotency key was answered, by `answerId`. */
@@ -41,6 +52,12 @@ export interface Tables extends RecordTables {
   };
   /** Outside services' credentials, sealed. */
   credentials: {workspace_id: string; ref: string; sealed: string};
+  images: {
+    workspace_id: string;
+    id: string;
+    thumbnail_jpeg: Buffer;
+    full_jpeg: Buffer;
+  };
   rate_windows: {key: string; ends_at: number; hits: number};
   users: {
     id: string;

@@ -67,7 +67,7 @@ export function makeHeavyRequestsTakeTurns(
       each => each.method === method && each.path === routePath,
     );
     const usualLine = route?.uploadLimit
-      ? heavy.imports
+      ? heavy[route.uploadLine ?? 'imports']
       : route && readsRecords(route) && heavy.pages;
     options.handler = (request, reply) => {
       const {body} = request;

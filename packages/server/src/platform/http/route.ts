@@ -40,6 +40,8 @@ interface Declaration<Input> {
   produces?: string;
   /** Takes a file of at most this many bytes as `request.body`; the input is then the query. */
   uploadLimit?: number;
+  /** Where that file waits for its turn, if not among the imports. */
+  uploadLine?: 'images';
   /** It creates a record below the one that its path names: the body's own `id` is this field. */
   newIdField?: string;
   /** The answer holds a secret, so its stored copy is sealed. */
