@@ -1,3 +1,4 @@
 export * from './sign-in';
 export * from './team';
 export * from './workspace';
+export * from './company-details';

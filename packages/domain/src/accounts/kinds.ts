@@ -1,8 +1,12 @@
 import {kindOf} from '../core';
+import {NO_COMPANY_DETAILS} from './company-details';
 import type {Membership} from './team';
 import type {Workspace} from './workspace';
 
-export const workspaces = kindOf<Workspace>()({onDevices: true});
+export const workspaces = kindOf<Workspace>()({
+  onDevices: true,
+  upgrades: [workspace => ({...NO_COMPANY_DETAILS, ...workspace})],
+});
 
 export const memberships = kindOf<Membership>()({
   route: '/memberships',

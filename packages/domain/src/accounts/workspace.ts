@@ -14,6 +14,12 @@ import {
   type RecordReader,
   type Role,
 } from '../core';
+import {
+  companyFields,
+  NO_COMPANY_DETAILS,
+  passToEInvoiceProfile,
+  type CompanyDetails,
+} from './company-details';
 
 export interface RestoreReview {
   /** Random. It is part of the numbers that are given meanwhile. */
@@ -25,7 +31,7 @@ export interface RestoreReview {
   gatewayAskedAt: Instant | null;
 }
 
-export interface Workspace {
+export interface Workspace extends CompanyDetails {
   id: string;
   name: string;
   taxNumber: string | null;
@@ -49,6 +55,7 @@ export interface JoinedWorkspace extends Workspace {
 }
 
 const workspaceFields = {
+  ...companyFields,
   name: field.text(),
   taxNumber: field.taxNumber().nullable(),
   currency: field
@@ -87,6 +94,7 @@ export function foundWorkspace(
   now: Instant,
 ): Workspace {
   return {
+    ...NO_COMPANY_DETAILS,
     taxNumber: null,
     timeZone: 'UTC',
     ...input,
@@ -138,6 +146,7 @@ export const updateWorkspace = defineCommand({
         },
       });
     }
+    await passToEInvoiceProfile(context, edits);
     return records.put('workspaces', revise(context, workspace, edits));
   },
   queue: {

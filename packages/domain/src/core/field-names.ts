@@ -70,6 +70,7 @@ export const FIELDS: Record<string, FieldName> = {
   from: {en: 'First day', tr: 'İlk gün'},
   grandTotal: {en: 'Total', tr: 'Genel toplam'},
   hasApiKey: {en: 'Has an API key', tr: 'API anahtarı var'},
+  iban: {en: 'IBAN', tr: 'IBAN'},
   id: {en: 'Record id', tr: 'Kayıt kimliği'},
   integratorName: {en: 'Integrator name', tr: 'Entegratör adı'},
   internetSeries: {en: 'Internet sales series', tr: 'İnternet satışı serisi'},

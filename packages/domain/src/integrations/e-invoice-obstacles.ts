@@ -151,11 +151,15 @@ export function eInvoiceParties({
   profile,
 }: EInvoiceFacts): Pick<Invoice, 'company' | 'party'> {
   const {company, party} = invoice;
-  const issuedWithoutProfile = company.taxOffice === null;
+  const current = companyFrom(workspace, profile);
+  const wasComplete =
+    company.taxOffice && company.address && company.district && company.city;
   return {
     party: {...partyOf(contact), ...omitBy(party, isNull)},
     company: {
-      ...(issuedWithoutProfile ? companyFrom(workspace, profile) : company),
+      ...(wasComplete ? company : current),
+      // The workspace's name only stands in until there is a legal one.
+      ...(company.name === workspace.name && {name: current.name}),
       taxNumber: company.taxNumber ?? workspace.taxNumber,
     },
   };

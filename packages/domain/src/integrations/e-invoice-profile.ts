@@ -1,3 +1,5 @@
+import {pick} from 'es-toolkit';
+import {LEGAL_DETAILS} from '../accounts';
 import {
   always,
   firstVersion,
@@ -130,7 +132,11 @@ export const saveEInvoiceProfile = defineCommand({
           hasApiKey,
         };
     refuseSharedSeries(profile);
-    records.put('workspaces', {...workspace, eInvoiceAlias: profile.alias});
+    records.put('workspaces', {
+      ...workspace,
+      ...pick(profile, LEGAL_DETAILS),
+      eInvoiceAlias: profile.alias,
+    });
     return records.put('eInvoiceProfiles', profile);
   },
   queue: {

@@ -11,20 +11,22 @@ export function partyOf(contact: Contact): Party {
   return {name, taxNumber, taxOffice, address, district, city, email, phone};
 }
 
-/** Our own details: the e-invoice profile's where there is one. */
+/** Our own details. A profile that 0.1.0 saved has legal ones that its workspace lacks. */
 export function companyFrom(
   workspace: Workspace,
   profile: RecordOf<'eInvoiceProfiles'> | null,
 ): Party {
+  const details = profile ?? workspace;
   return {
-    name: profile?.legalName ?? workspace.name,
+    name: details.legalName ?? workspace.name,
     taxNumber: workspace.taxNumber,
-    taxOffice: profile?.taxOffice ?? null,
-    address: profile?.address ?? null,
-    district: profile?.district ?? null,
-    city: profile?.city ?? null,
-    email: null,
-    phone: null,
+    taxOffice: details.taxOffice,
+    address: details.address,
+    district: details.district,
+    city: details.city,
+    email: workspace.email,
+    phone: workspace.phone,
+    ...(workspace.iban && {iban: workspace.iban}),
   };
 }
 

@@ -57,6 +57,8 @@ export interface Party {
   city: string | null;
   email: string | null;
   phone: string | null;
+  /** Only our own company's. */
+  iban?: string;
 }
 
 export interface InvoiceLine extends PricedLine {

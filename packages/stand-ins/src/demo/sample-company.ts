@@ -18,6 +18,8 @@ export const OWNER = {...SIGN_IN, displayName: 'Selin Aydın'};
 export const WORKSPACE = {
   name: 'Ege Ev Tekstili (Demo)',
   taxNumber: withCheckDigit('325048761'),
+  email: 'satis@example.com',
+  iban: 'TR330006100519786457841326',
   currency: 'TRY',
   defaultVat: 20,
   timeZone: 'Europe/Istanbul',
@@ -86,6 +88,13 @@ export const SUPPLIERS = firms(
   618_220_407,
 );
 
+const GROUPS: Array<[skus: string[], category: string, brand: string]> = [
+  [['HVL', 'BRN', 'PST'], 'Banyo', 'Ege'],
+  [['SBN', 'SPT'], 'Banyo', 'Yöre'],
+  [['NVR', 'BTN'], 'Yatak Odası', 'Ege'],
+  [['MSA', 'KUPA'], 'Sofra', 'Yöre'],
+];
+
 function product(
   [name, sku, vatRate, purchasePrice, salePrice]: [
     string,
@@ -112,9 +121,12 @@ function product(
       .toUpperCase(),
     stockQty,
   }));
+  const [, category, brand] = GROUPS.find(([skus]) => skus.includes(sku)) ?? [];
   return {
     name,
     sku,
+    category,
+    brand,
     unit: 'piece',
     vatRate,
     purchasePrice,

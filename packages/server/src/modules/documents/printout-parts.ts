@@ -1,5 +1,6 @@
 import {
   exact,
+  formatIban,
   formatMoney,
   formatNumber,
   formatPercent,
@@ -47,6 +48,7 @@ function addressOf(party: Party, language: Language): Address {
         ]),
       ),
       compact([party.phone, party.email]).join('  ·  '),
+      party.iban && `IBAN: ${formatIban(party.iban)}`,
     ]),
   };
 }

@@ -1,10 +1,23 @@
 import {defineQuery} from '@erp/client';
-import {isCurrencyFixed, updateWorkspace} from '@erp/domain';
-import {Card, Column, ScrollScreen, showToast} from '@erp/ui';
+import {
+  isCurrencyFixed,
+  updateWorkspace,
+  type EInvoiceProfile,
+} from '@erp/domain';
+import {
+  Card,
+  Column,
+  ErrorState,
+  LoadingState,
+  ScrollScreen,
+  showToast,
+} from '@erp/ui';
+import {omitBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
-import {useLocalQuery, useRun, useWorkspace} from '../../../data';
+import {useLocalQuery, useRecord, useRun, useWorkspace} from '../../../data';
 import {Form, SaveBar, useForm, useLeaveGuard, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
+import {CompanySection, companyValues} from '../components/CompanySection';
 import {PAGE_WIDTH} from '../components/layout';
 import {TimeZoneField} from '../components/TimeZoneField';
 import {WorkspaceFields} from '../components/WorkspaceFields';
@@ -15,7 +28,11 @@ const currencyFixed = defineQuery<null, boolean>({
   run: ({records}) => isCurrencyFixed(records),
 });
 
-export function WorkspaceDetailsScreen(): ReactElement {
+function DetailsForm({
+  profile,
+}: {
+  profile: EInvoiceProfile | null;
+}): ReactElement {
   const t = useT('accounts');
   const {goBack} = useAppNavigation();
   const run = useRun();
@@ -23,16 +40,25 @@ export function WorkspaceDetailsScreen(): ReactElement {
   const [seen] = useState(useWorkspace().workspace);
   const {id, version, name, taxNumber, currency, defaultVat, timeZone} = seen;
   const isFixed = useLocalQuery(currencyFixed, null).data;
+  const [company] = useState<Record<string, string>>(() =>
+    companyValues(seen, profile),
+  );
   const form = useForm({
     schema: updateWorkspace.schema,
     initialValues: {
+      ...company,
       name,
       taxNumber: taxNumber ?? '',
       currency,
       defaultVat: String(defaultVat),
       timeZone,
     },
-    toInput: values => ({...values, id, baseVersion: version}),
+    // Details left as they were are not sent: the e-invoice profile may have changed them meanwhile.
+    toInput: values => ({
+      ...omitBy(values, (value, key) => value === company[key]),
+      id,
+      baseVersion: version,
+    }),
     async onSubmit(input) {
       await run('updateWorkspace', input, seen);
       showToast({message: t('common:saved')});
@@ -50,8 +76,20 @@ export function WorkspaceDetailsScreen(): ReactElement {
             <TimeZoneField />
           </Column>
         </Card>
+        <CompanySection />
         {guard.sheet}
       </ScrollScreen>
     </Form>
+  );
+}
+
+export function WorkspaceDetailsScreen(): ReactElement {
+  const profile = useRecord('eInvoiceProfiles', useWorkspace().workspace.id);
+  if (profile.error)
+    return <ErrorState error={profile.error} onRetry={profile.retry} />;
+  return profile.data === undefined ? (
+    <LoadingState />
+  ) : (
+    <DetailsForm profile={profile.data} />
   );
 }

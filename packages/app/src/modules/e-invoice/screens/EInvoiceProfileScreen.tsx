@@ -122,11 +122,11 @@ function ProfileForm({
   const form = useForm({
     schema: eInvoiceProfileSchema,
     initialValues: {
-      legalName: workspace.name,
-      taxOffice: '',
-      address: '',
-      district: '',
-      city: '',
+      legalName: workspace.legalName ?? workspace.name,
+      taxOffice: workspace.taxOffice ?? '',
+      address: workspace.address ?? '',
+      district: workspace.district ?? '',
+      city: workspace.city ?? '',
       alias: '',
       eInvoiceSeries: '',
       eArchiveSeries: '',
