@@ -6,6 +6,12 @@ import {
   updateWorkspace,
 } from './accounts';
 import {
+  applyCredit,
+  recordAccountPayment,
+  setOpeningBalance,
+  voidAccountPayment,
+} from './balances';
+import {
   adjustStock,
   createProduct,
   deleteProduct,
@@ -75,6 +81,10 @@ export const COMMANDS = {
   cancelInvoice,
   recordPayment,
   voidPayment,
+  recordAccountPayment,
+  voidAccountPayment,
+  applyCredit,
+  setOpeningBalance,
   saveEInvoiceProfile,
   sendEInvoice,
 };

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './balances';
 export * from './catalog';
 export * from './commands';
 export * from './conflicts';

@@ -1,4 +1,5 @@
 import * as accounts from './accounts/kinds';
+import * as balances from './balances/kinds';
 import * as catalog from './catalog/kinds';
 import * as contacts from './contacts/kinds';
 import type {Collection, Kinds, RecordReader} from './core';
@@ -16,6 +17,7 @@ const DECLARED = {
   ...prices,
   ...orders,
   ...invoices,
+  ...balances,
   ...integrations,
   ...numbering,
   ...returns,
@@ -38,5 +40,6 @@ export const NO_RECORDS: RecordReader = {
   kinds: KINDS,
   get: async () => [],
   find: async () => [],
+  startingWith: async () => [],
   keysInUse: async () => new Set(),
 };

@@ -26,6 +26,11 @@ function placeOf<Name extends Collection>(
   return {table: TABLE_OF[collection], key: name, id: 'id'};
 }
 
+/** The bounds of the keys that start so. Unlike `like`, a range uses the index in any collation. */
+export function keyRange(prefix: string): [string, string] {
+  return [prefix, `${prefix}z`];
+}
+
 /** Reads one workspace's records, and can reach no other's. */
 export class SqlRecords implements RecordReader {
   readonly kinds = KINDS;
@@ -58,6 +63,22 @@ export class SqlRecords implements RecordReader {
       keys,
     );
     return this.get(collection, [...new Set(links.map(link => link.id))]);
+  }
+
+  async startingWith<Name extends Collection>(
+    collection: Name,
+    lookup: Lookup<Name>,
+    prefix: string,
+    limit = Number.MAX_SAFE_INTEGER,
+  ): Promise<Array<RecordOf<Name>>> {
+    const {table, key} = placeOf(collection, lookup);
+    const rows = await selectRows<{data: string}>(
+      this.db,
+      `select data from ${table} where workspace_id = ? and ${key} between ? and ?
+        order by ${key}, id limit ?`,
+      [this.workspaceId, ...keyRange(prefix), limit],
+    );
+    return parseRows(collection, rows);
   }
 
   async keysInUse<Name extends Collection>(

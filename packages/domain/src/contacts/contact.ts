@@ -36,6 +36,8 @@ export interface Contact extends Versioned, SalesTerms {
   archived: boolean;
   /** A marketplace's customer id, on a contact that an import created. */
   externalId?: string;
+  /** The counter's customer, who stands for many people and so never holds free credit. */
+  walkIn?: true;
 }
 
 const LONGEST_TERMS_DAYS = 3650;
@@ -114,7 +116,7 @@ export const updateContact = defineCommand({
 
 export const deleteContact = defineCommand({
   summary:
-    'Delete a contact, or archive it if an order or invoice refers to it',
+    'Delete a contact, or archive it if an order, invoice or payment refers to it',
   method: 'DELETE',
   path: '/contacts/:id',
   collection: 'contacts',
@@ -127,7 +129,8 @@ export const deleteContact = defineCommand({
     // A cancelled invoice keeps its contact when its order is given another.
     if (
       (await records.keysInUse('orders', 'contactId', [id])).size > 0 ||
-      (await records.keysInUse('invoices', 'contactId', [id])).size > 0
+      (await records.keysInUse('invoices', 'contactId', [id])).size > 0 ||
+      (await records.keysInUse('accountEntries', 'contactId', [id])).size > 0
     ) {
       records.put('contacts', revise(context, contact, {archived: true}));
       return {outcome: 'archived'};

@@ -5,13 +5,20 @@ import type {Wording} from './wording';
 
 const MOST_YEARS_BACK = 10;
 
-/** An order may be planned. An invoice, a payment or a return has happened. */
+/** An order may be planned, and a cheque falls due. An invoice, a payment or a return has happened. */
 const AHEAD = {
   planned: {
     years: 1,
     fault: {
       en: 'Cannot be more than a year ahead',
       tr: 'Bir yıldan daha ileri bir tarih olamaz',
+    },
+  },
+  due: {
+    years: 5,
+    fault: {
+      en: 'Cannot be more than five years ahead',
+      tr: 'Beş yıldan daha ileri bir tarih olamaz',
     },
   },
   happened: {

@@ -198,6 +198,10 @@ export function amountOrZero(): Text {
   return decimal(PLACES.amount, TOTAL_LIMIT, toAmount, notNegative);
 }
 
+export function signedAmount(): Text {
+  return decimal(PLACES.amount, TOTAL_LIMIT, toAmount, () => false);
+}
+
 export function quantity(faultOf = aboveZero): Text {
   return decimal(PLACES.quantity, FIGURE_LIMIT, toQuantity, faultOf);
 }

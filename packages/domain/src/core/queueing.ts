@@ -3,7 +3,10 @@ import type {RefusalFacts} from './refusal';
 import type {Wording} from './wording';
 
 /** A refusal as a device has kept it. */
-export type KeptRefusal = RefusalFacts & {code: string};
+export type KeptRefusal = RefusalFacts & {
+  code: string;
+  fields?: Record<string, string>;
+};
 
 /** A button under Needs attention, which sends the change again with these fields. */
 export interface Remedy<Input> {
@@ -31,6 +34,8 @@ export interface Queueing<Input> {
    * - `addition` adds up with colleagues' in any order, and so carries no version.
    */
   effect?: 'edit' | 'step' | 'addition';
+  /** Money has changed hands, so it is never discarded along with a change that it waits for. */
+  booksMoney?: boolean;
   /** The record that it is about, unless that is `id` in the command's collection. */
   about?(input: Input, workspaceId: string): [Collection, string];
   /** The fields of the input to show beside the record's name. */

@@ -34,6 +34,13 @@ export interface RecordReader {
     lookup: Lookup<Name>,
     keys: readonly string[],
   ): Promise<Array<RecordOf<Name>>>;
+  /** The first records whose key starts so, by key and then id. Only digits and `a` to `y` may follow the prefix. */
+  startingWith<Name extends Collection>(
+    collection: Name,
+    lookup: Lookup<Name>,
+    prefix: string,
+    limit?: number,
+  ): Promise<Array<RecordOf<Name>>>;
   /** Which of the keys any record has, without reading those records. */
   keysInUse<Name extends Collection>(
     collection: Name,

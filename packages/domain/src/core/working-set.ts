@@ -1,4 +1,4 @@
-import {compact, uniq} from 'es-toolkit';
+import {compact, sortBy, uniq} from 'es-toolkit';
 import {lookupKeys} from './kind';
 import type {
   AnyRecord,
@@ -98,6 +98,40 @@ export class WorkingSet implements RecordReader {
       .filter(record =>
         index.keysOf(record).some(key => wanted.has(key)),
       ) as Array<RecordOf<Name>>;
+  }
+
+  async startingWith<Name extends Collection>(
+    collection: Name,
+    lookup: Lookup<Name>,
+    prefix: string,
+    limit?: number,
+  ): Promise<Array<RecordOf<Name>>> {
+    const {stored, changed} = this.cacheOf(collection);
+    let untouched: AnyRecord[];
+    // Records that were changed here may have lost their place, so others must fill it.
+    for (let asked = limit; ; asked *= 2) {
+      const found = await this.base.startingWith(
+        collection,
+        lookup,
+        prefix,
+        asked,
+      );
+      found.forEach(record => stored.set(record.id, record));
+      untouched = found.filter(record => !changed.has(record.id));
+      if (!asked || found.length < asked || untouched.length >= (limit ?? 0)) {
+        break;
+      }
+    }
+    const keyed = [...untouched, ...compact([...changed.values()])].flatMap(
+      each => {
+        const record = each as RecordOf<Name>;
+        const [key] = lookupKeys(this.kinds[collection], lookup, record);
+        return key?.startsWith(prefix) ? {key, id: record.id, record} : [];
+      },
+    );
+    return sortBy(keyed, ['key', 'id'])
+      .slice(0, limit)
+      .map(({record}) => record);
   }
 
   async keysInUse<Name extends Collection>(

@@ -6,4 +6,5 @@ export * from './invoice-commands';
 export * from './invoice-content';
 export * from './invoice-states';
 export * from './net-figures';
+export * from './paid-amount';
 export * from './payments';

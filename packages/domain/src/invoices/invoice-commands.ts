@@ -1,3 +1,4 @@
+import {applyCreditTo, unsettleInvoice} from '../balances';
 import {
   actionFields,
   addDays,
@@ -12,7 +13,6 @@ import {
   todayOf,
   withResultId,
   type CalendarDate,
-  type Permission,
   type RuleContext,
 } from '../core';
 import {openOrder, ORDER_KIND_RULES, recordStep, type Order} from '../orders';
@@ -20,10 +20,9 @@ import {currentWording, issueDateOf} from './draft-invoice';
 import {needsCancellingAtProvider} from './e-document-cancelling';
 import type {Invoice} from './invoice';
 import {numberInvoice} from './invoice-number';
-import {openInvoice, statusAfterPaying} from './invoice-states';
+import {INVOICE_PERMISSIONS, openInvoice} from './invoice-states';
+import {statusAfterPaying} from './paid-amount';
 import {refuseTakenSupplierNumber} from './supplier-number';
-
-export const INVOICE_PERMISSIONS: Permission[] = ['salesInvoices', 'purchases'];
 
 /** A number that its series lacks, in place of the next. */
 const earlierNumber = field.text().transform(field.inCase('toUpperCase'));
@@ -118,7 +117,8 @@ export const createInvoice = defineCommand({
     recordStep(context, order, 'invoiced', edits);
     const invoice = input.issue ? await issued(context, draft) : draft;
     await refuseTakenSupplierNumber(context.records, invoice);
-    return context.records.put('invoices', invoice);
+    context.records.put('invoices', invoice);
+    return input.issue ? applyCreditTo(context, invoice) : invoice;
   },
   pin: withResultId,
   queue: {
@@ -149,11 +149,11 @@ export const issueInvoice = defineCommand({
     });
     const invoice = await issued(context, ready, input.number);
     await refuseTakenSupplierNumber(context.records, invoice, draft);
-    return context.records.put('invoices', invoice);
+    return applyCreditTo(context, context.records.put('invoices', invoice));
   },
 });
 
-/** Cancels an invoice that nothing holds back any more, and reopens its order. */
+/** Cancels an invoice that nothing holds back any more, gives its shares back and reopens its order. */
 export async function completeCancellation(
   context: RuleContext,
   invoice: Invoice,
@@ -165,7 +165,9 @@ export async function completeCancellation(
   });
   return context.records.put(
     'invoices',
-    revise(context, invoice, {status: 'cancelled'}),
+    revise(context, await unsettleInvoice(context, invoice), {
+      status: 'cancelled',
+    }),
   );
 }
 

@@ -1,11 +1,10 @@
 import {
   demand,
-  exact,
   expectVersion,
   load,
   may,
   wrongState,
-  type Decimal,
+  type Permission,
   type Role,
   type RuleContext,
   type Wording,
@@ -16,6 +15,9 @@ import {
   isBeingCancelled,
 } from './e-document-cancelling';
 import type {Invoice, InvoiceStatus} from './invoice';
+import {ownPaymentsOf} from './paid-amount';
+
+export const INVOICE_PERMISSIONS: Permission[] = ['salesInvoices', 'purchases'];
 
 export type InvoiceAction = 'issue' | 'pay' | 'voidPayment' | 'cancel';
 
@@ -38,7 +40,7 @@ const STATUS_WORDS: Record<InvoiceStatus, Wording> = {
 };
 
 function cancelObstacle(invoice: Invoice): Wording | null {
-  if (exact(invoice.paidAmount).gt(0)) {
+  if (ownPaymentsOf(invoice).length > 0) {
     return {
       en: 'Void its payments before cancelling the invoice',
       tr: 'Faturayı iptal etmeden önce ödemelerini iptal edin',
@@ -75,16 +77,6 @@ export function invoiceActions(invoice: Invoice, role: Role): InvoiceAction[] {
         action => action !== 'pay' || invoice.status !== 'paid',
       )
     : [];
-}
-
-export function statusAfterPaying(
-  grandTotal: Decimal,
-  paidAmount: Decimal,
-): InvoiceStatus {
-  if (exact(paidAmount).gte(grandTotal)) {
-    return 'paid';
-  }
-  return exact(paidAmount).gt(0) ? 'partially_paid' : 'issued';
 }
 
 /** Loads an invoice for an action that its role, version and state must allow. */

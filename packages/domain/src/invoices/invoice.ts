@@ -34,11 +34,16 @@ export type EInvoiceStatus =
   'none' | 'queued' | 'sent' | 'accepted' | 'rejected' | 'failed';
 
 export const PAYMENT_METHODS = ['cash', 'bank', 'card', 'marketplace'] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+export const ACCOUNT_PAYMENT_METHODS = [...PAYMENT_METHODS, 'cheque'] as const;
+export type AccountPaymentMethod = (typeof PAYMENT_METHODS)[number] | 'cheque';
+/** The last two are shares of credit that was no money: a return, or an opening balance. */
+export type PaymentMethod = AccountPaymentMethod | 'return' | 'opening';
 
 export interface Payment {
   id: string;
   invoiceId: string;
+  /** On a share: the account payment, return or opening balance that it is part of. */
+  sourceId?: string;
   amount: Decimal;
   date: CalendarDate;
   method: PaymentMethod;

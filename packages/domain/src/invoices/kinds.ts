@@ -1,8 +1,34 @@
+import {billedOn, openKey} from '../balances';
 import {kindOf, toCents} from '../core';
 import {withPriceTerms} from '../orders';
 import type {Invoice} from './invoice';
 import {openAmountOf} from './invoice';
+import {ownPaymentsOf} from './paid-amount';
 import {supplierNumberKey} from './supplier-number';
+
+/** The days on which the invoice and its own payments are in the statement, in order. */
+function postingDates(invoice: Invoice): string[] {
+  const billed = billedOn(invoice);
+  return billed
+    ? [billed, ...ownPaymentsOf(invoice).map(({date}) => date)].sort()
+    : [];
+}
+
+/** By how much they move the balance together. */
+function postedCents(invoice: Invoice): number {
+  const owed = ownPaymentsOf(invoice).reduce(
+    (rest, {amount}) => rest - toCents(amount),
+    billedOn(invoice) ? toCents(invoice.grandTotal) : 0,
+  );
+  return invoice.kind === 'sales' ? owed : 0 - owed;
+}
+
+const accountIndexes = {
+  by_open_key:
+    '(workspace_id, open_key, id, kind, open_cents) where open_key is not null',
+  by_posting:
+    '(workspace_id, contact_id, last_posted_on, first_posted_on, posted_cents)',
+};
 
 export const invoices = kindOf<Invoice>()({
   route: '/invoices',
@@ -16,17 +42,23 @@ export const invoices = kindOf<Invoice>()({
     issueDate: invoice => invoice.issueDate,
     dueDate: invoice => invoice.dueDate,
     createdAt: invoice => invoice.createdAt,
+    openKey,
+    firstPostedOn: invoice => postingDates(invoice)[0] ?? null,
+    lastPostedOn: invoice => postingDates(invoice).pop() ?? null,
   },
   numbers: {
     totalCents: invoice => toCents(invoice.grandTotal),
     openCents: invoice => toCents(openAmountOf(invoice)),
+    postedCents,
   },
   // Few invoices are open, however many there have been.
   serverIndexes: {
+    ...accountIndexes,
     by_open:
       '(workspace_id, created_at, kind, due_date, open_cents) where open_cents > 0',
   },
   deviceIndexes: {
+    ...accountIndexes,
     by_id: '(id)',
     by_age: '(kind, created_at, id)',
     by_status: '(kind, status, created_at, id)',

@@ -1,3 +1,4 @@
+import {KEEP_ON_ACCOUNT, recordAccountPayment} from '../balances';
 import {
   actionFields,
   defineCommand,
@@ -5,15 +6,12 @@ import {
   field,
   formatMoney,
   idTaken,
+  load,
   notFound,
   Refusal,
   refuseUnlikelyDate,
-  revise,
-  sumOf,
-  toAmount,
   todayOf,
   wrongState,
-  type RuleContext,
   type Wording,
 } from '../core';
 import {
@@ -22,22 +20,8 @@ import {
   type Invoice,
   type Payment,
 } from './invoice';
-import {INVOICE_PERMISSIONS} from './invoice-commands';
-import {openInvoice, statusAfterPaying} from './invoice-states';
-
-function withPayments(
-  context: RuleContext,
-  invoice: Invoice,
-  payments: Payment[],
-): Invoice {
-  const standing = payments.filter(payment => !payment.voidedAt);
-  const paidAmount = toAmount(sumOf(standing.map(payment => payment.amount)));
-  const status = statusAfterPaying(invoice.grandTotal, paidAmount);
-  return context.records.put(
-    'invoices',
-    revise(context, invoice, {payments, paidAmount, status}),
-  );
-}
+import {INVOICE_PERMISSIONS, openInvoice} from './invoice-states';
+import {ALREADY_VOIDED, voidingTrace, withPayments} from './paid-amount';
 
 /** Why the amount cannot be paid on the invoice; null if it can. */
 function overpayment(invoice: Invoice, amount: string): Wording | null {
@@ -62,8 +46,24 @@ export const recordPayment = defineCommand({
     amount: field.amount().required(),
     method: field.choice(PAYMENT_METHODS).required(),
     date: field.date(),
+    /** Books it on the contact's account, so that what the invoice cannot take is credit. */
+    onAccount: field.flag(),
   }),
   async run(context, input): Promise<Invoice> {
+    if (input.onAccount) {
+      const {id, paymentId, amount, method, date} = input;
+      const {contactId, kind} = await load(context.records, 'invoices', id);
+      await recordAccountPayment.run(context, {
+        id: paymentId,
+        contactId,
+        kind,
+        amount,
+        method,
+        date,
+        invoiceIds: [id],
+      });
+      return load(context.records, 'invoices', id);
+    }
     const invoice = await openInvoice(context, input, 'pay');
     if (invoice.payments.some(payment => payment.id === input.paymentId)) {
       throw idTaken('paymentId');
@@ -88,12 +88,19 @@ export const recordPayment = defineCommand({
   },
   pin(input, {payments}) {
     const payment = payments[payments.length - 1];
-    return {...input, paymentId: payment?.id, date: payment?.date};
+    return input.onAccount
+      ? input
+      : {...input, paymentId: payment?.id, date: payment?.date};
   },
   queue: {
     title: {en: 'Payment', tr: 'Ödeme'},
     effect: 'addition',
     shows: ['amount'],
+    booksMoney: true,
+    remedies: ({code}) =>
+      code === 'OVERPAYMENT' || code === 'WRONG_STATE'
+        ? [{title: KEEP_ON_ACCOUNT, corrections: {onAccount: true}}]
+        : [],
   },
 });
 
@@ -111,12 +118,15 @@ export const voidPayment = defineCommand({
       throw notFound();
     }
     if (payment.voidedAt) {
+      throw wrongState(ALREADY_VOIDED);
+    }
+    if (payment.sourceId) {
       throw wrongState({
-        en: 'This payment is already voided',
-        tr: 'Bu ödeme zaten iptal edilmiş',
+        en: 'This is a share of an account payment, a return or an opening balance. Undo that instead',
+        tr: 'Bu tutar bir cari hesap ödemesinin, iadenin veya açılış bakiyesinin parçası. O kaydı iptal edin',
       });
     }
-    const trace = {voidedAt: context.now, voidedBy: context.actor.name};
+    const trace = voidingTrace(context);
     return withPayments(
       context,
       invoice,

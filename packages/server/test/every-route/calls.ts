@@ -230,6 +230,23 @@ export async function sceneWithEveryRoute() {
       issued,
       payments[0].id,
     ]);
+    const onAccount = {...payment, contactId, kind};
+    const booked = await owner.post('/account-payments', onAccount);
+    add(invoiceRoles, 'POST /account-payments', [], {
+      ...onAccount,
+      reference: 'A',
+      dueDate: '2027-02-01',
+      invoiceIds: [issued],
+      orderId: draft,
+      refund: false,
+    });
+    add(invoiceRoles, 'DELETE /account-payments/:id', [booked.id]);
+    add(invoiceRoles, 'POST /contacts/:id/apply-credit', [contactId], {kind});
+    add(OWNER, 'PUT /contacts/:id/opening-balance', [contactId], {
+      kind,
+      amount: '5',
+      date: '2027-01-01',
+    });
     if (kind === 'sales') {
       add(ROLES, 'GET /orders/:id/delivery-note', [await order('confirm')]);
       add(ROLES, 'GET /orders/delivery-note?ids=:id', [await order('confirm')]);

@@ -15,6 +15,8 @@ const SETTLED: Collection[] = [
   'eInvoiceProfiles',
 ];
 
+const MOST_EMPTY_RANGES = 2000;
+
 /** Each line counts as a record of its own. */
 export function sizeOf(record: AnyRecord): number {
   return 1 + ('lines' in record ? record.lines.length : 0);
@@ -36,6 +38,8 @@ export class RecordCache {
     sizeCalculation: ({record}) => sizeOf(record),
   });
   private readonly settled = new Map<string, AnyRecord[]>();
+  /** Every invoice asks for its contact's credit, and most contacts have none. */
+  private readonly emptyRanges = new Map<Collection, Set<string>>();
 
   constructor(public seq: number) {}
 
@@ -58,6 +62,22 @@ export class RecordCache {
               stored.find(collection, lookup, keys),
             )
           : stored.find(collection, lookup, keys),
+      startingWith: async (collection, lookup, prefix, limit) => {
+        const question = `${lookup}:${prefix}`;
+        if (this.emptyRanges.get(collection)?.has(question)) {
+          return [];
+        }
+        const found = await stored.startingWith(
+          collection,
+          lookup,
+          prefix,
+          limit,
+        );
+        if (found.length === 0) {
+          this.noteEmpty(collection, question);
+        }
+        return found;
+      },
       keysInUse: stored.keysInUse.bind(stored),
     };
   }
@@ -65,12 +85,20 @@ export class RecordCache {
   advance(seq: number, changes: Change[]): void {
     this.seq = seq;
     for (const {collection, id, record} of changes) {
+      this.emptyRanges.delete(collection);
       if (SETTLED.includes(collection)) {
         this.settled.clear();
       } else if (collection !== 'movements') {
         this.records.set(id, record ? {collection, record} : undefined);
       }
     }
+  }
+
+  private noteEmpty(collection: Collection, question: string): void {
+    const known = this.emptyRanges.get(collection);
+    const kept =
+      known && known.size < MOST_EMPTY_RANGES ? known : new Set<string>();
+    this.emptyRanges.set(collection, kept.add(question));
   }
 
   private async get<Name extends Collection>(

@@ -16,6 +16,9 @@ const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   bank: 'bank-outline',
   card: 'credit-card-outline',
   marketplace: 'storefront-outline',
+  cheque: 'checkbook',
+  return: 'keyboard-return',
+  opening: 'flag-outline',
 };
 
 export function PaymentsSection({

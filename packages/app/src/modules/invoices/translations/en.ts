@@ -69,6 +69,9 @@ export const en = {
     voidedBy: 'Voided by {{name}}, {{moment}}',
   },
   methods: {
+    cheque: 'Cheque',
+    return: 'Return',
+    opening: 'Opening balance',
     cash: 'Cash',
     bank: 'Bank',
     card: 'Card',

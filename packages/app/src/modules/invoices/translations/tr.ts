@@ -71,6 +71,9 @@ export const tr: typeof en = {
     voidedBy: '{{name}} iptal etti, {{moment}}',
   },
   methods: {
+    cheque: 'Çek',
+    return: 'İade',
+    opening: 'Açılış bakiyesi',
     cash: 'Nakit',
     bank: 'Havale / EFT',
     card: 'Kart',
