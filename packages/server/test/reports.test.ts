@@ -102,7 +102,7 @@ describe('a month of trade', () => {
       );
     }
 
-    // A later price reaches the stock's value, and not the cost of what has left.
+    // After a receipt, the product's own price reaches neither value nor cost.
     const {id, version} = await api.get(`/products/${shirt.productId}`);
     await api.patch(`/products/${id}`, {
       baseVersion: version,
@@ -135,9 +135,10 @@ describe('a month of trade', () => {
   });
 
   test('stock value', () => {
-    // Shirts (100 − 3 − 1 + 10) × 45 = 4,770; tea 48 × 12.3456 = 592.5888.
+    // Shirts: 96 at 40 and 10 at 38 make 106 × 39.8113 = 4,219.9978; tea 48 × 12.3456 = 592.5888.
     // The gift has no price, and the scarce item stands at −2.
-    expect(report.stockValue).toBe('5362.59');
+    expect(report.stockValue).toBe('4812.59');
+    expect(report.unitsWithoutCost).toBe('8');
   });
 
   test('a draft invoice is not owed', () => {
@@ -164,6 +165,7 @@ describe('a month of trade', () => {
       receivables: NOTHING_OPEN,
       payables: NOTHING_OPEN,
       stockValue: '0.00',
+      unitsWithoutCost: '0',
     });
   });
 });

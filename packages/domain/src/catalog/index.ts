@@ -1,3 +1,4 @@
+export * from './average-cost';
 export * from './barcodes';
 export * from './draft';
 export * from './product';

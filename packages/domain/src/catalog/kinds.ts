@@ -48,7 +48,16 @@ export const variants = kindOf<Variant>()({
     archived: variant => Number(variant.archived),
     stockMilli: variant => toScaled(variant.stockQty, PLACES.quantity),
     reservedMilli: variant => toScaled(variant.reservedQty, PLACES.quantity),
+    averageCostScaled: ({averageCost}) =>
+      averageCost === null ? null : toScaled(averageCost, PLACES.price),
   },
+  upgrades: [
+    variant => ({
+      ...variant,
+      incomingQty: variant.incomingQty ?? '0',
+      averageCost: variant.averageCost ?? null,
+    }),
+  ],
 });
 
 export const movements = kindOf<StockMovement>()({

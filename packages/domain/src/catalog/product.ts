@@ -63,6 +63,12 @@ export interface Variant {
   salePrice: Decimal | null;
   stockQty: Decimal;
   reservedQty: Decimal;
+  /** Its quantity on confirmed purchase orders. */
+  incomingQty: Decimal;
+  /** Without VAT. Null until its first receipt; the product's purchase price stands in. */
+  averageCost: Decimal | null;
+  /** The lowest and highest cost at which it has come in. */
+  costRange?: {low: Decimal; high: Decimal};
   position: number;
   /** Its stock has moved since the opening stock. */
   hasHistory: boolean;

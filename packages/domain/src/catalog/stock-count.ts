@@ -1,6 +1,8 @@
 // Stock is the latest count plus what moved after it, in whatever order they are reported.
 import {
+  exact,
   sumOf,
+  toQuantity,
   ZERO,
   type Decimal,
   type Instant,
@@ -9,6 +11,7 @@ import {
 } from '../core';
 import type {Variant} from './product';
 import {
+  isCountedSince,
   momentOf,
   recordMovement,
   reportedMoment,
@@ -20,17 +23,49 @@ import {
  * Opening stock comes before any count, whenever it was entered. A device finds
  * no movements, so it shows the bare count until the server has answered.
  */
-async function quantitiesMovedAfter(
+async function movementsFrom(
   records: RecordReader,
   {id, hasHistory, movedAt}: Variant,
   at: Instant,
-): Promise<Decimal[]> {
-  if (!hasHistory || (movedAt && movedAt <= at)) {
+): Promise<StockMovement[]> {
+  if (!hasHistory || (movedAt && movedAt < at)) {
     return [];
   }
-  return (await records.find('movements', 'variantId', [id]))
-    .filter(movement => momentOf(movement) > at && !movement.opening)
-    .map(movement => movement.qty);
+  return (await records.find('movements', 'variantId', [id])).filter(
+    movement => momentOf(movement) >= at && !movement.opening,
+  );
+}
+
+const stockWithout = ({stockQty}: Variant, moved: StockMovement[]): Decimal =>
+  toQuantity(exact(stockQty).minus(sumOf(moved.map(({qty}) => qty))));
+
+/** What the books had on hand at a moment. */
+export async function stockAsOf(
+  records: RecordReader,
+  variant: Variant,
+  at: Instant,
+): Promise<Decimal> {
+  const moved = await movementsFrom(records, variant, at);
+  return stockWithout(
+    variant,
+    moved.filter(movement => momentOf(movement) > at),
+  );
+}
+
+/** What was on hand for goods that move at `at`. A count that has seen them is left out. */
+export async function stockBeforeMoving(
+  records: RecordReader,
+  variant: Variant,
+  at: Instant | undefined,
+): Promise<Decimal> {
+  if (!at || !isCountedSince(variant, at)) {
+    return variant.stockQty;
+  }
+  const moved = await movementsFrom(records, variant, at);
+  return stockWithout(
+    variant,
+    moved.filter(each => momentOf(each) > at || each.countedQty),
+  );
 }
 
 /** Records what was on the shelf at `at`, or else now, even if that makes no difference. */
@@ -47,9 +82,9 @@ export async function countStock(
     const marks = {countedQty, superseded: true as const};
     return recordMovement(context, variant, ZERO, at, cause, marks).movement;
   }
-  const difference = sumOf(await quantitiesMovedAfter(records, variant, at))
-    .plus(countedQty)
-    .minus(variant.stockQty);
+  const difference = exact(countedQty).minus(
+    await stockAsOf(records, variant, at),
+  );
   const {movement, variant: counted} = recordMovement(
     context,
     variant,

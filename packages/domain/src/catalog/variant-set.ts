@@ -213,6 +213,8 @@ export async function replaceVariants(
         null,
       stockQty: old?.stockQty ?? '0',
       reservedQty: old?.reservedQty ?? '0',
+      incomingQty: old?.incomingQty ?? '0',
+      averageCost: old?.averageCost ?? null,
       position,
       hasHistory: old?.hasHistory ?? false,
       archived: false,

@@ -3,10 +3,22 @@ import {defineCommand, field} from '../core';
 import {needsLine} from './edit-order';
 import type {Order} from './order';
 import {openOrder, recordStep} from './load-and-save';
-import {hasReached, movedSameGoods, overrideRemedy} from './order-queueing';
+import {moveGoodsAtCost} from './order-cost';
+import {
+  hasReached,
+  movedSameGoods,
+  overrideRemedy,
+  withTheirBackorder,
+} from './order-queueing';
 import {BOOKED_ORDER_STATUSES} from './order-states';
-import {moveGoods, onHandShortages, refuseHugeStock} from './order-stock';
+import {moveIncoming, onHandShortages, refuseHugeStock} from './order-stock';
 import {moveReservation, NOTHING_RESERVED} from './reservation';
+import {
+  deliverySchema,
+  pinBackorder,
+  splitOffRest,
+  splitShipment,
+} from './ship-order';
 import {stepFields} from './step-fields';
 
 export const confirmOrder = defineCommand({
@@ -20,6 +32,9 @@ export const confirmOrder = defineCommand({
     const order = await openOrder(context, input, 'confirm');
     if (order.lines.length === 0) {
       throw needsLine();
+    }
+    if (order.kind === 'purchase') {
+      await moveIncoming(context, [], order.lines);
     }
     const reserved =
       order.kind === 'sales'
@@ -43,22 +58,36 @@ export const confirmOrder = defineCommand({
 });
 
 export const receiveOrder = defineCommand({
-  summary: "Receive a purchase order's goods into stock",
+  summary:
+    'Receive a purchase order, or part of it with the rest on a backorder',
   method: 'POST',
   path: '/orders/:id/receive',
   collection: 'orders',
   permissions: ['purchases'],
-  schema: field.shape(stepFields),
+  schema: deliverySchema,
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'receive');
-    await refuseHugeStock(context, order.lines);
-    await moveGoods(context, order, order.lines, 'in', 'purchase', input.at);
-    return recordStep(context, order, 'received', {status: 'received'});
+    const parts = splitShipment(order, input.lines);
+    if (input.lines?.length === 0) {
+      throw needsLine();
+    }
+    await refuseHugeStock(context, parts.going);
+    const kept = await splitOffRest(context, order, parts, () => ({
+      id: input.backorderId,
+    }));
+    const edits = {...kept, status: 'received' as const};
+    const received = recordStep(context, order, 'received', edits);
+    const {lines} = received;
+    await moveIncoming(context, lines, []);
+    await moveGoodsAtCost(context, received, lines, 'in', 'purchase', input.at);
+    return received;
   },
+  pin: pinBackorder,
   queue: {
     title: {en: 'Goods receipt', tr: 'Mal kabulü'},
     effect: 'step',
     isDone: movedSameGoods,
+    withTheirIds: (input, order: Order) => withTheirBackorder(input, order),
   },
 });
 
@@ -89,11 +118,27 @@ export const cancelOrder = defineCommand({
     if (effect === 'release') {
       await moveReservation(context, order, []);
     } else if (effect === 'restock') {
-      await moveGoods(context, order, order.lines, 'in', 'return', input.at);
+      await moveGoodsAtCost(
+        context,
+        order,
+        order.lines,
+        'in',
+        'return',
+        input.at,
+      );
     } else if (effect === 'unstock') {
       const shortages = await onHandShortages(context, order.lines, input.at);
       override = await passShortages(context, shortages, input);
-      await moveGoods(context, order, order.lines, 'out', 'return', input.at);
+      await moveGoodsAtCost(
+        context,
+        order,
+        order.lines,
+        'out',
+        'return',
+        input.at,
+      );
+    } else if (order.status === 'confirmed') {
+      await moveIncoming(context, order.lines, []);
     }
     const edits = {status: 'cancelled' as const, needsMapping: false};
     return recordStep(context, order, 'cancelled', edits, override);

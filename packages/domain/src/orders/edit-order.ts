@@ -31,8 +31,10 @@ import {
   recordStep,
   type UnpricedLine,
 } from './load-and-save';
+import {correctReceivedCost} from './order-cost';
 import {overrideRemedy, shortQuantities} from './order-queueing';
 import {ORDER_KIND_RULES, orderObstacle} from './order-states';
+import {moveIncoming} from './order-stock';
 import {moveReservation} from './reservation';
 import {salvageOrderEdit} from './salvage-edit';
 import {overrideFields} from './step-fields';
@@ -193,6 +195,11 @@ export const updateOrder = defineCommand({
       ...reserved?.edits,
       ...fromLines(lines, {pricesIncludeVat, discountAmount}),
     };
+    if (order.status === 'received') {
+      await correctReceivedCost(context, order, edits.lines);
+    } else if (order.kind === 'purchase' && order.status === 'confirmed') {
+      await moveIncoming(context, order.lines, lines);
+    }
     return recordStep(context, order, 'edited', edits, reserved?.tookOverride);
   },
   pin: (input, order) =>

@@ -7,6 +7,7 @@ export * from './marketplace-details';
 export * from './named-lines';
 export * from './order';
 export * from './editor-lines';
+export * from './order-cost';
 export * from './order-discount';
 export * from './order-lines';
 export * from './allowed-actions';

@@ -8,6 +8,7 @@ import {
 import {
   exact,
   FIGURE_LIMIT,
+  merged,
   wrongState,
   toQuantity,
   type Decimal,
@@ -97,5 +98,26 @@ export async function moveGoods(
   const cause = {reason, at, refId: order.id, refNumber: order.number};
   for (const {variant, qty} of await withQuantities(context, lines)) {
     moveStock(context, variant, direction === 'in' ? qty : qty.neg(), cause);
+  }
+}
+
+/** Follows a change in what a confirmed purchase order is waiting for. */
+export async function moveIncoming(
+  context: RuleContext,
+  from: Quantities,
+  to: Quantities,
+): Promise<void> {
+  const gone = from.map(({variantId, qty}) => ({
+    variantId,
+    qty: toQuantity(exact(qty).neg()),
+  }));
+  for (const {variant, qty} of await withQuantities(context, [
+    ...to,
+    ...gone,
+  ])) {
+    if (!qty.eq(0)) {
+      const incomingQty = toQuantity(qty.plus(variant.incomingQty));
+      context.records.put('variants', merged(variant, {incomingQty}));
+    }
   }
 }

@@ -38,7 +38,7 @@ export interface OrderLine extends PricedLine {
   /** A marketplace's id of the line, and its codes for what was sold. */
   externalId?: string;
   listing?: ListingCodes;
-  /** The product's purchase price when the line was shipped, if it had one. */
+  /** What one unit cost when the line was shipped, if that was known. */
   unitCost?: Decimal | null;
 }
 

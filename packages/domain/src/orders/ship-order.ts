@@ -2,7 +2,6 @@ import {groupBy, keyBy} from 'es-toolkit';
 import type {InferType} from 'yup';
 import {
   accepting,
-  loadItems,
   passShortages,
   shortagesBeyond,
   type AcceptedShortage,
@@ -19,12 +18,14 @@ import {
   wrongState,
   ZERO,
   type Decimal,
+  type RuleContext,
   type Shortage,
 } from '../core';
 import {needsLine} from './edit-order';
 import {refuseHugeCost} from './margin';
 import {MOST_LINES, type Order, type OrderLine} from './order';
 import {fromLines, insertOrder, openOrder, recordStep} from './load-and-save';
+import {withFrozenCosts} from './order-cost';
 import {splitDiscount} from './order-discount';
 import {moveGoods, onHandShortages, quantitiesByVariant} from './order-stock';
 import {shipsWhole} from './packing';
@@ -124,17 +125,58 @@ function overrideOfRest(
   return {overridden: left.length > 0, overriddenShortages: left};
 }
 
+/** What shipping and receiving take, whole or in part. */
+export const deliverySchema = field.shape({
+  ...stepFields,
+  lines: field.list(pickSchema, MOST_LINES),
+  backorderId: field.id(),
+});
+type Delivery = InferType<typeof deliverySchema>;
+
+export function pinBackorder(input: Delivery, order: Order): Delivery {
+  return {...input, backorderId: order.backorderId ?? undefined};
+}
+
+/** Puts the rest, if any, on a confirmed backorder, and gives what the order itself is left with. */
+export async function splitOffRest(
+  context: RuleContext,
+  order: Order,
+  {going, rest}: {going: OrderLine[]; rest: OrderLine[]},
+  backorderFields: () => Partial<Order>,
+): Promise<ReturnType<typeof fromLines> & Pick<Order, 'backorderId'>> {
+  const {pricesIncludeVat} = order;
+  const [discountAmount, restDiscount] = splitDiscount(order, going, rest);
+  const backorder =
+    rest.length > 0
+      ? await insertOrder(
+          context,
+          {
+            ...backorderFields(),
+            kind: order.kind,
+            contactId: order.contactId,
+            status: 'confirmed',
+            date: order.date,
+            note: order.note,
+            backorderOf: order.id,
+            lines: rest,
+            pricesIncludeVat,
+            discountAmount: restDiscount,
+          },
+          'backorderId',
+        )
+      : null;
+  return merged(fromLines(going, {pricesIncludeVat, discountAmount}), {
+    backorderId: backorder?.id ?? null,
+  });
+}
+
 export const shipOrder = defineCommand({
   summary: 'Ship a sales order, or part of it with the rest on a backorder',
   method: 'POST',
   path: '/orders/:id/ship',
   collection: 'orders',
   permissions: ['salesOrders'],
-  schema: field.shape({
-    ...stepFields,
-    lines: field.list(pickSchema, MOST_LINES),
-    backorderId: field.id(),
-  }),
+  schema: deliverySchema,
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'ship');
     const {going, rest} = splitShipment(order, input.lines);
@@ -154,54 +196,22 @@ export const shipOrder = defineCommand({
     const reason = order.channel === 'direct' ? 'sale' : 'marketplace';
     await moveGoods(context, order, going, 'out', reason, input.at);
 
-    const {pricesIncludeVat} = order;
-    const [discountAmount, restDiscount] = splitDiscount(order, going, rest);
-    const backorder =
-      rest.length > 0
-        ? await insertOrder(
-            context,
-            {
-              id: input.backorderId,
-              kind: order.kind,
-              contactId: order.contactId,
-              status: 'confirmed',
-              date: order.date,
-              note: order.note,
-              ...overrideOfRest(order.overriddenShortages, lacking, rest),
-              backorderOf: order.id,
-              reservedAt: heldSince(order),
-              lines: rest,
-              pricesIncludeVat,
-              discountAmount: restDiscount,
-            },
-            'backorderId',
-          )
-        : null;
-
-    const items = await loadItems(
-      context.records,
-      going.flatMap(line => line.variantId ?? []),
-    );
-    const costed = going.map(line =>
-      merged(line, {
-        unitCost:
-          items.get(line.variantId ?? '')?.product.purchasePrice ?? null,
+    const costed = await withFrozenCosts(context.records, going);
+    refuseHugeCost({lines: costed});
+    const kept = await splitOffRest(
+      context,
+      order,
+      {going: costed, rest},
+      () => ({
+        id: input.backorderId,
+        ...overrideOfRest(order.overriddenShortages, lacking, rest),
+        reservedAt: heldSince(order),
       }),
     );
-    refuseHugeCost({lines: costed});
-    const edits = merged(
-      fromLines(costed, {pricesIncludeVat, discountAmount}),
-      {
-        status: 'shipped' as const,
-        backorderId: backorder?.id ?? null,
-      },
-    );
+    const edits = merged(kept, {status: 'shipped' as const});
     return recordStep(context, order, 'shipped', edits, override);
   },
-  pin: (input, order) => ({
-    ...input,
-    backorderId: order.backorderId ?? undefined,
-  }),
+  pin: pinBackorder,
   queue: {
     title: {en: 'Shipment', tr: 'Sevkiyat'},
     effect: 'step',

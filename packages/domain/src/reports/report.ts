@@ -32,6 +32,8 @@ export interface Report extends DateRange {
   receivables: Ageing;
   payables: Ageing;
   stockValue: Decimal;
+  /** The stock that `stockValue` leaves out, since its cost is not known. */
+  unitsWithoutCost: Decimal;
 }
 
 export interface DailySales {
@@ -56,7 +58,7 @@ export interface DueSum {
 export interface StockAtPrice {
   /** Positive stock only. */
   qty: Decimal;
-  purchasePrice: Decimal;
+  cost: Decimal | null;
 }
 
 /** What a database adds up; `buildReport` decides what counts where. */
@@ -136,7 +138,10 @@ export function buildReport(
     receivables: ageingOf(dues, 'sales'),
     payables: ageingOf(dues, 'purchase'),
     stockValue: toAmount(
-      sumOf(stock.map(held => exact(held.qty).times(held.purchasePrice))),
+      sumOf(stock.map(held => exact(held.qty).times(held.cost ?? 0))),
     ),
+    unitsWithoutCost: sumOf(
+      stock.flatMap(held => (held.cost === null ? held.qty : [])),
+    ).toFixed(),
   };
 }

@@ -39,17 +39,23 @@ class Tally {
 async function* stockFaults(records: Records): Faults {
   const moved = new Tally();
   const ordered = new Tally();
+  const awaited = new Tally();
   for await (const {variantId, qty} of records('movements')) {
     moved.add(variantId, qty);
   }
   for await (const {kind, status, lines} of records('orders')) {
-    if (kind === 'sales' && status === 'confirmed') {
+    if (status === 'confirmed') {
+      const tally = kind === 'sales' ? ordered : awaited;
       lines.forEach(
-        ({variantId, qty}) => variantId && ordered.add(variantId, qty),
+        ({variantId, qty}) => variantId && tally.add(variantId, qty),
       );
     }
   }
-  for await (const {id, sku, stockQty, reservedQty} of records('variants')) {
+  for await (const variant of records('variants')) {
+    const {id, sku, stockQty, reservedQty, incomingQty} = variant;
+    if (!exact(incomingQty).eq(awaited.of(id))) {
+      yield `${sku} has ${incomingQty} incoming, but confirmed purchases bring ${awaited.of(id)}`;
+    }
     if (!exact(stockQty).eq(moved.of(id))) {
       yield `${sku} has ${stockQty} in stock, but its movements add up to ${moved.of(id)}`;
     }

@@ -61,19 +61,19 @@ async function stockByPrice(
   workspaceId: string,
 ): Promise<StockAtPrice[]> {
   // Product by product, which reads variants in the order in which they are stored.
-  const {rows} = await sql<{price: number; qty: string}>`
-    select purchase_price_scaled as price, ${textSum('held.qty')} as qty
+  const {rows} = await sql<{cost: number | null; qty: string}>`
+    select coalesce(average_cost_scaled, purchase_price_scaled) as cost,
+      ${textSum('held.qty')} as qty
     from (
-      select product_id, sum(stock_milli) as qty from variants
+      select product_id, average_cost_scaled, sum(stock_milli) as qty from variants
       where workspace_id = ${workspaceId} and product_id is not null and stock_milli > 0
-      group by product_id
+      group by product_id, average_cost_scaled
     ) as held cross join products
     where workspace_id = ${workspaceId} and id = held.product_id
-      and purchase_price_scaled > 0
-    group by purchase_price_scaled`.execute(db);
-  return rows.map(row => ({
-    qty: fromScaled(row.qty, PLACES.quantity).toFixed(),
-    purchasePrice: fromScaled(row.price, PLACES.price).toFixed(),
+    group by 1`.execute(db);
+  return rows.map(({qty, cost}) => ({
+    qty: fromScaled(qty, PLACES.quantity).toFixed(),
+    cost: cost === null ? null : fromScaled(cost, PLACES.price).toFixed(),
   }));
 }
 

@@ -12,6 +12,7 @@ import * as recordLayouts from './migrations/004-record-layouts';
 import * as jobLanes from './migrations/005-job-lanes';
 import * as history from './migrations/006-history';
 import * as images from './migrations/007-images';
+import * as averageCosts from './migrations/008-average-costs';
 import {LONGEST_LOCK_WAIT_MS, type Database, type Db} from './tables';
 import {updateRecords} from './update-records';
 
@@ -24,6 +25,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005-job-lanes': jobLanes,
   '006-history': history,
   '007-images': images,
+  '008-average-costs': averageCosts,
 };
 
 const MIGRATIONS_TABLE = 'kysely_migration';
