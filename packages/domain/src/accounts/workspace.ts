@@ -39,6 +39,8 @@ export interface Workspace extends CompanyDetails {
   defaultVat: number;
   timeZone: string;
   eInvoiceAlias: string | null;
+  /** The stored image at the head of every PDF, those of older invoices too. */
+  logoId?: string | null;
   /** Marks the sample company of `npm run demo`. No request can set it. */
   demo?: true;
   /** Set while it waits for an owner's review, after a restore. */

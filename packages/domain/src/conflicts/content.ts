@@ -33,7 +33,7 @@ const unstamped = (record: object): Content => omit(record as Content, STAMPS);
 
 /** Only for kinds that also store what follows from other records. */
 const CONTENT: {[Name in Collection]?: (record: Whole<Name>) => Content} = {
-  workspaces: ({eInvoiceAlias, ...workspace}) => unstamped(workspace),
+  workspaces: ({eInvoiceAlias, logoId, ...workspace}) => unstamped(workspace),
   products: product => ({
     ...unstamped(product),
     variants: product.variants

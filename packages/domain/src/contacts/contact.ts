@@ -1,14 +1,17 @@
 import {
   actionFields,
+  codeKey,
   firstVersion,
   defineCommand,
   editFields,
   expectVersion,
   field,
+  invalid,
   load,
   revise,
   wasArchivedMeanwhile,
   withResultId,
+  type RecordReader,
   type Removal,
   type Versioned,
 } from '../core';
@@ -25,6 +28,8 @@ export type ContactType = (typeof CONTACT_TYPES)[number];
 export interface Contact extends Versioned, SalesTerms {
   type: ContactType;
   name: string;
+  /** The contact's code in the company's books (cari kodu). No two have the same. */
+  code: string | null;
   taxNumber: string | null;
   taxOffice: string | null;
   email: string | null;
@@ -42,9 +47,10 @@ export interface Contact extends Versioned, SalesTerms {
 
 const LONGEST_TERMS_DAYS = 3650;
 
-const contactFields = {
+export const contactFields = {
   type: field.choice(CONTACT_TYPES),
   name: field.text(),
+  code: field.text().nullable(),
   taxNumber: field.taxNumber().nullable(),
   taxOffice: field.text().nullable(),
   email: field.email().nullable(),
@@ -55,6 +61,25 @@ const contactFields = {
   paymentTermsDays: field.wholeNumber(0, LONGEST_TERMS_DAYS),
   ...salesTermsFields,
 };
+
+async function refuseTakenCode(
+  records: RecordReader,
+  code: string | null | undefined,
+  ownId?: string,
+): Promise<void> {
+  const holders = code
+    ? await records.find('contacts', 'codeKey', [codeKey(code)])
+    : [];
+  const other = holders.find(contact => contact.id !== ownId);
+  if (other) {
+    throw invalid({
+      code: {
+        en: `${other.name} already has this code`,
+        tr: `Bu kod ${other.name} carisinde kullanılıyor`,
+      },
+    });
+  }
+}
 
 export const createContact = defineCommand({
   summary: 'Create a customer or supplier',
@@ -69,11 +94,13 @@ export const createContact = defineCommand({
     name: contactFields.name.required(),
   }),
   async run(context, input): Promise<Contact> {
+    await refuseTakenCode(context.records, input.code, input.id);
     await checkSalesTerms(context, input);
     return context.records.put('contacts', {
       ...(await firstVersion(context, 'contacts', input.id)),
       type: input.type,
       name: input.name,
+      code: input.code ?? null,
       taxNumber: input.taxNumber ?? null,
       taxOffice: input.taxOffice ?? null,
       email: input.email ?? null,
@@ -104,6 +131,7 @@ export const updateContact = defineCommand({
   async run(context, {id, baseVersion, ...edits}): Promise<Contact> {
     const contact = await load(context.records, 'contacts', id);
     expectVersion(contact, baseVersion);
+    await refuseTakenCode(context.records, edits.code, id);
     await checkSalesTerms(context, edits, contact);
     return context.records.put('contacts', revise(context, contact, edits));
   },

@@ -1,4 +1,4 @@
-import {kindOf} from '../core';
+import {codeKey, kindOf, nameKey} from '../core';
 import type {Contact} from './contact';
 import {salesTermsOf} from './sales-terms';
 
@@ -6,6 +6,8 @@ export const contacts = kindOf<Contact>()({
   route: '/contacts',
   onDevices: true,
   keys: {
+    codeKey: ({code}) => (code ? codeKey(code) : null),
+    nameKey: contact => nameKey(contact.name),
     taxNumber: contact => contact.taxNumber,
     priceListId: contact => contact.priceListId,
     externalId: contact => contact.externalId ?? null,
@@ -13,5 +15,8 @@ export const contacts = kindOf<Contact>()({
   texts: {type: contact => contact.type},
   numbers: {archived: contact => Number(contact.archived)},
   deviceIndexes: {by_id: '(id)'},
-  upgrades: [contact => ({...contact, ...salesTermsOf(contact)})],
+  upgrades: [
+    contact => ({...contact, ...salesTermsOf(contact)}),
+    contact => ({...contact, code: contact.code ?? null}),
+  ],
 });

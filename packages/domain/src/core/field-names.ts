@@ -42,6 +42,7 @@ export const FIELDS: Record<string, FieldName> = {
     item: {en: 'Price change', tr: 'Fiyat değişikliği'},
   },
   city: {en: 'City', tr: 'İl'},
+  code: {en: 'Contact code', tr: 'Cari kodu', holds: 'text'},
   contactId: {en: 'Contact', tr: 'Cari', refersTo: 'contacts'},
   countedQty: {en: 'Counted quantity', tr: 'Sayılan miktar', holds: 'quantity'},
   credentials: {en: 'Credentials', tr: 'Erişim bilgileri'},

@@ -93,6 +93,8 @@ export async function sceneWithEveryRoute() {
     baseVersion: 1,
     ...workspace,
   });
+  add(OWNER, 'POST /logo');
+  add(OWNER, 'DELETE /logo');
   readable('memberships', invitation.id);
   add(OWNER, 'POST /memberships', [], {email: account.email, role: 'sales'});
   add(OWNER, 'PATCH /memberships/:id', [invitation.id], {role: 'sales'});

@@ -49,6 +49,7 @@ export const contactsArea: Area = {
       sort_key: sortKey(contact.name),
       search: searchText(
         contact.name,
+        contact.code,
         contact.taxNumber,
         contact.email,
         contact.phone,

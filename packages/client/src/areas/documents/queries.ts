@@ -5,6 +5,7 @@ import {
   Refusal,
   type RecordReader,
 } from '@erp/domain';
+import {sql} from 'kysely';
 import {v5 as uuidFromName} from 'uuid';
 import {defineQuery} from '../../database/query';
 
@@ -37,10 +38,14 @@ export const documentFingerprint = defineQuery<PrintedRecord, string | null>({
     'workspaces',
     'eInvoiceProfiles',
   ],
-  async run({records}, {collection, id}) {
+  async run({db, records}, {collection, id}) {
     try {
       const source = await SOURCES[collection](records, id);
-      return uuidFromName(JSON.stringify(source), uuidFromName.URL);
+      const logos = await db
+        .selectFrom('workspaces')
+        .select(sql`data ->> 'logoId'`.as('id'))
+        .execute();
+      return uuidFromName(JSON.stringify([source, logos]), uuidFromName.URL);
     } catch (error) {
       if (error instanceof Refusal && error.code === 'NOT_FOUND') {
         return null;

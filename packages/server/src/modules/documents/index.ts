@@ -11,13 +11,14 @@ import {
   idSchema,
   memberRoute,
   nameFile,
-  WorkThread,
   type MemberCall,
   type ModuleFactory,
   type Route,
 } from '../../platform';
 import {invoicePrintout} from './invoice-printout';
+import {logoRoutes} from './logo-routes';
 import {deliveryNotePrintout, orderPrintout} from './order-printouts';
+import {Printer} from './printer';
 import type {Printout} from './printout';
 
 async function loadOrderSource(
@@ -41,12 +42,8 @@ const idsSchema = field.shape({
     .required(),
 });
 
-export const documents: ModuleFactory = () => {
-  const printer = new WorkThread<Printout[], Uint8Array>({
-    beside: import.meta.url,
-    name: 'pdf-worker',
-    mostWaiting: 200,
-  });
+export const documents: ModuleFactory = platform => {
+  const printer = new Printer(platform);
 
   /** The route of one record's PDF, and the same without `:id` for several records in one PDF. */
   function pdfRoutes(
@@ -62,7 +59,8 @@ export const documents: ModuleFactory = () => {
       for (const id of ids) {
         printouts.push(await describe({...call, input: {id}}));
       }
-      const pdf = Buffer.from(await printer.run(printouts));
+      const toPdf = await printer.forCaller(call);
+      const pdf = await toPdf(printouts);
       const others = ids.length > 1 ? `+${ids.length - 1}` : '';
       nameFile(call.reply, `${printouts[0]?.fileName}${others}.pdf`);
       return pdf;
@@ -89,6 +87,7 @@ export const documents: ModuleFactory = () => {
   return {
     name: 'documents',
     routes: [
+      ...logoRoutes,
       ...pdfRoutes(
         '/invoices/:id/pdf',
         'The invoice as a PDF',

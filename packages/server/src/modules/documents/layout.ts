@@ -6,7 +6,7 @@ import type {
   TDocumentDefinitions,
 } from 'pdfmake/interfaces';
 import {create as createQrCode} from 'qrcode';
-import type {Address, Printout} from './printout';
+import type {Address, Printout, PrintTask} from './printout';
 
 const INK = '#23232F';
 const MUTED = '#5A5A7C';
@@ -23,6 +23,7 @@ const TABLE_FONT_SIZE = 8.5;
 /** The width of Roboto's digits, which few of its letters pass. */
 const CHARACTER_WIDTH = 0.57 * TABLE_FONT_SIZE;
 const QR_SIZE = 92;
+const LOGO_BOX: [width: number, height: number] = [150, 52];
 
 const ruledTable: CustomTableLayout = {
   hLineWidth: row => (row > 1 ? 0.5 : 0),
@@ -64,20 +65,21 @@ function qrCode(text: string): Content {
   };
 }
 
-function letterhead({
-  company,
-  title,
-  number,
-  stamp,
-  eInvoice,
-}: Printout): Content {
+function letterhead(
+  {company, title, number, stamp, eInvoice}: Printout,
+  hasLogo: boolean,
+): Content {
+  const logo: Content = {image: 'logo', fit: LOGO_BOX, marginBottom: 8};
   const gap = 16;
   const titleWidth = eInvoice ? 170 : 220;
   const qrWidth = eInvoice ? QR_SIZE + gap : 0;
   return {
     columnGap: gap,
     columns: [
-      {width: WIDTH - titleWidth - gap - qrWidth, stack: address(company, 13)},
+      {
+        width: WIDTH - titleWidth - gap - qrWidth,
+        stack: [hasLogo ? logo : [], ...address(company, 13)],
+      },
       {
         width: titleWidth,
         alignment: 'right',
@@ -217,7 +219,11 @@ function blanks(lead: string, labels: string[]): Content {
 }
 
 /** The one layout of invoices, orders and delivery notes. */
-function layOut(printout: Printout, isAlone: boolean): TDocumentDefinitions {
+function layOut(
+  printout: Printout,
+  isAlone: boolean,
+  hasLogo: boolean,
+): TDocumentDefinitions {
   const {title, number, stamp, totals, toFollow, notes, pageWord} = printout;
   const name = [title, number].filter(Boolean).join(' ');
   // Among others, its pages are counted from its own first, and how many follow is not known.
@@ -256,7 +262,7 @@ function layOut(printout: Printout, isAlone: boolean): TDocumentDefinitions {
       ],
     }),
     content: [
-      letterhead(printout),
+      letterhead(printout, hasLogo),
       {
         margin: [0, 14],
         canvas: [{type: 'rect', x: 0, y: 0, w: WIDTH, h: 1.5, color: ACCENT}],
@@ -291,10 +297,16 @@ function layOut(printout: Printout, isAlone: boolean): TDocumentDefinitions {
 }
 
 /** Each starts on a new page, with its own footer and stamp. */
-export function layOutTogether(printouts: Printout[]): TDocumentDefinitions {
-  const parts = printouts.map(each => layOut(each, printouts.length === 1));
+export function layOutTogether({
+  printouts,
+  logo,
+}: PrintTask): TDocumentDefinitions {
+  const parts = printouts.map(each =>
+    layOut(each, printouts.length === 1, logo !== null),
+  );
   return {
     ...parts[0],
+    images: logo ? {logo} : {},
     content: parts.map(
       ({content, footer, watermark = null}) =>
         ({section: content, footer, watermark}) as Content,

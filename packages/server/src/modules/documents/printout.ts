@@ -41,3 +41,10 @@ export interface Printout {
   blanks: {lead: string; labels: string[]} | null;
   pageWord: string;
 }
+
+/** The documents of one PDF. */
+export interface PrintTask {
+  printouts: Printout[];
+  /** A `data:` URI. */
+  logo: string | null;
+}

@@ -1,5 +1,5 @@
 import type {Contact, ContactType} from '@erp/domain';
-import {Row} from '@erp/ui';
+import {Row, VERBATIM} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {
   FormDecimalField,
@@ -11,6 +11,7 @@ import {
 export interface ContactValues {
   type: ContactType;
   name: string;
+  code: string;
   phone: string;
   email: string;
   address: string;
@@ -27,6 +28,7 @@ export function valuesOf(
   return {
     type: contact.type,
     name: contact.name ?? '',
+    code: contact.code ?? '',
     phone: contact.phone ?? '',
     email: contact.email ?? '',
     address: contact.address ?? '',
@@ -93,6 +95,7 @@ export function BillingFields(): ReactElement {
     <>
       <TaxNumberField label={t('fields.taxNumber')} />
       <FormTextField name="taxOffice" label={t('fields.taxOffice')} />
+      <FormTextField {...VERBATIM} name="code" label={t('fields.code')} />
       <FormDecimalField
         name="paymentTermsDays"
         label={t('fields.terms')}

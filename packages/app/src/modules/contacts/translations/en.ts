@@ -36,6 +36,7 @@ export const en = {
     district: 'District',
     city: 'City',
     taxNumber: 'Tax number',
+    code: 'Contact code',
     taxOffice: 'Tax office',
     terms: 'Payment terms',
   },

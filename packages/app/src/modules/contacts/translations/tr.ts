@@ -38,6 +38,7 @@ export const tr: typeof en = {
     district: 'İlçe',
     city: 'İl',
     taxNumber: 'VKN / TCKN',
+    code: 'Cari kodu',
     taxOffice: 'Vergi dairesi',
     terms: 'Vade',
   },
