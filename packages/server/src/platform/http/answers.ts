@@ -9,6 +9,7 @@ import type {
   ImportReport,
   Invitation,
   JoinedWorkspace,
+  ListPrice,
   Mailing,
   NewApiKey,
   ProductWithVariants,
@@ -48,7 +49,7 @@ export interface Answers {
     'POST /api-keys': NewApiKey;
     'DELETE /api-keys/:id': Removal;
     '/products': ProductWithVariants;
-    'GET /price-lists/:id/prices': Page<RecordOf<'listPrices'>>;
+    'GET /price-lists/:id/prices': Page<ListPrice>;
     '/imports': ImportReport;
     'DELETE /integrations/:id': Removal;
     '/einvoice-profile': EInvoiceProfile;
