@@ -7,7 +7,7 @@ import {
   computeTotals,
   PLAIN_TERMS,
   cutToAvailable,
-  entryTotals,
+  entryFigures,
   followEntry,
   hasFault,
   linesToRepeat,
@@ -19,6 +19,7 @@ import {
 const line = (id: string, fields = {}) =>
   toEntryLine({
     id,
+    type: 'goods',
     variantId: id,
     qty: '1',
     unitPrice: '100.00',
@@ -33,16 +34,20 @@ const item = (id: string, variant = {}) => ({
     salePrice: '80.00',
     purchasePrice: '50.00',
     vatRate: 10,
+    pricesIncludeVat: false,
   },
   variant: {id, options: {}, salePrice: null, ...variant},
 });
 const entry = (lines, fields = {}) => ({
+  ...PLAIN_TERMS,
   contactId: 'c',
   date: '2027-01-06',
   note: '',
   lines,
   ...fields,
 });
+const entryTotals = lines =>
+  entryFigures(entry(lines), 'sales', () => undefined).totals;
 const quantities = lines => lines.map(each => `${each.id}:${each.qty}`);
 
 describe('typing', () => {
@@ -70,14 +75,14 @@ describe('typing', () => {
   ])('%s "%s" is a fault, and the net holds still', (name, text, message) => {
     const bad = typeInto(line('a'), name, text);
     expect(bad.faults[name].en).toBe(message);
-    expect(bad.lineNet).toBe('100.00');
+    expect(bad.amount).toBe('100.00');
     expect(hasFault(typeInto(bad, name, '2'))).toBe(false);
   });
 
   test('an empty discount is none, and a price of 0 is a price', () => {
     const discounted = line('a', {discountPct: 10});
-    expect(typeInto(discounted, 'discountPct', '').lineNet).toBe('100.00');
-    expect(typeInto(discounted, 'unitPrice', '0').lineNet).toBe('0.00');
+    expect(typeInto(discounted, 'discountPct', '').amount).toBe('100.00');
+    expect(typeInto(discounted, 'unitPrice', '0').amount).toBe('0.00');
   });
 
   test("live totals equal the server's for any lines", () => {
@@ -102,7 +107,12 @@ describe('typing', () => {
 test('an item again adds to its line, and other lines keep their identity', () => {
   const lines = [line('a', {unitPrice: '90.00'}), line('b')];
   const picks = ['a', 'c', 'c'].map(id => ({item: item(id), qty: '2'}));
-  const start = {kind: 'sales', discountPct: 0, newId: () => 'new'};
+  const start = {
+    ...PLAIN_TERMS,
+    kind: 'sales',
+    discountPct: 0,
+    newId: () => 'new',
+  };
   const next = addPicks(lines, picks, start);
   expect(quantities(next)).toEqual(['a:3', 'b:1', 'new:4']);
   expect(next.map(each => each.unitPrice)).toEqual([
@@ -127,7 +137,7 @@ test("a colleague's change comes in around what I typed", () => {
   });
   const next = followEntry(entry([a, b, c, d]), mine, theirs);
   expect(quantities(next.lines)).toEqual(['a:5', 'c:7', 'mine:1', 'theirs:1']);
-  expect(next.lines[0].lineNet).toBe('450.00');
+  expect(next.lines[0].amount).toBe('450.00');
   expect(next).toMatchObject({note: 'Back door', date: '2027-01-05'});
 });
 

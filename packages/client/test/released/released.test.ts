@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {gunzipSync} from 'node:zlib';
+import {mapValues, sortBy} from 'es-toolkit';
 import {expect, onTestFinished, test} from 'vitest';
 import {TestServer} from '../../../server/test/support/test-server';
 import {Device, serverView} from '../support';
@@ -15,6 +16,9 @@ import {
   SECRET_KEY,
   SERVER_FILE,
 } from './sample';
+
+/** Lists go by last change, and an upgrade is one. */
+const byId = lists => mapValues(lists, list => sortBy(list, ['id']));
 
 test.each(RELEASES)(
   "release %s's server database and device queue open whole",
@@ -40,7 +44,7 @@ test.each(RELEASES)(
       await api.post('/auth/login', {email, password: api.password}),
       {email, workspace},
     );
-    expect(await everythingIn(api)).toMatchObject(stored);
+    expect(byId(await everythingIn(api))).toMatchObject(byId(stored));
     const byKey = Object.assign(server.stranger(), {accessToken: apiKey});
     expect(await byKey.list('contacts')).toMatchObject(stored.contacts);
     const {database, secrets} = server.platform;

@@ -1,11 +1,14 @@
-import {kindOf} from '../core';
+import {kindOf, withPriceKind} from '../core';
 import {NO_COMPANY_DETAILS} from './company-details';
 import type {Membership} from './team';
 import type {Workspace} from './workspace';
 
 export const workspaces = kindOf<Workspace>()({
   onDevices: true,
-  upgrades: [workspace => ({...NO_COMPANY_DETAILS, ...workspace})],
+  upgrades: [
+    workspace => ({...NO_COMPANY_DETAILS, ...workspace}),
+    withPriceKind,
+  ],
 });
 
 export const memberships = kindOf<Membership>()({

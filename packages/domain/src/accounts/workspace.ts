@@ -37,6 +37,8 @@ export interface Workspace extends CompanyDetails {
   taxNumber: string | null;
   currency: string;
   defaultVat: number;
+  /** How the app's forms start a product and a sales order. */
+  pricesIncludeVat: boolean;
   timeZone: string;
   eInvoiceAlias: string | null;
   /** The stored image at the head of every PDF, those of older invoices too. */
@@ -71,6 +73,7 @@ const workspaceFields = {
     )
     .transform(field.inCase('toUpperCase')),
   defaultVat: field.percent(),
+  pricesIncludeVat: field.flag(),
   timeZone: field.text(
     field.NAME_LENGTH,
     zone =>
@@ -99,6 +102,7 @@ export function foundWorkspace(
     ...NO_COMPANY_DETAILS,
     taxNumber: null,
     timeZone: 'UTC',
+    pricesIncludeVat: false,
     ...input,
     id,
     eInvoiceAlias: null,

@@ -1,4 +1,11 @@
-import {codeKey, kindOf, nameKey, PLACES, toScaled} from '../core';
+import {
+  codeKey,
+  kindOf,
+  nameKey,
+  PLACES,
+  toScaled,
+  withPriceKind,
+} from '../core';
 import type {Product, Variant} from './product';
 import {groupKey} from './product-groups';
 import type {StockMovement} from './stock';
@@ -25,10 +32,7 @@ export const products = kindOf<Product>()({
       '(workspace_id, brand_key, archived, id) where brand_key is not null',
   },
   upgrades: [
-    product => ({
-      ...product,
-      pricesIncludeVat: product.pricesIncludeVat ?? false,
-    }),
+    withPriceKind,
     product => ({
       ...product,
       category: product.category ?? null,

@@ -75,21 +75,34 @@ export function fromCents(cents: number | string | bigint): Decimal {
   return toAmount(fromScaled(cents, PLACES.amount));
 }
 
-/** Splits an amount in proportion to other amounts, by largest remainder. */
-export function spread(amount: Decimal, weights: Decimal[]): Decimal[] {
-  const cents = BigInt(toCents(amount));
-  const parts = weights.map(weight => BigInt(toCents(weight)));
-  const whole = parts.reduce((total, part) => total + part, 0n) || 1n;
-  const shares = parts.map(part => ({
-    cents: (cents * part) / whole,
-    remainder: (cents * part) % whole,
+export function sumOfCents(cents: readonly bigint[]): bigint {
+  return cents.reduce((total, each) => total + each, 0n);
+}
+
+/** Splits cents in proportion to other cents, by largest remainder. */
+export function spreadCents(
+  cents: bigint,
+  weights: readonly bigint[],
+): bigint[] {
+  const whole = sumOfCents(weights) || 1n;
+  const shares = weights.map(weight => ({
+    cents: (cents * weight) / whole,
+    remainder: Number((cents * weight) % whole),
   }));
   const left = shares.reduce((rest, share) => rest - share.cents, cents);
   [...shares]
-    .sort((a, b) => Number(b.remainder - a.remainder))
+    .sort((a, b) => b.remainder - a.remainder)
     .slice(0, Number(left))
     .forEach(share => {
       share.cents += 1n;
     });
-  return shares.map(share => fromCents(share.cents));
+  return shares.map(share => share.cents);
+}
+
+/** Splits an amount in proportion to other amounts, by largest remainder. */
+export function spread(amount: Decimal, weights: Decimal[]): Decimal[] {
+  return spreadCents(
+    BigInt(toCents(amount)),
+    weights.map(weight => BigInt(toCents(weight))),
+  ).map(fromCents);
 }

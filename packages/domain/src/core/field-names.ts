@@ -96,6 +96,7 @@ export const FIELDS: Record<string, FieldName> = {
   name: {en: 'Name', tr: 'Ad', holds: 'text'},
   newPrice: {en: 'New price', tr: 'Yeni fiyat', holds: 'money'},
   note: {en: 'Note', tr: 'Not', holds: 'text'},
+  number: {en: 'Number', tr: 'Numara'},
   oldPrice: {en: 'Old price', tr: 'Eski fiyat', holds: 'money'},
   onAccount: {en: 'On the account', tr: 'Cari hesaba'},
   options: {

@@ -39,3 +39,10 @@ export function convertPrice(
     ? toAmount(percentOf(price, HUNDRED.plus(rate)))
     : roundedPrice(withoutVat(price, rate));
 }
+
+/** The upgrade of records that were stored when no price included VAT. */
+export function withPriceKind<Stored extends PriceKind>(
+  stored: Stored,
+): Stored {
+  return {...stored, pricesIncludeVat: stored.pricesIncludeVat ?? false};
+}

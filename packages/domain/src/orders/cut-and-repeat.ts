@@ -1,8 +1,16 @@
 // What the app offers in one step, worked out as plain lines for the usual commands.
 import {groupBy} from 'es-toolkit';
 import {isLive, itemName, type Item} from '../catalog';
-import {exact, sumOf, toQuantity, type Decimal, type Shortage} from '../core';
+import {
+  exact,
+  sumOf,
+  toAmount,
+  toQuantity,
+  type Decimal,
+  type Shortage,
+} from '../core';
 import type {Order, OrderLine} from './order';
+import {discountInProportion} from './order-discount';
 import type {OrderLineInput} from './order-lines';
 import {quantitiesByVariant, type Quantities} from './order-stock';
 
@@ -16,7 +24,7 @@ export interface Cut {
  * Earlier lines are served first, and a line that gets nothing is dropped.
  * An order keeps at least what it has `held`.
  */
-export function cutToAvailable<Line extends OrderLine>(
+export function cutToAvailable<Line extends Quantities[number]>(
   lines: readonly Line[],
   shortages: readonly Shortage[],
   held: Quantities = [],
@@ -72,4 +80,16 @@ export function linesToRepeat(
     }
   }
   return {lines, skipped: [...skipped]};
+}
+
+/** The discount that is to a repeated order's goods what the first one's was to all its parts. */
+export function discountToRepeat(
+  parts: readonly Order[],
+  again: Order,
+): Decimal {
+  return discountInProportion(
+    toAmount(sumOf(parts.map(part => part.discountAmount))),
+    parts.flatMap(part => part.lines),
+    again.lines,
+  );
 }

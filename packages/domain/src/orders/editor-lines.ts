@@ -1,11 +1,13 @@
 // An order while it is being typed. Every function returns a new value and keeps
 // the identity of the lines that it leaves alone, so a screen redraws only one.
-import {groupBy, omit} from 'es-toolkit';
+import {omit} from 'es-toolkit';
+import type {InferType} from 'yup';
 import {fractionFault, type Item, type Unit} from '../catalog';
 import {
   exact,
   field,
   fieldErrorsOf,
+  percentOf,
   sumOf,
   toAmount,
   toQuantity,
@@ -14,14 +16,19 @@ import {
   type Decimal,
   type Wording,
 } from '../core';
-import type {Order, OrderKind, OrderLine} from './order';
+import {readDiscount} from './chained-discount';
+import type {UnpricedLine} from './load-and-save';
+import type {Order} from './order';
+import {discountFault} from './order-discount';
 import {
   listPriceOf,
   orderLineSchema,
+  quotedAs,
   toLineInput,
   type OrderLineInput,
+  type OrderPricing,
 } from './order-lines';
-import {computeTotals, lineAmountOf, PLAIN_TERMS, type Totals} from './totals';
+import {isGoods, lineAmountOf, PLAIN_TERMS, type PriceTerms} from './totals';
 
 export const LINE_FIELDS = [
   'qty',
@@ -32,17 +39,21 @@ export const LINE_FIELDS = [
 export type LineField = (typeof LINE_FIELDS)[number];
 
 /** Its figures are the last good ones, so totals hold still while a field is half typed. */
-export interface EntryLine extends OrderLine {
+export interface EntryLine extends UnpricedLine {
+  /** Kept, so that a keystroke prices no other line again. */
+  amount: Decimal;
   /** What each field holds, good or not. */
   typed: Record<LineField, string>;
   faults: Partial<Record<LineField, Wording>>;
 }
 
-export interface OrderEntry {
+export interface OrderEntry extends PriceTerms {
   contactId: string | null;
   date: CalendarDate;
   note: string;
   lines: EntryLine[];
+  /** The percent that the order's discount was typed as. Its amount then follows the goods. */
+  discountPct?: Decimal;
 }
 
 export interface ItemPick {
@@ -50,11 +61,11 @@ export interface ItemPick {
   qty: Decimal;
 }
 
-export function toEntryLine(line: Omit<OrderLine, 'lineNet'>): EntryLine {
+export function toEntryLine(line: UnpricedLine): EntryLine {
   const {qty, unitPrice, discountPct, vatRate} = line;
   return {
     ...line,
-    lineNet: lineAmountOf(line),
+    amount: lineAmountOf(line),
     typed: {
       qty,
       unitPrice,
@@ -65,11 +76,48 @@ export function toEntryLine(line: Omit<OrderLine, 'lineNet'>): EntryLine {
   };
 }
 
-export function toEntry({contactId, date, note, lines}: Order): OrderEntry {
-  return {contactId, date, note: note ?? '', lines: lines.map(toEntryLine)};
+export function toEntry(order: Order): OrderEntry {
+  const {contactId, date, pricesIncludeVat, discountAmount} = order;
+  return {
+    contactId,
+    date,
+    note: order.note ?? '',
+    pricesIncludeVat,
+    discountAmount,
+    lines: order.lines.map(toEntryLine),
+  };
 }
 
-export interface EntryInput {
+export function goodsInEntry({lines}: Pick<OrderEntry, 'lines'>): Decimal {
+  return toAmount(sumOf(lines.filter(isGoods).map(line => line.amount)));
+}
+
+/** The entry with these edits, and with the discount that follows from them. */
+export function editEntry(
+  entry: OrderEntry,
+  edits: Partial<OrderEntry>,
+): OrderEntry {
+  const next = {...entry, ...edits};
+  if (next.discountPct) {
+    next.discountAmount = toAmount(
+      percentOf(goodsInEntry(next), next.discountPct),
+    );
+  }
+  return next;
+}
+
+/** A discount that the goods have fallen below counts as none, until either is corrected. */
+export function termsInForce(entry: OrderEntry): PriceTerms & {
+  fault?: Wording;
+} {
+  const {pricesIncludeVat, discountAmount} = entry;
+  const fault = discountFault(discountAmount, () => goodsInEntry(entry));
+  return fault
+    ? {...PLAIN_TERMS, pricesIncludeVat, fault}
+    : {pricesIncludeVat, discountAmount};
+}
+
+export interface EntryInput extends PriceTerms {
   contactId: string | undefined;
   date: CalendarDate;
   note: string | null;
@@ -82,26 +130,71 @@ export function toEntryInput(entry: OrderEntry | Order): EntryInput {
     contactId: entry.contactId ?? undefined,
     date: entry.date,
     note: entry.note?.trim() || null,
+    pricesIncludeVat: entry.pricesIncludeVat,
+    discountAmount: ('id' in entry ? entry : termsInForce(entry))
+      .discountAmount,
     lines: entry.lines.map(toLineInput),
   };
 }
 
-/** Puts text in one field. An empty discount is no discount. `faultOf` checks a good figure further. */
-export function typeInto(
-  line: EntryLine,
+function readField(
+  name: LineField,
+  text: string,
+): {fault?: Wording; figure?: Decimal | number} {
+  if (name === 'discountPct') {
+    const read = readDiscount(text);
+    return read.fault ? read : {figure: read.percent};
+  }
+  const input = {[name]: text};
+  const fault = fieldErrorsOf(orderLineSchema, input)[name];
+  return fault ? {fault} : {figure: validate(orderLineSchema, input)[name]};
+}
+
+/** Reads a field's text once, for any number of lines. `faultOf` checks a good figure further. */
+export function typing(
   name: LineField,
   text: string,
   faultOf?: (figure: Decimal) => Wording | undefined,
+): (line: EntryLine) => EntryLine {
+  const {figure, fault = faultOf?.(text)} = readField(name, text);
+  return line => {
+    const typed = {...line.typed, [name]: text};
+    if (fault) {
+      return {...line, typed, faults: {...line.faults, [name]: fault}};
+    }
+    const good = {...line, [name]: figure};
+    const faults = omit(line.faults, [name]);
+    return {...good, typed, faults, amount: lineAmountOf(good)};
+  };
+}
+
+export function typeInto(
+  line: EntryLine,
+  ...typed: Parameters<typeof typing>
 ): EntryLine {
-  const typed = {...line.typed, [name]: text};
-  const input = {[name]: name === 'discountPct' ? text || '0' : text};
-  const fault = fieldErrorsOf(orderLineSchema, input)[name] ?? faultOf?.(text);
-  if (fault) {
-    return {...line, typed, faults: {...line.faults, [name]: fault}};
+  return typing(...typed)(line);
+}
+
+/** The same entry with or without VAT. A half-typed price stays as it is typed. */
+export function quoteEntry(
+  entry: OrderEntry,
+  pricesIncludeVat: boolean,
+): OrderEntry {
+  if (entry.pricesIncludeVat === pricesIncludeVat) {
+    return entry;
   }
-  const good = {...line, ...validate(orderLineSchema, input)};
-  const faults = omit(line.faults, [name]);
-  return {...good, typed, faults, lineNet: lineAmountOf(good)};
+  const {lines, discountAmount} = quotedAs(entry, {pricesIncludeVat});
+  return editEntry(entry, {
+    pricesIncludeVat,
+    discountAmount,
+    lines: lines.map(line => ({
+      ...line,
+      amount: lineAmountOf(line),
+      typed: line.faults.unitPrice
+        ? line.typed
+        : {...line.typed, unitPrice: line.unitPrice},
+    })),
+  });
 }
 
 const countSchema = field.shape({qty: field.stockLevel()});
@@ -123,17 +216,18 @@ export function hasFault(line: EntryLine): boolean {
   return LINE_FIELDS.some(name => line.faults[name]);
 }
 
-/** The discount that every line has, which a new line then gets too. */
+/** The discount that all goods have, which a new line then gets too. */
 export function sharedDiscount(lines: readonly EntryLine[]): number | null {
-  const discount = lines[0]?.discountPct ?? 0;
-  return lines.every(line => line.discountPct === discount) ? discount : null;
+  const goods = lines.filter(isGoods);
+  const discount = goods[0]?.discountPct ?? 0;
+  return goods.every(line => line.discountPct === discount) ? discount : null;
 }
 
 /** An item that is on the order already adds to its last line. */
 export function addPicks(
   lines: readonly EntryLine[],
   picks: readonly ItemPick[],
-  start: {kind: OrderKind; discountPct: number; newId: () => string},
+  start: OrderPricing & {discountPct: number; newId: () => string},
 ): EntryLine[] {
   const next = [...lines];
   const places = new Map(next.map((line, place) => [line.variantId, place]));
@@ -149,7 +243,7 @@ export function addPicks(
         type: 'goods',
         variantId: item.variant.id,
         qty: '1',
-        unitPrice: listPriceOf(item, {...PLAIN_TERMS, ...start}),
+        unitPrice: listPriceOf(item, start),
         discountPct: start.discountPct,
         vatRate: item.product.vatRate,
       });
@@ -160,18 +254,25 @@ export function addPicks(
   return next;
 }
 
-/** The server's calculation, fed with each rate's net so that no untouched line is priced again. */
-export function entryTotals(lines: readonly EntryLine[]): Totals {
-  const rates = Object.entries(groupBy(lines, line => line.vatRate));
-  const totals = computeTotals(
-    rates.map(([rate, group]) => ({
-      type: 'goods',
-      qty: '1',
-      unitPrice: toAmount(sumOf(group.map(line => line.lineNet))),
-      discountPct: 0,
-      vatRate: Number(rate),
-    })),
-    PLAIN_TERMS,
-  );
-  return omit(totals, ['lines']);
+export const serviceSchema = field.shape({
+  description: field.text().required(),
+  unitPrice: field.price().required(),
+  vatRate: field.percent().required(),
+});
+export type Service = InferType<typeof serviceSchema>;
+
+/** A new line of the service, or `line` changed to it. */
+export function serviceLine(
+  service: Service,
+  line: Partial<UnpricedLine> & {id: string},
+): EntryLine {
+  const {id, qty = '1', discountPct = 0} = line;
+  return toEntryLine({
+    ...service,
+    id,
+    type: 'service',
+    variantId: null,
+    qty,
+    discountPct,
+  });
 }

@@ -1,15 +1,19 @@
 // A colleague's change reaches an order while it is being typed.
 import {isEqual} from 'es-toolkit';
-import {exact, toQuantity} from '../core';
 import {
+  editEntry,
   LINE_FIELDS,
-  toEntryLine,
+  quoteEntry,
+  toEntry,
   typeInto,
   type EntryLine,
   type OrderEntry,
 } from './editor-lines';
-import type {OrderLine} from './order';
+import {linesBeyond, splitLateLines} from './late-lines';
+import type {UnpricedLine} from './load-and-save';
+import type {Order} from './order';
 import {toLineInput} from './order-lines';
+import {isGoods} from './totals';
 
 function byId({lines}: OrderEntry): Map<string, EntryLine> {
   return new Map(lines.map(line => [line.id, line]));
@@ -32,8 +36,7 @@ function followLine(
   );
 }
 
-/** Takes in a colleague's change from `was` to `theirs`. What I typed since `was` stays. */
-export function followEntry(
+function followInOneKind(
   was: OrderEntry,
   mine: OrderEntry,
   theirs: OrderEntry,
@@ -51,44 +54,67 @@ export function followEntry(
     mine[key] === was[key] && theirs[key] !== was[key]
       ? theirs[key]
       : mine[key];
-  return {
+  const discountAmount = settle('discountAmount');
+  return editEntry(mine, {
+    discountAmount,
+    discountPct:
+      discountAmount === mine.discountAmount ? mine.discountPct : undefined,
     contactId: settle('contactId'),
     date: settle('date'),
     note: settle('note'),
     lines: [...kept, ...added],
-  };
+  });
+}
+
+/** Takes in a colleague's change from `was` to `theirs`. What I typed since `was` stays. */
+export function followEntry(
+  was: OrderEntry,
+  mine: OrderEntry,
+  theirs: OrderEntry,
+): OrderEntry {
+  const {pricesIncludeVat} =
+    mine.pricesIncludeVat === was.pricesIncludeVat ? theirs : mine;
+  return followInOneKind(
+    quoteEntry(was, pricesIncludeVat),
+    quoteEntry(mine, pricesIncludeVat),
+    quoteEntry(theirs, pricesIncludeVat),
+  );
 }
 
 /** The quantities that were typed too late, as differences. */
 export interface LateChanges {
   /** Added or raised, at the typed prices: a new order can take these. */
-  more: OrderLine[];
+  more: UnpricedLine[];
+  pricesIncludeVat: boolean;
   /** Removed or lowered. */
-  fewer: OrderLine[];
+  fewer: UnpricedLine[];
 }
 
 /** `followEntry` for an order whose goods have just moved: its items and quantities are theirs. */
 export function followShipment(
   was: OrderEntry,
   mine: OrderEntry,
-  theirs: OrderEntry,
+  order: Order,
 ): {entry: OrderEntry; late: LateChanges | null} {
+  const theirs = toEntry(order);
   const followed = followEntry(was, mine, theirs);
-  const [before, own, kept] = [byId(was), byId(mine), byId(followed)];
-  const lines = theirs.lines.map(line =>
-    typeInto(kept.get(line.id) ?? line, 'qty', line.qty),
+  const {kept, extra} = splitLateLines(order, {
+    seen: was.lines,
+    edited: followed.lines,
+    stored: theirs.lines,
+  });
+  const [before, own] = [byId(was), byId(mine)];
+  const more = extra.filter(({id}) => own.get(id)?.qty !== before.get(id)?.qty);
+  const fewer = linesBeyond(
+    was.lines.filter(isGoods),
+    ({id}) => own.get(id)?.qty,
   );
-  const excessOver = (
-    others: Map<string, EntryLine>,
-    entry: OrderEntry,
-  ): OrderLine[] =>
-    entry.lines.flatMap(line => {
-      const qty = exact(line.qty).minus(others.get(line.id)?.qty ?? 0);
-      return qty.gt(0) ? toEntryLine({...line, qty: toQuantity(qty)}) : [];
-    });
-  const [more, fewer] = [excessOver(before, mine), excessOver(own, was)];
+  const {pricesIncludeVat} = followed;
   return {
-    entry: {...followed, lines},
-    late: more.length + fewer.length > 0 ? {more, fewer} : null,
+    entry: editEntry(followed, {
+      lines: kept.map(line => typeInto(line, 'qty', line.qty)),
+    }),
+    late:
+      more.length + fewer.length > 0 ? {more, fewer, pricesIncludeVat} : null,
   };
 }

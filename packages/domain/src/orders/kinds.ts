@@ -3,6 +3,7 @@ import {costOf} from './margin';
 import {attentionOf} from './marketplace-details';
 import type {Order} from './order';
 import {withPriceTerms} from './stored-terms';
+import {isGoods} from './totals';
 
 /** By an order's lines, which most of its steps leave as they are. */
 const costs = new WeakMap<Order['lines'], {cost: number; uncosted: number}>();
@@ -32,6 +33,7 @@ export const orders = kindOf<Order>()({
   },
   numbers: {
     needsMapping: order => Number(order.needsMapping),
+    hasServices: order => (order.lines.every(isGoods) ? null : 1),
     netCents: order => toCents(order.subtotal),
     totalCents: order => toCents(order.grandTotal),
     costCents: order => costCentsOf(order).cost,
@@ -56,6 +58,7 @@ export const orders = kindOf<Order>()({
     by_number: '(kind, status, number, date, channel)',
     by_total: '(kind, status, total_cents, date, channel)',
     by_contact: '(workspace_id, contact_id, date, created_at)',
+    with_services: '(kind, created_at) where has_services = 1',
     unmapped: '(kind, status, date, created_at) where needs_mapping = 1',
   },
   upgrades: [withPriceTerms],

@@ -23,6 +23,7 @@ import {
 import {discountFault} from './order-discount';
 import {
   computeTotals,
+  goodsAmountOf,
   isGoods,
   PLAIN_TERMS,
   type PriceTerms,
@@ -50,7 +51,7 @@ export function fromLines(
   lines: UnpricedLine[],
   {pricesIncludeVat, discountAmount}: PriceTerms,
 ): PriceTerms & Totals & Pick<Order, 'lines' | 'needsMapping'> {
-  const fault = discountFault(discountAmount, lines);
+  const fault = discountFault(discountAmount, () => goodsAmountOf(lines));
   if (fault) {
     throw invalid({discountAmount: fault});
   }

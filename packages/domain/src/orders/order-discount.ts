@@ -12,9 +12,9 @@ type Lines = readonly PricedLine[];
 
 export function discountFault(
   discount: Decimal,
-  lines: Lines,
+  goodsAmount: () => Decimal,
 ): Wording | undefined {
-  const most = ZERO.eq(discount) ? discount : goodsAmountOf(lines);
+  const most = ZERO.eq(discount) ? discount : goodsAmount();
   return exact(discount).gt(most)
     ? {
         en: `Cannot be more than the goods' ${formatNumber(most, 'en')}`,
@@ -29,11 +29,10 @@ export function discountInProportion(
   whole: Lines,
   lines: Lines,
 ): Decimal {
-  return ZERO.eq(discount)
+  const goods = ZERO.eq(discount) ? discount : goodsAmountOf(whole);
+  return ZERO.eq(goods)
     ? discount
-    : toAmount(
-        exact(discount).times(goodsAmountOf(lines)).div(goodsAmountOf(whole)),
-      );
+    : toAmount(exact(discount).times(goodsAmountOf(lines)).div(goods));
 }
 
 /** The discounts of an order's two parts. Each part's lines are rounded anew, so neither takes more than its goods. */

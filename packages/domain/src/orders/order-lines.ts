@@ -20,7 +20,7 @@ import {
 import type {Order, OrderLine} from './order';
 import type {UnpricedLine} from './load-and-save';
 import {discountInProportion} from './order-discount';
-import {isGoods, PLAIN_TERMS, type PriceTerms} from './totals';
+import {PLAIN_TERMS, type PriceTerms} from './totals';
 
 export const orderLineSchema = field.shape({
   id: field.id(),
@@ -72,13 +72,11 @@ export function quotedAs<Line extends UnpricedLine>(
 }
 
 /** The input that gives exactly this line again. */
-export function toLineInput(line: OrderLine): OrderLineInput {
+export function toLineInput(line: UnpricedLine): OrderLineInput {
   const {id, variantId, qty, unitPrice, discountPct, vatRate} = line;
   return {
     id,
-    ...(isGoods(line)
-      ? {variantId: variantId ?? undefined}
-      : {description: line.description}),
+    ...(variantId ? {variantId} : {description: line.description}),
     qty,
     unitPrice,
     discountPct,

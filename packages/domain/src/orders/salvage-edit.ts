@@ -1,57 +1,84 @@
-import {exact, toQuantity, type Salvage} from '../core';
+import {convertPrice, type Salvage} from '../core';
+import {splitLateLines} from './late-lines';
 import type {Order} from './order';
-import {toLineInput, type OrderLineInput} from './order-lines';
+import {quotedAs, toLineInput, type OrderLineInput} from './order-lines';
 import {orderObstacle} from './order-states';
+import type {PriceTerms} from './totals';
 
 const REST_TITLE = {
   en: 'Put the extra goods on a new draft order',
   tr: 'Fazladan ürünleri yeni bir taslak siparişe ekle',
 };
 
-/** What the edited lines want beyond the goods that have moved or wait on a backorder. */
-function linesBeyond(
-  lines: OrderLineInput[],
-  current: Order,
-  seen: Order,
-): OrderLineInput[] {
-  const byId = (order: Order): Map<string | undefined, OrderLineInput> =>
-    new Map(order.lines.map(line => [line.id, toLineInput(line)]));
-  const [stored, before] = [byId(current), byId(seen)];
-  return lines.flatMap(({id, ...edits}) => {
-    const line = {...stored.get(id), ...edits, id: undefined};
-    const moved = exact(stored.get(id)?.qty ?? 0);
-    const ordered = current.backorderId ? (before.get(id)?.qty ?? 0) : 0;
-    const covered = moved.gt(ordered) ? moved : ordered;
-    const extra = exact(line.qty ?? 0).minus(
-      current.status === 'cancelled' ? 0 : covered,
-    );
-    return extra.gt(0) ? {...line, qty: toQuantity(extra)} : [];
-  });
+type OrderEdit = Partial<PriceTerms> & {lines?: OrderLineInput[]};
+
+function inputsById({lines}: Order): Map<string | undefined, OrderLineInput> {
+  return new Map(lines.map(line => [line.id, toLineInput(line)]));
 }
 
-/** Splits an edit that a colleague's step has overtaken. Moved goods stay as they are, and their prices can change. */
-export function salvageOrderEdit<Input extends {lines?: OrderLineInput[]}>(
+/** Where one of two people has requoted the order with or without VAT, converts what the other typed meanwhile. */
+function inOneKind<Input extends OrderEdit>(
   input: Input,
   current: Order,
   seen: Order,
+): Input {
+  const mine = {
+    pricesIncludeVat: input.pricesIncludeVat ?? seen.pricesIncludeVat,
+  };
+  if (mine.pricesIncludeVat === current.pricesIncludeVat) {
+    return input;
+  }
+  const theyRequoted = input.pricesIncludeVat === undefined;
+  const to = theyRequoted ? current : mine;
+  const [stored, before] = [inputsById(current), inputsById(seen)];
+  const lines = input.lines?.map(line => {
+    const theirs = stored.get(line.id);
+    const {unitPrice, vatRate = theirs?.vatRate ?? 0} = line;
+    const isTheirs = unitPrice === theirs?.unitPrice;
+    const isOfOldKind = theyRequoted
+      ? !isTheirs
+      : isTheirs && unitPrice !== before.get(line.id)?.unitPrice;
+    return unitPrice && isOfOldKind
+      ? {...line, unitPrice: convertPrice(unitPrice, vatRate, seen, to)}
+      : line;
+  });
+  const {discountAmount} = input;
+  return {
+    ...input,
+    ...(lines && {lines}),
+    ...(discountAmount && {
+      discountAmount: quotedAs({...seen, ...mine, discountAmount}, to)
+        .discountAmount,
+    }),
+  };
+}
+
+/** Fits an edit to what a colleague has done meanwhile. Moved goods stay as they are, and their prices can change. */
+export function salvageOrderEdit<Input extends OrderEdit>(
+  edit: Input,
+  current: Order,
+  seen: Order,
 ): Salvage<Input> {
+  const input = inOneKind(edit, current, seen);
   if (!orderObstacle(current, 'edit')) {
     return {savable: input, rest: null};
   }
-  const mine = new Map(input.lines?.map(line => [line.id, line]));
-  const lines =
-    input.lines &&
-    current.lines.map(toLineInput).map(line => {
-      const {variantId = line.variantId, ...edits} = mine.get(line.id) ?? {};
-      return variantId === line.variantId
-        ? {...line, ...edits, qty: line.qty}
-        : line;
-    });
-  const extra = linesBeyond(input.lines ?? [], current, seen);
-  const {kind, contactId, note} = {...current, ...input};
-  const newOrder = {kind, contactId, note, lines: extra};
+  const stored = inputsById(current);
+  const {kept, extra} = splitLateLines(current, {
+    seen: seen.lines,
+    edited: (input.lines ?? []).map(line => ({
+      ...stored.get(line.id),
+      ...line,
+    })),
+    stored: [...stored.values()],
+  });
+  const {kind, contactId, note, pricesIncludeVat} = {...current, ...input};
+  const lines = extra.map(line => ({...line, id: undefined}));
+  const newOrder = {kind, contactId, note, pricesIncludeVat, lines};
   return {
-    savable: orderObstacle(current, 'editPrices') ? null : {...input, lines},
+    savable: orderObstacle(current, 'editPrices')
+      ? null
+      : {...input, lines: input.lines && kept},
     rest: extra.length > 0 ? {title: REST_TITLE, input: newOrder} : null,
   };
 }

@@ -1,14 +1,17 @@
 import {groupBy, sortBy} from 'es-toolkit';
 import {
   exact,
+  fromCents,
   HUNDRED,
   merged,
   percentOf,
   spread,
+  spreadCents,
   sumOf,
+  sumOfCents,
   toAmount,
+  toCents,
   withoutVat,
-  ZERO,
   type Decimal,
 } from '../core';
 
@@ -91,63 +94,96 @@ export function amountsIncludeVat(
   return pricesIncludeVat || Boolean(lines[0]?.gross);
 }
 
-function shareDiscount(discount: Decimal, lines: PricedLine[]): void {
-  const goods = lines.filter(isGoods);
-  const shares = ZERO.eq(discount)
-    ? []
-    : spread(discount, goods.map(lineAmountOf));
-  goods.forEach((line, index) => {
-    if (shares[index]) {
-      line.discountShare = shares[index];
-    } else if (line.discountShare) {
-      delete line.discountShare;
-    }
-  });
+/** What a line comes to, in cents. */
+export interface SettledLine {
+  /** Its part of the document's discount, if it takes one. */
+  share: bigint | undefined;
+  net: bigint;
 }
 
-/** Works out one rate's VAT, once, and writes the net of each of its lines. */
+/** Works out one rate's VAT, once, and takes it out of nets that still include it. */
 function settleRate(
   rate: number,
-  lines: Array<WithNet<PricedLine>>,
+  lines: SettledLine[],
   withVat: boolean,
 ): VatShare {
-  const amounts = lines.map(chargedAmountOf);
-  const sum = sumOf(amounts);
-  const net = toAmount(withVat ? withoutVat(sum, rate) : sum);
-  const nets = withVat ? spread(net, amounts) : amounts;
-  lines.forEach((line, index) => {
-    line.lineNet = nets[index] as Decimal;
+  const amounts = lines.map(line => line.net);
+  const sum = fromCents(sumOfCents(amounts));
+  if (!withVat) {
+    return {rate, net: sum, vat: toAmount(percentOf(sum, rate))};
+  }
+  const net = toAmount(withoutVat(sum, rate));
+  spreadCents(BigInt(toCents(net)), amounts).forEach((cents, index) => {
+    (lines[index] as SettledLine).net = cents;
   });
-  return {
-    rate,
-    net,
-    vat: toAmount(withVat ? sum.minus(net) : percentOf(sum, rate)),
-  };
+  return {rate, net, vat: toAmount(exact(sum).minus(net))};
 }
 
 /** The one calculation behind the editor, the server, PDFs and e-invoices. */
-export function computeTotals<Line extends PricedLine>(
-  source: readonly Line[],
-  terms: PriceTerms,
-): Totals & {lines: Array<WithNet<Line>>} {
-  const lines = source.map(line => merged(line, {lineNet: ''}));
-  const withVat = amountsIncludeVat(terms, lines);
-  shareDiscount(terms.discountAmount, lines);
+export function settle<Line extends Pick<PricedLine, 'type' | 'vatRate'>>(
+  lines: readonly Line[],
+  {pricesIncludeVat, discountAmount}: PriceTerms,
+  amountOf: (line: Line) => Decimal,
+): {totals: Totals; settled: SettledLine[]} {
+  const settled = lines.map(line => ({
+    type: line.type,
+    rate: line.vatRate,
+    share: undefined as bigint | undefined,
+    net: BigInt(toCents(amountOf(line))),
+  }));
+  const discount = BigInt(toCents(discountAmount));
+  const goods = discount > 0n ? settled.filter(isGoods) : [];
+  const shares = spreadCents(
+    discount,
+    goods.map(line => line.net),
+  );
+  goods.forEach((line, index) => {
+    line.share = shares[index] as bigint;
+    line.net -= line.share;
+  });
   const vatByRate = sortBy(
-    Object.entries(groupBy(lines, line => line.vatRate)).map(([rate, group]) =>
-      settleRate(Number(rate), group, withVat),
+    Object.entries(groupBy(settled, line => line.rate)).map(([rate, group]) =>
+      settleRate(Number(rate), group, pricesIncludeVat),
     ),
     ['rate'],
   );
   const subtotal = sumOf(vatByRate.map(share => share.net));
   const vatTotal = sumOf(vatByRate.map(share => share.vat));
   return {
-    lines,
-    subtotal: toAmount(subtotal),
-    vatTotal: toAmount(vatTotal),
-    grandTotal: toAmount(subtotal.plus(vatTotal)),
-    vatByRate,
+    settled,
+    totals: {
+      subtotal: toAmount(subtotal),
+      vatTotal: toAmount(vatTotal),
+      grandTotal: toAmount(subtotal.plus(vatTotal)),
+      vatByRate,
+    },
   };
+}
+
+/** A document's totals, and its lines with their nets and shares of its discount. */
+export function computeTotals<Line extends PricedLine>(
+  source: readonly Line[],
+  terms: PriceTerms,
+): Totals & {lines: Array<WithNet<Line>>} {
+  const {totals, settled} = settle(
+    source,
+    {
+      pricesIncludeVat: amountsIncludeVat(terms, source),
+      discountAmount: terms.discountAmount,
+    },
+    lineAmountOf,
+  );
+  const lines = source.map((each, index) => {
+    const {net, share} = settled[index] as SettledLine;
+    const line = merged(each, {lineNet: fromCents(net)});
+    if (share !== undefined) {
+      line.discountShare = fromCents(share);
+    } else if (line.discountShare) {
+      delete line.discountShare;
+    }
+    return line;
+  });
+  return {lines, ...totals};
 }
 
 /** Gives each line its part of its rate's VAT, so that lines always add up. */

@@ -1,15 +1,21 @@
 import {
-  entryTotals,
+  editorRows,
+  entryFigures,
+  PLAIN_TERMS,
   type CalendarDate,
+  type EditorRow,
+  type EntryFigures,
+  type EntryLine,
   type Item,
+  type ItemOf,
   type LateChanges,
   type Order,
   type OrderEntry,
   type OrderKind,
-  type Totals,
 } from '@erp/domain';
+import {isEqual} from 'es-toolkit';
 
-export interface EditingState {
+export interface EditingState extends EntryFigures {
   phase: 'loading' | 'open' | 'gone';
   kind: OrderKind;
   /** As stored; null until a new order has something to save. */
@@ -17,7 +23,11 @@ export interface EditingState {
   entry: OrderEntry;
   /** Keeps its identity until a line comes or goes. */
   lineIds: string[];
-  totals: Totals;
+  linesById: ReadonlyMap<string, EntryLine>;
+  /** Keeps its identity while figures are typed. */
+  rows: EditorRow[];
+  /** The groups that were opened or folded, by product. */
+  opened: ReadonlyMap<string, boolean>;
   items: ReadonlyMap<string, Item>;
   /** The entry has changes that are not stored. */
   dirty: boolean;
@@ -36,6 +46,8 @@ export interface EditingStart {
   kind: OrderKind;
   contactId?: string;
   today: CalendarDate;
+  /** How a new order starts. */
+  pricesIncludeVat?: boolean;
 }
 
 export function firstState({
@@ -43,14 +55,26 @@ export function firstState({
   kind,
   contactId,
   today,
+  pricesIncludeVat = false,
 }: EditingStart): EditingState {
+  const entry = {
+    ...PLAIN_TERMS,
+    pricesIncludeVat,
+    contactId: contactId ?? null,
+    date: today,
+    note: '',
+    lines: [],
+  };
   return {
     phase: id ? 'loading' : 'open',
     kind,
     order: null,
-    entry: {contactId: contactId ?? null, date: today, note: '', lines: []},
+    entry,
     lineIds: [],
-    totals: entryTotals([]),
+    linesById: new Map(),
+    rows: [],
+    opened: new Map(),
+    ...entryFigures(entry, kind, () => undefined),
     items: new Map(),
     dirty: false,
     failure: null,
@@ -58,4 +82,28 @@ export function firstState({
     late: null,
     takenIn: 0,
   };
+}
+
+/** The state after some edits, with all that follows from them worked out again and nothing else. */
+export function nextState(
+  before: EditingState,
+  edits: Partial<EditingState>,
+): EditingState {
+  const state = {...before, ...edits};
+  const {entry, items, opened} = state;
+  const itemOf: ItemOf = id => items.get(id);
+  const changed = (...names: Array<keyof EditingState>): boolean =>
+    names.some(name => state[name] !== before[name]);
+  if (entry.lines !== before.entry.lines) {
+    const ids = entry.lines.map(line => line.id);
+    state.lineIds = isEqual(ids, before.lineIds) ? before.lineIds : ids;
+    state.linesById = new Map(entry.lines.map(line => [line.id, line]));
+  }
+  if (changed('entry', 'items')) {
+    Object.assign(state, entryFigures(entry, state.kind, itemOf));
+  }
+  if (changed('lineIds', 'items', 'opened')) {
+    state.rows = editorRows(entry.lines, itemOf, opened);
+  }
+  return state;
 }

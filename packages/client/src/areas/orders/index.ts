@@ -2,3 +2,4 @@ export type {EditingState} from './editing-state';
 export * from './list-queries';
 export * from './order-editing';
 export * from './order-queries';
+export * from './recent-services';

@@ -1,19 +1,20 @@
 import {
   addPicks,
   cutToAvailable,
-  entryTotals,
-  followEntry,
-  followShipment,
+  discountInProportion,
+  editEntry,
   fractionFault,
+  isGoods,
   loadItems,
   MOST_LINES,
-  orderObstacle,
+  quoteEntry,
   reservationShortages,
+  serviceLine,
   sharedDiscount,
-  toEntry,
   toEntryInput,
   toLineInput,
   typeInto,
+  typing,
   versionConflict,
   type Cut,
   type EntryLine,
@@ -23,18 +24,21 @@ import {
   type Order,
   type OrderEntry,
   type Override,
+  type Service,
   type Shortage,
 } from '@erp/domain';
-import {debounce, isEqual} from 'es-toolkit';
+import {debounce, isEqual, memoize} from 'es-toolkit';
 import {v7 as newId} from 'uuid';
 import {Signal} from '../../observable';
 import {oneAtATime} from '../../turns';
 import type {WorkspaceStore} from '../../workspace-store';
 import {
   firstState,
+  nextState,
   type EditingStart,
   type EditingState,
 } from './editing-state';
+import {takeIn} from './take-in';
 
 const SAVE_AFTER_MS = 400;
 
@@ -48,6 +52,7 @@ export class OrderEditing extends Signal<void> {
   /** Reads and saves take turns, so that neither sees the other half done. */
   private readonly inTurn = oneAtATime();
   private readonly saveSoon = debounce(() => void this.flush(), SAVE_AFTER_MS);
+  private readonly quotedFrom = new WeakMap<OrderEntry, OrderEntry>();
 
   constructor(
     private readonly workspace: Pick<WorkspaceStore, 'run' | 'local'>,
@@ -82,84 +87,151 @@ export class OrderEditing extends Signal<void> {
     return (this.state.order?.status ?? 'draft') === 'draft';
   }
 
-  /** What confirming or saving would be short of, counting all lines of the item. */
-  shortageOf({variant}: Item): Shortage | undefined {
+  /** What confirming or saving would be short of, counting all lines of these items. */
+  shortagesOf(items: readonly Item[]): Shortage[] {
     const {kind, order, entry} = this.state;
+    const variants = new Map(items.map(({variant}) => [variant.id, variant]));
     const own = (line: {variantId: string | null}): boolean =>
-      line.variantId === variant.id;
+      variants.has(line.variantId ?? '');
     const held =
       order?.status === 'confirmed'
         ? {...order, lines: order.lines.filter(own)}
         : undefined;
     return kind === 'sales'
-      ? reservationShortages([variant], entry.lines.filter(own), held)[0]
-      : undefined;
+      ? reservationShortages(variants.values(), entry.lines.filter(own), held)
+      : [];
   }
 
-  describe(edits: Partial<Omit<OrderEntry, 'lines'>>): void {
+  describe(
+    edits: Partial<Pick<OrderEntry, 'contactId' | 'date' | 'note'>>,
+  ): void {
     this.edit(edits);
   }
 
+  /** Any other change of the entry, such as the order's discount. */
+  change(edit: (entry: OrderEntry) => OrderEntry): void {
+    this.edit(edit(this.state.entry));
+  }
+
+  /** Converts the prices. Going straight back gives the very same ones, which converting might not. */
+  quote(pricesIncludeVat: boolean): void {
+    const {entry} = this.state;
+    const former = this.quotedFrom.get(entry);
+    this.edit(
+      former?.pricesIncludeVat === pricesIncludeVat
+        ? former
+        : quoteEntry(entry, pricesIncludeVat),
+    );
+    this.quotedFrom.set(this.state.entry, entry);
+  }
+
   type(id: string, name: LineField, text: string): void {
-    const {order, items} = this.state;
+    const {order, items, linesById} = this.state;
     const stored = order?.lines.find(line => line.id === id)?.qty;
-    const typed = (line: EntryLine): EntryLine => {
-      const unit = items.get(line.variantId ?? '')?.product.unit;
-      return typeInto(line, name, text, figure =>
-        name === 'qty' ? fractionFault(unit, figure, stored) : undefined,
-      );
-    };
+    const product = items.get(linesById.get(id)?.variantId ?? '')?.product;
+    const typed = typing(name, text, figure =>
+      name === 'qty' ? fractionFault(product?.unit, figure, stored) : undefined,
+    );
+    // Or a colleague's further lines would fold it away under the cursor.
+    if (product) {
+      this.open(product.id, true);
+    }
     this.editLines(line => (line.id === id ? typed(line) : line));
+  }
+
+  /** Types into each line that `textOf` has a text for. */
+  typeEach(
+    name: Exclude<LineField, 'qty'>,
+    textOf: (line: EntryLine) => string | undefined,
+  ): void {
+    const typed = memoize((text: string) => typing(name, text));
+    this.editLines(line => {
+      const text = textOf(line);
+      return text === undefined ? line : typed(text)(line);
+    });
   }
 
   discountAll(percent: number): void {
     const text = percent ? String(percent) : '';
-    this.editLines(line => typeInto(line, 'discountPct', text));
+    this.typeEach('discountPct', line => (isGoods(line) ? text : undefined));
+  }
+
+  /** Opens or folds a product's group. */
+  open(productId: string, isOpen: boolean): void {
+    const {opened} = this.state;
+    if (opened.get(productId) !== isOpen) {
+      this.set({opened: new Map(opened).set(productId, isOpen)});
+    }
   }
 
   /** The last line that it touched; nothing if the order has no room. */
   add(picks: readonly ItemPick[]): EntryLine | undefined {
     const {kind, entry, items} = this.state;
-    const discountPct =
-      entry.lines.length > 1 ? (sharedDiscount(entry.lines) ?? 0) : 0;
-    const start = {kind, discountPct, newId};
+    const goods = entry.lines.filter(isGoods);
+    const discountPct = goods.length > 1 ? (sharedDiscount(goods) ?? 0) : 0;
+    const {pricesIncludeVat} = entry;
+    const start = {kind, pricesIncludeVat, discountPct, newId};
     const lines = addPicks(entry.lines, picks, start);
     if (lines.length > MOST_LINES) {
       return undefined;
     }
     const picked = picks.map(({item}) => [item.variant.id, item] as const);
     this.edit({lines}, {items: new Map([...picked, ...items])});
+    if (picks[0] && !picks[1]) {
+      this.open(picks[0].item.product.id, true);
+    }
     void this.flush();
     return lines.filter((line, place) => line !== entry.lines[place]).pop();
   }
 
+  /** Adds a service, or changes the one with this id. Nothing if the order has no room. */
+  putService(service: Service, id: string = newId()): EntryLine | undefined {
+    const lines = new Map(this.state.linesById);
+    const line = serviceLine(service, lines.get(id) ?? {id});
+    if (lines.set(id, line).size > MOST_LINES) {
+      return undefined;
+    }
+    this.edit({lines: [...lines.values()]});
+    void this.flush();
+    return line;
+  }
+
   /** Returns the undo. */
-  remove(id: string): () => void {
-    return this.shorten(this.state.entry.lines.filter(line => line.id !== id));
+  remove(...ids: string[]): () => void {
+    const gone = new Set(ids);
+    return this.shorten(this.state.entry.lines.filter(({id}) => !gone.has(id)));
   }
 
   cut(shortages: readonly Shortage[]): {cuts: Cut[]; undo: () => void} {
     const {order, entry} = this.state;
     const held = order?.status === 'confirmed' ? order.lines : [];
     const {lines, cuts} = cutToAvailable(entry.lines, shortages, held);
-    const undo = this.shorten(
+    const {discountAmount} = entry;
+    const restore = this.shorten(
       lines.map(line =>
         line.qty === line.typed.qty ? line : typeInto(line, 'qty', line.qty),
       ),
     );
+    this.edit({
+      discountAmount: discountInProportion(discountAmount, entry.lines, lines),
+    });
+    const undo = (): void => {
+      restore();
+      this.edit({discountAmount});
+    };
     return {cuts, undo};
   }
 
   /** Puts the goods that were added too late on a draft of their own. */
   async orderLateGoods(): Promise<Order> {
     const {kind, entry, late} = this.state;
-    const {more = [], fewer = []} = late ?? {};
     const draft = await this.workspace.run('createOrder', {
       kind,
       contactId: entry.contactId ?? '',
-      lines: more.map(toLineInput),
+      pricesIncludeVat: late?.pricesIncludeVat,
+      lines: late?.more.map(toLineInput),
     });
-    this.set({late: fewer.length > 0 ? {more: [], fewer} : null});
+    this.set({late: late?.fewer.length ? {...late, more: []} : null});
     return draft;
   }
 
@@ -228,30 +300,11 @@ export class OrderEditing extends Signal<void> {
     const fresh = [...(await loadItems(records, wanted))].filter(
       ([id, item]) => !isEqual(item, known.get(id)),
     );
-    const {order: was, entry, phase, items} = this.state;
-    const edits: Partial<EditingState> =
-      fresh.length > 0 ? {items: new Map([...items, ...fresh])} : {};
-    if (!order) {
-      this.set({...edits, phase: was || phase !== 'open' ? 'gone' : 'open'});
-    } else if (!was) {
-      const opened = {order, kind: order.kind, entry: toEntry(order)};
-      this.set({...edits, ...opened, phase: 'open'});
-    } else if (isEqual(contentOf(was), contentOf(order))) {
-      this.set({...edits, order, phase: 'open'});
-    } else {
-      const versions = [toEntry(was), entry, toEntry(order)] as const;
-      const hasJustClosed = !goodsAreFixed(was) && goodsAreFixed(order);
-      this.set({
-        ...edits,
-        ...(hasJustClosed
-          ? followShipment(...versions)
-          : {entry: followEntry(...versions)}),
-        order,
-        phase: 'open',
-        takenIn: this.state.takenIn + 1,
-        changedBy: order.timeline[order.timeline.length - 1]?.userName ?? null,
-      });
-    }
+    const {items} = this.state;
+    this.set({
+      ...(fresh.length > 0 && {items: new Map([...items, ...fresh])}),
+      ...takeIn(this.state, order),
+    });
   }
 
   /** Lowers or removes lines. The undo puts back just those, whatever was typed since. */
@@ -279,7 +332,7 @@ export class OrderEditing extends Signal<void> {
     edits: Partial<OrderEntry>,
     more: Partial<EditingState> = {},
   ): void {
-    const entry = {...this.state.entry, ...edits};
+    const entry = editEntry(this.state.entry, edits);
     // Choosing a customer alone stores nothing, and so uses up no number.
     const blank = !this.state.order && !entry.lines.length && !entry.note;
     this.set({...more, entry, dirty: !blank});
@@ -287,22 +340,7 @@ export class OrderEditing extends Signal<void> {
   }
 
   private set(edits: Partial<EditingState>): void {
-    const before = this.state;
-    this.state = {...before, ...edits};
-    const {lines} = this.state.entry;
-    if (lines !== before.entry.lines) {
-      const ids = lines.map(line => line.id);
-      this.state.lineIds = isEqual(ids, before.lineIds) ? before.lineIds : ids;
-      this.state.totals = entryTotals(lines);
-    }
+    this.state = nextState(this.state, edits);
     this.emit();
   }
-}
-
-function goodsAreFixed(order: Order): boolean {
-  return orderObstacle(order, 'edit') !== null;
-}
-
-function contentOf(order: Order): unknown {
-  return [order.status, toEntryInput(order)];
 }

@@ -145,7 +145,9 @@ export async function followSale(
       report.lines,
       order.lines,
     );
-    order = await replaceLines(context, order, lines, 'edited');
+    // Their prices include VAT, even if the order's were stored without.
+    const quoted = {...order, pricesIncludeVat: true};
+    order = await replaceLines(context, quoted, lines, 'edited');
   }
   order = await followDispatch(context, order);
   if (moved && report.state === 'returned') {

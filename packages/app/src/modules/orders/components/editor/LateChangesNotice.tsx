@@ -1,5 +1,5 @@
 import type {OrderEditing} from '@erp/client';
-import {itemName, type OrderLine} from '@erp/domain';
+import {itemName, type UnpricedLine} from '@erp/domain';
 import {Notice, showToast} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {withRetryToast} from '../../../../data';
@@ -21,11 +21,11 @@ export function LateChangesNotice({
   const late = useEditing(editing, state => state.late);
   if (!late) return null;
 
-  const listOf = (lines: OrderLine[]): string =>
+  const listOf = (lines: UnpricedLine[]): string =>
     shortList(
-      lines.map(({variantId, qty}) => {
+      lines.map(({variantId, qty, description = ''}) => {
         const item = editing.state.items.get(variantId ?? '');
-        return `${format.quantity(qty)} × ${item ? itemName(item) : ''}`;
+        return `${format.quantity(qty)} × ${item ? itemName(item) : description}`;
       }),
     );
 

@@ -59,7 +59,10 @@ function Availability({
   const t = useT('orders');
   const {quantity} = useFormat();
   const itemText = useItemText(editing.state.kind);
-  const limit = useEditing(editing, () => editing.shortageOf(item)?.available);
+  const limit = useEditing(
+    editing,
+    () => editing.shortagesOf([item])[0]?.available,
+  );
   return limit === undefined ? (
     <Text variant="caption">{itemText.stockOf([item]).text}</Text>
   ) : (
@@ -180,7 +183,7 @@ function LineCard({
         </Column>
         {roomy && fields}
         <Text variant="strong" align="right" style={roomy && styles.net}>
-          {format.money(line.lineNet)}
+          {format.money(line.amount)}
         </Text>
         {!goodsMoved && (
           <IconButton

@@ -1,0 +1,323 @@
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {
+  computeTotals,
+  convertPrice,
+  editEntry,
+  editorRows,
+  entryFigures,
+  followEntry,
+  fromCents,
+  goodsAmountOf,
+  lineAmountOf,
+  placeOfLine,
+  PLAIN_TERMS,
+  quoteEntry,
+  readDiscount,
+  splitDiscount,
+  splitShipment,
+  toCents,
+  toEntryInput,
+  toEntryLine,
+  typeInto,
+  withLineVat,
+  withTypedDiscount,
+} from '../src';
+
+const WITH_VAT = {...PLAIN_TERMS, pricesIncludeVat: true};
+const goods = (id, qty, unitPrice, vatRate = 20, discountPct = 0) => ({
+  id,
+  type: 'goods',
+  variantId: id,
+  ...{qty, unitPrice, vatRate, discountPct},
+});
+const shipping = {
+  ...goods('shipping', '1', '40.00'),
+  type: 'service',
+  variantId: null,
+  description: 'Shipping',
+};
+const BASKET = [
+  goods('a', '3', '100.00'),
+  goods('b', '1', '50.00', 10),
+  shipping,
+];
+const entryOf = (lines, terms = PLAIN_TERMS) => ({
+  ...terms,
+  contactId: 'c',
+  date: '2027-01-06',
+  note: '',
+  lines: lines.map(toEntryLine),
+});
+const figuresOf = (entry, costs = {}) =>
+  entryFigures(entry, 'sales', id => ({
+    product: {purchasePrice: costs[id] ?? null},
+    variant: {averageCost: null},
+  }));
+const totalOf = entry => figuresOf(entry).totals.grandTotal;
+const sum = amounts => amounts.reduce((all, each) => all + toCents(each), 0);
+
+test.each([
+  [[goods('a', '1', '399.90', 10)], '363.55 + 36.35 = 399.90'],
+  [[goods('a', '1', '9.99')], '8.33 + 1.66 = 9.99'],
+  [
+    [goods('a', '2', '1.96', 13), goods('b', '2', '0.04', 24)],
+    '3.53 + 0.47 = 4.00',
+  ],
+])('prices with VAT total to what was typed: %#', (lines, expected) => {
+  const {subtotal, vatTotal, grandTotal} = computeTotals(lines, WITH_VAT);
+  expect(`${subtotal} + ${vatTotal} = ${grandTotal}`).toBe(expected);
+});
+
+test('a price is converted to 2 decimals with VAT, and to 4 without', () => {
+  expect(convertPrice('399.90', 10, WITH_VAT, PLAIN_TERMS)).toBe('363.5455');
+  expect(convertPrice('8.3251', 20, PLAIN_TERMS, WITH_VAT)).toBe('9.99');
+  expect(convertPrice('8.3251', 20, WITH_VAT, WITH_VAT)).toBe('8.3251');
+});
+
+test("the goods share the order's discount, and a service takes none", () => {
+  expect(
+    computeTotals(BASKET, {...PLAIN_TERMS, discountAmount: '10.00'}),
+  ).toMatchObject({
+    lines: [{lineNet: '291.43'}, {lineNet: '48.57'}, {lineNet: '40.00'}],
+    vatByRate: [{vat: '4.86'}, {vat: '66.29'}],
+    grandTotal: '451.15',
+  });
+});
+
+test.each([
+  ['10+5', 14.5],
+  ['10 + 2,5', 12.25],
+  ['10+', 10],
+  ['10+2,', 11.8],
+  ['10+5+3', 17.07],
+  ['100+5', 100],
+  ['', 0],
+  ['10+150', 'Must be between 0 and 100'],
+  ['10+x', 'Must be a number'],
+  ['10+5.123', 'At most 2 decimals'],
+  ['1+'.repeat(5000), 'Must be a number'],
+])('chained discount %#', (text, expected) => {
+  const read = readDiscount(text);
+  expect(read.fault?.en ?? read.percent).toBe(expected);
+});
+
+test.each(['+', '+5', '10++5'])('"%s" is no discount', text => {
+  expect(readDiscount(text).fault).toBeDefined();
+});
+
+describe("the order's discount, as it is typed", () => {
+  const basket = entryOf(BASKET);
+
+  test.each([
+    ['amount', '10', '10.00'],
+    ['percent', '10+5', '50.75'],
+    ['total', '451.15', '10.00'],
+    ['total', '463', '0.00'],
+    ['total', '48', '350.00'],
+    ['amount', '', '0.00'],
+    ['amount', '350.01', "Cannot be more than the goods' 350.00"],
+    ['amount', '1.001', 'At most 2 decimals'],
+    ['total', '47.99', 'Must be between 48.00 and 463.00'],
+    ['total', '500', 'Must be between 48.00 and 463.00'],
+  ])('%s "%s" gives %s', (way, text, expected) => {
+    const {entry, fault} = withTypedDiscount(basket, way, text);
+    expect(fault?.en ?? entry.discountAmount).toBe(expected);
+  });
+
+  test('a total that no net gives is missed downwards, and met with VAT', () => {
+    const net = entryOf([goods('a', '1', '400.00', 10)]);
+    const agreed = entry =>
+      totalOf(withTypedDiscount(entry, 'total', '399.9').entry);
+    expect(agreed(net)).toBe('399.89');
+    expect(agreed(quoteEntry(net, true))).toBe('399.90');
+  });
+
+  test('a percent follows the goods, and an amount stays', () => {
+    const fewer = {lines: basket.lines.slice(1)};
+    const after = way =>
+      editEntry(withTypedDiscount(basket, way, '10').entry, fewer)
+        .discountAmount;
+    expect([after('percent'), after('amount')]).toEqual(['5.00', '10.00']);
+  });
+
+  test('goods that fall below it are neither given away nor left unsaved', () => {
+    const entry = {
+      ...basket,
+      discountAmount: '60.00',
+      lines: [basket.lines[1]],
+    };
+    expect(figuresOf(entry)).toMatchObject({
+      totals: {grandTotal: '55.00'},
+      discountFault: {en: "Cannot be more than the goods' 50.00"},
+    });
+    expect(toEntryInput(entry).discountAmount).toBe('0.00');
+  });
+});
+
+test('margin and the below-cost warning go by the net after every discount', () => {
+  const costs = {a: '80.00', b: '49.00'};
+  expect(figuresOf(entryOf(BASKET), costs)).toMatchObject({
+    margin: {amount: '61.00', percent: 17.4, isPartial: false},
+    belowCost: new Set(),
+  });
+  const discounted = entryOf(BASKET, {...PLAIN_TERMS, discountAmount: '10.00'});
+  expect(figuresOf(discounted, costs).margin.amount).toBe('51.00');
+  expect([...figuresOf(discounted, costs).belowCost]).toEqual(['b']);
+  expect([...figuresOf(entryOf(BASKET, WITH_VAT), costs).belowCost]).toEqual([
+    'b',
+  ]);
+  expect(figuresOf(entryOf(BASKET), {a: '100.00'}).margin).toEqual({
+    amount: '0.00',
+    percent: 0,
+    isPartial: true,
+  });
+  expect(figuresOf(entryOf(BASKET)).margin).toBeNull();
+});
+
+test('a price keeps its worth when the other person requotes the order with VAT', () => {
+  const was = entryOf(BASKET);
+  const cheaper = editEntry(was, {
+    lines: was.lines.with(0, typeInto(was.lines[0], 'unitPrice', '90')),
+  });
+  const requoted = quoteEntry(was, true);
+  for (const [mine, theirs] of [
+    [cheaper, requoted],
+    [requoted, cheaper],
+  ]) {
+    expect(followEntry(was, mine, theirs)).toMatchObject({
+      pricesIncludeVat: true,
+      lines: ['108.00', '55.00', '48.00'].map(unitPrice => ({unitPrice})),
+    });
+  }
+});
+
+test('three variants are a group, and five are folded', () => {
+  const ids = ['a1', 'b1', 'c1', 'a2', 'b2', 'b3', 'c2', 'c3', 'c4', 'c5'];
+  const lines = [...ids.map(id => goods(id, '1', '1')), shipping].map(
+    toEntryLine,
+  );
+  const rowsWith = (...opened) =>
+    editorRows(
+      lines,
+      id => (id ? {product: {id: id[0]}} : undefined),
+      new Map(opened),
+    );
+  const outline = rows => rows.map(row => row.id).join(' ');
+  expect(outline(rowsWith())).toBe('a1 b b1 b2 b3 c a2 shipping');
+  expect(outline(rowsWith(['b', false], ['c', true]))).toBe(
+    'a1 b c c1 c2 c3 c4 c5 a2 shipping',
+  );
+  expect(['b2', 'c4'].map(id => placeOfLine(rowsWith(), id))).toEqual([3, 5]);
+});
+
+describe('for any order', () => {
+  const seeded = {seed: 1707, numRuns: 200};
+  const anyLine = fc.record({
+    type: fc.constantFrom('goods', 'goods', 'goods', 'service'),
+    qty: fc.integer({min: 1, max: 40}).map(String),
+    unitPrice: fc
+      .integer({min: 0, max: 9_000_000})
+      .map(n => (n / 1e4).toFixed(4)),
+    discountPct: fc.constantFrom(0, 0, 14.5, 33.33, 100),
+    vatRate: fc.constantFrom(0, 1, 10, 20),
+  });
+  const anyOrder = fc
+    .tuple(
+      fc.array(anyLine, {minLength: 1, maxLength: 12}),
+      fc.boolean(),
+      fc.nat(1000),
+    )
+    .map(([all, pricesIncludeVat, perMille]) => {
+      const lines = all.map((line, at) => ({...line, id: `l${at}`}));
+      const most = toCents(goodsAmountOf(lines));
+      return {
+        lines,
+        pricesIncludeVat,
+        discountAmount: fromCents(Math.floor((most * perMille) / 1000)),
+      };
+    });
+
+  test('lines add up to the totals, shares to the discount, and the editor agrees', () => {
+    fc.assert(
+      fc.property(anyOrder, order => {
+        const {lines: netted, ...totals} = computeTotals(order.lines, order);
+        const lines = withLineVat({...order, ...totals, lines: netted});
+        const column = name => lines.map(line => line[name] ?? '0');
+        expect(sum(column('lineNet'))).toBe(toCents(totals.subtotal));
+        expect(sum(column('lineVat'))).toBe(toCents(totals.vatTotal));
+        expect(sum(column('discountShare'))).toBe(
+          toCents(order.discountAmount),
+        );
+        expect(
+          [...column('lineNet'), ...column('lineVat')].join(),
+        ).not.toContain('-');
+        expect(
+          sum(lines.map(lineAmountOf)) - toCents(order.discountAmount),
+        ).toBe(
+          toCents(order.pricesIncludeVat ? totals.grandTotal : totals.subtotal),
+        );
+        expect(figuresOf(entryOf(order.lines, order)).totals).toEqual(totals);
+      }),
+      seeded,
+    );
+  });
+
+  test('the discount adds up across any part shipments, and services go first', () => {
+    const picks = fc.infiniteStream(fc.nat(40));
+    fc.assert(
+      fc.property(anyOrder, picks, (order, counts) => {
+        const shipped = [];
+        for (let left = order; left.lines.length > 0;) {
+          const wanted = left.lines
+            .map(({id, qty}, at) => ({
+              id,
+              qty: Math.min(qty, counts.next().value || Number(at === 0)),
+            }))
+            .flatMap(({id, qty}) => (qty > 0 ? {id, qty: String(qty)} : []));
+          const {going, rest} = splitShipment(left, wanted);
+          const [now, later] = splitDiscount(left, going, rest);
+          shipped.push(
+            computeTotals(going, {...order, discountAmount: now}).lines,
+          );
+          left = {...order, lines: rest, discountAmount: later};
+        }
+        const lines = shipped.flat();
+        const missing =
+          toCents(order.discountAmount) -
+          sum(lines.map(line => line.discountShare ?? '0'));
+        // Parts are rounded anew, so goods that were all but free may come to less than the discount.
+        const isFree = shipped
+          .at(-1)
+          .every(line => line.type === 'service' || line.lineNet === '0.00');
+        expect(missing).toBeGreaterThanOrEqual(0);
+        expect(missing).toBeLessThanOrEqual(
+          isFree ? lines.length - order.lines.length : 0,
+        );
+        expect(lines.map(line => line.lineNet).join()).not.toContain('-');
+        expect(
+          shipped
+            .slice(1)
+            .flat()
+            .map(line => line.type),
+        ).not.toContain('service');
+      }),
+      seeded,
+    );
+  });
+
+  test('any total that some discount gives is found from that total', () => {
+    fc.assert(
+      fc.property(anyOrder, order => {
+        const agreed = computeTotals(order.lines, order).grandTotal;
+        const {entry, fault} = withTypedDiscount(
+          entryOf(order.lines, order),
+          'total',
+          agreed,
+        );
+        expect(fault ?? totalOf(entry)).toBe(agreed);
+      }),
+      seeded,
+    );
+  });
+});
