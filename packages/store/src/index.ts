@@ -1,4 +1,5 @@
 export {createRecordTables} from './first-tables';
+export * from './balances';
 export * from './json';
 export * from './layout';
 export * from './layout-changes';

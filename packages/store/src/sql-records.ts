@@ -26,11 +26,6 @@ function placeOf<Name extends Collection>(
   return {table: TABLE_OF[collection], key: name, id: 'id'};
 }
 
-/** The bounds of the keys that start so. Unlike `like`, a range uses the index in any collation. */
-export function keyRange(prefix: string): [string, string] {
-  return [prefix, `${prefix}z`];
-}
-
 /** Reads one workspace's records, and can reach no other's. */
 export class SqlRecords implements RecordReader {
   readonly kinds = KINDS;
@@ -72,11 +67,12 @@ export class SqlRecords implements RecordReader {
     limit = Number.MAX_SAFE_INTEGER,
   ): Promise<Array<RecordOf<Name>>> {
     const {table, key} = placeOf(collection, lookup);
+    // Unlike `like`, a range uses the index in any collation.
     const rows = await selectRows<{data: string}>(
       this.db,
       `select data from ${table} where workspace_id = ? and ${key} between ? and ?
         order by ${key}, id limit ?`,
-      [this.workspaceId, ...keyRange(prefix), limit],
+      [this.workspaceId, prefix, `${prefix}z`, limit],
     );
     return parseRows(collection, rows);
   }

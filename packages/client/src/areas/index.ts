@@ -1,3 +1,4 @@
+export * from './balances';
 export * from './catalog';
 export * from './contacts';
 export * from './documents';

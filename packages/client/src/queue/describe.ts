@@ -20,12 +20,14 @@ export function footprintOf(
 ): Pick<PendingChange, 'op' | 'creates' | 'revises'> {
   const {method, path} = commandNamed(name);
   const onRecord = method === 'DELETE' ? 'delete' : 'update';
+  // A payment on the account settles whatever is open when it arrives.
+  const findsItsOwnWay = queueingOf(name).booksMoney && !path.includes(':id');
   return {
     op: path.includes(':id') ? onRecord : 'create',
     creates: changes.flatMap(({id, before}) => (before ? [] : id)),
     // Stock changes add up in any order, so they tie no commands together.
     revises: changes.flatMap(({id, before}) =>
-      before && 'version' in before ? id : [],
+      before && 'version' in before && !findsItsOwnWay ? id : [],
     ),
   };
 }

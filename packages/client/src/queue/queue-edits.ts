@@ -1,7 +1,7 @@
 // How refusals and the user's decisions rearrange the queue. Pure functions.
 import {partition} from 'es-toolkit';
 import type {FailureBody} from '../failure';
-import {BlockedChanges, type PendingChange} from './pending-change';
+import {BlockedChanges, queueingOf, type PendingChange} from './pending-change';
 
 /** Sets a change aside, with the later ones that depend on it. */
 export function refuse(
@@ -78,8 +78,14 @@ export function resend(
   });
 }
 
+/** What discarding a refused change takes with it. Money that has changed hands goes on by itself. */
+export function isDiscardedAlong({command}: PendingChange): boolean {
+  return !queueingOf(command).booksMoney;
+}
+
 export function discard(queue: PendingChange[], id: string): PendingChange[] {
-  return queue.filter(
-    change => change.id !== id && !change.waitsFor?.includes(id),
+  const kept = queue.filter(
+    change => !(change.waitsFor?.includes(id) && isDiscardedAlong(change)),
   );
+  return release(kept, id, null);
 }

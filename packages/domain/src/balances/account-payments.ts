@@ -35,7 +35,7 @@ import {
   type AccountSide,
   type OpenItem,
 } from './open-items';
-import {insertEntry, itemsById, settle, voidEntry} from './shares';
+import {insertEntry, itemsWithIds, settle, voidEntry} from './shares';
 
 const MOST_NAMED_INVOICES = 1000;
 
@@ -98,7 +98,7 @@ async function namedItems(
   input: AccountSide & {invoiceIds?: string[]},
 ): Promise<OpenItem[]> {
   const {invoiceIds = []} = input;
-  const items = await itemsById(records, uniq(invoiceIds));
+  const items = await itemsWithIds(records, uniq(invoiceIds));
   const byId = new Map(items.map(item => [item.id, item]));
   invoiceIds.forEach((id, index) => {
     const path = `invoiceIds[${index}]`;

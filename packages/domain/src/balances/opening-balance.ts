@@ -16,7 +16,7 @@ import {signedFor, type AccountEntry} from './account-entry';
 import {inSettlingOrder} from './open-items';
 import {
   insertEntry,
-  itemsById,
+  itemsWithIds,
   settle,
   sourceIdsOf,
   unsettleEntry,
@@ -55,7 +55,7 @@ async function correct(
   settle(
     context,
     [corrected],
-    inSettlingOrder(await itemsById(records, itemIds)),
+    inSettlingOrder(await itemsWithIds(records, itemIds)),
   );
   return load(records, 'accountEntries', entry.id);
 }

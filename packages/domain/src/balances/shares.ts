@@ -62,7 +62,7 @@ export function reviseEntry(
 }
 
 /** The invoices and entries that have these ids. */
-export async function itemsById(
+export async function itemsWithIds(
   records: RecordReader,
   ids: string[],
 ): Promise<OpenItem[]> {
@@ -182,7 +182,7 @@ export async function unsettleEntry(
   edits: Partial<AccountEntry>,
 ): Promise<AccountEntry> {
   const itemIds = entry.shares.map(share => share.itemId);
-  for (const item of await itemsById(context.records, itemIds)) {
+  for (const item of await itemsWithIds(context.records, itemIds)) {
     dropShares(context, item, [entry.id]);
   }
   await giveBack(context, entry);

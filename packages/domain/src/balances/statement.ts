@@ -1,6 +1,10 @@
 import {omit, sortBy} from 'es-toolkit';
 import {
   exact,
+  field,
+  formatQuantity,
+  inEveryLanguage,
+  Refusal,
   sumOf,
   toAmount,
   type CalendarDate,
@@ -10,6 +14,7 @@ import {
 import type {Invoice, PaymentMethod} from '../invoices/invoice';
 import {ownPaymentsOf} from '../invoices/paid-amount';
 import type {OrderKind} from '../orders';
+import {lastDayField} from '../reports/ranges';
 import {
   balanceEffectOf,
   signedFor,
@@ -44,11 +49,29 @@ export interface Statement {
 
 /** Both ends are included, and either may be open. */
 export interface Period {
-  from?: CalendarDate;
-  to?: CalendarDate;
+  from?: CalendarDate | null;
+  to?: CalendarDate | null;
 }
 
-type Posting = Omit<StatementEntry, 'balance'> & {createdAt: Instant};
+export const statementSchema = field.shape({
+  id: field.id().required(),
+  from: field.date().nullable(),
+  to: lastDayField.nullable(),
+});
+
+export function refuseLongStatement(entries: number, most: number): void {
+  if (entries > most) {
+    const {en, tr} = inEveryLanguage(language =>
+      formatQuantity(most, language),
+    );
+    throw new Refusal('INVALID', {
+      en: `This period has more than ${en} entries. Choose a shorter one`,
+      tr: `Bu dönemdeki hareket sayısı ${tr} sınırını aşıyor. Daha kısa bir dönem seçin`,
+    });
+  }
+}
+
+export type Posting = Omit<StatementEntry, 'balance'> & {createdAt: Instant};
 
 /** The date of an invoice that counts in its contact's balance. */
 export function billedOn({status, issueDate}: Invoice): CalendarDate | null {
@@ -109,13 +132,13 @@ export function postedSum(postings: Array<{amount: Decimal}>): Decimal {
   return toAmount(sumOf(postings.map(posting => posting.amount)));
 }
 
-/** `records` are all that post within the period, and `carried` is the sum of what any others posted before it. */
+/** `postings` are those of every record that posts within the period, and `carried` is what all others posted before it. */
 export function buildStatement(
-  records: OpenItem[],
-  {from = '', to}: Period = {},
+  postings: Posting[],
+  period: Period = {},
   carried: Decimal = '0',
 ): Statement {
-  const postings = records.flatMap(postingsOf);
+  const [from, to] = [period.from ?? '', period.to];
   const opening = toAmount(
     exact(carried).plus(postedSum(postings.filter(({date}) => date < from))),
   );

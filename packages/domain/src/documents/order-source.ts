@@ -1,4 +1,5 @@
 import type {Workspace} from '../accounts';
+import {orderPayments, type OrderPayments} from '../balances';
 import {load, type RecordReader} from '../core';
 import {
   companyOf,
@@ -16,6 +17,7 @@ export interface OrderSource {
   company: Party;
   party: Party;
   lines: InvoiceLine[];
+  payments: Pick<OrderPayments, 'paid' | 'left'>;
   /** On a backorder: the number of the order that the customer placed. */
   firstNumber: string | null;
   /** The backorder that holds what has not gone out yet. */
@@ -42,8 +44,10 @@ export async function orderSource(
   const workspace = await load(records, 'workspaces', order.workspaceId);
   const first = await endOfChain(records, order, 'backorderOf');
   const last = await endOfChain(records, order, 'backorderId');
+  const {paid, left} = await orderPayments(records, order);
   return {
     order,
+    payments: {paid, left},
     workspace,
     company: await companyOf(records, workspace),
     party: partyOf(await load(records, 'contacts', order.contactId)),

@@ -69,7 +69,8 @@ export const invoices = kindOf<Invoice>()({
     by_total: '(kind, total_cents, status, id)',
     by_contact: '(contact_id, created_at)',
     open: '(kind, created_at, due_date, open_cents, id) where open_cents > 0',
-    open_by_contact: '(contact_id, kind, open_cents) where open_cents > 0',
+    open_by_contact:
+      '(contact_id, kind, due_date, open_cents, id) where open_cents > 0',
   },
   upgrades: [withPriceTerms],
 });

@@ -19,3 +19,13 @@ export function ageingEdges(
     {bucket: '61-90', dueFrom: addDays(today, -90)},
   ];
 }
+
+/** The due dates of a bucket. The newest has no end, and the oldest no start. */
+export function dueDatesOf(
+  bucket: AgeingBucket,
+  today: CalendarDate,
+): {from?: CalendarDate; before?: CalendarDate} {
+  const edges = ageingEdges(today);
+  const place = AGEING_BUCKETS.indexOf(bucket);
+  return {from: edges[place]?.dueFrom, before: edges[place - 1]?.dueFrom};
+}

@@ -48,18 +48,20 @@ const ENDS_TOO_EARLY: Wording = {
   tr: 'Başlangıç tarihinden önce olamaz',
 };
 
+/** The field `to`, beside a field `from`. */
+export const lastDayField = field
+  .date()
+  .when('from', ([from], to) =>
+    typeof from === 'string' && isCalendarDate(from)
+      ? to.test(
+          field.check<string>(
+            day => isCalendarDate(day) && day < from && ENDS_TOO_EARLY,
+          ),
+        )
+      : to,
+  );
+
 export const dateRangeSchema = field.shape({
   from: field.date().required(),
-  to: field
-    .date()
-    .required()
-    .when('from', ([from], to) =>
-      typeof from === 'string' && isCalendarDate(from)
-        ? to.test(
-            field.check<string>(
-              day => isCalendarDate(day) && day < from && ENDS_TOO_EARLY,
-            ),
-          )
-        : to,
-    ),
+  to: lastDayField.required(),
 });

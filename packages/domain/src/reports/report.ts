@@ -31,6 +31,9 @@ export interface Report extends DateRange {
   grossMargin: GrossMargin;
   receivables: Ageing;
   payables: Ageing;
+  /** What customers have paid, and we have paid suppliers, that settles nothing yet. Deposits are in it. */
+  customerCredit: Decimal;
+  supplierCredit: Decimal;
   stockValue: Decimal;
   /** The stock that `stockValue` leaves out, since its cost is not known. */
   unitsWithoutCost: Decimal;
@@ -66,6 +69,7 @@ export interface ReportSums {
   /** The orders dated within the range. */
   orders: OrderSums[];
   dues: DueSum[];
+  credit: Record<OrderKind, Decimal>;
   stock: StockAtPrice[];
 }
 
@@ -117,7 +121,7 @@ function ageingOf(dues: DueSum[], kind: OrderKind): Ageing {
 }
 
 export function buildReport(
-  {orders, dues, stock}: ReportSums,
+  {orders, dues, credit, stock}: ReportSums,
   {from, to}: DateRange,
   today: CalendarDate,
 ): Report {
@@ -137,6 +141,8 @@ export function buildReport(
     grossMargin: marginOf(sales),
     receivables: ageingOf(dues, 'sales'),
     payables: ageingOf(dues, 'purchase'),
+    customerCredit: credit.sales,
+    supplierCredit: credit.purchase,
     stockValue: toAmount(
       sumOf(stock.map(held => exact(held.qty).times(held.cost ?? 0))),
     ),

@@ -1,5 +1,6 @@
 import type {ModuleFactory} from '../platform';
 import {accounts} from './accounts';
+import {balances} from './balances';
 import {catalog} from './catalog';
 import {documents} from './documents';
 import {imports} from './imports';
@@ -16,6 +17,7 @@ export const MODULES: ModuleFactory[] = [
   prices,
   imports,
   invoices,
+  balances,
   marketplaces,
   reports,
   documents,

@@ -8,6 +8,7 @@ import {
   type Collection,
   type Decimal,
   type Invoice,
+  type OpenItem,
   type RecordOf,
   type SeriesNotes,
   type Variant,
@@ -16,6 +17,7 @@ import {
 import {parseRows, TABLE_OF} from '@erp/store';
 import {sql} from 'kysely';
 import type {Database} from '../platform/database/tables';
+import {accountFaults} from './account-faults';
 import {inSnapshot, type Snapshot} from './snapshot';
 
 /** One workspace's records, read one collection at a time. */
@@ -190,6 +192,11 @@ async function* invoiceFaults(
   }
 }
 
+async function* accountRecords(records: Records): AsyncGenerator<OpenItem> {
+  yield* records('invoices');
+  yield* records('accountEntries');
+}
+
 function recordsOf(snapshot: Snapshot, workspaceId: string): Records {
   return async function* (collection) {
     const query = sql<{
@@ -235,6 +242,7 @@ export function checkBooks(
         stockFaults(records),
         countFaults(records),
         overrideFaults(records),
+        accountFaults(accountRecords(records)),
         invoiceFaults(records, JSON.parse(counts)),
       ]) {
         for await (const fault of found) {

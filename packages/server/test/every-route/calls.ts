@@ -242,6 +242,10 @@ export async function sceneWithEveryRoute() {
       orderId: draft,
       refund: false,
     });
+    readable('account-payments', booked.id);
+    add(ROLES, 'GET /contacts/:id/statement?from=2027-01-01&to=2027-01-31', [
+      contactId,
+    ]);
     add(invoiceRoles, 'DELETE /account-payments/:id', [booked.id]);
     add(invoiceRoles, 'POST /contacts/:id/apply-credit', [contactId], {kind});
     add(OWNER, 'PUT /contacts/:id/opening-balance', [contactId], {

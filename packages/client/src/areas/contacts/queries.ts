@@ -1,5 +1,5 @@
 import {fromCents, type Contact, type Decimal} from '@erp/domain';
-import {textSum} from '@erp/store';
+import {balanceCents, textSum} from '@erp/store';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {readSort, sortTerms, type Sort} from '../../database/list-order';
 import type {LocalQuery, PagedQuery} from '../../database/query';
@@ -22,12 +22,7 @@ export interface ContactSummary {
   balance: Decimal;
 }
 
-/** Open sales invoices minus open purchase invoices, in cents. */
-function balanceOf(contactId: RawBuilder<unknown>): RawBuilder<string> {
-  const owed = sql`case kind when 'sales' then open_cents else -open_cents end`;
-  return sql`(select ${textSum(owed)} from invoices
-    where contact_id = ${contactId} and open_cents > 0)`;
-}
+const BALANCE = balanceCents('', sql`contact_list.id`);
 
 function contactMatches({
   type,
@@ -41,7 +36,7 @@ function contactMatches({
 
 export const contactList: PagedQuery<ContactFilter, ContactSummary> = {
   name: 'contactList',
-  reads: ['contacts', 'invoices', 'orders'],
+  reads: ['contacts', 'invoices', 'accountEntries', 'orders'],
   async run({db}, {recentFirst, sort = 'name', limit, offset, ...filter}) {
     const {by, descending} = readSort(sort);
     const rows = await db
@@ -50,15 +45,12 @@ export const contactList: PagedQuery<ContactFilter, ContactSummary> = {
         sql<string>`(select data from contacts where id = contact_list.id)`.as(
           'data',
         ),
-        balanceOf(sql`contact_list.id`).as('balance'),
+        sql<string>`cast(${BALANCE} as text)`.as('balance'),
       ])
       .where(contactMatches(filter))
       .$if(!!recentFirst, query => query.orderBy('last_ordered', 'desc'))
       .$if(by === 'balance', query =>
-        query.orderBy(
-          sql`cast(${balanceOf(sql`contact_list.id`)} as integer)`,
-          descending ? 'desc' : 'asc',
-        ),
+        query.orderBy(BALANCE, descending ? 'desc' : 'asc'),
       )
       .orderBy(sortTerms(by === 'name' ? sort : 'name', ['sort_key', 'id']))
       .limit(limit)
@@ -77,30 +69,21 @@ export const contactSums: LocalQuery<
   {count: number; total: Decimal}
 > = {
   name: 'contactSums',
-  reads: ['contacts', 'invoices'],
+  reads: ['contacts', 'invoices', 'accountEntries'],
   async run({db}, filter) {
     const {count, cents} = await db
       .selectNoFrom([
         sql<number>`(select count(*) from contact_list where ${contactMatches(filter)})`.as(
           'count',
         ),
-        sql<string>`(select ${textSum(sql`cast(${balanceOf(sql`contact_list.id`)} as integer)`)}
-          from (select distinct contact_id from invoices where open_cents > 0) as owing
+        sql<string>`(select ${textSum(BALANCE)}
+          from (select contact_id from invoices where open_cents > 0
+            union select contact_id from account_entries indexed by account_entries_by_open_key where open_key is not null
+            union select contact_id from account_entries indexed by account_entries_by_credit_key where credit_key is not null) as owing
           cross join contact_list on contact_list.id = owing.contact_id
           where ${contactMatches(filter)})`.as('cents'),
       ])
       .executeTakeFirstOrThrow();
     return {count, total: fromCents(cents)};
-  },
-};
-
-export const contactBalance: LocalQuery<string, Decimal> = {
-  name: 'contactBalance',
-  reads: ['invoices'],
-  async run({db}, id) {
-    const {cents} = await db
-      .selectNoFrom(balanceOf(sql`${id}`).as('cents'))
-      .executeTakeFirstOrThrow();
-    return fromCents(cents);
   },
 };

@@ -49,10 +49,28 @@ async function dueSums(
   const {rows} = await sql<DueSum>`
     select kind, ${textSum('open_cents')} as open,
       case ${sql.join(fits, sql` `)} else ${sql.lit(OLDEST_BUCKET)} end as bucket
-    from invoices
-    where workspace_id = ${workspaceId} and open_cents > 0
+    from (
+      select kind, due_date, open_cents from invoices
+      where workspace_id = ${workspaceId} and open_cents > 0
+      union all
+      select kind, date, open_cents from account_entries
+      where workspace_id = ${workspaceId} and open_key is not null
+    ) as items
     group by kind, bucket`.execute(db);
   return rows.map(row => ({...row, open: fromCents(row.open)}));
+}
+
+async function creditSums(
+  db: Db,
+  workspaceId: string,
+): Promise<ReportSums['credit']> {
+  const {rows} = await sql<{kind: string; cents: string}>`
+    select kind, ${textSum('credit_cents')} as cents from account_entries
+    where workspace_id = ${workspaceId} and credit_key is not null
+    group by kind`.execute(db);
+  const of = (kind: string): string =>
+    fromCents(rows.find(row => row.kind === kind)?.cents ?? 0);
+  return {sales: of('sales'), purchase: of('purchase')};
 }
 
 /** Quantity times price can pass 64 bits, so the multiplying is left to the domain. */
@@ -84,10 +102,11 @@ export async function readReportSums(
   range: DateRange,
   today: CalendarDate,
 ): Promise<ReportSums> {
-  const [orders, dues, stock] = await Promise.all([
+  const [orders, dues, credit, stock] = await Promise.all([
     orderSums(db, workspaceId, range),
     dueSums(db, workspaceId, today),
+    creditSums(db, workspaceId),
     stockByPrice(db, workspaceId),
   ]);
-  return {orders, dues, stock};
+  return {orders, dues, credit, stock};
 }

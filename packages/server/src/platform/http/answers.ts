@@ -1,6 +1,7 @@
 // What each route answers in JSON. `npm run openapi` turns these types into
 // answers.schema.json, from which the OpenAPI document takes them.
 import type {
+  AccountEntry,
   ApiKey,
   BackupState,
   Collection,
@@ -21,6 +22,7 @@ import type {
   SeriesList,
   SeriesState,
   SignedIn,
+  Statement,
   SyncPage,
   User,
   Workspace,
@@ -54,6 +56,9 @@ export interface Answers {
     'DELETE /integrations/:id': Removal;
     '/einvoice-profile': EInvoiceProfile;
     '/einvoice-gateway': {configured: boolean};
+    '/account-payments': AccountEntry;
+    'GET /account-payments': Page<AccountEntry>;
+    'GET /contacts/:id/statement': Statement;
     '/reports': Report;
     '/backups': BackupState;
     '/number-series': SeriesList;

@@ -1,4 +1,4 @@
-import type {PendingChange} from '@erp/client';
+import {isDiscardedAlong, type PendingChange} from '@erp/client';
 import {Button, Card, Column, ConfirmSheet, Row, Text} from '@erp/ui';
 import {uniq} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
@@ -35,10 +35,11 @@ export function RefusedCard({
     [entity, 'products', 'variants'],
   );
   const situation = remedies?.situation ?? 'refused';
-  const waiting = {
-    count: dependents.length,
-    list: uniq(dependents.map(words.title)).join(', '),
-  };
+  const named = (changes: PendingChange[]): {count: number; list: string} => ({
+    count: changes.length,
+    list: uniq(changes.map(words.title)).join(', '),
+  });
+  const lost = dependents.filter(isDiscardedAlong);
   const close = (): void => setSheet(undefined);
   const act = (work: () => Promise<void>) => () => withRetryToast(work);
 
@@ -89,7 +90,9 @@ export function RefusedCard({
             : t(`refused.${situation}`)}
         </Text>
         {dependents.length > 0 && (
-          <Text variant="caption">{t('refused.waiting', waiting)}</Text>
+          <Text variant="caption">
+            {t('refused.waiting', named(dependents))}
+          </Text>
         )}
         <Row wrap>
           {choices()
@@ -122,8 +125,8 @@ export function RefusedCard({
         tone="error"
         title={t('refused.discardTitle')}
         message={
-          dependents.length > 0
-            ? t('refused.discardWith', waiting)
+          lost.length > 0
+            ? t('refused.discardWith', named(lost))
             : t('refused.discardMessage')
         }
         confirmLabel={t('refused.discard')}

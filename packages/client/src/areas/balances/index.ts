@@ -1,0 +1,3 @@
+export * from './account-queries';
+export * from './ageing-queries';
+export * from './cheque-queries';
