@@ -41,6 +41,10 @@ export const FIELDS: Record<string, FieldName> = {
     tr: 'Fiyat değişiklikleri',
     item: {en: 'Price change', tr: 'Fiyat değişikliği'},
   },
+  cancelledAtProvider: {
+    en: 'Cancelled at the provider',
+    tr: 'Entegratörde iptal edildi',
+  },
   city: {en: 'City', tr: 'İl'},
   code: {en: 'Contact code', tr: 'Cari kodu', holds: 'text'},
   contactId: {en: 'Contact', tr: 'Cari', refersTo: 'contacts'},

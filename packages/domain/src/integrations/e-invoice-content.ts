@@ -1,5 +1,5 @@
 import {demandReviewed} from '../accounts';
-import {load, numberIn, type RuleContext} from '../core';
+import {load, localMoment, numberIn, type RuleContext} from '../core';
 import {
   totalBeforeDiscount,
   type EDocument,
@@ -9,6 +9,7 @@ import {
 } from '../invoices';
 import {reclaimEDocument} from '../numbering';
 import {fulfilledOn, MARKETPLACE_NAMES, type Order} from '../orders';
+import {taxNumberOfCarrier} from './carriers';
 import {
   eDocumentObstacles,
   eInvoiceParties,
@@ -44,6 +45,7 @@ function internetSaleOf(order: Order, timeZone: string): InternetSale | null {
     paymentMethod: details.paymentMethod,
     paymentDate: details.paymentDate,
     carrier: details.carrier,
+    carrierTaxNumber: taxNumberOfCarrier(details.carrier),
     dispatchDate:
       details.dispatchDate ?? fulfilledOn(order, timeZone) ?? order.date,
   };
@@ -58,6 +60,35 @@ function seriesFor(
     return profile.eInvoiceSeries;
   }
   return (isInternetSale && profile.internetSeries) || profile.eArchiveSeries;
+}
+
+/** The profile's series was corrected after a send that is known to have left nothing at the provider. */
+export function needsNewNumber(
+  {eStatus, eDocument}: Invoice,
+  profile: EInvoiceProfile,
+): boolean {
+  return (
+    eStatus === 'failed' &&
+    eDocument?.mayHaveArrived === false &&
+    eDocument.sentAt === null &&
+    !eDocument.number.startsWith(
+      seriesFor(profile, eDocument.type, eDocument.internetSale !== null),
+    )
+  );
+}
+
+/** The provider has issued its e-invoice, so the buyer may be given it. */
+export function hasStandingEDocument({
+  status,
+  eStatus,
+  eDocument,
+}: Invoice): boolean {
+  return (
+    status !== 'cancelled' &&
+    eDocument?.cancellation === null &&
+    (eStatus === 'accepted' ||
+      (eStatus === 'sent' && Boolean(eDocument.awaits)))
+  );
 }
 
 /** Gives an invoice its UUID and legal number, unless it has them. */
@@ -84,6 +115,7 @@ export async function createEDocument(
     ? profile.exemptionCode
     : null;
   const lost = await reclaimEDocument(context, invoice);
+  const made = localMoment(context.now, workspace.timeZone);
   const numbered: InvoiceWithEDocument = {
     ...invoice,
     ...eInvoiceParties(facts),
@@ -100,6 +132,7 @@ export async function createEDocument(
       internetSale,
       mayHaveArrived: false,
       sentAt: null,
+      ...(made.date === issueDate && {issueTime: `${made.time}:00`}),
       cancellation: null,
     },
   };

@@ -73,13 +73,6 @@ const OBSTACLES = {
       tr: 'Müşterinin vergi ya da T.C. kimlik numarası yok',
     },
   },
-  consumerTaxNumber: {
-    fixIn: 'contact',
-    wording: {
-      en: `The customer has no tax number. For a consumer who gave none, enter ${ANONYMOUS_TAX_NUMBER}`,
-      tr: `Müşterinin vergi ya da T.C. kimlik numarası yok. Numara vermeyen tüketici için ${ANONYMOUS_TAX_NUMBER} girin`,
-    },
-  },
   buyerTaxOffice: {
     fixIn: 'contact',
     wording: {
@@ -154,8 +147,11 @@ export function eInvoiceParties({
   const current = companyFrom(workspace, profile);
   const wasComplete =
     company.taxOffice && company.address && company.district && company.city;
+  const buyer = {...partyOf(contact), ...omitBy(party, isNull)};
+  // Marketplaces withhold most consumers' identity numbers.
+  const unnamed = invoice.channel === 'direct' ? null : ANONYMOUS_TAX_NUMBER;
   return {
-    party: {...partyOf(contact), ...omitBy(party, isNull)},
+    party: {...buyer, taxNumber: buyer.taxNumber ?? unnamed},
     company: {
       ...(wasComplete ? company : current),
       // The workspace's name only stands in until there is a legal one.
@@ -176,8 +172,7 @@ export function eDocumentObstacles(facts: EInvoiceFacts): EInvoiceObstacle[] {
     draft: invoice.status === 'draft',
     cancelled: invoice.status === 'cancelled',
     currency: invoice.currency !== 'TRY',
-    buyerTaxNumber: !party.taxNumber && invoice.channel === 'direct',
-    consumerTaxNumber: !party.taxNumber && invoice.channel !== 'direct',
+    buyerTaxNumber: !party.taxNumber,
     buyerTaxOffice: isCompany(party) && !party.taxOffice,
     buyerDistrict: !party.district,
     buyerCity: !party.city,

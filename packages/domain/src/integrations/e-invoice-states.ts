@@ -18,6 +18,7 @@ import {
   type EInvoiceStatus,
   type Invoice,
 } from '../invoices';
+import {needsNewNumber} from './e-invoice-content';
 import {
   eInvoiceObstacles,
   eInvoiceParties,
@@ -47,6 +48,10 @@ export const E_INVOICE_PROBLEMS: Record<EInvoiceProblem, Wording> = {
   account: {
     en: 'Your account at the provider cannot send this yet. Put it right there, then retry',
     tr: 'Entegratördeki hesabınız bu gönderime hazır değil. Eksiği giderip yeniden deneyin',
+  },
+  publicBody: {
+    en: 'The buyer is a public body, whose invoices have a form of their own. Issue this one at your provider',
+    tr: 'Alıcı bir kamu kurumu; faturası kamu senaryosuyla düzenlenir. Bu faturayı entegratörünüzden kesin',
   },
   undelivered: {
     en: 'The document could not be delivered',
@@ -78,7 +83,7 @@ export interface EInvoiceNews {
   /** The provider's own words. */
   detail?: string;
   document?: Partial<
-    Pick<EDocument, 'mayHaveArrived' | 'sentAt' | 'cancellation'>
+    Pick<EDocument, 'mayHaveArrived' | 'sentAt' | 'awaits' | 'cancellation'>
   >;
 }
 
@@ -143,6 +148,8 @@ export async function queueEInvoice(
   const ready = {
     ...invoice,
     ...(!invoice.eDocument && eInvoiceParties(facts)),
+    ...(facts.profile &&
+      needsNewNumber(invoice, facts.profile) && {eDocument: null}),
     eUuid: invoice.eUuid ?? context.newId(),
   };
   return canMoveEInvoice(invoice, 'queued')

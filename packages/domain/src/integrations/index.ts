@@ -1,3 +1,4 @@
+export * from './carriers';
 export * from './e-invoice-content';
 export * from './e-invoice-obstacles';
 export * from './e-invoice-profile';

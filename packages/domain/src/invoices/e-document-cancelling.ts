@@ -1,22 +1,51 @@
-import type {Wording} from '../core';
+import {Refusal, type Wording} from '../core';
 import type {Invoice} from './invoice';
 
 export function isBeingCancelled(invoice: Invoice): boolean {
   return invoice.eDocument?.cancellation === 'requested';
 }
 
+function awaitsReport({eStatus, eDocument}: Invoice): boolean {
+  return eStatus === 'sent' && eDocument?.awaits === 'report';
+}
+
 export function needsCancellingAtProvider(invoice: Invoice): boolean {
   return (
-    invoice.eStatus === 'accepted' &&
+    (invoice.eStatus === 'accepted' || awaitsReport(invoice)) &&
     invoice.eDocument?.type === 'eArchive' &&
     invoice.eDocument.cancellation !== 'done'
   );
 }
 
+/** For an invoice whose XML was downloaded: only its user knows what became of that. */
+export function downloadedXmlQuestion({
+  eStatus,
+  eDocument,
+}: Invoice): Wording | null {
+  return eDocument && eStatus === 'none'
+    ? {
+        en: `Its XML was downloaded under the legal number ${eDocument.number}. Have you cancelled that document at your provider, or never uploaded it?`,
+        tr: `XML dosyası ${eDocument.number} yasal numarasıyla indirildi. Bu belgeyi entegratörünüzde iptal ettiniz mi, ya da hiç yüklemediniz mi?`,
+      }
+    : null;
+}
+
+export function refuseDownloadedXml(invoice: Invoice): void {
+  const question = downloadedXmlQuestion(invoice);
+  if (question) {
+    throw new Refusal('XML_DOWNLOADED', question);
+  }
+}
+
+/** Uploading the XML of a cancelled invoice would make it a legal document after all. */
+export function isXmlWithdrawn({status, eDocument}: Invoice): boolean {
+  return status === 'cancelled' && eDocument?.sentAt === null;
+}
+
 /** Why its e-invoice keeps an invoice from being cancelled; null if it does not. */
 export function eInvoiceCancelObstacle(invoice: Invoice): Wording | null {
   const {eStatus, eDocument} = invoice;
-  if (eStatus === 'queued' || eStatus === 'sent') {
+  if (eStatus === 'queued' || (eStatus === 'sent' && !awaitsReport(invoice))) {
     return {
       en: "Its e-invoice is under way. Wait for the provider's answer before cancelling",
       tr: 'E-faturası işlemde. İptal etmeden önce entegratörün yanıtını bekleyin',

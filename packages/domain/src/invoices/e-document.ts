@@ -13,6 +13,7 @@ export interface InternetSale {
   paymentMethod: InternetPaymentMethod;
   paymentDate: CalendarDate;
   carrier: string | null;
+  carrierTaxNumber?: string;
   dispatchDate: CalendarDate;
 }
 
@@ -30,6 +31,10 @@ export interface EDocument {
   /** An upload began, and nothing has shown that the provider lacks it. */
   mayHaveArrived: boolean;
   sentAt: Instant | null;
+  /** The local time at which it was made, if that was on the invoice's date. */
+  issueTime?: string;
+  /** The provider has issued it, and only the daily report or the buyer's answer is to come. */
+  awaits?: 'report' | 'buyer';
   /** An accepted e-Arşiv invoice is cancelled at the provider first. */
   cancellation: 'requested' | 'done' | null;
 }
@@ -39,6 +44,7 @@ export type EInvoiceProblem =
   | 'unreachable'
   | 'unauthorised'
   | 'account'
+  | 'publicBody'
   | 'undelivered'
   | 'refused'
   | 'buyerRejected'

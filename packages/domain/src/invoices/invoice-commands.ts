@@ -17,7 +17,10 @@ import {
 } from '../core';
 import {openOrder, ORDER_KIND_RULES, recordStep, type Order} from '../orders';
 import {currentWording, issueDateOf} from './draft-invoice';
-import {needsCancellingAtProvider} from './e-document-cancelling';
+import {
+  needsCancellingAtProvider,
+  refuseDownloadedXml,
+} from './e-document-cancelling';
 import type {Invoice} from './invoice';
 import {numberInvoice} from './invoice-number';
 import {INVOICE_PERMISSIONS, openInvoice} from './invoice-states';
@@ -178,9 +181,12 @@ export const cancelInvoice = defineCommand({
   path: '/invoices/:id/cancel',
   collection: 'invoices',
   permissions: INVOICE_PERMISSIONS,
-  schema: field.shape(actionFields),
+  schema: field.shape({...actionFields, cancelledAtProvider: field.flag()}),
   async run(context, input): Promise<Invoice> {
     const invoice = await openInvoice(context, input, 'cancel');
+    if (!input.cancelledAtProvider) {
+      refuseDownloadedXml(invoice);
+    }
     if (invoice.eDocument && needsCancellingAtProvider(invoice)) {
       return context.records.put('invoices', {
         ...invoice,
@@ -195,5 +201,17 @@ export const cancelInvoice = defineCommand({
     title: {en: 'Invoice cancellation', tr: 'Fatura iptali'},
     effect: 'step',
     isDone: (_, invoice: Invoice) => invoice.status === 'cancelled',
+    remedies: ({code}) =>
+      code === 'XML_DOWNLOADED'
+        ? [
+            {
+              title: {
+                en: 'Yes, cancel it here',
+                tr: 'Evet, burada da iptal et',
+              },
+              corrections: {cancelledAtProvider: true},
+            },
+          ]
+        : [],
   },
 });

@@ -24,11 +24,6 @@ export async function marketplaceDocuments() {
   await sync();
   const made = [];
   for (const [index, order] of (await shop.orders()).entries()) {
-    const {version} = await owner.get(`/contacts/${order.contactId}`);
-    await owner.patch(`/contacts/${order.contactId}`, {
-      taxNumber: '11111111111',
-      baseVersion: version,
-    });
     await owner.post(`/orders/${order.id}/ship`);
     const invoice = await owner.post('/invoices', {
       orderId: order.id,

@@ -135,6 +135,10 @@ test('a marketplace order keeps its total and states the internet sale', async (
   const ubl = readUbl(archive.xml);
   expect(ubl.ID).toMatch(/^INT\d{4}0{8}1$/);
   expect(ubl.LegalMonetaryTotal.PayableAmount).toBe('199.98');
+  expect(ubl.IssueTime).toMatch(/^\d\d:\d\d:00$/);
+  expect(ubl.AccountingCustomerParty.Party.PartyIdentification.ID).toBe(
+    '11111111111',
+  );
   expect(ubl.Note).toContain('Bu satış internet üzerinden yapılmıştır.');
   expect(
     Object.fromEntries(
@@ -148,6 +152,7 @@ test('a marketplace order keeps its total and states the internet sale', async (
     IS_INTERNET: '.',
     INT_WEBSITE: 'https://www.trendyol.com',
     INT_PAYMENT_AGENT_NAME: 'Trendyol',
+    INT_TRANSPORTER_REGISTER_NUMBER: '8590921777',
     INT_TRANSPORT_DATE: archive.invoice.issueDate
       .split('-')
       .reverse()
@@ -185,6 +190,22 @@ describe('without a gateway', () => {
       eStatus: 'none',
       version: invoice.version,
     });
+  });
+
+  test('cancelling after a download names the number and asks, and ends the downloads', async () => {
+    const api = await sellerOn(server);
+    const invoice = await invoiceTo(api, PERSON);
+    const {ID} = readUbl(await xmlOf(api, invoice));
+    expect((await tryCancel(api, invoice)).body).toMatchObject({
+      code: 'XML_DOWNLOADED',
+      message: expect.stringContaining(ID),
+    });
+    await api.post(`/invoices/${invoice.id}/cancel`, {
+      cancelledAtProvider: true,
+    });
+    expect(
+      (await api.attempt('GET', `/invoices/${invoice.id}/einvoice/xml`)).status,
+    ).toBe(422);
   });
 
   test('no number goes to a viewer, a cancelled invoice or another currency', async () => {

@@ -48,6 +48,8 @@ export class EInvoiceStandIn {
   url = '';
   apiKey: string;
   verdict: Verdict;
+  /** Each new document takes one. */
+  credits = Infinity;
   readonly registered: Set<string>;
   readonly documents = new Map<string, HeldDocument>();
   readonly calls: Call[] = [];
@@ -90,7 +92,9 @@ export class EInvoiceStandIn {
       this.route('send', `POST /${channel}/Send/Xml`, (_, request) =>
         this.receive(channel, request),
       );
-      this.route('series', `GET /${channel}/Series`, () => this.listSeries(channel));
+      this.route('series', `GET /${channel}/Series`, () =>
+        this.listSeries(channel),
+      );
       this.route('status', `GET /${channel}/${folder}/:key/Status`, uuid =>
         statusBody(this.find(channel, uuid)),
       );
@@ -98,7 +102,7 @@ export class EInvoiceStandIn {
     this.route('cancel', 'PUT /earchive/Invoices/:key/Cancel', uuid => {
       const document = this.find('earchive', uuid);
       if (document.cancelled) {
-        throw new ProviderError(400, 400, 'Fatura zaten iptal edilmiş.');
+        throw new ProviderError(422, 2026, 'Fatura zaten iptal edilmiş.');
       }
       document.cancelled = true;
       return [`${document.number} iptal edildi.`];
@@ -189,14 +193,18 @@ export class EInvoiceStandIn {
     const numbers = [...this.documents.values()]
       .filter(document => document.channel === channel)
       .map(document => document.number);
-    const latest = new Map(numbers.sort().map(each => [each.slice(0, 7), each]));
+    const latest = new Map(
+      numbers.sort().map(each => [each.slice(0, 7), each]),
+    );
     return {
       Page: 1,
       TotalPages: 1,
       Content: [...latest.values()].map(number => ({
         Name: number.slice(0, 3),
         IsActive: true,
-        Details: [{Year: number.slice(3, 7), OrdinalNumber: Number(number.slice(7))}],
+        Details: [
+          {Year: number.slice(3, 7), OrdinalNumber: Number(number.slice(7))},
+        ],
       })),
     };
   }
@@ -244,11 +252,13 @@ export class EInvoiceStandIn {
         channel === 'einvoice' && Alias !== mailboxOf(buyerTaxNumber),
         new ProviderError(404, 3000, 'Alıcı etiketi bulunamadı.'),
       ],
+      [this.credits < 1, new ProviderError(422, 2078, 'Yeterli kontör yok.')],
     ];
     const refusal = refusals.find(([applies]) => applies);
     if (refusal) {
       throw refusal[1];
     }
+    this.credits -= 1;
     const {verdict} = this;
     this.documents.set(uuid, {...header, channel, verdict, cancelled: false});
     return {UUID: uuid, InvoiceNumber: number};

@@ -3,6 +3,7 @@ import {XMLParser, XMLValidator} from 'fast-xml-parser';
 /** What becomes of a document at the tax authority and the buyer. */
 export type Verdict =
   | 'waiting'
+  | 'unreported'
   | 'accepted'
   | 'awaitingBuyer'
   | 'buyerRejected'
@@ -45,6 +46,7 @@ export function readHeader(xml: string): Header | null {
 const STATES: Record<Verdict, [code: string, gibCode: number, words: string]> =
   {
     waiting: ['waiting', 1000, 'ZARF KUYRUĞA EKLENDİ'],
+    unreported: ['unknown', 1000, ''],
     accepted: ['succeed', 1300, 'BAŞARIYLA TAMAMLANDI'],
     awaitingBuyer: ['succeed', 1300, 'BAŞARIYLA TAMAMLANDI'],
     buyerRejected: ['succeed', 1300, 'BAŞARIYLA TAMAMLANDI'],

@@ -15,7 +15,7 @@ declare module '../../shared/i18n/types' {
 }
 
 export {EInvoiceSection} from './components/EInvoiceSection';
-export {useHasGateway} from './data/gateway';
+export {useHasGateway, useSendsEInvoices} from './data/gateway';
 export {useEInvoiceBadge} from './data/statuses';
 
 export const eInvoiceModule: AppModule = {

@@ -47,7 +47,10 @@ function legalNotes(
             t.payment,
             `${t.paymentMethods[sale.paymentMethod]} (${sale.marketplaceName}), ${formatDate(sale.paymentDate, language)}`,
           ],
-          [t.carrier, sale.carrier],
+          [
+            t.carrier,
+            compact([sale.carrier, sale.carrierTaxNumber]).join(', VKN '),
+          ],
           [t.shippedOn, formatDate(sale.dispatchDate, language)],
         ]),
       ),

@@ -3,6 +3,7 @@ import {
   E_INVOICE_PROBLEMS,
   eDocumentObstacles,
   eInvoiceObstacles,
+  isXmlWithdrawn,
   providerWordsOf,
   takesEInvoice,
   type EInvoiceFacts,
@@ -125,7 +126,9 @@ export function EInvoiceSection({
       {isLive && mayOffer && facts && canMoveEInvoice(invoice, 'queued') && (
         <Sending facts={facts} />
       )}
-      {invoice.eDocument && <XmlButton invoice={invoice} />}
+      {invoice.eDocument && !isXmlWithdrawn(invoice) && (
+        <XmlButton invoice={invoice} />
+      )}
     </Section>
   );
 }

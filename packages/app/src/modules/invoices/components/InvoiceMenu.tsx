@@ -1,9 +1,10 @@
 import {
+  downloadedXmlQuestion,
   invoiceObstacle,
   needsCancellingAtProvider,
   type Invoice,
 } from '@erp/domain';
-import {ActionMenu, ConfirmSheet, showToast} from '@erp/ui';
+import {ActionMenu, ConfirmSheet, Notice, showToast} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, withRetryToast} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -27,9 +28,14 @@ export function InvoiceMenu({
   const obstacle = invoiceObstacle(invoice, 'cancel');
 
   const atProvider = needsCancellingAtProvider(invoice);
+  const question = downloadedXmlQuestion(invoice);
 
   async function cancel(): Promise<void> {
-    await cancelInvoice({id: invoice.id, baseVersion: invoice.version});
+    await cancelInvoice({
+      id: invoice.id,
+      baseVersion: invoice.version,
+      ...(question && {cancelledAtProvider: true}),
+    });
     setAsking(false);
     showToast({message: t(atProvider ? 'cancel.asked' : 'cancel.done')});
   }
@@ -40,7 +46,7 @@ export function InvoiceMenu({
         {...{visible, onClose}}
         title={invoice.number ?? t('draftTitle')}
         actions={[
-...earlierNumber.actions,
+          ...earlierNumber.actions,
           {
             icon: 'close-circle-outline',
             tone: 'error',
@@ -58,10 +64,14 @@ export function InvoiceMenu({
         title={t('cancel.title')}
         message={t(atProvider ? 'cancel.messageAtProvider' : 'cancel.message')}
         cancelLabel={t('cancel.keep')}
-        confirmLabel={t('cancel.action')}
+        confirmLabel={t(question ? 'cancel.hereToo' : 'cancel.action')}
         onConfirm={() => withRetryToast(cancel)}
         onClose={() => setAsking(false)}
-      />
+      >
+        {question && (
+          <Notice tone="caution" message={format.wording(question)} />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,17 +1,20 @@
 import {invoiceList, type InvoiceFilter} from '@erp/client';
 import {
+  canMoveEInvoice,
   invoiceActions,
+  takesEInvoice,
   openAmountOf,
   UNPAID_INVOICE_STATUSES,
   type Invoice,
   type OrderKind,
 } from '@erp/domain';
+import {sortBy} from 'es-toolkit';
 import {Badge} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useRun, useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {useEInvoiceBadge} from '../../e-invoice';
+import {useEInvoiceBadge, useSendsEInvoices} from '../../e-invoice';
 import {usePrintTogether, type ListDefinition} from '../../lists';
 import {INVOICE_TONES, lateness} from '../data/statuses';
 import {InvoiceCard} from './InvoiceCard';
@@ -32,6 +35,8 @@ export function useInvoiceList(
   const format = useFormat();
   const {navigate} = useAppNavigation();
   const {role} = useWorkspace();
+  const eInvoice = useT('eInvoice');
+  const sendsEInvoices = useSendsEInvoices();
   const run = useRun();
   const print = usePrintTogether();
   return {
@@ -112,6 +117,17 @@ export function useInvoiceList(
         appliesTo: invoice => invoiceActions(invoice, role).includes('issue'),
         each: ({id, version}) =>
           run('issueInvoice', {id, baseVersion: version}),
+      },
+      {
+        label: eInvoice('send'),
+        icon: 'send-outline',
+        appliesTo: invoice =>
+          sendsEInvoices &&
+          takesEInvoice(invoice) &&
+          canMoveEInvoice(invoice, 'queued'),
+        // Legal numbers are taken at sending, and should follow the dates.
+        inOrder: rows => sortBy(rows, ['issueDate', 'number']),
+        each: ({id}) => run('sendEInvoice', {id}),
       },
       {
         label: word('print.action'),

@@ -82,6 +82,7 @@ export const en = {
     title: 'Cancel this invoice?',
     message:
       'Its order reopens, so that it can be corrected and invoiced again. Stock does not change.',
+    hereToo: 'Yes, cancel it here',
     messageAtProvider:
       'Its e-Arşiv invoice is cancelled at the provider first, which cannot be undone. Then its order reopens. Stock does not change.',
     asked: 'The provider is being asked to cancel it',

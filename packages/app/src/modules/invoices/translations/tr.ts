@@ -85,6 +85,7 @@ export const tr: typeof en = {
     message:
       'Siparişi yeniden açılır; düzeltip tekrar faturalayabilirsiniz. Stok değişmez.',
     keep: 'Vazgeç',
+    hereToo: 'Evet, iptal et',
     messageAtProvider:
       'Önce e-Arşiv faturası entegratörde iptal edilir; bu işlem geri alınamaz. Ardından siparişi yeniden açılır. Stok değişmez.',
     asked: 'İptal isteği entegratöre iletiliyor',

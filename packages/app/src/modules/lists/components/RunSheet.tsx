@@ -70,7 +70,8 @@ export function RunSheet<Row>({
   useEffect(() => stop, []);
 
   async function reasonAgainst(row: Row): Promise<string | undefined> {
-    if (!action.appliesTo(row)) return t('run.unfitting');
+    if (!action.appliesTo(row))
+      return action.whyNot?.(row) ?? t('run.unfitting');
     if (stopped.current) return t('run.stopped');
     try {
       await action.each(row);

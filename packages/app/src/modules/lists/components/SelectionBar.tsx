@@ -78,7 +78,7 @@ export function SelectionBar<Row>({
               label={`${action.label} (${fitting.length})`}
               onPress={() =>
                 'each' in action
-                  ? onRun({action, rows})
+                  ? onRun({action, rows: action.inOrder?.(rows) ?? rows})
                   : withRetryToast(() => action.together(fitting))
               }
             />

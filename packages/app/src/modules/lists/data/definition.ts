@@ -29,6 +29,10 @@ export type BulkAction<Row> = {
   label: string;
   icon: IconName;
   appliesTo(row: Row): boolean;
+  /** Why it does not apply, where there is more to say than status or role. */
+  whyNot?(row: Row): string | undefined;
+  /** The order in which a run takes the rows, if not the list's. */
+  inOrder?(rows: Row[]): Row[];
 } & (
   | {
       /** One row after another. What it throws is listed as the reason. */ each(

@@ -26,7 +26,7 @@ async function askProvider(
   // The reply to this call or an earlier one may be all that was lost.
   const isCancelled =
     !failure || (await gateway.stateOf(keyOf(invoice))).state === 'cancelled';
-  if (!isCancelled && failure.problem !== 'refused') {
+  if (!isCancelled && !['refused', 'account'].includes(failure.problem)) {
     throw failure;
   }
   await file.change((unit, current) =>
@@ -48,7 +48,8 @@ export async function cancel(
 ): Promise<number | undefined> {
   const failure = await failureIn(askProvider(file, invoice));
   if (!failure) {
-    return undefined;
+    // One that still stands may have its verdict to come.
+    return invoice.eStatus === 'sent' ? 0 : undefined;
   }
   await file.noteProblem(invoice, failure);
   return Math.min(1000 * 2 ** attempt, LONGEST_RETRY_MS);

@@ -9,7 +9,8 @@ export interface DocumentKey extends Pick<EDocument, 'type' | 'scenario'> {
 }
 
 export type DocumentState =
-  | {state: 'missing' | 'pending' | 'accepted' | 'cancelled'}
+  | {state: 'missing' | 'accepted' | 'cancelled'}
+  | {state: 'pending'; awaits?: EDocument['awaits']}
   | {state: 'undelivered' | 'refused' | 'buyerRejected'; detail: string};
 
 /** The last count used in a series such as ABC2027. */
@@ -34,7 +35,7 @@ export class GatewayError extends Error {
     /** After `unreachable` the call may still have taken effect; after the others it has not. */
     readonly problem: Extract<
       EInvoiceProblem,
-      'unreachable' | 'unauthorised' | 'account' | 'refused'
+      'unreachable' | 'unauthorised' | 'account' | 'publicBody' | 'refused'
     >,
     /** The provider's own words, if it gave any. */
     readonly detail = '',

@@ -22,11 +22,15 @@ async function takeStep(
   if (invoice.eStatus === 'queued') {
     return send(file, invoice, attempt);
   }
-  if (hasEDocument(invoice) && invoice.eStatus === 'sent') {
-    return poll(file, invoice);
-  }
   if (hasEDocument(invoice) && isBeingCancelled(invoice)) {
     return cancel(file, invoice, attempt);
+  }
+  if (
+    hasEDocument(invoice) &&
+    invoice.eStatus === 'sent' &&
+    invoice.status !== 'cancelled'
+  ) {
+    return poll(file, invoice);
   }
   return undefined;
 }

@@ -1,5 +1,5 @@
 // The REST dialect that Nilvera documents. Its address is the operator's setting.
-import {attempt, compact, uniq} from 'es-toolkit';
+import {attempt, compact, sortBy, uniq} from 'es-toolkit';
 import * as yup from 'yup';
 import {
   GatewayError,
@@ -15,9 +15,17 @@ const LONGEST_DETAIL = 500;
 const MOST_SERIES_PAGES = 20;
 
 const UUID_EXISTS = 1001;
-const DOCUMENT_MISSING = 3003;
-/** Another company's key, no credits, an undefined series: the document itself is sound. */
-const ACCOUNT_ERRORS = [1000, 2000, 3009];
+const NO_SUCH_DOCUMENT = [3003, 3004, 3006];
+const NO_SUCH_MAILBOX = [3000, 3002, 3004];
+/**
+ * Faults of the document itself: a taken number, the schema, the wrong kind for its buyer,
+ * the wrong year. Any other code, such as one for credits, leaves it fit to be sent again.
+ */
+const DOCUMENT_ERRORS = [
+  1004, 1012, 2015, 2018, 2025, 2053, 2054, 2058, 2059, 2060, 2061, 2063, 2100,
+];
+/** Failures inside the provider, and a cancellation that it cannot take yet. */
+const PASSING_ERRORS = [2004, 2005, 2011, 2028, 2029, 2057, 2097];
 /** The tax authority's envelope codes. */
 const GIB_STILL_DELIVERING = [1200, 1210, 1220];
 const GIB_MAY_RESEND = [1215, 1230];
@@ -30,7 +38,7 @@ const errorBody = yup.object({
     .nullable(),
 });
 const lookupBody = yup
-  .array(yup.object({Name: yup.string().required()}))
+  .array(yup.object({Name: yup.string().required(), Type: words}))
   .required();
 const sendBody = yup.object({UUID: yup.string().required()});
 const invoiceStatusBody = yup.object({
@@ -57,7 +65,12 @@ const seriesYear = yup.object({
 const seriesBody = yup.object({
   TotalPages: yup.number(),
   Content: yup
-    .array(yup.object({Name: yup.string().required(), Details: yup.array(seriesYear).required()}))
+    .array(
+      yup.object({
+        Name: yup.string().required(),
+        Details: yup.array(seriesYear).required(),
+      }),
+    )
     .required(),
 });
 
@@ -82,19 +95,26 @@ function errorsOf({body}: Reply): {codes: number[]; detail: string} {
   };
 }
 
+function hasCode(reply: Reply, among: number[]): boolean {
+  return errorsOf(reply).codes.some(code => among.includes(code));
+}
+
 function failureOf(reply: Reply): GatewayError {
   const {status} = reply;
   const {codes, detail} = errorsOf(reply);
   if (status === 401 || status === 403) {
     return new GatewayError('unauthorised', detail);
   }
-  if (codes.some(code => ACCOUNT_ERRORS.includes(code))) {
-    return new GatewayError('account', detail);
+  if (hasCode(reply, DOCUMENT_ERRORS)) {
+    return new GatewayError('refused', detail);
   }
-  // A 404 without the provider's error body is a wrong address, not a verdict.
-  const isVerdict = [400, 404, 409, 422].includes(status) && detail !== '';
-  return isVerdict && (status !== 404 || codes.length > 0)
-    ? new GatewayError('refused', detail)
+  // A 404 without the provider's error body is a wrong address.
+  const isItsNo =
+    [400, 404, 409, 422].includes(status) &&
+    detail !== '' &&
+    (status !== 404 || codes.length > 0);
+  return isItsNo && !hasCode(reply, PASSING_ERRORS)
+    ? new GatewayError('account', detail)
     : new GatewayError('unreachable', inWords(`HTTP ${status}`, detail));
 }
 
@@ -107,6 +127,19 @@ function bodyOf<Body>(reply: Reply, schema: yup.Schema<Body>): Body {
     throw new GatewayError('unreachable');
   }
   return schema.cast(reply.body);
+}
+
+/** `Type` has been seen to tell private from public bodies, and mailboxes (PK) from senders (GB). */
+function mailboxIn(reply: Reply): string | null {
+  const rows = bodyOf(reply, lookupBody);
+  if (rows.some(({Type}) => Type?.toUpperCase() === 'KAMU')) {
+    throw new GatewayError('publicBody');
+  }
+  const [best] = sortBy(rows, [
+    ({Name, Type}) => Number(Type === 'GB' || /gb@/i.test(Name)),
+    ({Name}) => Number(!/defaultpk/i.test(Name)),
+  ]);
+  return best?.Name ?? null;
 }
 
 function invoiceState(reply: Reply, key: DocumentKey): DocumentState {
@@ -136,8 +169,12 @@ function invoiceState(reply: Reply, key: DocumentKey): DocumentState {
   const awaitsBuyer =
     answer === 'waitingForApproval' ||
     (answer === 'unknown' && key.scenario === 'TICARIFATURA');
-  const isAccepted = InvoiceStatus.Code === 'succeed' && !awaitsBuyer;
-  return {state: isAccepted ? 'accepted' : 'pending'};
+  if (InvoiceStatus.Code !== 'succeed') {
+    return {state: 'pending'};
+  }
+  return awaitsBuyer
+    ? {state: 'pending', awaits: 'buyer'}
+    : {state: 'accepted'};
 }
 
 function archiveState(reply: Reply): DocumentState {
@@ -150,6 +187,9 @@ function archiveState(reply: Reply): DocumentState {
   }
   if (StatusCode === 'error') {
     return {state: 'refused', detail: inWords(StatusDetail)};
+  }
+  if (StatusCode === 'unknown') {
+    return {state: 'pending', awaits: 'report'};
   }
   return {state: StatusCode === 'succeed' ? 'accepted' : 'pending'};
 }
@@ -198,20 +238,30 @@ export function nilveraGateway(
     }
   }
 
+  async function stateOf(key: DocumentKey): Promise<DocumentState> {
+    const isInvoice = key.type === 'eInvoice';
+    const folder = isInvoice ? '/einvoice/Sale' : '/earchive/Invoices';
+    const reply = await call('GET', `${folder}/${key.uuid}/Status`);
+    if (hasCode(reply, NO_SUCH_DOCUMENT)) {
+      return {state: 'missing'};
+    }
+    return isInvoice ? invoiceState(reply, key) : archiveState(reply);
+  }
+
   return {
+    stateOf,
+
     async aliasOf(taxNumber) {
       const reply = await call(
         'GET',
         `/general/GlobalCompany/Check/TaxNumber/${taxNumber}?globalUserType=Invoice`,
       );
       // Only the provider's own 404 says "not registered"; a wrong address would misfile every buyer.
-      if (reply.status === 404 && errorsOf(reply).codes.length > 0) {
-        return null;
-      }
-      return bodyOf(reply, lookupBody)[0]?.Name ?? null;
+      return hasCode(reply, NO_SUCH_MAILBOX) ? null : mailboxIn(reply);
     },
 
-    async send({type, uuid}, xml, alias) {
+    async send(key, xml, alias) {
+      const {type, uuid} = key;
       const form = new FormData();
       form.set(
         'file',
@@ -223,19 +273,13 @@ export function nilveraGateway(
           ? `/einvoice/Send/Xml?Alias=${encodeURIComponent(alias ?? '')}`
           : '/earchive/Send/Xml';
       const reply = await call('POST', path, form);
-      if (!errorsOf(reply).codes.includes(UUID_EXISTS)) {
+      // Several codes of a conflict can mean this very document.
+      const isThere =
+        hasCode(reply, [UUID_EXISTS]) ||
+        (reply.status === 409 && (await stateOf(key)).state !== 'missing');
+      if (!isThere) {
         bodyOf(reply, sendBody);
       }
-    },
-
-    async stateOf(key) {
-      const isInvoice = key.type === 'eInvoice';
-      const folder = isInvoice ? '/einvoice/Sale' : '/earchive/Invoices';
-      const reply = await call('GET', `${folder}/${key.uuid}/Status`);
-      if (errorsOf(reply).codes.includes(DOCUMENT_MISSING)) {
-        return {state: 'missing'};
-      }
-      return isInvoice ? invoiceState(reply, key) : archiveState(reply);
     },
 
     async lastCounts() {

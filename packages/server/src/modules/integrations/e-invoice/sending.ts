@@ -13,6 +13,8 @@ import {ublOf} from './ubl';
 const SECOND_MS = 1000;
 const RESEND_DELAYS_MS = [0.5 * SECOND_MS, 2.5 * SECOND_MS];
 const CLOSE_WATCH_MS = 600 * SECOND_MS;
+/** A buyer has eight days from delivery to reject, and delivery may take some. */
+const BUYER_IS_SILENT_MS = 15 * 86_400 * SECOND_MS;
 
 /** How long until the next question, for a document sent so long ago. */
 export function pollDelayMs(ageMs: number): number {
@@ -88,19 +90,25 @@ async function takeVerdict(
   ageMs: number,
 ): Promise<void> {
   const answer = await (await file.gateway()).stateOf(keyOf(sent));
+  const awaits = answer.state === 'pending' ? answer.awaits : undefined;
+  const isUnopposed = awaits === 'buyer' && ageMs > BUYER_IS_SILENT_MS;
   // A provider may list a new document late.
   const isWaiting =
-    answer.state === 'pending' ||
+    (answer.state === 'pending' && !isUnopposed) ||
     (answer.state === 'missing' && ageMs < CLOSE_WATCH_MS);
-  if (isWaiting && !sent.eProblem) {
+  if (isWaiting && !sent.eProblem && awaits === sent.eDocument.awaits) {
     return;
   }
   const detail = 'detail' in answer ? answer.detail : undefined;
   await file.change((unit, invoice) => {
     if (isWaiting) {
-      return unit.records.put('invoices', withEInvoiceNews(invoice, {}));
+      return unit.records.put(
+        'invoices',
+        withEInvoiceNews(invoice, {document: {awaits}}),
+      );
     }
     switch (answer.state) {
+      case 'pending':
       case 'accepted':
         return moveEInvoice(unit, invoice, 'accepted');
       case 'missing':
@@ -126,7 +134,7 @@ export async function poll(
 ): Promise<number | undefined> {
   const ageMs = file.now() - Date.parse(sent.eDocument.sentAt as string);
   const failure = await failureIn(takeVerdict(file, sent, ageMs));
-  if (failure?.problem === 'unauthorised') {
+  if (failure && failure.problem !== 'unreachable') {
     await file.noteProblem(sent, failure);
   }
   const {eStatus} = await file.read();

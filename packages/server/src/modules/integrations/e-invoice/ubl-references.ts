@@ -27,6 +27,11 @@ function internetFacts(
     ['INT_PAYMENTDATE', 'Ödeme tarihi', formatDate(sale.paymentDate, 'tr')],
     ['INT_TRANSPORTER', 'Taşıyıcı', sale.carrier],
     [
+      'INT_TRANSPORTER_REGISTER_NUMBER',
+      'Taşıyıcı VKN',
+      sale.carrierTaxNumber ?? null,
+    ],
+    [
       'INT_TRANSPORT_DATE',
       'Gönderim tarihi',
       formatDate(sale.dispatchDate, 'tr'),

@@ -157,6 +157,7 @@ export function ublOf(invoice: InvoiceWithEDocument): string {
       'cbc:CopyIndicator': 'false',
       'cbc:UUID': invoice.eUuid,
       'cbc:IssueDate': invoice.issueDate,
+      'cbc:IssueTime': eDocument.issueTime ?? null,
       'cbc:InvoiceTypeCode': eDocument.typeCode,
       'cbc:Note': notes(invoice),
       'cbc:DocumentCurrencyCode': 'TRY',

@@ -3,6 +3,7 @@ import {
   E_DOCUMENT_TYPES,
   field,
   hasEDocument,
+  isXmlWithdrawn,
   load,
   may,
   wrongState,
@@ -61,6 +62,13 @@ export function xmlRoute(platform: Platform): Route {
       }
 
       const numbered = hasEDocument(invoice) ? invoice : await numberIt();
+      if (isXmlWithdrawn(numbered)) {
+        const {number} = numbered.eDocument;
+        throw wrongState({
+          en: `The invoice is cancelled, so ${number} must not be uploaded`,
+          tr: `Fatura iptal edildiği için ${number} numaralı belge yüklenmemeli`,
+        });
+      }
       nameFile(reply, `${numbered.eDocument.number}.xml`);
       return ublOf(numbered);
     },
