@@ -3,6 +3,7 @@ export * from './balances';
 export * from './catalog';
 export * from './commands';
 export * from './conflicts';
+export * from './contact-sheet';
 export * from './contacts';
 export * from './core';
 export * from './documents';

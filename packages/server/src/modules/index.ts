@@ -2,6 +2,7 @@ import type {ModuleFactory} from '../platform';
 import {accounts} from './accounts';
 import {balances} from './balances';
 import {catalog} from './catalog';
+import {contacts} from './contacts';
 import {documents} from './documents';
 import {imports} from './imports';
 import {eInvoices, marketplaces} from './integrations';
@@ -15,6 +16,7 @@ export const MODULES: ModuleFactory[] = [
   accounts,
   catalog,
   prices,
+  contacts,
   imports,
   invoices,
   balances,

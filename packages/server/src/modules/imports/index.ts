@@ -1,7 +1,10 @@
 import {
+  CONTACT_COLUMNS,
+  CONTACT_TYPES,
   demand,
   field,
   importCatalogue,
+  importContacts,
   PRODUCT_COLUMNS,
   IMPORT_LIMITS,
 } from '@erp/domain';
@@ -47,6 +50,28 @@ export const imports: ModuleFactory = platform => {
             }),
           );
         },
+      }),
+      memberRoute({
+        method: 'POST',
+        path: '/imports/contacts',
+        summary:
+          'Create and update contacts and their opening balances from a CSV or XLSX file, all or nothing unless `skipInvalid`',
+        permissions: ['editContacts'],
+        schema: field.shape({
+          ...importFields(CONTACT_COLUMNS),
+          type: field.choice(CONTACT_TYPES),
+          reverseBalances: field.queryFlag(),
+        }),
+        uploadLimit: IMPORT_LIMITS.bytes,
+        handle: call =>
+          runImport('contacts', call, (context, sheet) =>
+            importContacts(context, sheet, {
+              type: call.input.type ?? 'customer',
+              reverseBalances: call.input.reverseBalances ?? false,
+              language: call.language,
+              pause: takingTurnsWithinHeap(),
+            }),
+          ),
       }),
     ],
     attach: api => api.addHook('onClose', () => files.close()),

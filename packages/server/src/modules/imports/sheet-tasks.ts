@@ -1,6 +1,8 @@
 import {
+  CONTACT_COLUMNS,
   PRODUCT_COLUMNS,
   readCatalogue,
+  readContacts,
   Refusal,
   type ReadSheet,
   type RefusalCode,
@@ -10,6 +12,7 @@ import {
 
 /** What a file can hold, and how its rows are read. */
 export const SHEET_KINDS = {
+  contacts: {vocabulary: CONTACT_COLUMNS, read: readContacts},
   products: {vocabulary: PRODUCT_COLUMNS, read: readCatalogue},
 };
 export type SheetKind = keyof typeof SHEET_KINDS;
