@@ -7,7 +7,7 @@ export interface ApiRequest {
   body?: string | Uint8Array;
   /** Asks for a successful answer as bytes rather than text. */
   wantsBytes?: boolean;
-  /** How much of the body has gone out, from 0 to 1. */
+  /** How much of the body has gone out or, with `wantsBytes`, about how much of the file has come: from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal: AbortSignal;
 }

@@ -15,6 +15,7 @@ export interface CallOptions extends Pick<
   body?: unknown;
   headers?: Record<string, string>;
   timeoutMs?: number;
+  signal?: AbortSignal;
 }
 
 function queryString(query: CallOptions['query'] = {}): string {
@@ -60,10 +61,16 @@ export async function callServer(
   const language = platform.language();
   const {body, headers} = encoded(options.body);
   const limit = new AbortController();
-  const timer = setTimeout(
-    () => limit.abort(),
-    options.timeoutMs ?? TIMEOUT_MS,
-  );
+  const startTimer = (): ReturnType<typeof setTimeout> =>
+    setTimeout(() => limit.abort(), options.timeoutMs ?? TIMEOUT_MS);
+  let timer = startTimer();
+  // A file that keeps moving may take as long as it needs.
+  function onProgress(fraction: number): void {
+    clearTimeout(timer);
+    timer = startTimer();
+    options.onProgress?.(fraction);
+  }
+  options.signal?.addEventListener('abort', () => limit.abort());
   const reply = await platform.api
     .request({
       method,
@@ -76,7 +83,7 @@ export async function callServer(
       },
       body,
       wantsBytes: options.wantsBytes,
-      onProgress: options.onProgress,
+      onProgress: options.onProgress && onProgress,
       signal: limit.signal,
     })
     .catch(() => {

@@ -1,3 +1,5 @@
+import {EXPECTED_BYTES_HEADER} from '@erp/domain';
+import {attempt} from 'es-toolkit';
 import type {Api, ApiReply, ApiRequest} from './api';
 
 async function send(request: ApiRequest): Promise<ApiReply> {
@@ -14,7 +16,27 @@ async function send(request: ApiRequest): Promise<ApiReply> {
   };
 }
 
-/** `fetch` cannot report how far an upload has come. */
+/** A file's size is only an estimate, so its progress stops short until it has ended. */
+const NEARLY_ALL = 0.99;
+
+/** Hermes has no TextDecoder. */
+function utf8Text(bytes: Uint8Array): string {
+  const escaped = Array.from(
+    bytes,
+    byte => `%${byte.toString(16).padStart(2, '0')}`,
+  );
+  return attempt(() => decodeURIComponent(escaped.join('')))[1] ?? '';
+}
+
+function bodyOf(call: XMLHttpRequest): ApiReply['body'] {
+  if (call.responseType !== 'arraybuffer') {
+    return call.responseText;
+  }
+  const bytes = new Uint8Array(call.response as ArrayBuffer);
+  return call.status < 300 ? bytes : utf8Text(bytes);
+}
+
+/** `fetch` cannot report how far an upload has come, nor on a phone a download. */
 function sendWithProgress(request: ApiRequest): Promise<ApiReply> {
   return new Promise((resolve, reject) => {
     const call = new XMLHttpRequest();
@@ -22,15 +44,26 @@ function sendWithProgress(request: ApiRequest): Promise<ApiReply> {
     for (const [name, value] of Object.entries(request.headers)) {
       call.setRequestHeader(name, value);
     }
-    call.upload.onprogress = ({loaded, total}) =>
-      request.onProgress?.(total > 0 ? loaded / total : 0);
+    if (request.wantsBytes) {
+      call.responseType = 'arraybuffer';
+      call.addEventListener('progress', ({loaded}) => {
+        const expected = Number(call.getResponseHeader(EXPECTED_BYTES_HEADER));
+        request.onProgress?.(
+          expected > 0 ? Math.min(loaded / expected, NEARLY_ALL) : 0,
+        );
+      });
+    } else {
+      call.upload.onprogress = ({loaded, total}) =>
+        request.onProgress?.(total > 0 ? loaded / total : 0);
+    }
     call.onload = () =>
       resolve({
         status: call.status,
         header: name => call.getResponseHeader(name),
-        body: call.responseText,
+        body: bodyOf(call),
       });
-    call.onerror = call.onabort = () => reject(new Error('The upload broke.'));
+    call.onerror = call.onabort = () =>
+      reject(new Error('The connection broke.'));
     request.signal.addEventListener('abort', () => call.abort());
     call.send(request.body as XMLHttpRequestBodyInit);
   });

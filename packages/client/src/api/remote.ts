@@ -45,8 +45,14 @@ export class Remote {
   async download(
     path: string,
     query?: CallOptions['query'],
+    watching: Pick<CallOptions, 'onProgress' | 'signal'> = {},
   ): Promise<DownloadedFile> {
-    const options = {query, wantsBytes: true, timeoutMs: FILE_TIMEOUT_MS};
+    const options = {
+      ...watching,
+      query,
+      wantsBytes: true,
+      timeoutMs: FILE_TIMEOUT_MS,
+    };
     const reply = await this.send('GET', path, options);
     const disposition = reply.header('content-disposition');
     return {

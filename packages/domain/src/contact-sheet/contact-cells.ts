@@ -37,7 +37,8 @@ export function readTaxNumber(cell: SheetCell): Reading {
 /** "30", "30 gün", "Net 30" or "Peşin". */
 export function readTerms(cell: SheetCell): Reading {
   const word = wordOf(cell);
-  const [, days] = /^(?:net ?)?(\d+)(?:[.,]00?)? ?(?:gun|days?)?$/.exec(word) ?? [];
+  const [, days] =
+    /^(?:net ?)?(\d+)(?:[.,]00?)? ?(?:gun|days?)?$/.exec(word) ?? [];
   return /^(pesin|nakit|cash|due on receipt)$/.test(word)
     ? '0'
     : (days ?? fieldMessages.notNumber);
@@ -65,7 +66,8 @@ export function withPlainSign(cell: SheetCell): SheetCell {
     return cell;
   }
   const text = cell.trim();
-  const [, figure = '', mark = ''] = /^(.*?)\s*(\(?\p{L}+\)?)$/u.exec(text) ?? [];
+  const [, figure = '', mark = ''] =
+    /^(.*?)\s*(\(?\p{L}+\)?)$/u.exec(text) ?? [];
   const side = figure ? readSide(mark) : null;
   if (side === 'debit') {
     // With a minus too, it says two things, and is left to be refused.
@@ -73,5 +75,7 @@ export function withPlainSign(cell: SheetCell): SheetCell {
   }
   const [, bracketed, trailed] = /^\((.+)\)$|^(.+)-$/.exec(text) ?? [];
   const credit = side === 'credit' ? figure : (bracketed ?? trailed);
-  return credit?.replace(/\d/, '-$&') ?? text.replace(/^-([^\d.,]+)(?=\d)/, '$1-');
+  return (
+    credit?.replace(/\d/, '-$&') ?? text.replace(/^-([^\d.,]+)(?=\d)/, '$1-')
+  );
 }

@@ -2,13 +2,7 @@
 import {pick} from 'es-toolkit';
 import type {InferType} from 'yup';
 import {contactFields} from '../contacts';
-import {
-  exact,
-  field,
-  toQuantity,
-  type Decimal,
-  type Wording,
-} from '../core';
+import {exact, field, toQuantity, type Decimal, type Wording} from '../core';
 import {
   currencyCheck,
   findTable,
@@ -42,7 +36,10 @@ export interface ContactLine extends InferType<typeof lineSchema> {
   row: number;
 }
 
-const MONEY_FIELDS = ['balance', 'debit', 'credit', 'creditLimit'];
+const MONEY_FIELDS = {
+  fields: ['balance', 'debit', 'credit', 'creditLimit'],
+  name: {en: 'Amounts', tr: 'Tutarlar'},
+};
 
 const NO_KEY_COLUMN: Wording = {
   en: 'No column is named "Name", "Contact code" or "Tax number". Add a header row, or match the columns',
@@ -57,7 +54,10 @@ const SIGN_AGAINST_SIDE: Wording = {
   tr: 'Sıfırın altında ama borç olarak işaretli',
 };
 
-function balanceIn({values, blame}: ReadRow<ContactField>): Decimal | undefined {
+function balanceIn({
+  values,
+  blame,
+}: ReadRow<ContactField>): Decimal | undefined {
   const {balance, side, debit, credit} = values;
   if (debit || credit) {
     const difference = exact(debit ?? 0).minus(exact(credit ?? 0).abs());
@@ -93,7 +93,9 @@ export function readContacts(
   );
   const currencyFaults = currencyCheck(table, MONEY_FIELDS);
   return readSheet<ContactField, ContactLine>(table, {
-    headerFault: hasKey ? foreignHeaderFault(table, MONEY_FIELDS) : NO_KEY_COLUMN,
+    headerFault: hasKey
+      ? foreignHeaderFault(table, MONEY_FIELDS)
+      : NO_KEY_COLUMN,
     cells: {
       code: readCode,
       type: readType,
@@ -118,7 +120,9 @@ export function readContacts(
       // A fault is named by the column that its value came from.
       const sources: Record<string, ContactField | undefined> = {
         taxNumber: values.taxNumber ? 'taxNumber' : 'idNumber',
-        balance: (['balance', 'debit', 'credit'] as const).find(name => values[name]),
+        balance: (['balance', 'debit', 'credit'] as const).find(
+          name => values[name],
+        ),
       };
       const {clean} = validRow(
         lineSchema,

@@ -46,7 +46,13 @@ export function contactTemplate(language: Language): {
     header: contactHeader(language).slice(0, -1),
     rows: [
       contactRow(
-        {type: 'customer', code: '120.01', name: customer, city: 'İzmir', paymentTermsDays: 30},
+        {
+          type: 'customer',
+          code: '120.01',
+          name: customer,
+          city: 'İzmir',
+          paymentTermsDays: 30,
+        },
         ['1250.50'],
         language,
       ),

@@ -96,7 +96,8 @@ async function saveLine(
   const openings = await openingBalancesOf(context.records, [id]);
   const opening = openingSum(openings);
   const isNewBalance = balance !== undefined && balance !== opening;
-  const isNewLimit = details.creditLimit && details.creditLimit !== existing?.creditLimit;
+  const isNewLimit =
+    details.creditLimit && details.creditLimit !== existing?.creditLimit;
   if ((isNewBalance || isNewLimit) && !may(context.actor.role, 'administer')) {
     throw new Refusal('FORBIDDEN', OWNERS_ONLY);
   }
@@ -105,7 +106,11 @@ async function saveLine(
     throw new Refusal('INVALID', NEEDS_NAME);
   }
   const saved = await (existing
-    ? updateContact.run(context, {...details, id, baseVersion: existing.version})
+    ? updateContact.run(context, {
+        ...details,
+        id,
+        baseVersion: existing.version,
+      })
     : createContact.run(context, {...details, id, name, type}));
   if (isNewBalance) {
     await replaceOpening(context, saved, openings, balance);
@@ -127,8 +132,13 @@ function listedChanges(
     ...account,
     type: CONTACT_TYPE_NAMES[account.type][language],
     paymentTermsDays: String(account.paymentTermsDays),
-    discountPct: account.discountPct === null ? null : formatPercent(account.discountPct, language),
-    creditLimit: account.creditLimit && formatMoney(account.creditLimit, currency, language),
+    discountPct:
+      account.discountPct === null
+        ? null
+        : formatPercent(account.discountPct, language),
+    creditLimit:
+      account.creditLimit &&
+      formatMoney(account.creditLimit, currency, language),
     balance: formatMoney(account.balance, currency, language),
   }));
   return [...CONTACT_DETAILS, 'balance' as const]
@@ -171,7 +181,9 @@ export async function importContacts(
     const trial = {...context, records: new WorkingSet(records)};
     try {
       const {before, after} = await saveLine(trial, each, type);
-      const changes = before && listedChanges(row, [before, after], workspace.currency, language);
+      const changes =
+        before &&
+        listedChanges(row, [before, after], workspace.currency, language);
       if (changes?.length === 0) {
         log.count('unchanged');
       } else {

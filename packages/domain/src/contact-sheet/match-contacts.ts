@@ -53,7 +53,11 @@ function narrowing(key: string, details: Details): string[] {
   }
   const {name = '', code, taxNumber, phone, email, address, city} = details;
   const named = `${key}\0${nameKey(name)}`;
-  return [key, named, [named, code, taxNumber, phone, email, address, city].join('\0')];
+  return [
+    key,
+    named,
+    [named, code, taxNumber, phone, email, address, city].join('\0'),
+  ];
 }
 
 class Candidates {
@@ -63,12 +67,17 @@ class Candidates {
   constructor(private readonly tried: Set<string>) {}
 
   private allKeysOf(details: Details): string[] {
-    return keysOf(details).filter(key => this.tried.has(key)).flatMap(key => narrowing(key, details));
+    return keysOf(details)
+      .filter(key => this.tried.has(key))
+      .flatMap(key => narrowing(key, details));
   }
 
   add(details: Details, candidate: Candidate): void {
     for (const key of this.allKeysOf(details)) {
-      this.byKey.set(key, (this.byKey.get(key) ?? new Set<Candidate>()).add(candidate));
+      this.byKey.set(
+        key,
+        (this.byKey.get(key) ?? new Set<Candidate>()).add(candidate),
+      );
     }
   }
 
@@ -84,7 +93,9 @@ class Candidates {
   /** None for a new contact, and several where the row does not tell which. */
   find(line: Details): Iterable<Candidate> {
     const key = keysFor(line).find(each => this.byKey.has(each));
-    const found = key ? compact(narrowing(key, line).map(each => this.byKey.get(each))) : [];
+    const found = key
+      ? compact(narrowing(key, line).map(each => this.byKey.get(each)))
+      : [];
     return found.find(some => some.size === 1) ?? found.at(-1) ?? [];
   }
 }
@@ -104,7 +115,10 @@ const codeOfAnother = ({code, name}: Contact): Wording => ({
 
 function isSomeoneElse(line: Details, contact: Contact): boolean {
   const taxNumbers = new Set(compact([line, contact].map(ownTaxNumber)));
-  return taxNumbers.size > 1 && nameKey(line.name ?? contact.name) !== nameKey(contact.name);
+  return (
+    taxNumbers.size > 1 &&
+    nameKey(line.name ?? contact.name) !== nameKey(contact.name)
+  );
 }
 
 async function storedCandidates(
@@ -118,7 +132,9 @@ async function storedCandidates(
   };
   const found: Contact[][] = [];
   for (const lookup of ['codeKey', 'taxNumber', 'nameKey'] as const) {
-    found.push(await records.find('contacts', lookup, compact(lookups[lookup])));
+    found.push(
+      await records.find('contacts', lookup, compact(lookups[lookup])),
+    );
   }
   return uniqBy(found.flat(), ({id}) => id).filter(contact => !contact.walkIn);
 }

@@ -74,7 +74,7 @@ export interface ReportSums {
 }
 
 const CHANNELS: Channel[] = ['direct', ...MARKETPLACES];
-const COSTED_STATUSES: OrderStatus[] = ['shipped', 'invoiced'];
+export const COSTED_STATUSES: OrderStatus[] = ['shipped', 'invoiced'];
 
 export function totalOf<Key extends string>(
   rows: ReadonlyArray<Record<Key, Decimal>>,

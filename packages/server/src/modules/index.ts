@@ -1,4 +1,5 @@
 import type {ModuleFactory} from '../platform';
+import {accountant} from './accountant';
 import {accounts} from './accounts';
 import {balances} from './balances';
 import {catalog} from './catalog';
@@ -22,6 +23,7 @@ export const MODULES: ModuleFactory[] = [
   balances,
   marketplaces,
   reports,
+  accountant,
   documents,
   eInvoices,
   restores,

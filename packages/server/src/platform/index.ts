@@ -1,4 +1,5 @@
 // What modules are written against.
+export * from './batches';
 export * from './callers';
 export * from './database/meta';
 export type * from './database/tables';

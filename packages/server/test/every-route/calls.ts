@@ -104,6 +104,16 @@ export async function sceneWithEveryRoute() {
   add(OWNER, 'DELETE /api-keys/:id', [apiKey.id]);
   add(ROLES, 'GET /sync?limit=5');
   add(ROLES, 'GET /reports?from=2027-01-01&to=2027-01-31');
+  for (const path of [
+    'reports/vat',
+    'reports/best-sellers',
+    'exports/invoices',
+    'exports/accountant',
+  ])
+    add(ROLES, `GET /${path}?from=2021-01-01&to=2021-01-31`);
+  add(ROLES, 'GET /reports/dead-stock?days=30&by=size&category=A&limit=5');
+  add(STAFF, 'POST /imports/contacts?skipInvalid=true&type=supplier');
+  add(ROLES, 'GET /exports/contacts?format=csv');
 
   const contact = {
     type: 'customer',

@@ -1,10 +1,11 @@
 import {range} from 'es-toolkit';
 import type {Decimal, Language} from '../../core';
+import type {ExportCell} from '../../importing';
 import {MOST_OPTIONS, type ProductWithVariants} from '../product';
 import {PRODUCT_COLUMNS, type ProductField} from './columns';
 import {UNIT_NAMES} from './unit-cells';
 
-export type ExportCell = string | {figure: Decimal} | null;
+export type {ExportCell};
 
 const figure = (value: Decimal | number | null): ExportCell =>
   value === null ? null : {figure: String(value)};

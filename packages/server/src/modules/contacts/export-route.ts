@@ -13,42 +13,36 @@ import {
   type ExportCell,
 } from '@erp/domain';
 import {textSum} from '@erp/store';
-import {chunk, groupBy, keyBy, sortBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import {
   download,
+  inBatches,
   memberRoute,
   TABLE_FILE,
   TABLE_FORMATS,
-  takingTurns,
   type Db,
   type MemberCall,
   type Platform,
   type Route,
 } from '../../platform';
 
-const CONTACTS_PER_READ = 250;
-
-async function liveIdsByName(
+async function liveContactsByName(
   reader: Db,
   {workspaceId, records}: MemberCall<unknown>,
-): Promise<string[]> {
+): Promise<Array<{id: string}>> {
   const live = await reader
     .selectFrom('contacts')
     .select('id')
     .where('workspace_id', '=', workspaceId)
     .where('archived', '=', 0)
     .execute();
-  const letOthersIn = takingTurns();
   const named: Array<{id: string; key: string}> = [];
-  for (const ids of chunk(live.map(({id}) => id), CONTACTS_PER_READ)) {
-    for (const {id, name, walkIn} of await records.get('contacts', ids)) {
-      if (!walkIn) {
-        named.push({id, key: sortKey(name)});
-      }
+  for await (const contacts of inBatches(records, 'contacts', live)) {
+    for (const {id, name} of contacts.filter(contact => !contact.walkIn)) {
+      named.push({id, key: sortKey(name)});
     }
-    await letOthersIn();
   }
-  return sortBy(named, ['key']).map(({id}) => id);
+  return sortBy(named, ['key']);
 }
 
 async function currentBalances(
@@ -77,22 +71,21 @@ async function* contactRows(
   call: MemberCall<unknown>,
 ): AsyncGenerator<ExportCell[][]> {
   const {workspaceId, records, language} = call;
-  for (const ids of chunk(await liveIdsByName(reader, call), CONTACTS_PER_READ)) {
-    const contacts = keyBy(await records.get('contacts', ids), ({id}) => id);
+  const live = await liveContactsByName(reader, call);
+  for await (const contacts of inBatches(records, 'contacts', live)) {
+    const ids = contacts.map(({id}) => id);
     const openings = groupBy(
       await openingBalancesOf(records, ids),
       entry => entry.contactId,
     );
     const balanceOf = await currentBalances(reader, workspaceId, ids);
-    yield ids
-      .flatMap(id => contacts[id] ?? [])
-      .map(contact =>
-        contactRow(
-          contact,
-          [openingSum(openings[contact.id] ?? []), balanceOf(contact.id)],
-          language,
-        ),
-      );
+    yield contacts.map(contact =>
+      contactRow(
+        contact,
+        [openingSum(openings[contact.id] ?? []), balanceOf(contact.id)],
+        language,
+      ),
+    );
   }
 }
 
@@ -108,7 +101,10 @@ export function exportRoute(platform: Platform): Route {
     }),
     produces: 'application/octet-stream',
     handle(call) {
-      const {input: {format, template}, language} = call;
+      const {
+        input: {format, template},
+        language,
+      } = call;
       const example = contactTemplate(language);
       const {name, ...table} = template
         ? {

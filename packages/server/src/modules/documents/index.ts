@@ -21,6 +21,9 @@ import {deliveryNotePrintout, orderPrintout} from './order-printouts';
 import {Printer} from './printer';
 import type {Printout} from './printout';
 
+export {invoicePrintout, Printer};
+export type {Print} from './printer';
+
 async function loadOrderSource(
   records: RecordReader,
   id: string,

@@ -1,2 +1,7 @@
 export {marketplaces} from './marketplaces';
-export {cancellationOutcome, eInvoices, lastCountsAtGateway} from './e-invoice';
+export {
+  cancellationOutcome,
+  eInvoices,
+  lastCountsAtGateway,
+  ublOf,
+} from './e-invoice';

@@ -1,8 +1,9 @@
 import {buildReport, dateRangeSchema, load, localMoment} from '@erp/domain';
 import {memberRoute, type ModuleFactory} from '../../platform';
+import {rankingRoutes} from './ranking-routes';
 import {readReportSums} from './report-sums';
 
-export const reports: ModuleFactory = ({database, clock}) => ({
+export const reports: ModuleFactory = platform => ({
   name: 'reports',
   routes: [
     memberRoute({
@@ -13,9 +14,9 @@ export const reports: ModuleFactory = ({database, clock}) => ({
       schema: dateRangeSchema,
       async handle({workspaceId, records, input}) {
         const {timeZone} = await load(records, 'workspaces', workspaceId);
-        const today = localMoment(clock(), timeZone).date;
+        const today = localMoment(platform.clock(), timeZone).date;
         const sums = await readReportSums(
-          database.reader,
+          platform.database.reader,
           workspaceId,
           input,
           today,
@@ -23,5 +24,6 @@ export const reports: ModuleFactory = ({database, clock}) => ({
         return buildReport(sums, input, today);
       },
     }),
+    ...rankingRoutes(platform),
   ],
 });

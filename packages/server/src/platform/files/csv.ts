@@ -17,14 +17,15 @@ export async function* csvFile({
   language,
 }: Table): AsyncGenerator<string> {
   const mark = DECIMAL_MARK[language];
-  const text = (cell: ExportCell): string | null =>
-    typeof cell === 'string'
-      ? cell.replace(NEEDS_GUARD, "'$&")
-      : cell &&
-        cell.figure
-          // A fourth decimal keeps 1.250 from reading as thousands.
-          .replace(/\.\d{3}$/, '$&0')
-          .replace('.', mark);
+  function text(cell: ExportCell): string | null {
+    if (cell === null || typeof cell === 'string') {
+      return cell && cell.replace(NEEDS_GUARD, "'$&");
+    }
+    // A fourth decimal keeps 1.250 from reading as thousands.
+    return 'date' in cell
+      ? cell.date
+      : cell.figure.replace(/\.\d{3}$/, '$&0').replace('.', mark);
+  }
   const dialect: Options = {
     delimiter: mark === ',' ? ';' : ',',
     record_delimiter: 'windows',

@@ -1,6 +1,6 @@
 // The least of ECMA-376 that makes a workbook of one sheet. Its strings stand
 // in their cells, since a table of shared ones would have to be held to the end.
-import type {ExportCell} from '@erp/domain';
+import {daysBetween, type ExportCell} from '@erp/domain';
 import {escape} from 'es-toolkit';
 import type {FileContent, Table} from './table';
 import {zipFile} from './zip';
@@ -24,7 +24,9 @@ function relationships(targets: Record<string, string>): string {
 }
 
 /** Places in `cellXfs` below. Text cells keep leading zeros, and are never formulas. */
-const STYLE = {text: 1, header: 2};
+const STYLE = {text: 1, header: 2, date: 3, money: 4};
+/** A spreadsheet's dates count the days since this one. */
+const DAY_ZERO = '1899-12-30';
 
 const FIXED_PARTS = {
   '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">
@@ -53,10 +55,12 @@ const FIXED_PARTS = {
     </fills>
     <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
     <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="3">
+    <cellXfs count="5">
       <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
       <xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1"/>
+      <xf numFmtId="14" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
+      <xf numFmtId="4" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
     </cellXfs>
     <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
   </styleSheet>`,
@@ -85,9 +89,14 @@ function rowXml(cells: ExportCell[], row: number, style: number): string {
     if (!cell) {
       return `${start} s="${style}"/>`;
     }
-    return typeof cell === 'string'
-      ? `${start} s="${style}" t="inlineStr"><is><t xml:space="preserve">${xmlText(cell)}</t></is></c>`
-      : `${start}><v>${Number(cell.figure)}</v></c>`;
+    if (typeof cell === 'string') {
+      return `${start} s="${style}" t="inlineStr"><is><t xml:space="preserve">${xmlText(cell)}</t></is></c>`;
+    }
+    if ('date' in cell) {
+      return `${start} s="${STYLE.date}"><v>${daysBetween(DAY_ZERO, cell.date)}</v></c>`;
+    }
+    const look = cell.isMoney ? ` s="${STYLE.money}"` : '';
+    return `${start}${look}><v>${Number(cell.figure)}</v></c>`;
   });
   return `<row r="${row}">${each.join('')}</row>`;
 }

@@ -6,6 +6,7 @@ import type {
   BackupState,
   Collection,
   CommandName,
+  ContactImportReport,
   EInvoiceProfile,
   ImportReport,
   Invitation,
@@ -14,6 +15,7 @@ import type {
   Mailing,
   NewApiKey,
   ProductWithVariants,
+  Ranking,
   RecordOf,
   RefusalBody,
   Removal,
@@ -25,6 +27,7 @@ import type {
   Statement,
   SyncPage,
   User,
+  VatReport,
   Workspace,
 } from '@erp/domain';
 import type {Page} from '../feeds';
@@ -60,6 +63,11 @@ export interface Answers {
     'GET /account-payments': Page<AccountEntry>;
     'GET /contacts/:id/statement': Statement;
     '/reports': Report;
+    'GET /reports/vat': VatReport;
+    'GET /reports/best-sellers': Ranking;
+    'GET /reports/dead-stock': Ranking;
+    '/logo': Workspace;
+    'POST /imports/contacts': ContactImportReport;
     '/backups': BackupState;
     '/number-series': SeriesList;
     'PUT /number-series': SeriesState;

@@ -10,6 +10,7 @@ import {API_KEY_REF} from './workspace-gateway';
 import {xmlRoute} from './xml-route';
 
 export {cancellationOutcome} from './cancelling';
+export {ublOf} from './ubl';
 export {lastCountsAtGateway} from './workspace-gateway';
 
 export const eInvoices: ModuleFactory = platform => {
