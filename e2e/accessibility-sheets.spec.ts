@@ -72,6 +72,8 @@ async function tradeWays(
     [`/orders/${unmapped.id}`, 'Pick the product', /T-shirt/, /TS-M/],
     [`/orders/edit?id=${short.id}`, /Deniz Market/, 'New customer'],
     [`/orders/edit?id=${short.id}`, 'Discount on all lines'],
+    [`/orders/edit?id=${short.id}`, 'Order discount'],
+    [`/orders/edit?id=${short.id}`, 'Add a service'],
     [`/invoices/${invoice.id}`, 'Record payment'],
     [`/invoices/${invoice.id}`, /^Void the payment/],
     [`/invoices/${invoice.id}`, MORE],

@@ -1,8 +1,8 @@
 import {groupBy, sortBy} from 'es-toolkit';
 import {
   codeKey,
+  convertPrice,
   exact,
-  percentOf,
   toAmount,
   toQuantity,
   type Decimal,
@@ -104,8 +104,14 @@ export function differingPriceOf(item: Item): Decimal | undefined {
   return exact(price).eq(item.product.salePrice) ? undefined : price;
 }
 
-export function priceWithVat(price: Decimal, vatRate: number): Decimal {
-  return toAmount(percentOf(price, vatRate).plus(price));
+/** The sale price with VAT if it is quoted without, and the other way round. */
+export function otherSalePrice(
+  product: Pick<Product, 'salePrice' | 'vatRate' | 'pricesIncludeVat'>,
+): Decimal {
+  const other = {pricesIncludeVat: !product.pricesIncludeVat};
+  return toAmount(
+    convertPrice(product.salePrice, product.vatRate, product, other),
+  );
 }
 
 export function isLive({product, variant}: Item): boolean {

@@ -69,6 +69,14 @@ export function lineAmountOf(line: LineFigures): Decimal {
   );
 }
 
+/** The amount to show beside the line's price. A marketplace's includes VAT, even where its price was stored without. */
+export function shownAmountOf(
+  {pricesIncludeVat}: Pick<PriceTerms, 'pricesIncludeVat'>,
+  line: WithNet<LineFigures>,
+): Decimal {
+  return line.gross && !pricesIncludeVat ? line.lineNet : lineAmountOf(line);
+}
+
 /** The line's amount, less its share of the document's discount. */
 export function chargedAmountOf(line: PricedLine): Decimal {
   const amount = lineAmountOf(line);

@@ -151,8 +151,7 @@ export class OrderEditing extends Signal<void> {
     });
   }
 
-  discountAll(percent: number): void {
-    const text = percent ? String(percent) : '';
+  discountAll(text: string): void {
     this.typeEach('discountPct', line => (isGoods(line) ? text : undefined));
   }
 

@@ -7,7 +7,7 @@ import {
   formatQuantity,
   isCompany,
   toAmount,
-  lineAmountOf,
+  shownAmountOf,
   sumOf,
   type PriceTerms,
   type Decimal,
@@ -105,9 +105,7 @@ export function pricedParts(
   const {lines, pricesIncludeVat} = source;
   const asQuoted = (label: string): string =>
     pricesIncludeVat ? `${label} (${t.withVat})` : label;
-  // A marketplace's amount includes VAT, even beside a price that was stored without.
-  const amountOf = (line: InvoiceLine): Decimal =>
-    line.gross && !pricesIncludeVat ? line.lineNet : lineAmountOf(line);
+  const amountOf = (line: InvoiceLine): Decimal => shownAmountOf(source, line);
   const beforeDiscount = sumOf(
     lines.map(line => amountOf({...line, discountPct: 0})),
   );

@@ -47,6 +47,15 @@ export function WorkspaceFields({
         label={t('fields.defaultVat')}
         suffix="%"
       />
+      <FormChoiceField
+        name="pricesIncludeVat"
+        label={t('quoting.question')}
+        hint={t('quoting.hint')}
+        options={[
+          {value: false, label: t('quoting.withoutVat')},
+          {value: true, label: t('quoting.withVat')},
+        ]}
+      />
     </>
   );
 }

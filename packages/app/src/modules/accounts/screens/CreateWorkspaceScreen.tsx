@@ -27,6 +27,7 @@ export function CreateWorkspaceForm({
       taxNumber: '',
       currency: getCurrencies()[0] ?? 'TRY',
       defaultVat: STANDARD_VAT,
+      pricesIncludeVat: false,
     },
     toInput: values => ({...values, id, timeZone: getTimeZone()}),
     onSubmit: input =>

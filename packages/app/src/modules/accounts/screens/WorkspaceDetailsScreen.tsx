@@ -50,6 +50,7 @@ function DetailsForm({
       name,
       taxNumber: taxNumber ?? '',
       currency,
+      pricesIncludeVat: seen.pricesIncludeVat,
       defaultVat: String(defaultVat),
       timeZone,
     },

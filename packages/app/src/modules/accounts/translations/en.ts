@@ -12,6 +12,12 @@ export const en = {
     team: 'Team',
     apiKeys: 'API keys',
   },
+  quoting: {
+    question: 'How do you quote your prices?',
+    withoutVat: 'Without VAT',
+    withVat: 'With VAT',
+    hint: 'Shelf prices include VAT; wholesale prices usually do not. New products and sales orders start this way.',
+  },
   fields: {
     email: 'E-mail',
     password: 'Password',

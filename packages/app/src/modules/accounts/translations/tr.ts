@@ -14,6 +14,12 @@ export const tr: typeof en = {
     team: 'Ekip',
     apiKeys: 'API anahtarları',
   },
+  quoting: {
+    question: 'Fiyatlarınızı nasıl verirsiniz?',
+    withoutVat: 'KDV hariç',
+    withVat: 'KDV dahil',
+    hint: 'Raf fiyatına KDV dahildir; toptan fiyata genellikle değildir. Yeni ürünler ve satış siparişleri böyle başlar.',
+  },
   fields: {
     email: 'E-posta',
     password: 'Şifre',

@@ -25,7 +25,7 @@ interface EditorProps {
 function Editor({params, source}: EditorProps): ReactElement {
   const t = useT('catalog');
   const {records} = useStore().local;
-  const {defaultVat} = useWorkspace().workspace;
+  const {defaultVat, pricesIncludeVat} = useWorkspace().workspace;
   const [{store, values}] = useState(() => {
     const copied = params.id ? undefined : source;
     const initial: ProductValues = {
@@ -38,6 +38,7 @@ function Editor({params, source}: EditorProps): ReactElement {
       unit: source?.unit ?? 'piece',
       vatRate: String(source?.vatRate ?? defaultVat),
       salePrice: source?.salePrice ?? '',
+      pricesIncludeVat: source?.pricesIncludeVat ?? pricesIncludeVat,
       purchasePrice: source?.purchasePrice ?? '',
       reorderLevel: String(source?.reorderLevel || ''),
     };

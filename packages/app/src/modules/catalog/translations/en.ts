@@ -62,6 +62,8 @@ export const en = {
     unit: 'Unit',
     vatRate: 'VAT rate',
     salePrice: 'Sale price',
+    pricesIncludeVat: 'The price includes VAT',
+    priceWithoutVat: 'Sale price without VAT',
     priceWithVat: 'Sale price with VAT',
     purchasePrice: 'Purchase price',
     reorderLevel: 'Reorder level',
@@ -126,6 +128,7 @@ export const en = {
     asList: 'Show as a list',
     legend: 'Available, with on hand / reserved below',
     details: 'Details',
+    withVat: 'incl. {{rate}} VAT',
     withoutVat: '+ {{rate}} VAT',
     deselect: 'Show all variants',
     archivedNotice:
@@ -196,6 +199,8 @@ export const en = {
   },
   form: {
     copyName: '{{name}} (copy)',
+    netPrice: '{{price}} without VAT',
+    includesVat: 'With VAT',
     withVat: '{{price}} with VAT',
     withoutVat: 'Without VAT',
     reorderHint: 'Warns at this quantity',

@@ -64,6 +64,8 @@ export const tr: typeof en = {
     unit: 'Birim',
     vatRate: 'KDV oranı',
     salePrice: 'Satış fiyatı',
+    pricesIncludeVat: 'Fiyata KDV dahil',
+    priceWithoutVat: 'KDV hariç satış fiyatı',
     priceWithVat: 'KDV dahil satış fiyatı',
     purchasePrice: 'Alış fiyatı',
     reorderLevel: 'Kritik stok',
@@ -128,6 +130,7 @@ export const tr: typeof en = {
     asList: 'Liste olarak göster',
     legend: 'Üstte satılabilir, altta eldeki / rezerve',
     details: 'Ayrıntılar',
+    withVat: '{{rate}} KDV dahil',
     withoutVat: '+ {{rate}} KDV',
     deselect: 'Tüm varyantları göster',
     archivedNotice:
@@ -199,6 +202,8 @@ export const tr: typeof en = {
   },
   form: {
     copyName: '{{name}} (kopya)',
+    netPrice: 'KDV hariç {{price}}',
+    includesVat: 'KDV dahil',
     withVat: 'KDV dahil {{price}}',
     withoutVat: 'KDV hariç',
     reorderHint: 'Bu miktarda uyarır',

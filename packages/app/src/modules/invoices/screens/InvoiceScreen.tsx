@@ -78,7 +78,7 @@ function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
       )}
       <Section title={t('lines')}>
         <DocumentLines
-          lines={invoice.lines}
+          document={invoice}
           lineTestID="invoice-line"
           lookOf={({description, unit}) => ({title: description, unit})}
         />

@@ -1,4 +1,9 @@
-import type {OrderLine, Unit} from '@erp/domain';
+import {
+  shownAmountOf,
+  type Decimal,
+  type OrderLine,
+  type Unit,
+} from '@erp/domain';
 import {Button, Column, Divider, Row, Text} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import {Fragment, useState, type ReactElement, type ReactNode} from 'react';
@@ -23,12 +28,19 @@ interface LineLook {
 
 function LineRow({
   line,
+  amount,
+  withVat,
   title,
   subtitle,
   unit,
   warning,
   testID,
-}: LineLook & {line: PricedLine; testID: string}): ReactElement {
+}: LineLook & {
+  line: PricedLine;
+  amount: Decimal;
+  withVat: boolean;
+  testID: string;
+}): ReactElement {
   const t = useT('orders');
   const format = useFormat();
   const units = useUnits();
@@ -36,7 +48,9 @@ function LineRow({
     `${units.measure(line.qty, unit)} × ${format.money(line.unitPrice)}`,
     line.discountPct > 0 &&
       t('line.off', {percent: format.percent(line.discountPct)}),
-    t('totals.vatAt', {rate: format.percent(line.vatRate)}),
+    t(withVat ? 'totals.vatIncluded' : 'totals.vatAt', {
+      rate: format.percent(line.vatRate),
+    }),
   ]);
   return (
     <Column gap="none" testID={testID}>
@@ -44,7 +58,7 @@ function LineRow({
         <Column grow>
           <Text bold>{title}</Text>
         </Column>
-        <Text bold>{format.money(line.lineNet)}</Text>
+        <Text bold>{format.money(amount)}</Text>
       </Row>
       {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       <Text variant="caption" tone="plain">
@@ -57,24 +71,31 @@ function LineRow({
 
 /** The lines of an order or an invoice. Put them in a section. */
 export function DocumentLines<Line extends PricedLine>({
-  lines,
+  document,
   lookOf,
   lineTestID,
 }: {
-  lines: readonly Line[];
+  document: {pricesIncludeVat: boolean; lines: readonly Line[]};
   lookOf: (line: Line) => LineLook;
   lineTestID: string;
 }): ReactElement {
   const t = useT('orders');
   const format = useFormat();
   const [showsAll, setShowsAll] = useState(false);
+  const {lines} = document;
   const shown = showsAll ? lines : lines.slice(0, FIRST_LINES);
   return (
     <>
       {shown.map((line, index) => (
         <Fragment key={line.id}>
           {index > 0 && <Divider />}
-          <LineRow line={line} testID={lineTestID} {...lookOf(line)} />
+          <LineRow
+            line={line}
+            withVat={document.pricesIncludeVat}
+            amount={shownAmountOf(document, line)}
+            testID={lineTestID}
+            {...lookOf(line)}
+          />
         </Fragment>
       ))}
       {shown.length < lines.length && (

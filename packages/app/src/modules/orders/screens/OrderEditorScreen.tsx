@@ -88,10 +88,13 @@ export function OrderEditorScreen({
   const store = useStore();
   const format = useFormat();
   const {setParams} = useAppNavigation();
+  const {workspace} = useWorkspace();
+  const kind = params.kind === 'purchase' ? 'purchase' : 'sales';
   const begin = (): OrderEditing =>
     new OrderEditing(store, {
       ...params,
-      kind: params.kind === 'purchase' ? 'purchase' : 'sales',
+      kind,
+      pricesIncludeVat: kind === 'sales' && workspace.pricesIncludeVat,
       today: format.today(),
     });
   const [editing, setEditing] = useState(begin);

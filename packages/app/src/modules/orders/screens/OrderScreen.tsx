@@ -1,4 +1,5 @@
 import type {OrderView} from '@erp/client';
+import {orderEarnings} from '@erp/domain';
 import {
   Badge,
   Card,
@@ -13,6 +14,7 @@ import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import type {ScreenProps} from '../../../shell';
 import {MarketplaceNotices} from '../../marketplaces';
+import {Earned} from '../components/Earned';
 import {TotalsBlock} from '../components/TotalsBlock';
 import {WithOrder} from '../components/WithOrder';
 import {LinesSection} from '../components/detail/LinesSection';
@@ -27,6 +29,7 @@ function OrderDetail({view}: {view: OrderView}): ReactElement {
   const format = useFormat();
   const badges = useOrderBadges();
   const {order} = view;
+  const earnings = orderEarnings(order, id => view.items[id]);
   const channel = badges.channel(order.channel);
   return (
     <ScrollScreen
@@ -55,9 +58,10 @@ function OrderDetail({view}: {view: OrderView}): ReactElement {
       <MarketplaceNotices order={order} items={view.items} />
       <Card>
         <TotalsBlock totals={order} />
+        <Earned earnings={earnings} />
       </Card>
       <OrderLinks view={view} />
-      <LinesSection view={view} />
+      <LinesSection view={view} belowCost={earnings.belowCost} />
       {order.note !== null && (
         <CollapsibleSection
           initiallyOpen

@@ -54,7 +54,7 @@ function PackingList({
   const {order, items} = view;
   const {picks, fullLines, canShip, outcome} = packing;
 
-  const total = order.lines.length;
+  const total = packing.lines.length;
   const partial = fullLines < total;
   const ship = (): Promise<void> =>
     attempt(
@@ -106,7 +106,7 @@ function PackingList({
         )}
       </HeaderPanel>
       <VirtualList
-        items={order.lines}
+        items={packing.lines}
         keyOf={line => line.id}
         extraData={packing.texts}
         clearFab={false}

@@ -1,6 +1,6 @@
 import {
   liveVariants,
-  priceWithVat,
+  otherSalePrice,
   type ProductWithVariants,
 } from '@erp/domain';
 import {CollapsibleSection, KeyValue} from '@erp/ui';
@@ -14,7 +14,7 @@ export function ProductDetails({
 }): ReactElement {
   const t = useT('catalog');
   const format = useFormat();
-  const {salePrice, purchasePrice, vatRate, options} = product;
+  const {salePrice, purchasePrice, pricesIncludeVat, options} = product;
   const plain = options.length === 0 ? liveVariants(product)[0] : undefined;
   return (
     <CollapsibleSection
@@ -24,8 +24,10 @@ export function ProductDetails({
     >
       <KeyValue label={t('fields.salePrice')} value={format.money(salePrice)} />
       <KeyValue
-        label={t('fields.priceWithVat')}
-        value={format.money(priceWithVat(salePrice, vatRate))}
+        label={t(
+          pricesIncludeVat ? 'fields.priceWithoutVat' : 'fields.priceWithVat',
+        )}
+        value={format.money(otherSalePrice(product))}
       />
       <KeyValue
         label={t('fields.purchasePrice')}

@@ -63,7 +63,10 @@ export function ProductSummaryCard({
           {priceRange(format, prices.length > 0 ? prices : [product.salePrice])}
         </Text>
         <Text variant="caption">
-          {t('detail.withoutVat', {rate: format.percent(product.vatRate)})}
+          {t(
+            product.pricesIncludeVat ? 'detail.withVat' : 'detail.withoutVat',
+            {rate: format.percent(product.vatRate)},
+          )}
         </Text>
       </Row>
       <StockTiles

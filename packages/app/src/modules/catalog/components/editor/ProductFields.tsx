@@ -2,12 +2,12 @@ import {
   fieldErrorsOf,
   GROUPINGS,
   newProductSchema,
-  priceWithVat,
+  otherSalePrice,
   SKU_ALREADY_USED,
   UNITS,
   type Unit,
 } from '@erp/domain';
-import {Card, Row, space} from '@erp/ui';
+import {Card, Checkbox, Row, space} from '@erp/ui';
 import {useFormikContext} from 'formik';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -30,6 +30,7 @@ export interface ProductValues {
   unit: Unit;
   vatRate: string;
   salePrice: string;
+  pricesIncludeVat: boolean;
   purchasePrice: string;
   reorderLevel: string;
 }
@@ -66,12 +67,19 @@ export function ProductFields(): ReactElement {
           suffix={format.currency}
           hint={
             priced
-              ? t('form.withVat', {
+              ? t(values.pricesIncludeVat ? 'form.netPrice' : 'form.withVat', {
                   price: format.money(
-                    priceWithVat(values.salePrice, Number(values.vatRate)),
+                    otherSalePrice({
+                      ...values,
+                      vatRate: Number(values.vatRate),
+                    }),
                   ),
                 })
-              : t('form.withoutVat')
+              : t(
+                  values.pricesIncludeVat
+                    ? 'form.includesVat'
+                    : 'form.withoutVat',
+                )
           }
         />
         <FormDecimalField
@@ -81,11 +89,17 @@ export function ProductFields(): ReactElement {
           suffix="%"
         />
       </Row>
+      <Checkbox
+        label={t('fields.pricesIncludeVat')}
+        value={values.pricesIncludeVat}
+        onChange={withVat => void setFieldValue('pricesIncludeVat', withVat)}
+      />
       <Row align="flex-start" gap="md">
         <FormDecimalField
           grow
           name="purchasePrice"
           label={t('fields.purchasePrice')}
+          hint={values.pricesIncludeVat ? t('form.withoutVat') : undefined}
           suffix={format.currency}
         />
         <FormDecimalField

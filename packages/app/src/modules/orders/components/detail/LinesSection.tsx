@@ -1,8 +1,10 @@
 import type {OrderView} from '@erp/client';
 import {
+  isGoods,
   isLive,
   reservationShortages,
   variantLabel,
+  type Earnings,
   type OrderLine,
 } from '@erp/domain';
 import {CollapsibleSection, Text} from '@erp/ui';
@@ -12,7 +14,13 @@ import {useFormat, useT} from '../../../../shared';
 import {ArchivedMark} from '../ArchivedMark';
 import {DocumentLines} from '../DocumentLines';
 
-export function LinesSection({view}: {view: OrderView}): ReactElement {
+export function LinesSection({
+  view,
+  belowCost,
+}: {
+  view: OrderView;
+  belowCost: Earnings['belowCost'];
+}): ReactElement {
   const t = useT('orders');
   const format = useFormat();
   const {order, items} = view;
@@ -54,7 +62,7 @@ export function LinesSection({view}: {view: OrderView}): ReactElement {
     >
       {lines.length === 0 && <Text tone="muted">{t('detail.noLines')}</Text>}
       <DocumentLines
-        lines={lines}
+        document={order}
         lineTestID="order-line"
         lookOf={line => {
           const item = items[line.variantId ?? ''];
@@ -64,7 +72,16 @@ export function LinesSection({view}: {view: OrderView}): ReactElement {
               item &&
               compact([variantLabel(item), item.variant.sku]).join(' · '),
             unit: item?.product.unit,
-            warning: warningOf(line),
+            warning: isGoods(line) && (
+              <>
+                {warningOf(line)}
+                {belowCost.has(line.id) && (
+                  <Text variant="label" tone="caution">
+                    {t('line.belowCost')}
+                  </Text>
+                )}
+              </>
+            ),
           };
         }}
       />

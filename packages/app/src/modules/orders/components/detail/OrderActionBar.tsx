@@ -1,5 +1,6 @@
 import type {OrderView} from '@erp/client';
 import {
+  isGoods,
   mayRepeat,
   orderActions,
   orderPapers,
@@ -26,7 +27,9 @@ function offered({order, contact}: OrderView, role: Role): DetailAction[] {
   const actions: DetailAction[] = orderActions(order, role);
   return [
     ...actions.filter(name => name !== 'confirm' || order.lines.length > 0),
-    ...(actions.includes('ship') ? (['pack'] as const) : []),
+    ...(actions.includes('ship') && order.lines.some(isGoods)
+      ? (['pack'] as const)
+      : []),
     ...(order.invoiceId ? (['openInvoice'] as const) : []),
     ...(mayRepeat(order, contact, role) ? (['again'] as const) : []),
   ];

@@ -1,10 +1,13 @@
 import type {OrderView} from '@erp/client';
 import {
   cutToAvailable,
+  discountInProportion,
+  discountToRepeat,
   linesToRepeat,
   loadItems,
   toLineInput,
   withBackorders,
+  ZERO,
   type OrderAction,
   type OrderLineInput,
   type Shortage,
@@ -62,11 +65,17 @@ export function useOrderActions(view: OrderView): {
     const shorter = await run('updateOrder', {
       ...seen,
       lines: lines.map(toLineInput),
+      discountAmount: discountInProportion(
+        order.discountAmount,
+        order.lines,
+        lines,
+      ),
     });
     const whole = {
       id,
       baseVersion: shorter.version,
       lines: order.lines.map(toLineInput),
+      discountAmount: order.discountAmount,
     };
     return {cuts, undo: () => run('updateOrder', whole, shorter)};
   }
@@ -78,7 +87,23 @@ export function useOrderActions(view: OrderView): {
 
   async function copy(lines: OrderLineInput[]): Promise<void> {
     setPartial(undefined);
-    const draft = await run('createOrder', {kind, contactId, note, lines});
+    const draft = await run('createOrder', {
+      kind,
+      contactId,
+      note,
+      pricesIncludeVat: order.pricesIncludeVat,
+      lines,
+    });
+    const discountAmount = discountToRepeat(
+      await withBackorders(records, order),
+      draft,
+    );
+    if (ZERO.lt(discountAmount))
+      await run('updateOrder', {
+        id: draft.id,
+        baseVersion: draft.version,
+        discountAmount,
+      });
     navigate('OrderEditor', {id: draft.id});
     showToast({message: t('again.done')});
   }

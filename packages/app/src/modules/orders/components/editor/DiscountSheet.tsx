@@ -1,4 +1,4 @@
-import {field, sharedDiscount} from '@erp/domain';
+import {field, readDiscount, sharedDiscount} from '@erp/domain';
 import type {OrderEditing} from '@erp/client';
 import {Button, Chip, Row, useIsWide} from '@erp/ui';
 import type {ReactElement} from 'react';
@@ -10,9 +10,14 @@ import {
   useFormat,
   useT,
 } from '../../../../shared';
+import {useChainedDiscount} from './useChainedDiscount';
 
 const USUAL_DISCOUNTS = [0, 5, 10, 15, 20, 25];
-const schema = field.shape({discountPct: field.percent().required()});
+const schema = field.shape({
+  discountPct: field
+    .text(field.NAME_LENGTH, text => readDiscount(text).fault ?? false)
+    .required(),
+});
 
 export function DiscountSheet({
   editing,
@@ -24,8 +29,8 @@ export function DiscountSheet({
   const t = useT('orders');
   const format = useFormat();
   const wide = useIsWide();
-  function apply(percent: number): void {
-    editing.discountAll(percent);
+  function apply(text: string): void {
+    editing.discountAll(text);
     onClose();
   }
   const form = useForm({
@@ -35,6 +40,9 @@ export function DiscountSheet({
     },
     onSubmit: async input => apply(input.discountPct),
   });
+  const chained = useChainedDiscount(form.values.discountPct, text =>
+    form.setFieldValue('discountPct', text),
+  );
   return (
     <Form form={form}>
       <FormSheet
@@ -49,16 +57,19 @@ export function DiscountSheet({
             <Chip
               key={percent}
               label={format.percent(percent)}
-              onPress={() => apply(percent)}
+              onPress={() => apply(String(percent || ''))}
             />
           ))}
         </Row>
         <FormDecimalField
+          {...chained.field}
           name="discountPct"
+          hint={t('chain.hint')}
           label={t('line.discountPct')}
           suffix="%"
           autoFocus={wide}
         />
+        {chained.aid}
       </FormSheet>
     </Form>
   );

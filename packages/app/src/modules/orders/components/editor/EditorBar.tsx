@@ -3,7 +3,12 @@ import {hasFault, itemName, type Override} from '@erp/domain';
 import {ActionBar, Button, Notice, showToast} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {describeFailure, useLeaveGuard, useT} from '../../../../shared';
+import {
+  describeFailure,
+  useFormat,
+  useLeaveGuard,
+  useT,
+} from '../../../../shared';
 import {useAppNavigation, useHeader} from '../../../../shell';
 import {useKeys} from '../useKeys';
 import {useArchivedQuestion} from '../../data/useArchivedQuestion';
@@ -45,6 +50,7 @@ function EditorHeader({
 /** The live totals, and Confirm for a draft or Save for any other order. */
 export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
   const t = useT('orders');
+  const format = useFormat();
   const {replace} = useAppNavigation();
   const {attempt, sheet} = useOrderStep();
   const archived = useArchivedQuestion();
@@ -55,6 +61,7 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
     editing,
     state =>
       state.entry.lines.some(hasFault) ||
+      state.discountFault !== undefined ||
       (state.dirty && (!isDraft || failure !== null)),
   );
   const guard = useLeaveGuard(atRisk);
@@ -62,25 +69,27 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
 
   function submit(): Promise<void> | void {
     const seen = editing.state;
-    const {entry, items} = seen;
-    const item = items.get(entry.lines.find(hasFault)?.variantId ?? '');
-    if (item)
-      return showToast({
-        tone: 'error',
-        message: t('editor.fixLine', {name: itemName(item)}),
-      });
+    const {entry, items, discountFault} = seen;
+    const faulty = entry.lines.find(hasFault);
+    const item = items.get(faulty?.variantId ?? '');
+    const message = faulty
+      ? t('editor.fixLine', {name: item ? itemName(item) : faulty.description})
+      : discountFault &&
+        `${t('discount.name')}: ${format.wording(discountFault)}`;
+    if (message) return showToast({tone: 'error', message});
     const finish = async (override?: Override): Promise<void> => {
       await editing.finish(seen, override);
       guard.release();
       showOrder();
     };
-    const step = (): Promise<void> => attempt(finish, {
-      step: isDraft ? 'confirm' : 'save',
-      orderId: editing.id,
-      cut: shortages => editing.cut(shortages),
-    });
-const ordered = entry.lines.map(line => items.get(line.variantId ?? ''));
-return isDraft ? archived.confirm(ordered, step) : step();
+    const step = (): Promise<void> =>
+      attempt(finish, {
+        step: isDraft ? 'confirm' : 'save',
+        orderId: editing.id,
+        cut: shortages => editing.cut(shortages),
+      });
+    const ordered = entry.lines.map(line => items.get(line.variantId ?? ''));
+    return isDraft ? archived.confirm(ordered, step) : step();
   }
   useKeys({'Ctrl+Enter': !isEmpty && submit});
 
@@ -118,7 +127,7 @@ return isDraft ? archived.confirm(ordered, step) : step();
         />
       </ActionBar>
       {sheet}
-{archived.sheet}
+      {archived.sheet}
       {guard.sheet}
     </>
   );

@@ -31,6 +31,7 @@ import {useKeys} from '../useKeys';
 import {EditorBar} from './EditorBar';
 import {LineList} from './LineList';
 import {LiveTotal} from './LiveTotals';
+import {usePricing} from './useEditing';
 
 const ARROWS: Partial<Record<string, number>> = {ArrowDown: 1, ArrowUp: -1};
 
@@ -47,7 +48,7 @@ export function EditorBody({
   const t = useT('orders');
   const styles = useStyles();
   const wide = useIsWide();
-  const {kind} = editing.state;
+  const pricing = usePricing(editing);
   const [browsing, setBrowsing] = useState(false);
   const [scanning, setScanning] = useState(false);
   const search = useRef<TextInput>(null);
@@ -158,7 +159,7 @@ export function EditorBody({
       </View>
       {picker.opened && (
         <VariantSheet
-          kind={kind}
+          pricing={pricing}
           {...picker.opened}
           onAdd={picks => picker.add(picks)}
           onClose={picker.closeProduct}

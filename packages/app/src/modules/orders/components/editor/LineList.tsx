@@ -1,11 +1,11 @@
 import type {OrderEditing} from '@erp/client';
+import {placeOfLine, type EditorRow} from '@erp/domain';
 import {
-  Button,
   Column,
   EmptyState,
   FieldScrollView,
+  makeStyles,
   Notice,
-  Row,
   space,
 } from '@erp/ui';
 import {
@@ -16,13 +16,14 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList} from 'react-native';
 import {useT} from '../../../../shared';
 import type {Added} from '../picker/useItemPicker';
-import {DiscountSheet} from './DiscountSheet';
+import {GroupEditor} from './GroupEditor';
 import {LateChangesNotice} from './LateChangesNotice';
 import {LineEditor} from './LineEditor';
 import {NoteField, PartyAndDate} from './OrderFields';
+import {OrderTerms} from './OrderTerms';
 import {useEditing} from './useEditing';
 
 const ROOMY_WIDTH = 700;
@@ -78,15 +79,16 @@ export const LineList = memo(function MemoLineList({
   onBrowse,
 }: LineListProps): ReactElement {
   const t = useT('orders');
-  const ids = useEditing(editing, state => state.lineIds);
+  const styles = useStyles();
+  const rows = useEditing(editing, state => state.rows);
+  const marked = added && rows[placeOfLine(rows, added.lineId)];
   const [roomy, setRoomy] = useState(false);
-  const [discounting, setDiscounting] = useState(false);
-  const list = useRef<FlatList<string>>(null);
+  const list = useRef<FlatList<EditorRow>>(null);
   const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   // A new line is not measured yet, and a far one not even drawn: get near it, then try again.
   const reveal = useCallback(() => {
-    const index = editing.state.lineIds.indexOf(added?.lineId ?? '');
+    const index = placeOfLine(editing.state.rows, added?.lineId ?? '');
     if (index >= 0 && index < (list.current?.props.data?.length ?? 0))
       list.current?.scrollToIndex({
         index,
@@ -100,88 +102,81 @@ export const LineList = memo(function MemoLineList({
     return () => clearTimeout(retry.current);
   }, [reveal]);
 
-  return (
-    <>
-      <FlatList
-        renderScrollComponent={FieldScrollView}
-        ref={list}
-        testID="order-lines"
-        data={ids}
-        extraData={[added, roomy, goodsMoved]}
-        keyExtractor={id => id}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        ListHeaderComponentStyle={styles.header}
-        ListFooterComponentStyle={styles.footer}
-        onLayout={event =>
-          setRoomy(event.nativeEvent.layout.width >= ROOMY_WIDTH)
-        }
-        onScrollToIndexFailed={({index, averageItemLength}) => {
-          list.current?.scrollToOffset({
-            offset: index * averageItemLength,
-            animated: false,
-          });
-          retry.current = setTimeout(reveal, 50);
-        }}
-        renderItem={({item: id}) => (
-          <Column style={styles.line}>
-            <LineEditor
-              {...{editing, id, goodsMoved, roomy}}
-              marked={added?.lineId === id}
-              focusTurn={
-                added?.lineId === id && added.wantsCount
-                  ? added.turn
-                  : undefined
-              }
-              onDone={onLineDone}
-            />
-          </Column>
-        )}
-        ListHeaderComponent={
-          <>
-            <Notices editing={editing} goodsMoved={goodsMoved} />
-            <PartyAndDate {...{editing, onChooseContact}} />
-          </>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="barcode-scan"
-            message={t('editor.empty')}
-            action={onScan && {label: t('editor.scanTitle'), onPress: onScan}}
-            secondaryAction={
-              onBrowse && {label: t('editor.browse'), onPress: onBrowse}
-            }
-          />
-        }
-        ListFooterComponent={
-          <>
-            {ids.length > 0 && (
-              <Row justify="flex-end">
-                <Button
-                  variant="text"
-                  compact
-                  icon="sale-outline"
-                  label={t('editor.discountAll')}
-                  onPress={() => setDiscounting(true)}
-                />
-              </Row>
-            )}
-            <NoteField editing={editing} />
-          </>
-        }
-      />
-      {discounting && (
-        <DiscountSheet
-          editing={editing}
-          onClose={() => setDiscounting(false)}
+  function drawRow(row: EditorRow): ReactElement {
+    const props = {
+      editing,
+      goodsMoved,
+      roomy,
+      marked: row === marked,
+      onDone: onLineDone,
+    };
+    return row.type === 'group' ? (
+      <Column style={styles.line}>
+        <GroupEditor {...props} group={row} />
+      </Column>
+    ) : (
+      <Column style={[styles.line, row.isGrouped && styles.grouped]}>
+        <LineEditor
+          {...props}
+          id={row.id}
+          isGrouped={row.isGrouped}
+          focusTurn={props.marked && added?.wantsCount ? added.turn : undefined}
         />
-      )}
-    </>
+      </Column>
+    );
+  }
+
+  return (
+    <FlatList
+      renderScrollComponent={FieldScrollView}
+      ref={list}
+      testID="order-lines"
+      data={rows}
+      extraData={[added, roomy, goodsMoved]}
+      keyExtractor={row => row.id}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
+      onLayout={event =>
+        setRoomy(event.nativeEvent.layout.width >= ROOMY_WIDTH)
+      }
+      onScrollToIndexFailed={({index, averageItemLength}) => {
+        list.current?.scrollToOffset({
+          offset: index * averageItemLength,
+          animated: false,
+        });
+        retry.current = setTimeout(reveal, 50);
+      }}
+      renderItem={({item}) => drawRow(item)}
+      ListHeaderComponent={
+        <>
+          <Notices editing={editing} goodsMoved={goodsMoved} />
+          <PartyAndDate {...{editing, onChooseContact}} />
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="barcode-scan"
+          message={t('editor.empty')}
+          action={onScan && {label: t('editor.scanTitle'), onPress: onScan}}
+          secondaryAction={
+            onBrowse && {label: t('editor.browse'), onPress: onBrowse}
+          }
+        />
+      }
+      ListFooterComponent={
+        <>
+          <OrderTerms editing={editing} />
+          <NoteField editing={editing} />
+        </>
+      }
+    />
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(palette => ({
   content: {
     flexGrow: 1,
     width: '100%',
@@ -191,5 +186,10 @@ const styles = StyleSheet.create({
   },
   header: {gap: space.sm, marginBottom: space.md},
   line: {paddingBottom: space.sm},
+  grouped: {
+    paddingLeft: space.xs,
+    borderLeftWidth: 3,
+    borderLeftColor: palette.tones.primary.fill,
+  },
   footer: {gap: space.xs},
-});
+}));

@@ -3,6 +3,7 @@ import {Column, Row, space, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormat, useT} from '../../../../shared';
+import {Earned} from '../Earned';
 import {useEditing} from './useEditing';
 
 interface Props {
@@ -20,11 +21,13 @@ function Figure({label, value}: {label: string; value: string}): ReactElement {
   );
 }
 
-/** Net and VAT by rate, on one line, to leave room above the keyboard. */
+/** Net, VAT by rate and margin, run together to leave room above the keyboard. */
 export function LiveBreakdown({editing}: Props): ReactElement {
   const t = useT('orders');
   const {money, percent} = useFormat();
   const totals = useEditing(editing, state => state.totals);
+  const margin = useEditing(editing, state => state.margin);
+  const belowCost = useEditing(editing, state => state.belowCost);
   return (
     <Row wrap gap="none" testID="live-breakdown" style={styles.breakdown}>
       <Figure label={t('totals.net')} value={money(totals.subtotal)} />
@@ -35,6 +38,7 @@ export function LiveBreakdown({editing}: Props): ReactElement {
           value={money(vat)}
         />
       ))}
+      <Earned earnings={{margin, belowCost}} />
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import {itemByCode, type OrderView} from '@erp/client';
 import {
   checkOff,
   goodsChanges,
+  isGoods,
   itemName,
   itemWithCode,
   packingState,
@@ -38,6 +39,8 @@ const goodsOf = (lines: OrderLine[]): PackingWork['seen'] =>
   lines.map(line => pick(line, ['variantId', 'qty']));
 
 interface Packing extends PackingState {
+  /** The goods. Services need no packing, and go with the first part. */
+  lines: OrderLine[];
   /** What each line's field holds, by the line's id. */
   texts: Texts;
   outcome: ScanOutcome | undefined;
@@ -52,7 +55,7 @@ export function usePacking(
   {order, items}: OrderView,
   {left, keep}: Unfinished<PackingWork>,
 ): Packing {
-  const {lines} = order;
+  const lines = useMemo(() => order.lines.filter(isGoods), [order.lines]);
   const t = useT('orders');
   const format = useFormat();
   const store = useStore();
@@ -102,10 +105,11 @@ export function usePacking(
 
   return {
     ...packingState(
-      order,
+      {...order, lines},
       texts,
       line => items[line.variantId ?? '']?.product.unit,
     ),
+    lines,
     texts,
     outcome,
     scan,

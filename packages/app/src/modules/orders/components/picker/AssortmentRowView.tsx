@@ -2,12 +2,13 @@ import {
   availableQty,
   differingPriceOf,
   exact,
+  listPriceOf,
   readQuantity,
   toQuantity,
   variantLabel,
   type AssortmentRow,
   type Item,
-  type OrderKind,
+  type OrderPricing,
 } from '@erp/domain';
 import {
   Chip,
@@ -31,16 +32,18 @@ const CELLS_THAT_FIT = 6;
 const WIDEST_TITLE = 160;
 
 interface GridProps {
-  kind: OrderKind;
+  pricing: OrderPricing;
   onChange: (changed: Cells) => void;
   onSubmit: () => void;
 }
 
 const cellPrice = (
   item: Item | undefined,
-  kind: OrderKind,
+  pricing: OrderPricing,
 ): string | undefined =>
-  item && kind === 'sales' ? differingPriceOf(item) : undefined;
+  item && pricing.kind === 'sales' && differingPriceOf(item)
+    ? listPriceOf(item, pricing)
+    : undefined;
 
 export const raisedBy = (qty: string, text = ''): string =>
   toQuantity(exact(readQuantity(text).qty).plus(qty));
@@ -49,17 +52,18 @@ const Cell = memo(function MemoCell({
   item,
   text,
   autoFocus,
-  kind,
+  pricing,
   onChange,
   onSubmit,
 }: GridProps & {item: Item; text: string; autoFocus: boolean}): ReactElement {
   const styles = useStyles();
   const {quantity, money} = useFormat();
   const {qty, fault} = readQuantity(text, item.product.unit);
-  const price = cellPrice(item, kind);
+  const price = cellPrice(item, pricing);
   const available = availableQty(item.variant);
   const short =
-    kind === 'sales' && (exact(qty).gt(available) || exact(available).lte(0));
+    pricing.kind === 'sales' &&
+    (exact(qty).gt(available) || exact(available).lte(0));
   return (
     <>
       <DecimalField
@@ -99,12 +103,12 @@ export function AssortmentRowView({
 }): ReactElement {
   const t = useT('orders');
   const styles = useStyles();
-  const itemText = useItemText(grid.kind);
+  const itemText = useItemText(grid.pricing);
   const items = row.cells.flatMap(cell => cell.item ?? []);
   const {quantity, money} = useFormat();
   const needed = Math.max(
     ...items
-      .flatMap(item => cellPrice(item, grid.kind) ?? [])
+      .flatMap(item => cellPrice(item, grid.pricing) ?? [])
       .map(price => figureWidth(money(price), 12)),
     size.target,
     ...row.cells.flatMap(({value, item}) => [

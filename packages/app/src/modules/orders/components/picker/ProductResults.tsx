@@ -1,5 +1,5 @@
 import type {OrderEditing, ProductSummary} from '@erp/client';
-import {sumOf, toQuantity} from '@erp/domain';
+import {convertPrice, PLAIN_TERMS, sumOf, toQuantity} from '@erp/domain';
 import {
   Icon,
   RecordCard,
@@ -11,7 +11,7 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import type {FlatList} from 'react-native';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
-import {useEditing} from '../editor/useEditing';
+import {useEditing, usePricing} from '../editor/useEditing';
 import type {ItemPicker} from './useItemPicker';
 import {useItemText} from './useItemText';
 
@@ -28,18 +28,25 @@ function ProductResult({
 }): ReactElement {
   const t = useT('orders');
   const {quantity} = useFormat();
-  const {kind} = editing.state;
-  const itemText = useItemText(kind);
+  const pricing = usePricing(editing);
+  const itemText = useItemText(pricing);
   const onOrder = useEditing(editing, ({entry, items}) => {
     const own = entry.lines.filter(
       line => items.get(line.variantId ?? '')?.product.id === product.id,
     );
     return own.length > 0 && toQuantity(sumOf(own.map(line => line.qty)));
   });
-  const prices =
-    kind === 'sales'
-      ? [lowestPrice, highestPrice]
-      : [product.purchasePrice ?? '0'];
+  const isSale = pricing.kind === 'sales';
+  const prices = (
+    isSale ? [lowestPrice, highestPrice] : [product.purchasePrice ?? '0']
+  ).map(price =>
+    convertPrice(
+      price,
+      product.vatRate,
+      isSale ? product : PLAIN_TERMS,
+      pricing,
+    ),
+  );
   return (
     <RecordCard
       {...card}

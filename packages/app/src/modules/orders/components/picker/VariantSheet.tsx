@@ -15,7 +15,7 @@ import {
   type Decimal,
   type ItemPick,
   type OptionValues,
-  type OrderKind,
+  type OrderPricing,
   type ProductWithVariants,
 } from '@erp/domain';
 import {
@@ -60,7 +60,7 @@ interface VariantSheetProps {
   product: ProductWithVariants;
   /** What one variant's quantity starts at. Any but 1 asks for that mode. */
   qty: Decimal;
-  kind: OrderKind;
+  pricing: OrderPricing;
   onAdd: (picks: ItemPick[]) => void;
   onClose: () => void;
 }
@@ -69,14 +69,14 @@ interface VariantSheetProps {
 export function VariantSheet({
   product,
   qty: startQty,
-  kind,
+  pricing,
   onAdd,
   onClose,
 }: VariantSheetProps): ReactElement {
   const t = useT('orders');
   const format = useFormat();
   const units = useUnits();
-  const itemText = useItemText(kind);
+  const itemText = useItemText(pricing);
   const wide = useIsWide();
   const [mode, setMode] = useState(
     startQty !== '1' ? 'single' : wide ? 'grid' : lastMode.get(),
@@ -105,7 +105,7 @@ export function VariantSheet({
     picks.map(({item, qty}) =>
       lineAmountOf({
         qty,
-        unitPrice: listPriceOf(item, {kind, pricesIncludeVat: false}),
+        unitPrice: listPriceOf(item, pricing),
         discountPct: 0,
       }),
     ),
@@ -148,7 +148,7 @@ export function VariantSheet({
   const drawRow = (row: AssortmentRow, index: number): ReactElement => (
     <AssortmentRowView
       key={row.key}
-      {...{row, cells, kind}}
+      {...{row, cells, pricing}}
       autoFocus={wide && index === 0 && entries.length === 0}
       onChange={change}
       onSubmit={submit}
@@ -211,7 +211,7 @@ export function VariantSheet({
             <OptionChooser
               product={product}
               chosen={only?.variant.options ?? chosen}
-              marksSoldOut={kind === 'sales'}
+              marksSoldOut={pricing.kind === 'sales'}
               onChange={setChosen}
             />
             <Row wrap justify="space-between">

@@ -4,7 +4,7 @@ import {
   stockLevel,
   type Decimal,
   type Item,
-  type OrderKind,
+  type OrderPricing,
 } from '@erp/domain';
 import type {RecordLine} from '@erp/ui';
 import {useFormat} from '../../../../shared';
@@ -19,7 +19,7 @@ interface ItemText {
 }
 
 /** How pickers show prices and available stock. */
-export function useItemText(kind: OrderKind): ItemText {
+export function useItemText(pricing: OrderPricing): ItemText {
   const format = useFormat();
   const badgeOf = useStockBadge();
   const prices = (all: readonly Decimal[]): string => priceRange(format, all);
@@ -30,10 +30,7 @@ export function useItemText(kind: OrderKind): ItemText {
   return {
     prices,
     available,
-    priceOf: items =>
-      prices(
-        items.map(item => listPriceOf(item, {kind, pricesIncludeVat: false})),
-      ),
+    priceOf: items => prices(items.map(item => listPriceOf(item, pricing))),
     stockOf: items =>
       available(stockFiguresOf(items.map(item => item.variant)).available),
   };
