@@ -48,6 +48,14 @@ import {
   setListPrices,
   updatePriceList,
 } from './prices';
+import {billOrder, openWalkIn, sellOrder, shipAndInvoice} from './counter';
+import {
+  cancelReturn,
+  createReturn,
+  returnGoods,
+  takeBackOrder,
+  updateReturn,
+} from './returns';
 
 /** Devices store these names in their queues, so a name never changes. */
 export const COMMANDS = {
@@ -74,6 +82,15 @@ export const COMMANDS = {
   shipOrder,
   receiveOrder,
   cancelOrder,
+  takeBackOrder,
+  returnGoods,
+  createReturn,
+  updateReturn,
+  cancelReturn,
+  openWalkIn,
+  sellOrder,
+  billOrder,
+  shipAndInvoice,
   mapOrderLine,
   clearOrderFlag,
   createInvoice,

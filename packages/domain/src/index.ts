@@ -6,6 +6,7 @@ export * from './conflicts';
 export * from './contact-sheet';
 export * from './contacts';
 export * from './core';
+export * from './counter';
 export * from './documents';
 export * from './importing';
 export * from './integrations';

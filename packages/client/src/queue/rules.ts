@@ -38,7 +38,8 @@ export async function runRule(
 ): Promise<{result: unknown; changes: Change[]}> {
   const records = new WorkingSet(base);
   const context = {...acting, records, now, newId, nextCount: () => null};
-  const result = await commandNamed(name).run(context, payload as never);
+  const rule = queueingOf(name).foresee ?? commandNamed(name).run;
+  const result = await rule(context, payload as never);
   const changes = records.changes();
   return {
     result,

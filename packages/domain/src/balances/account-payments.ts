@@ -44,6 +44,11 @@ export const KEEP_ON_ACCOUNT: Wording = {
   tr: 'Cari hesaba işle',
 };
 
+export const RECORD_AS_PAID_OUT: Wording = {
+  en: 'Record it as paid out',
+  tr: 'Ödendi olarak işle',
+};
+
 const OF_ANOTHER_ACCOUNT: Wording = {
   en: 'This belongs to another contact, or to the other side of the account',
   tr: 'Bu kayıt başka bir cariye veya hesabın diğer tarafına ait',
@@ -233,8 +238,12 @@ export const recordAccountPayment = defineCommand({
         sourceId: undefined,
       };
       if (refund && (unaimed || code === 'OVERPAYMENT')) {
-        const title = {en: 'Record it as paid out', tr: 'Ödendi olarak işle'};
-        return [{title, corrections: {...unaimed, alreadyPaid: true}}];
+        return [
+          {
+            title: RECORD_AS_PAID_OUT,
+            corrections: {...unaimed, alreadyPaid: true},
+          },
+        ];
       }
       return unaimed
         ? [

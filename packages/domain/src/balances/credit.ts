@@ -1,10 +1,17 @@
 // Whether credit is kept for an order follows from that order as it stands, so no order command has to free it.
 import {compact, sortBy} from 'es-toolkit';
-import {load, type Decimal, type RecordReader, type RuleContext} from '../core';
+import {
+  load,
+  sumOf,
+  toAmount,
+  type Decimal,
+  type RecordReader,
+  type RuleContext,
+} from '../core';
 import {openAmountOf, type Invoice} from '../invoices/invoice';
 import type {Order} from '../orders';
-import {withBackorders} from '../orders/backorders';
-import type {AccountEntry} from './account-entry';
+import {sharingDeposit} from '../orders/backorders';
+import {unappliedSum, type AccountEntry} from './account-entry';
 import {creditKey, readUpTo, sidePrefix, type AccountSide} from './open-items';
 import {settle} from './shares';
 
@@ -15,7 +22,7 @@ export async function saleOf(
   orderId: string,
 ): Promise<{orders: Order[]; invoices: Invoice[]}> {
   const [order] = await records.get('orders', [orderId]);
-  const chain = order ? await withBackorders(records, order) : [];
+  const chain = order ? await sharingDeposit(records, order) : [];
   const orders = chain.filter(each => each.contactId === contactId);
   const invoiceIds = compact(orders.map(each => each.invoiceId));
   return {orders, invoices: await records.get('invoices', invoiceIds)};
@@ -90,7 +97,7 @@ export async function depositsOf(
   orderId: string,
 ): Promise<AccountEntry[]> {
   const [order] = await records.get('orders', [orderId]);
-  const chain = order ? await withBackorders(records, order) : [{id: orderId}];
+  const chain = order ? await sharingDeposit(records, order) : [{id: orderId}];
   const entries = await records.find(
     'accountEntries',
     'orderId',
@@ -100,6 +107,23 @@ export async function depositsOf(
     entries.filter(entry => entry.contactId === contactId && creditKey(entry)),
     [creditKey, 'id'],
   );
+}
+
+/** What is still to be paid for an order and those that share its deposit. Below 0, more was paid. */
+export async function uncoveredByDeposits(
+  records: RecordReader,
+  {id, contactId}: Order,
+): Promise<Decimal> {
+  const {orders, invoices} = await saleOf(records, contactId, id);
+  const owed = orders.map(({status, invoiceId, grandTotal}) => {
+    const invoice = invoices.find(each => each.id === invoiceId);
+    if (invoice && invoice.status !== 'draft') {
+      return openAmountOf(invoice);
+    }
+    return status === 'cancelled' ? 0 : grandTotal;
+  });
+  const deposits = await depositsOf(records, contactId, id);
+  return toAmount(sumOf(owed).minus(unappliedSum(deposits)));
 }
 
 /** Settles a stored invoice that has just been issued: by its order's deposit, then by free credit. */

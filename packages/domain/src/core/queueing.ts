@@ -1,3 +1,4 @@
+import type {RuleContext} from './context';
 import type {AnyRecord, Collection, RecordReader} from './records';
 import type {RefusalFacts} from './refusal';
 import type {Wording} from './wording';
@@ -56,6 +57,10 @@ export interface Queueing<Input> {
     input: Input,
     records: RecordReader,
   ): string[] | Promise<string[]>;
+  /** What is still sent when a refused change is discarded: the money that changed hands in it. */
+  leftOnDiscard?(input: Input): Input | null;
+  /** What a device runs in place of the rule, where only the server can take the step. */
+  foresee?(context: RuleContext, input: Input): Promise<unknown>;
   remedies?(refusal: KeptRefusal, input: Input): Array<Remedy<Input>>;
 }
 

@@ -19,15 +19,16 @@ import {ownPaymentsOf} from './paid-amount';
 
 export const INVOICE_PERMISSIONS: Permission[] = ['salesInvoices', 'purchases'];
 
-export type InvoiceAction = 'issue' | 'pay' | 'voidPayment' | 'cancel';
+export type InvoiceAction =
+  'issue' | 'pay' | 'voidPayment' | 'return' | 'cancel';
 
 /** What each state allows, with its next step first. */
 const ACTIONS: Record<InvoiceStatus, InvoiceAction[]> = {
   draft: ['issue', 'cancel'],
-  issued: ['pay', 'voidPayment', 'cancel'],
-  partially_paid: ['pay', 'voidPayment', 'cancel'],
+  issued: ['pay', 'voidPayment', 'return', 'cancel'],
+  partially_paid: ['pay', 'voidPayment', 'return', 'cancel'],
   // A payment passes here, to be refused as an overpayment.
-  paid: ['pay', 'voidPayment', 'cancel'],
+  paid: ['pay', 'voidPayment', 'return', 'cancel'],
   cancelled: [],
 };
 
@@ -40,6 +41,12 @@ const STATUS_WORDS: Record<InvoiceStatus, Wording> = {
 };
 
 function cancelObstacle(invoice: Invoice): Wording | null {
+  if (invoice.hasReturns) {
+    return {
+      en: 'Cancel its returns before cancelling the invoice',
+      tr: 'Faturayı iptal etmeden önce iadelerini iptal edin',
+    };
+  }
   if (ownPaymentsOf(invoice).length > 0) {
     return {
       en: 'Void its payments before cancelling the invoice',
@@ -61,7 +68,7 @@ export function invoiceObstacle(
       tr: `Fatura ${words.tr} için bu işlem yapılamaz`,
     };
   }
-  if (action === 'pay' && isBeingCancelled(invoice)) {
+  if ((action === 'pay' || action === 'return') && isBeingCancelled(invoice)) {
     return {
       en: 'The invoice is being cancelled at the e-invoice provider',
       tr: 'Faturanın entegratördeki iptali sürüyor',

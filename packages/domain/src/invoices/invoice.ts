@@ -96,6 +96,8 @@ export interface Invoice extends Versioned, PriceTerms, Totals {
   payments: Payment[];
   paidAmount: Decimal;
   status: InvoiceStatus;
+  /** Whether a return stands on it. */
+  hasReturns?: boolean;
   eStatus: EInvoiceStatus;
   eUuid: string | null;
   eDocument: EDocument | null;

@@ -14,6 +14,7 @@ export * from './entry-figures';
 export * from './order-margin';
 export * from './order-discount';
 export * from './order-lines';
+export * from './order-queueing';
 export * from './allowed-actions';
 export * from './load-and-save';
 export * from './cut-and-repeat';

@@ -14,6 +14,7 @@ export type OrderAction =
   | 'ship'
   | 'receive'
   | 'invoice'
+  | 'takeBack'
   | 'edit'
   | 'editPrices'
   | 'cancel'
@@ -23,8 +24,8 @@ export type OrderAction =
 const ACTIONS: Record<OrderStatus, OrderAction[]> = {
   draft: ['confirm', 'edit', 'editPrices', 'cancel', 'delete'],
   confirmed: ['ship', 'receive', 'edit', 'editPrices', 'cancel'],
-  shipped: ['invoice', 'editPrices', 'cancel'],
-  received: ['invoice', 'editPrices', 'cancel'],
+  shipped: ['invoice', 'takeBack', 'editPrices', 'cancel'],
+  received: ['invoice', 'takeBack', 'editPrices', 'cancel'],
   invoiced: [],
   cancelled: [],
 };
@@ -34,6 +35,7 @@ export const ORDER_KIND_RULES = {
   sales: {
     prefix: 'SO',
     invoicePrefix: 'INV',
+    returnPrefix: 'RET',
     fulfilled: 'shipped',
     never: 'receive',
     permission: 'salesOrders',
@@ -42,6 +44,7 @@ export const ORDER_KIND_RULES = {
   purchase: {
     prefix: 'PO',
     invoicePrefix: 'PINV',
+    returnPrefix: 'PRET',
     fulfilled: 'received',
     never: 'ship',
     permission: 'purchases',

@@ -50,6 +50,9 @@ export type OrderEventType =
   | 'received'
   | 'invoiced'
   | 'invoiceCancelled'
+  | 'takenBack'
+  | 'returned'
+  | 'returnCancelled'
   | 'cancelled'
   | 'mapped'
   | 'flagged'
@@ -87,6 +90,10 @@ export interface Order extends Versioned, PriceTerms, Totals {
   backorderOf: string | null;
   /** On a backorder: since when that order had held the goods. */
   reservedAt?: Instant;
+  /** The order whose returned goods these replace. */
+  exchangeOf?: string;
+  /** The exchanges that were made before its invoice was issued. */
+  sharesDepositWith?: string[];
   /** Its one live invoice. */
   invoiceId: string | null;
   timeline: OrderEvent[];

@@ -8,10 +8,18 @@ import {
 } from '../orders';
 import {AGEING_BUCKETS, type Ageing, type AgeingBucket} from './ageing';
 import type {DateRange} from './ranges';
+import {isStandingReturn, type ReturnStatus} from '../returns';
 
 export interface NetAndGross {
   net: Decimal;
   gross: Decimal;
+}
+
+export interface ChannelSales extends NetAndGross {
+  channel: Channel;
+  /** By the return's date. `net` and `gross` are before these. */
+  returnedNet: Decimal;
+  returnedGross: Decimal;
 }
 
 export interface GrossMargin {
@@ -25,9 +33,10 @@ export interface GrossMargin {
 export interface Report extends DateRange {
   /** The day that ageing and stock value are for, whatever the range. */
   asOf: CalendarDate;
-  /** The channels that sold anything. */
-  salesByChannel: Array<NetAndGross & {channel: Channel}>;
+  /** The channels that sold or took back anything. */
+  salesByChannel: ChannelSales[];
   purchases: NetAndGross;
+  purchaseReturns: NetAndGross;
   grossMargin: GrossMargin;
   receivables: Ageing;
   payables: Ageing;
@@ -52,6 +61,11 @@ export interface OrderSums extends NetAndGross {
   netWithoutCost: Decimal;
 }
 
+/** Its `cost` is that of what went back into stock. */
+export interface ReturnSums extends Omit<OrderSums, 'status'> {
+  status: ReturnStatus;
+}
+
 export interface DueSum {
   kind: OrderKind;
   bucket: AgeingBucket;
@@ -66,8 +80,9 @@ export interface StockAtPrice {
 
 /** What a database adds up; `buildReport` decides what counts where. */
 export interface ReportSums {
-  /** The orders dated within the range. */
+  /** The orders and returns dated within the range. */
   orders: OrderSums[];
+  returns: ReturnSums[];
   dues: DueSum[];
   credit: Record<OrderKind, Decimal>;
   stock: StockAtPrice[];
@@ -87,11 +102,43 @@ export function netAndGross(rows: readonly NetAndGross[]): NetAndGross {
   return {net: totalOf(rows, 'net'), gross: totalOf(rows, 'gross')};
 }
 
-function marginOf(sales: OrderSums[]): GrossMargin {
+export function lessReturns(
+  all: NetAndGross,
+  returned: NetAndGross,
+): NetAndGross {
+  return {
+    net: toAmount(exact(all.net).minus(returned.net)),
+    gross: toAmount(exact(all.gross).minus(returned.gross)),
+  };
+}
+
+export function returnedOf(channels: readonly ChannelSales[]): NetAndGross {
+  return {
+    net: totalOf(channels, 'returnedNet'),
+    gross: totalOf(channels, 'returnedGross'),
+  };
+}
+
+function salesOn(
+  channel: Channel,
+  sales: OrderSums[],
+  returns: ReturnSums[],
+): ChannelSales[] {
+  const sold = sales.filter(sums => sums.channel === channel);
+  const back = returns.filter(sums => sums.channel === channel);
+  const {net: returnedNet, gross: returnedGross} = netAndGross(back);
+  return sold.length + back.length > 0
+    ? [{channel, ...netAndGross(sold), returnedNet, returnedGross}]
+    : [];
+}
+
+function marginOf(sales: OrderSums[], returns: ReturnSums[]): GrossMargin {
   const shipped = sales.filter(sums => COSTED_STATUSES.includes(sums.status));
-  const netWithoutCost = totalOf(shipped, 'netWithoutCost');
-  const net = exact(totalOf(shipped, 'net')).minus(netWithoutCost);
-  const cost = totalOf(shipped, 'cost');
+  const kept = (key: 'net' | 'cost' | 'netWithoutCost'): Decimal =>
+    toAmount(exact(totalOf(shipped, key)).minus(totalOf(returns, key)));
+  const netWithoutCost = kept('netWithoutCost');
+  const net = exact(kept('net')).minus(netWithoutCost);
+  const cost = kept('cost');
   return {
     net: toAmount(net),
     cost,
@@ -121,7 +168,7 @@ function ageingOf(dues: DueSum[], kind: OrderKind): Ageing {
 }
 
 export function buildReport(
-  {orders, dues, credit, stock}: ReportSums,
+  {orders, returns, dues, credit, stock}: ReportSums,
   {from, to}: DateRange,
   today: CalendarDate,
 ): Report {
@@ -129,16 +176,18 @@ export function buildReport(
     BOOKED_ORDER_STATUSES.includes(sums.status),
   );
   const sales = booked.filter(sums => sums.kind === 'sales');
+  const returned = (kind: OrderKind): ReturnSums[] =>
+    returns.filter(sums => sums.kind === kind && isStandingReturn(sums));
   return {
     from,
     to,
     asOf: today,
-    salesByChannel: CHANNELS.flatMap(channel => {
-      const sold = sales.filter(sums => sums.channel === channel);
-      return sold.length > 0 ? [{channel, ...netAndGross(sold)}] : [];
-    }),
+    salesByChannel: CHANNELS.flatMap(channel =>
+      salesOn(channel, sales, returned('sales')),
+    ),
     purchases: netAndGross(booked.filter(sums => sums.kind === 'purchase')),
-    grossMargin: marginOf(sales),
+    purchaseReturns: netAndGross(returned('purchase')),
+    grossMargin: marginOf(sales, returned('sales')),
     receivables: ageingOf(dues, 'sales'),
     payables: ageingOf(dues, 'purchase'),
     customerCredit: credit.sales,

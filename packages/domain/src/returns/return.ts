@@ -1,6 +1,11 @@
 import type {CalendarDate, Decimal, RecordReader, Versioned} from '../core';
 import type {InvoiceLine} from '../invoices';
-import type {Channel, OrderKind, Totals} from '../orders';
+import {
+  ORDER_KIND_RULES,
+  type Channel,
+  type OrderKind,
+  type Totals,
+} from '../orders';
 
 export type ReturnStatus = 'issued' | 'cancelled';
 
@@ -59,4 +64,20 @@ export async function standingReturns(
 ): Promise<Return[]> {
   const all = await records.find('returns', 'invoiceId', [invoiceId]);
   return all.filter(isStandingReturn);
+}
+
+export function isReturnNumber(number: string | null): boolean {
+  return Object.values(ORDER_KIND_RULES).some(({returnPrefix}) =>
+    number?.startsWith(`${returnPrefix}-`),
+  );
+}
+
+/** What a line stands for, where that is not goods back on the shelf. */
+export function remarkOn(
+  line: ReturnLine,
+): 'priceDifference' | 'damaged' | null {
+  if (line.qty === '0') {
+    return 'priceDifference';
+  }
+  return line.variantId && !line.restock ? 'damaged' : null;
 }

@@ -5,11 +5,9 @@ import {
   quantitiesByVariant,
   statusAfterPaying,
   sumOf,
-  type Collection,
   type Decimal,
   type Invoice,
   type OpenItem,
-  type RecordOf,
   type SeriesNotes,
   type Variant,
   type Workspace,
@@ -19,12 +17,8 @@ import {sql} from 'kysely';
 import type {Database} from '../platform/database/tables';
 import {accountFaults} from './account-faults';
 import {inSnapshot, type Snapshot} from './snapshot';
-
-/** One workspace's records, read one collection at a time. */
-type Records = <Name extends Collection>(
-  collection: Name,
-) => AsyncGenerator<RecordOf<Name>>;
-type Faults = AsyncGenerator<string>;
+import {returnFaults} from './return-faults';
+import {type Faults, type Records} from './faults';
 
 class Tally {
   private readonly sums = new Map<string, Decimal>();
@@ -243,6 +237,7 @@ export function checkBooks(
         countFaults(records),
         overrideFaults(records),
         accountFaults(accountRecords(records)),
+        returnFaults(records),
         invoiceFaults(records, JSON.parse(counts)),
       ]) {
         for await (const fault of found) {

@@ -263,7 +263,39 @@ export async function sceneWithEveryRoute() {
       amount: '5',
       date: '2027-01-01',
     });
+    const back = {lines: [{variantId: small.id, qty: '0.001', restock: true}]};
+    const credit = {
+      ...back,
+      date: '2027-01-01',
+      reason: 'A',
+      documentNumber: 'A',
+    };
+    const returned = (
+      await owner.post('/returns', {invoiceId: issued, ...back})
+    ).id;
+    readable('returns', returned);
+    add(ROLES, 'GET /returns/:id/pdf', [returned]);
+    add(ROLES, 'GET /returns/pdf?ids=:id', [returned]);
+    add(invoiceRoles, 'POST /returns', [], {invoiceId: issued, ...credit});
+    add(invoiceRoles, 'PATCH /returns/:id', [returned], {
+      baseVersion: 1,
+      reason: 'A',
+      documentNumber: 'A',
+    });
+    add(invoiceRoles, 'POST /returns/:id/cancel', [returned], {});
+    const fulfilled = await order('confirm', fulfil);
+    add(orderRoles, 'POST /orders/:id/take-back', [fulfilled], back);
+    add(orderRoles, 'POST /orders/:id/return', [fulfilled], credit);
+    add(invoiceRoles, 'POST /orders/:id/bill', [draft], {});
     if (kind === 'sales') {
+      add(STAFF, 'PUT /walk-in-customer', [], {name: 'A'});
+      add(SELLERS, 'POST /orders/:id/sell', [await order()], payment);
+      add(
+        SELLERS,
+        'POST /orders/:id/ship-and-invoice',
+        [await order('confirm')],
+        {issue: true},
+      );
       add(ROLES, 'GET /orders/:id/delivery-note', [await order('confirm')]);
       add(ROLES, 'GET /orders/delivery-note?ids=:id', [await order('confirm')]);
       add(STAFF, 'POST /orders/:id/map', [draft], {

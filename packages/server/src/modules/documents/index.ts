@@ -20,6 +20,7 @@ import {logoRoutes} from './logo-routes';
 import {deliveryNotePrintout, orderPrintout} from './order-printouts';
 import {Printer} from './printer';
 import type {Printout} from './printout';
+import {returnPrintout} from './return-printout';
 
 export {invoicePrintout, Printer};
 export type {Print} from './printer';
@@ -100,6 +101,12 @@ export const documents: ModuleFactory = platform => {
           const invoice = await asIssuedNow(records, workspace, stored);
           return invoicePrintout(invoice, language);
         },
+      ),
+      ...pdfRoutes(
+        '/returns/:id/pdf',
+        'The return’s slip as a PDF',
+        ({records, input, language}) =>
+          returnPrintout(records, input.id, language),
       ),
       ...pdfRoutes(
         '/orders/:id/pdf',

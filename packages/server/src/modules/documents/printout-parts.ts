@@ -53,7 +53,10 @@ function addressOf(party: Party, language: Language): Address {
   };
 }
 
-function quantityOf(line: InvoiceLine, language: Language): string {
+export function quantityOf(
+  line: Pick<InvoiceLine, 'qty' | 'unit'>,
+  language: Language,
+): string {
   return `${formatQuantity(line.qty, language)} ${TEXTS[language].units[line.unit]}`;
 }
 
@@ -94,6 +97,30 @@ export function unpricedParts(
   };
 }
 
+export function totalParts(
+  source: Totals & {currency: string},
+  language: Language,
+): Pick<Printout, 'vatTable' | 'totals'> {
+  const t = TEXTS[language];
+  const money = (value: Decimal): string =>
+    formatMoney(value, source.currency, language);
+  return {
+    vatTable: [
+      [t.vatRate, t.taxable, t.vat],
+      ...source.vatByRate.map(({rate, net, vat}) => [
+        formatPercent(rate, language),
+        money(net),
+        money(vat),
+      ]),
+    ],
+    totals: [
+      {label: t.net, value: money(source.subtotal)},
+      {label: t.vat, value: money(source.vatTotal)},
+      {label: t.total, value: money(source.grandTotal), strong: true},
+    ],
+  };
+}
+
 export function pricedParts(
   source: PriceTerms & Totals & {currency: string; lines: InvoiceLine[]},
   language: Language,
@@ -118,6 +145,7 @@ export function pricedParts(
     [asQuoted(t.discount), ifAny(lineDiscounts)],
     [asQuoted(t.orderDiscount), ifAny(source.discountAmount)],
   ]);
+  const {vatTable, totals} = totalParts(source, language);
   const ifDiscounted = (cell: string): string[] =>
     exact(lineDiscounts).gt(0) ? [cell] : [];
   return {
@@ -139,14 +167,7 @@ export function pricedParts(
         formatNumber(amountOf(line), language),
       ],
     })),
-    vatTable: [
-      [t.vatRate, t.taxable, t.vat],
-      ...source.vatByRate.map(({rate, net, vat}) => [
-        percent(rate),
-        money(net),
-        money(vat),
-      ]),
-    ],
+    vatTable,
     totals: [
       ...(discounts.length > 0
         ? [
@@ -157,9 +178,7 @@ export function pricedParts(
           ]
         : []),
       ...discounts,
-      {label: t.net, value: money(source.subtotal)},
-      {label: t.vat, value: money(source.vatTotal)},
-      {label: t.total, value: money(source.grandTotal), strong: true},
+      ...totals,
     ],
   };
 }

@@ -7,25 +7,27 @@ import {
   type CalendarDate,
   type DateRange,
   type DueSum,
-  type ReportSums,
   type OrderSums,
+  type ReportSums,
+  type ReturnSums,
   type StockAtPrice,
 } from '@erp/domain';
 import {textSum} from '@erp/store';
 import {sql} from 'kysely';
 import type {Db} from '../../platform';
 
-async function orderSums(
+async function documentSums<Sums extends OrderSums | ReturnSums>(
   db: Db,
+  table: 'orders' | 'returns',
   workspaceId: string,
   {from, to}: DateRange,
-): Promise<OrderSums[]> {
-  const {rows} = await sql<OrderSums>`
+): Promise<Sums[]> {
+  const {rows} = await sql<Sums>`
     select kind, status, channel,
       ${textSum('net_cents')} as net, ${textSum('total_cents')} as gross,
       ${textSum('cost_cents')} as cost,
       ${textSum('uncosted_cents')} as "netWithoutCost"
-    from orders
+    from ${sql.table(table)}
     where workspace_id = ${workspaceId} and date between ${from} and ${to}
     group by kind, status, channel`.execute(db);
   return rows.map(row => ({
@@ -102,11 +104,12 @@ export async function readReportSums(
   range: DateRange,
   today: CalendarDate,
 ): Promise<ReportSums> {
-  const [orders, dues, credit, stock] = await Promise.all([
-    orderSums(db, workspaceId, range),
+  const [orders, returns, dues, credit, stock] = await Promise.all([
+    documentSums<OrderSums>(db, 'orders', workspaceId, range),
+    documentSums<ReturnSums>(db, 'returns', workspaceId, range),
     dueSums(db, workspaceId, today),
     creditSums(db, workspaceId),
     stockByPrice(db, workspaceId),
   ]);
-  return {orders, dues, credit, stock};
+  return {orders, returns, dues, credit, stock};
 }

@@ -225,6 +225,9 @@ export const en = {
     call: 'Call {{name}}',
   },
   events: {
+    takenBack: 'Returned before invoicing',
+    returned: 'Return recorded',
+    returnCancelled: 'Return cancelled',
     created: 'Created',
     edited: 'Edited',
     confirmed: 'Confirmed',

@@ -230,6 +230,9 @@ export const tr: typeof en = {
     call: 'Ara: {{name}}',
   },
   events: {
+    takenBack: 'Faturadan önce iade edildi',
+    returned: 'İade kaydedildi',
+    returnCancelled: 'İade iptal edildi',
     created: 'Oluşturuldu',
     edited: 'Düzenlendi',
     confirmed: 'Onaylandı',

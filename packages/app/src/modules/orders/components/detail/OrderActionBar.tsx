@@ -24,7 +24,9 @@ import {useOrderActions, type DetailAction} from './useOrderActions';
 
 /** Everything that this role can do with the order now. */
 function offered({order, contact}: OrderView, role: Role): DetailAction[] {
-  const actions: DetailAction[] = orderActions(order, role);
+  const actions: DetailAction[] = orderActions(order, role).filter(
+    name => name !== 'takeBack',
+  );
   return [
     ...actions.filter(name => name !== 'confirm' || order.lines.length > 0),
     ...(actions.includes('ship') && order.lines.some(isGoods)

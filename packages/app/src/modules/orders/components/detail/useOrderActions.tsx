@@ -27,7 +27,8 @@ import {useArchivedQuestion} from '../../data/useArchivedQuestion';
 import {useOrderStep, type CutOutcome} from '../../data/useOrderStep';
 import {CancelSheet} from './CancelSheet';
 
-export type DetailAction = OrderAction | 'pack' | 'again' | 'openInvoice';
+export type DetailAction =
+  Exclude<OrderAction, 'takeBack'> | 'pack' | 'again' | 'openInvoice';
 
 const ICONS: Record<DetailAction, IconName> = {
   confirm: 'check',

@@ -1,0 +1,2 @@
+export * from './quick-sales';
+export * from './walk-in';

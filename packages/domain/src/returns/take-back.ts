@@ -1,0 +1,162 @@
+// Before its invoice is issued, an order simply shrinks by what comes back.
+import {
+  defineCommand,
+  exact,
+  field,
+  HUNDRED,
+  load,
+  percentOf,
+  roundedPrice,
+  toAmount,
+  toQuantity,
+  expectVersion,
+  type Decimal,
+  type RuleContext,
+} from '../core';
+import {cancelInvoice, documentLines} from '../invoices';
+import {
+  chargedAmountOf,
+  correctReceivedCost,
+  demandOrderRole,
+  fromLines,
+  lineAmountOf,
+  lineFinder,
+  needsLine,
+  openOrder,
+  overrideRemedy,
+  recordStep,
+  splitDiscount,
+  stepFields,
+  type Order,
+  type OrderLine,
+} from '../orders';
+import {demandReturnable, returnPicks, type ReturnPick} from './picks';
+import {moveReturned, WAY_BACK} from './return-stock';
+
+type Figures = ReturnType<typeof fromLines>;
+
+interface LinePick {
+  pick: ReturnPick;
+  index: number;
+  line: Pick<OrderLine, 'id' | 'variantId'> & {description: string};
+}
+
+function partOf(line: OrderLine, qty: Decimal): OrderLine[] {
+  const gross =
+    line.gross && toAmount(exact(line.gross).times(qty).div(line.qty));
+  return exact(qty).gt(0) ? [{...line, qty, ...(gross && {gross})}] : [];
+}
+
+function lessGoods(order: Order, picks: LinePick[]): Figures {
+  const left = new Map(order.lines.map(line => [line.id, line.qty]));
+  const keptOf = ({id}: {id: string}): Decimal => left.get(id) as Decimal;
+  for (const {pick, index, line} of picks) {
+    const qty = keptOf(line);
+    demandReturnable(pick, index, {qty, amount: '0'}, line.description);
+    left.set(line.id, toQuantity(exact(qty).minus(pick.qty ?? 0)));
+  }
+  const kept = order.lines.flatMap(line => partOf(line, keptOf(line)));
+  const back = order.lines.flatMap(line =>
+    partOf(line, toQuantity(exact(line.qty).minus(keptOf(line)))),
+  );
+  const [discountAmount] = splitDiscount(order, kept, back);
+  return fromLines(kept, {
+    pricesIncludeVat: order.pricesIncludeVat,
+    discountAmount,
+  });
+}
+
+function cheaperBy(line: OrderLine, amount: Decimal): OrderLine {
+  const rest = exact(lineAmountOf(line)).minus(amount);
+  return line.gross
+    ? {
+        ...line,
+        gross: toAmount(rest),
+        unitPrice: roundedPrice(rest.times(line.unitPrice).div(line.gross)),
+      }
+    : {
+        ...line,
+        unitPrice: roundedPrice(
+          rest.div(percentOf(line.qty, HUNDRED.minus(line.discountPct))),
+        ),
+      };
+}
+
+function lessMoney(figures: Figures, picks: LinePick[]): Figures {
+  const lines = new Map(figures.lines.map(line => [line.id, line]));
+  for (const {pick, index, line: named} of picks) {
+    const line = lines.get(named.id);
+    const amount = line ? chargedAmountOf(line) : '0.00';
+    demandReturnable(pick, index, {qty: '0', amount}, named.description);
+    lines.set(named.id, cheaperBy(line as OrderLine, pick.amount as Decimal));
+  }
+  return fromLines([...lines.values()], figures);
+}
+
+/** A draft invoice would bill the goods as they were, so it goes. */
+async function withoutDraft(
+  context: RuleContext,
+  {id, baseVersion}: {id: string; baseVersion?: number},
+): Promise<Order> {
+  const order = await load(context.records, 'orders', id);
+  demandOrderRole(order, 'takeBack', context.actor.role);
+  expectVersion(order, baseVersion);
+  const invoice =
+    order.invoiceId &&
+    (await load(context.records, 'invoices', order.invoiceId));
+  if (invoice && invoice.status === 'draft') {
+    await cancelInvoice.run(context, {id: invoice.id});
+  }
+  return openOrder(context, {id}, 'takeBack');
+}
+
+export const takeBackOrder = defineCommand({
+  summary:
+    'Take goods off a shipped or received order whose invoice is not issued. Taking all of it cancels the order',
+  method: 'POST',
+  path: '/orders/:id/take-back',
+  collection: 'orders',
+  permissions: ['salesOrders', 'purchases'],
+  schema: field.shape({...stepFields, lines: returnPicks}),
+  async run(context, input): Promise<Order> {
+    const order = await withoutDraft(context, input);
+    if (input.lines.length === 0) {
+      throw needsLine();
+    }
+    const lineOf = lineFinder(await documentLines(context.records, order));
+    const picks = input.lines.map((pick, index) => ({
+      pick,
+      index,
+      line: lineOf(pick, index),
+    }));
+    const smaller = lessGoods(
+      order,
+      picks.filter(({pick}) => !pick.amount),
+    );
+    const cheaper = lessMoney(
+      smaller,
+      picks.filter(({pick}) => pick.amount),
+    );
+    const goods = picks.flatMap(({pick: {qty, restock = true}, line}) =>
+      qty && restock ? {...line, qty} : [],
+    );
+    const override = await moveReturned(
+      context,
+      order,
+      goods,
+      WAY_BACK[order.kind],
+      input,
+    );
+    if (order.kind === 'purchase') {
+      await correctReceivedCost(context, {...order, ...smaller}, cheaper.lines);
+    }
+    const edits =
+      cheaper.lines.length > 0 ? cheaper : {status: 'cancelled' as const};
+    return recordStep(context, order, 'takenBack', edits, override);
+  },
+  queue: {
+    title: {en: 'Return', tr: 'İade'},
+    effect: 'addition',
+    remedies: overrideRemedy,
+  },
+});
