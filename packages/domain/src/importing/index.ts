@@ -7,4 +7,5 @@ export * from './price-terms';
 export * from './read-sheet';
 export * from './sheet-table';
 export * from './valid-row';
+export * from './vat-words';
 export * from './vocabulary';

@@ -1,86 +1,110 @@
-// Prices here are in the workspace's currency and without VAT. A file that says
-// otherwise, in a header or in a column of its own, must not be read as if it did not.
+// A file says what its prices are, in a header or in a column of its own. They may
+// be with or without VAT, but only in the workspace's currency.
+import {uniq} from 'es-toolkit';
 import {searchKey, type Wording} from '../core';
 import {cellText, currencyOf, type SheetRow} from './cells';
-import type {SheetTable} from './sheet-table';
+import type {ReadRow} from './read-sheet';
+import {findTable, type SheetOptions, type SheetTable} from './sheet-table';
+import {vatStatedBy} from './vat-words';
+import type {ColumnVocabulary} from './vocabulary';
 
-/** An import's fields that hold prices. */
-export interface PriceFields {
-  sale: string[];
-  purchase: string[];
-}
+/** Every import of prices calls its fields so. */
+const SALE_FIELDS: Array<string | null | undefined> = ['salePrice', 'variantPrice'];
+const PRICE_FIELDS = [...SALE_FIELDS, 'purchasePrice'];
+const FLAG_FIELD = 'pricesIncludeVat';
 
-const WITH_VAT =
-  /dahil|kdv\W?li\b|vergili|with (vat|tax)|\binc(l|luding|luded|lusive)?\b|gross|brut/;
 const NAMED_CURRENCY = /[₺$€£]|\b(tl|try|usd|eur|euro|avro|dolar|gbp)\b/;
 const SALE_PRICE_HEADER = /^(?!.*(alis|purchase|cost)).*(fiyat|price)/;
 const CURRENCY_HEADER =
   /^(currency( code)?|para ?birimi|doviz( (cinsi|turu|kodu|tipi))?)$/;
-const VAT_FLAG_HEADER =
-  /^(kdv ?(dahil( mi\??|\/haric)?|durumu)|(vat|tax) included\??)$/;
-const YES = /^(evet|e|yes|y|true|1|(kdv )?dahil|included)$/;
+const AMOUNT = /[2-9]|\d.*\d/;
 
 const otherCurrency = (place: string, currency: string): Wording => ({
   en: `${place}: Prices must be in ${currency}. Convert them first`,
   tr: `${place}: Fiyatlar ${currency} cinsinden olmalı. Önce dönüştürün`,
 });
-const withVat = (place: string): Wording => ({
-  en: `${place}: Prices must be without VAT. Take the VAT out first`,
-  tr: `${place}: Fiyatlar KDV hariç olmalı. Önce KDV'yi düşün`,
-});
+const MIXED_COLUMNS: Wording = {
+  en: 'One column of sale prices includes VAT and another does not. Leave one of them out',
+  tr: 'Satış fiyatı sütunlarından biri KDV dahil, diğeri hariç. Birini dışarıda bırakın',
+};
+const AGAINST_HEADER: Wording = {
+  en: 'The header of the price column says the opposite',
+  tr: 'Fiyat sütununun başlığı bunun tersini söylüyor',
+};
 
-export function includesVat(header: string): boolean {
-  return WITH_VAT.test(searchKey(header));
+/** As `findTable`, but a column called just "KDV Dahil" that holds amounts is a price, not a yes or no. */
+export function findPriceTable<Field extends string>(
+  rows: SheetRow[],
+  vocabulary: ColumnVocabulary<Field>,
+  codeField: Field,
+  options: SheetOptions,
+): SheetTable<Field> {
+  const table = findTable(rows, vocabulary, codeField, options);
+  const flagAt = table.match.findIndex(field => field === FLAG_FIELD);
+  const filled = table.body.flatMap(({cells}) => cellText(cells[flagAt]) || []);
+  const amounts = filled.filter(text => AMOUNT.test(text));
+  if (options.match || amounts.length * 2 <= filled.length) {
+    return table;
+  }
+  const instead = table.match.some(field => SALE_FIELDS.includes(field)) ? null : 'salePrice';
+  const match = table.match.map((field, at) => (at === flagAt ? instead : field));
+  return findTable(rows, vocabulary, codeField, {...options, match});
 }
 
-const isPrice = (
-  {sale, purchase}: PriceFields,
-  field: string | null = null,
-): boolean => [...sale, ...purchase].includes(field ?? '');
+/** What the headers of the sale prices say of VAT. A plain price beside one with VAT is without. */
+function statedByHeaders({headers, match, options}: SheetTable): boolean[] {
+  const stated = headers.flatMap((header, at) =>
+    SALE_FIELDS.includes(match[at]) ? (vatStatedBy(header) ?? []) : [],
+  );
+  const hasGrossTwin = headers.some(
+    (header, at) => !match[at] && vatStatedBy(header) && SALE_PRICE_HEADER.test(searchKey(header)),
+  );
+  return stated.length === 0 && hasGrossTwin && !options.match ? [false] : uniq(stated);
+}
 
-export function priceHeaderFault(
-  {headers, match, options}: SheetTable,
-  fields: PriceFields,
-): Wording | null {
-  const {currency} = options;
+export function priceHeaderFault(table: SheetTable): Wording | null {
+  const {headers, match, options: {currency}} = table;
   const foreign = headers.find((header, at) => {
     const [named] = NAMED_CURRENCY.exec(searchKey(header)) ?? [];
-    return (
-      named && isPrice(fields, match[at]) && currencyOf(named) !== currency
-    );
+    return named && PRICE_FIELDS.includes(match[at]) && currencyOf(named) !== currency;
   });
   if (foreign) {
     return otherCurrency(foreign, currency);
   }
-  const hasPrice = fields.sale.some(field => match.includes(field));
-  const gross = headers.find(
-    header => includesVat(header) && SALE_PRICE_HEADER.test(searchKey(header)),
-  );
-  // A user who has matched the columns has seen which are left out.
-  return gross && !hasPrice && !options.match ? withVat(gross) : null;
+  return statedByHeaders(table).length > 1 ? MIXED_COLUMNS : null;
 }
 
-/** Returns the check of a row against its currency column and its "VAT included" column. */
-export function priceRowCheck(
-  {headers, match, options: {currency}}: SheetTable,
-  fields: PriceFields,
-): (cells: SheetRow) => Wording[] {
-  const columnOf = (header: RegExp): number =>
-    match.some(name => isPrice(fields, name))
-      ? headers.findIndex(each => header.test(searchKey(each)))
-      : -1;
-  const currencyAt = columnOf(CURRENCY_HEADER);
-  const flagAt = columnOf(VAT_FLAG_HEADER);
-  return cells => {
+/** Returns a function that checks a row's currency, and tells whether its sale prices include VAT, if the file says. */
+export function priceTermsReader(
+  table: SheetTable,
+): (row: ReadRow<typeof FLAG_FIELD>) => boolean | undefined {
+  const {headers, match, options: {currency}} = table;
+  const currencyAt = match.some(field => PRICE_FIELDS.includes(field))
+    ? headers.findIndex(each => CURRENCY_HEADER.test(searchKey(each)))
+    : -1;
+  const [stated] = statedByHeaders(table);
+  return ({cells, values, faults, blame}) => {
     const named = cellText(cells[currencyAt]).slice(0, 20);
-    const flag = cellText(cells[flagAt]);
-    return [
-      ...(named && currencyOf(named) !== currency
-        ? [otherCurrency(`${headers[currencyAt]} "${named}"`, currency)]
-        : []),
-      ...(flag && YES.test(searchKey(flag))
-        ? [withVat(`${headers[flagAt]} "${flag}"`)]
-        : []),
-    ];
+    if (named && currencyOf(named) !== currency) {
+      faults.push(otherCurrency(`${headers[currencyAt]} "${named}"`, currency));
+    }
+    const flag = values[FLAG_FIELD] ? values[FLAG_FIELD] === 'true' : stated;
+    if (flag !== (stated ?? flag)) {
+      blame(FLAG_FIELD, AGAINST_HEADER);
+    }
+    return flag;
   };
+}
+
+/** For a row whose price is of the other kind than the record that it goes onto. */
+export function convertedNote(pricesIncludeVat: boolean): Wording {
+  return pricesIncludeVat
+    ? {
+        en: 'VAT was added to the price, since the other prices here include it',
+        tr: 'Buradaki diğer fiyatlar KDV dahil olduğu için fiyata KDV eklendi',
+      }
+    : {
+        en: 'VAT was taken out of the price, since the other prices here are without it',
+        tr: 'Buradaki diğer fiyatlar KDV hariç olduğu için fiyattan KDV düşüldü',
+      };
 }

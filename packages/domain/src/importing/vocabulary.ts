@@ -1,5 +1,6 @@
 import {searchKey, type Wording} from '../core';
 import {cellText, type SheetRow} from './cells';
+import {vatStatedBy, withoutVatWords} from './vat-words';
 
 /** Each column's field; null for one that is not imported. */
 export type ColumnMatch<Field extends string = string> = Array<Field | null>;
@@ -11,21 +12,30 @@ export interface ColumnWords {
    * columns may have gives a pattern, for a header in small letters and digits alone.
    */
   headers: string | RegExp;
+  /** Its header may add that it is with or without VAT. */
+  isPrice?: boolean;
+}
+
+interface KnownHeader<Field> {
+  field: Field;
+  rank: number;
 }
 
 export const HEADER_WITHIN_ROWS = 50;
 const LONGEST_HEADER = 100;
+/** Of two columns for one price, the one without VAT is taken. */
+const RANK_WITH_VAT = 1000;
 
 function headerKey(header: string): string {
   return searchKey(header)
-    .replace(/\(.*?\)|\[.*?\]|\b(tl|try|kdv haric|excl\.? vat)\b/g, '')
+    .replace(/\(.*?\)|\[.*?\]|\b(tl|try)\b/g, '')
     .replace(/[^a-z0-9]/g, '');
 }
 
 /** The columns that one kind of import knows. */
 export class ColumnVocabulary<Field extends string = string> {
   readonly fields: Field[];
-  private readonly known = new Map<string, {field: Field; rank: number}>();
+  private readonly known = new Map<string, KnownHeader<Field>>();
   private readonly patterns: Array<{field: Field; pattern: RegExp}> = [];
 
   constructor(
@@ -57,26 +67,29 @@ export class ColumnVocabulary<Field extends string = string> {
   }
 
   match(row: SheetRow): ColumnMatch<Field> {
-    const keys = row
+    const headers = row
       .map(cellText)
-      .map(header =>
-        header.length > LONGEST_HEADER || this.isDoubtful(header)
-          ? ''
-          : headerKey(header),
-      );
+      .map(header => (header.length > LONGEST_HEADER || this.isDoubtful(header) ? '' : header));
+    const found = headers.map(header => this.lookUp(header));
     const best = new Map<Field, number>();
-    for (const {field, rank} of keys.flatMap(
-      key => this.known.get(key) ?? [],
-    )) {
+    for (const {field, rank} of found.flatMap(known => known ?? [])) {
       best.set(field, Math.min(rank, best.get(field) ?? rank));
     }
-    return keys.map(key => {
-      const known = this.known.get(key);
+    return headers.map(headerKey).map((key, at) => {
+      const known = found[at];
       // Equally good columns all keep the field, so that the import refuses to choose.
       return known && known.rank === best.get(known.field)
         ? known.field
         : (this.patterns.find(({pattern}) => pattern.test(key))?.field ?? null);
     });
+  }
+
+  private lookUp(header: string): KnownHeader<Field> | undefined {
+    const known = this.known.get(headerKey(withoutVatWords(header)));
+    if (known && this.words[known.field].isPrice) {
+      return {...known, rank: known.rank + (vatStatedBy(header) ? RANK_WITH_VAT : 0)};
+    }
+    return this.known.get(headerKey(header));
   }
 
   /** The row that looks most like a header, below any titles, and how much so. */

@@ -1,8 +1,8 @@
 import {searchKey} from '../../core';
-import {ColumnVocabulary, includesVat} from '../../importing';
+import {ColumnVocabulary, VAT_FLAG_COLUMN} from '../../importing';
 
 /** Our headers in both languages, what shops commonly write, and Shopify's and WooCommerce's. */
-const COLUMNS = {
+export const PRODUCT_COLUMN_WORDS = {
   name: {
     name: {en: 'Name', tr: 'Ürün Adı'},
     headers:
@@ -11,7 +11,7 @@ const COLUMNS = {
   sku: {
     name: {en: 'SKU', tr: 'Stok Kodu'},
     headers:
-      'SKU|Stok Kodu|Variant SKU|Varyant Kodu|Stock code|Ürün Kodu|Product code|Item code|Kod|Code',
+      'SKU|Stok Kodu|Variant SKU|Varyant Kodu|Stock code|Tedarikçi Stok Kodu|Ürün Kodu|Product code|Item code|Kod|Code',
   },
   productSku: {
     name: {en: 'Product SKU', tr: 'Ana Ürün Kodu'},
@@ -35,21 +35,25 @@ const COLUMNS = {
     name: {en: 'Purchase price', tr: 'Alış Fiyatı'},
     headers:
       'Purchase price|Alış Fiyatı|Cost per item|Cost price|Cost|Maliyet|Alış',
+    isPrice: true,
   },
   // WooCommerce's "Sale price" is a promotion, so its regular price comes first.
   salePrice: {
     name: {en: 'Sale price', tr: 'Satış Fiyatı'},
     headers:
-      'Regular price|Normal fiyat|Sale price|Satış Fiyatı|Sales price|Selling price|Price|Fiyat|Fiyatı|Unit price|Birim Fiyat|Birim Fiyatı|Liste Fiyatı|Satış',
+      'Regular price|Normal fiyat|Sale price|Satış Fiyatı|Sales price|Selling price|Price|Fiyat|Fiyatı|Unit price|Birim Fiyat|Birim Fiyatı|Liste Fiyatı|Satış|Perakende Fiyat|Perakende Fiyatı|Perakende Satış Fiyatı|Raf Fiyatı|Etiket Fiyatı|Retail price|Trendyol’da Satılacak Fiyat',
+    isPrice: true,
   },
   variantPrice: {
     name: {en: 'Variant price', tr: 'Varyant Fiyatı'},
     headers: 'Variant price|Varyant Fiyatı',
+    isPrice: true,
   },
+  pricesIncludeVat: VAT_FLAG_COLUMN,
   stockQty: {
     name: {en: 'Stock', tr: 'Stok'},
     headers:
-      'Stock|Stok|Variant Inventory Qty|Inventory quantity|Stock quantity|Stok Miktarı|Stok Adedi|On hand|Quantity|Qty|Miktar|Adet',
+      'Stock|Stok|Variant Inventory Qty|Inventory quantity|Stock quantity|Stok Miktarı|Stok Adedi|Ürün Stok Adedi|On hand|Quantity|Qty|Miktar|Adet',
   },
   reorderLevel: {
     name: {en: 'Reorder level', tr: 'Kritik Stok'},
@@ -76,7 +80,7 @@ const COLUMNS = {
   // A column such as Size, whose header is the option's name.
   option: {
     name: {en: 'Option, such as size', tr: 'Seçenek, örneğin beden'},
-    headers: /^(size|beden|numara|boyut|ebat|colou?r|renk|material|malzeme)$/,
+    headers: /^(size|beden|numara|boyut|ebat|boyutebat|colou?r|renk|urunrengi|material|malzeme)$/,
   },
   optionName: {
     name: {en: "An option's name", tr: 'Seçenek adı'},
@@ -87,12 +91,12 @@ const COLUMNS = {
     headers: /^(option|attribute|secenek|nitelik)\d*(values?|degeri?)$/,
   },
 };
-export type ProductField = keyof typeof COLUMNS;
+export type ProductField = keyof typeof PRODUCT_COLUMN_WORDS;
 
 /** The VAT as money, which is no rate. */
-const VAT_AMOUNT = /^(kdv|vat)\W*([₺$€£]|tl|try|tutari?|amount)\W*$/;
+const VAT_AMOUNT = /^(kdv|vat)\W*([₺$€£]|tl|try|tutari?|amount|\((dahil|incl).*)\W*$/;
 
 export const PRODUCT_COLUMNS = new ColumnVocabulary<ProductField>(
-  COLUMNS,
-  header => includesVat(header) || VAT_AMOUNT.test(searchKey(header)),
+  PRODUCT_COLUMN_WORDS,
+  header => VAT_AMOUNT.test(searchKey(header)),
 );

@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import type {Decimal, Language} from '../../core';
-import type {ExportCell} from '../../importing';
+import {vatFlagText, type ExportCell} from '../../importing';
 import {MOST_OPTIONS, type ProductWithVariants} from '../product';
 import {PRODUCT_COLUMNS, type ProductField} from './columns';
 import {UNIT_NAMES} from './unit-cells';
@@ -34,6 +34,7 @@ export function exportHeader(language: Language): string[] {
       'reorderLevel',
       'category',
       'brand',
+      'pricesIncludeVat',
     ),
   ];
 }
@@ -69,6 +70,7 @@ export function exportRows(
         figure(product.reorderLevel),
         product.category,
         product.brand,
+        vatFlagText(product.pricesIncludeVat)[language],
       ];
     });
 }
@@ -92,6 +94,7 @@ export function templateRows(language: Language): ExportCell[][] {
     ...[value && size, value, '', '', '', ''],
     UNIT_NAMES.piece[language],
     ...[20, null, price, null, 10, 2].map(figure),
+    null,
     null,
     null,
   ];

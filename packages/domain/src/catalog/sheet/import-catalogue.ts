@@ -26,6 +26,8 @@ import type {SheetLine} from './sheet-lines';
 export interface CatalogueImportOptions {
   /** Takes the file's stock of existing variants as a count. */
   setStock: boolean;
+  /** For new products, where the file does not say. */
+  pricesIncludeVat?: boolean;
   language: Language;
   /** Awaited between products, so that the caller can let other work in. */
   pause: () => Promise<void>;
@@ -107,13 +109,14 @@ export async function importCatalogue(
   sheet: ReadSheet<SheetLine>,
   options: CatalogueImportOptions,
 ): Promise<ImportReport> {
-  const {language, pause} = options;
+  const {language, pause, pricesIncludeVat = false} = options;
+  const defaults = {vatRate: context.workspace.defaultVat, pricesIncludeVat};
   const log = new ImportLog(sheet, language);
   const groups = await groupLines(context.records, sheet.lines, log, pause);
   for (const group of groups) {
     await pause();
     const {existing} = group;
-    const plan = planProduct(group, log);
+    const plan = planProduct(group, defaults, log);
     if (!plan) {
       continue;
     }

@@ -7,7 +7,7 @@ import {
   type Language,
   type Wording,
 } from '../../core';
-import type {ImportChange} from '../../importing';
+import {vatFlagText, type ImportChange} from '../../importing';
 import {
   itemName,
   salePriceOf,
@@ -60,6 +60,7 @@ export function listedChanges(
     vatRate: product => formatPercent(product.vatRate, language),
     purchasePrice: product => money(product.purchasePrice),
     salePrice: product => money(product.salePrice),
+    pricesIncludeVat: product => vatFlagText(product.pricesIncludeVat)[language],
     reorderLevel: product => formatQuantity(product.reorderLevel, language),
   } satisfies Record<string, (product: Product) => string | null>;
   for (const name of Object.keys(productFields) as Array<

@@ -28,7 +28,7 @@ export interface Placement {
   parent?: SheetLine;
 }
 
-const ONE_PER_PRODUCT = ['unit', 'vatRate'] as const;
+const ONE_PER_PRODUCT = ['unit', 'vatRate', 'pricesIncludeVat'] as const;
 
 /** A function that names a cell in which a line disagrees with the first that fills it. */
 function disagreementCheck(

@@ -13,6 +13,7 @@ import {GROUPINGS} from '../product-groups';
 import type {NewProduct, VariantInput} from '../product-schemas';
 import {generatedVariantSku} from './generated-skus';
 import type {LineGroup} from './group-lines';
+import {inProductTerms, type PricedPlacement, type ProductDefaults} from './line-prices';
 import {placeLines, type PlacedLine, type Placement} from './place-lines';
 import {isNameOf} from './product-identity';
 import {aboutField, rowMessages} from './row-messages';
@@ -121,11 +122,11 @@ function noteIdleCells(
 
 function planPlaced(
   group: LineGroup,
-  placement: Placement,
+  placement: PricedPlacement,
   log: ImportLog,
 ): ProductPlan | null {
   const {existing} = group;
-  const {placed, parent} = placement;
+  const {placed, parent, pricesIncludeVat} = placement;
   const lines = [...(parent ? [parent] : []), ...placed.map(each => each.line)];
   const refuseAll = (reason: Wording): null => {
     lines.forEach(({row}) => log.refuse(row, reason));
@@ -142,7 +143,8 @@ function planPlaced(
   const lineOf = new Map(placed.map(each => [each.variant, each]));
   // A list of only some variants must not rename or reprice the others.
   const listsAll = live.every(variant => lineOf.has(variant));
-  const salePrice = productPrice(placement, existing?.salePrice, listsAll);
+  const current = existing?.pricesIncludeVat === pricesIncludeVat ? existing.salePrice : undefined;
+  const salePrice = productPrice(placement, current, listsAll);
   if (!salePrice) {
     return refuseAll(aboutField('salePrice', fieldMessages.required));
   }
@@ -157,7 +159,7 @@ function planPlaced(
     idle.forEach(({line}) =>
       log.refuse(line.row, aboutField('salePrice', rowMessages.idlePrice)),
     );
-    return planPlaced(group, {parent, placed: sound}, log);
+    return planPlaced(group, {...placement, placed: sound}, log);
   }
 
   const names = new Set(lines.flatMap(line => line.name ?? []));
@@ -181,6 +183,7 @@ function planPlaced(
       name,
       sku,
       salePrice,
+      pricesIncludeVat,
       category: given('category'),
       brand: given('brand'),
       unit: given('unit') ?? existing?.unit ?? 'piece',
@@ -201,7 +204,9 @@ function planPlaced(
 /** The product as its lines make it; null where they leave nothing to save. */
 export function planProduct(
   group: LineGroup,
+  defaults: ProductDefaults,
   log: ImportLog,
 ): ProductPlan | null {
-  return planPlaced(group, placeLines(group, log), log);
+  const placement = placeLines(group, log);
+  return planPlaced(group, inProductTerms(group.existing, placement, defaults, log), log);
 }

@@ -1,15 +1,17 @@
 // From a sheet's rows to clean lines, each of which is a variant or a product's own row.
 import {omit, pick, sortBy} from 'es-toolkit';
 import type {InferType} from 'yup';
-import {field, Refusal, validate, type Wording} from '../../core';
+import {codeKey, field, Refusal, validate, type Wording} from '../../core';
 import {
   cellText,
-  findTable,
+  findPriceTable,
   formulaFault,
   priceHeaderFault,
-  priceRowCheck,
+  priceTermsReader,
   readCode,
   readSheet,
+  readVatFlag,
+  vatStatedBy,
   type ReadRow,
   type ReadSheet,
   type SheetOptions,
@@ -46,6 +48,9 @@ export interface SheetLine extends LineValues {
   /** It describes a product whose variants have rows of their own. */
   isParent?: boolean;
   rowId?: string;
+  /** Of its sale prices, if it has any and the file says. */
+  pricesIncludeVat?: boolean;
+  costIncludesVat: boolean;
   /** It is not imported, but still names its product for the rows after it. */
   isBad?: boolean;
 }
@@ -53,10 +58,6 @@ export interface SheetLine extends LineValues {
 export const hasOptions = (line: SheetLine): boolean =>
   Object.keys(line.options ?? {}).length > 0;
 
-const PRICE_FIELDS = {
-  sale: ['salePrice', 'variantPrice'],
-  purchase: ['purchasePrice'],
-};
 /** Shopify has a "Type" column too, of free text such as "External drives". */
 const WOOCOMMERCE_TYPE =
   /^(simple|variable|external|grouped)(, ?(downloadable|virtual))*$/;
@@ -132,17 +133,33 @@ function cleanValues(
   }
 }
 
+/** Trendyol tells variants apart by barcode, and lets several have one stock code. Their barcodes then serve as SKUs. */
+function sharedTrendyolSkus({headers, match, body}: SheetTable<ProductField>): Set<string> {
+  const seen = new Set<string>();
+  const shared = new Set<string>();
+  if (/trendyol/i.test(headers[match.indexOf('salePrice')] ?? '')) {
+    const at = match.indexOf('sku');
+    for (const key of body.flatMap(({cells}) => codeKey(cellText(cells[at])) || [])) {
+      (seen.has(key) ? shared : seen).add(key);
+    }
+  }
+  return shared;
+}
+
 export function readCatalogue(
   rows: SheetRow[],
   sheetOptions: SheetOptions,
 ): ReadSheet<SheetLine> {
-  const table = findTable(rows, PRODUCT_COLUMNS, 'sku', sheetOptions);
+  const table = findPriceTable(rows, PRODUCT_COLUMNS, 'sku', sheetOptions);
   const hasKey = table.match.includes('name') || table.match.includes('sku');
-  const checkPrices = priceRowCheck(table, PRICE_FIELDS);
+  const termsOf = priceTermsReader(table);
+  const costHeader = table.headers[table.match.indexOf('purchasePrice')];
+  const costIncludesVat = vatStatedBy(costHeader ?? '') ?? false;
+  const sharedSkus = sharedTrendyolSkus(table);
   const optionsOf = optionsReader(table);
   const productSkus = new Set<string>();
   return readSheet<ProductField, SheetLine>(table, {
-    headerFault: hasKey ? priceHeaderFault(table, PRICE_FIELDS) : NO_KEY_COLUMN,
+    headerFault: hasKey ? priceHeaderFault(table) : NO_KEY_COLUMN,
     cells: {
       sku: readCode,
       productSku: readCode,
@@ -152,17 +169,17 @@ export function readCatalogue(
       purchasePrice: 'number',
       salePrice: 'number',
       variantPrice: 'number',
+      pricesIncludeVat: readVatFlag,
       stockQty: 'number',
       reorderLevel: 'number',
     },
     blanks: {stockQty: STOCK_OF_PARENT},
-    lineOf({
-      row,
-      cells,
-      faults,
-      blame,
-      values: {rowType = '', rowId, ...values},
-    }) {
+    lineOf(read) {
+      const {row, cells, faults, blame} = read;
+      const {rowType = '', rowId, ...values} = omit(read.values, ['pricesIncludeVat']);
+      if (sharedSkus.size > 0 && sharedSkus.has(codeKey(values.sku ?? ''))) {
+        values.sku = values.barcode;
+      }
       const [, type] = WOOCOMMERCE_TYPE.exec(rowType.toLowerCase()) ?? [];
       if (type === 'grouped') {
         return {skipped: GROUP_ROW};
@@ -178,13 +195,15 @@ export function readCatalogue(
       if (productSku) {
         productSkus.add(productSku);
       }
-      faults.push(...checkPrices(cells));
+      const pricesIncludeVat = termsOf(read);
       const clean = cleanValues({values, blame}, options);
       return {
         line: {
           ...clean,
           row,
           rowId,
+          pricesIncludeVat: (clean.salePrice ?? clean.variantPrice) ? pricesIncludeVat : undefined,
+          costIncludesVat,
           isParent: type === 'variable',
           isBad: faults.length > 0,
         },
