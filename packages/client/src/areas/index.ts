@@ -5,4 +5,5 @@ export * from './documents';
 export * from './integrations';
 export * from './invoices';
 export * from './orders';
+export * from './prices';
 export * from './reports';

@@ -23,6 +23,7 @@ export const REFUSAL_STATUS = {
   SUPPLIER_NUMBER_TAKEN: 422,
   INSUFFICIENT_STOCK: 422,
   OVERPAYMENT: 422,
+  CREDIT_LIMIT: 422,
   PRICE_CHANGED: 422,
   LAST_OWNER: 422,
   XML_DOWNLOADED: 422,
@@ -42,10 +43,22 @@ export interface Shortage {
   available: string;
 }
 
+export interface CreditFigures {
+  limit: string;
+  balance: string;
+  /** The customer's other sales orders that are confirmed or shipped, and not yet billed. */
+  openOrders: string;
+  order: string;
+  /** By how much those three pass the limit. Below 0, that much is left. */
+  excess: string;
+}
+
 export interface RefusalFacts {
   /** VERSION_CONFLICT: the record as it now stands. */
   current?: unknown;
   shortages?: Shortage[];
+  /** CREDIT_LIMIT: the figures behind it. */
+  credit?: CreditFigures;
   canOverride?: boolean;
   /** SKU_TAKEN, BARCODE_TAKEN: the product that has the code. */
   productId?: string;

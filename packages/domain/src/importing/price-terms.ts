@@ -2,7 +2,8 @@
 // be with or without VAT, but only in the workspace's currency.
 import {uniq} from 'es-toolkit';
 import {searchKey, type Wording} from '../core';
-import {cellText, currencyOf, type SheetRow} from './cells';
+import {cellText, type SheetRow} from './cells';
+import {currencyCheck, foreignHeaderFault} from './currency-checks';
 import type {ReadRow} from './read-sheet';
 import {findTable, type SheetOptions, type SheetTable} from './sheet-table';
 import {vatStatedBy} from './vat-words';
@@ -10,19 +11,12 @@ import type {ColumnVocabulary} from './vocabulary';
 
 /** Every import of prices calls its fields so. */
 const SALE_FIELDS: Array<string | null | undefined> = ['salePrice', 'variantPrice'];
-const PRICE_FIELDS = [...SALE_FIELDS, 'purchasePrice'];
+const PRICES = {fields: [...SALE_FIELDS, 'purchasePrice'], name: {en: 'Prices', tr: 'Fiyatlar'}};
 const FLAG_FIELD = 'pricesIncludeVat';
 
-const NAMED_CURRENCY = /[₺$€£]|\b(tl|try|usd|eur|euro|avro|dolar|gbp)\b/;
 const SALE_PRICE_HEADER = /^(?!.*(alis|purchase|cost)).*(fiyat|price)/;
-const CURRENCY_HEADER =
-  /^(currency( code)?|para ?birimi|doviz( (cinsi|turu|kodu|tipi))?)$/;
 const AMOUNT = /[2-9]|\d.*\d/;
 
-const otherCurrency = (place: string, currency: string): Wording => ({
-  en: `${place}: Prices must be in ${currency}. Convert them first`,
-  tr: `${place}: Fiyatlar ${currency} cinsinden olmalı. Önce dönüştürün`,
-});
 const MIXED_COLUMNS: Wording = {
   en: 'One column of sale prices includes VAT and another does not. Leave one of them out',
   tr: 'Satış fiyatı sütunlarından biri KDV dahil, diğeri hariç. Birini dışarıda bırakın',
@@ -63,31 +57,15 @@ function statedByHeaders({headers, match, options}: SheetTable): boolean[] {
 }
 
 export function priceHeaderFault(table: SheetTable): Wording | null {
-  const {headers, match, options: {currency}} = table;
-  const foreign = headers.find((header, at) => {
-    const [named] = NAMED_CURRENCY.exec(searchKey(header)) ?? [];
-    return named && PRICE_FIELDS.includes(match[at]) && currencyOf(named) !== currency;
-  });
-  if (foreign) {
-    return otherCurrency(foreign, currency);
-  }
-  return statedByHeaders(table).length > 1 ? MIXED_COLUMNS : null;
+  return foreignHeaderFault(table, PRICES) ?? (statedByHeaders(table).length > 1 ? MIXED_COLUMNS : null);
 }
 
 /** Returns a function that checks a row's currency, and tells whether its sale prices include VAT, if the file says. */
-export function priceTermsReader(
-  table: SheetTable,
-): (row: ReadRow<typeof FLAG_FIELD>) => boolean | undefined {
-  const {headers, match, options: {currency}} = table;
-  const currencyAt = match.some(field => PRICE_FIELDS.includes(field))
-    ? headers.findIndex(each => CURRENCY_HEADER.test(searchKey(each)))
-    : -1;
+export function priceTermsReader(table: SheetTable): (row: ReadRow<typeof FLAG_FIELD>) => boolean | undefined {
+  const checkCurrency = currencyCheck(table, PRICES);
   const [stated] = statedByHeaders(table);
   return ({cells, values, faults, blame}) => {
-    const named = cellText(cells[currencyAt]).slice(0, 20);
-    if (named && currencyOf(named) !== currency) {
-      faults.push(otherCurrency(`${headers[currencyAt]} "${named}"`, currency));
-    }
+    faults.push(...checkCurrency(cells));
     const flag = values[FLAG_FIELD] ? values[FLAG_FIELD] === 'true' : stated;
     if (flag !== (stated ?? flag)) {
       blame(FLAG_FIELD, AGAINST_HEADER);

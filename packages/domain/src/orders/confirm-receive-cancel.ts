@@ -1,5 +1,6 @@
 import {passShortages} from '../catalog';
 import {defineCommand, field} from '../core';
+import {creditFields, passCreditLimit} from './credit-limit';
 import {needsLine} from './edit-order';
 import type {Order} from './order';
 import {openOrder, recordStep} from './load-and-save';
@@ -27,12 +28,13 @@ export const confirmOrder = defineCommand({
   path: '/orders/:id/confirm',
   collection: 'orders',
   permissions: ['salesOrders', 'purchases'],
-  schema: field.shape(stepFields),
+  schema: field.shape({...stepFields, ...creditFields}),
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'confirm');
     if (order.lines.length === 0) {
       throw needsLine();
     }
+    const tookCredit = await passCreditLimit(context, order, input);
     if (order.kind === 'purchase') {
       await moveIncoming(context, [], order.lines);
     }
@@ -46,7 +48,7 @@ export const confirmOrder = defineCommand({
       order,
       'confirmed',
       edits,
-      reserved?.tookOverride,
+      reserved?.tookOverride, tookCredit,
     );
   },
   queue: {

@@ -16,6 +16,7 @@ import {
   type RuleContext,
 } from '../core';
 import {loadCustomerTerms} from '../prices';
+import {creditFields, passCreditLimit, takesMoreCredit} from './credit-limit';
 import {MOST_LINES, ORDER_KINDS, type Order} from './order';
 import {
   orderLineSchema,
@@ -150,7 +151,7 @@ export const updateOrder = defineCommand({
   path: '/orders/:id',
   collection: 'orders',
   permissions: ['salesOrders', 'purchases'],
-  schema: field.shape({...editFields, ...orderFields, ...overrideFields}),
+  schema: field.shape({...editFields, ...orderFields, ...overrideFields, ...creditFields}),
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'editPrices');
     const goodsMoved = orderObstacle(order, 'edit') !== null;
@@ -200,7 +201,8 @@ export const updateOrder = defineCommand({
     } else if (order.kind === 'purchase' && order.status === 'confirmed') {
       await moveIncoming(context, order.lines, lines);
     }
-    return recordStep(context, order, 'edited', edits, reserved?.tookOverride);
+    const tookCredit = takesMoreCredit(order, edits) && (await passCreditLimit(context, {...order, ...edits}, input));
+    return recordStep(context, order, 'edited', edits, reserved?.tookOverride, tookCredit);
   },
   pin: (input, order) =>
     input.lines ? {...input, lines: order.lines.map(toLineInput)} : input,

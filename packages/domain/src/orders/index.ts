@@ -1,5 +1,6 @@
 export * from './assortment';
 export * from './backorders';
+export * from './credit-limit';
 export * from './edit-order';
 export * from './follow-entry';
 export * from './margin';

@@ -125,8 +125,12 @@ export function recordStep(
   type: OrderEventType,
   edits: Partial<Order>,
   override = false,
+  overrideCredit = false,
 ): Order {
   const event = eventOf(context, type, override);
+  if (overrideCredit) {
+    event.overrideCredit = true;
+  }
   const last = order.timeline[order.timeline.length - 1];
   // A draft saves itself as it is typed, so one person's run of edits is one entry.
   const continues =

@@ -2,6 +2,7 @@
 import {isEqual} from 'es-toolkit';
 import {accepting, type Override} from '../catalog';
 import type {Decimal, KeptRefusal, Remedy} from '../core';
+import {acceptingCredit, type CreditOverride} from './credit-limit';
 import type {Order, OrderStatus} from './order';
 
 type LineInputs = Array<{
@@ -13,9 +14,11 @@ type LineInputs = Array<{
 export function overrideRemedy({
   canOverride,
   shortages = [],
-}: KeptRefusal): Array<Remedy<Override>> {
+  credit,
+}: KeptRefusal): Array<Remedy<Override & CreditOverride>> {
   const title = {en: 'Override', tr: 'Yine de uygula'};
-  return canOverride ? [{title, corrections: accepting(shortages)}] : [];
+  const corrections = credit ? acceptingCredit(credit) : accepting(shortages);
+  return canOverride ? [{title, corrections}] : [];
 }
 
 export function shortQuantities(

@@ -65,6 +65,8 @@ export interface OrderEvent {
   userName: string;
   /** A stock shortage was overridden in this step. */
   override?: true;
+  /** An owner let the order pass its customer's credit limit in this step. */
+  overrideCredit?: true;
 }
 
 export interface Order extends Versioned, PriceTerms, Totals {

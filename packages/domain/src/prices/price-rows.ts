@@ -1,15 +1,15 @@
 // Products as the rows of a price table, a file or a repricing: each product, then its variants.
-import {withVariants, type Product} from '../catalog';
+import type {ProductWithVariants} from '../catalog';
 import {convertPrice, type Decimal, type RecordReader} from '../core';
 import {listPriceId, priceTargetOf, type Priceable} from './list-prices';
 import type {PriceList} from './price-list';
 
 export async function priceRowsOf(
   records: RecordReader,
-  products: Product[],
+  products: ProductWithVariants[],
   priceListId?: string,
 ): Promise<Priceable[]> {
-  const rows = (await withVariants(records, products)).flatMap(({variants, ...product}): Priceable[] => [
+  const rows = products.flatMap(({variants, ...product}): Priceable[] => [
     {product},
     ...variants.flatMap(variant => (variant.archived ? [] : {product, variant})),
   ]);

@@ -35,6 +35,8 @@ export interface ProductFilter extends GroupFilter {
   search?: string;
   lowStock?: boolean;
   archived?: boolean;
+  /** The id of a price list that prices the product, or one of its variants. */
+  pricedIn?: string;
 }
 
 export interface ProductSummary {
@@ -75,6 +77,7 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
       lowStock = false,
       archived = false,
       sort = 'name',
+      pricedIn,
       limit,
       offset,
       ...groups
@@ -91,6 +94,10 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
       .where('archived', '=', Number(archived))
       .$if(lowStock, query => query.where('is_low', '=', 1))
       .where(productInGroups('id', groups))
+      .$if(!!pricedIn, query =>
+        query.where(sql<SqlBool>`exists (select 1 from list_prices
+          where workspace_id = '' and product_id = product_list.id and +price_list_id = ${pricedIn})`),
+      )
       .where(await productMatches(db, search))
       .orderBy(sortTerms(sort, [SORT_COLUMNS[readSort(sort).by], 'id']))
       .limit(limit)

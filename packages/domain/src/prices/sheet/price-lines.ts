@@ -1,6 +1,6 @@
-import {field, fieldErrorsOf, toPrice, type Decimal, type Wording} from '../../core';
+import {field, type Decimal, type Wording} from '../../core';
 import {
-  findPriceTable, priceHeaderFault, priceTermsReader, readCode, readSheet, readVatFlag,
+  findPriceTable, priceHeaderFault, priceTermsReader, readCode, readSheet, readVatFlag, validRow,
   type ReadSheet, type SheetOptions, type SheetRow,
 } from '../../importing';
 import {PRICE_LIST_COLUMNS, type PriceListField} from './columns';
@@ -52,11 +52,11 @@ export function readPriceSheet(rows: SheetRow[], options: SheetOptions): ReadShe
     },
     lineOf(read) {
       const {row, values, faults, blame} = read;
-      const {sku, productSku, barcode, salePrice, variantPrice: price = salePrice} = values;
       const pricesIncludeVat = termsOf(read);
-      Object.entries(fieldErrorsOf(valuesSchema, values)).forEach(entry => blame(...entry));
+      const {clean} = validRow(valuesSchema, values, blame);
+      const {sku, productSku, barcode, salePrice, variantPrice} = clean ?? {};
       return faults.length === 0 && (sku ?? productSku ?? barcode)
-        ? {line: {row, sku, productSku, barcode, price: price && toPrice(price), pricesIncludeVat}}
+        ? {line: {row, sku, productSku, barcode, price: variantPrice ?? salePrice, pricesIncludeVat}}
         : null;
     },
   });

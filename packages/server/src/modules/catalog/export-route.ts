@@ -6,6 +6,7 @@ import {
   templateRows,
   withVariants,
   type ExportCell,
+  type ProductWithVariants,
 } from '@erp/domain';
 import {chunk, keyBy, sortBy} from 'es-toolkit';
 import {
@@ -23,7 +24,7 @@ import {idsByBytes} from './product-sizes';
 
 /** With thousands of option values, a product alone can be megabytes. */
 const PRODUCTS_PER_READ = 20;
-const ROWS_PER_BATCH = 250;
+export const ROWS_PER_BATCH = 250;
 
 async function liveProductsByName(
   reader: Db,
@@ -50,20 +51,25 @@ async function liveProductsByName(
   return sortBy(named, ['key']).map(({id}) => ({id}));
 }
 
-async function* catalogueRows(
+/** By name, as many products at a time as are safe to hold. */
+export async function* liveCatalogue(
   reader: Db,
   call: MemberCall<unknown>,
-): AsyncGenerator<ExportCell[][]> {
-  const {workspaceId, records, language} = call;
+): AsyncGenerator<ProductWithVariants[]> {
+  const {workspaceId, records} = call;
   const live = await liveProductsByName(reader, call);
   for await (const ids of idsByBytes(reader, workspaceId, live)) {
     const products = keyBy(
       await withVariants(records, await records.get('products', ids)),
       product => product.id,
     );
-    const rows = ids
-      .flatMap(id => products[id] ?? [])
-      .flatMap(product => exportRows(product, language));
+    yield ids.flatMap(id => products[id] ?? []);
+  }
+}
+
+async function* catalogueRows(reader: Db, call: MemberCall<unknown>): AsyncGenerator<ExportCell[][]> {
+  for await (const products of liveCatalogue(reader, call)) {
+    const rows = products.flatMap(product => exportRows(product, call.language));
     yield* chunk(rows, ROWS_PER_BATCH);
   }
 }

@@ -3,6 +3,8 @@ import {movementListRoute} from './movement-list';
 import {productReadRoutes} from './product-feed';
 import {exportRoute} from './export-route';
 
+export {liveCatalogue, ROWS_PER_BATCH} from './export-route';
+
 export const catalog: ModuleFactory = platform => ({
   name: 'catalog',
   routes: [

@@ -5,6 +5,8 @@ import {
   field,
   importCatalogue,
   importContacts,
+  importListPrices,
+  PRICE_LIST_COLUMNS,
   PRODUCT_COLUMNS,
   IMPORT_LIMITS,
 } from '@erp/domain';
@@ -31,11 +33,12 @@ export const imports: ModuleFactory = platform => {
         schema: field.shape({
           ...importFields(PRODUCT_COLUMNS),
           setStock: field.queryFlag(),
+pricesIncludeVat: field.queryFlag(),
         }),
         uploadLimit: IMPORT_LIMITS.bytes,
         handle(call) {
           const {
-            input: {setStock = false},
+            input: {setStock = false, pricesIncludeVat},
             language,
             actor,
           } = call;
@@ -45,6 +48,7 @@ export const imports: ModuleFactory = platform => {
           return runImport('products', call, (context, sheet) =>
             importCatalogue(context, sheet, {
               setStock,
+pricesIncludeVat,
               language,
               pause: takingTurnsWithinHeap(),
             }),
@@ -68,6 +72,22 @@ export const imports: ModuleFactory = platform => {
             importContacts(context, sheet, {
               type: call.input.type ?? 'customer',
               reverseBalances: call.input.reverseBalances ?? false,
+language: call.language,
+pause: takingTurnsWithinHeap(),
+}),
+),
+}),
+memberRoute({
+method: 'POST',
+        path: '/imports/price-lists/:id',
+        summary: "Set a price list's prices from a CSV or XLSX file, all or nothing unless `skipInvalid`",
+        permissions: ['editProducts'],
+        schema: field.shape({...importFields(PRICE_LIST_COLUMNS), id: field.id().required()}),
+        uploadLimit: IMPORT_LIMITS.bytes,
+        handle: call =>
+          runImport('listPrices', call, (context, sheet) =>
+            importListPrices(context, sheet, {
+              priceListId: call.input.id,
               language: call.language,
               pause: takingTurnsWithinHeap(),
             }),

@@ -1,8 +1,5 @@
 import {
-  CONTACT_COLUMNS,
-  PRODUCT_COLUMNS,
-  readCatalogue,
-  readContacts,
+CONTACT_COLUMNS, PRICE_LIST_COLUMNS, PRODUCT_COLUMNS, readCatalogue, readContacts, readPriceSheet,
   Refusal,
   type ReadSheet,
   type RefusalCode,
@@ -14,6 +11,7 @@ import {
 export const SHEET_KINDS = {
   contacts: {vocabulary: CONTACT_COLUMNS, read: readContacts},
   products: {vocabulary: PRODUCT_COLUMNS, read: readCatalogue},
+  listPrices: {vocabulary: PRICE_LIST_COLUMNS, read: readPriceSheet},
 };
 export type SheetKind = keyof typeof SHEET_KINDS;
 export type SheetOf<Kind extends SheetKind> = ReturnType<

@@ -1,0 +1,3 @@
+export * from './customer-queries';
+export * from './list-queries';
+export * from './repricing-run';
