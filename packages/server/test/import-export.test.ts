@@ -313,13 +313,20 @@ test.each([
   ['SKU,Name,Price,Barcode\nA,Çay,5,8.69E+12', 2, 'shortened this code'],
   ['SKU,Name,Price,VAT\nA,Çay,5,0.2', 2, 'Write 20 or 20%'],
   ['SKU,Name,Price,Unit\nA,Çay,5,litre', 2, 'piece, kg, m or box'],
-  ['SKU,Name,Fiyat (KDV dahil)\nA,Çay,5', 1, 'must be without VAT'],
-  ["SKU,Name,Fiyat (KDV'li)\nA,Çay,5", 1, 'must be without VAT'],
-  ['SKU,Name,Price (with VAT)\nA,Çay,5', 1, 'must be without VAT'],
   [
-    'SKU,Name,Fiyat,KDV Dahil\nA,Çay,5,Hayır\nB,Kupa,6,Evet',
+    'SKU,Name,Fiyat,KDV Dahil\nA,Çay,5,Hayır\nB,Kupa,6,Belki',
     3,
-    'must be without VAT',
+    'Write Yes or No',
+  ],
+  [
+    'SKU,Name,Fiyat (KDV hariç),KDV Dahil\nA,Çay,5,Evet',
+    2,
+    'says the opposite',
+  ],
+  [
+    'SKU,Name,Price excl. VAT,Variant price incl. VAT\nA,Çay,5,6',
+    1,
+    'another does not',
   ],
   ['SKU,Name,Satış Fiyatı (USD)\nA,Çay,5', 1, 'must be in TRY'],
   [

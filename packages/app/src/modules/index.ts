@@ -9,6 +9,7 @@ import {invoicesModule} from './invoices';
 import {listsModule} from './lists';
 import {marketplacesModule} from './marketplaces';
 import {ordersModule} from './orders';
+import {pricesModule} from './prices';
 import {reportsModule} from './reports';
 import {restoresModule} from './restores';
 import {syncModule} from './sync';
@@ -21,6 +22,7 @@ export const modules: readonly AppModule[] = [
   ordersModule,
   invoicesModule,
   accountsModule,
+  pricesModule,
   marketplacesModule,
   eInvoiceModule,
   documentsModule,

@@ -9,7 +9,7 @@ import {
   type Versioned,
 } from '../core';
 import type {AccountPaymentMethod} from '../invoices/invoice';
-import type {OrderKind} from '../orders';
+import type {OrderKind} from '../orders/order';
 
 export type AccountEntryType = 'payment' | 'refund' | 'opening' | 'return';
 

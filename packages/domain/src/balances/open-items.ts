@@ -15,7 +15,7 @@ import {
   UNPAID_INVOICE_STATUSES,
   type Invoice,
 } from '../invoices/invoice';
-import type {OrderKind} from '../orders';
+import type {OrderKind} from '../orders/order';
 import {signedFor, type AccountEntry, type Share} from './account-entry';
 
 /** One side of a contact's account. Credit never crosses to the other. */

@@ -5,16 +5,28 @@ import {searchKey, type Wording} from '../core';
 import {cellText, type SheetRow} from './cells';
 import {currencyCheck, foreignHeaderFault} from './currency-checks';
 import type {ReadRow} from './read-sheet';
-import {findTable, type SheetOptions, type SheetTable} from './sheet-table';
+import {
+  findTable,
+  type SheetColumn,
+  type SheetOptions,
+  type SheetTable,
+} from './sheet-table';
 import {vatStatedBy} from './vat-words';
 import type {ColumnVocabulary} from './vocabulary';
 
 /** Every import of prices calls its fields so. */
-const SALE_FIELDS: Array<string | null | undefined> = ['salePrice', 'variantPrice'];
-const PRICES = {fields: [...SALE_FIELDS, 'purchasePrice'], name: {en: 'Prices', tr: 'Fiyatlar'}};
+const SALE_FIELDS: Array<string | null | undefined> = [
+  'salePrice',
+  'variantPrice',
+];
+const PRICES = {
+  fields: [...SALE_FIELDS, 'purchasePrice'],
+  name: {en: 'Prices', tr: 'Fiyatlar'},
+};
 const FLAG_FIELD = 'pricesIncludeVat';
 
-const SALE_PRICE_HEADER = /^(?!.*(alis|purchase|cost)).*(fiyat|price)/;
+const SALE_PRICE_HEADER =
+  /^(?!.*(alis|purchase|cost)).*(fiyat|price)|^kdv ?dahil$/;
 const AMOUNT = /[2-9]|\d.*\d/;
 
 const MIXED_COLUMNS: Wording = {
@@ -40,28 +52,53 @@ export function findPriceTable<Field extends string>(
   if (options.match || amounts.length * 2 <= filled.length) {
     return table;
   }
-  const instead = table.match.some(field => SALE_FIELDS.includes(field)) ? null : 'salePrice';
-  const match = table.match.map((field, at) => (at === flagAt ? instead : field));
+  const instead = table.match.some(field => SALE_FIELDS.includes(field))
+    ? null
+    : 'salePrice';
+  const match = table.match.map((field, at) =>
+    at === flagAt ? instead : field,
+  );
   return findTable(rows, vocabulary, codeField, {...options, match});
 }
 
 /** What the headers of the sale prices say of VAT. A plain price beside one with VAT is without. */
-function statedByHeaders({headers, match, options}: SheetTable): boolean[] {
+function statedByHeaders({
+  headers,
+  match,
+}: Pick<SheetTable, 'headers' | 'match'>): boolean[] {
   const stated = headers.flatMap((header, at) =>
     SALE_FIELDS.includes(match[at]) ? (vatStatedBy(header) ?? []) : [],
   );
   const hasGrossTwin = headers.some(
-    (header, at) => !match[at] && vatStatedBy(header) && SALE_PRICE_HEADER.test(searchKey(header)),
+    (header, at) =>
+      !match[at] &&
+      vatStatedBy(header) &&
+      SALE_PRICE_HEADER.test(searchKey(header)),
   );
-  return stated.length === 0 && hasGrossTwin && !options.match ? [false] : uniq(stated);
+  return stated.length === 0 && hasGrossTwin ? [false] : uniq(stated);
+}
+
+/** Whether a previewed file does not say if its sale prices include VAT. */
+export function leavesVatOpen(columns: SheetColumn[]): boolean {
+  const headers = columns.map(column => column.header);
+  const match = columns.map(column => column.field);
+  return (
+    statedByHeaders({headers, match}).length === 0 &&
+    !columns[match.indexOf(FLAG_FIELD)]?.example
+  );
 }
 
 export function priceHeaderFault(table: SheetTable): Wording | null {
-  return foreignHeaderFault(table, PRICES) ?? (statedByHeaders(table).length > 1 ? MIXED_COLUMNS : null);
+  return (
+    foreignHeaderFault(table, PRICES) ??
+    (statedByHeaders(table).length > 1 ? MIXED_COLUMNS : null)
+  );
 }
 
 /** Returns a function that checks a row's currency, and tells whether its sale prices include VAT, if the file says. */
-export function priceTermsReader(table: SheetTable): (row: ReadRow<typeof FLAG_FIELD>) => boolean | undefined {
+export function priceTermsReader(
+  table: SheetTable,
+): (row: ReadRow<typeof FLAG_FIELD>) => boolean | undefined {
   const checkCurrency = currencyCheck(table, PRICES);
   const [stated] = statedByHeaders(table);
   return ({cells, values, faults, blame}) => {

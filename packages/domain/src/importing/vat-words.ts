@@ -24,7 +24,8 @@ export function withoutVatWords(header: string): string {
 
 export const VAT_FLAG_COLUMN = {
   name: {en: 'VAT included', tr: 'KDV Dahil'},
-  headers: 'VAT included|KDV Dahil|KDV Dahil mi|KDV Dahil/Hariç|KDV Durumu|Tax included|Prices include VAT',
+  headers:
+    'VAT included|KDV Dahil|KDV Dahil mi|KDV Dahil/Hariç|KDV Durumu|Tax included|Prices include VAT',
 };
 
 export function vatFlagText(pricesIncludeVat: boolean): Wording {

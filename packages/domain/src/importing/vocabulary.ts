@@ -69,7 +69,9 @@ export class ColumnVocabulary<Field extends string = string> {
   match(row: SheetRow): ColumnMatch<Field> {
     const headers = row
       .map(cellText)
-      .map(header => (header.length > LONGEST_HEADER || this.isDoubtful(header) ? '' : header));
+      .map(header =>
+        header.length > LONGEST_HEADER || this.isDoubtful(header) ? '' : header,
+      );
     const found = headers.map(header => this.lookUp(header));
     const best = new Map<Field, number>();
     for (const {field, rank} of found.flatMap(known => known ?? [])) {
@@ -87,7 +89,10 @@ export class ColumnVocabulary<Field extends string = string> {
   private lookUp(header: string): KnownHeader<Field> | undefined {
     const known = this.known.get(headerKey(withoutVatWords(header)));
     if (known && this.words[known.field].isPrice) {
-      return {...known, rank: known.rank + (vatStatedBy(header) ? RANK_WITH_VAT : 0)};
+      return {
+        ...known,
+        rank: known.rank + (vatStatedBy(header) ? RANK_WITH_VAT : 0),
+      };
     }
     return this.known.get(headerKey(header));
   }

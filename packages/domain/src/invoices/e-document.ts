@@ -1,5 +1,5 @@
 import type {CalendarDate, Instant} from '../core';
-import type {InternetPaymentMethod} from '../orders';
+import type {InternetPaymentMethod} from '../orders/marketplace-details';
 
 export const E_DOCUMENT_TYPES = ['eInvoice', 'eArchive'] as const;
 /** An e-Fatura, for a registered buyer, or an e-Arşiv invoice. */

@@ -7,13 +7,9 @@ import {
   type Instant,
   type Versioned,
 } from '../core';
-import type {
-  Channel,
-  OrderKind,
-  PricedLine,
-  PriceTerms,
-  Totals,
-} from '../orders';
+import type {Channel} from '../orders/marketplace-details';
+import type {OrderKind} from '../orders/order';
+import type {PricedLine, PriceTerms, Totals} from '../orders/totals';
 import type {EDocument, EInvoiceProblem} from './e-document';
 
 export const INVOICE_STATUSES = [

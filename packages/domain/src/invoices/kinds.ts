@@ -33,7 +33,11 @@ const accountIndexes = {
 export const invoices = kindOf<Invoice>()({
   route: '/invoices',
   onDevices: true,
-  keys: {unbilledTo: ({kind, status, contactId}) => kind === 'sales' && status === 'draft' ? contactId : null, supplierNumberKey},
+  keys: {
+    unbilledTo: ({kind, status, contactId}) =>
+      kind === 'sales' && status === 'draft' ? contactId : null,
+    supplierNumberKey,
+  },
   texts: {
     kind: invoice => invoice.kind,
     status: invoice => invoice.status,

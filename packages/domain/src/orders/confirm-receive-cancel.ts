@@ -48,7 +48,8 @@ export const confirmOrder = defineCommand({
       order,
       'confirmed',
       edits,
-      reserved?.tookOverride, tookCredit,
+      reserved?.tookOverride,
+      tookCredit,
     );
   },
   queue: {

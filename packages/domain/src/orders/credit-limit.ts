@@ -1,7 +1,18 @@
 import {balanceOf} from '../balances/open-items';
 import {
-  demand, exact, field, formatMoney, inEveryLanguage, may, Refusal, sumOf, toAmount,
-  type CreditFigures, type Decimal, type RecordReader, type RuleContext,
+  demand,
+  exact,
+  field,
+  formatMoney,
+  inEveryLanguage,
+  may,
+  Refusal,
+  sumOf,
+  toAmount,
+  type CreditFigures,
+  type Decimal,
+  type RecordReader,
+  type RuleContext,
 } from '../core';
 import type {Order} from './order';
 
@@ -42,18 +53,29 @@ export async function creditFiguresOf(
     openOrders: toAmount(sumOf(unbilled.map(each => each.grandTotal))),
     order: order?.grandTotal ?? '0.00',
   };
-  return {limit, ...parts, excess: toAmount(sumOf(Object.values(parts)).minus(limit))};
+  return {
+    limit,
+    ...parts,
+    excess: toAmount(sumOf(Object.values(parts)).minus(limit)),
+  };
 }
 
-function creditRefusal({actor, workspace}: RuleContext, credit: CreditFigures): Refusal {
+function creditRefusal(
+  {actor, workspace}: RuleContext,
+  credit: CreditFigures,
+): Refusal {
   const wording = inEveryLanguage(language => {
-    const money = (name: keyof CreditFigures): string => formatMoney(credit[name], workspace.currency, language);
+    const money = (name: keyof CreditFigures): string =>
+      formatMoney(credit[name], workspace.currency, language);
     return {
       en: `${money('excess')} over the credit limit of ${money('limit')}. Balance ${money('balance')}, open orders ${money('openOrders')}, this order ${money('order')}`,
       tr: `${money('limit')} risk limiti ${money('excess')} aşılıyor. Bakiye ${money('balance')}, açık siparişler ${money('openOrders')}, bu sipariş ${money('order')}`,
     }[language];
   });
-  return new Refusal('CREDIT_LIMIT', wording, {credit, canOverride: may(actor.role, 'grantCredit')});
+  return new Refusal('CREDIT_LIMIT', wording, {
+    credit,
+    canOverride: may(actor.role, 'grantCredit'),
+  });
 }
 
 /** Lets a sale pass its customer's limit only with an owner's override. True if it took one. */
@@ -62,11 +84,16 @@ export async function passCreditLimit(
   order: Pick<Order, 'id' | 'kind' | 'contactId' | 'grandTotal'>,
   {overrideCredit, acceptedExcess}: CreditOverride,
 ): Promise<boolean> {
-  const credit = order.kind === 'sales' && (await creditFiguresOf(context.records, order.contactId, order));
+  const credit =
+    order.kind === 'sales' &&
+    (await creditFiguresOf(context.records, order.contactId, order));
   if (!credit || exact(credit.excess).lte(0)) {
     return false;
   }
-  if (!overrideCredit || exact(credit.excess).gt(acceptedExcess ?? credit.excess)) {
+  if (
+    !overrideCredit ||
+    exact(credit.excess).gt(acceptedExcess ?? credit.excess)
+  ) {
     throw creditRefusal(context, credit);
   }
   demand(context.actor.role, 'grantCredit');
@@ -74,9 +101,13 @@ export async function passCreditLimit(
 }
 
 /** Otherwise the limit could be passed by confirming a little and adding the rest. */
-export function takesMoreCredit(order: Order, edited: Pick<Order, 'contactId' | 'grandTotal'>): boolean {
+export function takesMoreCredit(
+  order: Order,
+  edited: Pick<Order, 'contactId' | 'grandTotal'>,
+): boolean {
   return (
     order.status === 'confirmed' &&
-    (edited.contactId !== order.contactId || exact(edited.grandTotal).gt(order.grandTotal))
+    (edited.contactId !== order.contactId ||
+      exact(edited.grandTotal).gt(order.grandTotal))
   );
 }

@@ -151,7 +151,12 @@ export const updateOrder = defineCommand({
   path: '/orders/:id',
   collection: 'orders',
   permissions: ['salesOrders', 'purchases'],
-  schema: field.shape({...editFields, ...orderFields, ...overrideFields, ...creditFields}),
+  schema: field.shape({
+    ...editFields,
+    ...orderFields,
+    ...overrideFields,
+    ...creditFields,
+  }),
   async run(context, input): Promise<Order> {
     const order = await openOrder(context, input, 'editPrices');
     const goodsMoved = orderObstacle(order, 'edit') !== null;
@@ -201,8 +206,17 @@ export const updateOrder = defineCommand({
     } else if (order.kind === 'purchase' && order.status === 'confirmed') {
       await moveIncoming(context, order.lines, lines);
     }
-    const tookCredit = takesMoreCredit(order, edits) && (await passCreditLimit(context, {...order, ...edits}, input));
-    return recordStep(context, order, 'edited', edits, reserved?.tookOverride, tookCredit);
+    const tookCredit =
+      takesMoreCredit(order, edits) &&
+      (await passCreditLimit(context, {...order, ...edits}, input));
+    return recordStep(
+      context,
+      order,
+      'edited',
+      edits,
+      reserved?.tookOverride,
+      tookCredit,
+    );
   },
   pin: (input, order) =>
     input.lines ? {...input, lines: order.lines.map(toLineInput)} : input,

@@ -1,6 +1,7 @@
 export * from './assortment';
 export * from './backorders';
 export * from './credit-limit';
+export * from './customer-repricing';
 export * from './edit-order';
 export * from './follow-entry';
 export * from './margin';

@@ -21,7 +21,14 @@ function costCentsOf({lines}: Order): {cost: number; uncosted: number} {
 export const orders = kindOf<Order>()({
   route: '/orders',
   onDevices: true,
-  keys: {externalId: order => order.externalId, attention: attentionOf, unbilledTo: ({kind, status, contactId}) => kind === 'sales' && (status === 'confirmed' || status === 'shipped') ? contactId : null},
+  keys: {
+    externalId: order => order.externalId,
+    attention: attentionOf,
+    unbilledTo: ({kind, status, contactId}) =>
+      kind === 'sales' && (status === 'confirmed' || status === 'shipped')
+        ? contactId
+        : null,
+  },
   texts: {
     kind: order => order.kind,
     status: order => order.status,

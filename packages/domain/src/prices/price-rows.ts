@@ -11,17 +11,32 @@ export async function priceRowsOf(
 ): Promise<Priceable[]> {
   const rows = products.flatMap(({variants, ...product}): Priceable[] => [
     {product},
-    ...variants.flatMap(variant => (variant.archived ? [] : {product, variant})),
+    ...variants.flatMap(variant =>
+      variant.archived ? [] : {product, variant},
+    ),
   ]);
   if (!priceListId) {
     return rows;
   }
   const ids = rows.map(row => listPriceId(priceListId, priceTargetOf(row)));
-  const prices = new Map((await records.get('listPrices', ids)).map(each => [each.id, each]));
-  return rows.map((row, at) => ({...row, listPrice: prices.get(ids[at] ?? '')}));
+  const prices = new Map(
+    (await records.get('listPrices', ids)).map(each => [each.id, each]),
+  );
+  return rows.map((row, at) => ({
+    ...row,
+    listPrice: prices.get(ids[at] ?? ''),
+  }));
 }
 
 /** What it sells at without a list, with or without VAT as that list is. */
-export function standardPriceOf({product, variant}: Priceable, list: Pick<PriceList, 'pricesIncludeVat'>): Decimal {
-  return convertPrice(variant?.salePrice ?? product.salePrice, product.vatRate, product, list);
+export function standardPriceOf(
+  {product, variant}: Priceable,
+  list: Pick<PriceList, 'pricesIncludeVat'>,
+): Decimal {
+  return convertPrice(
+    variant?.salePrice ?? product.salePrice,
+    product.vatRate,
+    product,
+    list,
+  );
 }

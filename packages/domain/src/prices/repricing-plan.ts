@@ -17,19 +17,33 @@ export interface PriceToChange extends PriceTarget {
 }
 
 /** A variant that follows its product's price goes on following it, and so is left out. */
-export function pricesToChange(rows: Priceable[], list?: PriceList, base: RepricingBase = 'list'): PriceToChange[] {
+export function pricesToChange(
+  rows: Priceable[],
+  list?: PriceList,
+  base: RepricingBase = 'list',
+): PriceToChange[] {
   return rows.flatMap(row => {
     const ownPrice = (row.variant ?? row.product).salePrice;
     const oldPrice = list ? (row.listPrice?.price ?? null) : ownPrice;
-    const basePrice = list && base === 'standard' && (ownPrice ?? oldPrice) ? standardPriceOf(row, list) : oldPrice;
-    return basePrice ? {...priceTargetOf(row), name: priceableName(row), oldPrice, basePrice} : [];
+    const basePrice =
+      list && base === 'standard' && (ownPrice ?? oldPrice)
+        ? standardPriceOf(row, list)
+        : oldPrice;
+    return basePrice
+      ? {...priceTargetOf(row), name: priceableName(row), oldPrice, basePrice}
+      : [];
   });
 }
 
 /** Leaves out the prices that stay, and those that the rule would make impossible. */
-export function changesByRule(prices: readonly PriceToChange[], rule: PriceRule): PriceChange[] {
+export function changesByRule(
+  prices: readonly PriceToChange[],
+  rule: PriceRule,
+): PriceChange[] {
   return prices.flatMap(({productId, variantId, oldPrice, basePrice}) => {
     const newPrice = priceByRule(basePrice, rule);
-    return newPrice && newPrice !== oldPrice ? {productId, variantId, oldPrice, newPrice} : [];
+    return newPrice && newPrice !== oldPrice
+      ? {productId, variantId, oldPrice, newPrice}
+      : [];
   });
 }

@@ -177,6 +177,8 @@ export async function sceneWithEveryRoute() {
     changes: [{...target, oldPrice: '1', newPrice: '2'}],
     skipChanged: true,
   });
+  add(STAFF, 'POST /imports/price-lists/:id?skipInvalid=true', [priceListId]);
+  add(ROLES, 'GET /exports/price-lists/:id?format=csv', [priceListId]);
   readable('stock-movements', movement.id);
   add(BUYERS, 'POST /stock-movements', [], {
     variantId: small.id,

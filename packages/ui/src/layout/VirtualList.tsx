@@ -10,6 +10,7 @@ import {
 } from '../feedback/States';
 import {useRefreshControl} from '../feedback/useRefreshControl';
 import {size, space} from '../theme/metrics';
+import {FieldScrollView} from './keyboard';
 import {rowKeys} from './rowKeys';
 
 export interface VirtualListProps<T> {
@@ -36,6 +37,8 @@ export interface VirtualListProps<T> {
   clearFab?: boolean;
   /** A table's rows: edge to edge, with their parts side by side. */
   dense?: boolean;
+  /** Keeps the focused one above the keyboard. */
+  hasFields?: boolean;
   ref?: Ref<FlatList<T>>;
   testID?: string;
 }
@@ -57,6 +60,7 @@ export function VirtualList<T>({
   header,
   footer,
   dense,
+  hasFields,
   clearFab = !dense,
   ...rest
 }: VirtualListProps<T>): ReactElement {
@@ -67,6 +71,7 @@ export function VirtualList<T>({
     <FlatList
       {...rowKeys.list}
       {...rest}
+      {...(hasFields && {renderScrollComponent: FieldScrollView})}
       data={items}
       keyExtractor={keyOf}
       renderItem={({item, index}) => (

@@ -1,6 +1,7 @@
 import type {AppModule} from '../../shell';
 import {en, tr} from './translations';
 
+export {FileOffers} from './components/FileOffers';
 export {ImportFlow} from './components/ImportFlow';
 export {useImport} from './data/useImport';
 

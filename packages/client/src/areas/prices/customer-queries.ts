@@ -1,6 +1,12 @@
 import {
-  creditFiguresOf, loadCustomerTerms, paidPriceOf,
-  type CalendarDate, type CreditFigures, type CustomerTerms, type Decimal, type Order,
+  creditFiguresOf,
+  loadCustomerTerms,
+  paidPriceOf,
+  type CalendarDate,
+  type CreditFigures,
+  type CustomerTerms,
+  type Decimal,
+  type Order,
 } from '@erp/domain';
 import {parseRows} from '@erp/store';
 import {difference} from 'es-toolkit';
@@ -56,16 +62,26 @@ async function latestOrderWith(
  * What one unit cost this customer, after all discounts, on their latest booked order that had
  * the product. It follows no change, since the draft that asks is saved at every keystroke.
  */
-export const lastPaid: LocalQuery<LastPaidQuestion, {price: Decimal; date: CalendarDate} | null> = {
+export const lastPaid: LocalQuery<
+  LastPaidQuestion,
+  {price: Decimal; date: CalendarDate} | null
+> = {
   name: 'lastPaid',
   reads: [],
   async run(reader, question) {
     const {productId, variantIds} = question;
-    const variants = await reader.records.find('variants', 'productId', [productId]);
-    const others = difference(variants.map(({id}) => id), variantIds);
+    const variants = await reader.records.find('variants', 'productId', [
+      productId,
+    ]);
+    const others = difference(
+      variants.map(({id}) => id),
+      variantIds,
+    );
     for (const ids of [variantIds, others].filter(each => each.length > 0)) {
       const order = await latestOrderWith(reader, question, ids);
-      const line = order?.lines.find(each => ids.includes(each.variantId ?? ''));
+      const line = order?.lines.find(each =>
+        ids.includes(each.variantId ?? ''),
+      );
       if (order && line) {
         return {price: paidPriceOf(order, line, question), date: order.date};
       }

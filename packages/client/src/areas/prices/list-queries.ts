@@ -1,6 +1,14 @@
 import {
-  priceRowsOf, pricesToChange, sortKey, withVariants,
-  type ListPrice, type Priceable, type PriceList, type PriceToChange, type Product, type RepricingBase,
+  priceRowsOf,
+  pricesToChange,
+  sortKey,
+  withVariants,
+  type ListPrice,
+  type Priceable,
+  type PriceList,
+  type PriceToChange,
+  type Product,
+  type RepricingBase,
 } from '@erp/domain';
 import {parseRows} from '@erp/store';
 import {chunk, sortBy} from 'es-toolkit';
@@ -17,7 +25,10 @@ export const priceLists: LocalQuery<null, PriceList[]> = {
   reads: ['priceLists'],
   async run({db}) {
     const rows = await db.selectFrom('price_lists').select('data').execute();
-    return sortBy(parseRows('priceLists', rows), [list => Number(list.archived), list => sortKey(list.name)]);
+    return sortBy(parseRows('priceLists', rows), [
+      list => Number(list.archived),
+      list => sortKey(list.name),
+    ]);
   },
 };
 
@@ -27,7 +38,11 @@ export interface PriceListSummary {
   customers: number;
 }
 
-async function countWithList({db}: Reader, table: 'list_prices' | 'contacts', id: string): Promise<number> {
+async function countWithList(
+  {db}: Reader,
+  table: 'list_prices' | 'contacts',
+  id: string,
+): Promise<number> {
   const {rows} = await sql<{count: number}>`
     select count(*) as count from ${sql.table(table)}
     where workspace_id = '' and price_list_id = ${id}`.execute(db);
@@ -54,14 +69,21 @@ export interface PricedProduct extends Priceable {
 }
 
 /** The products of a list's table, each with its price as a whole. */
-export const priceTable: PagedQuery<ProductFilter & {priceListId: string}, PricedProduct> = {
+export const priceTable: PagedQuery<
+  ProductFilter & {priceListId: string},
+  PricedProduct
+> = {
   name: 'priceTable',
   reads: ['products', 'variants', 'listPrices'],
   async run(reader, {priceListId, ...filter}) {
     const page = await productList.run(reader, filter);
     const ids = JSON.stringify(page.map(({product}) => product.id));
     // The plus keeps SQLite from walking the whole list instead.
-    const {rows} = await sql<{id: string; variants: number; data: string | null}>`
+    const {rows} = await sql<{
+      id: string;
+      variants: number;
+      data: string | null;
+    }>`
       select product_id as id, count(data ->> 'variantId') as variants,
         max(iif(data ->> 'variantId' is null, data, null)) as data
       from json_each(${ids}) cross join list_prices
@@ -76,29 +98,50 @@ export const priceTable: PagedQuery<ProductFilter & {priceListId: string}, Price
   },
 };
 
-async function rowsOf({records}: Reader, products: Product[], priceListId?: string): Promise<Priceable[]> {
-  return priceRowsOf(records, await withVariants(records, products), priceListId);
+async function rowsOf(
+  {records}: Reader,
+  products: Product[],
+  priceListId?: string,
+): Promise<Priceable[]> {
+  return priceRowsOf(
+    records,
+    await withVariants(records, products),
+    priceListId,
+  );
 }
 
 /** The rows under the table's opened products. */
-export const variantPriceRows: LocalQuery<{priceListId: string; productIds: string[]}, Priceable[]> = {
+export const variantPriceRows: LocalQuery<
+  {priceListId: string; productIds: string[]},
+  Priceable[]
+> = {
   name: 'variantPriceRows',
   reads: priceTable.reads,
   async run(reader, {priceListId, productIds}) {
     const products = await reader.records.get('products', productIds);
-    return (await rowsOf(reader, products, priceListId)).filter(row => row.variant);
+    return (await rowsOf(reader, products, priceListId)).filter(
+      row => row.variant,
+    );
   },
 };
 
 /** A product's prices in each live list that has any. */
-export const listPricesOfProduct: LocalQuery<string, Array<{list: PriceList; prices: ListPrice[]}>> = {
+export const listPricesOfProduct: LocalQuery<
+  string,
+  Array<{list: PriceList; prices: ListPrice[]}>
+> = {
   name: 'listPricesOfProduct',
   reads: ['priceLists', 'listPrices'],
   async run(reader, productId) {
-    const all = await reader.records.find('listPrices', 'productId', [productId]);
+    const all = await reader.records.find('listPrices', 'productId', [
+      productId,
+    ]);
     const lists = all.length > 0 ? await priceLists.run(reader, null) : [];
     return lists
-      .map(list => ({list, prices: all.filter(each => each.priceListId === list.id)}))
+      .map(list => ({
+        list,
+        prices: all.filter(each => each.priceListId === list.id),
+      }))
       .filter(({list, prices}) => !list.archived && prices.length > 0);
   },
 };
@@ -112,21 +155,33 @@ export interface RepricingScope {
 }
 
 /** It follows no change, so that a preview holds still and a run is not slowed by reading it again. */
-export const pricesInScope: LocalQuery<RepricingScope & {base?: RepricingBase}, PriceToChange[]> = {
+export const pricesInScope: LocalQuery<
+  RepricingScope & {base?: RepricingBase},
+  PriceToChange[]
+> = {
   name: 'pricesInScope',
   reads: [],
   async run(reader, {productIds, filter, priceListId, base}) {
     const {records} = reader;
-    const [list] = await records.get('priceLists', priceListId ? [priceListId] : []);
+    const [list] = await records.get(
+      'priceLists',
+      priceListId ? [priceListId] : [],
+    );
     if (priceListId && !list) {
       return [];
     }
     const products = productIds
-      ? sortBy(await records.get('products', productIds), [each => sortKey(each.name)])
-      : (await productList.run(reader, {...filter, ...EVERY_ROW})).map(row => row.product);
+      ? sortBy(await records.get('products', productIds), [
+          each => sortKey(each.name),
+        ])
+      : (await productList.run(reader, {...filter, ...EVERY_ROW})).map(
+          row => row.product,
+        );
     const prices: PriceToChange[][] = [];
     for (const some of chunk(products, PRODUCTS_PER_READ)) {
-      prices.push(pricesToChange(await rowsOf(reader, some, priceListId), list, base));
+      prices.push(
+        pricesToChange(await rowsOf(reader, some, priceListId), list, base),
+      );
     }
     return prices.flat();
   },

@@ -25,8 +25,14 @@ export async function runRepricing(
   for (const step of inSteps(repricing)) {
     const {due} = await sortChanges(records, step);
     if (due.length > 0) {
-      await store.run('changePrices', {...step, changes: due.map(each => each.change)});
-      isReachable &&= await store.syncer.sync().then(() => true, () => false);
+      await store.run('changePrices', {
+        ...step,
+        changes: due.map(each => each.change),
+      });
+      isReachable &&= await store.syncer.sync().then(
+        () => true,
+        () => false,
+      );
     }
     const rest = await sortChanges(records, step);
     const left = rest.due.length + rest.overtaken.length;

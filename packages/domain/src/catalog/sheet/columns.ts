@@ -80,7 +80,8 @@ export const PRODUCT_COLUMN_WORDS = {
   // A column such as Size, whose header is the option's name.
   option: {
     name: {en: 'Option, such as size', tr: 'Seçenek, örneğin beden'},
-    headers: /^(size|beden|numara|boyut|ebat|boyutebat|colou?r|renk|urunrengi|material|malzeme)$/,
+    headers:
+      /^(size|beden|numara|boyut|ebat|boyutebat|colou?r|renk|urunrengi|material|malzeme)$/,
   },
   optionName: {
     name: {en: "An option's name", tr: 'Seçenek adı'},
@@ -94,7 +95,8 @@ export const PRODUCT_COLUMN_WORDS = {
 export type ProductField = keyof typeof PRODUCT_COLUMN_WORDS;
 
 /** The VAT as money, which is no rate. */
-const VAT_AMOUNT = /^(kdv|vat)\W*([₺$€£]|tl|try|tutari?|amount|\((dahil|incl).*)\W*$/;
+const VAT_AMOUNT =
+  /^(kdv|vat)\W*([₺$€£]|tl|try|tutari?|amount|\((dahil|incl).*)\W*$/;
 
 export const PRODUCT_COLUMNS = new ColumnVocabulary<ProductField>(
   PRODUCT_COLUMN_WORDS,

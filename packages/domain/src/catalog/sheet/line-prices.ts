@@ -16,12 +16,19 @@ export interface PricedPlacement extends Placement {
 }
 
 /** Only then may a product change its kind: a price that stayed would come to mean another. */
-function replacesEveryPrice({variants}: ProductWithVariants, {placed, parent}: Placement): boolean {
+function replacesEveryPrice(
+  {variants}: ProductWithVariants,
+  {placed, parent}: Placement,
+): boolean {
   const priced = new Set(
-    placed.flatMap(({line, variant}) => ((line.salePrice ?? line.variantPrice) ? variant : [])),
+    placed.flatMap(({line, variant}) =>
+      (line.salePrice ?? line.variantPrice) ? variant : [],
+    ),
   );
   return variants.every(
-    variant => priced.has(variant) || (!variant.salePrice && (variant.archived || parent?.salePrice)),
+    variant =>
+      priced.has(variant) ||
+      (!variant.salePrice && (variant.archived || parent?.salePrice)),
   );
 }
 
@@ -36,9 +43,12 @@ export function inProductTerms(
   const lines = [...(parent ? [parent] : []), ...placed.map(each => each.line)];
   const own = existing ?? defaults;
   const [rate = own.vatRate] = lines.flatMap(line => line.vatRate ?? []);
-  const [stated = own.pricesIncludeVat] = lines.flatMap(line => line.pricesIncludeVat ?? []);
+  const [stated = own.pricesIncludeVat] = lines.flatMap(
+    line => line.pricesIncludeVat ?? [],
+  );
   const file = {pricesIncludeVat: stated};
-  const {pricesIncludeVat} = existing && !replacesEveryPrice(existing, placement) ? existing : file;
+  const {pricesIncludeVat} =
+    existing && !replacesEveryPrice(existing, placement) ? existing : file;
   const sale = (price: Decimal | undefined): Decimal | undefined =>
     price && convertPrice(price, rate, file, {pricesIncludeVat});
 
@@ -51,7 +61,9 @@ export function inProductTerms(
       ...line,
       salePrice: sale(line.salePrice),
       variantPrice: sale(line.variantPrice),
-      purchasePrice: line.purchasePrice && convertPrice(line.purchasePrice, rate, cost, {pricesIncludeVat: false}),
+      purchasePrice:
+        line.purchasePrice &&
+        convertPrice(line.purchasePrice, rate, cost, {pricesIncludeVat: false}),
     };
   }
   return {

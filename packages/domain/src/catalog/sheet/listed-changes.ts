@@ -60,7 +60,8 @@ export function listedChanges(
     vatRate: product => formatPercent(product.vatRate, language),
     purchasePrice: product => money(product.purchasePrice),
     salePrice: product => money(product.salePrice),
-    pricesIncludeVat: product => vatFlagText(product.pricesIncludeVat)[language],
+    pricesIncludeVat: product =>
+      vatFlagText(product.pricesIncludeVat)[language],
     reorderLevel: product => formatQuantity(product.reorderLevel, language),
   } satisfies Record<string, (product: Product) => string | null>;
   for (const name of Object.keys(productFields) as Array<

@@ -13,7 +13,11 @@ import {GROUPINGS} from '../product-groups';
 import type {NewProduct, VariantInput} from '../product-schemas';
 import {generatedVariantSku} from './generated-skus';
 import type {LineGroup} from './group-lines';
-import {inProductTerms, type PricedPlacement, type ProductDefaults} from './line-prices';
+import {
+  inProductTerms,
+  type PricedPlacement,
+  type ProductDefaults,
+} from './line-prices';
 import {placeLines, type PlacedLine, type Placement} from './place-lines';
 import {isNameOf} from './product-identity';
 import {aboutField, rowMessages} from './row-messages';
@@ -143,7 +147,10 @@ function planPlaced(
   const lineOf = new Map(placed.map(each => [each.variant, each]));
   // A list of only some variants must not rename or reprice the others.
   const listsAll = live.every(variant => lineOf.has(variant));
-  const current = existing?.pricesIncludeVat === pricesIncludeVat ? existing.salePrice : undefined;
+  const current =
+    existing?.pricesIncludeVat === pricesIncludeVat
+      ? existing.salePrice
+      : undefined;
   const salePrice = productPrice(placement, current, listsAll);
   if (!salePrice) {
     return refuseAll(aboutField('salePrice', fieldMessages.required));
@@ -208,5 +215,9 @@ export function planProduct(
   log: ImportLog,
 ): ProductPlan | null {
   const placement = placeLines(group, log);
-  return planPlaced(group, inProductTerms(group.existing, placement, defaults, log), log);
+  return planPlaced(
+    group,
+    inProductTerms(group.existing, placement, defaults, log),
+    log,
+  );
 }

@@ -134,12 +134,18 @@ function cleanValues(
 }
 
 /** Trendyol tells variants apart by barcode, and lets several have one stock code. Their barcodes then serve as SKUs. */
-function sharedTrendyolSkus({headers, match, body}: SheetTable<ProductField>): Set<string> {
+function sharedTrendyolSkus({
+  headers,
+  match,
+  body,
+}: SheetTable<ProductField>): Set<string> {
   const seen = new Set<string>();
   const shared = new Set<string>();
   if (/trendyol/i.test(headers[match.indexOf('salePrice')] ?? '')) {
     const at = match.indexOf('sku');
-    for (const key of body.flatMap(({cells}) => codeKey(cellText(cells[at])) || [])) {
+    for (const key of body.flatMap(
+      ({cells}) => codeKey(cellText(cells[at])) || [],
+    )) {
       (seen.has(key) ? shared : seen).add(key);
     }
   }
@@ -176,7 +182,11 @@ export function readCatalogue(
     blanks: {stockQty: STOCK_OF_PARENT},
     lineOf(read) {
       const {row, cells, faults, blame} = read;
-      const {rowType = '', rowId, ...values} = omit(read.values, ['pricesIncludeVat']);
+      const {
+        rowType = '',
+        rowId,
+        ...values
+      } = omit(read.values, ['pricesIncludeVat']);
       if (sharedSkus.size > 0 && sharedSkus.has(codeKey(values.sku ?? ''))) {
         values.sku = values.barcode;
       }
@@ -202,7 +212,10 @@ export function readCatalogue(
           ...clean,
           row,
           rowId,
-          pricesIncludeVat: (clean.salePrice ?? clean.variantPrice) ? pricesIncludeVat : undefined,
+          pricesIncludeVat:
+            (clean.salePrice ?? clean.variantPrice)
+              ? pricesIncludeVat
+              : undefined,
           costIncludesVat,
           isParent: type === 'variable',
           isBad: faults.length > 0,

@@ -1,7 +1,15 @@
 import {field, type Decimal, type Wording} from '../../core';
 import {
-  findPriceTable, priceHeaderFault, priceTermsReader, readCode, readSheet, readVatFlag, validRow,
-  type ReadSheet, type SheetOptions, type SheetRow,
+  findPriceTable,
+  priceHeaderFault,
+  priceTermsReader,
+  readCode,
+  readSheet,
+  readVatFlag,
+  validRow,
+  type ReadSheet,
+  type SheetOptions,
+  type SheetRow,
 } from '../../importing';
 import {PRICE_LIST_COLUMNS, type PriceListField} from './columns';
 
@@ -33,9 +41,13 @@ const NO_PRICE_COLUMN: Wording = {
   tr: '"Fiyat" adlı bir sütun yok. Başlık satırı ekleyin ya da sütunları eşleştirin',
 };
 
-export function readPriceSheet(rows: SheetRow[], options: SheetOptions): ReadSheet<PriceLine> {
+export function readPriceSheet(
+  rows: SheetRow[],
+  options: SheetOptions,
+): ReadSheet<PriceLine> {
   const table = findPriceTable(rows, PRICE_LIST_COLUMNS, 'sku', options);
-  const lacks = (...fields: PriceListField[]): boolean => !fields.some(name => table.match.includes(name));
+  const lacks = (...fields: PriceListField[]): boolean =>
+    !fields.some(name => table.match.includes(name));
   const termsOf = priceTermsReader(table);
   return readSheet<PriceListField, PriceLine>(table, {
     headerFault:
@@ -56,7 +68,16 @@ export function readPriceSheet(rows: SheetRow[], options: SheetOptions): ReadShe
       const {clean} = validRow(valuesSchema, values, blame);
       const {sku, productSku, barcode, salePrice, variantPrice} = clean ?? {};
       return faults.length === 0 && (sku ?? productSku ?? barcode)
-        ? {line: {row, sku, productSku, barcode, price: variantPrice ?? salePrice, pricesIncludeVat}}
+        ? {
+            line: {
+              row,
+              sku,
+              productSku,
+              barcode,
+              price: variantPrice ?? salePrice,
+              pricesIncludeVat,
+            },
+          }
         : null;
     },
   });

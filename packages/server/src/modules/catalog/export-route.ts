@@ -67,9 +67,14 @@ export async function* liveCatalogue(
   }
 }
 
-async function* catalogueRows(reader: Db, call: MemberCall<unknown>): AsyncGenerator<ExportCell[][]> {
+async function* catalogueRows(
+  reader: Db,
+  call: MemberCall<unknown>,
+): AsyncGenerator<ExportCell[][]> {
   for await (const products of liveCatalogue(reader, call)) {
-    const rows = products.flatMap(product => exportRows(product, call.language));
+    const rows = products.flatMap(product =>
+      exportRows(product, call.language),
+    );
     yield* chunk(rows, ROWS_PER_BATCH);
   }
 }

@@ -33,7 +33,7 @@ export const imports: ModuleFactory = platform => {
         schema: field.shape({
           ...importFields(PRODUCT_COLUMNS),
           setStock: field.queryFlag(),
-pricesIncludeVat: field.queryFlag(),
+          pricesIncludeVat: field.queryFlag(),
         }),
         uploadLimit: IMPORT_LIMITS.bytes,
         handle(call) {
@@ -48,7 +48,7 @@ pricesIncludeVat: field.queryFlag(),
           return runImport('products', call, (context, sheet) =>
             importCatalogue(context, sheet, {
               setStock,
-pricesIncludeVat,
+              pricesIncludeVat,
               language,
               pause: takingTurnsWithinHeap(),
             }),
@@ -72,17 +72,21 @@ pricesIncludeVat,
             importContacts(context, sheet, {
               type: call.input.type ?? 'customer',
               reverseBalances: call.input.reverseBalances ?? false,
-language: call.language,
-pause: takingTurnsWithinHeap(),
-}),
-),
-}),
-memberRoute({
-method: 'POST',
+              language: call.language,
+              pause: takingTurnsWithinHeap(),
+            }),
+          ),
+      }),
+      memberRoute({
+        method: 'POST',
         path: '/imports/price-lists/:id',
-        summary: "Set a price list's prices from a CSV or XLSX file, all or nothing unless `skipInvalid`",
+        summary:
+          "Set a price list's prices from a CSV or XLSX file, all or nothing unless `skipInvalid`",
         permissions: ['editProducts'],
-        schema: field.shape({...importFields(PRICE_LIST_COLUMNS), id: field.id().required()}),
+        schema: field.shape({
+          ...importFields(PRICE_LIST_COLUMNS),
+          id: field.id().required(),
+        }),
         uploadLimit: IMPORT_LIMITS.bytes,
         handle: call =>
           runImport('listPrices', call, (context, sheet) =>

@@ -1,5 +1,10 @@
 import {
-CONTACT_COLUMNS, PRICE_LIST_COLUMNS, PRODUCT_COLUMNS, readCatalogue, readContacts, readPriceSheet,
+  CONTACT_COLUMNS,
+  PRICE_LIST_COLUMNS,
+  PRODUCT_COLUMNS,
+  readCatalogue,
+  readContacts,
+  readPriceSheet,
   Refusal,
   type ReadSheet,
   type RefusalCode,

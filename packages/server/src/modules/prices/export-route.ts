@@ -1,9 +1,22 @@
 import {
-  field, load, priceRowsOf, priceSheetHeader, priceSheetRows, type ExportCell, type PriceList,
+  field,
+  load,
+  priceRowsOf,
+  priceSheetHeader,
+  priceSheetRows,
+  type ExportCell,
+  type PriceList,
 } from '@erp/domain';
 import {chunk} from 'es-toolkit';
 import {
-  download, memberRoute, TABLE_FILE, TABLE_FORMATS, type Db, type MemberCall, type Platform, type Route,
+  download,
+  memberRoute,
+  TABLE_FILE,
+  TABLE_FORMATS,
+  type Db,
+  type MemberCall,
+  type Platform,
+  type Route,
 } from '../../platform';
 import {liveCatalogue, ROWS_PER_BATCH} from '../catalog';
 
@@ -14,7 +27,10 @@ async function* listRows(
 ): AsyncGenerator<ExportCell[][]> {
   for await (const products of liveCatalogue(reader, call)) {
     const rows = await priceRowsOf(call.records, products, list.id);
-    yield* chunk(priceSheetRows(list, rows, call.input.all ?? false), ROWS_PER_BATCH);
+    yield* chunk(
+      priceSheetRows(list, rows, call.input.all ?? false),
+      ROWS_PER_BATCH,
+    );
   }
 }
 
@@ -22,7 +38,8 @@ export function exportRoute(platform: Platform): Route {
   return memberRoute({
     method: 'GET',
     path: '/exports/price-lists/:id',
-    summary: 'A price list as a file that imports back unchanged; `all` adds the products that it does not price',
+    summary:
+      'A price list as a file that imports back unchanged; `all` adds the products that it does not price',
     schema: field.shape({
       id: field.id().required(),
       format: field.choice(TABLE_FORMATS).default('csv'),

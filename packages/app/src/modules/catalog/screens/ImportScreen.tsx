@@ -1,23 +1,33 @@
-import {PRODUCT_COLUMNS} from '@erp/domain';
-import {ScrollScreen, SwitchRow} from '@erp/ui';
+import {leavesVatOpen, PRODUCT_COLUMNS} from '@erp/domain';
+import {SwitchRow} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useWorkspace} from '../../../data';
 import {useT} from '../../../shared';
-import {ImportFlow, useImport} from '../../imports';
-import {FileOffers} from '../components/FileOffers';
+import {FileOffers, ImportFlow, useImport} from '../../imports';
 
 export function ImportScreen(): ReactElement {
   const t = useT('catalog');
-  const {may} = useWorkspace();
-  const work = useImport('/imports/products');
-  const {updated = 0, unchanged = 0} = work.preview ?? {};
-  const setStock = work.choices.query?.setStock === true;
+  const {may, workspace} = useWorkspace();
+  const work = useImport('/imports/products', {
+    pricesIncludeVat: workspace.pricesIncludeVat,
+  });
+  const {
+    created = 0,
+    columns = [],
+    updated = 0,
+    unchanged = 0,
+  } = work.preview ?? {};
+  const {query} = work.choices;
+  const setStock = query?.setStock === true;
 
   if (!work.fileName) {
     return (
-      <ScrollScreen>
-        <FileOffers onPick={work.pickFile} />
-      </ScrollScreen>
+      <FileOffers
+        exportPath="/exports/products"
+        templateQuery={{template: true}}
+        texts={name => t(`import.${name}`)}
+        onPick={may('editProducts') && work.pickFile}
+      />
     );
   }
   return (
@@ -26,12 +36,22 @@ export function ImportScreen(): ReactElement {
       vocabulary={PRODUCT_COLUMNS}
       labels={{created: t('import.created'), updated: t('import.updated')}}
     >
+      {created > 0 && leavesVatOpen(columns) && (
+        <SwitchRow
+          label={t('import.withVat')}
+          hint={t('import.withVatHint')}
+          value={query?.pricesIncludeVat === true}
+          onChange={next =>
+            work.choose({query: {...query, pricesIncludeVat: next}})
+          }
+        />
+      )}
       {may('adjustStock') && (setStock || updated + unchanged > 0) && (
         <SwitchRow
           label={t('import.setStock')}
           hint={t('import.setStockHint')}
           value={setStock}
-          onChange={next => work.choose({query: {setStock: next}})}
+          onChange={next => work.choose({query: {...query, setStock: next}})}
         />
       )}
     </ImportFlow>

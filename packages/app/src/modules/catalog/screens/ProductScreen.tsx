@@ -19,6 +19,7 @@ import {WithProduct} from '../components/WithProduct';
 import {AdjustSheet} from '../components/detail/AdjustSheet';
 import {HistorySection} from '../components/detail/HistorySection';
 import {HoldersSheet} from '../components/detail/HoldersSheet';
+import {ListPricesSection} from '../components/detail/ListPricesSection';
 import {ProductDetails} from '../components/detail/ProductDetails';
 import {ProductMenu} from '../components/detail/ProductMenu';
 import {ProductSummaryCard} from '../components/detail/ProductSummaryCard';
@@ -155,6 +156,7 @@ function Product({
           <StockList {...view} variants={archived} />
         </CollapsibleSection>
       )}
+      <ListPricesSection productId={product.id} />
       <ProductDetails product={product} />
       <HistorySection product={product} variant={selected} onSelect={select} />
 

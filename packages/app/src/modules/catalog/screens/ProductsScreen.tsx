@@ -15,6 +15,7 @@ import {
 import {ScanSheet, useFormat, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {RecordList} from '../../lists';
+import {PricesMenu} from '../../prices';
 import {useGroupFilters} from '../components/groups/GroupFilters';
 import {UnknownCode} from '../components/list/UnknownCode';
 import {useProductList} from '../components/list/useProductList';
@@ -34,6 +35,7 @@ export function ProductsScreen({
   const lowCount = useLocalQuery(lowStockCount, null).data;
   const [search, setSearch] = useState('');
   const [scanning, setScanning] = useState(false);
+  const [showsPrices, setShowsPrices] = useState(false);
   const [unknownCode, setUnknownCode] = useState<string>();
 
   // Opened from elsewhere, such as the dashboard's card, the list shows all that was counted there.
@@ -72,6 +74,11 @@ export function ProductsScreen({
 
   useHeader({
     actions: [
+      {
+        icon: 'tag-multiple-outline',
+        label: useT('prices')('titles.prices'),
+        onPress: () => setShowsPrices(true),
+      },
       {
         icon: mayEdit ? 'file-import-outline' : 'file-export-outline',
         label: t(mayEdit ? 'list.import' : 'import.exportTitle'),
@@ -170,6 +177,11 @@ export function ProductsScreen({
         </>
       }
     >
+      <PricesMenu
+        filter={wanted}
+        visible={showsPrices}
+        onClose={() => setShowsPrices(false)}
+      />
       <ScanSheet
         visible={scanning}
         onClose={() => setScanning(false)}

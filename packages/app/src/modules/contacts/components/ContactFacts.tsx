@@ -4,6 +4,7 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Linking} from 'react-native';
 import {useT} from '../../../shared';
+import {SalesTermsRows} from '../../prices';
 
 export function placeOf({district, city}: Contact): string {
   return compact([district, city]).join(', ');
@@ -71,6 +72,7 @@ export function ContactFacts({contact}: {contact: Contact}): ReactElement {
         }
         subtitle={t('fields.terms')}
       />
+      <SalesTermsRows contact={contact} />
     </Card>
   );
 }

@@ -20,6 +20,9 @@ export interface ContactValues {
   taxNumber: string;
   taxOffice: string;
   paymentTermsDays: string;
+  priceListId: string;
+  discountPct: string;
+  creditLimit: string;
 }
 
 export function valuesOf(
@@ -37,6 +40,9 @@ export function valuesOf(
     taxNumber: contact.taxNumber ?? '',
     taxOffice: contact.taxOffice ?? '',
     paymentTermsDays: String(contact.paymentTermsDays ?? 0),
+    priceListId: contact.priceListId ?? '',
+    discountPct: String(contact.discountPct ?? ''),
+    creditLimit: contact.creditLimit ?? '',
   };
 }
 

@@ -13,6 +13,7 @@ import {
   useT,
 } from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
+import {SalesTermsFields} from '../../prices';
 import {
   BillingFields,
   inputOf,
@@ -80,6 +81,7 @@ function ContactForm({
         <Section title={t('form.billing')}>
           <BillingFields />
         </Section>
+        <SalesTermsFields />
       </ScrollScreen>
       {guard.sheet}
     </Form>

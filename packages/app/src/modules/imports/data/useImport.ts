@@ -44,7 +44,11 @@ export interface FileImport {
   save(): Promise<ImportReport>;
 }
 
-export function useImport(path: string): FileImport {
+/** `presets` are the answers that each file starts with. */
+export function useImport(
+  path: string,
+  presets?: ImportChoices['query'],
+): FileImport {
   const t = useT('imports');
   const language = useLanguage();
   const {remote, syncer} = useStore();
@@ -89,7 +93,12 @@ export function useImport(path: string): FileImport {
     const bytes = await file.read();
     setSkipInvalid(false);
     setLastPreview(undefined);
-    setAttempt({id: newId(), name: file.name, bytes, choices: {}});
+    setAttempt({
+      id: newId(),
+      name: file.name,
+      bytes,
+      choices: {query: presets},
+    });
   }
 
   function choose(choices: ImportChoices): void {

@@ -1,4 +1,8 @@
 export const en = {
+  choose: 'Choose a file',
+  roundTrip: 'You can edit the file and import it again.',
+  asXlsx: 'Export as Excel',
+  asCsv: 'Export as CSV',
   another: 'Another file',
   tooLarge:
     'The file is larger than {{megabytes}} MB. Split it into smaller files.',

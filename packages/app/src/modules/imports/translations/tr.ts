@@ -1,6 +1,10 @@
 import type {en} from './en';
 
 export const tr: typeof en = {
+  choose: 'Dosya seç',
+  roundTrip: 'Dosyayı düzenleyip yeniden içe aktarabilirsiniz.',
+  asXlsx: 'Excel olarak indir',
+  asCsv: 'CSV olarak indir',
   another: 'Başka dosya',
   tooLarge:
     'Dosya {{megabytes}} MB sınırından büyük. Daha küçük dosyalara bölün.',

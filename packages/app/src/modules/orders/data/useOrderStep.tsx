@@ -1,7 +1,9 @@
 import {isFailure, itemsById, overtakenHolds} from '@erp/client';
 import {
   accepting,
+  acceptingCredit,
   itemName,
+  type CreditOverride,
   type Cut,
   type Override,
   type Quantities,
@@ -11,6 +13,7 @@ import {hideToast, showToast} from '@erp/ui';
 import {useRef, useState, type ReactElement} from 'react';
 import {useStore} from '../../../data';
 import {describeFailure, useFormat, useT} from '../../../shared';
+import {CreditSheet} from '../../prices';
 import {EarlierOrdersSheet} from '../components/EarlierOrdersSheet';
 import {ShortageSheet, type ShortStep} from '../components/ShortageSheet';
 import {useShortList} from './useShortList';
@@ -19,6 +22,8 @@ export interface CutOutcome {
   cuts: Cut[];
   undo: () => unknown;
 }
+
+type Work = (override?: Override & CreditOverride) => unknown;
 
 interface StockStep {
   step: ShortStep;
@@ -31,13 +36,10 @@ interface StockStep {
 
 interface OrderStep {
   /**
-   * Runs one step at a time and shows its failure. A shortage opens a sheet,
-   * from which `work` may run again with the override of just that shortage.
+   * Runs one step at a time and shows its failure. A shortage or a credit limit opens
+   * a sheet, from which `work` may run again with the override of just what it showed.
    */
-  attempt(
-    work: (override?: Override) => unknown,
-    stock?: StockStep,
-  ): Promise<void>;
+  attempt(work: Work, stock?: StockStep): Promise<void>;
   /** Render it anywhere in the screen. */
   sheet: ReactElement | null;
 }
@@ -73,7 +75,7 @@ export function useOrderStep(): OrderStep {
 
   /** Takes the step, or gives the sheet that must be answered first. */
   async function questionBefore(
-    work: (override?: Override) => unknown,
+    work: Work,
     {going, ...stock}: StockStep,
   ): Promise<ReactElement | null> {
     const {step, orderId, cut} = stock;
@@ -88,14 +90,27 @@ export function useOrderStep(): OrderStep {
       await work();
       return null;
     } catch (error) {
+      const overriding = (agreed: Override & CreditOverride): Promise<void> =>
+        attempt(later => work({...agreed, ...later}), stock);
+      const credit = isFailure(error) && error.body.credit;
+      if (credit) {
+        const label = t(`shortage.${step}`);
+        const onPress = (): Promise<void> =>
+          overriding(acceptingCredit(credit));
+        return (
+          <CreditSheet
+            credit={credit}
+            override={error.canOverride ? {label, onPress} : undefined}
+            onClose={close}
+          />
+        );
+      }
       if (!isFailure(error, 'INSUFFICIENT_STOCK')) throw error;
       const {shortages = [], canOverride = false} = error;
-      const overriding = (override: Override = accepting(shortages)): unknown =>
-        work(override);
       return (
         <ShortageSheet
           {...{step, orderId, shortages, canOverride}}
-          onOverride={() => attempt(overriding, stock)}
+          onOverride={() => overriding(accepting(shortages))}
           onCut={
             cut && (() => attempt(async () => showCut(await cut(shortages))))
           }

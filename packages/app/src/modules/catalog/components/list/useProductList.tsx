@@ -6,7 +6,12 @@ import {
 import {useWorkspace} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
-import {useArchiveActions, type ListDefinition} from '../../../lists';
+import {
+  useArchiveActions,
+  type BulkAction,
+  type ListDefinition,
+} from '../../../lists';
+import {useOpenRepricing} from '../../../prices';
 import {priceRange} from '../priceRange';
 import {ProductCard, useProductBadges} from '../ProductCard';
 
@@ -23,6 +28,13 @@ export function useProductList(): ListDefinition<
     'updateProduct',
     row => row.product,
   );
+  const reprice = useOpenRepricing();
+  const repricing: BulkAction<ProductSummary> = {
+    label: useT('prices')('reprice.short'),
+    icon: 'percent-outline',
+    appliesTo: ({product}) => !product.archived,
+    together: rows => reprice({productIds: rows.map(row => row.product.id)}),
+  };
   return {
     query: productList,
     defaultSort: 'name',
@@ -62,6 +74,8 @@ export function useProductList(): ListDefinition<
         cell: row => format.number(row.variantCount),
       },
     ],
-    actions: useWorkspace().may('editProducts') ? archiving : [],
+    actions: useWorkspace().may('editProducts')
+      ? [repricing, ...archiving]
+      : [],
   };
 }

@@ -32,6 +32,7 @@ const LOOKS: Record<OrderEventType, {icon: IconName; tone: Tone}> = {
 /** Who did what, the latest first. */
 export function Timeline({events}: {events: OrderEvent[]}): ReactElement {
   const t = useT('orders');
+  const word = useT('prices');
   const format = useFormat();
   const rows = events.map((event, index) => (
     <Row key={index} gap="md">
@@ -41,6 +42,11 @@ export function Timeline({events}: {events: OrderEvent[]}): ReactElement {
         {event.override && (
           <Text variant="label" tone="caution">
             {t('detail.override')}
+          </Text>
+        )}
+        {event.overrideCredit && (
+          <Text variant="label" tone="caution">
+            {word('credit.overridden')}
           </Text>
         )}
         <Text variant="caption">
