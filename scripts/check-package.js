@@ -5,6 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {ApiUser} from '../packages/server/test/support/api-user.ts';
+import {addPhoto, photoBytes} from '../packages/server/test/support/photos.ts';
 import {ServerProcess} from '../packages/server/test/support/server-process.ts';
 import {inRoot, readJson, root, runNpm} from './lib/project.js';
 
@@ -50,6 +51,12 @@ try {
   assert.equal(invoice.grandTotal, '324.00');
   const pdf = await api.fetch('GET', `/invoices/${invoice.id}/pdf`);
   assert.match(await pdf.text(), /^%PDF.*vazirmatn.*noto-sans-sc/s);
+  const photo = await addPhoto(api, {id: variants[0].productId});
+  assert.equal((await photoBytes(api, photo)).toString('hex', 0, 2), 'ffd8');
+  const labels = await api.fetch('POST', '/labels', {
+    lines: [{variantId: variants[0].id}],
+  });
+  assert.match(await labels.text(), /^%PDF/);
   console.log(`${source} installs, serves the web app and issues an invoice.`);
 } finally {
   await server.remove();

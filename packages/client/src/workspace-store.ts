@@ -19,6 +19,7 @@ import {keepAnswer, keptAnswer, type ServerAnswer} from './database/answers';
 import {LocalDatabase} from './database/local-database';
 import type {LocalQuery} from './database/query';
 import {deviceFailure, inLanguage, isFailure} from './failure';
+import {Images} from './images/images';
 import {Observable} from './observable';
 import type {Platform} from './platform';
 import {targetOf} from './queue/describe';
@@ -56,6 +57,7 @@ export class WorkspaceStore {
   readonly access: Observable<{workspace: Workspace; user: User; role: Role}>;
   readonly syncer: Syncer;
   readonly outbox: Outbox;
+  readonly images: Images;
   private readonly platform: Platform;
   /** The keys of direct commands that got no answer, for when the user tries again. */
   private readonly unanswered = new Map<string, string>();
@@ -73,6 +75,7 @@ export class WorkspaceStore {
     this.remote = remote;
     this.access = new Observable({workspace, user, role});
     this.syncer = new Syncer(link, platform, onForbidden);
+    this.images = new Images(link);
     this.outbox = new Outbox(local, options, this.syncer.request);
   }
 
@@ -198,7 +201,7 @@ export class WorkspaceStore {
   ): Promise<unknown> {
     const intent = JSON.stringify([name, payload]);
     const key = this.unanswered.get(intent) ?? newId();
-    const result = await this.online(async remote => {
+    const result = await this.online(async () => {
       const {entityId} = targetOf(
         name,
         payload,
@@ -213,7 +216,7 @@ export class WorkspaceStore {
       }
       this.unanswered.set(intent, key);
       const {cursor} = await readPosition(this.local);
-      return sendCommand(remote, name, payload, key, cursor);
+      return sendCommand(this, name, payload, key, cursor);
     });
     this.unanswered.delete(intent);
     return result;

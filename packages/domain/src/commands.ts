@@ -12,9 +12,13 @@ import {
   voidAccountPayment,
 } from './balances';
 import {
+  addPhoto,
   adjustStock,
   createProduct,
+  deletePhoto,
   deleteProduct,
+  giveBarcodes,
+  updatePhoto,
   updateProduct,
 } from './catalog';
 import {createContact, deleteContact, updateContact} from './contacts';
@@ -69,6 +73,10 @@ export const COMMANDS = {
   createProduct,
   updateProduct,
   deleteProduct,
+  addPhoto,
+  updatePhoto,
+  deletePhoto,
+  giveBarcodes,
   createPriceList,
   updatePriceList,
   deletePriceList,

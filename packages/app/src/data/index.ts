@@ -21,6 +21,8 @@ export {
 } from './queries';
 export {useServerFile, useServerQuery, type ServerData} from './serverQueries';
 export {createSession, useSession, type SessionHandle} from './session';
+export {useImage} from './useImage';
+export {usePrint} from './usePrint';
 export {useUnfinished, type Unfinished} from './useUnfinished';
 export {
   useIsOnline,

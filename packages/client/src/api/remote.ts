@@ -45,15 +45,18 @@ export class Remote {
   async download(
     path: string,
     query?: CallOptions['query'],
-    watching: Pick<CallOptions, 'onProgress' | 'signal'> = {},
+    more: Pick<
+      CallOptions,
+      'onProgress' | 'signal' | 'body' | 'timeoutMs'
+    > = {},
   ): Promise<DownloadedFile> {
     const options = {
-      ...watching,
+      timeoutMs: FILE_TIMEOUT_MS,
+      ...more,
       query,
       wantsBytes: true,
-      timeoutMs: FILE_TIMEOUT_MS,
     };
-    const reply = await this.send('GET', path, options);
+    const reply = await this.send(more.body ? 'POST' : 'GET', path, options);
     const disposition = reply.header('content-disposition');
     return {
       name: disposition?.match(/filename="?([^";]+)/)?.[1] ?? null,

@@ -14,20 +14,27 @@ export function targetOf(
   return {entity, entityId};
 }
 
+function versionOf(record: Change['record']): number | null {
+  return record && 'version' in record ? record.version : null;
+}
+
 export function footprintOf(
   name: CommandName,
   changes: Change[],
 ): Pick<PendingChange, 'op' | 'creates' | 'revises'> {
   const {method, path} = commandNamed(name);
+  const addsUp = queueingOf(name).effect === 'addition';
   const onRecord = method === 'DELETE' ? 'delete' : 'update';
   // A payment on the account settles whatever is open when it arrives.
   const findsItsOwnWay = queueingOf(name).booksMoney && !path.includes(':id');
   return {
     op: path.includes(':id') ? onRecord : 'create',
     creates: changes.flatMap(({id, before}) => (before ? [] : id)),
-    // Stock changes add up in any order, so they tie no commands together.
-    revises: changes.flatMap(({id, before}) =>
-      before && 'version' in before && !findsItsOwnWay ? id : [],
-    ),
+    // Stock changes and photos add up in any order, so they tie no commands together.
+    revises: changes.flatMap(({id, before, record}) => {
+      const version = versionOf(before);
+      const isKept = addsUp && version === versionOf(record);
+      return version === null || isKept || findsItsOwnWay ? [] : id;
+    }),
   };
 }

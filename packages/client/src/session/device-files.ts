@@ -1,6 +1,7 @@
 import {v5 as uuidFromName} from 'uuid';
 import {forgetAnswers} from '../database/answers';
 import {LocalDatabase} from '../database/local-database';
+import {forgetImages} from '../images/image-tables';
 import type {Platform} from '../platform';
 import {countUnsent} from '../queue/queue-table';
 
@@ -32,7 +33,9 @@ export async function eraseUnlessUnsent(
       await platform.databases.remove(name);
     } else {
       const local = await LocalDatabase.open(platform, name);
-      await forgetAnswers(local).finally(() => local.close());
+      await forgetAnswers(local)
+        .then(() => local.write({statements: forgetImages()}))
+        .finally(() => local.close());
     }
   }
   await platform.removeCachedFiles?.();

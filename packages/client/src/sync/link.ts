@@ -4,11 +4,16 @@ import {
   type CommandName,
 } from '@erp/domain';
 import {omit} from 'es-toolkit';
+import type {CallOptions} from '../api/call';
 import type {Remote} from '../api/remote';
 import type {LocalDatabase} from '../database/local-database';
+import {bytesOfDataUri} from '../images/data-uri';
+import {keptImage} from '../images/image-tables';
 import type {Payload} from '../queue/pending-change';
 import type {ReplayOptions} from '../queue/replay';
 import type {InTurn} from '../turns';
+
+export const IMAGE_TIMEOUT_MS = 120_000;
 
 /** The two ends of a sync. */
 export interface Link {
@@ -38,21 +43,30 @@ export function roundOf(link: Link, isLeading: () => boolean): Round {
 }
 
 /** `cursor` lets a restored server turn away what was based on the records that it has lost. */
-export function sendCommand(
-  remote: Remote,
+export async function sendCommand(
+  {local, remote}: Pick<Link, 'local' | 'remote'>,
   name: CommandName,
   payload: Payload,
   idempotencyKey: string,
   cursor: string | null,
 ): Promise<unknown> {
-  const {method, path} = commandNamed(name);
+  const {method, path, imageOf} = commandNamed(name);
   const inPath: string[] = [];
   const url = path.replace(/:(\w+)/g, (_, field: string) => {
     inPath.push(field);
     return encodeURIComponent(String(payload[field]));
   });
+  const input = omit(payload, inPath);
+  const imageId = imageOf?.(payload as never);
+  const content: CallOptions = imageId
+    ? {
+        query: input as CallOptions['query'],
+        body: bytesOfDataUri((await keptImage(local, imageId, 'full')) ?? ''),
+        timeoutMs: IMAGE_TIMEOUT_MS,
+      }
+    : {body: input};
   return remote.call(method, url, {
-    body: omit(payload, inPath),
+    ...content,
     headers: {
       [ALL_LANGUAGES_HEADER]: '1',
       'idempotency-key': idempotencyKey,

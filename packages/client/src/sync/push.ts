@@ -67,7 +67,7 @@ export async function push(round: Round, feed: Feed): Promise<void> {
     const {command, payload, id} = change;
     let applied: PendingChange | undefined = change;
     try {
-      await sendCommand(round.remote, command, payload, id, cursor);
+      await sendCommand(round, command, payload, id, cursor);
     } catch (error) {
       if (
         !isFailure(error) ||

@@ -75,10 +75,13 @@ function commonestValue(all: OptionValues[], name: string): string {
   return maxBy([...counts], ([, count]) => count)?.[0] ?? '';
 }
 
-/** A function that changes other options as the edits changed theirs. */
-function follower(
-  edits: OptionsEdit[],
+/** A function that changes other options as the edits changed theirs. Unless `completes`, it adds none. */
+export function follower(
+  allEdits: OptionsEdit[],
+  completes: boolean,
 ): (options: OptionValues) => OptionValues {
+  // A variant may be restored under any values, which renames nothing.
+  const edits = allEdits.filter(edit => !edit.variant.archived);
   const before = edits.map(edit => edit.variant.options);
   const after = edits.map(edit => edit.options);
   const oldNames = uniq(before.flatMap(Object.keys));
@@ -108,7 +111,7 @@ function follower(
     const has = new Set(own.map(([name]) => codeKey(name)));
     return Object.fromEntries([
       ...own,
-      ...added.filter(([name]) => !has.has(codeKey(name))),
+      ...added.filter(([name]) => completes && !has.has(codeKey(name))),
     ]);
   };
 }
@@ -121,8 +124,7 @@ export function followOptions(
   if (unlisted.length === 0) {
     return [];
   }
-  // A variant may be restored under any values, which renames nothing.
-  const follow = follower(edits.filter(edit => !edit.variant.archived));
+  const follow = follower(edits, true);
   const listed = new Set(edits.map(edit => optionsKey(edit.options)));
   const followed = unlisted.map(variant => ({
     variant,

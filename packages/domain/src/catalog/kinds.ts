@@ -38,6 +38,7 @@ export const products = kindOf<Product>()({
       category: product.category ?? null,
       brand: product.brand ?? null,
     }),
+    product => ({...product, photos: product.photos ?? []}),
   ],
 });
 

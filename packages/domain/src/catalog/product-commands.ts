@@ -12,6 +12,7 @@ import {
   type Removal,
   type RuleContext,
 } from '../core';
+import {photosAfterEdit} from './photos';
 import {
   inDisplayOrder,
   optionsKey,
@@ -65,7 +66,8 @@ async function saveProduct(
     more,
   );
   const options = optionsOf(live, product.options);
-  const saved = records.put('products', {...product, options});
+  const photos = photosAfterEdit(product.photos, existing, live);
+  const saved = records.put('products', {...product, options, photos});
   return {...saved, variants: await variantsOf(records, product.id)};
 }
 
@@ -118,6 +120,7 @@ export const createProduct = defineCommand({
       pricesIncludeVat: input.pricesIncludeVat ?? false,
       reorderLevel: input.reorderLevel ?? 0,
       options: input.options ?? [],
+      photos: [],
       archived: false,
     };
     return saveProduct(context, product, [], input.variants ?? [], input);

@@ -24,6 +24,13 @@ export interface ProductOption {
   values: string[];
 }
 
+export interface Photo {
+  id: string;
+  /** The option and value that it shows, such as a colour. Null for the product as a whole. */
+  option: string | null;
+  value: string | null;
+}
+
 export interface Product extends Versioned {
   name: string;
   sku: string;
@@ -38,6 +45,8 @@ export interface Product extends Versioned {
   reorderLevel: number;
   /** The live variants' options and values, in the order to show them. */
   options: ProductOption[];
+  /** The first stands for the product in lists. */
+  photos: Photo[];
   archived: boolean;
 }
 

@@ -6,6 +6,10 @@ const NOT_WHOLE: Partial<Record<Unit, Wording>> = {
   box: {en: 'Whole boxes only', tr: 'Kutu adedi tam sayı olmalı'},
 };
 
+export function isCountedWhole(unit: Unit): boolean {
+  return unit in NOT_WHOLE;
+}
+
 const isWhole = (qty: Decimal): boolean => placesOf(exact(qty)) === 0;
 
 /**

@@ -34,7 +34,7 @@ const unstamped = (record: object): Content => omit(record as Content, STAMPS);
 /** Only for kinds that also store what follows from other records. */
 const CONTENT: {[Name in Collection]?: (record: Whole<Name>) => Content} = {
   workspaces: ({eInvoiceAlias, logoId, ...workspace}) => unstamped(workspace),
-  products: product => ({
+  products: ({photos, ...product}) => ({
     ...unstamped(product),
     variants: product.variants
       .filter(variant => !variant.archived)

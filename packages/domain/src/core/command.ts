@@ -23,6 +23,8 @@ export interface Command<Input, Result> {
   run(context: RuleContext, input: Input): Promise<Result>;
   /** True where only the server may decide, so that it cannot be queued. */
   needsConnection?(input: Input): boolean;
+  /** For one whose body is an image, and whose input goes in the query: that image's id. */
+  imageOf?(input: Input): string | undefined;
   /**
    * The input to queue: with the ids, prices and dates that the device's own
    * run chose, so that it means the same when it arrives tomorrow.

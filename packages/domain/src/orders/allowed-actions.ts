@@ -61,3 +61,8 @@ export function orderPapers({kind, status, lines}: Order): OrderPaper[] {
   }
   return status === 'draft' ? ['quotation'] : ['confirmation', 'deliveryNote'];
 }
+
+/** A purchase whose goods have come or are on their way, and so can be labelled. */
+export function bringsGoods({kind, status}: Order): boolean {
+  return kind === 'purchase' && status !== 'draft' && status !== 'cancelled';
+}

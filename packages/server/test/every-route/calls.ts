@@ -4,6 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {EInvoiceStandIn} from '@erp/stand-ins';
 import {onTestFinished} from 'vitest';
 import {PROFILE} from '../support/e-invoice-scene';
+import {addPhoto} from '../support/photos';
 import {openShop} from '../marketplaces/shop';
 
 export const ROLES = ['owner', 'sales', 'purchasing', 'viewer'];
@@ -149,6 +150,18 @@ export async function sceneWithEveryRoute() {
   });
   const spare = await owner.addProduct({sku: 'SPARE'});
   readable('products', spare.id);
+  const photo = await addPhoto(owner, {id: small.productId});
+  const ofPhoto = [small.productId, photo.id];
+  add(ROLES, 'GET /photos/:id?size=thumbnail', [photo.id]);
+  add(STAFF, 'POST /products/:id/photos', [small.productId]);
+  add(STAFF, 'PATCH /products/:id/photos/:photoId', ofPhoto, {first: true});
+  add(STAFF, 'DELETE /products/:id/photos/:photoId', ofPhoto);
+  add(STAFF, 'POST /barcodes', [], {variantIds: [small.id]});
+  add(ROLES, 'POST /labels', [], {
+    paper: 'a4-24',
+    startAt: 2,
+    lines: [{variantId: small.id, copies: 2}],
+  });
   add(STAFF, 'POST /products', [], product('NEW'));
   add(STAFF, 'PATCH /products/:id', [spare.id], {
     baseVersion: 1,

@@ -12,6 +12,7 @@ import {
   newProcess,
   onPostgres,
   openShop,
+  photoCheck,
   startProcess,
   withDatabase,
 } from './support';
@@ -33,6 +34,7 @@ test(
   async () => {
     const server = await startProcess();
     const shop = await openShop(server);
+    const expectPhotoOn = await photoCheck(shop.api);
     const load = new Load(shop, [server]);
     await load.untilMoreInvoices(120);
     const answeredBefore = [...load.invoices.values()];
@@ -49,6 +51,7 @@ test(
       expect(await other.run(['restore', file])).toMatchObject({status: 0});
       await other.start();
 
+      await expectPhotoOn(other);
       expect(keyOf(other)).not.toBe(keyOf(server));
       expect(await other.run(['check'])).toMatchObject({status: 0});
       const invoices = await at(other, shop.api).list('invoices');
@@ -86,7 +89,9 @@ test('restoring needs the server stopped and --replace, keeps what it replaces, 
   const [, kept] = /kept in (.*)/.exec(output)!;
   expect(fs.readFileSync(kept).includes(keyOf(server))).toBe(false);
   await server.stop('SIGTERM');
-  expect(await server.run(['restore', kept, '--replace'])).toMatchObject({status: 0});
+  expect(await server.run(['restore', kept, '--replace'])).toMatchObject({
+    status: 0,
+  });
   await server.start();
   expect(await names(api)).toEqual(['Before', 'After']);
 });
@@ -99,9 +104,7 @@ test('a missing, foreign or cut-off file changes nothing', async () => {
   await server.stop('SIGTERM');
   const whole = fs.readFileSync(file);
   const refusal = async name => {
-    const {status, output} = await server.run(
-      ['restore', name, '--replace'],
-    );
+    const {status, output} = await server.run(['restore', name, '--replace']);
     expect(status).toBe(1);
     return output;
   };
@@ -185,25 +188,30 @@ test('backup and check do not invent a database where there is none', async () =
   expect(fs.readdirSync(server.dataDir)).toEqual([]);
 });
 
-test.skipIf(onPostgres)('a database with a torn page is not backed up', async () => {
-  const server = await startProcess();
-  await ApiUser.owner(server.url);
-  await server.stop('SIGTERM');
-  const file = path.join(server.dataDir, 'erp.sqlite');
-  const database = new BetterSqlite(file);
-  const end = database
-    .prepare("select rootpage * page_size from sqlite_master, pragma_page_size where name = 'tokens_by_user'")
-    .pluck()
-    .get() as number;
-  database.close();
-  fs.writeFileSync(file, fs.readFileSync(file).fill(1, end - 30, end));
+test.skipIf(onPostgres)(
+  'a database with a torn page is not backed up',
+  async () => {
+    const server = await startProcess();
+    await ApiUser.owner(server.url);
+    await server.stop('SIGTERM');
+    const file = path.join(server.dataDir, 'erp.sqlite');
+    const database = new BetterSqlite(file);
+    const end = database
+      .prepare(
+        "select rootpage * page_size from sqlite_master, pragma_page_size where name = 'tokens_by_user'",
+      )
+      .pluck()
+      .get() as number;
+    database.close();
+    fs.writeFileSync(file, fs.readFileSync(file).fill(1, end - 30, end));
 
-  expect(await server.run(['backup', 'copy.sqlite'])).toEqual({
-    status: 1,
-    output: expect.stringContaining('database is damaged'),
-  });
-  expect(fs.readdirSync(server.dataDir).join()).not.toContain('copy');
-});
+    expect(await server.run(['backup', 'copy.sqlite'])).toEqual({
+      status: 1,
+      output: expect.stringContaining('database is damaged'),
+    });
+    expect(fs.readdirSync(server.dataDir).join()).not.toContain('copy');
+  },
+);
 
 test('a server whose database has gone refuses to start, and names a command that works', async () => {
   const server = await startProcess();
@@ -228,27 +236,41 @@ test('a server whose database has gone refuses to start, and names a command tha
   expect(await names(api)).toEqual(['Before']);
 });
 
-test.each(['backup', 'safety copy'])('a %s of 0.1.0 restores, with the key that it holds', async kind => {
-  const server = await newProcess();
-  const folder = path.join(server.dataDir, 'old');
-  const file = path.join(folder, 'erp.sqlite');
-  const released = new URL('../../../client/test/released/0.1.0/server.sqlite.gz', import.meta.url);
-  fs.mkdirSync(folder);
-  fs.writeFileSync(file, gunzipSync(fs.readFileSync(released)));
-  if (kind === 'backup') {
-    const backup = new BetterSqlite(file);
-    backup.exec('create table backup_key (key text)');
-    backup.prepare('insert into backup_key values (?)').run(RELEASED_KEY);
-    backup.close();
-  } else {
-    fs.writeFileSync(path.join(folder, 'secret.key'), RELEASED_KEY);
-  }
-  const command = ['restore', kind === 'backup' ? file : folder];
+test.each(['backup', 'safety copy'])(
+  'a %s of 0.1.0 restores, with the key that it holds',
+  async kind => {
+    const server = await newProcess();
+    const folder = path.join(server.dataDir, 'old');
+    const file = path.join(folder, 'erp.sqlite');
+    const released = new URL(
+      '../../../client/test/released/0.1.0/server.sqlite.gz',
+      import.meta.url,
+    );
+    fs.mkdirSync(folder);
+    fs.writeFileSync(file, gunzipSync(fs.readFileSync(released)));
+    if (kind === 'backup') {
+      const backup = new BetterSqlite(file);
+      backup.exec('create table backup_key (key text)');
+      backup.prepare('insert into backup_key values (?)').run(RELEASED_KEY);
+      backup.close();
+    } else {
+      fs.writeFileSync(path.join(folder, 'secret.key'), RELEASED_KEY);
+    }
+    const command = ['restore', kind === 'backup' ? file : folder];
 
-  expect((await server.run(command, {SECRET_KEY})).output).toContain('SECRET_KEY is not the key of this backup');
-  expect(await server.run(command)).toMatchObject({status: 0});
-  await server.start();
-  expect(keyOf(server)).toBe(RELEASED_KEY);
-  expect(await withDatabase(server, db => db.selectFrom('credentials').select('ref').execute())).toHaveLength(1);
-  expect(fs.readFileSync(await backUp(server)).includes(RELEASED_KEY)).toBe(false);
-});
+    expect((await server.run(command, {SECRET_KEY})).output).toContain(
+      'SECRET_KEY is not the key of this backup',
+    );
+    expect(await server.run(command)).toMatchObject({status: 0});
+    await server.start();
+    expect(keyOf(server)).toBe(RELEASED_KEY);
+    expect(
+      await withDatabase(server, db =>
+        db.selectFrom('credentials').select('ref').execute(),
+      ),
+    ).toHaveLength(1);
+    expect(fs.readFileSync(await backUp(server)).includes(RELEASED_KEY)).toBe(
+      false,
+    );
+  },
+);

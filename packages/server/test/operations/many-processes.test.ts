@@ -13,6 +13,7 @@ import {
   newProcess,
   onPostgres,
   openShop,
+  photoCheck,
   startProcess,
   until,
   withDatabase,
@@ -43,6 +44,12 @@ const recipientsOn = servers =>
     );
 
 describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
+  test('serve the same photos', async () => {
+    const [one, two] = await startPair();
+    const expectPhotoOn = await photoCheck(await ApiUser.owner(one.url));
+    await expectPhotoOn(two);
+  });
+
   test('migrate once, and share sign-ins and sign-outs', async () => {
     const [one, two] = await startPair();
     const {rows} = await withDatabase(one, db =>

@@ -7,6 +7,7 @@ import {
   Load,
   onPostgres,
   openShop,
+  photoCheck,
   startProcess,
   withDatabase,
 } from './support';
@@ -28,6 +29,7 @@ describe.runIf(onPostgres)('erp migrate-to-postgres', () => {
     async () => {
       const server = await startProcess({DATABASE_URL: undefined});
       const shop = await openShop(server);
+      const expectPhotoOn = await photoCheck(shop.api);
       const load = new Load(shop, [server]);
       await load.untilMoreInvoices(120);
       const {cursor} = await shop.api.get('/contacts');
@@ -51,6 +53,7 @@ describe.runIf(onPostgres)('erp migrate-to-postgres', () => {
       await load.untilMoreInvoices();
       await load.stop();
       await load.expectAllOn(server);
+      await expectPhotoOn(server);
       expect(
         await shop.api.get(`/contacts?updatedSince=${cursor}`),
       ).toMatchObject({reset: false, items: []});

@@ -3,6 +3,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, onTestFinished, vi} from 'vitest';
 import {openDatabase} from '../../src/platform/database/open';
 import {ApiUser} from '../support/api-user';
+import {addPhoto, photoBytes} from '../support/photos';
 import {ServerProcess, type Settings} from '../support/server-process';
 import {newDatabaseUrl} from '../support/test-server';
 
@@ -44,6 +45,18 @@ export const at = (server: {url: string}, api: ApiUser) => {
   const {accessToken, workspace} = api;
   return Object.assign(new ApiUser(server.url), {accessToken, workspace});
 };
+
+/** Adds a photo, and gives the check that a server has those very bytes. */
+export async function photoCheck(api: ApiUser) {
+  const photo = await addPhoto(api, await api.addProduct({sku: 'PICTURED'}));
+  const bothSizes = (user: ApiUser) =>
+    Promise.all(
+      ['full', 'thumbnail'].map(size => photoBytes(user, photo, size)),
+    );
+  const stored = await bothSizes(api);
+  return async (server: {url: string}) =>
+    expect(await bothSizes(at(server, api))).toEqual(stored);
+}
 
 const OPENING_STOCK = 1_000_000;
 

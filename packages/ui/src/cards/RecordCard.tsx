@@ -24,6 +24,8 @@ interface RecordCardProps extends Omit<CardProps, 'children'> {
   badges?: readonly Optional<BadgeProps>[];
   /** From `useRecordHeight`, in a list of equal rows. */
   height?: number;
+  /** Left of the texts, such as a photo. */
+  leading?: ReactNode;
   /** In place of the chevron. Give no `onPress` if it holds buttons. */
   trailing?: ReactNode;
 }
@@ -56,6 +58,7 @@ export function RecordCard({
   amount,
   badges = [],
   height,
+  leading,
   trailing,
   style,
   ...card
@@ -70,7 +73,8 @@ export function RecordCard({
       {...card}
       style={[styles.card, card.onPress && styles.tappable, {height}, style]}
     >
-      <Column grow style={styles.body}>
+      {leading}
+      <Column grow style={[styles.body, Boolean(leading) && styles.led]}>
         <Row>
           <Text
             variant="strong"
@@ -112,6 +116,7 @@ const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   tappable: {paddingRight: 6},
   body: {gap: LINE_GAP},
+  led: {marginLeft: 6},
   line: {minHeight: LINE_HEIGHT, gap: 6},
   text: {flex: 1},
 });

@@ -5,6 +5,8 @@ import {ProductScreen} from './screens/ProductScreen';
 import {ProductsScreen} from './screens/ProductsScreen';
 import {en, tr} from './translations';
 
+export {useLabels} from './components/labels/useLabels';
+export {Photo, thumbnailOf} from './components/photos/Photo';
 export {priceRange} from './components/priceRange';
 export {useStockBadge} from './components/stock-badges';
 export {useUnits} from './components/useUnits';

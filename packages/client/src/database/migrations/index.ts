@@ -10,6 +10,7 @@ import * as unfinishedWork from './005-unfinished-work';
 import * as variantFigures from './006-variant-figures';
 import * as listSums from './007-list-sums';
 import * as serverClock from './008-server-clock';
+import * as images from './009-images';
 
 export interface Migration {
   statements(): Promise<string[]>;
@@ -27,6 +28,7 @@ export const MIGRATIONS: Migration[] = [
   variantFigures,
   listSums,
   serverClock,
+  images,
 ];
 
 /** Each migration is one batch with its number, so it is never half applied. */

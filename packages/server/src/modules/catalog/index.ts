@@ -1,5 +1,6 @@
 import {type ModuleFactory} from '../../platform';
 import {movementListRoute} from './movement-list';
+import {photoRoutes} from './photo-routes';
 import {productReadRoutes} from './product-feed';
 import {exportRoute} from './export-route';
 
@@ -9,6 +10,7 @@ export const catalog: ModuleFactory = platform => ({
   name: 'catalog',
   routes: [
     ...productReadRoutes(platform),
+    ...photoRoutes(platform),
     movementListRoute(platform),
     exportRoute(platform),
   ],

@@ -17,6 +17,7 @@ import {
 } from '../../platform';
 import {invoicePrintout} from './invoice-printout';
 import {logoRoutes} from './logo-routes';
+import {labelsRoute} from './labels/labels-route';
 import {deliveryNotePrintout, orderPrintout} from './order-printouts';
 import {Printer} from './printer';
 import type {Printout} from './printout';
@@ -91,6 +92,7 @@ export const documents: ModuleFactory = platform => {
   return {
     name: 'documents',
     routes: [
+      labelsRoute(printer),
       ...logoRoutes,
       ...pdfRoutes(
         '/invoices/:id/pdf',

@@ -5,8 +5,8 @@ import type {
   TableCell,
   TDocumentDefinitions,
 } from 'pdfmake/interfaces';
-import {create as createQrCode} from 'qrcode';
 import type {Address, Printout, PrintTask} from './printout';
+import {qrCode} from './qr-code';
 
 const INK = '#23232F';
 const MUTED = '#5A5A7C';
@@ -53,18 +53,6 @@ function address({name, lines}: Address, nameSize: number): Content[] {
   ];
 }
 
-/** One path of exact size: pdfmake's own QR code shrinks to whole points per module. */
-function qrCode(text: string): Content {
-  const {size, data} = createQrCode(text).modules;
-  const path = [...data].map((dark, index) =>
-    dark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
-  );
-  return {
-    svg: `<svg viewBox="0 0 ${size} ${size}"><path d="${path.join('')}"/></svg>`,
-    width: QR_SIZE,
-  };
-}
-
 function letterhead(
   {company, title, number, stamp, eInvoice}: Printout,
   hasLogo: boolean,
@@ -89,7 +77,9 @@ function letterhead(
           {text: stamp ?? '', bold: true, color: STAMP, marginTop: 3},
         ],
       },
-      ...(eInvoice ? [{width: QR_SIZE, stack: [qrCode(eInvoice.qrText)]}] : []),
+      ...(eInvoice
+        ? [{width: QR_SIZE, stack: [qrCode(eInvoice.qrText, QR_SIZE)]}]
+        : []),
     ],
   };
 }

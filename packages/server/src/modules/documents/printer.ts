@@ -5,13 +5,14 @@ import {
   type MemberCall,
   type Platform,
 } from '../../platform';
+import type {LabelJob} from './labels/label-job';
 import type {Printout, PrintTask} from './printout';
 
 export type Print = (printouts: Printout[]) => Promise<Buffer>;
 
 /** Makes PDFs in a thread of its own. */
 export class Printer {
-  private readonly thread = new WorkThread<PrintTask, Uint8Array>({
+  private readonly thread = new WorkThread<PrintTask | LabelJob, Uint8Array>({
     beside: import.meta.url,
     name: 'pdf-worker',
     mostWaiting: 200,
@@ -29,6 +30,10 @@ export class Printer {
       : null;
     return async printouts =>
       Buffer.from(await this.thread.run({printouts, logo}));
+  }
+
+  async labels(job: LabelJob): Promise<Buffer> {
+    return Buffer.from(await this.thread.run(job));
   }
 
   close(): Promise<void> {

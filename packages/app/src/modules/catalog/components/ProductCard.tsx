@@ -10,6 +10,7 @@ import {isEqual} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
+import {thumbnailOf} from './photos/Photo';
 import {priceRange} from './priceRange';
 import {useStockBadge} from './stock-badges';
 
@@ -57,6 +58,7 @@ export const ProductCard = memo(
         height={useProductCardHeight()}
         tone={status ? (status.tone ?? 'neutral') : stock.tone}
         testID="product-card"
+        leading={thumbnailOf(product, 56)}
         title={product.name}
         lines={[
           {

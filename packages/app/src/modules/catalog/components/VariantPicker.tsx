@@ -16,6 +16,7 @@ import {
 } from '@erp/ui';
 import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useT} from '../../../shared';
+import {thumbnailOf} from './photos/Photo';
 import {useItemBadge} from './stock-badges';
 
 interface VariantPickerProps {
@@ -79,6 +80,7 @@ export function VariantPicker({
         renderItem={({variant, label}) => (
           <RecordCard
             height={height}
+            leading={thumbnailOf(product, 44, variant.options)}
             title={label}
             lines={[{icon: 'barcode', text: variant.barcode ?? variant.sku}]}
             badges={[badgeOf({product, variant})]}

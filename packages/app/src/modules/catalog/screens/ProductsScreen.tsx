@@ -17,6 +17,7 @@ import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {RecordList} from '../../lists';
 import {PricesMenu} from '../../prices';
 import {useGroupFilters} from '../components/groups/GroupFilters';
+import {useLabels} from '../components/labels/useLabels';
 import {UnknownCode} from '../components/list/UnknownCode';
 import {useProductList} from '../components/list/useProductList';
 
@@ -32,6 +33,7 @@ export function ProductsScreen({
   const {navigate, setParams} = useAppNavigation();
   const mayEdit = useWorkspace().may('editProducts');
   const store = useStore();
+  const labels = useLabels();
   const lowCount = useLocalQuery(lowStockCount, null).data;
   const [search, setSearch] = useState('');
   const [scanning, setScanning] = useState(false);
@@ -126,7 +128,7 @@ export function ProductsScreen({
 
   return (
     <RecordList
-      list={useProductList()}
+      list={useProductList(labels)}
       filter={wanted}
       sum={sum}
       create={mayEdit && {label: t('list.new'), onPress: create}}
@@ -182,6 +184,7 @@ export function ProductsScreen({
         visible={showsPrices}
         onClose={() => setShowsPrices(false)}
       />
+      {labels.sheet}
       <ScanSheet
         visible={scanning}
         onClose={() => setScanning(false)}

@@ -5,6 +5,7 @@ import {useState, type ReactElement} from 'react';
 import {showFailure, useLocalQuery, useRun} from '../../../../data';
 import {useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
+import {useLabels} from '../labels/useLabels';
 import {useSetArchived} from './useSetArchived';
 
 interface ProductMenuProps {
@@ -13,13 +14,14 @@ interface ProductMenuProps {
   onClose: () => void;
 }
 
-/** Duplicate, archive or restore, and delete, each with what it will do. */
+/** Labels, duplicate, archive or restore, and delete, each with what it will do. */
 export function ProductMenu({
   product,
   ...menu
 }: ProductMenuProps): ReactElement {
   const t = useT('catalog');
   const run = useRun();
+  const labels = useLabels();
   const setArchived = useSetArchived();
   const {navigate, goBack} = useAppNavigation();
   const [deleting, setDeleting] = useState(false);
@@ -45,6 +47,7 @@ export function ProductMenu({
         {...menu}
         title={name}
         actions={[
+          labels.actionFor({productIds: [id]}),
           {
             icon: 'content-copy',
             label: t('actions.duplicate'),
@@ -71,6 +74,7 @@ export function ProductMenu({
           },
         ]}
       />
+      {labels.sheet}
       <ConfirmSheet
         visible={deleting && hasPast !== undefined}
         tone={hasPast ? 'primary' : 'error'}

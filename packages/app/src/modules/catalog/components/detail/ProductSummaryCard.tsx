@@ -11,6 +11,7 @@ import {Badge, Card, Column, Row, Text} from '@erp/ui';
 import {useMemo, type ReactElement} from 'react';
 import {useIsPending} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
+import {PhotoStrip} from '../photos/PhotoStrip';
 import {priceRange} from '../priceRange';
 import {STOCK_TONE} from '../stock-badges';
 import {StockTiles} from './StockTiles';
@@ -76,6 +77,7 @@ export function ProductSummaryCard({
         tone={STOCK_TONE[level]}
         onShowHolders={onShowHolders}
       />
+      <PhotoStrip product={product} />
     </Card>
   );
 }

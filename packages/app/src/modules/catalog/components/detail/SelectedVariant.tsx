@@ -8,6 +8,7 @@ import {
 import {Badge, Column, IconButton, Row, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../../shared';
+import {thumbnailOf} from '../photos/Photo';
 import {STOCK_TONE} from '../stock-badges';
 import {StockTiles} from './StockTiles';
 
@@ -30,6 +31,7 @@ export function SelectedVariant({
   return (
     <Column gap="sm" testID="selected-variant">
       <Row>
+        {thumbnailOf(item.product, 44, variant.options)}
         <Column grow gap="none">
           <Text variant="strong" numberOfLines={2}>
             {name}

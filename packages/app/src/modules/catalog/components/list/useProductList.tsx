@@ -3,6 +3,7 @@ import {
   type ProductFilter,
   type ProductSummary,
 } from '@erp/client';
+import {Column, Row, Text} from '@erp/ui';
 import {useWorkspace} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
@@ -12,13 +13,14 @@ import {
   type ListDefinition,
 } from '../../../lists';
 import {useOpenRepricing} from '../../../prices';
+import type {Labels} from '../labels/useLabels';
+import {thumbnailOf} from '../photos/Photo';
 import {priceRange} from '../priceRange';
 import {ProductCard, useProductBadges} from '../ProductCard';
 
-export function useProductList(): ListDefinition<
-  ProductFilter,
-  ProductSummary
-> {
+export function useProductList(
+  labels: Labels,
+): ListDefinition<ProductFilter, ProductSummary> {
   const t = useT('catalog');
   const word = useT('lists');
   const format = useFormat();
@@ -35,6 +37,12 @@ export function useProductList(): ListDefinition<
     appliesTo: ({product}) => !product.archived,
     together: rows => reprice({productIds: rows.map(row => row.product.id)}),
   };
+  const labelling: BulkAction<ProductSummary> = {
+    ...labels.look,
+    appliesTo: ({product}) => !product.archived,
+    together: async rows =>
+      labels.actionFor({productIds: rows.map(row => row.product.id)}).onPress(),
+  };
   return {
     query: productList,
     defaultSort: 'name',
@@ -50,7 +58,19 @@ export function useProductList(): ListDefinition<
         kind: 'name',
         essential: true,
         sort: 'name',
-        cell: ({product}) => product.name,
+        cell: ({product}) =>
+          product.photos.length === 0 ? (
+            product.name
+          ) : (
+            <Row grow>
+              {thumbnailOf(product, 26)}
+              <Column grow>
+                <Text variant="label" tone="plain" numberOfLines={1}>
+                  {product.name}
+                </Text>
+              </Column>
+            </Row>
+          ),
       },
       {title: t('fields.sku'), width: 120, cell: ({product}) => product.sku},
       {
@@ -75,7 +95,7 @@ export function useProductList(): ListDefinition<
       },
     ],
     actions: useWorkspace().may('editProducts')
-      ? [repricing, ...archiving]
+      ? [repricing, labelling, ...archiving]
       : [],
   };
 }

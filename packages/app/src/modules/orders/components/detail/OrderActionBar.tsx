@@ -1,5 +1,6 @@
 import type {OrderView} from '@erp/client';
 import {
+  bringsGoods,
   isGoods,
   mayRepeat,
   orderActions,
@@ -19,6 +20,7 @@ import {useState, type ReactElement} from 'react';
 import {useWorkspace} from '../../../../data';
 import {useT} from '../../../../shared';
 import {useAppNavigation, useHeader} from '../../../../shell';
+import {useLabels} from '../../../catalog';
 import {useKeys} from '../useKeys';
 import {useOrderActions, type DetailAction} from './useOrderActions';
 
@@ -51,6 +53,7 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
   const t = useT('orders');
   const {navigate} = useAppNavigation();
   const {actionOf, sheets} = useOrderActions(view);
+  const labels = useLabels();
   const [menuOpen, setMenuOpen] = useState(false);
   const [awaited, setAwaited] = useState<string>();
   const {order, pending} = view;
@@ -88,6 +91,7 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
     entry(edit),
     entry('again', {description: t('actions.againHint')}),
     ...orderPapers(order).map(paper),
+    bringsGoods(order) && labels.actionFor({orderId: order.id}),
     entry('cancel', {tone: 'error'}),
     entry('delete', {tone: 'error'}),
   ];
@@ -147,6 +151,7 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
         onClose={() => setMenuOpen(false)}
       />
       {sheets}
+      {labels.sheet}
     </>
   );
 }

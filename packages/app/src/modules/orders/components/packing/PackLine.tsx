@@ -13,9 +13,9 @@ import {
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {DecimalStepper, useFormat, useT} from '../../../../shared';
-import {useUnits} from '../../../catalog';
+import {thumbnailOf, useUnits} from '../../../catalog';
 
-/** A longer name takes a phone's whole width, with its count below. */
+/** A longer name, or one with a photo, takes a phone's whole width, with its count below. */
 const LONG_NAME = 40;
 
 export const PackLine = memo(function MemoPackLine({
@@ -36,6 +36,7 @@ export const PackLine = memo(function MemoPackLine({
   const name = item ? itemName(item) : (line.description ?? '');
   const {qty, isFull: full, fault} = readPacked(line, text, item?.product.unit);
   const error = fault && format.wording(fault);
+  const photo = item && thumbnailOf(item.product, 52, item.variant.options);
   const begun = qty === '0' ? 'neutral' : 'progress';
   return (
     <Card
@@ -50,7 +51,7 @@ export const PackLine = memo(function MemoPackLine({
           aria-label={name}
           style={[
             styles.check,
-            !wide && name.length > LONG_NAME && styles.above,
+            !wide && (photo || name.length > LONG_NAME) && styles.above,
           ]}
           onPress={() => onChange(line, full ? '0' : line.qty)}
         >
@@ -59,6 +60,7 @@ export const PackLine = memo(function MemoPackLine({
             tone={full ? 'success' : 'muted'}
             size={26}
           />
+          {photo}
           <Column grow gap="none">
             <Text bold>{name}</Text>
             <Text variant="caption">

@@ -5,6 +5,7 @@ import {
   listPriceOf,
   readQuantity,
   toQuantity,
+  sharedOptions,
   variantLabel,
   type AssortmentRow,
   type Item,
@@ -23,6 +24,7 @@ import {
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {DecimalField, useFormat, useT} from '../../../../shared';
+import {thumbnailOf} from '../../../catalog';
 import {useItemText} from './useItemText';
 
 /** What each cell holds, by variant id. */
@@ -131,6 +133,7 @@ export function AssortmentRowView({
   return (
     <Column gap="none">
       <Row>
+        {items[0] && thumbnailOf(items[0].product, 40, sharedOptions(items))}
         {row.title !== '' && (
           <Text variant="strong" numberOfLines={1} style={styles.title}>
             {row.title}

@@ -11,6 +11,7 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import type {FlatList} from 'react-native';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
+import {thumbnailOf} from '../../../catalog';
 import {useEditing, usePricing} from '../editor/useEditing';
 import type {ItemPicker} from './useItemPicker';
 import {useItemText} from './useItemText';
@@ -50,6 +51,7 @@ function ProductResult({
   return (
     <RecordCard
       {...card}
+      leading={thumbnailOf(product, 56)}
       title={product.name}
       lines={[
         {text: `${itemText.prices(prices)} · ${product.sku}`},

@@ -47,7 +47,7 @@ import {
   useFormat,
   useT,
 } from '../../../../shared';
-import {useUnits} from '../../../catalog';
+import {thumbnailOf, useUnits} from '../../../catalog';
 import {AssortmentRowView, raisedBy, type Cells} from './AssortmentRowView';
 import {OptionChooser} from './OptionChooser';
 import {useItemText} from './useItemText';
@@ -208,12 +208,17 @@ export function VariantSheet({
       <ScanTarget onScan={scan}>
         {mode === 'single' ? (
           <>
-            <OptionChooser
-              product={product}
-              chosen={only?.variant.options ?? chosen}
-              marksSoldOut={pricing.kind === 'sales'}
-              onChange={setChosen}
-            />
+            <Row align="flex-start">
+              <Column grow>
+                <OptionChooser
+                  product={product}
+                  chosen={only?.variant.options ?? chosen}
+                  marksSoldOut={pricing.kind === 'sales'}
+                  onChange={setChosen}
+                />
+              </Column>
+              {thumbnailOf(product, 72, only?.variant.options ?? chosen)}
+            </Row>
             <Row wrap justify="space-between">
               <Text variant="strong">{itemText.priceOf(matching)}</Text>
               <Text variant="label" tone={stock.tone}>
