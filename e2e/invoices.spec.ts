@@ -104,6 +104,7 @@ test('a draft is issued on a chosen date, which needs a connection', async ({
   const issueDate = addDays(order.date, -40);
   await app.getByLabel('Issue date').fill(issueDate);
   await button(app, 'Issue invoice').click();
+  await button(app, 'Issue anyway').click();
   const number = `INV-${issueDate.slice(0, 4)}-000001`;
   await expect(app.getByRole('heading', {name: number})).toBeVisible();
   await expect(summary(app)).toContainText('10 days overdue');

@@ -5,6 +5,6 @@ await runLanes([
   {name: 'vitest', args: [toolScript('vitest'), 'run', '.ci.test.ts']},
   {
     name: 'journeys',
-    args: ['scripts/e2e.js', '--project=ci', '--pass-with-no-tests'],
+    args: ['scripts/e2e.js', '--project=ci'],
   },
 ]);

@@ -261,7 +261,7 @@ test.describe('on a wide window', () => {
   }) => {
     await api.addProduct();
     await app.goto('/products');
-    await app.getByTestId('product-card').click();
+    await app.getByTestId('table-row').click();
     await button(app, 'Edit').click();
     await addOption(app, 'Colour', 'Siyah, Beyaz');
     await button(app, 'Save').click();

@@ -94,7 +94,7 @@ test.describe('on a wide window', () => {
   }) => {
     await addShirt(api);
     await app.goto('/products');
-    await expect(cards(app)).toHaveCount(1);
+    await expect(app.getByTestId('table-row')).toHaveCount(1);
     const selected = app.getByTestId('selected-variant');
     await app.keyboard.type('869000000003\n');
     await expect(selected).toContainText('M / Beyaz');

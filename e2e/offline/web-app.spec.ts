@@ -84,3 +84,26 @@ test('the app can be installed, and takes a new version when its user says so', 
     fs.rmSync(webDir, {recursive: true});
   }
 });
+
+test('an app that is older than its server says so, and sends its queue after the update', async ({
+  app,
+  api,
+}) => {
+  const contact = await api.addContact();
+  await openContact(app, contact);
+  await app.context().route('**/api/**', route =>
+    route.continue({
+      headers: {...route.request().headers(), 'x-data-version': '1'},
+    }),
+  );
+  await savePhone(app, '0212 555');
+  await expect(band(app)).toContainText('Tap to update');
+  expect((await api.get(`/contacts/${contact.id}`)).phone).not.toBe('0212 555');
+
+  app.once('framenavigated', () => app.context().unrouteAll());
+  await band(app).click();
+  await expect
+    .poll(async () => (await api.get(`/contacts/${contact.id}`)).phone)
+    .toBe('0212 555');
+  await expect(band(app)).toBeHidden();
+});

@@ -11,13 +11,25 @@ type LockableFile = FileSystemFileHandle & {
   createSyncAccessHandle(): Promise<{close(): void}>;
 };
 
-/** False on plain HTTP and in some private windows. */
+/** False on plain HTTP, in some private windows, and in WebKitGTK, which cannot hold a file open. */
 export async function hasLastingStorage(): Promise<boolean> {
   if (!navigator.locks || !navigator.storage?.getDirectory) return false;
-  return navigator.storage.getDirectory().then(
-    () => true,
-    () => false,
-  );
+  return navigator.storage.getDirectory().then(canHoldFiles, () => false);
+}
+
+async function canHoldFiles(root: FileSystemDirectoryHandle): Promise<boolean> {
+  try {
+    const file = await root.getFileHandle('probe', {create: true});
+    await touch(file as LockableFile);
+    return true;
+  } catch (error) {
+    // A busy file or a full disk must not hide the changes that wait there.
+    return (error as Error).name !== 'NotSupportedError';
+  }
+}
+
+async function touch(file: LockableFile): Promise<void> {
+  (await file.createSyncAccessHandle()).close();
 }
 
 async function touchEveryFile(
@@ -28,7 +40,7 @@ async function touchEveryFile(
   >;
   for await (const [, entry] of entries) {
     if (entry.kind === 'directory') await touchEveryFile(entry);
-    else (await entry.createSyncAccessHandle()).close();
+    else await touch(entry);
   }
 }
 

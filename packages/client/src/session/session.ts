@@ -245,7 +245,10 @@ export class Session {
     }
     const wasIn = expired?.user.id === user.id ? expired.workspaceId : null;
     const only = workspaces.length === 1 ? workspaces[0] : undefined;
-    await this.chooseWorkspace(only?.id ?? wasIn);
+    // One that does not open is left to the picker, which says why.
+    await this.chooseWorkspace(only?.id ?? wasIn).catch(() =>
+      this.chooseWorkspace(null),
+    );
   }
 
   private noteLeftBehind(earlier?: Workspace[]): Promise<void> {

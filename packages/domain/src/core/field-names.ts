@@ -18,7 +18,7 @@ export const FIELDS: Record<string, FieldName> = {
     item: {en: 'Accepted shortage', tr: 'Kabul edilen eksik'},
   },
   address: {en: 'Address', tr: 'Adres'},
-  alias: {en: 'Sender alias', tr: 'Gönderici etiketi'},
+  alias: {en: 'Sender alias', tr: 'Gönderici birim etiketi'},
   alreadyPaid: {en: 'Already paid out', tr: 'Ödemesi yapıldı'},
   amount: {en: 'Amount', tr: 'Tutar', holds: 'money'},
   apiKey: {en: 'API key', tr: 'API anahtarı'},
