@@ -60,6 +60,13 @@ import {
   takeBackOrder,
   updateReturn,
 } from './returns';
+import {
+  cancelStockCount,
+  enterCount,
+  postStockCount,
+  reviewStockCount,
+  startStockCount,
+} from './stock';
 
 /** Devices store these names in their queues, so a name never changes. */
 export const COMMANDS = {
@@ -83,6 +90,11 @@ export const COMMANDS = {
   setListPrices,
   changePrices,
   adjustStock,
+  startStockCount,
+  enterCount,
+  reviewStockCount,
+  postStockCount,
+  cancelStockCount,
   createOrder,
   updateOrder,
   deleteOrder,

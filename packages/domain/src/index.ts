@@ -18,3 +18,4 @@ export * from './prices';
 export * from './reports';
 export * from './restores';
 export * from './returns';
+export * from './stock';

@@ -9,6 +9,7 @@ import * as numbering from './numbering/kinds';
 import * as orders from './orders/kinds';
 import * as prices from './prices/kinds';
 import * as returns from './returns/kinds';
+import * as stock from './stock/kinds';
 
 const DECLARED = {
   ...accounts,
@@ -20,6 +21,7 @@ const DECLARED = {
   ...balances,
   ...integrations,
   ...numbering,
+  ...stock,
   ...returns,
 };
 type Declared = typeof DECLARED;

@@ -3,6 +3,7 @@ export * from './balances';
 export * from './json';
 export * from './layout';
 export * from './layout-changes';
+export * from './reorder-list';
 export * from './sql-records';
 export * from './statement';
 export * from './stored-records';

@@ -7,3 +7,4 @@ export * from './invoices';
 export * from './orders';
 export * from './prices';
 export * from './reports';
+export * from './stock';

@@ -21,6 +21,7 @@ export const products = kindOf<Product>()({
   },
   numbers: {
     archived: product => Number(product.archived),
+    reorderLevel: product => product.reorderLevel,
     purchasePriceScaled: ({purchasePrice}) =>
       purchasePrice === null ? null : toScaled(purchasePrice, PLACES.price),
   },

@@ -20,36 +20,43 @@ import {
 } from './stock';
 
 /**
- * Opening stock comes before any count, whenever it was entered. A device finds
- * no movements, so it shows the bare count until the server has answered.
+ * Opening stock comes before any count, whenever it was entered. Null on a device,
+ * which keeps no movements, if something has moved.
  */
 async function movementsFrom(
   records: RecordReader,
-  {id, hasHistory, movedAt}: Variant,
+  variant: Variant,
   at: Instant,
-): Promise<StockMovement[]> {
-  if (!hasHistory || (movedAt && movedAt < at)) {
+): Promise<StockMovement[] | null> {
+  if (!mayHaveMovedSince(variant, at)) {
     return [];
   }
-  return (await records.find('movements', 'variantId', [id])).filter(
-    movement => momentOf(movement) >= at && !movement.opening,
-  );
+  const history = await records.find('movements', 'variantId', [variant.id]);
+  return history.length === 0
+    ? null
+    : history.filter(each => momentOf(each) >= at && !each.opening);
+}
+
+export function mayHaveMovedSince(
+  {hasHistory, movedAt}: Variant,
+  at: Instant,
+): boolean {
+  return hasHistory && (!movedAt || movedAt >= at);
 }
 
 const stockWithout = ({stockQty}: Variant, moved: StockMovement[]): Decimal =>
   toQuantity(exact(stockQty).minus(sumOf(moved.map(({qty}) => qty))));
 
-/** What the books had on hand at a moment. */
+/** What the books had on hand at a moment. A device goes by `lastKnown` until the server has answered. */
 export async function stockAsOf(
   records: RecordReader,
   variant: Variant,
   at: Instant,
+  lastKnown = variant.stockQty,
 ): Promise<Decimal> {
   const moved = await movementsFrom(records, variant, at);
-  return stockWithout(
-    variant,
-    moved.filter(movement => momentOf(movement) > at),
-  );
+  const later = moved?.filter(each => momentOf(each) > at);
+  return later ? stockWithout(variant, later) : lastKnown;
 }
 
 /** What was on hand for goods that move at `at`. A count that has seen them is left out. */
@@ -61,11 +68,22 @@ export async function stockBeforeMoving(
   if (!at || !isCountedSince(variant, at)) {
     return variant.stockQty;
   }
-  const moved = await movementsFrom(records, variant, at);
-  return stockWithout(
-    variant,
-    moved.filter(each => momentOf(each) > at || each.countedQty),
-  );
+  const moved = (await movementsFrom(records, variant, at)) ?? [];
+  const later = moved.filter(each => momentOf(each) > at || each.countedQty);
+  return stockWithout(variant, later);
+}
+
+/** Whether goods came or went after one moment and up to another. */
+export async function hasMovedBetween(
+  records: RecordReader,
+  variant: Variant,
+  from: Instant,
+  to: Instant,
+): Promise<boolean> {
+  const moved = (await movementsFrom(records, variant, from)) ?? [];
+  return moved
+    .filter(each => !each.countedQty && !each.offsetOf)
+    .some(each => momentOf(each) > from && momentOf(each) <= to);
 }
 
 /** Records what was on the shelf at `at`, or else now, even if that makes no difference. */
@@ -74,6 +92,7 @@ export async function countStock(
   variant: Variant,
   countedQty: Decimal,
   details: Omit<MovementCause, 'reason' | 'opening'>,
+  expectedQty?: Decimal,
 ): Promise<StockMovement> {
   const {records} = context;
   const at = reportedMoment(context, variant, details.at);
@@ -83,7 +102,7 @@ export async function countStock(
     return recordMovement(context, variant, ZERO, at, cause, marks).movement;
   }
   const difference = exact(countedQty).minus(
-    await stockAsOf(records, variant, at),
+    await stockAsOf(records, variant, at, expectedQty),
   );
   const {movement, variant: counted} = recordMovement(
     context,

@@ -8,6 +8,8 @@ const ROLE_TABLE = {
   editContacts: ['owner', 'sales', 'purchasing'],
   editProducts: ['owner', 'sales', 'purchasing'],
   adjustStock: ['owner', 'purchasing'],
+  /** Entering goods in a stock count, which changes nothing until it is posted. */
+  countGoods: ['owner', 'sales', 'purchasing'],
   salesOrders: ['owner', 'sales', 'purchasing'],
   overrideShortage: ['owner', 'sales'],
   /** Setting a credit limit, and confirming past it. */

@@ -27,6 +27,8 @@ export function openShop() {
   };
   records.put('workspaces', workspace);
   let count = 0;
+  let nowMs = Date.parse('2027-01-06T09:00:00Z');
+  const waitAMinute = () => (nowMs += 60_000);
 
   async function run(name, input): Promise<any> {
     const command = commandNamed(name);
@@ -36,7 +38,7 @@ export function openShop() {
         records: attempt,
         workspace,
         actor: {userId: randomUUID(), name: 'Ayşe', role: 'owner'},
-        now: '2027-01-06T09:00:00.000Z',
+        now: new Date(nowMs).toISOString(),
         newId: randomUUID,
         nextCount: () => ++count,
       },
@@ -76,7 +78,7 @@ export function openShop() {
     return run('createOrder', {kind: 'sales', contactId: id, lines});
   }
 
-  return {records, run, product, save, order};
+  return {records, run, product, save, order, waitAMinute};
 }
 
 export function withOptions(options, draft = draftOf()) {

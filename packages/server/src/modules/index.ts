@@ -11,6 +11,7 @@ import {invoices} from './invoices';
 import {prices} from './prices';
 import {reports} from './reports';
 import {restores} from './restores';
+import {stock} from './stock';
 import {sync} from './sync';
 
 export const MODULES: ModuleFactory[] = [
@@ -18,6 +19,7 @@ export const MODULES: ModuleFactory[] = [
   catalog,
   prices,
   contacts,
+  stock,
   imports,
   invoices,
   balances,

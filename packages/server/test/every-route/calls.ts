@@ -192,6 +192,18 @@ export async function sceneWithEveryRoute() {
   });
   add(STAFF, 'POST /imports/price-lists/:id?skipInvalid=true', [priceListId]);
   add(ROLES, 'GET /exports/price-lists/:id?format=csv', [priceListId]);
+  const count = async () => (await owner.post('/stock-counts')).id;
+  const countId = await count();
+  readable('stock-counts', countId);
+  add(BUYERS, 'POST /stock-counts', [], {name: 'A', category: 'A', brand: 'A'});
+  add(STAFF, 'POST /stock-counts/:id/lines', [countId], {
+    lines: [{variantId: small.id, qty: 100}],
+  });
+  add(ROLES, 'GET /stock-counts/:id/lines?limit=5', [countId]);
+  add(STAFF, 'POST /stock-counts/:id/review', [countId], {});
+  add(BUYERS, 'POST /stock-counts/:id/post', [countId], {countedLines: 1});
+  add(BUYERS, 'POST /stock-counts/:id/cancel', [await count()], {});
+  add(ROLES, 'GET /reorder?days=14');
   readable('stock-movements', movement.id);
   add(BUYERS, 'POST /stock-movements', [], {
     variantId: small.id,

@@ -51,7 +51,7 @@ export interface ProductSummary {
 const MANY_VARIANTS = 1000;
 
 /** Whether a row of `product_list` has each typed word in its own texts or in a variant's. */
-async function productMatches(
+export async function productMatches(
   db: Reader['db'],
   typed = '',
 ): Promise<RawBuilder<SqlBool>> {

@@ -19,6 +19,7 @@ import type {
   RecordOf,
   RefusalBody,
   Removal,
+  ReorderList,
   Report,
   ResultOf,
   SeriesList,
@@ -55,6 +56,8 @@ export interface Answers {
     'DELETE /api-keys/:id': Removal;
     '/products': ProductWithVariants;
     'GET /price-lists/:id/prices': Page<ListPrice>;
+    'GET /stock-counts/:id/lines': Page<Records['countLines']>;
+    '/reorder': ReorderList;
     '/imports': ImportReport;
     'DELETE /integrations/:id': Removal;
     '/einvoice-profile': EInvoiceProfile;

@@ -1,0 +1,2 @@
+export * from './count-queries';
+export * from './reorder-queries';
