@@ -27,9 +27,9 @@ import {dateRangeSchema} from './ranges';
 
 export const RANKED_BY = [
   'product',
-  'variant',
   'size',
   'colour',
+  'variant',
   'category',
   'brand',
 ] as const;

@@ -14,7 +14,7 @@ import {textSum} from '@erp/store';
 import {range} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {LocalQuery, Reader} from '../../database/query';
-import {lowStockCount, productList} from '../catalog';
+import {lowStockCount} from '../catalog';
 import {openInvoiceSums, type Sums} from '../invoices';
 import {orderMatches} from '../orders';
 
@@ -23,7 +23,6 @@ export interface DashboardFigures {
   openOrders: Sums;
   unpaidInvoices: Sums;
   lowStock: number;
-  hasProducts: boolean;
   /** The last 30 days, oldest first, those without sales included. */
   days: DailySales[];
 }
@@ -63,12 +62,11 @@ export const dashboardFigures: LocalQuery<CalendarDate, DashboardFigures> = {
   reads: ['orders', 'invoices', 'products', 'variants'],
   async run(reader, today) {
     const dates = presetRange('last30Days', today);
-    const [sold, open, unpaidInvoices, lowStock, products] = await Promise.all([
+    const [sold, open, unpaidInvoices, lowStock] = await Promise.all([
       salesBy(reader, 'date', BOOKED_ORDER_STATUSES, dates),
       salesBy(reader, 'kind', OPEN_ORDER_STATUSES),
       openInvoiceSums.run(reader, {kind: 'sales'}),
       lowStockCount.run(reader, null),
-      productList.run(reader, {limit: 1, offset: 0}),
     ]);
     const soldOn = (date: CalendarDate): Sums => sold.get(date) ?? NO_SALES;
     return {
@@ -76,7 +74,6 @@ export const dashboardFigures: LocalQuery<CalendarDate, DashboardFigures> = {
       openOrders: open.get('sales') ?? NO_SALES,
       unpaidInvoices,
       lowStock,
-      hasProducts: products.length > 0,
       days: range(daysBetween(dates.from, dates.to) + 1)
         .map(offset => addDays(dates.from, offset))
         .map(date => ({date, total: soldOn(date).total})),

@@ -27,7 +27,7 @@ interface Props {
   report: Report;
 }
 
-function Headline({
+export function Headline({
   amount,
   note,
 }: {

@@ -1,18 +1,12 @@
-import {dashboardFigures} from '@erp/client';
+import {dashboardFigures, firstSteps} from '@erp/client';
 import {
-  Button,
   Card,
-  Column,
   ErrorState,
-  IconTile,
   ListRow,
   LoadingState,
-  Row,
   ScrollScreen,
-  Text,
 } from '@erp/ui';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {
   useIsArriving,
   useLocalQuery,
@@ -22,42 +16,18 @@ import {
 import {useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
 import {FigureGrid} from '../components/FigureGrid';
+import {FirstSteps} from '../components/FirstSteps';
+import {ReportLinks} from '../components/ReportLinks';
 import {SalesChart} from '../components/SalesChart';
 import {useToday} from '../data/useToday';
 
 /** Wider than a form's column, since figures stand side by side. */
 const PAGE_WIDTH = 1080;
 
-function FirstProduct(): ReactElement {
-  const t = useT('reports');
-  const {navigate} = useAppNavigation();
-  return (
-    <Card>
-      <Row wrap gap="md">
-        <Row gap="md" style={styles.pitch}>
-          <IconTile icon="tag-plus-outline" size={48} />
-          <Column grow gap="none">
-            <Text variant="strong" heading={2}>
-              {t('start.title')}
-            </Text>
-            <Text variant="caption">{t('start.message')}</Text>
-          </Column>
-        </Row>
-        <Button
-          grow
-          icon="plus"
-          label={t('start.action')}
-          onPress={() => navigate('ProductForm')}
-        />
-      </Row>
-    </Card>
-  );
-}
-
 export function DashboardScreen(): ReactElement {
   const t = useT('reports');
   const {navigate} = useAppNavigation();
-  const {workspace, may} = useWorkspace();
+  const {workspace} = useWorkspace();
   const refresh = useRefresh();
   // Half of the records would add up to wrong figures.
   const arriving = useIsArriving();
@@ -65,13 +35,14 @@ export function DashboardScreen(): ReactElement {
     enabled: !arriving,
     keepPrevious: true,
   });
+  const steps = useLocalQuery(firstSteps, workspace.id, {enabled: !arriving});
   useHeader({subtitle: workspace.name});
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (arriving || !data) return <LoadingState />;
+  if (arriving || !data || steps.loading) return <LoadingState />;
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH} onRefresh={refresh}>
-      {!data.hasProducts && may('editProducts') && <FirstProduct />}
+      {steps.data && <FirstSteps done={steps.data} />}
       <FigureGrid figures={data} />
       <SalesChart days={data.days} />
       <Card>
@@ -81,6 +52,7 @@ export function DashboardScreen(): ReactElement {
           subtitle={t('links.reports')}
           onPress={() => navigate('Reports')}
         />
+        <ReportLinks />
         <ListRow
           icon="receipt-text-outline"
           title={t('links.invoicesTitle')}
@@ -92,7 +64,3 @@ export function DashboardScreen(): ReactElement {
   );
 }
 
-// Beside the button where there is room, and above it where there is not.
-const styles = StyleSheet.create({
-  pitch: {flexGrow: 100, flexBasis: 280, flexShrink: 1},
-});

@@ -1,25 +1,10 @@
-import {
-  dateRangeSchema,
-  fieldErrorsOf,
-  isCalendarDate,
-  presetRange,
-  type Report,
-} from '@erp/domain';
-import {
-  Column,
-  ErrorState,
-  LoadingState,
-  Notice,
-  Row,
-  ScrollScreen,
-  Text,
-  useIsWide,
-} from '@erp/ui';
+import type {Report} from '@erp/domain';
+import {Card, Column, Row, ScrollScreen, Text, useIsWide} from '@erp/ui';
 import type {ReactElement, ReactNode} from 'react';
 import {useServerQuery} from '../../../data';
 import {useFormat, useT} from '../../../shared';
-import {useAppNavigation, type ScreenProps} from '../../../shell';
-import {RangePanel} from '../components/RangePanel';
+import type {ScreenProps} from '../../../shell';
+import {ReportLinks} from '../components/ReportLinks';
 import {
   AgeingSection,
   MarginSection,
@@ -27,7 +12,8 @@ import {
   SalesSection,
   StockSection,
 } from '../components/ReportSections';
-import {useToday} from '../data/useToday';
+import {ServerFigures} from '../components/ServerFigures';
+import {useReportRange} from '../components/useReportRange';
 
 /** Side by side on a wide window, and one under the other on a phone. */
 function Pair({
@@ -74,46 +60,16 @@ function Figures({report}: {report: Report}): ReactElement {
 }
 
 export function ReportsScreen({params}: ScreenProps<'Reports'>): ReactElement {
-  const t = useT('reports');
-  const format = useFormat();
-  const {setParams} = useAppNavigation();
-  const today = useToday();
-  const {from = '', to = ''} = params;
-  const range =
-    isCalendarDate(from) && isCalendarDate(to)
-      ? {from, to}
-      : presetRange('last30Days', today);
-  const fault = fieldErrorsOf(dateRangeSchema, range).to;
-  const {data, error, retry, staleSince} = useServerQuery<Report>(
-    '/reports',
-    {...range},
-    {enabled: !fault, reads: ['orders', 'invoices', 'products', 'variants']},
-  );
+  const {range, isValid, panel} = useReportRange(params, 'last30Days');
+  const answer = useServerQuery<Report>('/reports', {...range}, {enabled: isValid, reads: ['orders', 'invoices', 'products', 'variants']});
   return (
-    <ScrollScreen
-      onRefresh={async () => retry()}
-      header={
-        <RangePanel
-          {...{range, today}}
-          error={fault && format.wording(fault)}
-          onChange={chosen => setParams<'Reports'>(chosen)}
-        />
-      }
-    >
-      {staleSince ? (
-        <Notice
-          tone="caution"
-          icon="cloud-off-outline"
-          message={t('stale', {moment: format.dateTime(staleSince)})}
-        />
-      ) : null}
-      {error ? (
-        <ErrorState error={error} onRetry={retry} />
-      ) : data ? (
-        <Figures report={data} />
-      ) : (
-        !fault && <LoadingState />
+    <ScrollScreen onRefresh={async () => answer.retry()} header={panel}>
+      {isValid && (
+        <ServerFigures answer={answer}>{report => <Figures report={report} />}</ServerFigures>
       )}
+      <Card>
+        <ReportLinks range={params} />
+      </Card>
     </ScrollScreen>
   );
 }
