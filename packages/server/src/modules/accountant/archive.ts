@@ -32,6 +32,7 @@ import {
 
 /** Some 150 MB, which a device must hold to save it. */
 const MOST_INVOICES = 5000;
+const SAMPLED_INVOICES = 5;
 const TABLES_BYTES = 8000;
 const ROWS_PER_BATCH = 250;
 
@@ -78,20 +79,6 @@ export function documentTable(
   return {header: DOCUMENT_HEADER[language], batches: batches(), language};
 }
 
-/** The size is not known before the end. PDFs are nearly all of it, and are much alike. */
-export async function expectedBytes(
-  {records, language}: PeriodCall,
-  {invoices}: DocumentIds,
-  print: Print,
-): Promise<number> {
-  const [first] = await records.get(
-    'invoices',
-    invoices.slice(0, 1).map(({id}) => id),
-  );
-  const sample = first && (await print([invoicePrintout(first, language)]));
-  return TABLES_BYTES + invoices.length * (sample?.length ?? 0);
-}
-
 async function* invoiceFiles(
   {language}: PeriodCall,
   invoice: Invoice,
@@ -103,6 +90,19 @@ async function* invoiceFiles(
   if (hasEDocument(invoice)) {
     yield {name: `${stem}.xml`, content: [ublOf(invoice)]};
   }
+}
+
+/** The size is not known before the end, so a few invoices from across the period stand for all. */
+export async function expectedBytes(call: PeriodCall, {invoices}: DocumentIds, print: Print): Promise<number> {
+  const step = Math.ceil(invoices.length / SAMPLED_INVOICES);
+  const ids = invoices.filter((_, at) => at % step === 0).map(({id}) => id);
+  let bytes = 0;
+  for (const invoice of await call.records.get('invoices', ids)) {
+    for await (const piece of zipFile(invoiceFiles(call, invoice, print))) {
+      bytes += piece.length / ids.length;
+    }
+  }
+  return TABLES_BYTES + Math.round(bytes * invoices.length);
 }
 
 /** The VAT report and the PDFs follow the list as it was written, so they agree whatever changes meanwhile. */
