@@ -7,6 +7,10 @@ const SIGNED_OUT = ['/sign-in', '/register', '/forgot-password', '/reset'];
 const WITHOUT_PARAMETERS = [
   '/',
   '/reports',
+  '/reports/accountant',
+  '/reports/best-sellers',
+  '/reports/dead-stock',
+  '/contacts/import',
   '/contacts',
   '/contacts/edit',
   '/products',

@@ -53,7 +53,7 @@ test('acceptance check 1: a new workspace opens on zeros and the first-product p
   await expect(page.getByRole('heading', {name: 'Dashboard'})).toBeVisible();
   await expect(page.getByText('Test Ltd')).toBeVisible();
   await expect(figures(page)).toHaveText(['$0.00', '0', '$0.00', '0']);
-  await button(page, 'Add your first product').click();
+  await button(page, 'Add a product').click();
   await expect(page.getByRole('heading', {name: 'New product'})).toBeVisible();
   expect(chartLoads).toEqual([]);
 });
@@ -62,7 +62,7 @@ test('each card equals the list that it opens', async ({page, api}) => {
   await addTrade(api);
   await signIn(page, api);
   await expect(figures(page)).toHaveText(['₺1,200.00', '2', '₺1,960.00', '1']);
-  await expect(button(page, 'Add your first product')).toBeHidden();
+  await expect(button(page, 'Add a product')).toBeHidden();
   const rows = button(page, /Deniz Market|Scarf|T-shirt/);
   const home = page.getByRole('tab', {name: 'Dashboard'});
 

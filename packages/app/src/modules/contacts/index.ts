@@ -1,5 +1,6 @@
 import type {AppModule} from '../../shell';
 import {ContactFormScreen} from './screens/ContactFormScreen';
+import {ContactImportScreen} from './screens/ContactImportScreen';
 import {ContactScreen} from './screens/ContactScreen';
 import {ContactsScreen} from './screens/ContactsScreen';
 import {en, tr} from './translations';
@@ -10,6 +11,7 @@ export type {ContactHistory} from './data/history';
 declare module '../../shell/module' {
   interface Routes {
     Contacts: {type?: 'customer' | 'supplier'; filter?: 'archived'};
+    ContactImport: {type?: 'customer' | 'supplier'};
     ContactDetail: {id: string};
     /** `after: 'back'` returns to the screen that asked for the edit. */
     ContactForm: {
@@ -49,6 +51,11 @@ export const contactsModule: AppModule = {
       path: 'contacts/edit',
       title: 'contacts:titles.contactForm',
       component: ContactFormScreen,
+    },
+    ContactImport: {
+      path: 'contacts/import',
+      title: 'contacts:titles.contactImport',
+      component: ContactImportScreen,
     },
   },
 };

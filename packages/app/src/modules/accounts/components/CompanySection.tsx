@@ -10,6 +10,7 @@ import {Row, Section, Text, VERBATIM} from '@erp/ui';
 import {mapValues, pick} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {FormTextField, useT} from '../../../shared';
+import {LogoField} from './LogoField';
 
 export function companyValues(
   workspace: Workspace,
@@ -27,6 +28,7 @@ export function CompanySection(): ReactElement {
   return (
     <Section title={t('company.title')} icon="file-document-outline">
       <Text variant="caption">{t('company.hint')}</Text>
+      <LogoField />
       <FormTextField
         name="legalName"
         label={t('company.legalName')}

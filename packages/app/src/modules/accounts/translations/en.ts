@@ -44,6 +44,10 @@ export const en = {
   company: {
     title: 'On your documents',
     hint: 'Invoices, quotations and statements show what you fill in. Issued invoices keep the details that they had.',
+    logo: 'Logo',
+    addLogo: 'Add a logo',
+    changeLogo: 'Change logo',
+    removeLogo: 'Remove the logo',
     legalName: 'Legal name',
     legalNameHint: 'Printed in place of the company name.',
     taxOffice: 'Tax office',

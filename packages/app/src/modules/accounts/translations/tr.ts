@@ -46,6 +46,10 @@ export const tr: typeof en = {
   company: {
     title: 'Belgelerinizde',
     hint: 'Doldurduklarınız fatura, teklif ve ekstrelerde görünür. Kesilmiş faturalar eski bilgileri korur.',
+    logo: 'Logo',
+    addLogo: 'Logo ekle',
+    changeLogo: 'Logoyu değiştir',
+    removeLogo: 'Logoyu kaldır',
     legalName: 'Ticari unvan',
     legalNameHint: 'Belgelerde firma adının yerine yazılır.',
     taxOffice: 'Vergi dairesi',

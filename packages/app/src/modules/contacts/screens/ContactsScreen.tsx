@@ -8,7 +8,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useLocalQuery, useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
-import {useAppNavigation, type ScreenProps} from '../../../shell';
+import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {RecordList} from '../../lists';
 import {useContactList} from '../components/useContactList';
 
@@ -38,6 +38,16 @@ export function ContactsScreen({
     label: t(`${type}.create`),
     onPress: () => navigate('ContactForm', {type}),
   };
+  const importFile = (): void => navigate('ContactImport', {type});
+  useHeader({
+    actions: [
+      {
+        icon: mayEdit ? 'file-import-outline' : 'file-export-outline',
+        label: t(mayEdit ? 'titles.contactImport' : 'import.exportTitle'),
+        onPress: importFile,
+      },
+    ],
+  });
 
   function emptyState(): EmptyStateProps {
     if (search.trim()) return {icon: 'magnify', message: t('common:noMatches')};
@@ -46,6 +56,7 @@ export function ContactsScreen({
       icon: 'account-group-outline',
       message: t(`${type}.empty`),
       action: mayEdit && {...create, icon: 'plus'},
+      secondaryAction: mayEdit && {label: t('import.fromFile'), onPress: importFile},
     };
   }
 
