@@ -127,6 +127,9 @@ describe('for the accountant', () => {
       'sales-invoices/INV-2027-000002.xml',
       'sales-invoices/INV-2027-000003.pdf',
       'purchase-invoices/PINV-2027-000001.pdf',
+      'returns/RET-2027-000001.pdf',
+      'returns/RET-2027-000002.pdf',
+      'returns/PRET-2027-000001.pdf',
     ]);
     expect(await listed(files['invoices.xlsx'])).toEqual(LISTED);
     expect(await columns(files['vat-report.xlsx'], 'Type', 'Net', 'VAT')).toEqual([

@@ -5,11 +5,6 @@ import {MOST_OPTIONS, type ProductWithVariants} from '../product';
 import {PRODUCT_COLUMNS, type ProductField} from './columns';
 import {UNIT_NAMES} from './unit-cells';
 
-export type {ExportCell};
-
-const figure = (value: Decimal | number | null): ExportCell =>
-  value === null ? null : {figure: String(value)};
-
 /** The import matches every one of these headers. */
 export function exportHeader(language: Language): string[] {
   const named = (...fields: ProductField[]): string[] =>
@@ -44,7 +39,6 @@ export function exportRows(
   product: ProductWithVariants,
   language: Language,
 ): ExportCell[][] {
-  const {vatRate} = product;
   return product.variants
     .filter(variant => !variant.archived)
     .map(variant => {
@@ -61,13 +55,12 @@ export function exportRows(
             : [null, null];
         }),
         UNIT_NAMES[product.unit][language],
-        // Bare, a rate below 1 would be taken for a fraction.
-        vatRate > 0 && vatRate < 1 ? `${vatRate}%` : figure(vatRate),
-        figure(product.purchasePrice),
-        figure(product.salePrice),
-        figure(variant.salePrice),
-        figure(variant.stockQty),
-        figure(product.reorderLevel),
+        percentCell(product.vatRate),
+        figureCell(product.purchasePrice),
+        figureCell(product.salePrice),
+        figureCell(variant.salePrice),
+        figureCell(variant.stockQty),
+        figureCell(product.reorderLevel),
         product.category,
         product.brand,
         vatFlagText(product.pricesIncludeVat)[language],
@@ -93,7 +86,7 @@ export function templateRows(language: Language): ExportCell[][] {
     null,
     ...[value && size, value, '', '', '', ''],
     UNIT_NAMES.piece[language],
-    ...[20, null, price, null, 10, 2].map(figure),
+    ...[20, null, price, null, 10, 2].map(figureCell),
     null,
     null,
     null,

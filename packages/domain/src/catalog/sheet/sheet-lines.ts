@@ -1,7 +1,7 @@
 // From a sheet's rows to clean lines, each of which is a variant or a product's own row.
 import {omit, pick, sortBy} from 'es-toolkit';
 import type {InferType} from 'yup';
-import {codeKey, field, Refusal, validate, type Wording} from '../../core';
+import {codeKey, field, type Wording} from '../../core';
 import {
   cellText,
   findPriceTable,
@@ -10,6 +10,7 @@ import {
   priceTermsReader,
   readCode,
   readSheet,
+  validRow,
   readVatFlag,
   vatStatedBy,
   type ReadRow,
@@ -117,39 +118,10 @@ function cleanValues(
   )) {
     blame('options', fault);
   }
-  try {
-    return validate(valuesSchema, {...values, options});
-  } catch (error) {
-    if (!(error instanceof Refusal)) {
-      throw error;
-    }
-    Object.entries(error.fields ?? {}).forEach(entry => blame(...entry));
-    // What a bad line names is still looked up and may be stored, so it must be sound.
-    const names = pick(values, ['name', 'sku', 'productSku']);
-    return {
-      ...omit(names, Object.keys(error.fields ?? {}) as 'sku'[]),
-      options,
-    };
-  }
-}
-
-/** Trendyol tells variants apart by barcode, and lets several have one stock code. Their barcodes then serve as SKUs. */
-function sharedTrendyolSkus({
-  headers,
-  match,
-  body,
-}: SheetTable<ProductField>): Set<string> {
-  const seen = new Set<string>();
-  const shared = new Set<string>();
-  if (/trendyol/i.test(headers[match.indexOf('salePrice')] ?? '')) {
-    const at = match.indexOf('sku');
-    for (const key of body.flatMap(
-      ({cells}) => codeKey(cellText(cells[at])) || [],
-    )) {
-      (seen.has(key) ? shared : seen).add(key);
-    }
-  }
-  return shared;
+  const {clean, badFields} = validRow(valuesSchema, {...values, options}, blame);
+  // What a bad line names is still looked up and may be stored, so it must be sound.
+  const names = pick(values, ['name', 'sku', 'productSku']);
+  return clean ?? {...omit(names, badFields as 'sku'[]), options};
 }
 
 export function readCatalogue(

@@ -17,11 +17,12 @@ import {chunk} from 'es-toolkit';
 import {
   inBatches,
   TABLE_FILE,
+  zipFile,
   type Db,
   type Table,
   type ZipEntry,
 } from '../../platform';
-import {invoicePrintout, type Print} from '../documents';
+import {invoicePrintout, returnPrintout, type Print} from '../documents';
 import {ublOf} from '../integrations';
 import {
   listedDocuments,
@@ -31,7 +32,7 @@ import {
 } from './books';
 
 /** Some 150 MB, which a device must hold to save it. */
-const MOST_INVOICES = 5000;
+const MOST_DOCUMENTS = 5000;
 const SAMPLED_INVOICES = 5;
 const TABLES_BYTES = 8000;
 const ROWS_PER_BATCH = 250;
@@ -44,6 +45,7 @@ export const NAMES = {
     vat: 'vat-report',
     sales: 'sales-invoices',
     purchase: 'purchase-invoices',
+    returns: 'returns',
   },
   tr: {
     archive: 'muhasebe',
@@ -52,14 +54,15 @@ export const NAMES = {
     vat: 'kdv-raporu',
     sales: 'satis-faturalari',
     purchase: 'alis-faturalari',
+    returns: 'iadeler',
   },
 };
 
-export function refuseManyInvoices({invoices}: DocumentIds): void {
-  if (invoices.length > MOST_INVOICES) {
+export function refuseManyDocuments({invoices, returns}: DocumentIds): void {
+  if (invoices.length + returns.length > MOST_DOCUMENTS) {
     throw new Refusal('TOO_LARGE', {
-      en: `One download holds at most ${formatQuantity(MOST_INVOICES, 'en')} invoices. Choose fewer days`,
-      tr: `Bir dosyaya en çok ${formatQuantity(MOST_INVOICES, 'tr')} fatura sığar. Daha kısa bir aralık seçin`,
+      en: `One download holds at most ${formatQuantity(MOST_DOCUMENTS, 'en')} invoices and returns. Choose fewer days`,
+      tr: `Bir dosyaya en çok ${formatQuantity(MOST_DOCUMENTS, 'tr')} fatura ve iade sığar. Daha kısa bir aralık seçin`,
     });
   }
 }
@@ -93,7 +96,7 @@ async function* invoiceFiles(
 }
 
 /** The size is not known before the end, so a few invoices from across the period stand for all. */
-export async function expectedBytes(call: PeriodCall, {invoices}: DocumentIds, print: Print): Promise<number> {
+export async function expectedBytes(call: PeriodCall, {invoices, returns}: DocumentIds, print: Print): Promise<number> {
   const step = Math.ceil(invoices.length / SAMPLED_INVOICES);
   const ids = invoices.filter((_, at) => at % step === 0).map(({id}) => id);
   let bytes = 0;
@@ -102,7 +105,7 @@ export async function expectedBytes(call: PeriodCall, {invoices}: DocumentIds, p
       bytes += piece.length / ids.length;
     }
   }
-  return TABLES_BYTES + Math.round(bytes * invoices.length);
+  return TABLES_BYTES + Math.round(bytes * (invoices.length + returns.length));
 }
 
 /** The VAT report and the PDFs follow the list as it was written, so they agree whatever changes meanwhile. */
@@ -140,5 +143,9 @@ export async function* archiveEntries(
     for (const invoice of invoices) {
       yield* invoiceFiles(call, invoice, print);
     }
+  }
+  for (const {id} of ids.returns.filter(each => listedIds.has(each.id))) {
+    const slip = await returnPrintout(records, id, language);
+    yield {name: `${names.returns}/${slip.fileName}.pdf`, content: [await print([slip])]};
   }
 }

@@ -19,7 +19,7 @@ import {
   documentTable,
   expectedBytes,
   NAMES,
-  refuseManyInvoices,
+  refuseManyDocuments,
 } from './archive';
 import {documentBatches, documentIds, type PeriodCall} from './books';
 
@@ -80,7 +80,7 @@ export const accountant: ModuleFactory = platform => {
         produces: 'application/zip',
         async handle(call) {
           const ids = await documentIds(db, call);
-          refuseManyInvoices(ids);
+          refuseManyDocuments(ids);
           const print = await printer.forCaller(call);
           call.reply.header(
             EXPECTED_BYTES_HEADER,

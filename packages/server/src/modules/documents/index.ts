@@ -23,7 +23,7 @@ import {Printer} from './printer';
 import type {Printout} from './printout';
 import {returnPrintout} from './return-printout';
 
-export {invoicePrintout, Printer};
+export {invoicePrintout, Printer, returnPrintout};
 export type {Print} from './printer';
 
 async function loadOrderSource(

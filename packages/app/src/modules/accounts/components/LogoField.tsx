@@ -18,7 +18,7 @@ export function LogoField(): ReactElement {
   return (
     <FieldFrame label={t('company.logo')}>
       <Row wrap>
-        {logoId ? <Photo id={logoId} side={88} size="full" label={t('company.logo')} /> : null}
+        {logoId ? <Photo id={logoId} side={88} /> : null}
         <Button
           variant="outlined"
           icon="image-outline"
