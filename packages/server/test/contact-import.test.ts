@@ -5,7 +5,10 @@ import {serverForFile, type ApiUser} from './support';
 const server = serverForFile();
 
 async function upload(user: ApiUser, file: string | Uint8Array, query = '') {
-  const reply = await user.upload(`/imports/contacts?${query}`, Buffer.from(file));
+  const reply = await user.upload(
+    `/imports/contacts?${query}`,
+    Buffer.from(file),
+  );
   return {status: reply.status, ...(await reply.json())};
 }
 
@@ -50,15 +53,27 @@ test('a bookkeeper’s list comes in with its balances, once however often it is
     city: 'İstanbul',
     paymentTermsDays: 30,
   });
-  expect(await upload(owner, BOOKS)).toMatchObject({created: 0, updated: 0, unchanged: 3});
+  expect(await upload(owner, BOOKS)).toMatchObject({
+    created: 0,
+    updated: 0,
+    unchanged: 3,
+  });
   expect(await owner.list('contacts')).toEqual(stored);
   expect(await accounts(owner)).toEqual(BOOKED);
 
   const {changes} = await upload(owner, 'Cari Kodu,Bakiye\n120.01,900');
   expect(changes).toEqual([
-    {row: 2, subject: 'Işık Butik', field: 'Opening balance', from: '₺1,250.50', to: '₺900.00'},
+    {
+      row: 2,
+      subject: 'Işık Butik',
+      field: 'Opening balance',
+      from: '₺1,250.50',
+      to: '₺900.00',
+    },
   ]);
-  expect(await accounts(owner)).toContain('Işık Butik | 120.01 | customer | 900.00');
+  expect(await accounts(owner)).toContain(
+    'Işık Butik | 120.01 | customer | 900.00',
+  );
 });
 
 test.each([
@@ -89,25 +104,42 @@ test.each([
   ['TCKN', '1,23457E+10', 'shortened'],
   ['Vade', 'yarın', 'Vade "yarın"'],
   ['E-posta', 'yok', 'E-posta "yok"'],
-])('%s as %s is refused by its row, and nothing is written', async (header, cells, message) => {
-  const owner = await server.owner();
-  expect(await upload(owner, `Unvan;${header}\nİyi\nKötü;${cells}`)).toMatchObject({
-    status: 422,
-    errors: [{row: 3, message: expect.stringContaining(message)}],
-  });
-  expect(await accounts(owner)).toEqual([]);
-});
+])(
+  '%s as %s is refused by its row, and nothing is written',
+  async (header, cells, message) => {
+    const owner = await server.owner();
+    expect(
+      await upload(owner, `Unvan;${header}\nİyi\nKötü;${cells}`),
+    ).toMatchObject({
+      status: 422,
+      errors: [{row: 3, message: expect.stringContaining(message)}],
+    });
+    expect(await accounts(owner)).toEqual([]);
+  },
+);
 
 test('the user can say that a file holds suppliers, with what we owe above 0', async () => {
   const owner = await server.owner();
-  await upload(owner, 'Name,Balance\nMill,500', 'type=supplier&reverseBalances=true');
+  await upload(
+    owner,
+    'Name,Balance\nMill,500',
+    'type=supplier&reverseBalances=true',
+  );
   expect(await accounts(owner)).toEqual(['Mill |  | supplier | -500.00']);
 });
 
 test('a tax number gets back the zero that a spreadsheet dropped', async () => {
   const owner = await server.owner();
-  await upload(owner, await writeXlsxFile([['Unvan', 'VKN'], ['A', 10000009]]).toBuffer());
-  expect(await owner.list('contacts')).toMatchObject([{taxNumber: '0010000009'}]);
+  await upload(
+    owner,
+    await writeXlsxFile([
+      ['Unvan', 'VKN'],
+      ['A', 10000009],
+    ]).toBuffer(),
+  );
+  expect(await owner.list('contacts')).toMatchObject([
+    {taxNumber: '0010000009'},
+  ]);
 });
 
 describe('matching', () => {
@@ -133,7 +165,10 @@ B2,1234567891,Renamed`;
     await owner.addContact({name: 'Ali', phone: '1'});
     await owner.addContact({name: 'Ali', phone: '2'});
     await owner.addContact({name: 'Veli', code: 'V', taxNumber: '1234567890'});
-    const {errors} = await upload(owner, 'Kod,VKN,Unvan\n,,Ali\n,,Can\n,,CAN\nV,9876543210,Başka\nX,,');
+    const {errors} = await upload(
+      owner,
+      'Kod,VKN,Unvan\n,,Ali\n,,Can\n,,CAN\nV,9876543210,Başka\nX,,',
+    );
     expect(errors.map(({row, message}) => `${row} ${message}`)).toEqual([
       expect.stringMatching(/^2 Could be about more than one/),
       expect.stringMatching(/^4 Row 3 is about the same/),
@@ -145,7 +180,11 @@ B2,1234567891,Renamed`;
   test('no two contacts have one code', async () => {
     const owner = await server.owner();
     await owner.addContact({code: 'a1'});
-    const {body} = await owner.attempt('POST', '/contacts', {type: 'customer', name: 'B', code: 'A1'});
+    const {body} = await owner.attempt('POST', '/contacts', {
+      type: 'customer',
+      name: 'B',
+      code: 'A1',
+    });
     expect(body.fields).toEqual({code: 'Deniz Market already has this code'});
   });
 });
@@ -153,37 +192,55 @@ B2,1234567891,Renamed`;
 test('staff import contacts, and only an owner their balances', async () => {
   const owner = await server.owner();
   const seller = await owner.addMember('sales');
-  const {errors} = await upload(seller, 'Name,Balance\nA,0\nB,10', 'skipInvalid=true');
-  expect(errors).toEqual([{row: 3, message: expect.stringContaining('Only an owner')}]);
+  const {errors} = await upload(
+    seller,
+    'Name,Balance\nA,0\nB,10',
+    'skipInvalid=true',
+  );
+  expect(errors).toEqual([
+    {row: 3, message: expect.stringContaining('Only an owner')},
+  ]);
   expect(await accounts(owner)).toEqual(['A |  | customer | 0.00']);
 });
 
 test.each([
   ['csv', 'tr'],
   ['xlsx', 'en'],
-])('an export as %s in %s imports back unchanged, and whole elsewhere', async (format, language) => {
-  const [owner, other] = [await server.owner(), await server.owner()];
-  await upload(owner, BOOKS);
-  await owner.addContact({
-    type: 'both',
-    name: '=1+1; "A"',
-    phone: '+90 532',
-    address: 'Bir\nİki',
-    discountPct: 0.5,
-    creditLimit: '1250',
-  });
-  const exported = async (query = '') => {
-    const route = `/exports/contacts?format=${format}${query}`;
-    const reply = await owner.fetch('GET', route, undefined, {'accept-language': language});
-    return new Uint8Array(await reply.arrayBuffer());
-  };
-  expect(await upload(other, await exported())).toMatchObject({created: 4});
-  expect(await accounts(other)).toEqual(await accounts(owner));
+])(
+  'an export as %s in %s imports back unchanged, and whole elsewhere',
+  async (format, language) => {
+    const [owner, other] = [await server.owner(), await server.owner()];
+    await upload(owner, BOOKS);
+    await owner.addContact({
+      type: 'both',
+      name: '=1+1; "A"',
+      phone: '+90 532',
+      address: 'Bir\nİki',
+      discountPct: 0.5,
+      creditLimit: '1250',
+    });
+    const exported = async (query = '') => {
+      const route = `/exports/contacts?format=${format}${query}`;
+      const reply = await owner.fetch('GET', route, undefined, {
+        'accept-language': language,
+      });
+      return new Uint8Array(await reply.arrayBuffer());
+    };
+    expect(await upload(other, await exported())).toMatchObject({created: 4});
+    expect(await accounts(other)).toEqual(await accounts(owner));
 
-  // What has happened since is no opening balance, and people of one name stay apart.
-  const {id: contactId} = await owner.addContact({name: 'Ali', phone: '1'});
-  await owner.addContact({name: 'Ali', phone: '2'});
-  await owner.post('/account-payments', {contactId, kind: 'sales', amount: 50, method: 'cash'});
-  expect(await upload(owner, await exported())).toMatchObject({unchanged: 6});
-  expect(await upload(await server.owner(), await exported('&template=true'))).toMatchObject({created: 2});
-});
+    // What has happened since is no opening balance, and people of one name stay apart.
+    const {id: contactId} = await owner.addContact({name: 'Ali', phone: '1'});
+    await owner.addContact({name: 'Ali', phone: '2'});
+    await owner.post('/account-payments', {
+      contactId,
+      kind: 'sales',
+      amount: 50,
+      method: 'cash',
+    });
+    expect(await upload(owner, await exported())).toMatchObject({unchanged: 6});
+    expect(
+      await upload(await server.owner(), await exported('&template=true')),
+    ).toMatchObject({created: 2});
+  },
+);

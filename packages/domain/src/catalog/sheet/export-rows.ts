@@ -1,6 +1,11 @@
 import {range} from 'es-toolkit';
 import type {Decimal, Language} from '../../core';
-import {vatFlagText, type ExportCell} from '../../importing';
+import {
+  vatFlagText,
+  figureCell,
+  percentCell,
+  type ExportCell,
+} from '../../importing';
 import {MOST_OPTIONS, type ProductWithVariants} from '../product';
 import {PRODUCT_COLUMNS, type ProductField} from './columns';
 import {UNIT_NAMES} from './unit-cells';

@@ -118,10 +118,33 @@ function cleanValues(
   )) {
     blame('options', fault);
   }
-  const {clean, badFields} = validRow(valuesSchema, {...values, options}, blame);
+  const {clean, badFields} = validRow(
+    valuesSchema,
+    {...values, options},
+    blame,
+  );
   // What a bad line names is still looked up and may be stored, so it must be sound.
   const names = pick(values, ['name', 'sku', 'productSku']);
   return clean ?? {...omit(names, badFields as 'sku'[]), options};
+}
+
+/** Trendyol tells variants apart by barcode, and lets several have one stock code. Their barcodes then serve as SKUs. */
+function sharedTrendyolSkus({
+  headers,
+  match,
+  body,
+}: SheetTable<ProductField>): Set<string> {
+  const seen = new Set<string>();
+  const shared = new Set<string>();
+  if (/trendyol/i.test(headers[match.indexOf('salePrice')] ?? '')) {
+    const at = match.indexOf('sku');
+    for (const key of body.flatMap(
+      ({cells}) => codeKey(cellText(cells[at])) || [],
+    )) {
+      (seen.has(key) ? shared : seen).add(key);
+    }
+  }
+  return shared;
 }
 
 export function readCatalogue(

@@ -96,7 +96,11 @@ async function* invoiceFiles(
 }
 
 /** The size is not known before the end, so a few invoices from across the period stand for all. */
-export async function expectedBytes(call: PeriodCall, {invoices, returns}: DocumentIds, print: Print): Promise<number> {
+export async function expectedBytes(
+  call: PeriodCall,
+  {invoices, returns}: DocumentIds,
+  print: Print,
+): Promise<number> {
   const step = Math.ceil(invoices.length / SAMPLED_INVOICES);
   const ids = invoices.filter((_, at) => at % step === 0).map(({id}) => id);
   let bytes = 0;
@@ -146,6 +150,9 @@ export async function* archiveEntries(
   }
   for (const {id} of ids.returns.filter(each => listedIds.has(each.id))) {
     const slip = await returnPrintout(records, id, language);
-    yield {name: `${names.returns}/${slip.fileName}.pdf`, content: [await print([slip])]};
+    yield {
+      name: `${names.returns}/${slip.fileName}.pdf`,
+      content: [await print([slip])],
+    };
   }
 }

@@ -14,7 +14,9 @@ export function LogoField(): ReactElement {
     store.online(remote => remote.upload('/logo', bytesOfDataUri(full))),
   );
   const remove = (): Promise<void> =>
-    withRetryToast(() => store.online(remote => remote.call('DELETE', '/logo')));
+    withRetryToast(() =>
+      store.online(remote => remote.call('DELETE', '/logo')),
+    );
   return (
     <FieldFrame label={t('company.logo')}>
       <Row wrap>
@@ -26,7 +28,13 @@ export function LogoField(): ReactElement {
           busy={picker.isBusy}
           onPress={picker.open}
         />
-        {logoId ? <IconButton icon="delete-outline" label={t('company.removeLogo')} onPress={remove} /> : null}
+        {logoId ? (
+          <IconButton
+            icon="delete-outline"
+            label={t('company.removeLogo')}
+            onPress={remove}
+          />
+        ) : null}
       </Row>
       {picker.menu}
     </FieldFrame>

@@ -56,7 +56,13 @@ export function ContactFacts({contact}: {contact: Contact}): ReactElement {
           subtitle={t('fields.address')}
         />
       ) : null}
-      {contact.code ? <ListRow icon="pound" title={contact.code} subtitle={t('fields.code')} /> : null}
+      {contact.code ? (
+        <ListRow
+          icon="pound"
+          title={contact.code}
+          subtitle={t('fields.code')}
+        />
+      ) : null}
       {tax ? (
         <ListRow
           icon="card-account-details-outline"

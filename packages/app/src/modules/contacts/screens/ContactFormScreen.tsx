@@ -98,7 +98,12 @@ export function ContactFormScreen({
   if (!mayEdit) return <NotAllowed />;
   if (!params.id) {
     const type = CONTACT_TYPES.find(each => each === params.type) ?? 'customer';
-    return <ContactForm initialValues={valuesOf({type})} returns={params.after === 'back'} />;
+    return (
+      <ContactForm
+        initialValues={valuesOf({type})}
+        returns={params.after === 'back'}
+      />
+    );
   }
   return record.data ? (
     <ContactForm

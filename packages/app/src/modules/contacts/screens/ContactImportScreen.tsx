@@ -1,4 +1,9 @@
-import {CONTACT_COLUMNS, CONTACT_TYPES, exact, type ContactImportReport} from '@erp/domain';
+import {
+  CONTACT_COLUMNS,
+  CONTACT_TYPES,
+  exact,
+  type ContactImportReport,
+} from '@erp/domain';
 import {ChoiceField, Divider, KeyValue, SwitchRow} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useWorkspace} from '../../../data';
@@ -6,7 +11,9 @@ import {useFormat, useT} from '../../../shared';
 import type {ScreenProps} from '../../../shell';
 import {FileOffers, ImportFlow, useImport} from '../../imports';
 
-export function ContactImportScreen({params}: ScreenProps<'ContactImport'>): ReactElement {
+export function ContactImportScreen({
+  params,
+}: ScreenProps<'ContactImport'>): ReactElement {
   const t = useT('contacts');
   const format = useFormat();
   const {may} = useWorkspace();
@@ -32,33 +39,41 @@ export function ContactImportScreen({params}: ScreenProps<'ContactImport'>): Rea
       vocabulary={CONTACT_COLUMNS}
       labels={{created: t('import.created'), updated: t('import.updated')}}
     >
-      {preview && preview.created > 0 && preview.columns.every(({field}) => field !== 'type') && (
-        <ChoiceField
-          label={t('import.type')}
-          options={CONTACT_TYPES.map(value => ({value, label: t(`types.${value}`)}))}
-          value={query?.type}
-          onChange={type => work.choose({query: {...query, type}})}
-        />
-      )}
-      {preview && Object.values(preview.balances).some(sum => exact(sum).gt(0)) && (
-        <>
-          <Divider />
-          {(['receivable', 'payable'] as const).map(side => (
-            <KeyValue
-              key={side}
-              testID={`import-${side}`}
-              label={t(`import.${side}`)}
-              value={format.money(preview.balances[side])}
-            />
-          ))}
-          <SwitchRow
-            label={t('import.reverse')}
-            hint={t('import.reverseHint')}
-            value={query?.reverseBalances === true}
-            onChange={reverseBalances => work.choose({query: {...query, reverseBalances}})}
+      {preview &&
+        preview.created > 0 &&
+        preview.columns.every(({field}) => field !== 'type') && (
+          <ChoiceField
+            label={t('import.type')}
+            options={CONTACT_TYPES.map(value => ({
+              value,
+              label: t(`types.${value}`),
+            }))}
+            value={query?.type}
+            onChange={type => work.choose({query: {...query, type}})}
           />
-        </>
-      )}
+        )}
+      {preview &&
+        Object.values(preview.balances).some(sum => exact(sum).gt(0)) && (
+          <>
+            <Divider />
+            {(['receivable', 'payable'] as const).map(side => (
+              <KeyValue
+                key={side}
+                testID={`import-${side}`}
+                label={t(`import.${side}`)}
+                value={format.money(preview.balances[side])}
+              />
+            ))}
+            <SwitchRow
+              label={t('import.reverse')}
+              hint={t('import.reverseHint')}
+              value={query?.reverseBalances === true}
+              onChange={reverseBalances =>
+                work.choose({query: {...query, reverseBalances}})
+              }
+            />
+          </>
+        )}
     </ImportFlow>
   );
 }

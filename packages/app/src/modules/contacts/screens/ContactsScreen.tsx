@@ -56,7 +56,10 @@ export function ContactsScreen({
       icon: 'account-group-outline',
       message: t(`${type}.empty`),
       action: mayEdit && {...create, icon: 'plus'},
-      secondaryAction: mayEdit && {label: t('import.fromFile'), onPress: importFile},
+      secondaryAction: mayEdit && {
+        label: t('import.fromFile'),
+        onPress: importFile,
+      },
     };
   }
 

@@ -31,7 +31,8 @@ export const en = {
   import: {
     fromFile: 'Import from a file',
     title: 'Bring in your customers and suppliers',
-    intro: 'Choose a CSV or Excel file with a row for each. A balance, or a debit and a credit, becomes its opening balance. You see the result before anything is saved.',
+    intro:
+      'Choose a CSV or Excel file with a row for each. A balance, or a debit and a credit, becomes its opening balance. You see the result before anything is saved.',
     template: 'Download the template',
     exportTitle: 'Export',
     exportIntro: 'All contacts that are not archived, with their balances.',

@@ -33,7 +33,8 @@ export const tr: typeof en = {
   import: {
     fromFile: 'Dosyadan içe aktar',
     title: 'Müşteri ve tedarikçilerinizi getirin',
-    intro: 'Her cari için bir satırı olan bir CSV ya da Excel dosyası seçin. Bakiye ya da borç ve alacak, açılış bakiyesi olur. Kaydetmeden önce sonucu görürsünüz.',
+    intro:
+      'Her cari için bir satırı olan bir CSV ya da Excel dosyası seçin. Bakiye ya da borç ve alacak, açılış bakiyesi olur. Kaydetmeden önce sonucu görürsünüz.',
     template: 'Şablonu indir',
     exportTitle: 'Dışa aktar',
     exportIntro: 'Arşivde olmayan tüm cariler, bakiyeleriyle.',

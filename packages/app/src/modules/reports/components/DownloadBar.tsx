@@ -6,7 +6,10 @@ import {useIsOnline, useStore, withRetryToast} from '../../../data';
 import {files} from '../../../device';
 import {useFormat, useT} from '../../../shared';
 
-const named = (file: DownloadedFile): DownloadedFile & {name: string} => ({...file, name: file.name ?? ''});
+const named = (file: DownloadedFile): DownloadedFile & {name: string} => ({
+  ...file,
+  name: file.name ?? '',
+});
 
 /** Fetches a range's files for the accountant. Leaving the screen stops a download. */
 export function DownloadBar({range}: {range: DateRange}): ReactElement {
@@ -32,7 +35,11 @@ export function DownloadBar({range}: {range: DateRange}): ReactElement {
     try {
       await syncer.sync();
       const watching = {signal, onProgress: setProgress};
-      const file = await remote.download('/exports/accountant', {...range}, watching);
+      const file = await remote.download(
+        '/exports/accountant',
+        {...range},
+        watching,
+      );
       await files.save(named(file));
     } catch (error) {
       if (!signal.aborted) throw error;
@@ -42,7 +49,9 @@ export function DownloadBar({range}: {range: DateRange}): ReactElement {
   }
 
   if (progress !== undefined) {
-    const label = t('accountant.packing', {percent: format.percent(Math.floor(progress * 100))});
+    const label = t('accountant.packing', {
+      percent: format.percent(Math.floor(progress * 100)),
+    });
     return (
       <ActionBar
         summary={
@@ -52,14 +61,22 @@ export function DownloadBar({range}: {range: DateRange}): ReactElement {
           </Column>
         }
       >
-        <Button key="stop" grow variant="outlined" label={t('common:cancel')} onPress={stop} />
+        <Button
+          key="stop"
+          grow
+          variant="outlined"
+          label={t('common:cancel')}
+          onPress={stop}
+        />
       </ActionBar>
     );
   }
   return (
     <ActionBar
       summary={
-        <Text variant="caption">{t(isOnline ? 'accountant.contents' : 'common:needsConnection')}</Text>
+        <Text variant="caption">
+          {t(isOnline ? 'accountant.contents' : 'common:needsConnection')}
+        </Text>
       }
     >
       <Button

@@ -1,6 +1,15 @@
 import {FIRST_STEPS, type FirstStep} from '@erp/client';
 import type {Permission} from '@erp/domain';
-import {Button, Column, IconTile, Row, Section, Text, type Action, type IconName} from '@erp/ui';
+import {
+  Button,
+  Column,
+  IconTile,
+  Row,
+  Section,
+  Text,
+  type Action,
+  type IconName,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useWorkspace} from '../../../data';
@@ -21,34 +30,60 @@ function useSteps(): Record<FirstStep, Step> {
     company: {
       icon: 'domain',
       needs: 'administer',
-      actions: [{label: t('start.company.action'), onPress: () => navigate('WorkspaceDetails')}],
+      actions: [
+        {
+          label: t('start.company.action'),
+          onPress: () => navigate('WorkspaceDetails'),
+        },
+      ],
     },
     products: {
       icon: 'tag-outline',
       needs: 'editProducts',
       actions: [
-        {label: t('start.products.import'), onPress: () => navigate('ProductImport')},
-        {label: t('start.products.action'), onPress: () => navigate('ProductForm')},
+        {
+          label: t('start.products.import'),
+          onPress: () => navigate('ProductImport'),
+        },
+        {
+          label: t('start.products.action'),
+          onPress: () => navigate('ProductForm'),
+        },
       ],
     },
     customers: {
       icon: 'account-group-outline',
       needs: 'editContacts',
       actions: [
-        {label: t('start.customers.import'), onPress: () => navigate('ContactImport')},
-        {label: t('start.customers.action'), onPress: () => navigate('ContactForm', {after: 'back'})},
+        {
+          label: t('start.customers.import'),
+          onPress: () => navigate('ContactImport'),
+        },
+        {
+          label: t('start.customers.action'),
+          onPress: () => navigate('ContactForm', {after: 'back'}),
+        },
       ],
     },
     order: {
       icon: 'clipboard-text-outline',
       needs: 'salesOrders',
-      actions: [{label: t('start.order.action'), onPress: () => navigate('OrderEditor', {kind: 'sales'})}],
+      actions: [
+        {
+          label: t('start.order.action'),
+          onPress: () => navigate('OrderEditor', {kind: 'sales'}),
+        },
+      ],
     },
   };
 }
 
 /** Leads a new workspace to its first sale, by the steps that the user's role allows. */
-export function FirstSteps({done}: {done: Record<FirstStep, boolean>}): ReactElement | null {
+export function FirstSteps({
+  done,
+}: {
+  done: Record<FirstStep, boolean>;
+}): ReactElement | null {
   const t = useT('reports');
   const {may} = useWorkspace();
   const steps = useSteps();
@@ -72,7 +107,9 @@ export function FirstSteps({done}: {done: Record<FirstStep, boolean>}): ReactEle
             />
             <Column grow gap="none">
               <Text>{t(`start.${name}.title`)}</Text>
-              <Text variant="caption">{t(done[name] ? 'start.done' : `start.${name}.hint`)}</Text>
+              <Text variant="caption">
+                {t(done[name] ? 'start.done' : `start.${name}.hint`)}
+              </Text>
             </Column>
           </Row>
           {!done[name] &&

@@ -5,7 +5,11 @@ import {useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 
 /** Rows for a card. `range` is one that the user has chosen already. */
-export function ReportLinks({range}: {range?: Partial<DateRange>}): ReactElement {
+export function ReportLinks({
+  range,
+}: {
+  range?: Partial<DateRange>;
+}): ReactElement {
   const t = useT('reports');
   const {navigate} = useAppNavigation();
   return (

@@ -1,7 +1,22 @@
 import {
-  exact, toAmount, totalOf, VAT_SIDES, vatBalanceOf, type VatReport, type VatShare, type VatSide,
+  exact,
+  toAmount,
+  totalOf,
+  VAT_SIDES,
+  vatBalanceOf,
+  type VatReport,
+  type VatShare,
+  type VatSide,
 } from '@erp/domain';
-import {Column, Divider, EmptyState, KeyValue, Row, Section, Text} from '@erp/ui';
+import {
+  Column,
+  Divider,
+  EmptyState,
+  KeyValue,
+  Row,
+  Section,
+  Text,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormat, useT} from '../../../shared';
@@ -16,9 +31,17 @@ function Cells({
 }): ReactElement {
   return (
     <Row>
-      <Text variant={variant} style={styles.rate}>{rate}</Text>
+      <Text variant={variant} style={styles.rate}>
+        {rate}
+      </Text>
       {figures.map((figure, at) => (
-        <Text key={at} selectable variant={variant} align="right" style={styles.figure}>
+        <Text
+          key={at}
+          selectable
+          variant={variant}
+          align="right"
+          style={styles.figure}
+        >
           {figure}
         </Text>
       ))}
@@ -26,7 +49,13 @@ function Cells({
   );
 }
 
-function RatesSection({side, shares}: {side: VatSide; shares: VatShare[]}): ReactElement {
+function RatesSection({
+  side,
+  shares,
+}: {
+  side: VatSide;
+  shares: VatShare[];
+}): ReactElement {
   const t = useT('reports');
   const format = useFormat();
   const cells = (label: string, some: VatShare[]): string[] => [
@@ -37,9 +66,16 @@ function RatesSection({side, shares}: {side: VatSide; shares: VatShare[]}): Reac
   return (
     <Section title={t(`vat.${side}`)} testID={`vat-${side}`}>
       <Column gap="sm">
-        <Cells variant="caption" cells={[t('vat.rate'), t('vat.net'), t('vat.vat')]} />
+        <Cells
+          variant="caption"
+          cells={[t('vat.rate'), t('vat.net'), t('vat.vat')]}
+        />
         {shares.map(share => (
-          <Cells key={share.rate} variant="body" cells={cells(format.percent(share.rate), [share])} />
+          <Cells
+            key={share.rate}
+            variant="body"
+            cells={cells(format.percent(share.rate), [share])}
+          />
         ))}
         {shares.length > 1 && (
           <>
@@ -57,7 +93,13 @@ export function VatSections({report}: {report: VatReport}): ReactElement {
   const format = useFormat();
   const sides = VAT_SIDES.filter(side => report[side].length > 0);
   if (sides.length === 0) {
-    return <EmptyState icon="receipt-text-outline" message={t('vat.none')} detail={t('vat.noneDetail')} />;
+    return (
+      <EmptyState
+        icon="receipt-text-outline"
+        message={t('vat.none')}
+        detail={t('vat.noneDetail')}
+      />
+    );
   }
   const {collected, paid, due} = vatBalanceOf(report);
   return (

@@ -1,5 +1,10 @@
 import {
-  dateRangeSchema, fieldErrorsOf, isCalendarDate, presetRange, type DateRange, type RangePreset,
+  dateRangeSchema,
+  fieldErrorsOf,
+  isCalendarDate,
+  presetRange,
+  type DateRange,
+  type RangePreset,
 } from '@erp/domain';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../../shared';
@@ -15,7 +20,10 @@ export function useReportRange(
   const format = useFormat();
   const {setParams} = useAppNavigation();
   const today = useToday();
-  const range = isCalendarDate(from) && isCalendarDate(to) ? {from, to} : presetRange(preset, today);
+  const range =
+    isCalendarDate(from) && isCalendarDate(to)
+      ? {from, to}
+      : presetRange(preset, today);
   const fault = fieldErrorsOf(dateRangeSchema, range).to;
   return {
     range,

@@ -8,9 +8,15 @@ import {ServerFigures} from '../components/ServerFigures';
 import {useReportRange} from '../components/useReportRange';
 import {VatSections} from '../components/VatSections';
 
-export function AccountantScreen({params}: ScreenProps<'Accountant'>): ReactElement {
+export function AccountantScreen({
+  params,
+}: ScreenProps<'Accountant'>): ReactElement {
   const {range, isValid, panel} = useReportRange(params, 'lastMonth');
-  const answer = useServerQuery<VatReport>('/reports/vat', {...range}, {enabled: isValid, reads: ['invoices', 'returns']});
+  const answer = useServerQuery<VatReport>(
+    '/reports/vat',
+    {...range},
+    {enabled: isValid, reads: ['invoices', 'returns']},
+  );
   return (
     <ScrollScreen
       onRefresh={async () => answer.retry()}
@@ -18,7 +24,9 @@ export function AccountantScreen({params}: ScreenProps<'Accountant'>): ReactElem
       footer={isValid && <DownloadBar range={range} />}
     >
       {isValid && (
-        <ServerFigures answer={answer}>{report => <VatSections report={report} />}</ServerFigures>
+        <ServerFigures answer={answer}>
+          {report => <VatSections report={report} />}
+        </ServerFigures>
       )}
     </ScrollScreen>
   );

@@ -1,5 +1,12 @@
 import {BEST_SELLER_SORTS, exact, type Ranking} from '@erp/domain';
-import {Card, EmptyState, KeyValue, Notice, ScrollScreen, SegmentedControl} from '@erp/ui';
+import {
+  Card,
+  EmptyState,
+  KeyValue,
+  Notice,
+  ScrollScreen,
+  SegmentedControl,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useServerQuery} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -10,7 +17,9 @@ import {Headline} from '../components/ReportSections';
 import {ServerFigures} from '../components/ServerFigures';
 import {useReportRange} from '../components/useReportRange';
 
-export function BestSellersScreen({params}: ScreenProps<'BestSellers'>): ReactElement {
+export function BestSellersScreen({
+  params,
+}: ScreenProps<'BestSellers'>): ReactElement {
   const t = useT('reports');
   const format = useFormat();
   const marginOf = useMarginText();
@@ -21,19 +30,32 @@ export function BestSellersScreen({params}: ScreenProps<'BestSellers'>): ReactEl
   const answer = useServerQuery<Ranking>(
     '/reports/best-sellers',
     {...range, ...choices.query, sort},
-    {enabled: isValid, keepPrevious: choices.isExtending, reads: ['orders', 'returns', 'products']},
+    {
+      enabled: isValid,
+      keepPrevious: choices.isExtending,
+      reads: ['orders', 'returns', 'products'],
+    },
   );
 
   function figures(ranking: Ranking): ReactElement {
     const {total} = ranking;
     if (ranking.rowCount === 0) {
-      return <EmptyState icon="trophy-outline" message={t('best.none')} detail={t('best.noneDetail')} />;
+      return (
+        <EmptyState
+          icon="trophy-outline"
+          message={t('best.none')}
+          detail={t('best.noneDetail')}
+        />
+      );
     }
     return (
       <>
         <SegmentedControl
           label={t('best.sort')}
-          options={BEST_SELLER_SORTS.map(value => ({value, label: t(`best.${value}`)}))}
+          options={BEST_SELLER_SORTS.map(value => ({
+            value,
+            label: t(`best.${value}`),
+          }))}
           value={sort}
           onChange={next => setParams<'BestSellers'>({sort: next})}
         />
@@ -43,7 +65,10 @@ export function BestSellersScreen({params}: ScreenProps<'BestSellers'>): ReactEl
           tone="primary"
           noteOf={row =>
             t('best.row', {
-              other: sort === 'qty' ? format.money(row.net) : t('best.sold', {qty: format.quantity(row.qty)}),
+              other:
+                sort === 'qty'
+                  ? format.money(row.net)
+                  : t('best.sold', {qty: format.quantity(row.qty)}),
               margin: marginOf(row),
             })
           }
@@ -53,7 +78,11 @@ export function BestSellersScreen({params}: ScreenProps<'BestSellers'>): ReactEl
           <KeyValue label={t('best.qty')} value={format.quantity(total.qty)} />
           <KeyValue label={t('best.margin')} value={marginOf(total)} />
           {exact(total.netWithoutCost).gt(0) && (
-            <Notice message={t('ranking.withoutCost', {amount: format.money(total.netWithoutCost)})} />
+            <Notice
+              message={t('ranking.withoutCost', {
+                amount: format.money(total.netWithoutCost),
+              })}
+            />
           )}
         </Card>
       </>

@@ -1,11 +1,5 @@
 import {dashboardFigures, firstSteps} from '@erp/client';
-import {
-  Card,
-  ErrorState,
-  ListRow,
-  LoadingState,
-  ScrollScreen,
-} from '@erp/ui';
+import {Card, ErrorState, ListRow, LoadingState, ScrollScreen} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {
   useIsArriving,
@@ -63,4 +57,3 @@ export function DashboardScreen(): ReactElement {
     </ScrollScreen>
   );
 }
-

@@ -1,5 +1,13 @@
 import {exact, type RankedRow, type Ranking} from '@erp/domain';
-import {Card, ChipRow, EmptyState, HeaderPanel, KeyValue, Notice, ScrollScreen} from '@erp/ui';
+import {
+  Card,
+  ChipRow,
+  EmptyState,
+  HeaderPanel,
+  KeyValue,
+  Notice,
+  ScrollScreen,
+} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useServerQuery} from '../../../data';
@@ -12,7 +20,9 @@ import {ServerFigures} from '../components/ServerFigures';
 
 const PERIODS = ['30', '90', '180', '365'];
 
-export function DeadStockScreen({params}: ScreenProps<'DeadStock'>): ReactElement {
+export function DeadStockScreen({
+  params,
+}: ScreenProps<'DeadStock'>): ReactElement {
   const t = useT('reports');
   const format = useFormat();
   const marginOf = useMarginText();
@@ -22,7 +32,10 @@ export function DeadStockScreen({params}: ScreenProps<'DeadStock'>): ReactElemen
   const answer = useServerQuery<Ranking>(
     '/reports/dead-stock',
     {...choices.query, days},
-    {keepPrevious: choices.isExtending, reads: ['orders', 'products', 'variants']},
+    {
+      keepPrevious: choices.isExtending,
+      reads: ['orders', 'products', 'variants'],
+    },
   );
 
   const noteOf = (row: RankedRow): string =>
@@ -36,7 +49,13 @@ export function DeadStockScreen({params}: ScreenProps<'DeadStock'>): ReactElemen
   function figures(ranking: Ranking): ReactElement {
     const {total} = ranking;
     if (ranking.rowCount === 0) {
-      return <EmptyState icon="check" tone="success" message={t('dead.none', {days})} />;
+      return (
+        <EmptyState
+          icon="check"
+          tone="success"
+          message={t('dead.none', {days})}
+        />
+      );
     }
     return (
       <>
@@ -45,10 +64,18 @@ export function DeadStockScreen({params}: ScreenProps<'DeadStock'>): ReactElemen
           <KeyValue label={t('dead.net')} value={format.money(total.net)} />
           <KeyValue label={t('best.margin')} value={marginOf(total)} />
           {exact(total.netWithoutCost).gt(0) && (
-            <Notice message={t('ranking.withoutCost', {amount: format.money(total.netWithoutCost)})} />
+            <Notice
+              message={t('ranking.withoutCost', {
+                amount: format.money(total.netWithoutCost),
+              })}
+            />
           )}
         </Card>
-        <RankingChart {...{ranking, choices, noteOf}} measure="cost" tone="caution" />
+        <RankingChart
+          {...{ranking, choices, noteOf}}
+          measure="cost"
+          tone="caution"
+        />
       </>
     );
   }
@@ -60,7 +87,10 @@ export function DeadStockScreen({params}: ScreenProps<'DeadStock'>): ReactElemen
         <HeaderPanel>
           <ChipRow
             label={t('dead.period')}
-            options={PERIODS.map(value => ({value, label: t('dead.days', {days: value})}))}
+            options={PERIODS.map(value => ({
+              value,
+              label: t('dead.days', {days: value}),
+            }))}
             value={days}
             onChange={next => setParams<'DeadStock'>({days: next})}
           />

@@ -61,11 +61,17 @@ function Figures({report}: {report: Report}): ReactElement {
 
 export function ReportsScreen({params}: ScreenProps<'Reports'>): ReactElement {
   const {range, isValid, panel} = useReportRange(params, 'last30Days');
-  const answer = useServerQuery<Report>('/reports', {...range}, {enabled: isValid, reads: ['orders', 'invoices', 'products', 'variants']});
+  const answer = useServerQuery<Report>(
+    '/reports',
+    {...range},
+    {enabled: isValid, reads: ['orders', 'invoices', 'products', 'variants']},
+  );
   return (
     <ScrollScreen onRefresh={async () => answer.retry()} header={panel}>
       {isValid && (
-        <ServerFigures answer={answer}>{report => <Figures report={report} />}</ServerFigures>
+        <ServerFigures answer={answer}>
+          {report => <Figures report={report} />}
+        </ServerFigures>
       )}
       <Card>
         <ReportLinks range={params} />

@@ -1,5 +1,11 @@
 export const en = {
-  titles: {dashboard: 'Dashboard', reports: 'Reports', accountant: 'For the accountant', bestSellers: 'Best sellers', deadStock: 'Dead stock'},
+  titles: {
+    dashboard: 'Dashboard',
+    reports: 'Reports',
+    accountant: 'For the accountant',
+    bestSellers: 'Best sellers',
+    deadStock: 'Dead stock',
+  },
   cards: {
     today: 'Today’s sales',
     open: 'Open orders',
@@ -17,10 +23,28 @@ export const en = {
     title: 'First steps',
     progress: '{{done}} of {{all}} done',
     done: 'Done',
-    company: {title: 'Your company', hint: 'Address, logo and IBAN, for your invoices.', action: 'Enter company details'},
-    products: {title: 'What you sell', hint: 'From an Excel or CSV file, or one by one.', import: 'Import products', action: 'Add a product'},
-    customers: {title: 'Your customers', hint: 'A file can bring their balances too.', import: 'Import customers', action: 'Add a customer'},
-    order: {title: 'Your first sale', hint: 'Confirm it, ship it and invoice it.', action: 'Take an order'},
+    company: {
+      title: 'Your company',
+      hint: 'Address, logo and IBAN, for your invoices.',
+      action: 'Enter company details',
+    },
+    products: {
+      title: 'What you sell',
+      hint: 'From an Excel or CSV file, or one by one.',
+      import: 'Import products',
+      action: 'Add a product',
+    },
+    customers: {
+      title: 'Your customers',
+      hint: 'A file can bring their balances too.',
+      import: 'Import customers',
+      action: 'Add a customer',
+    },
+    order: {
+      title: 'Your first sale',
+      hint: 'Confirm it, ship it and invoice it.',
+      action: 'Take an order',
+    },
   },
   vat: {
     title: 'VAT report',
@@ -28,7 +52,8 @@ export const en = {
     carried: 'VAT to carry forward',
     collected: 'On sales, less returns',
     paid: 'On purchases, less returns',
-    scope: 'From the invoices and returns here. Your accountant adds other expenses and earlier months.',
+    scope:
+      'From the invoices and returns here. Your accountant adds other expenses and earlier months.',
     sales: 'Sales',
     salesReturns: 'Returns from customers',
     purchases: 'Purchases',
@@ -38,20 +63,30 @@ export const en = {
     vat: 'VAT',
     total: 'Total',
     none: 'No invoices in this range',
-    noneDetail: 'Choose other dates. Drafts and cancelled invoices do not count.',
+    noneDetail:
+      'Choose other dates. Drafts and cancelled invoices do not count.',
   },
   accountant: {
-    contents: 'One zip: invoices, VAT and payments in Excel, with each invoice’s PDF and XML.',
+    contents:
+      'One zip: invoices, VAT and payments in Excel, with each invoice’s PDF and XML.',
     list: 'Invoice list',
     download: 'Download all',
     packing: 'Downloading… {{percent}}',
   },
   ranking: {
     groupBy: 'Group by',
-    by: {product: 'Product', size: 'Size', colour: 'Colour', variant: 'Variant', category: 'Category', brand: 'Brand'},
+    by: {
+      product: 'Product',
+      size: 'Size',
+      colour: 'Colour',
+      variant: 'Variant',
+      category: 'Category',
+      brand: 'Brand',
+    },
     unnamed: 'Not given',
     noCost: 'cost unknown',
-    withoutCost: 'The margin leaves out {{amount}} of goods whose cost is unknown.',
+    withoutCost:
+      'The margin leaves out {{amount}} of goods whose cost is unknown.',
     shown: 'The first {{shown}} of {{all}}',
     more: 'Show more',
   },
@@ -64,7 +99,8 @@ export const en = {
     row: '{{other}} · Margin: {{margin}}',
     note: 'Shipped goods without VAT, less returns',
     none: 'Nothing was shipped in this range',
-    noneDetail: 'Orders count once they are shipped. Try other dates or filters.',
+    noneDetail:
+      'Orders count once they are shipped. Try other dates or filters.',
   },
   dead: {
     period: 'Unsold for',

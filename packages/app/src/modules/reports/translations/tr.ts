@@ -1,7 +1,13 @@
 import type {en} from './en';
 
 export const tr: typeof en = {
-  titles: {dashboard: 'Özet', reports: 'Raporlar', accountant: 'Muhasebeci için', bestSellers: 'Çok satanlar', deadStock: 'Hareketsiz stok'},
+  titles: {
+    dashboard: 'Özet',
+    reports: 'Raporlar',
+    accountant: 'Muhasebeci için',
+    bestSellers: 'Çok satanlar',
+    deadStock: 'Hareketsiz stok',
+  },
   cards: {
     today: 'Bugünkü satış',
     open: 'Açık siparişler',
@@ -19,10 +25,28 @@ export const tr: typeof en = {
     title: 'İlk adımlar',
     progress: '{{done}} / {{all}} tamam',
     done: 'Tamamlandı',
-    company: {title: 'Firmanız', hint: 'Faturalarınız için adres, logo ve IBAN.', action: 'Bilgileri gir'},
-    products: {title: 'Sattıklarınız', hint: 'Excel ya da CSV dosyasından veya tek tek.', import: 'Ürünleri içe aktar', action: 'Ürün ekle'},
-    customers: {title: 'Müşterileriniz', hint: 'Dosyadan bakiyeleriyle birlikte gelir.', import: 'Müşterileri içe aktar', action: 'Müşteri ekle'},
-    order: {title: 'İlk satışınız', hint: 'Onaylayın, sevk edin, faturasını kesin.', action: 'Sipariş al'},
+    company: {
+      title: 'Firmanız',
+      hint: 'Faturalarınız için adres, logo ve IBAN.',
+      action: 'Bilgileri gir',
+    },
+    products: {
+      title: 'Sattıklarınız',
+      hint: 'Excel ya da CSV dosyasından veya tek tek.',
+      import: 'Ürünleri içe aktar',
+      action: 'Ürün ekle',
+    },
+    customers: {
+      title: 'Müşterileriniz',
+      hint: 'Dosyadan bakiyeleriyle birlikte gelir.',
+      import: 'Müşterileri içe aktar',
+      action: 'Müşteri ekle',
+    },
+    order: {
+      title: 'İlk satışınız',
+      hint: 'Onaylayın, sevk edin, faturasını kesin.',
+      action: 'Sipariş al',
+    },
   },
   vat: {
     title: 'KDV raporu',
@@ -30,7 +54,8 @@ export const tr: typeof en = {
     carried: 'Devreden KDV',
     collected: 'Satışlar, iadeler düşülmüş',
     paid: 'Alışlar, iadeler düşülmüş',
-    scope: 'Buradaki fatura ve iadelere göredir. Diğer giderleri ve önceki ayların devrini muhasebeciniz ekler.',
+    scope:
+      'Buradaki fatura ve iadelere göredir. Diğer giderleri ve önceki ayların devrini muhasebeciniz ekler.',
     sales: 'Satışlar',
     salesReturns: 'Satış iadeleri',
     purchases: 'Alışlar',
@@ -40,20 +65,30 @@ export const tr: typeof en = {
     vat: 'KDV',
     total: 'Toplam',
     none: 'Bu aralıkta fatura yok',
-    noneDetail: 'Başka tarihler seçin. Taslak ve iptal edilmiş faturalar sayılmaz.',
+    noneDetail:
+      'Başka tarihler seçin. Taslak ve iptal edilmiş faturalar sayılmaz.',
   },
   accountant: {
-    contents: 'Tek zip: Excel’de faturalar, KDV ve ödemeler; her faturanın PDF ve XML’i.',
+    contents:
+      'Tek zip: Excel’de faturalar, KDV ve ödemeler; her faturanın PDF ve XML’i.',
     list: 'Fatura listesi',
     download: 'Tümünü indir',
     packing: 'İndiriliyor… {{percent}}',
   },
   ranking: {
     groupBy: 'Gruplama',
-    by: {product: 'Ürün', size: 'Beden', colour: 'Renk', variant: 'Varyant', category: 'Kategori', brand: 'Marka'},
+    by: {
+      product: 'Ürün',
+      size: 'Beden',
+      colour: 'Renk',
+      variant: 'Varyant',
+      category: 'Kategori',
+      brand: 'Marka',
+    },
     unnamed: 'Belirtilmemiş',
     noCost: 'maliyet bilinmiyor',
-    withoutCost: 'Maliyeti bilinmeyen {{amount}} tutarındaki ürün kâra katılmadı.',
+    withoutCost:
+      'Maliyeti bilinmeyen {{amount}} tutarındaki ürün kâra katılmadı.',
     shown: '{{all}} satırın ilk {{shown}} tanesi',
     more: 'Daha fazla göster',
   },
@@ -66,7 +101,8 @@ export const tr: typeof en = {
     row: '{{other}} · Kâr: {{margin}}',
     note: 'Sevk edilenler; KDV hariç, iadeler düşülmüş',
     none: 'Bu aralıkta sevkiyat yok',
-    noneDetail: 'Siparişler sevk edilince sayılır. Başka tarih ya da filtre deneyin.',
+    noneDetail:
+      'Siparişler sevk edilince sayılır. Başka tarih ya da filtre deneyin.',
   },
   dead: {
     period: 'Satılmadığı süre',

@@ -1,8 +1,23 @@
 import {
-  exact, marginPercent, toAmount,
-  type RankedFigures, type RankedRow, type Ranking, type RankingSort,
+  exact,
+  marginPercent,
+  toAmount,
+  type RankedFigures,
+  type RankedRow,
+  type Ranking,
+  type RankingSort,
 } from '@erp/domain';
-import {Button, Card, ProgressBar, radius, Row, space, Text, Touchable, type Tone} from '@erp/ui';
+import {
+  Button,
+  Card,
+  ProgressBar,
+  radius,
+  Row,
+  space,
+  Text,
+  Touchable,
+  type Tone,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFormat, useT} from '../../../../shared';
@@ -15,7 +30,8 @@ export function useMarginText(): (figures: RankedFigures) => string {
   const format = useFormat();
   return figures => {
     const net = exact(figures.net).minus(figures.netWithoutCost);
-    if (net.eq(0) && !exact(figures.netWithoutCost).eq(0)) return t('ranking.noCost');
+    if (net.eq(0) && !exact(figures.netWithoutCost).eq(0))
+      return t('ranking.noCost');
     const percent = marginPercent({...figures, net: toAmount(net)});
     const amount = format.money(figures.margin);
     return percent === null ? amount : `${amount} (${format.percent(percent)})`;
@@ -34,7 +50,10 @@ interface RankingChartProps {
 /** A bar for each row. Pressing one goes a level down: from a category to its products, and on to their variants. */
 export function RankingChart({
   ranking: {rows, rowCount},
-  choices: {query: {by}, showMore},
+  choices: {
+    query: {by},
+    showMore,
+  },
   measure,
   tone,
   noteOf,
@@ -44,7 +63,11 @@ export function RankingChart({
   const {navigate, setParams} = useAppNavigation();
   const highest = Number(rows[0]?.[measure]);
 
-  function opening({name, productId, variantId}: RankedRow): (() => void) | undefined {
+  function opening({
+    name,
+    productId,
+    variantId,
+  }: RankedRow): (() => void) | undefined {
     if (productId) {
       return variantId
         ? () => navigate('ProductDetail', {id: productId, variantId})
@@ -71,14 +94,18 @@ export function RankingChart({
             <Row gap="md" align="flex-start">
               <Text style={styles.name}>{name}</Text>
               <Text variant="strong">
-                {measure === 'qty' ? format.quantity(row.qty) : format.money(row[measure])}
+                {measure === 'qty'
+                  ? format.quantity(row.qty)
+                  : format.money(row[measure])}
               </Text>
             </Row>
             <View aria-hidden>
               <ProgressBar
                 label={name}
                 tone={tone}
-                value={highest > 0 ? Math.max(Number(row[measure]) / highest, 0) : 0}
+                value={
+                  highest > 0 ? Math.max(Number(row[measure]) / highest, 0) : 0
+                }
               />
             </View>
             <Text variant="caption">{noteOf(row)}</Text>
@@ -87,7 +114,10 @@ export function RankingChart({
       })}
       {rowCount > rows.length && (
         <Text variant="caption" align="center">
-          {t('ranking.shown', {shown: format.number(rows.length), all: format.number(rowCount)})}
+          {t('ranking.shown', {
+            shown: format.number(rows.length),
+            all: format.number(rowCount),
+          })}
         </Text>
       )}
       {rowCount > rows.length && showMore && (
@@ -98,6 +128,11 @@ export function RankingChart({
 }
 
 const styles = StyleSheet.create({
-  row: {gap: space.xs, padding: space.sm, marginHorizontal: -space.sm, borderRadius: radius.control},
+  row: {
+    gap: space.xs,
+    padding: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: radius.control,
+  },
   name: {flex: 1},
 });

@@ -6,7 +6,9 @@ import {useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
 import {GroupFilterFields} from '../../../catalog';
 
-export type RankingParams = Partial<Record<'by' | 'category' | 'brand' | 'productId', string>>;
+export type RankingParams = Partial<
+  Record<'by' | 'category' | 'brand' | 'productId', string>
+>;
 
 export interface RankingChoices {
   query: RankingParams & {by: RankedBy; limit: number};
@@ -30,17 +32,30 @@ export function useRankingChoices(params: RankingParams): RankingChoices {
   const step = extended.chosen === chosen ? extended.step : 0;
   const {category, brand, productId} = params;
   const by = RANKED_BY.find(each => each === params.by) ?? 'product';
-  const productName = useRecord('products', productId).data?.name ?? t('ranking.by.product');
+  const productName =
+    useRecord('products', productId).data?.name ?? t('ranking.by.product');
   const change = (next: RankingParams): void => setParams<'DeadStock'>(next);
   return {
-    query: {by, category, brand, productId, limit: ROW_LIMITS[step] ?? MOST_RANKED},
-    showMore: step < ROW_LIMITS.length - 1 ? () => setExtended({chosen, step: step + 1}) : undefined,
+    query: {
+      by,
+      category,
+      brand,
+      productId,
+      limit: ROW_LIMITS[step] ?? MOST_RANKED,
+    },
+    showMore:
+      step < ROW_LIMITS.length - 1
+        ? () => setExtended({chosen, step: step + 1})
+        : undefined,
     isExtending: step > 0,
     fields: (
       <>
         <ChipRow
           label={t('ranking.groupBy')}
-          options={RANKED_BY.map(value => ({value, label: t(`ranking.by.${value}`)}))}
+          options={RANKED_BY.map(value => ({
+            value,
+            label: t(`ranking.by.${value}`),
+          }))}
           value={by}
           onChange={next => change({by: next})}
         />
