@@ -78,16 +78,13 @@ async function priceablesOf(
     return {productId: productId ?? '', variantId: variant?.id};
   });
   const found = await loadPriceables(records, priceListId, targets);
-  // A product without options is priced as a whole, so that sizes added later follow.
-  const isWhole = ({variant, listPrice}: Partial<Priceable> = {}): boolean =>
-    !listPrice && Object.keys(variant?.options ?? {}).length === 0;
-  return loadPriceables(
-    records,
-    priceListId,
-    targets.map((target, at) =>
-      isWhole(found[at]) ? {productId: target.productId} : target,
-    ),
-  );
+  // One code prices a product without options as a whole, so that sizes added later follow.
+  const isWhole = ({sku, productSku}: PriceLine, at: number): boolean =>
+    !(sku && productSku) &&
+    !found[at]?.listPrice &&
+    Object.keys(found[at]?.variant?.options ?? {}).length === 0;
+  const whole = lines.map(isWhole);
+  return loadPriceables(records, priceListId, targets.map((target, at) => (whole[at] ? {productId: target.productId} : target)));
 }
 
 /** Sets the prices that a sheet gives, and leaves the list's others alone. */
