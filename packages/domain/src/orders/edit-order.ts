@@ -103,6 +103,7 @@ export const createOrder = defineCommand({
     return insertOrder(
       context,
       merged(input, {
+        pricesIncludeVat,
         note: input.note ?? null,
         lines: await resolveLines(
           context,

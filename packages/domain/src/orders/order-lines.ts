@@ -34,13 +34,16 @@ export const orderLineSchema = field.shape({
 });
 export type OrderLineInput = InferType<typeof orderLineSchema>;
 
-export type OrderPricing = Pick<Order, 'kind' | 'pricesIncludeVat'>;
+export interface OrderPricing extends Pick<Order, 'kind' | 'pricesIncludeVat'> {
+  /** By variant id, items with the customer's list prices. */
+  offers?: ReadonlyMap<string, OfferedItem>;
+}
 
 /** The price that a new line starts from. A purchase price never includes VAT. */
 export function listPriceOf(item: OfferedItem, order: OrderPricing): Decimal {
   const {product} = item;
   return order.kind === 'sales'
-    ? offeredPriceOf(item, order)
+    ? offeredPriceOf(order.offers?.get(item.variant.id) ?? item, order)
     : convertPrice(
         product.purchasePrice ?? '0.00',
         product.vatRate,

@@ -1,4 +1,4 @@
-import {salePriceOf, type Item} from '../catalog';
+import {differingPriceOf, salePriceOf, type Item} from '../catalog';
 import {convertPrice, type Decimal, type RecordReader} from '../core';
 import {listPriceId} from './list-prices';
 import type {PriceList} from './price-list';
@@ -28,7 +28,7 @@ export async function loadCustomerTerms(
 /** An item as it is offered to one customer. */
 export interface OfferedItem extends Item {
   /** Its price in their list, if that has one. */
-  listed?: {price: Decimal; pricesIncludeVat: boolean};
+  listed?: {price: Decimal; pricesIncludeVat: boolean; isOfVariant: boolean};
 }
 
 /** Reads two rows for each item, however long the list is. */
@@ -48,8 +48,9 @@ export async function withListPrices(
   const prices = new Map(found.map(({id, price}) => [id, price]));
   const {pricesIncludeVat} = list;
   return items.map(item => {
-    const [price] = idsOf(item).flatMap(id => prices.get(id) ?? []);
-    return price ? {...item, listed: {price, pricesIncludeVat}} : item;
+    const [own, shared] = idsOf(item).map(id => prices.get(id));
+    const price = own ?? shared;
+    return price ? {...item, listed: {price, pricesIncludeVat, isOfVariant: price !== shared}} : item;
   });
 }
 
@@ -65,4 +66,9 @@ export function offeredPriceOf(
     listed ?? product,
     order,
   );
+}
+
+/** Whether the variant is offered at another price than its product. */
+export function hasOwnPrice(item: OfferedItem): boolean {
+  return item.listed?.isOfVariant ?? differingPriceOf(item) !== undefined;
 }

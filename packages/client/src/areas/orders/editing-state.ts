@@ -1,17 +1,22 @@
 import {
   editorRows,
   entryFigures,
+  NO_TERMS,
   PLAIN_TERMS,
+  reservationShortages,
   type CalendarDate,
+  type CustomerTerms,
   type EditorRow,
   type EntryFigures,
   type EntryLine,
   type Item,
   type ItemOf,
   type LateChanges,
+  type OfferedItem,
   type Order,
   type OrderEntry,
   type OrderKind,
+  type Shortage,
 } from '@erp/domain';
 import {isEqual} from 'es-toolkit';
 
@@ -28,7 +33,10 @@ export interface EditingState extends EntryFigures {
   rows: EditorRow[];
   /** The groups that were opened or folded, by product. */
   opened: ReadonlyMap<string, boolean>;
-  items: ReadonlyMap<string, Item>;
+  items: ReadonlyMap<string, OfferedItem>;
+  terms: CustomerTerms;
+  /** A customer was chosen whose prices differ from those on the order. */
+  offersRepricing: boolean;
   /** The entry has changes that are not stored. */
   dirty: boolean;
   /** Why the draft could not save itself, or the order could not be read. */
@@ -76,6 +84,8 @@ export function firstState({
     opened: new Map(),
     ...entryFigures(entry, kind, () => undefined),
     items: new Map(),
+    terms: NO_TERMS,
+    offersRepricing: false,
     dirty: false,
     failure: null,
     changedBy: null,
@@ -106,4 +116,17 @@ export function nextState(
     state.rows = editorRows(entry.lines, itemOf, opened);
   }
   return state;
+}
+
+export function shortagesIn({kind, order, entry}: EditingState, items: readonly Item[]): Shortage[] {
+    const variants = new Map(items.map(({variant}) => [variant.id, variant]));
+    const own = (line: {variantId: string | null}): boolean =>
+      variants.has(line.variantId ?? '');
+    const held =
+      order?.status === 'confirmed'
+        ? {...order, lines: order.lines.filter(own)}
+        : undefined;
+    return kind === 'sales'
+      ? reservationShortages(variants.values(), entry.lines.filter(own), held)
+      : [];
 }

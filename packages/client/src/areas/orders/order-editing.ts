@@ -5,10 +5,8 @@ import {
   editEntry,
   fractionFault,
   isGoods,
-  loadItems,
   MOST_LINES,
   quoteEntry,
-  reservationShortages,
   serviceLine,
   sharedDiscount,
   toEntryInput,
@@ -16,11 +14,13 @@ import {
   typeInto,
   typing,
   versionConflict,
+  withListPrices,
   type Cut,
   type EntryLine,
   type Item,
   type ItemPick,
   type LineField,
+  type OfferedItem,
   type Order,
   type OrderEntry,
   type Override,
@@ -35,12 +35,15 @@ import type {WorkspaceStore} from '../../workspace-store';
 import {
   firstState,
   nextState,
+  shortagesIn,
   type EditingStart,
   type EditingState,
 } from './editing-state';
+import {onNewCustomer, readOffers} from './offered-items';
 import {takeIn} from './take-in';
 
 const SAVE_AFTER_MS = 400;
+const ITEM_TOPICS = ['variants', 'products', 'priceLists', 'listPrices'];
 
 /**
  * One order in the editor. A draft saves itself through the queue; any other
@@ -53,10 +56,11 @@ export class OrderEditing extends Signal<void> {
   private readonly inTurn = oneAtATime();
   private readonly saveSoon = debounce(() => void this.flush(), SAVE_AFTER_MS);
   private readonly quotedFrom = new WeakMap<OrderEntry, OrderEntry>();
+  private customerRead = Promise.resolve();
 
   constructor(
     private readonly workspace: Pick<WorkspaceStore, 'run' | 'local'>,
-    start: EditingStart,
+    private readonly start: EditingStart,
   ) {
     super();
     this.id = start.id ?? newId();
@@ -65,16 +69,11 @@ export class OrderEditing extends Signal<void> {
 
   /** Follows the stored order until the returned function is called, which saves a last time. */
   watch(): () => void {
-    const refresh = (withItems: boolean): void => {
-      this.inTurn(() => this.follow(withItems)).catch((failure: Error) =>
-        this.set({failure}),
-      );
-    };
-    refresh(true);
+    this.customerRead = this.start.id ? this.refresh(true) : this.meetCustomer();
     const stop = this.workspace.local.changed.subscribe(topics => {
-      const items = topics.includes('variants') || topics.includes('products');
-      if (items || topics.includes('orders')) {
-        refresh(items);
+      const items = topics.some(topic => ITEM_TOPICS.includes(topic));
+      if (items || topics.includes('orders') || topics.includes('contacts')) {
+        void this.refresh(items);
       }
     });
     return () => {
@@ -89,23 +88,27 @@ export class OrderEditing extends Signal<void> {
 
   /** What confirming or saving would be short of, counting all lines of these items. */
   shortagesOf(items: readonly Item[]): Shortage[] {
-    const {kind, order, entry} = this.state;
-    const variants = new Map(items.map(({variant}) => [variant.id, variant]));
-    const own = (line: {variantId: string | null}): boolean =>
-      variants.has(line.variantId ?? '');
-    const held =
-      order?.status === 'confirmed'
-        ? {...order, lines: order.lines.filter(own)}
-        : undefined;
-    return kind === 'sales'
-      ? reservationShortages(variants.values(), entry.lines.filter(own), held)
-      : [];
+    return shortagesIn(this.state, items);
   }
 
   describe(
     edits: Partial<Pick<OrderEntry, 'contactId' | 'date' | 'note'>>,
   ): void {
     this.edit(edits);
+    if (edits.contactId) {
+      this.customerRead = this.meetCustomer();
+    }
+  }
+
+  /** The items with this customer's prices, which is how `add` takes them. */
+  async offer(items: Item[]): Promise<OfferedItem[]> {
+    await this.customerRead;
+    const {records} = this.workspace.local;
+    return withListPrices(records, this.state.terms.list, items);
+  }
+
+  answerRepricing(chosen: OrderEntry): void {
+    this.edit(chosen, {offersRepricing: false});
   }
 
   /** Any other change of the entry, such as the order's discount. */
@@ -165,9 +168,9 @@ export class OrderEditing extends Signal<void> {
 
   /** The last line that it touched; nothing if the order has no room. */
   add(picks: readonly ItemPick[]): EntryLine | undefined {
-    const {kind, entry, items} = this.state;
+    const {kind, entry, items, terms} = this.state;
     const goods = entry.lines.filter(isGoods);
-    const discountPct = goods.length > 1 ? (sharedDiscount(goods) ?? 0) : 0;
+    const discountPct = (goods.length > 1 && sharedDiscount(goods)) || terms.discountPct;
     const {pricesIncludeVat} = entry;
     const start = {kind, pricesIncludeVat, discountPct, newId};
     const lines = addPicks(entry.lines, picks, start);
@@ -289,19 +292,23 @@ export class OrderEditing extends Signal<void> {
     return stored as Order;
   }
 
+  private refresh(withItems: boolean): Promise<void> {
+    return this.inTurn(() => this.follow(withItems)).catch((failure: Error) => this.set({failure}));
+  }
+
+  private async meetCustomer(): Promise<void> {
+    const {terms} = this.state;
+    await this.refresh(true);
+    this.set(onNewCustomer(this.state, terms, this.start.pricesIncludeVat));
+  }
+
   private async follow(withItems: boolean): Promise<void> {
     const {records} = this.workspace.local;
     const [order] = await records.get('orders', [this.id]);
-    const known = this.state.items;
-    const wanted = [...(order?.lines ?? []), ...this.state.entry.lines]
-      .flatMap(line => line.variantId ?? [])
-      .filter(id => withItems || !known.has(id));
-    const fresh = [...(await loadItems(records, wanted))].filter(
-      ([id, item]) => !isEqual(item, known.get(id)),
-    );
-    const {items} = this.state;
+    const {terms, items} = await readOffers(records, this.state, order, withItems);
     this.set({
-      ...(fresh.length > 0 && {items: new Map([...items, ...fresh])}),
+      terms,
+      ...(items.size > 0 && {items: new Map([...this.state.items, ...items])}),
       ...takeIn(this.state, order),
     });
   }

@@ -1,12 +1,17 @@
 import {
   creditFiguresOf,
+  findProduct,
+  liveItemsOf,
   loadCustomerTerms,
   paidPriceOf,
+  withListPrices,
   type CalendarDate,
   type CreditFigures,
   type CustomerTerms,
   type Decimal,
+  type OfferedItem,
   type Order,
+  type PriceList,
 } from '@erp/domain';
 import {parseRows} from '@erp/store';
 import {difference} from 'es-toolkit';
@@ -27,6 +32,16 @@ export const customerCredit: LocalQuery<string, CreditFigures | null> = {
   name: 'customerCredit',
   reads: ['contacts', 'orders', 'invoices', 'accountEntries'],
   run: ({records}, contactId) => creditFiguresOf(records, contactId),
+};
+
+/** A product's live variants, with their prices in a list. */
+export const offeredItems: LocalQuery<{productId: string; list: PriceList | null}, OfferedItem[]> = {
+  name: 'offeredItems',
+  reads: ['products', 'listPrices'],
+  async run({records}, {productId, list}) {
+    const product = await findProduct(records, productId);
+    return withListPrices(records, list, product ? liveItemsOf(product) : []);
+  },
 };
 
 export interface LastPaidQuestion {
@@ -69,7 +84,11 @@ export const lastPaid: LocalQuery<
   name: 'lastPaid',
   reads: [],
   async run(reader, question) {
-    const {productId, variantIds} = question;
+    const {contactId, productId, variantIds} = question;
+    const [contact] = await reader.records.get('contacts', [contactId]);
+    if (contact?.walkIn) {
+      return null;
+    }
     const variants = await reader.records.find('variants', 'productId', [
       productId,
     ]);

@@ -12,6 +12,7 @@ import {EditorBar} from '../components/editor/EditorBar';
 import {EditorBody} from '../components/editor/EditorBody';
 import {LateChangesNotice} from '../components/editor/LateChangesNotice';
 import {LineList} from '../components/editor/LineList';
+import {RepricingOffer} from '../components/editor/RepricingOffer';
 import {useEditing} from '../components/editor/useEditing';
 import {useSaveOnLeaving} from '../components/editor/useSaveOnLeaving';
 
@@ -69,6 +70,7 @@ function OpenEditor({editing}: {editing: OrderEditing}): ReactElement {
           action={{label: t(`${kind}.chooseContact`), onPress: chooseContact}}
         />
       )}
+      <RepricingOffer editing={editing} />
       <ContactPicker
         visible={choosing}
         type={kind === 'sales' ? 'customer' : 'supplier'}

@@ -31,7 +31,7 @@ import {useKeys} from '../useKeys';
 import {EditorBar} from './EditorBar';
 import {LineList} from './LineList';
 import {LiveTotal} from './LiveTotals';
-import {usePricing} from './useEditing';
+import {useEditing, usePricing} from './useEditing';
 
 const ARROWS: Partial<Record<string, number>> = {ArrowDown: 1, ArrowUp: -1};
 
@@ -49,6 +49,7 @@ export function EditorBody({
   const styles = useStyles();
   const wide = useIsWide();
   const pricing = usePricing(editing);
+  const discountPct = useEditing(editing, ({terms}) => terms.discountPct);
   const [browsing, setBrowsing] = useState(false);
   const [scanning, setScanning] = useState(false);
   const search = useRef<TextInput>(null);
@@ -159,7 +160,7 @@ export function EditorBody({
       </View>
       {picker.opened && (
         <VariantSheet
-          pricing={pricing}
+          {...{pricing, discountPct}}
           {...picker.opened}
           onAdd={picks => picker.add(picks)}
           onClose={picker.closeProduct}

@@ -56,6 +56,8 @@ interface FigureCardProps
   /** The lines that its bin removes, if it has one. */
   removes: string[] | undefined;
   isGroup?: boolean;
+  /** Under the fields. */
+  notes?: ReactNode;
   /** Says what it is. */
   children: ReactNode;
 }
@@ -80,6 +82,7 @@ export function FigureCard({
   onFieldFocus,
   removes,
   isGroup,
+  notes,
   children,
 }: FigureCardProps): ReactElement {
   const t = useT('orders');
@@ -190,6 +193,7 @@ export function FigureCard({
       </Row>
       {!roomy && fields}
       {chained.aid}
+      {notes}
       {faulty.map(each => (
         <Text key={each} role="alert" variant="caption" tone="error">
           {`${t(`line.${each}`)}: ${format.wording(faults[each]!)}`}

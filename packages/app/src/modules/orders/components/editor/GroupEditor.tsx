@@ -12,6 +12,7 @@ import {StyleSheet} from 'react-native';
 import {useT} from '../../../../shared';
 import {useUnits} from '../../../catalog';
 import {FigureCard, type RowProps} from './FigureCard';
+import {PriceNotes} from './PriceNotes';
 import {useEditing, useLines} from './useEditing';
 
 /** What a field holds if all the lines agree in it, and otherwise null. */
@@ -85,6 +86,7 @@ export const GroupEditor = memo(function MemoGroupEditor({
       }
       onType={type}
       onFieldFocus={field => delete mixed.current[field]}
+      notes={<PriceNotes editing={editing} productId={id} lines={lines} />}
       removes={goodsMoved ? undefined : lineIds}
     >
       <Touchable

@@ -15,6 +15,7 @@ import {useUnits} from '../../../catalog';
 import {ArchivedMark} from '../ArchivedMark';
 import {useItemText} from '../picker/useItemText';
 import {FigureCard, type RowProps} from './FigureCard';
+import {PriceNotes} from './PriceNotes';
 import {ServiceSheet} from './ServiceSheet';
 import {useEditing, usePricing} from './useEditing';
 
@@ -71,6 +72,7 @@ function GoodsLine({
       typed={omit(line.typed, [goodsMoved ? 'qty' : 'vatRate'])}
       faults={line.faults}
       onType={(name, text) => editing.type(line.id, name, text)}
+      notes={!isGrouped && <PriceNotes editing={editing} productId={item.product.id} lines={[line]} />}
       removes={goodsMoved ? undefined : [line.id]}
     >
       <Text variant="strong" numberOfLines={2}>

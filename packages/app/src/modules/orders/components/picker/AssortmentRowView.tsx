@@ -1,7 +1,7 @@
 import {
   availableQty,
-  differingPriceOf,
   exact,
+  hasOwnPrice,
   listPriceOf,
   readQuantity,
   toQuantity,
@@ -43,7 +43,7 @@ const cellPrice = (
   item: Item | undefined,
   pricing: OrderPricing,
 ): string | undefined =>
-  item && pricing.kind === 'sales' && differingPriceOf(item)
+  item && pricing.kind === 'sales' && hasOwnPrice(pricing.offers?.get(item.variant.id) ?? item)
     ? listPriceOf(item, pricing)
     : undefined;
 

@@ -1,4 +1,4 @@
-import type {OrderEditing, ProductSummary} from '@erp/client';
+import {offeredItems, type OrderEditing, type ProductSummary} from '@erp/client';
 import {convertPrice, PLAIN_TERMS, sumOf, toQuantity} from '@erp/domain';
 import {
   Icon,
@@ -9,6 +9,7 @@ import {
 } from '@erp/ui';
 import {useEffect, useRef, type ReactElement} from 'react';
 import type {FlatList} from 'react-native';
+import {useLocalQuery} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
 import {thumbnailOf} from '../../../catalog';
@@ -48,13 +49,16 @@ function ProductResult({
       pricing,
     ),
   );
+  const list = useEditing(editing, ({terms}) => terms.list);
+  const offered = useLocalQuery(offeredItems, {productId: product.id, list}, {enabled: !!list}).data;
+  const price = list ? offered && itemText.priceOf(offered) : itemText.prices(prices);
   return (
     <RecordCard
       {...card}
       leading={thumbnailOf(product, 56)}
       title={product.name}
       lines={[
-        {text: `${itemText.prices(prices)} · ${product.sku}`},
+        {text: `${price ?? '…'} · ${product.sku}`},
         itemText.available(available),
       ]}
       badges={[

@@ -61,6 +61,9 @@ interface VariantSheetProps {
   /** What one variant's quantity starts at. Any but 1 asks for that mode. */
   qty: Decimal;
   pricing: OrderPricing;
+  offers: OrderPricing['offers'];
+  /** The customer's standing discount. */
+  discountPct: number;
   onAdd: (picks: ItemPick[]) => void;
   onClose: () => void;
 }
@@ -69,13 +72,16 @@ interface VariantSheetProps {
 export function VariantSheet({
   product,
   qty: startQty,
-  pricing,
+  pricing: ofOrder,
+  offers,
+  discountPct,
   onAdd,
   onClose,
 }: VariantSheetProps): ReactElement {
   const t = useT('orders');
   const format = useFormat();
   const units = useUnits();
+  const pricing = useMemo(() => ({...ofOrder, offers}), [ofOrder, offers]);
   const itemText = useItemText(pricing);
   const wide = useIsWide();
   const [mode, setMode] = useState(
@@ -106,7 +112,7 @@ export function VariantSheet({
       lineAmountOf({
         qty,
         unitPrice: listPriceOf(item, pricing),
-        discountPct: 0,
+        discountPct,
       }),
     ),
   );

@@ -9,6 +9,7 @@ import {
   type Decimal,
   type Item,
   type ItemPick,
+  type OrderPricing,
   type ProductWithVariants,
 } from '@erp/domain';
 import {useRef, useState} from 'react';
@@ -40,7 +41,7 @@ export interface ItemPicker {
   /** The result that the arrow keys have reached, if they were used. */
   cursor: number | undefined;
   /** The product whose variants are being chosen, with the count that led its search. */
-  opened: {product: ProductWithVariants; qty: Decimal} | undefined;
+  opened: {product: ProductWithVariants; qty: Decimal; offers: OrderPricing['offers']} | undefined;
   /** The archived item that is to be restored, and then added. */
   restoring: ItemPick | undefined;
   outcome: ScanOutcome | undefined;
@@ -84,10 +85,10 @@ export function useItemPicker(
       );
   }
 
-  function add(picks: ItemPick[], wantsCount = false): void {
-    const line = editing.add(picks);
+  async function add(picks: ItemPick[], wantsCount = false): Promise<void> {
+    const offered = await editing.offer(picks.map(pick => pick.item));
+    const line = editing.add(picks.map((pick, at) => ({...pick, item: offered[at] ?? pick.item})));
     const item = editing.state.items.get(line?.variantId ?? '');
-    setOpened(undefined);
     if (!line || !item) {
       const message = t('editor.tooManyLines', {count: MOST_LINES});
       return report({good: false, message});
@@ -107,12 +108,14 @@ export function useItemPicker(
     wantsCount: boolean,
   ): Promise<void> {
     const chosen = await findProduct(store.local.records, id);
-    const [item, another] = chosen ? liveItemsOf(chosen) : [];
-    if (chosen && another) setOpened({product: chosen, qty});
-    else if (item) add([{item, qty}], wantsCount);
+    const items = await editing.offer(chosen ? liveItemsOf(chosen) : []);
+    const offers = new Map(items.map(each => [each.variant.id, each]));
+    const [item, another] = items;
+    if (chosen && another) setOpened({product: chosen, qty, offers});
+    else if (item) await add([{item, qty}], wantsCount);
   }
 
-  function addByCode(item: Item, qty: Decimal): void {
+  async function addByCode(item: Item, qty: Decimal): Promise<void> {
     if (isLive(item)) return add([{item, qty}]);
     report({
       good: false,
@@ -150,7 +153,10 @@ export function useItemPicker(
     restoring,
     outcome,
     added,
-    add,
+    add(picks) {
+      setOpened(undefined);
+      inOrder(() => add(picks));
+    },
     type(next) {
       setSearch({text: next});
       report(undefined);
