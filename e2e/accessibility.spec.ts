@@ -15,6 +15,8 @@ const WITHOUT_PARAMETERS = [
   '/contacts/edit',
   '/products',
   '/products/import',
+  '/price-lists',
+  '/reprice',
   '/orders',
   '/invoices',
   '/pending',
@@ -41,7 +43,10 @@ async function recordScreens(api: ApiUser) {
     contactId: customer.id,
     lines: [{variantId: small.id, qty: 1}],
   });
+  const list = await api.post('/price-lists', {name: 'Dealers'});
   return {
+    '/price-lists/:id': `/price-lists/${list.id}`,
+    '/price-lists/:id/file': `/price-lists/${list.id}/file`,
     '/contacts/:id': `/contacts/${customer.id}`,
     '/products/:id': `/products/${shirt.id}`,
     '/products/edit': `/products/edit?id=${shirt.id}`,

@@ -18,12 +18,20 @@ test.each([
   ['0.00', 'percent', '10', '0.90', '0.00'],
   ['10.00', 'amount', '-10.01', undefined, null],
   ['999999999.00', 'percent', '1', undefined, null],
-] as const)('%s by the %s %s, ending %s, is %s', (price, by, change, ending, expected) => {
-  expect(priceByRule(price, {by, change, ending})).toBe(expected);
-});
+] as const)(
+  '%s by the %s %s, ending %s, is %s',
+  (price, by, change, ending, expected) => {
+    expect(priceByRule(price, {by, change, ending})).toBe(expected);
+  },
+);
 
 test('rounding gives the ending, stays within one step, and never turns the change around', () => {
-  const ENDS = {whole: /\.00$/, '0.90': /\.90$/, '0.99': /\.99$/, '9.90': /9\.90$/};
+  const ENDS = {
+    whole: /\.00$/,
+    '0.90': /\.90$/,
+    '0.99': /\.99$/,
+    '9.90': /9\.90$/,
+  };
   fc.assert(
     fc.property(
       fc.integer({min: 2000, max: 10_000_000}).map(fromCents),
@@ -34,7 +42,12 @@ test('rounding gives the ending, stays within one step, and never turns the chan
         const plain = exact(priceByRule(price, rule));
         const rounded = priceByRule(price, {...rule, ending});
         expect(rounded).toMatch(ENDS[ending]);
-        expect(plain.minus(rounded).abs().lt(ending === '9.90' ? 10 : 1)).toBe(true);
+        expect(
+          plain
+            .minus(rounded)
+            .abs()
+            .lt(ending === '9.90' ? 10 : 1),
+        ).toBe(true);
         expect(exact(rounded).cmp(price) * plain.cmp(price)).not.toBe(-1);
       },
     ),

@@ -50,7 +50,12 @@ export async function withListPrices(
   return items.map(item => {
     const [own, shared] = idsOf(item).map(id => prices.get(id));
     const price = own ?? shared;
-    return price ? {...item, listed: {price, pricesIncludeVat, isOfVariant: price !== shared}} : item;
+    return price
+      ? {
+          ...item,
+          listed: {price, pricesIncludeVat, isOfVariant: price !== shared},
+        }
+      : item;
   });
 }
 

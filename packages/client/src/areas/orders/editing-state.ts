@@ -118,15 +118,18 @@ export function nextState(
   return state;
 }
 
-export function shortagesIn({kind, order, entry}: EditingState, items: readonly Item[]): Shortage[] {
-    const variants = new Map(items.map(({variant}) => [variant.id, variant]));
-    const own = (line: {variantId: string | null}): boolean =>
-      variants.has(line.variantId ?? '');
-    const held =
-      order?.status === 'confirmed'
-        ? {...order, lines: order.lines.filter(own)}
-        : undefined;
-    return kind === 'sales'
-      ? reservationShortages(variants.values(), entry.lines.filter(own), held)
-      : [];
+export function shortagesIn(
+  {kind, order, entry}: EditingState,
+  items: readonly Item[],
+): Shortage[] {
+  const variants = new Map(items.map(({variant}) => [variant.id, variant]));
+  const own = (line: {variantId: string | null}): boolean =>
+    variants.has(line.variantId ?? '');
+  const held =
+    order?.status === 'confirmed'
+      ? {...order, lines: order.lines.filter(own)}
+      : undefined;
+  return kind === 'sales'
+    ? reservationShortages(variants.values(), entry.lines.filter(own), held)
+    : [];
 }

@@ -1,6 +1,12 @@
 import {
-  loadCustomerTerms, loadItems, quoteEntry, repricedFor, withListPrices,
-  type CustomerTerms, type Order, type RecordReader,
+  loadCustomerTerms,
+  loadItems,
+  quoteEntry,
+  repricedFor,
+  withListPrices,
+  type CustomerTerms,
+  type Order,
+  type RecordReader,
 } from '@erp/domain';
 import {isEqual} from 'es-toolkit';
 import type {EditingState} from './editing-state';
@@ -14,15 +20,24 @@ export async function readOffers(
   rereads: boolean,
 ): Promise<Pick<EditingState, 'terms' | 'items'>> {
   const {contactId} = takeIn(state, order).entry ?? state.entry;
-  const read = await loadCustomerTerms(records, (order ?? state).kind === 'sales' ? contactId : null);
+  const read = await loadCustomerTerms(
+    records,
+    (order ?? state).kind === 'sales' ? contactId : null,
+  );
   const terms = isEqual(read, state.terms) ? state.terms : read;
-  const ordered = [...(order?.lines ?? []), ...state.entry.lines].flatMap(line => line.variantId ?? []);
+  const ordered = [...(order?.lines ?? []), ...state.entry.lines].flatMap(
+    line => line.variantId ?? [],
+  );
   const wanted =
     rereads || terms.list?.id !== state.terms.list?.id
       ? [...ordered, ...state.items.keys()]
       : ordered.filter(id => !state.items.has(id));
-  const items = await withListPrices(records, terms.list, [...(await loadItems(records, wanted)).values()]);
-  const fresh = items.filter(item => !isEqual(item, state.items.get(item.variant.id)));
+  const items = await withListPrices(records, terms.list, [
+    ...(await loadItems(records, wanted)).values(),
+  ]);
+  const fresh = items.filter(
+    item => !isEqual(item, state.items.get(item.variant.id)),
+  );
   return {terms, items: new Map(fresh.map(item => [item.variant.id, item]))};
 }
 

@@ -69,7 +69,9 @@ export class OrderEditing extends Signal<void> {
 
   /** Follows the stored order until the returned function is called, which saves a last time. */
   watch(): () => void {
-    this.customerRead = this.start.id ? this.refresh(true) : this.meetCustomer();
+    this.customerRead = this.start.id
+      ? this.refresh(true)
+      : this.meetCustomer();
     const stop = this.workspace.local.changed.subscribe(topics => {
       const items = topics.some(topic => ITEM_TOPICS.includes(topic));
       if (items || topics.includes('orders') || topics.includes('contacts')) {
@@ -170,7 +172,8 @@ export class OrderEditing extends Signal<void> {
   add(picks: readonly ItemPick[]): EntryLine | undefined {
     const {kind, entry, items, terms} = this.state;
     const goods = entry.lines.filter(isGoods);
-    const discountPct = (goods.length > 1 && sharedDiscount(goods)) || terms.discountPct;
+    const discountPct =
+      (goods.length > 1 && sharedDiscount(goods)) || terms.discountPct;
     const {pricesIncludeVat} = entry;
     const start = {kind, pricesIncludeVat, discountPct, newId};
     const lines = addPicks(entry.lines, picks, start);
@@ -293,7 +296,9 @@ export class OrderEditing extends Signal<void> {
   }
 
   private refresh(withItems: boolean): Promise<void> {
-    return this.inTurn(() => this.follow(withItems)).catch((failure: Error) => this.set({failure}));
+    return this.inTurn(() => this.follow(withItems)).catch((failure: Error) =>
+      this.set({failure}),
+    );
   }
 
   private async meetCustomer(): Promise<void> {
@@ -305,7 +310,12 @@ export class OrderEditing extends Signal<void> {
   private async follow(withItems: boolean): Promise<void> {
     const {records} = this.workspace.local;
     const [order] = await records.get('orders', [this.id]);
-    const {terms, items} = await readOffers(records, this.state, order, withItems);
+    const {terms, items} = await readOffers(
+      records,
+      this.state,
+      order,
+      withItems,
+    );
     this.set({
       terms,
       ...(items.size > 0 && {items: new Map([...this.state.items, ...items])}),

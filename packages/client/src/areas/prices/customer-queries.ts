@@ -35,7 +35,10 @@ export const customerCredit: LocalQuery<string, CreditFigures | null> = {
 };
 
 /** A product's live variants, with their prices in a list. */
-export const offeredItems: LocalQuery<{productId: string; list: PriceList | null}, OfferedItem[]> = {
+export const offeredItems: LocalQuery<
+  {productId: string; list: PriceList | null},
+  OfferedItem[]
+> = {
   name: 'offeredItems',
   reads: ['products', 'listPrices'],
   async run({records}, {productId, list}) {

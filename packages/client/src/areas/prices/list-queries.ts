@@ -174,9 +174,13 @@ export const pricesInScope: LocalQuery<
       ? sortBy(await records.get('products', productIds), [
           each => sortKey(each.name),
         ])
-      : (await productList.run(reader, {...filter, ...EVERY_ROW})).map(
-          row => row.product,
-        );
+      : (
+          await productList.run(reader, {
+            ...filter,
+            ...(list && base !== 'standard' && {pricedIn: list.id}),
+            ...EVERY_ROW,
+          })
+        ).map(row => row.product);
     const prices: PriceToChange[][] = [];
     for (const some of chunk(products, PRODUCTS_PER_READ)) {
       prices.push(

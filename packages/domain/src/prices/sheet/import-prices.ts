@@ -84,7 +84,13 @@ async function priceablesOf(
     !found[at]?.listPrice &&
     Object.keys(found[at]?.variant?.options ?? {}).length === 0;
   const whole = lines.map(isWhole);
-  return loadPriceables(records, priceListId, targets.map((target, at) => (whole[at] ? {productId: target.productId} : target)));
+  return loadPriceables(
+    records,
+    priceListId,
+    targets.map((target, at) =>
+      whole[at] ? {productId: target.productId} : target,
+    ),
+  );
 }
 
 /** Sets the prices that a sheet gives, and leaves the list's others alone. */

@@ -72,7 +72,15 @@ function GoodsLine({
       typed={omit(line.typed, [goodsMoved ? 'qty' : 'vatRate'])}
       faults={line.faults}
       onType={(name, text) => editing.type(line.id, name, text)}
-      notes={!isGrouped && <PriceNotes editing={editing} productId={item.product.id} lines={[line]} />}
+      notes={
+        !isGrouped && (
+          <PriceNotes
+            editing={editing}
+            productId={item.product.id}
+            lines={[line]}
+          />
+        )
+      }
       removes={goodsMoved ? undefined : [line.id]}
     >
       <Text variant="strong" numberOfLines={2}>

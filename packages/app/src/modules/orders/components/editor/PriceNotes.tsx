@@ -24,13 +24,21 @@ function useOriginText({editing, lines}: PriceNotesProps): string | null {
       const item = items.get(variantId ?? '');
       return item ? {item, origin: priceOriginOf(unitPrice, item, entry)} : [];
     });
-    const [origin = 'standard', another] = uniq(priced.map(each => each.origin));
+    const [origin = 'standard', another] = uniq(
+      priced.map(each => each.origin),
+    );
     const {name} = list;
     if (another) return t('origin.mixed');
     if (origin !== 'own') return t(`origin.${origin}`, {name});
-    const price = priceRange(format, priced.map(({item}) => offeredPriceOf(item, entry)));
+    const price = priceRange(
+      format,
+      priced.map(({item}) => offeredPriceOf(item, entry)),
+    );
     const isListed = priced.some(({item}) => item.listed);
-    return t(isListed ? 'origin.ownBesideList' : 'origin.ownBesideStandard', {name, price});
+    return t(isListed ? 'origin.ownBesideList' : 'origin.ownBesideStandard', {
+      name,
+      price,
+    });
   });
 }
 
@@ -47,12 +55,20 @@ export function PriceNotes(props: PriceNotesProps): ReactElement | null {
     exceptOrderId: editing.id,
     pricesIncludeVat,
   };
-  const paid = useLocalQuery(lastPaid, question, {enabled: kind === 'sales'}).data;
+  const paid = useLocalQuery(lastPaid, question, {
+    enabled: kind === 'sales',
+  }).data;
   const notes = compact([
     useOriginText(props),
-    paid && t('origin.lastPaid', {price: format.money(paid.price), date: format.date(paid.date)}),
+    paid &&
+      t('origin.lastPaid', {
+        price: format.money(paid.price),
+        date: format.date(paid.date),
+      }),
   ]);
   return notes.length > 0 ? (
-    <Text variant="small" tone="muted" testID="price-notes">{notes.join(' · ')}</Text>
+    <Text variant="small" tone="muted" testID="price-notes">
+      {notes.join(' · ')}
+    </Text>
   ) : null;
 }

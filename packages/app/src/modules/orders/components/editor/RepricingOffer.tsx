@@ -1,5 +1,11 @@
 import type {OrderEditing} from '@erp/client';
-import {computeTotals, itemName, repricedFor, termsInForce, type EntryLine} from '@erp/domain';
+import {
+  computeTotals,
+  itemName,
+  repricedFor,
+  termsInForce,
+  type EntryLine,
+} from '@erp/domain';
 import {Button, Sheet, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../../shared';
@@ -28,25 +34,51 @@ function OfferSheet({editing}: {editing: OrderEditing}): ReactElement {
         <OldAndNew
           name={t('offer.total')}
           from={money(totals.grandTotal)}
-          to={money(computeTotals(repriced.lines, termsInForce(repriced)).grandTotal)}
+          to={money(
+            computeTotals(repriced.lines, termsInForce(repriced)).grandTotal,
+          )}
         />
       }
       footer={
         <>
-          <Button grow variant="outlined" label={t('offer.keep')} onPress={keep} />
-          <Button grow label={t('offer.take')} onPress={() => editing.answerRepricing(repriced)} />
+          <Button
+            grow
+            variant="outlined"
+            label={t('offer.keep')}
+            onPress={keep}
+          />
+          <Button
+            grow
+            label={t('offer.take')}
+            onPress={() => editing.answerRepricing(repriced)}
+          />
         </>
       }
     >
       {changes.slice(0, MOST_SHOWN).map(({item, from, to}) => (
-        <OldAndNew key={from.id} name={itemName(item)} from={quoted(from)} to={quoted(to)} />
+        <OldAndNew
+          key={from.id}
+          name={itemName(item)}
+          from={quoted(from)}
+          to={quoted(to)}
+        />
       ))}
-      {changes.length > MOST_SHOWN && <Text variant="caption">{t('offer.more', {count: changes.length - MOST_SHOWN})}</Text>}
+      {changes.length > MOST_SHOWN && (
+        <Text variant="caption">
+          {t('offer.more', {count: changes.length - MOST_SHOWN})}
+        </Text>
+      )}
     </Sheet>
   );
 }
 
 /** Shows what a new customer's terms would change. The prices stay unless the user agrees. */
-export function RepricingOffer({editing}: {editing: OrderEditing}): ReactElement | null {
-  return useEditing(editing, state => state.offersRepricing) ? <OfferSheet editing={editing} /> : null;
+export function RepricingOffer({
+  editing,
+}: {
+  editing: OrderEditing;
+}): ReactElement | null {
+  return useEditing(editing, state => state.offersRepricing) ? (
+    <OfferSheet editing={editing} />
+  ) : null;
 }

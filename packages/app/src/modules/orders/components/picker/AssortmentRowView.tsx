@@ -43,7 +43,9 @@ const cellPrice = (
   item: Item | undefined,
   pricing: OrderPricing,
 ): string | undefined =>
-  item && pricing.kind === 'sales' && hasOwnPrice(pricing.offers?.get(item.variant.id) ?? item)
+  item &&
+  pricing.kind === 'sales' &&
+  hasOwnPrice(pricing.offers?.get(item.variant.id) ?? item)
     ? listPriceOf(item, pricing)
     : undefined;
 

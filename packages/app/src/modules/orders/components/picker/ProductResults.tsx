@@ -1,4 +1,8 @@
-import {offeredItems, type OrderEditing, type ProductSummary} from '@erp/client';
+import {
+  offeredItems,
+  type OrderEditing,
+  type ProductSummary,
+} from '@erp/client';
 import {convertPrice, PLAIN_TERMS, sumOf, toQuantity} from '@erp/domain';
 import {
   Icon,
@@ -50,8 +54,14 @@ function ProductResult({
     ),
   );
   const list = useEditing(editing, ({terms}) => terms.list);
-  const offered = useLocalQuery(offeredItems, {productId: product.id, list}, {enabled: !!list}).data;
-  const price = list ? offered && itemText.priceOf(offered) : itemText.prices(prices);
+  const offered = useLocalQuery(
+    offeredItems,
+    {productId: product.id, list},
+    {enabled: !!list},
+  ).data;
+  const price = list
+    ? offered && itemText.priceOf(offered)
+    : itemText.prices(prices);
   return (
     <RecordCard
       {...card}

@@ -41,7 +41,13 @@ export interface ItemPicker {
   /** The result that the arrow keys have reached, if they were used. */
   cursor: number | undefined;
   /** The product whose variants are being chosen, with the count that led its search. */
-  opened: {product: ProductWithVariants; qty: Decimal; offers: OrderPricing['offers']} | undefined;
+  opened:
+    | {
+        product: ProductWithVariants;
+        qty: Decimal;
+        offers: OrderPricing['offers'];
+      }
+    | undefined;
   /** The archived item that is to be restored, and then added. */
   restoring: ItemPick | undefined;
   outcome: ScanOutcome | undefined;
@@ -87,7 +93,9 @@ export function useItemPicker(
 
   async function add(picks: ItemPick[], wantsCount = false): Promise<void> {
     const offered = await editing.offer(picks.map(pick => pick.item));
-    const line = editing.add(picks.map((pick, at) => ({...pick, item: offered[at] ?? pick.item})));
+    const line = editing.add(
+      picks.map((pick, at) => ({...pick, item: offered[at] ?? pick.item})),
+    );
     const item = editing.state.items.get(line?.variantId ?? '');
     if (!line || !item) {
       const message = t('editor.tooManyLines', {count: MOST_LINES});
