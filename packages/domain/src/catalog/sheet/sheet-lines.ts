@@ -109,6 +109,12 @@ function optionsReader({
     );
 }
 
+/** A web shop lists all of a product's categories. Where that is too long for one name, the first stands for them. */
+function readCategory(cell: string | number): string {
+  const text = cellText(cell);
+  return text.length > field.NAME_LENGTH ? text.replace(/,.*/s, '') : text;
+}
+
 function cleanValues(
   {values, blame}: Pick<ReadRow<ProductField>, 'values' | 'blame'>,
   options: OptionValues,
@@ -165,6 +171,7 @@ export function readCatalogue(
       sku: readCode,
       productSku: readCode,
       barcode: readCode,
+      category: readCategory,
       unit: readUnit,
       vatRate: 'percent',
       purchasePrice: 'number',
@@ -191,7 +198,7 @@ export function readCatalogue(
       }
       // The attributes of WooCommerce's other rows describe, and make no variants.
       const options = type ? {} : optionsOf(cells);
-      const {productSku, ...said} = values;
+      const {productSku, category, brand, ...said} = values;
       if (Object.keys({...said, ...options}).length + faults.length === 0) {
         return productSkus.has(productSku ?? '')
           ? {skipped: PICTURE_ROW}

@@ -19,11 +19,12 @@ export function LogoField(): ReactElement {
     );
   return (
     <FieldFrame label={t('company.logo')}>
-      <Row wrap>
+      <Row>
         {logoId ? <Photo id={logoId} side={88} /> : null}
         <Button
           variant="outlined"
-          icon="image-outline"
+          grow
+          icon={logoId ? undefined : 'image-outline'}
           label={t(logoId ? 'company.changeLogo' : 'company.addLogo')}
           busy={picker.isBusy}
           onPress={picker.open}

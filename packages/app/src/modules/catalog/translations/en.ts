@@ -38,6 +38,7 @@ export const en = {
     searchOrAdd: 'Search, or type a new one',
     add: 'Add “{{name}}”',
     noMatch: 'None has this name.',
+    more: 'There are more. Search to find them.',
     typeFirst: 'Type the first one above.',
     giveInForm: 'Give products one in their form, or by an import.',
   },

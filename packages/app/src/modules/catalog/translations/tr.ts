@@ -40,6 +40,7 @@ export const tr: typeof en = {
     searchOrAdd: 'Arayın ya da yenisini yazın',
     add: '“{{name}}” ekle',
     noMatch: 'Bu adda bir kayıt yok.',
+    more: 'Diğerlerini bulmak için arayın.',
     typeFirst: 'İlkini yukarıya yazın.',
     giveInForm: 'Ürün formundan ya da içe aktararak ekleyebilirsiniz.',
   },

@@ -43,8 +43,7 @@ export function DeadStockScreen({
       t('dead.held', {qty: format.quantity(row.qty)}),
       row.lastSoldOn === null && t('dead.neverSold'),
       row.lastSoldOn && t('dead.lastSold', {date: format.date(row.lastSoldOn)}),
-      `${t('best.margin')}: ${marginOf(row)}`,
-    ]).join(' · ');
+    ]).join(' · ') + `\n${t('dead.margin')}: ${marginOf(row)}`;
 
   function figures(ranking: Ranking): ReactElement {
     const {total} = ranking;
@@ -62,7 +61,7 @@ export function DeadStockScreen({
         <Card testID="ranking-total">
           <Headline amount={total.cost} note={t('dead.note', {days})} />
           <KeyValue label={t('dead.net')} value={format.money(total.net)} />
-          <KeyValue label={t('best.margin')} value={marginOf(total)} />
+          <KeyValue label={t('dead.margin')} value={marginOf(total)} />
           {exact(total.netWithoutCost).gt(0) && (
             <Notice
               message={t('ranking.withoutCost', {

@@ -107,6 +107,7 @@ export const en = {
     days: '{{days}} days',
     note: 'The cost of stock that has not sold for {{days}} days',
     net: 'At sale prices, without VAT',
+    margin: 'Margin if sold',
     held: '{{qty}} in stock',
     neverSold: 'Never sold',
     lastSold: 'Last sold {{date}}',

@@ -32,7 +32,7 @@ export const tr: typeof en = {
     },
     products: {
       title: 'Sattıklarınız',
-      hint: 'Excel ya da CSV dosyasından veya tek tek.',
+      hint: 'Excel dosyasından ya da tek tek.',
       import: 'Ürünleri içe aktar',
       action: 'Ürün ekle',
     },
@@ -52,8 +52,8 @@ export const tr: typeof en = {
     title: 'KDV raporu',
     due: 'Ödenecek KDV',
     carried: 'Devreden KDV',
-    collected: 'Satışlar, iadeler düşülmüş',
-    paid: 'Alışlar, iadeler düşülmüş',
+    collected: 'Net satış KDV’si',
+    paid: 'Net alış KDV’si',
     scope:
       'Buradaki fatura ve iadelere göredir. Diğer giderleri ve önceki ayların devrini muhasebeciniz ekler.',
     sales: 'Satışlar',
@@ -109,6 +109,7 @@ export const tr: typeof en = {
     days: '{{days}} gün',
     note: '{{days}} gündür satılmayan stoğun maliyeti',
     net: 'Satış fiyatıyla, KDV hariç',
+    margin: 'Satılırsa kâr',
     held: 'Stokta {{qty}}',
     neverSold: 'Hiç satılmadı',
     lastSold: 'Son satış {{date}}',

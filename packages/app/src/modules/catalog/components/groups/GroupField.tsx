@@ -2,13 +2,17 @@ import {productGroups} from '@erp/client';
 import {field, groupKey, searchKey, type Grouping} from '@erp/domain';
 import {
   Button,
+  Column,
+  EmptyState,
+  ErrorState,
+  Icon,
+  ListRow,
+  LoadingState,
   PickerField,
-  RecordCard,
   SearchField,
   Sheet,
+  Text,
   useIsWide,
-  useRecordHeight,
-  VirtualList,
   type FieldProps,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
@@ -23,6 +27,9 @@ interface ChoiceProps {
   canAdd?: boolean;
 }
 
+/** The product form is a virtual list, inside which another would not scroll. */
+const MOST_SHOWN = 50;
+
 function GroupSheet({
   grouping,
   value,
@@ -34,7 +41,6 @@ function GroupSheet({
   const word = useT('lists');
   const format = useFormat();
   const wide = useIsWide();
-  const height = useRecordHeight(1);
   const [search, setSearch] = useState('');
   const {data: groups, error, retry} = useLocalQuery(productGroups, grouping);
   const typed = search.trim();
@@ -47,7 +53,6 @@ function GroupSheet({
 
   return (
     <Sheet
-      fill
       title={t(`groups.${grouping}.name`)}
       onClose={onClose}
       header={
@@ -78,37 +83,43 @@ function GroupSheet({
         </>
       }
     >
-      <VirtualList
-        items={shown}
-        error={error}
-        onRetry={retry}
-        clearFab={false}
-        keyOf={group => group.name}
-        itemHeight={height}
-        empty={{
-          icon: 'shape-outline',
-          message: t(typed ? 'groups.noMatch' : `groups.${grouping}.empty`),
-          detail: typed
-            ? undefined
-            : t(canAdd ? 'groups.typeFirst' : 'groups.giveInForm'),
-        }}
-        renderItem={({name, count}) => (
-          <RecordCard
-            height={height}
+      {error ? (
+        <ErrorState error={error} onRetry={retry} />
+      ) : (
+        !shown && <LoadingState />
+      )}
+      {shown?.length === 0 && !isNew && (
+        <EmptyState
+          icon="shape-outline"
+          message={t(typed ? 'groups.noMatch' : `groups.${grouping}.empty`)}
+          detail={
+            typed
+              ? undefined
+              : t(canAdd ? 'groups.typeFirst' : 'groups.giveInForm')
+          }
+        />
+      )}
+      <Column gap="none">
+        {shown?.slice(0, MOST_SHOWN).map(({name, count}) => (
+          <ListRow
+            key={name}
             title={name}
-            lines={[
-              {
-                text: word('counts.products', {
-                  count,
-                  shown: format.number(count),
-                }),
-              },
-            ]}
-            selected={groupKey(name) === groupKey(value)}
+            subtitle={word('counts.products', {
+              count,
+              shown: format.number(count),
+            })}
+            trailing={
+              groupKey(name) === groupKey(value) ? (
+                <Icon name="check" tone="primary" />
+              ) : null
+            }
             onPress={() => onChange(name)}
           />
-        )}
-      />
+        ))}
+      </Column>
+      {shown && shown.length > MOST_SHOWN && (
+        <Text variant="caption">{t('groups.more')}</Text>
+      )}
     </Sheet>
   );
 }
