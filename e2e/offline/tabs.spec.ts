@@ -28,12 +28,16 @@ async function savePhoneUnanswered(page: Page, phone: string) {
   expect(page.context().pages()).toHaveLength(1);
   const saved = deferred();
   const answered = deferred();
-  await page.route('**/api/contacts/*', async route => {
-    const response = await route.fetch();
-    saved.resolve();
-    await answered.promise;
-    await route.fulfill({response});
-  });
+  await page.route(
+    '**/api/contacts/*',
+    async route => {
+      const response = await route.fetch();
+      saved.resolve();
+      await answered.promise;
+      await route.fulfill({response});
+    },
+    {times: 1},
+  );
   await savePhone(page, phone);
   await saved.promise;
   return answered.resolve;

@@ -43,7 +43,7 @@ test('the 0.1.0 web app brings its unsent changes through an upgrade of the serv
     );
     await page.context().setOffline(false);
     await turnedAway;
-    expect(await api.list('/orders')).toEqual([]);
+    expect(await api.list('orders')).toEqual([]);
 
     // The first load fetches the new version, and a later one runs it.
     await expect(async () => {
@@ -51,7 +51,7 @@ test('the 0.1.0 web app brings its unsent changes through an upgrade of the serv
       await expect(textOn(page, /SO-\d{4}-000001/)).toBeVisible();
     }).toPass({timeout: 120_000});
     await expectStock(api, mug, '17 / 0');
-    expect(await api.list('/orders')).toMatchObject([
+    expect(await api.list('orders')).toMatchObject([
       {status: 'shipped', grandTotal: '144.00'},
     ]);
     expect((await api.get(`/contacts/${customer.id}`)).phone).toBe('0212 555');

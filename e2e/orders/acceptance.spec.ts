@@ -132,10 +132,14 @@ test.describe('in Turkish', () => {
   test.use({locale: 'tr-TR'});
 
   test('field case 13: a keypad with only a comma', async ({api, app}) => {
-    const {mug, order} = await shop(api);
-    const {id} = await order([[mug, 1]]);
+    const {order} = await shop(api);
+    const tea = await addPlain(api, 'Tea', '8690000000029', {
+      unit: 'kg',
+      salePrice: '40',
+    });
+    const {id} = await order([[tea, 1]]);
     await app.goto(`/orders/edit?id=${id}`);
-    const quantity = field(app, 'Miktar: Mug');
+    const quantity = field(app, 'Miktar: Tea');
     const total = shown(app, 'live-total');
 
     await quantity.fill('2,');
@@ -149,7 +153,7 @@ test.describe('in Turkish', () => {
     await expect(app.getByRole('alert')).toHaveText('Miktar: Sayı olmalı');
     await expect(total).toHaveText('₺96,00');
     await button(app, 'Onayla').click();
-    await expect(app.getByText('Önce şu kalemi düzeltin: Mug')).toBeVisible();
+    await expect(app.getByText('Önce şu kalemi düzeltin: Tea')).toBeVisible();
 
     await quantity.fill('1.250');
     await expect(total).toHaveText('₺60.000,00');
@@ -157,8 +161,8 @@ test.describe('in Turkish', () => {
     await expect(total).toHaveText('₺120,00');
 
     await quantity.fill('2,5');
-    await field(app, 'Birim fiyat: Mug').fill('1.249,90');
-    await field(app, 'İskonto: Mug').fill('12,5');
+    await field(app, 'Birim fiyat: Tea').fill('1.249,90');
+    await field(app, 'İskonto: Tea').fill('12,5');
     await expect(shown(app, 'live-breakdown')).toHaveText(
       'Net ₺2.734,16KDV %20 ₺546,83',
     );

@@ -98,10 +98,11 @@ test("a colleague's change comes in without disturbing a half-typed figure", asy
   api,
   app,
 }) => {
-  const {small, mug, order} = await shop(api);
-  const {id} = await order([[small, 1]]);
+  const {mug, order} = await shop(api);
+  const tea = await addPlain(api, 'Tea', '8690000000029', {unit: 'kg'});
+  const {id} = await order([[tea, 1]]);
   await app.goto(`/orders/edit?id=${id}`);
-  const quantity = field(app, 'Quantity: T-shirt (S)');
+  const quantity = field(app, 'Quantity: Tea');
   await quantity.fill('2.');
   await expect
     .poll(() => api.get(`/orders/${id}`))

@@ -45,7 +45,7 @@ async function invoice(user: User, api: ApiUser) {
   await user.open('/orders');
   await user.press('SO-…', 'Create invoice', 'Issue invoice');
   await user.sees('INV-');
-  expect(await api.list('/invoices')).toMatchObject([
+  expect(await api.list('invoices')).toMatchObject([
     {status: 'issued', grandTotal: '324.00'},
   ]);
 }
@@ -100,7 +100,7 @@ test.describe(() => {
     await server.stop();
     await user.restartBrowser();
     await user.open('/orders');
-    await user.sees('Orders');
+    await user.sees('Offline');
 
     await server.start();
     await invoice(user, api);

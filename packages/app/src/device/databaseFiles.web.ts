@@ -1,7 +1,7 @@
 // A browser lets one worker at a time hold the database files. Tabs take turns:
 // whoever needs them asks, and the holder lets go between two statements.
 import type {SAHPoolUtil, Sqlite3Static} from '@sqlite.org/sqlite-wasm';
-import {retry} from 'es-toolkit';
+import {noop, retry} from 'es-toolkit';
 
 const NAME = 'erp-databases';
 const ASK_EVERY_MS = 40;
@@ -18,13 +18,17 @@ export async function hasLastingStorage(): Promise<boolean> {
 }
 
 async function canHoldFiles(root: FileSystemDirectoryHandle): Promise<boolean> {
+  // A new file each time, since a failed try leaves its file locked.
+  const name = crypto.randomUUID();
   try {
-    const file = await root.getFileHandle('probe', {create: true});
+    const file = await root.getFileHandle(name, {create: true});
     await touch(file as LockableFile);
     return true;
   } catch (error) {
     // A busy file or a full disk must not hide the changes that wait there.
     return (error as Error).name !== 'NotSupportedError';
+  } finally {
+    root.removeEntry(name).catch(noop);
   }
 }
 

@@ -7,6 +7,7 @@ const SHORTEST_CODE = 4;
 const SHORTEST_BARCODE = 8;
 const LONGEST_FIGURE = 12;
 const NO_FIGURE = /\d{12}/;
+const WHOLE_BARCODE = /^(\d{8}|\d{12,13})$/;
 
 export interface ScanReading {
   code: string;
@@ -49,7 +50,8 @@ export class ScanWatch {
     const run = this.run?.text === before ? this.run : undefined;
     const burst = run && at - run.at <= SCANNER_GAP_MS ? run : undefined;
     this.run = {
-      start: run?.start ?? before,
+      // One character is all that is left once a key has replaced the selection.
+      start: run && text.length !== 1 ? run.start : before,
       text,
       at,
       beforeBurst: burst?.beforeBurst ?? before,
@@ -70,9 +72,7 @@ export class ScanWatch {
     if (!isBurst && text.length < SHORTEST_BARCODE && !/\p{L}/u.test(text)) {
       return {readings: []};
     }
-    // A first key that replaces the same selected digit makes no change, and is not counted.
-    const replacedAll = isBurst && burstKeys >= text.length - 1;
-    const whole = {code: text, kept: replacedAll ? beforeBurst : start};
+    const whole = {code: text, kept: start};
     const inserted = (
       isBurst && burstKeys < text.length ? insertions(beforeBurst, text) : []
     ).map(code => ({code, kept: beforeBurst}));
@@ -83,11 +83,15 @@ export class ScanWatch {
     const isCertain =
       NO_FIGURE.test(text) ||
       (burstKeys >= SHORTEST_BARCODE && !/[.,]/.test(text.slice(-burstKeys)));
+    // A busy device takes keys in late, so a burst may be only the end of a code.
+    const likeliest = WHOLE_BARCODE.test(text)
+      ? whole
+      : (inserted.find(({code}) => WHOLE_BARCODE.test(code)) ?? whole);
     return {
-      readings: [...inserted, whole, ...endings].filter(
+      readings: [whole, ...inserted, ...endings].filter(
         ({code}) => code.length >= SHORTEST_CODE || /\p{L}/u.test(code),
       ),
-      ...(isCertain && {certain: replacedAll ? whole : (inserted[0] ?? whole)}),
+      ...(isCertain && {certain: likeliest}),
     };
   }
 }

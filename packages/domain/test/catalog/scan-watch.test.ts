@@ -4,13 +4,19 @@ import {ScanWatch} from '../../src';
 const EAN = '8690000000012';
 
 /** In `field`, [] surrounds the selection. Fingers type first, then a scanner with this gap. */
-function outcome(field: string, fingers: string, scanner: string, gap: number) {
+function outcome(
+  field: string,
+  fingers: string,
+  scanner: string,
+  gap: number,
+  stallAt = -1,
+) {
   const [left, selected, right] = field.split(/[[\]]/);
   const watch = new ScanWatch();
   let [text, now] = [left + selected + right, 0];
   [...(fingers + scanner)].forEach((_, at) => {
     const next = left + (fingers + scanner).slice(0, at + 1) + right;
-    now += at <= fingers.length ? 300 : gap;
+    now += at <= fingers.length || at === stallAt ? 300 : gap;
     if (next !== text) watch.typed(text, next, now);
     text = next;
   });
@@ -37,5 +43,13 @@ test.each([
   '%s, typed %j, scanned %j at %i ms a key',
   (field, fingers, scanner, gap, expected) => {
     expect(outcome(field, fingers, scanner, gap)).toBe(expected);
+  },
+);
+
+test.each([EAN, '5000000000009'])(
+  'a stall at any key of %s leaves the figure as it was',
+  code => {
+    for (let at = 1; at < code.length; at++)
+      expect(outcome('[4]', '', code, 5, at)).toBe(`4 + ${code}`);
   },
 );

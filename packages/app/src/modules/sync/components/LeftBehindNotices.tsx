@@ -17,6 +17,8 @@ import {useFormat, useT} from '../../../shared';
 import {ownNameOf} from '../data/records';
 import {useSyncWords} from '../data/wording';
 
+const BOOKKEEPING = /^(id|kind|at|baseVersion)$|Id$/;
+
 /** Each change as a heading and lines, with enough for a colleague to enter it again. */
 function useWrittenOut({workspace, changes, names}: LeftBehind): string[][] {
   const words = useSyncWords(workspace);
@@ -30,8 +32,9 @@ function useWrittenOut({workspace, changes, names}: LeftBehind): string[][] {
           isPlainObject(part) && part.id ? partLine(change, part) : [],
         );
       if (!value && !isEdit(change.command)) return [];
-      const said =
-        names.get(String(value)) ?? words.value(change.entity, name, value);
+      const named = names.get(String(value));
+      if (BOOKKEEPING.test(name) && (!named || name === 'id')) return [];
+      const said = named ?? words.value(change.entity, name, value);
       return `${words.field(name)}: ${said}`;
     });
   }
