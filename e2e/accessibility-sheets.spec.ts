@@ -37,6 +37,10 @@ async function tradeWays(
   trendyol: TrendyolStandIn,
 ): Promise<Way[]> {
   const {customer, shirt, small, order} = await shop(api);
+  const count = await api.post('/stock-counts');
+  await api.post(`/stock-counts/${count.id}/lines`, {
+    lines: [{variantId: small.id, qty: 3}],
+  });
   const short = await order([[small, 99]]);
   const confirmed = await order([[small, 2]], ['confirm']);
 
@@ -62,6 +66,10 @@ async function tradeWays(
   return [
     [`/contacts/${customer.id}`, MORE, 'Delete'],
     ['/products', 'Scan a barcode'],
+    ['/products', 'Count or reorder'],
+    ['/stock-counts', 'New count'],
+    [`/stock-counts/${count.id}`, /TS-S/],
+    [`/stock-counts/${count.id}?view=differing`, 'Post count'],
     [`/products/${shirt.id}`, 'Adjust stock', /TS-S/],
     [`/products/${shirt.id}`, /: 2 reserved/],
     [`/products/${shirt.id}`, MORE, /^Delete/],

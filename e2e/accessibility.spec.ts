@@ -17,6 +17,8 @@ const WITHOUT_PARAMETERS = [
   '/products/import',
   '/price-lists',
   '/reprice',
+  '/stock-counts',
+  '/reorder',
   '/orders',
   '/invoices',
   '/pending',
@@ -43,10 +45,15 @@ async function recordScreens(api: ApiUser) {
     contactId: customer.id,
     lines: [{variantId: small.id, qty: 1}],
   });
+  const count = await api.post('/stock-counts');
+  await api.post(`/stock-counts/${count.id}/lines`, {
+    lines: [{variantId: small.id, qty: 3}],
+  });
   const list = await api.post('/price-lists', {name: 'Dealers'});
   return {
     '/price-lists/:id': `/price-lists/${list.id}`,
     '/price-lists/:id/file': `/price-lists/${list.id}/file`,
+    '/stock-counts/:id': `/stock-counts/${count.id}?view=differing`,
     '/contacts/:id': `/contacts/${customer.id}`,
     '/products/:id': `/products/${shirt.id}`,
     '/products/edit': `/products/edit?id=${shirt.id}`,

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {checkBooks} from '../../server/src/operations/check';
-import {countProgress, countRows, uncountedGoods} from '../src';
+import {countProgress, countRows, uncountedStock} from '../src';
 import {deviceOf, expectSettled, serverForFile, shopOn} from './support';
 
 const server = serverForFile();
@@ -170,10 +170,9 @@ test('what is not counted keeps to the category, and a cleared line returns to i
     id: count.id,
     lines: [{variantId: small.id, countedQty: null}],
   });
-  expect(await device.store.read(uncountedGoods, count)).toEqual({
-    lines: 2,
-    stocked: expect.arrayContaining([small.id, medium.id]),
-  });
+  expect(new Set(await device.store.read(uncountedStock, count))).toEqual(
+    new Set([small.id, medium.id]),
+  );
   await expect(device.run('postStockCount', {id: count.id})).rejects.toThrow(
     'Nothing has been counted',
   );

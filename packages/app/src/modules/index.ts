@@ -12,6 +12,7 @@ import {ordersModule} from './orders';
 import {pricesModule} from './prices';
 import {reportsModule} from './reports';
 import {restoresModule} from './restores';
+import {stockModule} from './stock';
 import {syncModule} from './sync';
 
 /** Tabs, the side rail and Settings list their entries in this order. */
@@ -29,5 +30,6 @@ export const modules: readonly AppModule[] = [
   importsModule,
   listsModule,
   restoresModule,
+  stockModule,
   syncModule,
 ];

@@ -1,4 +1,4 @@
-// An order while it is being packed.
+// An order while it is being packed, or its delivery checked in.
 import type {Unit} from '../catalog';
 import {
   exact,
@@ -19,18 +19,22 @@ export type CheckOff =
   | {outcome: 'packed'; line: OrderLine; qty: Decimal}
   | {outcome: 'notOnOrder' | 'complete'};
 
-/** Counts one scanned unit on the first line of its variant that still lacks some. */
+/** Counts scanned units on the first line of their variant that still lacks so many. One unit also fills a fraction. */
 export function checkOff(
   lines: readonly OrderLine[],
   packed: Packed,
   variantId: string,
+  units: Decimal = '1',
 ): CheckOff {
   const own = lines.filter(line => line.variantId === variantId);
-  const line = own.find(({id, qty}) => exact(packed[id] ?? 0).lt(qty));
+  const line = own.find(({id, qty}) => {
+    const lacking = exact(qty).minus(packed[id] ?? 0);
+    return units === '1' ? lacking.gt(0) : lacking.gte(units);
+  });
   if (!line) {
     return {outcome: own.length > 0 ? 'complete' : 'notOnOrder'};
   }
-  const next = exact(packed[line.id] ?? 0).plus(1);
+  const next = exact(packed[line.id] ?? 0).plus(units);
   const qty = next.gt(line.qty) ? line.qty : toQuantity(next);
   return {outcome: 'packed', line, qty};
 }

@@ -1,5 +1,5 @@
 import type {InferType} from 'yup';
-import {loadItems, reportedMoment} from '../catalog';
+import {loadItems, reportedMoment, type Item} from '../catalog';
 import {
   defineCommand,
   exact,
@@ -12,6 +12,7 @@ import {
   NO_SUCH_RECORD,
   type RuleContext,
 } from '../core';
+import {readQuantity} from '../orders';
 import {
   comparedWithBooks,
   countLineId,
@@ -32,6 +33,16 @@ export type CountEntryInput = InferType<typeof entrySchema>;
 
 export interface EnteredLines {
   lines: CountLine[];
+}
+
+/** Reads a figure that is typed as counted. An empty field is no count of 0. */
+export function readCounted(
+  {product, variant}: Item,
+  text: string,
+): ReturnType<typeof readQuantity> {
+  return text
+    ? readQuantity(text, product.unit, variant.stockQty)
+    : {qty: '0', fault: fieldMessages.required};
 }
 
 function meaningOf(

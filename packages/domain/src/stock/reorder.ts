@@ -1,8 +1,18 @@
 // What to buy, from what is left, what is on its way and how fast it sells.
 import Big from 'big.js';
+import {chunk, groupBy} from 'es-toolkit';
 import {availableQty, isLive, itemName, type Item, type Unit} from '../catalog';
 import {convertPrice, exact, field, toQuantity, type Decimal} from '../core';
-import {listPriceOf, PLAIN_TERMS, type Order, type OrderLine} from '../orders';
+import {
+  goodsAmountOf,
+  listPriceOf,
+  MOST_LINES,
+  PLAIN_TERMS,
+  readQuantity,
+  type OrderLineInput,
+  type Order,
+  type OrderLine,
+} from '../orders';
 
 /** Sales of this many days, today included, tell how fast a variant sells. */
 export const SELLING_DAYS = 30;
@@ -95,5 +105,48 @@ export function reorderLineOf(
     ...trade,
     ...last,
     qty: reorderQty(item, trade, days),
+  };
+}
+
+export interface ReorderPlan {
+  drafts: Array<{contactId: string; lines: OrderLineInput[]}>;
+  lineCount: number;
+  net: Decimal;
+  /** How many wanted lines are left out. */
+  withoutSupplier: number;
+  /** The first line whose typed quantity is none. */
+  faulty: ReorderLine | undefined;
+}
+
+/** The orders that the lines make, with `typed` quantities, by variant id, in place of those suggested. */
+export function planReorder(
+  suggested: readonly ReorderLine[],
+  typed: Readonly<Record<string, string>>,
+): ReorderPlan {
+  const read = suggested.map(line => {
+    const text = typed[line.variantId];
+    return {...line, ...(text !== undefined && readQuantity(text, line.unit))};
+  });
+  const wanted = read.filter(line => line.qty !== '0');
+  const ordered = wanted.filter(line => line.supplierId);
+  const bySupplier = groupBy(ordered, line => line.supplierId ?? '');
+  return {
+    drafts: Object.entries(bySupplier).flatMap(([contactId, own]) =>
+      chunk(own, MOST_LINES).map(lines => ({
+        contactId,
+        lines: lines.map(({variantId, qty, unitPrice, discountPct}) => ({
+          variantId,
+          qty,
+          unitPrice,
+          discountPct,
+        })),
+      })),
+    ),
+    lineCount: ordered.length,
+    net: goodsAmountOf(
+      ordered.map(line => ({...line, type: 'goods', vatRate: 0})),
+    ),
+    withoutSupplier: wanted.length - ordered.length,
+    faulty: read.find(line => line.fault),
   };
 }

@@ -49,3 +49,8 @@ export function countTotalsOf(lines: readonly CountLine[]): CountTotals {
     linesWithoutCost: differing.length - values.length,
   };
 }
+
+/** By how much the count changes the value of stock. */
+export function netValueOf({surplusValue, missingValue}: CountTotals): Decimal {
+  return toAmount(exact(surplusValue).minus(missingValue));
+}

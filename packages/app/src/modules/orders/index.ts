@@ -12,6 +12,9 @@ export {
   useDocumentFilters,
   type DocumentFilters,
 } from './components/list/useDocumentFilters';
+export {ScanResult, useScanOutcome} from './components/ScanResult';
+export {splitCount} from './components/picker/scan-text';
+export {useKeys} from './components/useKeys';
 export {TotalsBlock} from './components/TotalsBlock';
 export {useOrderBadges} from './data/statuses';
 

@@ -75,22 +75,16 @@ function isUncounted({id, ...groups}: CountScope): RawBuilder<SqlBool> {
       and id = ${countLineId(id, '')} || variant_list.id and counted_milli is not null)`;
 }
 
-export interface Uncounted {
-  lines: number;
-  /** The variants among them whose stock is not 0. */
-  stocked: string[];
-}
-
-export const uncountedGoods: LocalQuery<CountScope, Uncounted> = {
-  name: 'uncountedGoods',
+/** The ids of the variants that are not counted, and whose stock is not 0. */
+export const uncountedStock: LocalQuery<CountScope, string[]> = {
+  name: 'uncountedStock',
   reads: ['countLines', 'products', 'variants'],
   async run({db}, scope) {
-    const {rows} = await sql<{lines: number; stocked: string}>`
-      select count(*) as lines,
-        json_group_array(variant_list.id) filter (where ${HAS_STOCK}) as stocked
-      from ${VARIANTS} and ${isUncounted(scope)}`.execute(db);
-    const {lines = 0, stocked = '[]'} = rows[0] ?? {};
-    return {lines, stocked: JSON.parse(stocked) as string[]};
+    const {rows} = await sql<{id: string}>`
+      select variant_list.id from ${VARIANTS} and ${isUncounted(scope)} and ${HAS_STOCK}`.execute(
+      db,
+    );
+    return rows.map(row => row.id);
   },
 };
 

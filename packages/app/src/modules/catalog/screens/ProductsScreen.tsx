@@ -4,7 +4,14 @@ import {
   productCounts,
   productList,
 } from '@erp/client';
-import {ChipRow, SearchField, useIsWide, type EmptyStateProps} from '@erp/ui';
+import {
+  ActionMenu,
+  Button,
+  ChipRow,
+  SearchField,
+  useIsWide,
+  type EmptyStateProps,
+} from '@erp/ui';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {
   showFailure,
@@ -36,6 +43,8 @@ export function ProductsScreen({
   const labels = useLabels();
   const lowCount = useLocalQuery(lowStockCount, null).data;
   const [search, setSearch] = useState('');
+  const stockText = useT('stock');
+  const [showsStockMenu, setShowsStockMenu] = useState(false);
   const [scanning, setScanning] = useState(false);
   const [showsPrices, setShowsPrices] = useState(false);
   const [unknownCode, setUnknownCode] = useState<string>();
@@ -48,6 +57,12 @@ export function ProductsScreen({
   }, [filter]);
 
   const create = (): void => navigate('ProductForm');
+  const mayReorder = useWorkspace().may('purchases');
+  const reorder = {
+    icon: 'cart-plus' as const,
+    label: stockText('titles.reorder'),
+    onPress: () => navigate('Reorder', {category, brand}),
+  };
   const importFile = (): void => navigate('ProductImport');
   const groups = useGroupFilters({category, brand}, change =>
     setParams<'Products'>(change),
@@ -76,6 +91,11 @@ export function ProductsScreen({
 
   useHeader({
     actions: [
+      {
+        icon: 'warehouse',
+        label: stockText('titles.stock'),
+        onPress: () => setShowsStockMenu(true),
+      },
       {
         icon: 'tag-multiple-outline',
         label: useT('prices')('titles.prices'),
@@ -176,6 +196,9 @@ export function ProductsScreen({
             }}
           />
           {groups.chips}
+          {filter === 'low' && mayReorder && (
+            <Button compact variant="text" {...reorder} />
+          )}
         </>
       }
     >
@@ -185,6 +208,23 @@ export function ProductsScreen({
         onClose={() => setShowsPrices(false)}
       />
       {labels.sheet}
+      <ActionMenu
+        visible={showsStockMenu}
+        title={stockText('titles.stock')}
+        actions={[
+          {
+            icon: 'clipboard-check-outline',
+            label: stockText('titles.counts'),
+            description: stockText('counts.description'),
+            onPress: () => navigate('StockCounts'),
+          },
+          mayReorder && {
+            ...reorder,
+            description: stockText('reorder.description'),
+          },
+        ]}
+        onClose={() => setShowsStockMenu(false)}
+      />
       <ScanSheet
         visible={scanning}
         onClose={() => setScanning(false)}

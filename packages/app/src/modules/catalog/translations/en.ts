@@ -81,6 +81,8 @@ export const en = {
     reserved: 'Reserved',
     available: 'Available',
     inStock: '{{qty}} available',
+    incoming: '{{qty}} incoming',
+    averageCost: 'Average cost: {{cost}}',
     low: 'Low stock',
     out: 'Out of stock',
     short: '{{qty}} short',

@@ -83,6 +83,8 @@ export const tr: typeof en = {
     reserved: 'Rezerve',
     available: 'Satılabilir',
     inStock: '{{qty}} satılabilir',
+    incoming: '{{qty}} yolda',
+    averageCost: 'Ortalama maliyet: {{cost}}',
     low: 'Az stok',
     out: 'Tükendi',
     short: '{{qty}} eksik',

@@ -73,6 +73,13 @@ function ShortVariant({
           qty={missingQty(shortage)}
           tone="error"
         />
+        {item && item.variant.incomingQty !== '0' && (
+          <Figure
+            label={t('shortage.incoming')}
+            qty={item.variant.incomingQty}
+            tone="info"
+          />
+        )}
       </Row>
       <HolderRows holders={holders} onLeave={onLeave} />
     </Column>

@@ -30,6 +30,7 @@ import {ScanSheet, useFormat, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {ScanResult} from '../components/ScanResult';
 import {WithOrder} from '../components/WithOrder';
+import {DELIVERIES} from '../components/packing/deliveries';
 import {GoodsChanged} from '../components/packing/GoodsChanged';
 import {PackLine} from '../components/packing/PackLine';
 import {usePacking, type PackingWork} from '../components/packing/usePacking';
@@ -52,28 +53,31 @@ function PackingList({
   const [code, setCode] = useState('');
   const [scanning, setScanning] = useState(false);
   const {order, items} = view;
+  const {action, command, texts} = DELIVERIES[order.kind];
   const {picks, fullLines, canShip, outcome} = packing;
 
   const total = packing.lines.length;
   const partial = fullLines < total;
-  const ship = (): Promise<void> =>
+  const deliver = (): Promise<void> =>
     attempt(
       async override => {
         const seen = {id: order.id, baseVersion: order.version};
-        await run('shipOrder', {...seen, ...override, lines: picks});
+        await run(command, {...seen, ...override, lines: picks});
         work.keep(null);
         replace('OrderDetail', {id: order.id});
       },
-      {
-        step: 'ship',
-        orderId: order.id,
-        going: splitShipment(order, picks).going,
-      },
+      action === 'ship'
+        ? {
+            step: action,
+            orderId: order.id,
+            going: splitShipment(order, picks).going,
+          }
+        : undefined,
     );
   const search = useRef<TextInput>(null);
-  useKeys({'Ctrl+Enter': canShip && ship}, () => search.current?.focus());
+  useKeys({'Ctrl+Enter': canShip && deliver}, () => search.current?.focus());
 
-  const progress = t('pack.progress', {done: fullLines, total});
+  const progress = t(`${texts}.progress`, {done: fullLines, total});
   const meter = (
     <>
       <Text variant="label">{progress}</Text>
@@ -114,6 +118,7 @@ function PackingList({
         renderItem={line => (
           <PackLine
             line={line}
+            qtyLabel={t(`${texts}.qty`)}
             item={items[line.variantId ?? '']}
             text={packing.texts[line.id] ?? '0'}
             onChange={packing.type}
@@ -126,7 +131,7 @@ function PackingList({
             {meter}
             {partial && (
               <Text variant="caption">
-                {t(shipsWhole(order) ? 'pack.whole' : 'pack.rest')}
+                {t(shipsWhole(order) ? 'pack.whole' : `${texts}.rest`)}
               </Text>
             )}
           </>
@@ -134,15 +139,15 @@ function PackingList({
       >
         <Button
           variant="outlined"
-          label={t('pack.all')}
+          label={t(`${texts}.all`)}
           disabled={!partial}
           onPress={packing.packAll}
         />
         <Button
           grow
-          label={t('pack.ship')}
+          label={t(`${texts}.finish`)}
           disabled={!canShip}
-          onPress={ship}
+          onPress={deliver}
         />
       </ActionBar>
       <ScanSheet
@@ -173,16 +178,18 @@ function Packing({view}: {view: OrderView}): ReactElement {
   const {replace} = useAppNavigation();
   const {order, contact} = view;
   const work = useUnfinished<PackingWork>(`packing ${order.id}`);
+  const {action, texts} = DELIVERIES[order.kind];
   useHeader({
+    title: t(`${texts}.title`),
     subtitle: [order.number, contact?.name].filter(Boolean).join(' · '),
   });
-  if (orderActions(order, role).includes('ship'))
+  if (orderActions(order, role).includes(action))
     return work.left === undefined ? (
       <LoadingState />
     ) : (
       <PackingList view={view} work={work} />
     );
-  const obstacle = orderObstacle(order, 'ship');
+  const obstacle = orderObstacle(order, action);
   return (
     <EmptyState
       icon="lock-outline"

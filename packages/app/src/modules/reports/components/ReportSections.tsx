@@ -171,9 +171,13 @@ export function AgeingSection({
 
 export function StockSection({report}: Props): ReactElement {
   const t = useT('reports');
+  const units = useFormat().quantity(report.unitsWithoutCost ?? 0);
   return (
     <Section title={t('stock.title')} icon="warehouse" testID="stock-value">
       <Headline amount={report.stockValue} note={t('stock.note')} />
+      {units !== '0' && (
+        <Notice tone="caution" message={t('stock.withoutCost', {units})} />
+      )}
     </Section>
   );
 }

@@ -165,7 +165,12 @@ export const en = {
     note: 'By days past due; not yet due is in 0–30.',
     bucket: '{{days}} days',
   },
-  stock: {title: 'Stock value', note: 'Stock on hand, at purchase prices.'},
+  stock: {
+    title: 'Stock value',
+    note: 'Stock on hand, at average cost.',
+    withoutCost:
+      'Units left out, as they have no purchase price or receipt: {{units}}',
+  },
   stale:
     'These figures are from {{moment}}. They refresh once the server answers.',
 };

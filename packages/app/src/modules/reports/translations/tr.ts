@@ -167,6 +167,11 @@ export const tr: typeof en = {
     note: 'Gecikmeye göre; vadesi gelmeyenler 0–30’da.',
     bucket: '{{days}} gün',
   },
-  stock: {title: 'Stok değeri', note: 'Eldeki stok, alış fiyatlarıyla.'},
+  stock: {
+    title: 'Stok değeri',
+    note: 'Eldeki stok, ortalama maliyetle.',
+    withoutCost:
+      'Alış fiyatı ya da mal kabulü olmadığı için hesaba katılmayan miktar: {{units}}',
+  },
   stale: 'Bu rakamlar {{moment}} itibarıyladır. Sunucuya ulaşılınca yenilenir.',
 };

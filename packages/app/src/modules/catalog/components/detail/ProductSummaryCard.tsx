@@ -15,6 +15,7 @@ import {PhotoStrip} from '../photos/PhotoStrip';
 import {priceRange} from '../priceRange';
 import {STOCK_TONE} from '../stock-badges';
 import {StockTiles} from './StockTiles';
+import {SupplyFacts} from './SupplyFacts';
 
 export function ProductSummaryCard({
   product,
@@ -77,6 +78,7 @@ export function ProductSummaryCard({
         tone={STOCK_TONE[level]}
         onShowHolders={onShowHolders}
       />
+      <SupplyFacts variants={liveVariants(product)} />
       <PhotoStrip product={product} />
     </Card>
   );

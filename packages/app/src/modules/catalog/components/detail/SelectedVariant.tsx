@@ -11,6 +11,7 @@ import {useFormat, useT} from '../../../../shared';
 import {thumbnailOf} from '../photos/Photo';
 import {STOCK_TONE} from '../stock-badges';
 import {StockTiles} from './StockTiles';
+import {SupplyFacts} from './SupplyFacts';
 
 interface SelectedVariantProps {
   item: Item;
@@ -59,6 +60,7 @@ export function SelectedVariant({
         tone={STOCK_TONE[stockLevelOf(item)]}
         onShowHolders={onShowHolders}
       />
+      <SupplyFacts variants={[variant]} />
     </Column>
   );
 }

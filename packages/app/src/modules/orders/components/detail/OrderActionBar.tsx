@@ -34,6 +34,9 @@ function offered({order, contact}: OrderView, role: Role): DetailAction[] {
     ...(actions.includes('ship') && order.lines.some(isGoods)
       ? (['pack'] as const)
       : []),
+    ...(actions.includes('receive') && order.lines.some(isGoods)
+      ? (['receivePart'] as const)
+      : []),
     ...(order.invoiceId ? (['openInvoice'] as const) : []),
     ...(mayRepeat(order, contact, role) ? (['again'] as const) : []),
   ];
@@ -46,7 +49,7 @@ const NEXT_STEPS: DetailAction[] = [
   'invoice',
   'openInvoice',
 ];
-const BESIDE: DetailAction[] = ['pack', 'edit'];
+const BESIDE: DetailAction[] = ['pack', 'receivePart', 'edit'];
 
 /** The next step under the thumb, and the rest in a menu. It also sets the screen's header. */
 export function OrderActionBar({view}: {view: OrderView}): ReactElement {

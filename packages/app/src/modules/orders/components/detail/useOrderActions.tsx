@@ -28,7 +28,11 @@ import {useOrderStep, type CutOutcome} from '../../data/useOrderStep';
 import {CancelSheet} from './CancelSheet';
 
 export type DetailAction =
-  Exclude<OrderAction, 'takeBack'> | 'pack' | 'again' | 'openInvoice';
+  | Exclude<OrderAction, 'takeBack'>
+  | 'pack'
+  | 'receivePart'
+  | 'again'
+  | 'openInvoice';
 
 const ICONS: Record<DetailAction, IconName> = {
   confirm: 'check',
@@ -39,6 +43,7 @@ const ICONS: Record<DetailAction, IconName> = {
   edit: 'pencil-outline',
   editPrices: 'pencil-outline',
   pack: 'package-variant',
+  receivePart: 'barcode-scan',
   again: 'repeat',
   cancel: 'close-circle-outline',
   delete: 'trash-can-outline',
@@ -154,6 +159,7 @@ export function useOrderActions(view: OrderView): {
     edit: () => navigate('OrderEditor', {id}),
     editPrices: () => navigate('OrderEditor', {id}),
     pack: () => navigate('OrderPacking', {id}),
+    receivePart: () => navigate('OrderPacking', {id}),
     again: () => attempt(repeat),
     cancel: () => setAsking('cancel'),
     delete: () => setAsking('delete'),

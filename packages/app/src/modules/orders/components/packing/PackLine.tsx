@@ -22,11 +22,13 @@ export const PackLine = memo(function MemoPackLine({
   line,
   item,
   text,
+  qtyLabel,
   onChange,
 }: {
   line: OrderLine;
   item: Item | undefined;
   text: string;
+  qtyLabel: string;
   onChange: (line: OrderLine, text: string) => void;
 }): ReactElement {
   const t = useT('orders');
@@ -72,7 +74,7 @@ export const PackLine = memo(function MemoPackLine({
         </Touchable>
         <DecimalStepper
           hideLabel
-          label={`${t('pack.qty')}: ${name}`}
+          label={`${qtyLabel}: ${name}`}
           value={text}
           max={line.qty}
           style={styles.stepper}

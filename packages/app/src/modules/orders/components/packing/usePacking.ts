@@ -14,8 +14,10 @@ import {
 import {mapValues, pick} from 'es-toolkit';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useStore, type Unfinished} from '../../../../data';
-import {useFormat, useT} from '../../../../shared';
+import {useFormat, useLanguage, useT} from '../../../../shared';
 import {useScanOutcome, type ScanOutcome} from '../ScanResult';
+import {splitCount} from '../picker/scan-text';
+import {DELIVERIES} from './deliveries';
 
 type Texts = Readonly<Record<string, string>>;
 
@@ -58,6 +60,7 @@ export function usePacking(
   const lines = useMemo(() => order.lines.filter(isGoods), [order.lines]);
   const t = useT('orders');
   const format = useFormat();
+  const language = useLanguage();
   const store = useStore();
   const [outcome, report] = useScanOutcome();
   const [work, setWork] = useState(
@@ -80,7 +83,8 @@ export function usePacking(
   );
   const texts = useMemo(() => textsOf(lines, work), [lines, work]);
 
-  async function scan(code: string): Promise<void> {
+  async function scan(typed: string): Promise<void> {
+    const {qty: units, term: code} = splitCount(typed, language);
     // The order's own items come first, since they may be archived by now.
     const item =
       itemWithCode(Object.values(items), code) ??
@@ -92,11 +96,18 @@ export function usePacking(
       textsOf(lines, latest.current),
       text => readQuantity(text).qty,
     );
-    const result = checkOff(lines, packed, item.variant.id);
+    const result = checkOff(lines, packed, item.variant.id, units);
     if (result.outcome !== 'packed')
       return report({
         good: false,
-        message: t(`pack.${result.outcome}`, {name}),
+        message: t(
+          result.outcome === 'notOnOrder'
+            ? 'pack.notOnOrder'
+            : units === '1'
+              ? `${DELIVERIES[order.kind].texts}.complete`
+              : 'pack.tooMany',
+          {name},
+        ),
       });
     type(result.line, result.qty);
     const [qty, total] = [result.qty, result.line.qty].map(format.quantity);

@@ -1,0 +1,80 @@
+import type {CountRow} from '@erp/client';
+import {exact, variantLabel, type CountLine} from '@erp/domain';
+import {RecordCard, type BadgeProps} from '@erp/ui';
+import {isEqual, uniq} from 'es-toolkit';
+import {memo, type ReactElement} from 'react';
+import {useFormat, useT, type Format, type Translate} from '../../../shared';
+import {thumbnailOf, useUnits} from '../../catalog';
+
+function outcomeOf(
+  t: Translate<'stock'>,
+  format: Format,
+  line?: CountLine,
+): BadgeProps {
+  if (!line || line.superseded) {
+    return {
+      tone: 'neutral',
+      label: t(line ? 'count.superseded' : 'count.notCounted'),
+    };
+  }
+  const sign = exact(line.difference).cmp(0);
+  if (sign === 0) return {tone: 'success', label: t('count.matches')};
+  const qty = `${sign > 0 ? '+' : ''}${format.quantity(line.difference)}`;
+  return {
+    tone: sign > 0 ? 'caution' : 'error',
+    label: line.value ? `${qty} · ${format.money(line.value)}` : qty,
+  };
+}
+
+interface CountRowCardProps {
+  row: CountRow;
+  height: number;
+  onOpen?: (variantId: string) => void;
+}
+
+export const CountRowCard = memo(
+  ({
+    row: {variantId, item, line},
+    height,
+    onOpen,
+  }: CountRowCardProps): ReactElement => {
+    const t = useT('stock');
+    const format = useFormat();
+    const units = useUnits();
+    const outcome = outcomeOf(t, format, line);
+    const counters = uniq(line?.entries.map(entry => entry.userName) ?? []);
+    const expected = line?.expectedQty ?? item?.variant.stockQty ?? '0';
+    return (
+      <RecordCard
+        testID="count-row"
+        height={height}
+        tone={outcome.tone}
+        leading={item && thumbnailOf(item.product, 44, item.variant.options)}
+        title={item?.product.name ?? t('count.deleted')}
+        amount={
+          line && units.measure(line.countedQty ?? '0', item?.product.unit)
+        }
+        lines={[
+          {
+            text: item
+              ? [variantLabel(item), item.variant.sku]
+                  .filter(Boolean)
+                  .join(' · ')
+              : '',
+          },
+          {
+            icon: counters.length > 1 ? 'account-multiple-outline' : undefined,
+            text: t('count.expected', {qty: format.quantity(expected)}),
+          },
+        ]}
+        badges={[
+          outcome,
+          line?.movedMeanwhile && {tone: 'progress', label: t('count.moved')},
+        ]}
+        onPress={item && onOpen && (() => onOpen(variantId))}
+      />
+    );
+  },
+  // Each scan reads all the other rows again.
+  isEqual,
+);
