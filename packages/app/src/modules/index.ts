@@ -1,5 +1,6 @@
 import type {AppModule} from '../shell';
 import {accountsModule} from './accounts';
+import {balancesModule} from './balances';
 import {catalogModule} from './catalog';
 import {contactsModule} from './contacts';
 import {documentsModule} from './documents';
@@ -19,6 +20,7 @@ import {syncModule} from './sync';
 export const modules: readonly AppModule[] = [
   reportsModule,
   contactsModule,
+  balancesModule,
   catalogModule,
   ordersModule,
   invoicesModule,

@@ -31,3 +31,5 @@ export {SubmitButton} from './forms/SubmitButton';
 export {NotAllowed} from './NotAllowed';
 export {TaxNumberField} from './forms/TaxNumberField';
 export {useImagePicker, type ShrunkImage} from './useImagePicker';
+export {RangePresets} from './forms/RangePresets';
+export {useShareText} from './useShareText';

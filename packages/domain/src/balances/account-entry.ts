@@ -93,3 +93,13 @@ export function withRest(entry: AccountEntry): AccountEntry {
 export function unappliedSum(sources: AccountEntry[]): Decimal {
   return toAmount(sumOf(sources.map(source => source.unappliedAmount)));
 }
+
+export function sizeOfAmount(amount: Decimal): Decimal {
+  return toAmount(exact(amount).abs());
+}
+
+/** An amount less what covers it, and never below 0. */
+export function stillOwed(amount: DecimalSource, covered: DecimalSource): Decimal {
+  const rest = exact(amount).minus(covered);
+  return toAmount(rest.gt(0) ? rest : 0);
+}

@@ -2,7 +2,7 @@
 import type {Wording} from '../core';
 import type {PaymentMethod} from '../invoices/invoice';
 import type {OrderKind} from '../orders';
-import type {AccountEntry, Share} from './account-entry';
+import type {Share} from './account-entry';
 
 const OPENING = {en: 'Opening balance', tr: 'Açılış bakiyesi'};
 
@@ -25,25 +25,10 @@ export const ENTRY_NAMES: Record<OrderKind, Record<Share['type'], Wording>> = {
 
 export const METHOD_NAMES: Record<PaymentMethod, Wording> = {
   cash: {en: 'Cash', tr: 'Nakit'},
-  bank: {en: 'Bank', tr: 'Banka'},
+  bank: {en: 'Bank', tr: 'Havale / EFT'},
   card: {en: 'Card', tr: 'Kart'},
   cheque: {en: 'Cheque', tr: 'Çek'},
   marketplace: {en: 'Marketplace', tr: 'Pazaryeri'},
   return: {en: 'Return', tr: 'İade'},
   opening: OPENING,
 };
-
-export function isMoneyIn({kind, type}: AccountEntry): boolean {
-  return (kind === 'sales') === (type === 'payment');
-}
-
-export function receiptTitle(entry: AccountEntry): Wording {
-  return isMoneyIn(entry)
-    ? {en: 'Receipt', tr: 'Tahsilat makbuzu'}
-    : {en: 'Payment voucher', tr: 'Tediye makbuzu'};
-}
-
-/** From the random end of its id, so that a receipt shared offline has the code that it keeps. */
-export function receiptCode({id}: Pick<AccountEntry, 'id'>): string {
-  return id.slice(-8).toUpperCase();
-}

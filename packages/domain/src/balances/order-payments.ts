@@ -4,12 +4,11 @@ import {
   sumOf,
   toAmount,
   type Decimal,
-  type DecimalSource,
   type RecordReader,
 } from '../core';
 import {openAmountOf} from '../invoices/invoice';
 import type {Order} from '../orders';
-import {unappliedSum, type AccountEntry} from './account-entry';
+import {stillOwed, unappliedSum, type AccountEntry} from './account-entry';
 import {saleOf} from './credit';
 
 export interface OrderPayments {
@@ -21,8 +20,10 @@ export interface OrderPayments {
   left: Decimal;
 }
 
-const atLeastZero = (value: DecimalSource): Decimal =>
-  toAmount(exact(value).gt(0) ? value : 0);
+/** A marketplace has taken the money for its own orders. */
+export function takesDeposit({status, channel}: Order): boolean {
+  return channel === 'direct' && status !== 'invoiced' && status !== 'cancelled';
+}
 
 /** What is paid on an order and what is left: by its invoice once that is issued, and until then by its deposits. */
 export async function orderPayments(
@@ -51,8 +52,8 @@ export async function orderPayments(
   );
   const place = waiting.findIndex(order => order.id === id);
   const earlier = sumOf(waiting.slice(0, place).map(each => each.grandTotal));
-  const reaching = atLeastZero(exact(unapplied).minus(earlier));
-  const left = atLeastZero(exact(grandTotal).minus(reaching));
+  const reaching = stillOwed(unapplied, earlier);
+  const left = stillOwed(grandTotal, reaching);
   const isLast = place === waiting.length - 1;
   const paid = isLast ? reaching : toAmount(exact(grandTotal).minus(left));
   return {entries, unapplied, paid, left};

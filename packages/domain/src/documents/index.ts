@@ -1,1 +1,2 @@
+export * from './account-sources';
 export * from './order-source';

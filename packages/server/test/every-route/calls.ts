@@ -283,6 +283,8 @@ export async function sceneWithEveryRoute() {
     add(ROLES, 'GET /contacts/:id/statement?from=2027-01-01&to=2027-01-31', [
       contactId,
     ]);
+    add(ROLES, 'GET /account-payments/:id/pdf', [booked.id]);
+    add(ROLES, 'GET /contacts/:id/statement/pdf?from=2027-01-01', [contactId]);
     add(invoiceRoles, 'DELETE /account-payments/:id', [booked.id]);
     add(invoiceRoles, 'POST /contacts/:id/apply-credit', [contactId], {kind});
     add(OWNER, 'PUT /contacts/:id/opening-balance', [contactId], {

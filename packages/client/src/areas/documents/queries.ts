@@ -1,15 +1,17 @@
 import {
+  accountParties,
   asIssuedNow,
   load,
   orderSource,
+  receiptSource,
   Refusal,
   type RecordReader,
 } from '@erp/domain';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {v5 as uuidFromName} from 'uuid';
-import {defineQuery} from '../../database/query';
+import {defineQuery, type Reader} from '../../database/query';
 
-/** What the server prints a record's PDFs from, by the record's collection. */
+/** What the server prints a record's PDFs from, by the first part of their path. */
 const SOURCES = {
   async invoices(records: RecordReader, id: string): Promise<unknown> {
     const invoice = await load(records, 'invoices', id);
@@ -18,6 +20,16 @@ const SOURCES = {
   },
   async orders(records: RecordReader, id: string): Promise<unknown> {
     return orderSource(records, await load(records, 'orders', id));
+  },
+  'account-payments': receiptSource,
+  async contacts(records: RecordReader, id: string, db: Reader['db']): Promise<unknown> {
+    const postings = (table: string, day: string): RawBuilder<unknown> =>
+      sql`select count(${sql.ref(day)}) as count, total(posted_cents) as cents,
+          total(posted_cents * julianday(${sql.ref(day)})) as days
+        from ${sql.table(table)} where workspace_id = '' and contact_id = ${id}`;
+    const {rows} = await sql`${postings('invoices', 'last_posted_on')}
+      union all ${postings('account_entries', 'date')}`.execute(db);
+    return [await accountParties(records, id), rows];
   },
 };
 
@@ -32,6 +44,7 @@ export const documentFingerprint = defineQuery<PrintedRecord, string | null>({
   reads: [
     'invoices',
     'orders',
+    'accountEntries',
     'contacts',
     'products',
     'variants',
@@ -40,7 +53,7 @@ export const documentFingerprint = defineQuery<PrintedRecord, string | null>({
   ],
   async run({db, records}, {collection, id}) {
     try {
-      const source = await SOURCES[collection](records, id);
+      const source = await SOURCES[collection](records, id, db);
       const logos = await db
         .selectFrom('workspaces')
         .select(sql`data ->> 'logoId'`.as('id'))

@@ -15,6 +15,7 @@ import {
   type ModuleFactory,
   type Route,
 } from '../../platform';
+import {accountPdfRoutes} from './account-routes';
 import {invoicePrintout} from './invoice-printout';
 import {logoRoutes} from './logo-routes';
 import {labelsRoute} from './labels/labels-route';
@@ -94,6 +95,7 @@ export const documents: ModuleFactory = platform => {
     routes: [
       labelsRoute(printer),
       ...logoRoutes,
+      ...accountPdfRoutes(platform, printer),
       ...pdfRoutes(
         '/invoices/:id/pdf',
         'The invoice as a PDF',

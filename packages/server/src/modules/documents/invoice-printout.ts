@@ -1,6 +1,5 @@
 import {
   eInvoiceQrText,
-  exact,
   EXEMPTION_REASONS,
   formatDate,
   formatMoney,
@@ -17,6 +16,7 @@ import type {Printout} from './printout';
 import {
   inOneLine,
   knownFacts,
+  paidAndLeft,
   pricedParts,
   unpricedParts,
 } from './printout-parts';
@@ -66,13 +66,7 @@ export function invoicePrintout(
   const {eDocument, issueDate, dueDate, currency} = invoice;
   const isSale = invoice.kind === 'sales';
   const priced = pricedParts(invoice, language);
-  const payments = [
-    {label: t.paid, value: formatMoney(invoice.paidAmount, currency, language)},
-    {
-      label: t.open,
-      value: formatMoney(openAmountOf(invoice), currency, language),
-    },
-  ];
+  const payments = {paid: invoice.paidAmount, left: openAmountOf(invoice)};
   return {
     ...unpricedParts(invoice, language),
     ...priced,
@@ -92,7 +86,7 @@ export function invoicePrintout(
     ]),
     totals: [
       ...priced.totals,
-      ...(exact(invoice.paidAmount).gt(0) ? payments : []),
+      ...paidAndLeft(payments, currency, language),
     ],
     ...(hasEDocument(invoice) && {
       title: t[invoice.eDocument.type],

@@ -115,10 +115,10 @@ function partyAndFacts({
 }
 
 /** Widths are worked out here, since pdfmake would widen the page for one long word. */
-function itemTable({itemHeading, figureHeadings, rows}: Printout): Content {
+function itemTable({leadHeading = '#', itemHeading, figureHeadings, rows}: Printout): Content {
   const widthOf = (texts: string[]): number =>
     Math.max(...texts.map(text => text.length)) * CHARACTER_WIDTH + 2;
-  const positionWidth = widthOf([String(rows.length)]);
+  const positionWidth = widthOf([leadHeading, ...rows.map(row => row.lead ?? String(rows.length))]);
   const figureWidths = figureHeadings.map((heading, column) =>
     widthOf([heading, ...rows.map(row => row.figures[column] ?? '')]),
   );
@@ -134,12 +134,12 @@ function itemTable({itemHeading, figureHeadings, rows}: Printout): Content {
       widths: [positionWidth, itemWidth, ...figureWidths],
       body: [
         [
-          {text: '#', style: 'column'},
+          {text: leadHeading, style: 'column'},
           {text: itemHeading, style: 'column'},
           ...figureHeadings.map(text => ({text, style: ['column', 'figure']})),
         ],
-        ...rows.map(({description, sku, figures}, index): TableCell[] => [
-          {text: String(index + 1), color: MUTED},
+        ...rows.map(({lead, description, sku, figures}, index): TableCell[] => [
+          {text: lead ?? String(index + 1), color: MUTED},
           [
             // A row taller than a page would be dropped, so it gets no line breaks of its own.
             {text: oneLine(description)},

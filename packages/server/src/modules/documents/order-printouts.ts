@@ -7,6 +7,7 @@ import {
 import type {Printout} from './printout';
 import {
   knownFacts,
+  paidAndLeft,
   pricedParts,
   unpricedParts,
   unpricedRows,
@@ -23,9 +24,12 @@ export function orderPrintout(
   const isDraft = order.status === 'draft';
   const salesTitle = isDraft ? t.quotation : t.confirmation;
   const draftStamp = isDraft && !isSale ? t.draft : null;
+  const {currency} = workspace;
+  const priced = pricedParts({...order, lines, currency}, language);
   return {
     ...unpricedParts(source, language),
-    ...pricedParts({...order, lines, currency: workspace.currency}, language),
+    ...priced,
+    totals: [...priced.totals, ...paidAndLeft(source.payments, currency, language)],
     fileName: `${order.number}`,
     title: isSale ? salesTitle : t.purchaseOrder,
     number: order.number,

@@ -182,3 +182,18 @@ export function pricedParts(
     ],
   };
 }
+
+/** The last two lines of the totals, once anything is paid. */
+export function paidAndLeft(
+  {paid, left}: {paid: Decimal; left: Decimal},
+  currency: string,
+  language: Language,
+): Fact[] {
+  const t = TEXTS[language];
+  return exact(paid).gt(0)
+    ? [
+        {label: t.paid, value: formatMoney(paid, currency, language)},
+        {label: t.open, value: formatMoney(left, currency, language)},
+      ]
+    : [];
+}

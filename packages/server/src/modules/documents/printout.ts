@@ -9,6 +9,8 @@ export interface Address {
 }
 
 interface ItemRow {
+  /** In place of the row's number. */
+  lead?: string;
   description: string;
   sku: string | null;
   /** One for each of the printout's `figureHeadings`. */
@@ -28,6 +30,7 @@ export interface Printout {
   party: Address;
   facts: Fact[];
   eInvoice: {qrText: string; uuid: Fact} | null;
+  leadHeading?: string;
   itemHeading: string;
   figureHeadings: string[];
   rows: ItemRow[];

@@ -8,14 +8,13 @@ import {
   useWorkspace,
   withRetryToast,
 } from '../../../data';
-import {files} from '../../../device';
 import {
   Form,
   FormError,
   FormSheet,
   SubmitButton,
   useForm,
-  useT,
+  useShareText, useT,
 } from '../../../shared';
 import {CopyField} from './CopyField';
 import {EmailField} from './fields';
@@ -72,18 +71,18 @@ export function InvitationSheet({
   const {workspace} = useWorkspace();
   const hasFailed = useRecord('memberships', id).data?.mailFailedAt;
 
+  const shareText = useShareText();
+
   async function share(): Promise<void> {
-    const outcome = await files.shareText(
+    await shareText(
       t('team.shareText', {
         workspace: workspace.name,
         link: `${server}/join?code=${code}`,
         email,
         code,
       }),
+      t('team.cannotShare'),
     );
-    if (outcome === 'copied') showToast({message: t('common:copied')});
-    if (outcome === 'unavailable')
-      showToast({tone: 'info', message: t('team.cannotShare')});
   }
 
   return (

@@ -1,5 +1,5 @@
 import type {Contact} from '@erp/domain';
-import {Card, ListRow, showToast} from '@erp/ui';
+import {CollapsibleSection, ListRow, showToast} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Linking} from 'react-native';
@@ -23,7 +23,7 @@ export function ContactFacts({contact}: {contact: Contact}): ReactElement {
     );
   const tax = compact([taxNumber, taxOffice]).join(' · ');
   return (
-    <Card>
+    <CollapsibleSection icon="card-account-details-outline" title={t('details')} summary={phone ?? undefined}>
       {contact.name.length > HEADER_NAME_LENGTH && (
         <ListRow
           icon="account-outline"
@@ -80,6 +80,6 @@ export function ContactFacts({contact}: {contact: Contact}): ReactElement {
         subtitle={t('fields.terms')}
       />
       <SalesTermsRows contact={contact} />
-    </Card>
+    </CollapsibleSection>
   );
 }

@@ -1,9 +1,10 @@
 import type {Contact} from '@erp/domain';
 import {ActionMenu, ConfirmSheet, showToast} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useCommand, withRetryToast} from '../../../data';
+import {useCommand, useWorkspace, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
+import {OpeningBalanceSheet} from '../../balances';
 
 /** Archives a live contact, and restores an archived one. */
 export function useToggleArchived({
@@ -37,6 +38,9 @@ export function ContactMenu({
   const toggleArchived = useToggleArchived(contact);
   const deleteContact = useCommand('deleteContact');
   const [asking, setAsking] = useState(false);
+  const [asksOpening, setAsksOpening] = useState(false);
+  const hasOpening = useWorkspace().may('administer') && !contact.walkIn;
+  const accountWord = useT('balances');
   const {id, name, version, archived} = contact;
 
   async function remove(): Promise<void> {
@@ -52,6 +56,7 @@ export function ContactMenu({
         {...{visible, onClose}}
         title={name}
         actions={[
+ hasOpening && {icon: 'flag-outline', label: accountWord('opening.title'), description: accountWord('opening.description'), onPress: () => setAsksOpening(true)},
           {
             icon: archived ? 'archive-arrow-up-outline' : 'archive-outline',
             label: t(archived ? 'common:restore' : 'common:archive'),
@@ -66,6 +71,7 @@ export function ContactMenu({
           },
         ]}
       />
+      {asksOpening && <OpeningBalanceSheet contact={contact} onClose={() => setAsksOpening(false)} />}
       <ConfirmSheet
         visible={asking}
         tone="error"

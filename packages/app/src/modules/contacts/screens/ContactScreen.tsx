@@ -1,16 +1,14 @@
-import {contactBalance} from '@erp/client';
 import type {Contact} from '@erp/domain';
 import {Notice, Screen, SegmentedControl, VirtualList} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {
   useIsPending,
-  useLocalQuery,
   useRecord,
   useWorkspace,
 } from '../../../data';
 import {NoRecord, useT, useText} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
-import {BalanceCard} from '../components/BalanceCard';
+import {AccountCard} from '../../balances';
 import {ContactFacts} from '../components/ContactFacts';
 import {ContactMenu, useToggleArchived} from '../components/ContactMenu';
 import {NewOrderBar} from '../components/NewOrderBar';
@@ -31,7 +29,6 @@ function ContactView({contact}: {contact: Contact}): ReactElement {
   const [place, setPlace] = useState(0);
   const shown = histories[place] as ContactHistory;
   const rows = useHistoryRows(shown, contact.id);
-  const balance = useLocalQuery(contactBalance, contact.id).data;
 
   const type = t(`kinds.${contact.type}`);
   const isPending = useIsPending(contact.id);
@@ -79,7 +76,7 @@ function ContactView({contact}: {contact: Contact}): ReactElement {
                 }
               />
             )}
-            <BalanceCard balance={balance} />
+            <AccountCard contact={contact} />
             <ContactFacts contact={contact} />
             <SegmentedControl
               label={t('history.label')}

@@ -67,14 +67,9 @@ export const en = {
   terms_one: '{{count}} day',
   terms_other: '{{count}} days',
   dueOnIssue: 'Due on issue',
-  balance: {
-    title: 'Balance',
-    owed: 'Owes you',
-    owing: 'You owe',
-    settled: 'Nothing is owed',
-  },
+  details: 'Details',
   history: {
-    label: 'Orders and invoices',
+    label: 'Statement, orders and invoices',
     orders: 'Orders',
     invoices: 'Invoices',
     none: {orders: 'No orders yet.', invoices: 'No invoices yet.'},
@@ -93,9 +88,9 @@ export const en = {
   remove: {
     title: 'Delete {{name}}?',
     message:
-      'This cannot be undone. A contact that is on an order is archived instead.',
+      'This cannot be undone. A contact with an order or a payment is archived instead.',
     deleted: '{{name}} was deleted',
-    archived: '{{name}} is on an order, so it was archived',
+    archived: '{{name}} has an order or a payment, so it was archived',
   },
   noApp: 'No app on this device can open it.',
   missing: 'This contact does not exist, or was deleted.',

@@ -69,14 +69,9 @@ export const tr: typeof en = {
   terms_one: '{{count}} gün',
   terms_other: '{{count}} gün',
   dueOnIssue: 'Peşin',
-  balance: {
-    title: 'Bakiye',
-    owed: 'Alacağınız',
-    owing: 'Borcunuz',
-    settled: 'Borç ya da alacak yok',
-  },
+  details: 'Bilgiler',
   history: {
-    label: 'Siparişler ve faturalar',
+    label: 'Ekstre, siparişler ve faturalar',
     orders: 'Siparişler',
     invoices: 'Faturalar',
     none: {orders: 'Henüz sipariş yok.', invoices: 'Henüz fatura yok.'},

@@ -21,6 +21,7 @@ import {useHeader, type ScreenProps} from '../../../shell';
 
 /** The path comes from a URL, which must not make the app call just any route. */
 const PDF_ROUTE = /^\/(invoices|orders)\/[\da-f-]{36}\/(pdf|delivery-note)$/;
+const ACCOUNT_PDF_ROUTE = /^\/(account-payments\/[\da-f-]{36}\/pdf|contacts\/[\da-f-]{36}\/statement\/pdf(\?from=[\d-]+&to=[\d-]+)?)$/;
 
 function Document({path, title}: {path: string; title: string}): ReactElement {
   const t = useT('documents');
@@ -94,7 +95,7 @@ export function DocumentScreen({
   params: {path, name},
 }: ScreenProps<'Document'>): ReactElement {
   const t = useT('documents');
-  return PDF_ROUTE.test(path) ? (
+  return PDF_ROUTE.test(path) || ACCOUNT_PDF_ROUTE.test(path) ? (
     <Document path={path} title={name || t('title')} />
   ) : (
     <EmptyState message={t('common:shell.notFound')} />

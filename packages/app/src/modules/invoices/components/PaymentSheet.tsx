@@ -1,4 +1,5 @@
 import {
+  METHOD_NAMES,
   openAmountOf,
   PAYMENT_METHODS,
   recordPayment,
@@ -72,7 +73,7 @@ export function PaymentSheet({
           label={t('payments.method')}
           options={PAYMENT_METHODS.map(value => ({
             value,
-            label: t(`methods.${value}`),
+            label: format.wording(METHOD_NAMES[value]),
           }))}
         />
         <FormDateField name="date" label={t('payments.date')} max={today} />

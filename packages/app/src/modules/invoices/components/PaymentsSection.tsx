@@ -1,25 +1,15 @@
-import type {Invoice, Payment, PaymentMethod} from '@erp/domain';
+import {METHOD_NAMES, type Invoice, type Payment} from '@erp/domain';
 import {
   Badge,
   Button,
   ConfirmSheet,
   ListRow,
   Section,
-  type IconName,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, withRetryToast} from '../../../data';
 import {useFormat, useT} from '../../../shared';
-
-const METHOD_ICONS: Record<PaymentMethod, IconName> = {
-  cash: 'cash',
-  bank: 'bank-outline',
-  card: 'credit-card-outline',
-  marketplace: 'storefront-outline',
-  cheque: 'checkbook',
-  return: 'keyboard-return',
-  opening: 'flag-outline',
-};
+import {METHOD_ICONS, useOpenDocument} from '../../balances';
 
 export function PaymentsSection({
   invoice,
@@ -31,12 +21,13 @@ export function PaymentsSection({
   const t = useT('invoices');
   const format = useFormat();
   const voidPayment = useCommand('voidPayment');
+  const open = useOpenDocument();
   const [asked, setAsked] = useState<Payment>();
 
   function rowOf(payment: Payment): ReactElement {
-    const {method, voidedAt} = payment;
+    const {method, voidedAt, sourceId} = payment;
     const amount = format.money(payment.amount);
-    const made = `${t(`methods.${method}`)} · ${format.date(payment.date)}`;
+    const made = `${format.wording(METHOD_NAMES[method])} · ${format.date(payment.date)}`;
     const voided =
       voidedAt &&
       t('payments.voidedBy', {
@@ -60,7 +51,8 @@ export function PaymentsSection({
         tone={voided ? 'neutral' : 'success'}
         title={amount}
         subtitle={voided ? `${made}\n${voided}` : made}
-        trailing={voided ? <Badge label={t('payments.voided')} /> : button}
+        trailing={voided ? <Badge label={t('payments.voided')} /> : sourceId ? undefined : button}
+        onPress={sourceId ? () => open(method === 'return' ? method : 'payment', sourceId) : undefined}
       />
     );
   }

@@ -68,15 +68,6 @@ export const en = {
     voided: 'Voided',
     voidedBy: 'Voided by {{name}}, {{moment}}',
   },
-  methods: {
-    cheque: 'Cheque',
-    return: 'Return',
-    opening: 'Opening balance',
-    cash: 'Cash',
-    bank: 'Bank',
-    card: 'Card',
-    marketplace: 'Marketplace',
-  },
   cancel: {
     action: 'Cancel invoice',
     title: 'Cancel this invoice?',

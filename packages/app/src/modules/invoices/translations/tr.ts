@@ -70,15 +70,6 @@ export const tr: typeof en = {
     voided: 'İptal edildi',
     voidedBy: '{{name}} iptal etti, {{moment}}',
   },
-  methods: {
-    cheque: 'Çek',
-    return: 'İade',
-    opening: 'Açılış bakiyesi',
-    cash: 'Nakit',
-    bank: 'Havale / EFT',
-    card: 'Kart',
-    marketplace: 'Pazaryeri',
-  },
   cancel: {
     action: 'Faturayı iptal et',
     title: 'Fatura iptal edilsin mi?',

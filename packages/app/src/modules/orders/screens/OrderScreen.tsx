@@ -13,6 +13,7 @@ import {
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
 import type {ScreenProps} from '../../../shell';
+import {OrderPaymentsBlock} from '../../balances';
 import {MarketplaceNotices} from '../../marketplaces';
 import {Earned} from '../components/Earned';
 import {TotalsBlock} from '../components/TotalsBlock';
@@ -59,6 +60,7 @@ function OrderDetail({view}: {view: OrderView}): ReactElement {
       <Card>
         <TotalsBlock totals={order} />
         <Earned earnings={earnings} />
+        <OrderPaymentsBlock order={order} />
       </Card>
       <OrderLinks view={view} />
       <LinesSection view={view} belowCost={earnings.belowCost} />

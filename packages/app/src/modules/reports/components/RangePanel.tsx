@@ -1,13 +1,10 @@
 import {
-  presetRange,
-  RANGE_PRESETS,
   type CalendarDate,
   type DateRange,
 } from '@erp/domain';
-import {ChipRow, HeaderPanel, Row} from '@erp/ui';
-import {isEqual} from 'es-toolkit';
+import {HeaderPanel, Row} from '@erp/ui';
 import type {ReactElement} from 'react';
-import {DateField, useT} from '../../../shared';
+import {DateField, RangePresets, useT} from '../../../shared';
 
 interface RangePanelProps {
   range: DateRange;
@@ -30,17 +27,7 @@ export function RangePanel({
   const {from, to} = range;
   return (
     <HeaderPanel>
-      <ChipRow
-        label={t('range.label')}
-        options={RANGE_PRESETS.map(value => ({
-          value,
-          label: t(`range.${value}`),
-        }))}
-        value={RANGE_PRESETS.find(preset =>
-          isEqual(presetRange(preset, today), range),
-        )}
-        onChange={preset => onChange(presetRange(preset, today))}
-      />
+      <RangePresets {...{range, today, onChange}} />
       <Row align="flex-start">
         <DateField
           grow

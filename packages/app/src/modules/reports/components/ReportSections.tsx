@@ -20,6 +20,7 @@ import {
 } from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
+import {useAppNavigation} from '../../../shell';
 import {useOrderBadges} from '../../orders';
 import {ShareRow} from './ShareRow';
 
@@ -141,6 +142,12 @@ export function AgeingSection({
   side,
 }: Props & {side: 'receivables' | 'payables'}): ReactElement {
   const t = useT('reports');
+  const format = useFormat();
+  const {navigate} = useAppNavigation();
+  const kind = side === 'receivables' ? 'sales' : 'purchase';
+  const creditName = kind === 'sales' ? 'customerCredit' : 'supplierCredit';
+  // An answer that was kept for offline use may be of a release without it.
+  const credit = report[creditName] ?? '0';
   const ageing = report[side];
   const total = toAmount(sumOf(Object.values(ageing)));
   const anyOpen = exact(total).gt(0);
@@ -163,8 +170,10 @@ export function AgeingSection({
             amount={ageing[bucket]}
             whole={total}
             tone={BUCKET_TONES[bucket]}
+            onPress={() => navigate('WhoOwes', {kind, days: bucket})}
           />
         ))}
+      {exact(credit).gt(0) && <KeyValue label={t(`ageing.${creditName}`)} value={format.money(credit)} />}
     </Section>
   );
 }

@@ -1,10 +1,11 @@
 import {type OrderEditing} from '@erp/client';
 import {dateFault, field} from '@erp/domain';
-import {PickerField, Row, TextField} from '@erp/ui';
+import {Column, PickerField, Row, TextField} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useRecord} from '../../../../data';
 import {DateField, useFormat, useT} from '../../../../shared';
+import {BalanceLine} from '../../../balances';
 import {useEditing} from './useEditing';
 
 export function PartyAndDate({
@@ -24,7 +25,7 @@ export function PartyAndDate({
     ? undefined
     : dateFault(date, 'planned', format.today());
   return (
-    <Row align="flex-start">
+<Column gap="xs"><Row align="flex-start">
       <PickerField
         grow
         label={t(`${editing.state.kind}.contact`)}
@@ -39,6 +40,7 @@ export function PartyAndDate({
         onChange={day => editing.describe({date: day})}
       />
     </Row>
+{contactId ? <BalanceLine contactId={contactId} kind={editing.state.kind} /> : null}</Column>
   );
 }
 
