@@ -65,6 +65,9 @@ async function tradeWays(
 
   return [
     [`/contacts/${customer.id}`, MORE, 'Delete'],
+    [`/contacts/${customer.id}`, MORE, /^Opening balance/],
+    [`/contacts/${invoice.contactId}`, 'Collect'],
+    [`/contacts/${customer.id}`, 'Statement as PDF'],
     ['/products', 'Scan a barcode'],
     ['/products', 'Count or reorder'],
     ['/stock-counts', 'New count'],

@@ -13,6 +13,8 @@ const WITHOUT_PARAMETERS = [
   '/contacts/import',
   '/contacts',
   '/contacts/edit',
+  '/who-owes',
+  '/cheques',
   '/products',
   '/products/import',
   '/price-lists',
@@ -50,10 +52,18 @@ async function recordScreens(api: ApiUser) {
     lines: [{variantId: small.id, qty: 3}],
   });
   const list = await api.post('/price-lists', {name: 'Dealers'});
+  const cheque = await api.post('/account-payments', {
+    contactId: customer.id,
+    kind: 'sales',
+    amount: 20,
+    method: 'cheque',
+  });
   return {
     '/price-lists/:id': `/price-lists/${list.id}`,
     '/price-lists/:id/file': `/price-lists/${list.id}/file`,
     '/stock-counts/:id': `/stock-counts/${count.id}?view=differing`,
+    '/who-owes/:contactId': `/who-owes/${customer.id}`,
+    '/account-entries/:id': `/account-entries/${cheque.id}`,
     '/contacts/:id': `/contacts/${customer.id}`,
     '/products/:id': `/products/${shirt.id}`,
     '/products/edit': `/products/edit?id=${shirt.id}`,

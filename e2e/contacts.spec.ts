@@ -29,6 +29,7 @@ test('a contact is created, corrected, found in both lists and deleted', async (
   await field(app, 'City').fill('İstanbul');
   await field(app, 'Payment terms').fill('30');
   await app.getByRole('button', {name: 'Save'}).click();
+  await card(app, 'Details').click();
   await expect(app.getByText('30 days', {exact: true})).toBeVisible();
 
   await app.getByRole('button', {name: 'Edit'}).click();
@@ -72,6 +73,7 @@ test('a contact with history shows it, is archived instead of deleted, and comes
   await app.getByRole('tab', {name: 'Contacts'}).click();
   await card(app, /Deniz Market.*₺240\.00/).click();
   await expect(app.getByTestId('balance')).toContainText('₺240.00Owes you');
+  await app.getByRole('radio', {name: 'Orders'}).click();
   await expect(card(app, invoice.orderNumber)).toBeVisible();
   await app.getByRole('radio', {name: 'Invoices'}).click();
   await expect(card(app, invoice.number)).toBeVisible();
@@ -95,6 +97,7 @@ test('a long name can be read in full', async ({app, api}) => {
   const name =
     'Karadenizoğulları Tekstil İthalat İhracat San. ve Tic. Ltd. Şti.';
   await app.goto(`/contacts/${(await api.addContact({name})).id}`);
+  await card(app, 'Details').click();
   const isWhole = text => text.scrollWidth <= text.clientWidth;
   const inFacts = app.getByText(name).filter({visible: true}).nth(1);
   expect(await inFacts.evaluate(isWhole)).toBe(true);

@@ -1,7 +1,21 @@
-import {momentOf, sumOf} from '@erp/domain';
+import {buildStatement, momentOf, postingsOf, sumOf} from '@erp/domain';
 import {sortBy} from 'es-toolkit';
 import {expect} from 'vitest';
-import type {PendingChange} from '../../src';
+import {accountFaults} from '../../../server/src/operations/account-faults';
+import {contactBalance, type PendingChange} from '../../src';
+
+/** The balance that a device shows closes its statement, and every share is matched. */
+export async function expectAccountsToAddUp(device) {
+  const {contacts, invoices, accountEntries} = await device.view();
+  const records = [...invoices, ...accountEntries];
+  for await (const fault of accountFaults(records)) expect.fail(fault);
+  for (const {id} of contacts) {
+    const own = records.filter(record => record.contactId === id);
+    expect(await device.store.read(contactBalance, id), 'balance').toBe(
+      buildStatement(own.flatMap(postingsOf)).closing,
+    );
+  }
+}
 
 export function expectReservationsToAddUp({variants, orders}) {
   const held = orders
@@ -75,19 +89,26 @@ export function expectEachOnce(
     ...view.products,
     ...view.orders,
     ...view.invoices,
+    ...view.accountEntries,
   ];
   const applied = commands.filter(({id}) => !isWithheld(id));
   const stored = new Map(versioned(end).map(record => [record.id, record]));
   const firstVersion = new Map(versioned(start).map(r => [r.id, r.version]));
 
+  const movesShares = ({command, payload}: PendingChange) =>
+    payload.onAccount ||
+    ['voidAccountPayment', 'setOpeningBalance'].includes(command);
   const isCreation = (change, id) =>
     change.op === 'create' && change.payload.id === id;
 
-  for (const {id, version} of stored.values()) {
+  for (const {id, version, shares, payments} of stored.values()) {
+    // Only the server knows where a share falls, so no command can foretell these versions.
+    if (shares || payments?.some(payment => payment.sourceId)) continue;
     // A record that was deleted and created again starts afresh.
     const born = applied.findLastIndex(change => isCreation(change, id));
     const moves = applied
       .slice(born + 1)
+      .filter(change => !movesShares(change))
       .filter(({revises}) => revises.includes(id)).length;
     expect(version, `version of ${id}`).toBe(
       (born < 0 ? (firstVersion.get(id) ?? 1) : 1) + moves,

@@ -163,6 +163,42 @@ const MAKERS: Array<[CommandName, number, Maker]> = [
       method: 'cash',
     }),
   ],
+  [
+    'recordAccountPayment',
+    5,
+    (view, random) => {
+      const order = anyOf(random, view.orders);
+      const invoice = anyOf(random, view.invoices);
+      const {contactId, kind} = random.pick([order, invoice]) ?? {};
+      return {
+        contactId,
+        kind,
+        amount: random.between(10, 90),
+        method: 'cash',
+        ...random.pick([
+          {},
+          {},
+          {refund: true},
+          {orderId: order?.id},
+          {invoiceIds: [invoice?.id]},
+        ]),
+      };
+    },
+  ],
+  [
+    'voidAccountPayment',
+    2,
+    (view, random) => ({id: anyOf(random, view.accountEntries)?.id}),
+  ],
+  [
+    'setOpeningBalance',
+    1,
+    (view, random) => ({
+      id: anyOf(random, view.contacts)?.id,
+      kind: 'sales',
+      amount: random.pick([-40, 0, 30, 80]),
+    }),
+  ],
 ];
 
 const WEIGHTED = MAKERS.flatMap(maker => Array(maker[1]).fill(maker));

@@ -7,7 +7,7 @@ import type {TestServer} from '../../../server/test/support/test-server';
 import {isEdit, isFailure, type PendingChange} from '../../src';
 import {readQueue} from '../../src/queue/queue-table';
 import {Killed, type Device} from '../support/device';
-import {expectReservationsToAddUp} from './checks';
+import {expectAccountsToAddUp, expectReservationsToAddUp} from './checks';
 import {
   anyCorrections,
   comparable,
@@ -136,6 +136,7 @@ export class World {
       throw error;
     }
     expectReservationsToAddUp(await device.view());
+    await expectAccountsToAddUp(device);
   }
 
   private async killDuringSync(device: Device) {

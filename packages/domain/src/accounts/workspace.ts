@@ -125,7 +125,10 @@ export function demandReviewed({review}: Workspace): void {
 
 export async function isCurrencyFixed(records: RecordReader): Promise<boolean> {
   const kinds = ['sales', 'purchase'];
-  return (await records.keysInUse('orders', 'kind', kinds)).size > 0;
+  return (
+    (await records.keysInUse('orders', 'kind', kinds)).size > 0 ||
+    (await records.keysInUse('accountEntries', 'kind', kinds)).size > 0
+  );
 }
 
 export const updateWorkspace = defineCommand({
@@ -147,8 +150,8 @@ export const updateWorkspace = defineCommand({
     ) {
       throw invalid({
         currency: {
-          en: 'Cannot change once an order exists',
-          tr: 'Sipariş oluşturulduktan sonra değiştirilemez',
+          en: 'Cannot change once an order or a balance exists',
+          tr: 'Sipariş ya da bakiye girildikten sonra değiştirilemez',
         },
       });
     }

@@ -99,7 +99,10 @@ export function sizeOfAmount(amount: Decimal): Decimal {
 }
 
 /** An amount less what covers it, and never below 0. */
-export function stillOwed(amount: DecimalSource, covered: DecimalSource): Decimal {
+export function stillOwed(
+  amount: DecimalSource,
+  covered: DecimalSource,
+): Decimal {
   const rest = exact(amount).minus(covered);
   return toAmount(rest.gt(0) ? rest : 0);
 }

@@ -1,11 +1,5 @@
 import {sortBy} from 'es-toolkit';
-import {
-  exact,
-  sumOf,
-  toAmount,
-  type Decimal,
-  type RecordReader,
-} from '../core';
+import {exact, sumOf, toAmount, type Decimal, type RecordReader} from '../core';
 import {openAmountOf} from '../invoices/invoice';
 import type {Order} from '../orders';
 import {stillOwed, unappliedSum, type AccountEntry} from './account-entry';
@@ -22,7 +16,9 @@ export interface OrderPayments {
 
 /** A marketplace has taken the money for its own orders. */
 export function takesDeposit({status, channel}: Order): boolean {
-  return channel === 'direct' && status !== 'invoiced' && status !== 'cancelled';
+  return (
+    channel === 'direct' && status !== 'invoiced' && status !== 'cancelled'
+  );
 }
 
 /** What is paid on an order and what is left: by its invoice once that is issued, and until then by its deposits. */

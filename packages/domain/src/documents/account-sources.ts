@@ -49,7 +49,10 @@ export async function receiptSource(
   id: string,
 ): Promise<ReceiptSource> {
   const entry = await loadAccountPayment(records, id);
-  const [order] = await records.get('orders', entry.orderId ? [entry.orderId] : []);
+  const [order] = await records.get(
+    'orders',
+    entry.orderId ? [entry.orderId] : [],
+  );
   return {
     ...(await accountParties(records, entry.contactId)),
     entry,
@@ -101,17 +104,25 @@ const RESTS = {
 };
 
 /** Where a standing entry's amount went. The parts add up to it. */
-export function entryParts(entry: AccountEntry, language: Language): EntryPart[] {
+export function entryParts(
+  entry: AccountEntry,
+  language: Language,
+): EntryPart[] {
   const {kind, type, amount, openAmount, unappliedAmount, orderId} = entry;
   const rests: Array<[Wording, Decimal]> = isCredit(entry)
     ? [[orderId ? RESTS.deposit : RESTS.credit, unappliedAmount]]
     : [
-        [type === 'refund' ? RESTS.refunded : RESTS.settled, toAmount(exact(amount).minus(openAmount))],
+        [
+          type === 'refund' ? RESTS.refunded : RESTS.settled,
+          toAmount(exact(amount).minus(openAmount)),
+        ],
         [RESTS.open, openAmount],
       ];
   const parts = [
     ...entry.shares.map(share => ({
-      label: (share.type === 'invoice' && share.number) || ENTRY_NAMES[kind][share.type][language],
+      label:
+        (share.type === 'invoice' && share.number) ||
+        ENTRY_NAMES[kind][share.type][language],
       amount: share.amount,
       share,
     })),

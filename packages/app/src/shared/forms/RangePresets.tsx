@@ -25,8 +25,13 @@ export function RangePresets({
     <ChipRow
       wrap={wrap}
       label={t('range.label')}
-      options={RANGE_PRESETS.map(value => ({value, label: t(`range.${value}`)}))}
-      value={RANGE_PRESETS.find(preset => isEqual(presetRange(preset, today), range))}
+      options={RANGE_PRESETS.map(value => ({
+        value,
+        label: t(`range.${value}`),
+      }))}
+      value={RANGE_PRESETS.find(preset =>
+        isEqual(presetRange(preset, today), range),
+      )}
       onChange={preset => onChange(presetRange(preset, today))}
     />
   );

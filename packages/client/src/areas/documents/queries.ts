@@ -22,7 +22,11 @@ const SOURCES = {
     return orderSource(records, await load(records, 'orders', id));
   },
   'account-payments': receiptSource,
-  async contacts(records: RecordReader, id: string, db: Reader['db']): Promise<unknown> {
+  async contacts(
+    records: RecordReader,
+    id: string,
+    db: Reader['db'],
+  ): Promise<unknown> {
     const postings = (table: string, day: string): RawBuilder<unknown> =>
       sql`select count(${sql.ref(day)}) as count, total(posted_cents) as cents,
           total(posted_cents * julianday(${sql.ref(day)})) as days

@@ -86,7 +86,9 @@ export function statementPrintout(
     exact(balance).eq(0)
       ? write(balance)
       : `${write(balance)} ${exact(balance).gt(0) ? t.debitMark : t.creditMark}`;
-  const [credits, debits] = partition(entries, ({amount}) => exact(amount).lt(0));
+  const [credits, debits] = partition(entries, ({amount}) =>
+    exact(amount).lt(0),
+  );
   const [us, they] = [parties.company.name, parties.party.name];
   const owing = exact(closing).gt(0)
     ? t.owes(they, us, money(closing))
@@ -165,7 +167,11 @@ export function receiptPrintout(
       figures: [formatNumber(amount, language)],
     })),
     totals: [
-      {label: t.amount, value: formatMoney(entry.amount, currency, language), strong: true},
+      {
+        label: t.amount,
+        value: formatMoney(entry.amount, currency, language),
+        strong: true,
+      },
     ],
     blanks: entry.voidedAt ? null : {lead: '', labels: t.signatures},
   };

@@ -18,13 +18,16 @@ import {receiptPrintout, statementPrintout} from './account-printouts';
 import type {Printer} from './printer';
 import type {Printout} from './printout';
 
-const MOST_PRINTED_ENTRIES = 10_000;
+const MOST_PRINTED_ENTRIES = 12_000;
 
 export function accountPdfRoutes(
   {database, clock}: Platform,
   printer: Printer,
 ): Route[] {
-  async function print(call: MemberCall<unknown>, printout: Printout): Promise<Buffer> {
+  async function print(
+    call: MemberCall<unknown>,
+    printout: Printout,
+  ): Promise<Buffer> {
     const pdf = await (await printer.forCaller(call))([printout]);
     nameFile(call.reply, `${printout.fileName}.pdf`);
     return pdf;
@@ -41,8 +44,17 @@ export function accountPdfRoutes(
         const parties = await accountParties(records, input.id);
         const {timeZone} = await load(records, 'workspaces', workspaceId);
         const period = {...input, today: localMoment(clock(), timeZone).date};
-        const statement = await readStatement(database.reader, workspaceId, input.id, period, MOST_PRINTED_ENTRIES);
-        return print(call, statementPrintout(parties, statement, period, language));
+        const statement = await readStatement(
+          database.reader,
+          workspaceId,
+          input.id,
+          period,
+          MOST_PRINTED_ENTRIES,
+        );
+        return print(
+          call,
+          statementPrintout(parties, statement, period, language),
+        );
       },
     }),
     memberRoute({

@@ -84,10 +84,7 @@ export function invoicePrintout(
       [t.marketplaceNumber, eDocument?.internetSale?.orderNumber],
       [t.scenario, eDocument && `${eDocument.scenario}, ${eDocument.typeCode}`],
     ]),
-    totals: [
-      ...priced.totals,
-      ...paidAndLeft(payments, currency, language),
-    ],
+    totals: [...priced.totals, ...paidAndLeft(payments, currency, language)],
     ...(hasEDocument(invoice) && {
       title: t[invoice.eDocument.type],
       number: invoice.eDocument.number,

@@ -115,10 +115,18 @@ function partyAndFacts({
 }
 
 /** Widths are worked out here, since pdfmake would widen the page for one long word. */
-function itemTable({leadHeading = '#', itemHeading, figureHeadings, rows}: Printout): Content {
+function itemTable({
+  leadHeading = '#',
+  itemHeading,
+  figureHeadings,
+  rows,
+}: Printout): Content {
   const widthOf = (texts: string[]): number =>
     Math.max(...texts.map(text => text.length)) * CHARACTER_WIDTH + 2;
-  const positionWidth = widthOf([leadHeading, ...rows.map(row => row.lead ?? String(rows.length))]);
+  const positionWidth = widthOf([
+    leadHeading,
+    ...rows.map(row => row.lead ?? String(rows.length)),
+  ]);
   const figureWidths = figureHeadings.map((heading, column) =>
     widthOf([heading, ...rows.map(row => row.figures[column] ?? '')]),
   );

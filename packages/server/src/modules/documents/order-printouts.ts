@@ -29,7 +29,10 @@ export function orderPrintout(
   return {
     ...unpricedParts(source, language),
     ...priced,
-    totals: [...priced.totals, ...paidAndLeft(source.payments, currency, language)],
+    totals: [
+      ...priced.totals,
+      ...paidAndLeft(source.payments, currency, language),
+    ],
     fileName: `${order.number}`,
     title: isSale ? salesTitle : t.purchaseOrder,
     number: order.number,

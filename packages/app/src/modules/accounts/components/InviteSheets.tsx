@@ -14,7 +14,8 @@ import {
   FormSheet,
   SubmitButton,
   useForm,
-  useShareText, useT,
+  useShareText,
+  useT,
 } from '../../../shared';
 import {CopyField} from './CopyField';
 import {EmailField} from './fields';

@@ -24,7 +24,7 @@ import {WorkspaceFields} from '../components/WorkspaceFields';
 
 const currencyFixed = defineQuery<null, boolean>({
   name: 'currencyFixed',
-  reads: ['orders'],
+  reads: ['orders', 'accountEntries'],
   run: ({records}) => isCurrencyFixed(records),
 });
 

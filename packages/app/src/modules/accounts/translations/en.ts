@@ -35,7 +35,7 @@ export const en = {
     companyName: 'Company name',
     taxNumber: 'Tax number',
     currency: 'Currency',
-    currencyHint: 'It cannot change once an order exists.',
+    currencyHint: 'It cannot change once an order or a balance exists.',
     defaultVat: 'Default VAT rate',
     timeZone: 'Time zone',
     timeZoneHint: 'Decides when a business day starts and ends.',

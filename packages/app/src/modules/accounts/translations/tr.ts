@@ -37,7 +37,7 @@ export const tr: typeof en = {
     companyName: 'Firma adı',
     taxNumber: 'Vergi numarası',
     currency: 'Para birimi',
-    currencyHint: 'İlk siparişten sonra değiştirilemez.',
+    currencyHint: 'İlk sipariş ya da bakiyeden sonra değiştirilemez.',
     defaultVat: 'Varsayılan KDV oranı',
     timeZone: 'Saat dilimi',
     timeZoneHint: 'İş gününün ne zaman başlayıp bittiğini belirler.',

@@ -25,7 +25,11 @@ export function AccountCard({contact}: {contact: Contact}): ReactElement {
   const [aim, setAim] = useState<PaymentAim>();
   const [asksPeriod, setAsksPeriod] = useState(false);
   const contactId = contact.id;
-  const {data: account, error, retry} = useLocalQuery(contactAccount, {contactId, today: format.today()});
+  const {
+    data: account,
+    error,
+    retry,
+  } = useLocalQuery(contactAccount, {contactId, today: format.today()});
   if (error) return <ErrorState error={error} onRetry={retry} />;
 
   const standing = standingOf(account?.balance ?? '0');
@@ -55,15 +59,6 @@ export function AccountCard({contact}: {contact: Contact}): ReactElement {
           onPress={() => setAsksPeriod(true)}
         />
       </Row>
-      {account &&
-        kinds.map(kind => (
-          <SideRows
-            key={kind}
-            side={{contactId, kind}}
-            figures={account[kind]}
-            onRefund={amount => setAim({contactId, kind, amount, refund: true})}
-          />
-        ))}
       {!contact.walkIn && kinds.some(mayBook) && (
         <Row>
           {kinds.filter(mayBook).map(kind => (
@@ -76,15 +71,36 @@ export function AccountCard({contact}: {contact: Contact}): ReactElement {
               disabled={!account}
               onPress={() =>
                 account &&
-                setAim({contactId, kind, amount: stillOwed(account[kind].open, account[kind].freeCredit)})
+                setAim({
+                  contactId,
+                  kind,
+                  amount: stillOwed(
+                    account[kind].open,
+                    account[kind].freeCredit,
+                  ),
+                })
               }
             />
           ))}
         </Row>
       )}
-      {aim && <AccountPaymentSheet aim={aim} onClose={() => setAim(undefined)} />}
+      {account &&
+        kinds.map(kind => (
+          <SideRows
+            key={kind}
+            side={{contactId, kind}}
+            figures={account[kind]}
+            onRefund={amount => setAim({contactId, kind, amount, refund: true})}
+          />
+        ))}
+      {aim && (
+        <AccountPaymentSheet aim={aim} onClose={() => setAim(undefined)} />
+      )}
       {asksPeriod && (
-        <StatementPeriodSheet contact={contact} onClose={() => setAsksPeriod(false)} />
+        <StatementPeriodSheet
+          contact={contact}
+          onClose={() => setAsksPeriod(false)}
+        />
       )}
     </Card>
   );

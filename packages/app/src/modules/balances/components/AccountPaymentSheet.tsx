@@ -91,7 +91,9 @@ export function AccountPaymentSheet({
         title={t(`${kind}.${purpose}`)}
         subtitle={contact?.name}
         onClose={onClose}
-        footer={<Button grow label={t('common:save')} onPress={form.submitForm} />}
+        footer={
+          <Button grow label={t('common:save')} onPress={form.submitForm} />
+        }
       >
         <FormError />
         <FormDecimalField
@@ -103,11 +105,21 @@ export function AccountPaymentSheet({
         <FormChoiceField
           name="method"
           label={t('payment.method')}
-          options={METHODS.map(value => ({value, label: format.wording(METHOD_NAMES[value])}))}
+          options={METHODS.map(value => ({
+            value,
+            label: format.wording(METHOD_NAMES[value]),
+          }))}
         />
-        {isCheque && <FormDateField name="dueDate" label={t('payment.dueDate')} />}
+        {isCheque && (
+          <FormDateField name="dueDate" label={t('payment.dueDate')} />
+        )}
         <Row align="flex-start">
-          <FormDateField grow name="date" label={t('payment.date')} max={today} />
+          <FormDateField
+            grow
+            name="date"
+            label={t('payment.date')}
+            max={today}
+          />
           <FormTextField
             grow
             name="reference"

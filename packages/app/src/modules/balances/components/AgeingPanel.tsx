@@ -6,7 +6,10 @@ import {useLocalQuery} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 
-export function useAgeingFilter({kind, days}: ScreenProps<'WhoOwes'>['params']): AgeingFilter {
+export function useAgeingFilter({
+  kind,
+  days,
+}: ScreenProps<'WhoOwes'>['params']): AgeingFilter {
   return {
     kind: kind === 'purchase' ? kind : 'sales',
     bucket: AGEING_BUCKETS.find(bucket => bucket === days),
@@ -15,7 +18,13 @@ export function useAgeingFilter({kind, days}: ScreenProps<'WhoOwes'>['params']):
 }
 
 /** The choice of a bucket, and the sum of the list below. */
-export function AgeingPanel({filter, children}: {filter: AgeingFilter; children?: ReactNode}): ReactElement {
+export function AgeingPanel({
+  filter,
+  children,
+}: {
+  filter: AgeingFilter;
+  children?: ReactNode;
+}): ReactElement {
   const t = useT('balances');
   const reportWord = useT('reports');
   const format = useFormat();

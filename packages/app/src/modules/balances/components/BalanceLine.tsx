@@ -7,7 +7,9 @@ import {useFormat, useT} from '../../../shared';
 import {isAny, standingOf, useAccountWords} from '../data/entries';
 
 /** A contact's balance and what is overdue, where there is either. */
-export const BalanceLine = memo(function ContactBalanceLine(side: AccountSide): ReactElement | null {
+export const BalanceLine = memo(function ContactBalanceLine(
+  side: AccountSide,
+): ReactElement | null {
   const t = useT('balances');
   const format = useFormat();
   const words = useAccountWords();

@@ -42,17 +42,30 @@ const schema = field.shape({
   date: field.date().required(),
 });
 
-function OpeningForm({contact, side: first, openings, onClose}: Props & {openings: AccountEntry[]}): ReactElement {
+function OpeningForm({
+  contact,
+  side: first,
+  openings,
+  onClose,
+}: Props & {openings: AccountEntry[]}): ReactElement {
   const t = useT('balances');
   const format = useFormat();
   const save = useCommand('setOpeningBalance');
   const today = format.today();
   const openingOf = (side: OrderKind): AccountEntry | undefined =>
-    openings.find(entry => entry.kind === side && standingOf(entry.amount) !== 'settled');
-  const kinds = ORDER_KINDS.filter(side => ORDER_KINDS_OF[contact.type].includes(side) || openingOf(side));
-  const [kind, setKind] = useState(first ?? kinds.find(openingOf) ?? kinds[0] ?? 'sales');
+    openings.find(
+      entry => entry.kind === side && standingOf(entry.amount) !== 'settled',
+    );
+  const kinds = ORDER_KINDS.filter(
+    side => ORDER_KINDS_OF[contact.type].includes(side) || openingOf(side),
+  );
+  const [kind, setKind] = useState(
+    first ?? kinds.find(openingOf) ?? kinds[0] ?? 'sales',
+  );
 
-  function valuesOf(side: OrderKind): Record<'standing' | 'amount' | 'date', string> {
+  function valuesOf(
+    side: OrderKind,
+  ): Record<'standing' | 'amount' | 'date', string> {
     const entry = openingOf(side);
     return {
       standing: standingOf(entry ? balanceEffectOf(entry) : signedFor(side, 1)),
@@ -66,7 +79,12 @@ function OpeningForm({contact, side: first, openings, onClose}: Props & {opening
     initialValues: valuesOf(kind),
     async onSubmit({standing, amount, date}) {
       const balance = standing === 'owed' ? amount : `-${amount}`;
-      await save({id: contact.id, kind, amount: signedFor(kind, balance), date});
+      await save({
+        id: contact.id,
+        kind,
+        amount: signedFor(kind, balance),
+        date,
+      });
       onClose();
       showToast({message: t('common:saved')});
     },
@@ -77,7 +95,9 @@ function OpeningForm({contact, side: first, openings, onClose}: Props & {opening
         title={t('opening.title')}
         subtitle={contact.name}
         onClose={onClose}
-        footer={<Button grow label={t('common:save')} onPress={form.submitForm} />}
+        footer={
+          <Button grow label={t('common:save')} onPress={form.submitForm} />
+        }
       >
         {kinds.length > 1 && (
           <SegmentedControl
@@ -93,9 +113,16 @@ function OpeningForm({contact, side: first, openings, onClose}: Props & {opening
         <FormChoiceField
           name="standing"
           label={t('opening.who')}
-          options={STANDINGS.map(value => ({value, label: t(`balance.${value}`)}))}
+          options={STANDINGS.map(value => ({
+            value,
+            label: t(`balance.${value}`),
+          }))}
         />
-        <FormDecimalField name="amount" label={t('payment.amount')} suffix={format.currency} />
+        <FormDecimalField
+          name="amount"
+          label={t('payment.amount')}
+          suffix={format.currency}
+        />
         <FormDateField name="date" label={t('payment.date')} max={today} />
         <Text variant="caption">{t('opening.note')}</Text>
         <FormError />
@@ -107,5 +134,7 @@ function OpeningForm({contact, side: first, openings, onClose}: Props & {opening
 export function OpeningBalanceSheet(props: Props): ReactElement | null {
   const openings = useLocalQuery(openingBalances, props.contact.id).data;
   const versions = openings?.map(entry => entry.version).join();
-  return openings ? <OpeningForm key={versions} {...props} openings={openings} /> : null;
+  return openings ? (
+    <OpeningForm key={versions} {...props} openings={openings} />
+  ) : null;
 }

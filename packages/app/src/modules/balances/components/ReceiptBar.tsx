@@ -23,7 +23,10 @@ export function ReceiptBar({entry}: {entry: AccountEntry}): ReactElement {
   const name = `${format.wording(receiptTitle(entry))} ${receiptCode(entry)}`;
 
   async function share(): Promise<void> {
-    const {company, party, orderNumber} = await receiptSource(records, entry.id);
+    const {company, party, orderNumber} = await receiptSource(
+      records,
+      entry.id,
+    );
     const facts = [
       {label: t(`${entry.kind}.party`), value: party.name},
       {label: t('payment.amount'), value: format.money(entry.amount)},
@@ -32,9 +35,14 @@ export function ReceiptBar({entry}: {entry: AccountEntry}): ReactElement {
     const paragraphs = [
       [company.name, name],
       facts.map(({label, value}) => `${label}: ${value}`),
-      entryParts(entry, language).map(({label, amount}) => `${label}: ${format.money(amount)}`),
+      entryParts(entry, language).map(
+        ({label, amount}) => `${label}: ${format.money(amount)}`,
+      ),
     ];
-    await shareText(paragraphs.map(lines => lines.join('\n')).join('\n\n'), t('entry.cannotShare'));
+    await shareText(
+      paragraphs.map(lines => lines.join('\n')).join('\n\n'),
+      t('entry.cannotShare'),
+    );
   }
 
   return (
@@ -43,9 +51,19 @@ export function ReceiptBar({entry}: {entry: AccountEntry}): ReactElement {
         variant="outlined"
         icon="file-pdf-box"
         label={t('entry.pdf')}
-        onPress={() => navigate('Document', {path: `/account-payments/${entry.id}/pdf`, name})}
+        onPress={() =>
+          navigate('Document', {
+            path: `/account-payments/${entry.id}/pdf`,
+            name,
+          })
+        }
       />
-      <Button grow icon="share-variant-outline" label={t('entry.share')} onPress={() => withRetryToast(share)} />
+      <Button
+        grow
+        icon="share-variant-outline"
+        label={t('entry.share')}
+        onPress={() => withRetryToast(share)}
+      />
     </ActionBar>
   );
 }

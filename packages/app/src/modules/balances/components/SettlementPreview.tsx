@@ -50,7 +50,9 @@ function ItemRow({
           <Column gap="none" align="flex-end">
             {share ? <Text variant="strong">{format.money(share)}</Text> : null}
             <Text variant="caption" tone={isAny(left) ? undefined : 'success'}>
-              {isAny(left) ? t('preview.left', {amount: format.money(left)}) : t('preview.settled')}
+              {isAny(left)
+                ? t('preview.left', {amount: format.money(left)})
+                : t('preview.settled')}
             </Text>
           </Column>
           <Icon
@@ -65,14 +67,27 @@ function ItemRow({
 }
 
 /** What the form's amount settles. Until a row is tapped the payment names nothing, and so still finds open items if a colleague is quicker. */
-export function SettlementPreview({side: {contactId, kind}}: {side: AccountSide}): ReactElement | null {
+export function SettlementPreview({
+  side: {contactId, kind},
+}: {
+  side: AccountSide;
+}): ReactElement | null {
   const t = useT('balances');
   const format = useFormat();
-  const {values, setValues} = useFormikContext<{amount: string; invoiceIds?: string[]}>();
+  const {values, setValues} = useFormikContext<{
+    amount: string;
+    invoiceIds?: string[];
+  }>();
   const [suggested, setSuggested] = useState(values.amount);
   const [shown, setShown] = useState(ROWS_AT_ONCE);
-  const amount = AMOUNT.isValidSync(values.amount) ? AMOUNT.cast(values.amount) : '0';
-  const {data: items, error, retry} = useLocalQuery(
+  const amount = AMOUNT.isValidSync(values.amount)
+    ? AMOUNT.cast(values.amount)
+    : '0';
+  const {
+    data: items,
+    error,
+    retry,
+  } = useLocalQuery(
     itemsToSettle,
     {contactId, kind, amount, atLeast: shown + 1},
     {keepPrevious: true},
@@ -92,12 +107,18 @@ export function SettlementPreview({side: {contactId, kind}}: {side: AccountSide}
     const following = isAny(total) ? total : '';
     const follows = values.amount === suggested;
     if (follows) setSuggested(following);
-    void setValues({...values, invoiceIds, amount: follows ? following : values.amount});
+    void setValues({
+      ...values,
+      invoiceIds,
+      amount: follows ? following : values.amount,
+    });
   }
 
   return (
     <Column gap="xs" testID="settlement">
-      {isAny(rest) && <Notice message={t('preview.credit', {amount: format.money(rest)})} />}
+      {isAny(rest) && (
+        <Notice message={t('preview.credit', {amount: format.money(rest)})} />
+      )}
       {items.length > 0 && <Text variant="label">{t('preview.title')}</Text>}
       {items.slice(0, shown).map(item => (
         <ItemRow
@@ -109,7 +130,11 @@ export function SettlementPreview({side: {contactId, kind}}: {side: AccountSide}
         />
       ))}
       {items.length > shown && (
-        <Button variant="text" label={t('preview.more')} onPress={() => setShown(shown + ROWS_AT_ONCE)} />
+        <Button
+          variant="text"
+          label={t('preview.more')}
+          onPress={() => setShown(shown + ROWS_AT_ONCE)}
+        />
       )}
     </Column>
   );

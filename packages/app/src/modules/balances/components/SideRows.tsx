@@ -23,7 +23,11 @@ export function SideRows({
   const mayBook = useMayBook()(kind);
   const applyCredit = useCommand('applyCredit');
   const direction = kind === 'sales' ? 'received' : 'given';
-  const cheques = useLocalQuery(chequeSums, {direction, contactId, today: format.today()}).data;
+  const cheques = useLocalQuery(chequeSums, {
+    direction,
+    contactId,
+    today: format.today(),
+  }).data;
   const applying = {
     label: t('credit.apply'),
     onPress: () =>
@@ -50,7 +54,12 @@ export function SideRows({
           subtitle={t(`${kind}.credit`)}
           trailing={
             mayBook && (
-              <Button compact variant="text" label={t(`${kind}.refund`)} onPress={() => onRefund(freeCredit)} />
+              <Button
+                compact
+                variant="text"
+                label={t(`${kind}.refund`)}
+                onPress={() => onRefund(freeCredit)}
+              />
             )
           }
         />

@@ -6,7 +6,14 @@ import {
 } from '@erp/domain';
 import {Button, Row, Sheet} from '@erp/ui';
 import type {ReactElement} from 'react';
-import {Form, FormDateField, RangePresets, useForm, useFormat, useT} from '../../../shared';
+import {
+  Form,
+  FormDateField,
+  RangePresets,
+  useForm,
+  useFormat,
+  useT,
+} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 
 export function StatementPeriodSheet({
@@ -43,12 +50,26 @@ export function StatementPeriodSheet({
         onClose={onClose}
         footer={
           <>
-            <Button grow variant="outlined" label={t('statement.allDates')} onPress={() => show()} />
-            <Button grow label={t('statement.show')} onPress={form.submitForm} />
+            <Button
+              grow
+              variant="outlined"
+              label={t('statement.allDates')}
+              onPress={() => show()}
+            />
+            <Button
+              grow
+              label={t('statement.show')}
+              onPress={form.submitForm}
+            />
           </>
         }
       >
-        <RangePresets wrap range={form.values} today={today} onChange={form.setValues} />
+        <RangePresets
+          wrap
+          range={form.values}
+          today={today}
+          onChange={form.setValues}
+        />
         <Row align="flex-start">
           <FormDateField grow name="from" label={rangeWord('range.from')} />
           <FormDateField grow name="to" label={rangeWord('range.to')} />

@@ -39,7 +39,9 @@ const StatementRow = memo(function StatementEntryRow({
       {number ? <Text variant="caption">{number}</Text> : null}
       <Row wrap>
         <Text variant="caption">{format.date(entry.date)}</Text>
-        {isPending && <Badge label={t('common:pending')} icon="cloud-upload-outline" />}
+        {isPending && (
+          <Badge label={t('common:pending')} icon="cloud-upload-outline" />
+        )}
         <Text variant="caption" align="right" style={styles.balance}>
           {useAccountWords().balance(entry.balance)}
         </Text>

@@ -77,8 +77,15 @@ export function useAccountWords(): AccountWords {
     due(date) {
       const count = daysBetween(date, format.today());
       return count > 0
-        ? {icon: 'clock-alert-outline', tone: 'error', text: invoiceWord('late', {count})}
-        : {icon: 'calendar-outline', text: invoiceWord('dueOn', {date: format.date(date)})};
+        ? {
+            icon: 'clock-alert-outline',
+            tone: 'error',
+            text: invoiceWord('late', {count}),
+          }
+        : {
+            icon: 'calendar-outline',
+            text: invoiceWord('dueOn', {date: format.date(date)}),
+          };
     },
   };
 }

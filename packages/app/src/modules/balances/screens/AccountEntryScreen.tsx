@@ -8,15 +8,40 @@ import {
   sizeOfAmount,
   type AccountEntry,
 } from '@erp/domain';
-import {Badge, Button, Card, ConfirmSheet, Divider, KeyValue, ListRow, Notice, Row, ScrollScreen, Section, Text} from '@erp/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  ConfirmSheet,
+  Divider,
+  KeyValue,
+  ListRow,
+  Notice,
+  Row,
+  ScrollScreen,
+  Section,
+  Text,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useCommand, useIsPending, useRecord, useWorkspace, withRetryToast} from '../../../data';
+import {
+  useCommand,
+  useIsPending,
+  useRecord,
+  useWorkspace,
+  withRetryToast,
+} from '../../../data';
 import {NoRecord, useFormat, useLanguage, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {AccountPaymentSheet} from '../components/AccountPaymentSheet';
 import {OpeningBalanceSheet} from '../components/OpeningBalanceSheet';
 import {ReceiptBar} from '../components/ReceiptBar';
-import {ENTRY_TONES, isAny, standingOf, useMayBook, useOpenDocument} from '../data/entries';
+import {
+  ENTRY_TONES,
+  isAny,
+  standingOf,
+  useMayBook,
+  useOpenDocument,
+} from '../data/entries';
 
 function Summary({entry}: {entry: AccountEntry}): ReactElement {
   const t = useT('balances');
@@ -24,13 +49,20 @@ function Summary({entry}: {entry: AccountEntry}): ReactElement {
   const language = useLanguage();
   const isPending = useIsPending(entry.id);
   return (
-    <Card testID="entry-summary" tone={entry.voidedAt ? 'neutral' : ENTRY_TONES[entry.type]}>
+    <Card
+      testID="entry-summary"
+      tone={entry.voidedAt ? 'neutral' : ENTRY_TONES[entry.type]}
+    >
       <Row justify="space-between" wrap>
         <Text selectable variant="display">
           {format.money(sizeOfAmount(entry.amount))}
         </Text>
-        {entry.type === 'opening' && <Badge label={t(`balance.${standingOf(balanceEffectOf(entry))}`)} />}
-        {isPending && <Badge label={t('common:pending')} icon="cloud-upload-outline" />}
+        {entry.type === 'opening' && (
+          <Badge label={t(`balance.${standingOf(balanceEffectOf(entry))}`)} />
+        )}
+        {isPending && (
+          <Badge label={t('common:pending')} icon="cloud-upload-outline" />
+        )}
       </Row>
       <Divider />
       {entryFacts(entry, language).map(fact => (
@@ -79,7 +111,11 @@ function EntryView({entry}: {entry: AccountEntry}): ReactElement {
     title: format.wording(ENTRY_NAMES[kind][type]),
     subtitle: isMoney(entry) ? receiptCode(entry) : undefined,
     actions: [
-      mayCorrect && {icon: 'pencil-outline', label: t('common:edit'), onPress: () => setSheet('opening')},
+      mayCorrect && {
+        icon: 'pencil-outline',
+        label: t('common:edit'),
+        onPress: () => setSheet('opening'),
+      },
     ],
   });
   return (
@@ -87,7 +123,10 @@ function EntryView({entry}: {entry: AccountEntry}): ReactElement {
       {voidedAt ? (
         <Notice
           tone="error"
-          message={invoiceWord('payments.voidedBy', {name: entry.voidedBy, moment: format.dateTime(voidedAt)})}
+          message={invoiceWord('payments.voidedBy', {
+            name: entry.voidedBy,
+            moment: format.dateTime(voidedAt),
+          })}
         />
       ) : null}
       <Summary entry={entry} />
@@ -115,13 +154,20 @@ function EntryView({entry}: {entry: AccountEntry}): ReactElement {
         />
       )}
       {mayBook && hasReceipt && (
-        <Button variant="text" tone="error" label={voiding} onPress={() => setSheet('void')} />
+        <Button
+          variant="text"
+          tone="error"
+          label={voiding}
+          onPress={() => setSheet('void')}
+        />
       )}
       <ConfirmSheet
         visible={sheet === 'void'}
         tone="error"
         title={invoiceWord('payments.voidTitle')}
-        message={t(type === 'refund' ? 'void.refund' : 'void.payment', {amount: format.money(entry.amount)})}
+        message={t(type === 'refund' ? 'void.refund' : 'void.payment', {
+          amount: format.money(entry.amount),
+        })}
         confirmLabel={invoiceWord('payments.voidConfirm')}
         onClose={close}
         onConfirm={() =>
@@ -133,16 +179,26 @@ function EntryView({entry}: {entry: AccountEntry}): ReactElement {
       />
       {sheet === 'refund' && (
         <AccountPaymentSheet
-          aim={{contactId, kind, refund: true, sourceId: id, amount: unappliedAmount}}
+          aim={{
+            contactId,
+            kind,
+            refund: true,
+            sourceId: id,
+            amount: unappliedAmount,
+          }}
           onClose={close}
         />
       )}
-      {sheet === 'opening' && contact && <OpeningBalanceSheet contact={contact} side={kind} onClose={close} />}
+      {sheet === 'opening' && contact && (
+        <OpeningBalanceSheet contact={contact} side={kind} onClose={close} />
+      )}
     </ScrollScreen>
   );
 }
 
-export function AccountEntryScreen({params}: ScreenProps<'AccountEntry'>): ReactElement {
+export function AccountEntryScreen({
+  params,
+}: ScreenProps<'AccountEntry'>): ReactElement {
   const t = useT('balances');
   const record = useRecord('accountEntries', params.id);
   return record.data ? (

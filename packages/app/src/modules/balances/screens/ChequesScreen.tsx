@@ -1,6 +1,14 @@
 import {chequeList, chequeSums, type ChequeFilter} from '@erp/client';
 import type {AccountEntry} from '@erp/domain';
-import {ChipRow, HeaderPanel, KeyValue, RecordCard, Screen, SegmentedControl, VirtualList} from '@erp/ui';
+import {
+  ChipRow,
+  HeaderPanel,
+  KeyValue,
+  RecordCard,
+  Screen,
+  SegmentedControl,
+  VirtualList,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useLocalQuery, usePagedQuery, useRecord} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -48,7 +56,10 @@ export function ChequesScreen({params}: ScreenProps<'Cheques'>): ReactElement {
       <HeaderPanel>
         <SegmentedControl
           label={t('titles.cheques')}
-          options={DIRECTIONS.map(value => ({value, label: t(`cheques.${value}`)}))}
+          options={DIRECTIONS.map(value => ({
+            value,
+            label: t(`cheques.${value}`),
+          }))}
           value={filter.direction}
           onChange={direction => setParams<'Cheques'>({direction})}
         />
@@ -59,7 +70,9 @@ export function ChequesScreen({params}: ScreenProps<'Cheques'>): ReactElement {
             {value: true, label: t('cheques.past')},
           ]}
           value={filter.past}
-          onChange={past => setParams<'Cheques'>({filter: past ? 'past' : undefined})}
+          onChange={past =>
+            setParams<'Cheques'>({filter: past ? 'past' : undefined})
+          }
         />
         <KeyValue
           strong

@@ -1,6 +1,13 @@
 import {openItemList} from '@erp/client';
 import {dueDateOf, isInvoice, openOn} from '@erp/domain';
-import {ActionBar, Button, RecordCard, Screen, useRecordHeight, VirtualList} from '@erp/ui';
+import {
+  ActionBar,
+  Button,
+  RecordCard,
+  Screen,
+  useRecordHeight,
+  VirtualList,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {usePagedQuery, useRecord} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -8,7 +15,9 @@ import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {AgeingPanel, useAgeingFilter} from '../components/AgeingPanel';
 import {useAccountWords, useOpenDocument} from '../data/entries';
 
-export function OpenItemsScreen({params}: ScreenProps<'OpenItems'>): ReactElement {
+export function OpenItemsScreen({
+  params,
+}: ScreenProps<'OpenItems'>): ReactElement {
   const t = useT('balances');
   const format = useFormat();
   const words = useAccountWords();
@@ -40,7 +49,9 @@ export function OpenItemsScreen({params}: ScreenProps<'OpenItems'>): ReactElemen
               title={words.item(item)}
               amount={format.money(openOn(item))}
               lines={[due]}
-              onPress={() => open(isInvoice(item) ? 'invoice' : item.type, item.id)}
+              onPress={() =>
+                open(isInvoice(item) ? 'invoice' : item.type, item.id)
+              }
             />
           );
         }}

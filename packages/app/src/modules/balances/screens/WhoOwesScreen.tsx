@@ -1,6 +1,12 @@
 import {owingContacts} from '@erp/client';
 import {ORDER_KINDS} from '@erp/domain';
-import {RecordCard, Screen, SegmentedControl, useRecordHeight, VirtualList} from '@erp/ui';
+import {
+  RecordCard,
+  Screen,
+  SegmentedControl,
+  useRecordHeight,
+  VirtualList,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {usePagedQuery} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -21,7 +27,10 @@ export function WhoOwesScreen({params}: ScreenProps<'WhoOwes'>): ReactElement {
       {
         icon: 'checkbook',
         label: t('titles.cheques'),
-        onPress: () => navigate('Cheques', {direction: kind === 'sales' ? 'received' : 'given'}),
+        onPress: () =>
+          navigate('Cheques', {
+            direction: kind === 'sales' ? 'received' : 'given',
+          }),
       },
     ],
   });
@@ -30,7 +39,10 @@ export function WhoOwesScreen({params}: ScreenProps<'WhoOwes'>): ReactElement {
       <AgeingPanel filter={filter}>
         <SegmentedControl
           label={t('side')}
-          options={ORDER_KINDS.map(value => ({value, label: t(`${value}.owing`)}))}
+          options={ORDER_KINDS.map(value => ({
+            value,
+            label: t(`${value}.owing`),
+          }))}
           value={kind}
           onChange={side => setParams<'WhoOwes'>({kind: side})}
         />

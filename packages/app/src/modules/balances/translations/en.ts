@@ -1,7 +1,21 @@
 export const en = {
-  titles: {whoOwes: 'Who owes', openItems: 'Open items', cheques: 'Cheques', entry: 'Account entry'},
-  balance: {title: 'Balance', owed: 'Owes you', owing: 'You owe', settled: 'Nothing is owed'},
-  standing: {owed: 'Owes you {{amount}}', owing: 'You owe {{amount}}', settled: 'Settled'},
+  titles: {
+    whoOwes: 'Who owes',
+    openItems: 'Open items',
+    cheques: 'Cheques',
+    entry: 'Account entry',
+  },
+  balance: {
+    title: 'Balance',
+    owed: 'Owes you',
+    owing: 'You owe',
+    settled: 'Nothing is owed',
+  },
+  standing: {
+    owed: 'Owes you {{amount}}',
+    owing: 'You owe {{amount}}',
+    settled: 'Settled',
+  },
   side: 'Side of the account',
   sales: {
     party: 'Customer',
@@ -71,8 +85,10 @@ export const en = {
   void: {
     action: 'Void',
     cheque: 'Void, or mark as bounced',
-    payment: '{{amount}} leaves the statement, and what it settled is open again.',
-    refund: '{{amount}} leaves the statement, and the credit that it paid back stands again.',
+    payment:
+      '{{amount}} leaves the statement, and what it settled is open again.',
+    refund:
+      '{{amount}} leaves the statement, and the credit that it paid back stands again.',
   },
   owing: {
     days: 'Days past due',

@@ -1,9 +1,23 @@
 import type {en} from './en';
 
 export const tr: typeof en = {
-  titles: {whoOwes: 'Borç ve alacak', openItems: 'Açık kalemler', cheques: 'Çekler', entry: 'Cari hareket'},
-  balance: {title: 'Bakiye', owed: 'Alacağınız', owing: 'Borcunuz', settled: 'Borç ya da alacak yok'},
-  standing: {owed: 'Alacağınız {{amount}}', owing: 'Borcunuz {{amount}}', settled: 'Bakiye yok'},
+  titles: {
+    whoOwes: 'Borç ve alacak',
+    openItems: 'Açık kalemler',
+    cheques: 'Çekler',
+    entry: 'Cari hareket',
+  },
+  balance: {
+    title: 'Bakiye',
+    owed: 'Alacağınız',
+    owing: 'Borcunuz',
+    settled: 'Borç ya da alacak yok',
+  },
+  standing: {
+    owed: 'Alacağınız {{amount}}',
+    owing: 'Borcunuz {{amount}}',
+    settled: 'Bakiye yok',
+  },
   side: 'Hesabın tarafı',
   sales: {
     party: 'Müşteri',
@@ -51,7 +65,8 @@ export const tr: typeof en = {
   },
   statement: {
     title: 'Ekstre',
-    empty: 'Bu hesapta henüz hareket yok. Faturalar ve ödemeler burada görünür.',
+    empty:
+      'Bu hesapta henüz hareket yok. Faturalar ve ödemeler burada görünür.',
     pdf: 'Ekstre PDF’i',
     allDates: 'Tüm tarihler',
     show: 'Göster',
@@ -74,7 +89,8 @@ export const tr: typeof en = {
     action: 'İptal et',
     cheque: 'İptal et veya karşılıksız işle',
     payment: '{{amount}} ekstreden çıkar ve kapattığı kalemler yeniden açılır.',
-    refund: '{{amount}} ekstreden çıkar ve geri ödenen avans yeniden kullanılabilir.',
+    refund:
+      '{{amount}} ekstreden çıkar ve geri ödenen avans yeniden kullanılabilir.',
   },
   owing: {
     days: 'Vadesi geçen gün',

@@ -23,7 +23,11 @@ export function ContactFacts({contact}: {contact: Contact}): ReactElement {
     );
   const tax = compact([taxNumber, taxOffice]).join(' · ');
   return (
-    <CollapsibleSection icon="card-account-details-outline" title={t('details')} summary={phone ?? undefined}>
+    <CollapsibleSection
+      icon="card-account-details-outline"
+      title={t('details')}
+      summary={phone ?? undefined}
+    >
       {contact.name.length > HEADER_NAME_LENGTH && (
         <ListRow
           icon="account-outline"

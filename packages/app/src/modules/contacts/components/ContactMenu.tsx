@@ -56,7 +56,12 @@ export function ContactMenu({
         {...{visible, onClose}}
         title={name}
         actions={[
- hasOpening && {icon: 'flag-outline', label: accountWord('opening.title'), description: accountWord('opening.description'), onPress: () => setAsksOpening(true)},
+          hasOpening && {
+            icon: 'flag-outline',
+            label: accountWord('opening.title'),
+            description: accountWord('opening.description'),
+            onPress: () => setAsksOpening(true),
+          },
           {
             icon: archived ? 'archive-arrow-up-outline' : 'archive-outline',
             label: t(archived ? 'common:restore' : 'common:archive'),
@@ -71,7 +76,12 @@ export function ContactMenu({
           },
         ]}
       />
-      {asksOpening && <OpeningBalanceSheet contact={contact} onClose={() => setAsksOpening(false)} />}
+      {asksOpening && (
+        <OpeningBalanceSheet
+          contact={contact}
+          onClose={() => setAsksOpening(false)}
+        />
+      )}
       <ConfirmSheet
         visible={asking}
         tone="error"

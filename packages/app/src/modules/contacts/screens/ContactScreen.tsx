@@ -1,11 +1,7 @@
 import type {Contact} from '@erp/domain';
 import {Notice, Screen, SegmentedControl, VirtualList} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {
-  useIsPending,
-  useRecord,
-  useWorkspace,
-} from '../../../data';
+import {useIsPending, useRecord, useWorkspace} from '../../../data';
 import {NoRecord, useT, useText} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {AccountCard} from '../../balances';

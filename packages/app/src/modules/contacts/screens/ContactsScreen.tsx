@@ -39,8 +39,17 @@ export function ContactsScreen({
     onPress: () => navigate('ContactForm', {type}),
   };
   const importFile = (): void => navigate('ContactImport', {type});
+  const accountWord = useT('balances');
   useHeader({
     actions: [
+      {
+        icon: 'account-cash-outline',
+        label: accountWord('titles.whoOwes'),
+        onPress: () =>
+          navigate('WhoOwes', {
+            kind: type === 'supplier' ? 'purchase' : 'sales',
+          }),
+      },
       {
         icon: mayEdit ? 'file-import-outline' : 'file-export-outline',
         label: t(mayEdit ? 'titles.contactImport' : 'import.exportTitle'),

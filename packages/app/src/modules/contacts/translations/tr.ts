@@ -89,9 +89,10 @@ export const tr: typeof en = {
   },
   remove: {
     title: '{{name}} silinsin mi?',
-    message: 'Bu işlem geri alınamaz. Siparişi olan cari silinmez, arşivlenir.',
+    message:
+      'Bu işlem geri alınamaz. Siparişi veya ödemesi olan cari silinmez, arşivlenir.',
     deleted: '{{name}} silindi',
-    archived: '{{name}} bir siparişte geçtiği için arşivlendi',
+    archived: '{{name}} bir siparişte veya ödemede geçtiği için arşivlendi',
   },
   noApp: 'Bu cihazda bunu açabilecek bir uygulama yok.',
   missing: 'Böyle bir cari yok ya da silinmiş.',

@@ -21,7 +21,8 @@ import {useHeader, type ScreenProps} from '../../../shell';
 
 /** The path comes from a URL, which must not make the app call just any route. */
 const PDF_ROUTE = /^\/(invoices|orders)\/[\da-f-]{36}\/(pdf|delivery-note)$/;
-const ACCOUNT_PDF_ROUTE = /^\/(account-payments\/[\da-f-]{36}\/pdf|contacts\/[\da-f-]{36}\/statement\/pdf(\?from=[\d-]+&to=[\d-]+)?)$/;
+const ACCOUNT_PDF_ROUTE =
+  /^\/(account-payments\/[\da-f-]{36}\/pdf|contacts\/[\da-f-]{36}\/statement\/pdf(\?from=[\d-]+&to=[\d-]+)?)$/;
 
 function Document({path, title}: {path: string; title: string}): ReactElement {
   const t = useT('documents');

@@ -1,11 +1,5 @@
 import {METHOD_NAMES, type Invoice, type Payment} from '@erp/domain';
-import {
-  Badge,
-  Button,
-  ConfirmSheet,
-  ListRow,
-  Section,
-} from '@erp/ui';
+import {Badge, Button, ConfirmSheet, ListRow, Section} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useCommand, withRetryToast} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -51,8 +45,18 @@ export function PaymentsSection({
         tone={voided ? 'neutral' : 'success'}
         title={amount}
         subtitle={voided ? `${made}\n${voided}` : made}
-        trailing={voided ? <Badge label={t('payments.voided')} /> : sourceId ? undefined : button}
-        onPress={sourceId ? () => open(method === 'return' ? method : 'payment', sourceId) : undefined}
+        trailing={
+          voided ? (
+            <Badge label={t('payments.voided')} />
+          ) : sourceId ? undefined : (
+            button
+          )
+        }
+        onPress={
+          sourceId
+            ? () => open(method === 'return' ? method : 'payment', sourceId)
+            : undefined
+        }
       />
     );
   }

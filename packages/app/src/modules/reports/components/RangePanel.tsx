@@ -1,7 +1,4 @@
-import {
-  type CalendarDate,
-  type DateRange,
-} from '@erp/domain';
+import {type CalendarDate, type DateRange} from '@erp/domain';
 import {HeaderPanel, Row} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {DateField, RangePresets, useT} from '../../../shared';

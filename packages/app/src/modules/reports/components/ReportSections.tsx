@@ -173,7 +173,12 @@ export function AgeingSection({
             onPress={() => navigate('WhoOwes', {kind, days: bucket})}
           />
         ))}
-      {exact(credit).gt(0) && <KeyValue label={t(`ageing.${creditName}`)} value={format.money(credit)} />}
+      {exact(credit).gt(0) && (
+        <KeyValue
+          label={t(`ageing.${creditName}`)}
+          value={format.money(credit)}
+        />
+      )}
     </Section>
   );
 }

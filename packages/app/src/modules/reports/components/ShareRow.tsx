@@ -1,5 +1,15 @@
 import {exact, type Decimal} from '@erp/domain';
-import {Column, Icon, KeyValue, ProgressBar, size, space, Text, Touchable, type Tone} from '@erp/ui';
+import {
+  Column,
+  Icon,
+  KeyValue,
+  ProgressBar,
+  size,
+  space,
+  Text,
+  Touchable,
+  type Tone,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../../shared';
@@ -41,9 +51,16 @@ export function ShareRow({
       {figures}
       <Icon name="chevron-right" />
     </Touchable>
-  ) : figures;
+  ) : (
+    figures
+  );
 }
 
 const styles = StyleSheet.create({
-  link: {flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.target},
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.target,
+  },
 });

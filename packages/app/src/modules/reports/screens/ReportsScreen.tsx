@@ -64,7 +64,10 @@ export function ReportsScreen({params}: ScreenProps<'Reports'>): ReactElement {
   const answer = useServerQuery<Report>(
     '/reports',
     {...range},
-    {enabled: isValid, reads: ['orders', 'invoices', 'accountEntries', 'products', 'variants']},
+    {
+      enabled: isValid,
+      reads: ['orders', 'invoices', 'accountEntries', 'products', 'variants'],
+    },
   );
   return (
     <ScrollScreen onRefresh={async () => answer.retry()} header={panel}>

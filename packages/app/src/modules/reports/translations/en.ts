@@ -159,7 +159,8 @@ export const en = {
   },
   asOf: 'As of {{date}}, whatever the range',
   ageing: {
-customerCredit: 'Customers’ credit', supplierCredit: 'Credit with suppliers',
+    customerCredit: 'Customers’ credit',
+    supplierCredit: 'Credit with suppliers',
     receivables: 'Receivables',
     payables: 'Payables',
     none: 'Nothing is open.',

@@ -161,7 +161,8 @@ export const tr: typeof en = {
   },
   asOf: '{{date}} itibarıyla, tarih aralığından bağımsız',
   ageing: {
-customerCredit: 'Alınan avanslar', supplierCredit: 'Verilen avanslar',
+    customerCredit: 'Alınan avanslar',
+    supplierCredit: 'Verilen avanslar',
     receivables: 'Alacaklar',
     payables: 'Borçlar',
     none: 'Açık fatura yok.',

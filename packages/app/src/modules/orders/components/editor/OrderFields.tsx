@@ -25,22 +25,26 @@ export function PartyAndDate({
     ? undefined
     : dateFault(date, 'planned', format.today());
   return (
-<Column gap="xs"><Row align="flex-start">
-      <PickerField
-        grow
-        label={t(`${editing.state.kind}.contact`)}
-        text={contact?.name}
-        onPress={onChooseContact}
-      />
-      <DateField
-        label={t('editor.date')}
-        value={date}
-        error={fault && format.wording(fault)}
-        style={styles.date}
-        onChange={day => editing.describe({date: day})}
-      />
-    </Row>
-{contactId ? <BalanceLine contactId={contactId} kind={editing.state.kind} /> : null}</Column>
+    <Column gap="xs">
+      <Row align="flex-start">
+        <PickerField
+          grow
+          label={t(`${editing.state.kind}.contact`)}
+          text={contact?.name}
+          onPress={onChooseContact}
+        />
+        <DateField
+          label={t('editor.date')}
+          value={date}
+          error={fault && format.wording(fault)}
+          style={styles.date}
+          onChange={day => editing.describe({date: day})}
+        />
+      </Row>
+      {contactId ? (
+        <BalanceLine contactId={contactId} kind={editing.state.kind} />
+      ) : null}
+    </Column>
   );
 }
 
