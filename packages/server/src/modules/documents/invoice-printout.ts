@@ -2,7 +2,6 @@ import {
   eInvoiceQrText,
   EXEMPTION_REASONS,
   formatDate,
-  formatMoney,
   hasEDocument,
   INTERNET_SALE_NOTICE,
   openAmountOf,

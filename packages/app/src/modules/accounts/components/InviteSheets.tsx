@@ -1,5 +1,5 @@
 import {inviteMember, type Invitation, type Role} from '@erp/domain';
-import {Button, Notice, Sheet, showToast, Text} from '@erp/ui';
+import {Button, Notice, Sheet, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {
   useCommand,

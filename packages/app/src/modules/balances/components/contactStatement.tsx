@@ -6,7 +6,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
-import type {ContactHistory} from '../../contacts';
+import type {AppModule} from '../../../shell';
 import {ENTRY_TONES, useAccountWords, useOpenDocument} from '../data/entries';
 
 const StatementRow = memo(function StatementEntryRow({
@@ -50,12 +50,12 @@ const StatementRow = memo(function StatementEntryRow({
   );
 });
 
-export const contactStatement: ContactHistory<StatementEntry> = {
+export const contactStatement: AppModule['contactHistory'] = {
   label: 'balances:statement.title',
   empty: {icon: 'scale-balance', message: 'balances:statement.empty'},
   query: statementEntries,
-  keyOf: entry => `${entry.invoiceId} ${entry.id}`,
-  renderRow: entry => <StatementRow entry={entry} />,
+  keyOf: (entry: StatementEntry) => `${entry.invoiceId} ${entry.id}`,
+  renderRow: (entry: StatementEntry) => <StatementRow entry={entry} />,
 };
 
 const styles = StyleSheet.create({

@@ -33,6 +33,7 @@ export const ContactCard = memo(function ContactListCard({
   ...card
 }: ContactCardProps): ReactElement {
   const t = useT('contacts');
+  const accountWord = useT('balances');
   const format = useFormat();
   const pending = useIsPending(contact.id);
   const kind = t(`kinds.${contact.type}`);
@@ -43,6 +44,7 @@ export const ContactCard = memo(function ContactListCard({
       amount={exact(balance).eq(0) ? undefined : format.money(balance)}
       lines={[lineOf(contact) ?? {icon: 'account-outline', text: kind}]}
       badges={[
+        exact(balance).lt(0) && {label: accountWord('balance.owing'), tone: 'caution'},
         pending && {label: t('common:pending'), icon: 'cloud-upload-outline'},
       ]}
       onPress={() => onPick?.(contact)}
