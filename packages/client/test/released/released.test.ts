@@ -48,7 +48,11 @@ test.each(RELEASES)(
     for (const {id, contactId, payments} of stored.invoices) {
       const route = `/contacts/${contactId}/statement`;
       const {entries, closing} = await api.get(route);
-      expect(entries.filter(each => each.invoiceId === id && each.type === 'payment')).toHaveLength(payments.filter(each => !each.voidedAt).length);
+      expect(
+        entries.filter(
+          each => each.invoiceId === id && each.type === 'payment',
+        ),
+      ).toHaveLength(payments.filter(each => !each.voidedAt).length);
       expect((await api.get(`${route}?from=2999-01-01`)).closing).toBe(closing);
     }
     const byKey = Object.assign(server.stranger(), {accessToken: apiKey});

@@ -1,4 +1,5 @@
 import {
+  addDays,
   exact,
   toAmount,
   type Contact,
@@ -63,6 +64,7 @@ export class History {
       await this.workDay(daysAgo);
     }
 
+    await this.collectOnAccount();
     shoppers.buyUnknown();
     for (const {id} of integrations) {
       await clerk.call('PATCH', `/integrations/${id}`, {enabled: true});
@@ -152,6 +154,21 @@ export class History {
       await this.clerk.post(`/invoices/${invoice.id}/einvoice/send`);
     }
     return invoice;
+  }
+
+  private async collectOnAccount(): Promise<void> {
+    const {id, contactId, kind, date} = await this.order('sales', ['confirm']);
+    for (const payment of [
+      {amount: 1000, method: 'cash', orderId: id},
+      {
+        amount: 5000,
+        method: 'cheque',
+        reference: 'ZB 447102',
+        dueDate: addDays(date, 45),
+      },
+    ]) {
+      await this.clerk.post('/account-payments', {contactId, kind, ...payment});
+    }
   }
 
   /** A day that is still to come leaves the invoice open. */

@@ -44,7 +44,10 @@ export const ContactCard = memo(function ContactListCard({
       amount={exact(balance).eq(0) ? undefined : format.money(balance)}
       lines={[lineOf(contact) ?? {icon: 'account-outline', text: kind}]}
       badges={[
-        exact(balance).lt(0) && {label: accountWord('balance.owing'), tone: 'caution'},
+        exact(balance).lt(0) && {
+          label: accountWord('balance.owing'),
+          tone: 'caution',
+        },
         pending && {label: t('common:pending'), icon: 'cloud-upload-outline'},
       ]}
       onPress={() => onPick?.(contact)}
