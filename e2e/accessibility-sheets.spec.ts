@@ -3,6 +3,7 @@ import {
   COMPANY,
   SELLER_TAX_NUMBER,
 } from '../packages/server/test/support/e-invoice-scene';
+import {addPhoto} from '../packages/server/test/support/photos';
 import {TrendyolStandIn} from '../packages/stand-ins/src/marketplaces';
 import {goOffline, goOnline, savePhone} from './offline/device';
 import {shop} from './orders/scene';
@@ -41,6 +42,7 @@ async function tradeWays(
   await api.post(`/stock-counts/${count.id}/lines`, {
     lines: [{variantId: small.id, qty: 3}],
   });
+  await addPhoto(api, shirt);
   const short = await order([[small, 99]]);
   const confirmed = await order([[small, 2]], ['confirm']);
 
@@ -76,6 +78,8 @@ async function tradeWays(
     [`/products/${shirt.id}`, 'Adjust stock', /TS-S/],
     [`/products/${shirt.id}`, /: 2 reserved/],
     [`/products/${shirt.id}`, MORE, /^Delete/],
+    [`/products/${shirt.id}`, MORE, 'Print labels', /^Paper/],
+    [`/products/${shirt.id}`, 'Photo 1 of 1', 'Delete photo'],
     [`/products/edit?id=${shirt.id}`, 'Edit S'],
     ['/orders', 'Filters'],
     [`/orders/${short.id}`, 'Confirm'],
