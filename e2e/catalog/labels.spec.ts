@@ -6,11 +6,17 @@ import {addPlain, chooseFromMenu, scan, shop, shown} from '../orders/scene';
 import {button, DESKTOP, expect, field, inSheet, sheet, test} from '../support';
 
 async function print(page: Page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), inSheet(page, 'Print').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    inSheet(page, 'Print').click(),
+  ]);
   return fs.readFileSync(await download.path());
 }
 
-test('a selection gets barcodes offline, and its printed label finds the variant', async ({api, openDevice}) => {
+test('a selection gets barcodes offline, and its printed label finds the variant', async ({
+  api,
+  openDevice,
+}) => {
   const {shirt} = await shop(api);
   const page = await openDevice(api, {viewport: DESKTOP});
   await page.goto('/products');
@@ -19,7 +25,10 @@ test('a selection gets barcodes offline, and its printed label finds the variant
   await button(page, 'Print labels (1)').click();
   await expect(sheet(page)).toContainText('2 variants have no barcode');
   await inSheet(page, 'Give barcodes now').click();
-  await expect(shown(page, 'label-row')).toHaveText([/S · ₺120.0020\d{11}/, /M · ₺120.0020\d{11}/]);
+  await expect(shown(page, 'label-row')).toHaveText([
+    /S · ₺120.0020\d{11}/,
+    /M · ₺120.0020\d{11}/,
+  ]);
   await inSheet(page, 'Print').click();
   await expect(page.getByText('Needs a connection')).toBeVisible();
 
@@ -39,7 +48,10 @@ test('a selection gets barcodes offline, and its printed label finds the variant
   await expect(shown(page, 'selected-variant')).toContainText('TS-M');
 });
 
-test('a purchase prints a label for each piece that it brought', async ({api, app}) => {
+test('a purchase prints a label for each piece that it brought', async ({
+  api,
+  app,
+}) => {
   const {shirt, small} = await shop(api);
   const tea = await addPlain(api, 'Tea', '4006381333931', {unit: 'kg'});
   const {id} = await api.addOrder(
@@ -56,7 +68,7 @@ test('a purchase prints a label for each piece that it brought', async ({api, ap
   );
   await app.goto(`/orders/${id}`);
   await chooseFromMenu(app, 'Print labels');
-  await field(app, 'Start at label').fill('63');
+  await field(app, 'Start at').fill('63');
   await expect(sheet(app)).toContainText('4 labels2 sheets');
   const pdf = await print(app);
 

@@ -79,6 +79,22 @@ test('a photo of a size that is gone holds nothing up, and can go to the whole p
   ]);
 });
 
+test('a ninth photo waits until another is deleted', async () => {
+  const {api, product, device} = await shopOn(server);
+  const ninth = await takePhoto(device, product);
+  const [first] = await Promise.all(range(8).map(() => addPhoto(api, product)));
+  await device.sync();
+  await device.run('deletePhoto', {id: product.id, photoId: first.id});
+  await device.sync();
+  expect(await device.outline()).toEqual(['addPhoto: refused']);
+
+  await device.store.outbox.retry((await device.queue())[0].id);
+  await expectSettled(device, api);
+  expect((await device.record('products', product.id)).photos[7]).toMatchObject(
+    ninth,
+  );
+});
+
 test('a thumbnail is fetched once', async () => {
   const {api, product, device} = await shopOn(server);
   const photo = await addPhoto(api, product);

@@ -12,7 +12,7 @@ import {
   type Remedy,
   type RuleContext,
 } from '../core';
-import {MOST_PHOTOS, picturedOptions} from './photos';
+import {MOST_PHOTOS, picturedOptions, TOO_MANY_PHOTOS} from './photos';
 import {
   findProduct,
   type Photo,
@@ -92,10 +92,7 @@ export const addPhoto = defineCommand({
         throw idTaken('photoId');
       }
       if (photos.length >= MOST_PHOTOS) {
-        throw wrongState({
-          en: `A product has at most ${MOST_PHOTOS} photos. Delete one first`,
-          tr: `Bir ürünün en fazla ${MOST_PHOTOS} fotoğrafı olabilir. Önce birini silin`,
-        });
+        throw wrongState(TOO_MANY_PHOTOS);
       }
       return [...photos, {id: photoId, ...shownOn(product, shown)}];
     }),

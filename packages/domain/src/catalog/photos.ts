@@ -1,5 +1,5 @@
 import {keyBy} from 'es-toolkit';
-import {codeKey, searchKey} from '../core';
+import {codeKey, searchKey, type Wording} from '../core';
 import {follower} from './follow-options';
 import {
   optionValue,
@@ -12,6 +12,10 @@ import {
 } from './product';
 
 export const MOST_PHOTOS = 8;
+export const TOO_MANY_PHOTOS: Wording = {
+  en: `A product has at most ${MOST_PHOTOS} photos. Delete one first`,
+  tr: `Bir ürünün en fazla ${MOST_PHOTOS} fotoğrafı olabilir. Önce birini silin`,
+};
 
 /** The photo of those options, or else one of the whole product. Never that of another colour. */
 export function photoOf(

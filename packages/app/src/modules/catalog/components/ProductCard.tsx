@@ -4,6 +4,7 @@ import {
   RecordCard,
   useRecordHeight,
   type BadgeProps,
+  type IconName,
   type ListedCardProps,
 } from '@erp/ui';
 import {isEqual} from 'es-toolkit';
@@ -53,22 +54,26 @@ export const ProductCard = memo(
     const pending = useIsPending(product.id);
 
     const {stock, status} = useProductBadges()(summary);
+    const photo = thumbnailOf(product, 56);
+    // Beside a photo, a range of prices needs the icons' room.
+    const ifRoom = (icon: IconName): IconName | undefined =>
+      photo ? undefined : icon;
     return (
       <RecordCard
         height={useProductCardHeight()}
         tone={status ? (status.tone ?? 'neutral') : stock.tone}
         testID="product-card"
-        leading={thumbnailOf(product, 56)}
+        leading={photo}
         title={product.name}
         lines={[
           {
-            icon: pending ? 'cloud-upload-outline' : 'pound',
+            icon: pending ? 'cloud-upload-outline' : ifRoom('pound'),
             text: hasVariants
               ? `${product.sku} · ${t('variantCount', {count, figure: format.quantity(count)})}`
               : product.sku,
           },
           {
-            icon: 'tag-outline',
+            icon: ifRoom('tag-outline'),
             text: priceRange(format, [
               summary.lowestPrice,
               summary.highestPrice,

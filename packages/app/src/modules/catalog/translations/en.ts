@@ -134,9 +134,9 @@ export const en = {
   labels: {
     title: 'Print labels',
     paper: 'Paper',
-    sheet: 'A4, {{each}} of {{size}}',
+    sheet: 'A4, {{each}} to a sheet',
     roll: 'Roll, {{size}}',
-    startAt: 'Start at label',
+    startAt: 'Start at',
     copies: 'Labels',
     oneEach: 'One each',
     asStocked: 'As on hand',

@@ -136,7 +136,7 @@ export const tr: typeof en = {
   labels: {
     title: 'Etiket yazdır',
     paper: 'Kâğıt',
-    sheet: 'A4, {{each}} adet {{size}}',
+    sheet: 'A4, sayfada {{each}}',
     roll: 'Rulo, {{size}}',
     startAt: 'İlk etiket',
     copies: 'Etiket sayısı',

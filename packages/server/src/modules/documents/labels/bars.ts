@@ -9,7 +9,7 @@ const RETAIL_FORMATS: Record<number, string> = {
 /** Empty where the format cannot hold the code, as with a wrong check digit. */
 function encode(code: string, format: string): string {
   const drawn: {encodings?: Array<{data: string}>} = {};
-  JsBarcode(drawn, code, {format, valid: () => {}});
+  JsBarcode(drawn, code, {format, flat: true, valid: () => {}});
   return drawn.encodings?.map(part => part.data).join('') ?? '';
 }
 

@@ -129,7 +129,9 @@ function labelAt(label: Label, index: number, paper: LabelPaper): Content[] {
 
   const type = 3.5 + 0.15 * paper.height;
   const line = type * LINE;
-  const nameLines = options && paper.height < 35 ? 1 : 2;
+  const hasRoomToWrap = !options || paper.height >= 35;
+  const isLong = sizeToFit(name, width, type) < type;
+  const nameLines = hasRoomToWrap && isLong ? 2 : 1;
   const priceType = sizeToFit(price, width * 0.55, 0.42 * paper.height);
   const codeWidth = width - price.length * LETTER * priceType;
   const codeType = sizeToFit(code, codeWidth, type * 0.85);

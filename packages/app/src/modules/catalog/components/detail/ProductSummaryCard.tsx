@@ -11,6 +11,7 @@ import {Badge, Card, Column, Row, Text} from '@erp/ui';
 import {useMemo, type ReactElement} from 'react';
 import {useIsPending} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
+import {AddPhotoButton} from '../photos/AddPhotoButton';
 import {PhotoStrip} from '../photos/PhotoStrip';
 import {priceRange} from '../priceRange';
 import {STOCK_TONE} from '../stock-badges';
@@ -40,26 +41,29 @@ export function ProductSummaryCard({
 
   return (
     <Card>
-      <Column gap="none">
-        <Text variant="title" heading={2} selectable>
-          {product.name}
-        </Text>
-        <Row wrap>
-          <Text variant="caption" selectable>
-            {[
-              product.sku,
-              t(`units.${product.unit}`),
-              product.category,
-              product.brand,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+      <Row align="flex-start">
+        <Column grow gap="none">
+          <Text variant="title" heading={2} selectable>
+            {product.name}
           </Text>
-          {isLow && <Badge tone="caution" label={t('stock.low')} />}
-          {product.archived && <Badge label={t('common:archived')} />}
-          {pending && <Badge tone="progress" label={t('common:pending')} />}
-        </Row>
-      </Column>
+          <Row wrap>
+            <Text variant="caption" selectable>
+              {[
+                product.sku,
+                t(`units.${product.unit}`),
+                product.category,
+                product.brand,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+            {isLow && <Badge tone="caution" label={t('stock.low')} />}
+            {product.archived && <Badge label={t('common:archived')} />}
+            {pending && <Badge tone="progress" label={t('common:pending')} />}
+          </Row>
+        </Column>
+        <AddPhotoButton product={product} />
+      </Row>
       <Row wrap align="baseline">
         <Text variant="title">
           {priceRange(format, prices.length > 0 ? prices : [product.salePrice])}

@@ -24,21 +24,24 @@ export function PaperFields({
 }): ReactElement {
   const t = useT('catalog');
   const {quantity} = useFormat();
-  const describe = (each: LabelPaper): string =>
-    t(each.sheet ? 'labels.sheet' : 'labels.roll', {
-      each: labelsPerPage(each),
-      size: `${quantity(each.width)} × ${quantity(each.height)} mm`,
-    });
+  const papers = LABEL_PAPER_NAMES.map(value => {
+    const each: LabelPaper = LABEL_PAPERS[value];
+    const size = `${quantity(each.width)} × ${quantity(each.height)} mm`;
+    return each.sheet
+      ? {
+          value,
+          label: t('labels.sheet', {each: labelsPerPage(each)}),
+          description: size,
+        }
+      : {value, label: t('labels.roll', {size})};
+  });
   return (
     <Row align="flex-start">
       <Column grow>
         <ChoiceField
           variant="sheet"
           label={t('labels.paper')}
-          options={LABEL_PAPER_NAMES.map(value => ({
-            value,
-            label: describe(LABEL_PAPERS[value]),
-          }))}
+          options={papers}
           value={paper}
           onChange={next => onChange({paper: next, startAt: '1'})}
         />

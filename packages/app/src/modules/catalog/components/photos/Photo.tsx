@@ -1,5 +1,5 @@
 import {photoOf, type OptionValues, type Product} from '@erp/domain';
-import {Icon, makeStyles, radius} from '@erp/ui';
+import {Icon, makeStyles, Picture, radius, type PictureProps} from '@erp/ui';
 import {
   memo,
   useEffect,
@@ -7,7 +7,7 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import {Image, View} from 'react-native';
+import {View} from 'react-native';
 import {useImage, useIsOnline} from '../../../../data';
 
 /** Stands for an image that could not be fetched, and asks again when the connection is back. */
@@ -31,8 +31,7 @@ function Unfetched({
 interface PhotoProps {
   id: string;
   side: number;
-  /** `cover` fills the square, and cuts off what stands out. */
-  fit?: 'cover' | 'contain';
+  fit?: PictureProps['fit'];
 }
 
 /** A square thumbnail. Screen readers skip it, since the name beside it says the same. */
@@ -47,7 +46,7 @@ export const Photo = memo(
         style={[styles.frame, {width: side, height: side}]}
       >
         {uri ? (
-          <Image source={{uri}} resizeMode={fit} style={styles.image} />
+          <Picture uri={uri} fit={fit} />
         ) : (
           error && <Unfetched side={side} retry={retry} />
         )}
@@ -56,7 +55,7 @@ export const Photo = memo(
   },
 );
 
-/** The product's first photo or, given options, the one that goes with them. Without one a row keeps its room. */
+/** The product's first photo or, given options, the one that goes with them. */
 export function thumbnailOf(
   product: Product,
   side: number,
@@ -74,5 +73,4 @@ const useStyles = makeStyles(palette => ({
     borderRadius: radius.control,
     backgroundColor: palette.sunken,
   },
-  image: {width: '100%', height: '100%'},
 }));

@@ -11,11 +11,12 @@ import {
   IconButton,
   LoadingState,
   Notice,
+  Picture,
   Row,
   Sheet,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useImage, useRun, useWorkspace, withRetryToast} from '../../../../data';
 import {useT} from '../../../../shared';
 
@@ -30,12 +31,7 @@ function LargePhoto({id, label}: {id: string; label: string}): ReactElement {
     <>
       <View style={{height}}>
         {uri ? (
-          <Image
-            aria-label={label}
-            source={{uri}}
-            resizeMode="contain"
-            style={StyleSheet.absoluteFill}
-          />
+          <Picture uri={uri} fit="contain" label={label} />
         ) : (
           !full.error && <LoadingState />
         )}

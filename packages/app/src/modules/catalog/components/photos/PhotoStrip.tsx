@@ -1,28 +1,19 @@
-import {MOST_PHOTOS, type Product} from '@erp/domain';
-import {Button, radius, Row, Text, Touchable} from '@erp/ui';
+import type {Product} from '@erp/domain';
+import {radius, Row, Text, Touchable} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useRun, useStore, useWorkspace} from '../../../../data';
-import {useImagePicker, useT} from '../../../../shared';
+import {useT} from '../../../../shared';
 import {Photo} from './Photo';
 import {PhotoSheet} from './PhotoSheet';
 
 const SIDE = 84;
 
-/** A product's photos, each of which opens large, and the button that adds more. */
+/** A product's photos, each of which opens large. */
 export function PhotoStrip({product}: {product: Product}): ReactElement {
   const t = useT('catalog');
-  const run = useRun();
-  const {images} = useStore();
-  const {id, photos} = product;
-  const room = MOST_PHOTOS - photos.length;
-  const mayAdd = useWorkspace().may('editProducts') && room > 0;
+  const {photos} = product;
   const [openId, setOpenId] = useState<string>();
   const open = photos.find(photo => photo.id === openId);
-  const picker = useImagePicker(
-    async image => run('addPhoto', {id, photoId: await images.add(image)}),
-    room,
-  );
   return (
     <>
       {photos.length > 0 && (
@@ -51,18 +42,6 @@ export function PhotoStrip({product}: {product: Product}): ReactElement {
           </Row>
         </ScrollView>
       )}
-      {mayAdd && (
-        <Button
-          compact
-          variant="text"
-          icon="camera-plus-outline"
-          label={t('common:images.add')}
-          busy={picker.isBusy}
-          style={styles.add}
-          onPress={picker.open}
-        />
-      )}
-      {picker.menu}
       {open && <PhotoSheet product={product} photo={open} onShow={setOpenId} />}
     </>
   );
@@ -70,5 +49,4 @@ export function PhotoStrip({product}: {product: Product}): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {width: SIDE, borderRadius: radius.control, outlineOffset: -2},
-  add: {alignSelf: 'flex-start'},
 });

@@ -55,6 +55,7 @@ import {useItemText} from './useItemText';
 const lastMode = definePreference('variantPicker', ['single', 'grid']);
 /** Past this many variants the grid draws only the rows in view. */
 const LARGE_GRID = 60;
+const PHOTO_SIDE = 72;
 
 interface VariantSheetProps {
   product: ProductWithVariants;
@@ -223,7 +224,15 @@ export function VariantSheet({
                   onChange={setChosen}
                 />
               </Column>
-              {thumbnailOf(product, 72, only?.variant.options ?? chosen)}
+              {product.photos.length > 0 && (
+                <Column style={styles.photo}>
+                  {thumbnailOf(
+                    product,
+                    PHOTO_SIDE,
+                    only?.variant.options ?? chosen,
+                  )}
+                </Column>
+              )}
             </Row>
             <Row wrap justify="space-between">
               <Text variant="strong">{itemText.priceOf(matching)}</Text>
@@ -275,4 +284,8 @@ export function VariantSheet({
   );
 }
 
-const styles = StyleSheet.create({sum: {minWidth: '40%'}});
+const styles = StyleSheet.create({
+  // Kept for a colour without a photo, so that the chips stay where they are.
+  photo: {width: PHOTO_SIDE},
+  sum: {minWidth: '40%'},
+});
