@@ -1,5 +1,5 @@
 // The tables that an accountant gets, as rows of cells. Files are the server's matter.
-import type {StatementEntry} from '../balances';
+import {METHOD_NAMES, type StatementEntry} from '../balances';
 import type {Contact} from '../contacts';
 import {
   exact,
@@ -10,7 +10,7 @@ import {
   type Wording,
 } from '../core';
 import type {ExportCell} from '../importing';
-import type {EInvoiceStatus, Invoice, PaymentMethod} from '../invoices';
+import type {EInvoiceStatus, Invoice} from '../invoices';
 import {MARKETPLACE_NAMES, type VatShare} from '../orders';
 import {
   isReturnDocument,
@@ -36,14 +36,6 @@ const E_STATUS_NAMES: Partial<Record<EInvoiceStatus, Wording>> = {
   accepted: {en: 'Accepted', tr: 'Kabul edildi'},
   rejected: {en: 'Rejected', tr: 'Reddedildi'},
   failed: {en: 'Failed', tr: 'Gönderilemedi'},
-};
-
-const METHOD_NAMES: Partial<Record<PaymentMethod, Wording>> = {
-  cash: {en: 'Cash', tr: 'Nakit'},
-  bank: {en: 'Bank', tr: 'Banka'},
-  card: {en: 'Card', tr: 'Kart'},
-  cheque: {en: 'Cheque', tr: 'Çek'},
-  marketplace: {en: 'Marketplace', tr: 'Pazaryeri'},
 };
 
 const PAYMENT_NAMES = {
@@ -171,7 +163,7 @@ export function paymentRow(
     contact?.code ?? null,
     contact?.name ?? null,
     contact?.taxNumber ?? null,
-    method && (METHOD_NAMES[method]?.[language] ?? method),
+    method && METHOD_NAMES[method][language],
     ...(isIn ? [size, null] : [null, size]),
     number,
     dueDate && {date: dueDate},

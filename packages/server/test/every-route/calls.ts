@@ -112,7 +112,7 @@ export async function sceneWithEveryRoute() {
     'exports/accountant',
   ])
     add(ROLES, `GET /${path}?from=2021-01-01&to=2021-01-31`);
-  add(ROLES, 'GET /reports/dead-stock?days=30&by=size&category=A&limit=5');
+  add(ROLES, 'GET /reports/dead-stock?days=30&by=size&limit=5');
   add(STAFF, 'POST /imports/contacts?skipInvalid=true&type=supplier');
   add(ROLES, 'GET /exports/contacts?format=csv');
 
