@@ -93,6 +93,12 @@ async function tradeWays(
     [`/invoices/${invoice.id}`, /^Void the payment/],
     [`/invoices/${invoice.id}`, MORE],
     [`/invoices/${invoice.id}`, 'Download XML'],
+    [`/orders/${unmapped.id}`, 'Cannot supply'],
+    [
+      `/settings/integrations/${id}/listings`,
+      /UNKNOWN/,
+      'Create a product from it',
+    ],
     ['/settings/integrations', MORE, 'Disconnect'],
   ];
 }

@@ -22,6 +22,7 @@ const WITHOUT_PARAMETERS = [
   '/stock-counts',
   '/reorder',
   '/orders',
+  '/to-pack',
   '/invoices',
   '/pending',
   '/join',
@@ -71,6 +72,8 @@ async function recordScreens(api: ApiUser) {
     '/orders/:id/pack': `/orders/${confirmed.id}/pack`,
     '/orders/edit': `/orders/edit?id=${draft.id}`,
     '/invoices/:id': `/invoices/${invoice.id}`,
+    // With listings in it, morning-run.spec.ts audits it.
+    '/settings/integrations/:id/listings': `/settings/integrations/${draft.id}/listings`,
     '/document': `/document?path=/invoices/${invoice.id}/pdf`,
   };
 }

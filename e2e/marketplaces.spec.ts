@@ -82,7 +82,7 @@ test('an owner connects, sees a failure in plain words, pauses and disconnects',
   hepsiburada.fail({status: 429});
   await button(card, 'Sync now').click();
   await expect(card.getByRole('alert')).toContainText('too many requests');
-  await card.getByRole('switch').click();
+  await card.getByRole('switch', {name: /Automatic sync/}).click();
   await expect(card).toContainText('Paused');
 
   await button(card, 'More actions').click();
@@ -110,7 +110,7 @@ test('a line is mapped without a connection, and the next order remembers it', a
   await page.goto('/orders');
   await page.getByRole('radio', {name: /Needs mapping/}).click();
   await button(page, /Elif Örnekoğlu/).click();
-  await expect(text(page, /does not reach Trendyol/)).toBeVisible();
+  await expect(text(page, /^Trendyol order/)).toBeVisible();
   await expect(button(page, /^Ship$/)).toBeHidden();
 
   await context.setOffline(true);
@@ -128,6 +128,84 @@ test('a line is mapped without a connection, and the next order remembers it', a
   await button(page, 'More actions').click();
   await button(page, 'Cancel order').click();
   await expect(text(page, /does not cancel it on Trendyol/)).toBeVisible();
+});
+
+test('an item that cannot be supplied is cancelled there after a question, and a refusal can be retried', async ({
+  api,
+  app,
+  standIns: {trendyol},
+}) => {
+  await api.addProduct();
+  trendyol.sell({lines: [{sku: 'TS-S', qty: 2}, {sku: 'TS-M'}]});
+  await (
+    await connected(api, trendyol)
+  )();
+  const [{id}] = await api.list('orders');
+  trendyol.fail({path: 'unsupplied', status: 400, times: 1});
+
+  await app.goto(`/orders/${id}`);
+  await button(app, 'Cannot supply').click();
+  await expect(text(app, /It fines you for that/)).toBeVisible();
+  await app.getByRole('checkbox', {name: /TS-M/}).click();
+  await button(app, /accept the fine/).click();
+  const side = app.getByTestId('marketplace-side');
+  await expect(side).toContainText('Trendyol refused the request');
+  await button(side, 'Retry').click();
+  await expect(app.getByTestId('order-status')).toHaveText('Cancelled', {
+    timeout: 30_000,
+  });
+  expect(
+    (await api.list('orders')).find(order => order.id !== id).lines,
+  ).toMatchObject([{qty: '2', description: 'TS-S'}]);
+});
+
+test('parcels are checked by scan and shipped without a connection, and wait there for their invoices', async ({
+  api,
+  page,
+  context,
+  standIns: {trendyol},
+}) => {
+  await api.addProduct();
+  const parcel = trendyol.sell({lines: [{sku: 'TS-S', qty: 2}]});
+  trendyol.sell({
+    lines: [{sku: 'TS-M'}],
+    buyer: {id: 2, name: 'Can Acele'},
+    shipBy: Date.now() - 1000,
+  });
+  await (
+    await connected(api, trendyol)
+  )();
+  await signIn(page, api);
+  await button(page, /2 marketplace orders to pack/).click();
+  const rows = page.getByTestId('to-pack').getByRole('button');
+  await expect(rows.first()).toContainText(/Can Acele.*Late/);
+
+  await context.setOffline(true);
+  async function scan(code: unknown, answer: string) {
+    await page.keyboard.type(`${code}\n`);
+    await expect(page.getByTestId('scan-result')).toContainText(answer);
+  }
+  await scan(parcel.cargoTrackingNumber, 'now scan 2 × TS-S');
+  await scan('TS-M', 'Wrong item');
+  await scan('TS-S', 'still to scan 1 × TS-S');
+  await scan('TS-S', 'parcel complete');
+  await scan('TS-S', 'No waiting order lacks');
+  await button(page, 'Select all').click();
+  await button(page, 'Ship (1)').click();
+  await button(page.getByRole('dialog'), /^Ship$/).click();
+  await expect(page.getByTestId('not-done')).toContainText(
+    /Can Acele.*not been checked/,
+  );
+  await button(page, /^Done$/).click();
+  await expect(rows.last()).toContainText('To invoice');
+
+  await context.setOffline(false);
+  await expect.poll(() => parcel.status, {timeout: 30_000}).toBe('Picking');
+  await button(page, 'Ship and invoice (2)').click();
+  await button(page.getByRole('dialog'), /^Ship and invoice$/).click();
+  await button(page, /^Done$/).click();
+  await expect(text(page, 'Nothing is waiting to be packed.')).toBeVisible();
+  expect(await api.list('invoices')).toHaveLength(2);
 });
 
 test.describe('in Turkish, on a desktop', () => {

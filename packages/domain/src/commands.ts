@@ -25,7 +25,10 @@ import {createContact, deleteContact, updateContact} from './contacts';
 import type {Collection, Command} from './core';
 import {
   clearOrderFlag,
+  dispatchOrder,
   mapOrderLine,
+  reportUnsupplied,
+  requestWriteBack,
   saveEInvoiceProfile,
   sendEInvoice,
 } from './integrations';
@@ -113,6 +116,9 @@ export const COMMANDS = {
   shipAndInvoice,
   mapOrderLine,
   clearOrderFlag,
+  dispatchOrder,
+  reportUnsupplied,
+  requestWriteBack,
   createInvoice,
   issueInvoice,
   cancelInvoice,

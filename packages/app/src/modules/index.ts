@@ -9,6 +9,7 @@ import {importsModule} from './imports';
 import {invoicesModule} from './invoices';
 import {listsModule} from './lists';
 import {marketplacesModule} from './marketplaces';
+import {morningRunModule} from './morning-run';
 import {ordersModule} from './orders';
 import {pricesModule} from './prices';
 import {reportsModule} from './reports';
@@ -27,6 +28,7 @@ export const modules: readonly AppModule[] = [
   accountsModule,
   pricesModule,
   marketplacesModule,
+  morningRunModule,
   eInvoiceModule,
   documentsModule,
   importsModule,

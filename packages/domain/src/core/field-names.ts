@@ -11,6 +11,7 @@ export interface FieldName extends Wording {
 }
 
 export const FIELDS: Record<string, FieldName> = {
+  acceptFine: {en: 'Fine accepted', tr: 'Ceza onayı'},
   acceptedExcess: {en: 'Accepted excess', tr: 'Kabul edilen aşım'},
   acceptedShortages: {
     en: 'Accepted shortages',
@@ -29,12 +30,15 @@ export const FIELDS: Record<string, FieldName> = {
     tr: 'Arşivdeki varyantlar',
     item: {en: 'Archived variant', tr: 'Arşivdeki varyant'},
   },
+  asOf: {en: 'As of', tr: 'İtibarıyla'},
   at: {en: 'Time', tr: 'Zaman'},
+  awaitsStockReview: {en: 'Review stock first', tr: 'Önce stoğu incele'},
   backorderId: {en: 'Backorder', tr: 'Kalan sipariş'},
   barcode: {en: 'Barcode', tr: 'Barkod', holds: 'text'},
   baseVersion: {en: 'Record version', tr: 'Kayıt sürümü'},
   body: {en: 'Request', tr: 'İstek'},
   brand: {en: 'Brand', tr: 'Marka', holds: 'text'},
+  byHand: {en: 'Done in the seller panel', tr: 'Satıcı panelinde yapıldı'},
   category: {en: 'Category', tr: 'Kategori', holds: 'text'},
   changes: {
     en: 'Price changes',
@@ -87,6 +91,7 @@ export const FIELDS: Record<string, FieldName> = {
   hasApiKey: {en: 'Has an API key', tr: 'API anahtarı var'},
   iban: {en: 'IBAN', tr: 'IBAN'},
   id: {en: 'Record id', tr: 'Kayıt kimliği'},
+  ids: {en: 'Records', tr: 'Kayıtlar'},
   integratorName: {en: 'Integrator name', tr: 'Entegratör adı'},
   internetSeries: {en: 'Internet sales series', tr: 'İnternet satışı serisi'},
   inviteCode: {en: 'Invitation code', tr: 'Davet kodu'},
@@ -99,6 +104,8 @@ export const FIELDS: Record<string, FieldName> = {
   issue: {en: 'Issue at once', tr: 'Hemen kes'},
   issueDate: {en: 'Issue date', tr: 'Fatura tarihi', holds: 'date'},
   keepAsCredit: {en: 'Keep as credit', tr: 'Avans olarak tut'},
+  key: {en: 'Listing', tr: 'İlan'},
+  keys: {en: 'Listings', tr: 'İlanlar'},
   kind: {en: 'Kind', tr: 'Tür'},
   legalName: {en: 'Legal name', tr: 'Ticari unvan'},
   lineId: {en: 'Line', tr: 'Satır'},
@@ -150,6 +157,7 @@ export const FIELDS: Record<string, FieldName> = {
   salePrice: {en: 'Sale price', tr: 'Satış fiyatı', holds: 'money'},
   scenario: {en: 'Scenario', tr: 'Senaryo'},
   sellerId: {en: 'Seller id', tr: 'Satıcı numarası'},
+  sendEInvoice: {en: 'Send as e-invoice', tr: 'E-fatura olarak gönder'},
   serviceKey: {en: 'Service key', tr: 'Servis anahtarı'},
   size: {en: 'Size', tr: 'Boyut'},
   skipChanged: {en: 'Skip changed prices', tr: 'Değişen fiyatları atla'},
@@ -186,4 +194,6 @@ export const FIELDS: Record<string, FieldName> = {
     item: {en: 'Variant', tr: 'Varyant'},
   },
   vatRate: {en: 'VAT rate', tr: 'KDV oranı', holds: 'percent'},
+  what: {en: 'What to send', tr: 'Bildirilecek olan'},
+  writeBack: {en: 'Update the marketplace', tr: 'Pazaryerine bildir'},
 };

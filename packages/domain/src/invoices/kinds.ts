@@ -37,6 +37,12 @@ export const invoices = kindOf<Invoice>()({
     unbilledTo: ({kind, status, contactId}) =>
       kind === 'sales' && status === 'draft' ? contactId : null,
     supplierNumberKey,
+    stuckEInvoice: ({channel, status, eStatus}) =>
+      channel !== 'direct' &&
+      status !== 'cancelled' &&
+      (eStatus === 'failed' || eStatus === 'rejected')
+        ? eStatus
+        : null,
   },
   texts: {
     kind: invoice => invoice.kind,

@@ -1,6 +1,6 @@
 import {kindOf, toCents} from '../core';
 import {costOf} from './margin';
-import {attentionOf} from './marketplace-details';
+import {attentionOf, dispatchStageOf} from './marketplace-details';
 import type {Order} from './order';
 import {withPriceTerms} from './stored-terms';
 import {isGoods} from './totals';
@@ -24,6 +24,7 @@ export const orders = kindOf<Order>()({
   keys: {
     externalId: order => order.externalId,
     attention: attentionOf,
+    dispatchStage: dispatchStageOf,
     unbilledTo: ({kind, status, contactId}) =>
       kind === 'sales' && (status === 'confirmed' || status === 'shipped')
         ? contactId

@@ -7,6 +7,7 @@ import {
   type Wording,
 } from '../core';
 import type {ContactType} from '../contacts';
+import {marketplaceObstacle} from './marketplace-details';
 import type {Order, OrderKind, OrderStatus} from './order';
 
 export type OrderAction =
@@ -72,7 +73,10 @@ export const BOOKED_ORDER_STATUSES: OrderStatus[] = [
   'invoiced',
 ];
 
-type OrderState = Pick<Order, 'kind' | 'status' | 'channel' | 'needsMapping'>;
+type OrderState = Pick<
+  Order,
+  'kind' | 'status' | 'channel' | 'needsMapping' | 'marketplace'
+>;
 
 const STATUS_WORDS: Record<OrderStatus, Wording> = {
   draft: {en: 'is a draft', tr: 'taslak olduğu'},
@@ -113,7 +117,9 @@ export function orderObstacle(
       tr: 'Sevk etmeden önce her satırı bir varyantla eşleştirin',
     };
   }
-  return null;
+  return order.marketplace
+    ? marketplaceObstacle(order.marketplace, action)
+    : null;
 }
 
 function permissionFor(kind: OrderKind, action: OrderAction): Permission {

@@ -38,6 +38,8 @@ export interface OrderLine extends PricedLine {
   /** A marketplace's id of the line, and its codes for what was sold. */
   externalId?: string;
   listing?: ListingCodes;
+  /** The marketplace named no VAT rate, so the line has its product's. */
+  takesProductVat?: true;
   /** What one unit cost when the line was shipped, if that was known. */
   unitCost?: Decimal | null;
 }
@@ -55,6 +57,7 @@ export type OrderEventType =
   | 'returnCancelled'
   | 'cancelled'
   | 'mapped'
+  | 'unsupplied'
   | 'flagged'
   | 'flagCleared';
 

@@ -19,6 +19,7 @@ export const SETTING_HELP: Record<SettingName, string> = {
   TRENDYOL_URL: "replaces the base address of Trendyol's API",
   HEPSIBURADA_ORDERS_URL: "replaces that of Hepsiburada's order API",
   HEPSIBURADA_LISTINGS_URL: "replaces that of Hepsiburada's listing API",
+  HEPSIBURADA_PRODUCTS_URL: "replaces that of Hepsiburada's product API",
   MARKETPLACE_PAUSE_MS:
     "wait between a marketplace's pages, and after a bare 429 (5000)",
 };

@@ -24,6 +24,7 @@ export interface Settings {
   trendyolUrl?: string;
   hepsiburadaOrdersUrl?: string;
   hepsiburadaListingsUrl?: string;
+  hepsiburadaProductsUrl?: string;
   /** The gap between Trendyol's pages, and the wait after a 429 that names none. */
   marketplacePauseMs: number;
   eInvoiceUrl?: string;
@@ -91,6 +92,7 @@ const environmentSchema = field.shape({
   TRENDYOL_URL: webAddress,
   HEPSIBURADA_ORDERS_URL: webAddress,
   HEPSIBURADA_LISTINGS_URL: webAddress,
+  HEPSIBURADA_PRODUCTS_URL: webAddress,
   MARKETPLACE_PAUSE_MS: field.wholeNumber(0, 60_000).default(5000),
   EINVOICE_URL: webAddress,
 });
@@ -137,6 +139,7 @@ export function readSettings(
     trendyolUrl: withoutLastSlash(env.TRENDYOL_URL),
     hepsiburadaOrdersUrl: withoutLastSlash(env.HEPSIBURADA_ORDERS_URL),
     hepsiburadaListingsUrl: withoutLastSlash(env.HEPSIBURADA_LISTINGS_URL),
+    hepsiburadaProductsUrl: withoutLastSlash(env.HEPSIBURADA_PRODUCTS_URL),
     marketplacePauseMs: env.MARKETPLACE_PAUSE_MS,
     eInvoiceUrl: withoutLastSlash(env.EINVOICE_URL),
   };

@@ -74,6 +74,11 @@ export async function sceneWithEveryRoute() {
     timeZone: 'UTC',
   };
   add('anyone', 'GET /health');
+  add('anyone', 'GET /shared/:workspaceId/:id/:token/invoice.pdf', [
+    owner.workspace.id,
+    randomUUID(),
+    randomUUID(),
+  ]);
   add('anyone', 'POST /auth/register', [], {...account, displayName: 'A'});
   add('anyone', 'POST /auth/login', [], account);
   add('anyone', 'POST /auth/refresh', [], {refreshToken: 'x'});
@@ -358,6 +363,37 @@ export async function sceneWithEveryRoute() {
     credentials: trendyol.credentials,
   });
   add(OWNER, 'POST /integrations/:id/sync', [integration.id], {});
+  trendyol.sell({lines: [{sku: 'TS-M'}]});
+  await owner.post(`/integrations/${integration.id}/sync`);
+  await owner.post(`/integrations/${integration.id}/listings/read`);
+  const sold = (await owner.list('orders')).find(each => each.marketplace);
+  const keys = ['BC-TS-M'];
+  const listings = '/integrations/:id/listings';
+  add(ROLES, `GET ${listings}?show=all&search=ts&offset=0&limit=5`, [
+    integration.id,
+  ]);
+  add(OWNER, `POST ${listings}/read`, [integration.id], {});
+  add(OWNER, `POST ${listings}/link`, [integration.id], {
+    key: keys[0],
+    variantId: small.id,
+  });
+  add(OWNER, `POST ${listings}/products`, [integration.id], {keys});
+  add(OWNER, `POST ${listings}/send`, [integration.id], {
+    keys,
+    asOf: sold.createdAt,
+  });
+  add(STAFF, 'POST /orders/start-packing', [], {ids: [sold.id]});
+  add(ROLES, 'POST /orders/pick-list', [], {ids: [sold.id]});
+  add(ROLES, 'POST /orders/cargo-labels', [], {ids: [sold.id]});
+  add(STAFF, 'POST /orders/:id/write-back', [sold.id], {
+    what: 'packed',
+    byHand: false,
+  });
+  add(SELLERS, 'POST /orders/:id/unsupplied', [sold.id], {
+    lines: [{id: sold.lines[0].id, qty: 1}],
+    acceptFine: false,
+  });
+  add(SELLERS, 'POST /orders/:id/dispatch', [sold.id], {sendEInvoice: false});
   add(OWNER, 'DELETE /integrations/:id', [integration.id]);
 
   /** Equal for as long as nothing in the workspace changes. */

@@ -11,13 +11,16 @@ export async function pdfBytes(api: ApiUser, route: string, language = 'en') {
 }
 
 /** The text of each page, with its columns one space apart. */
-export async function pdfPages(api: ApiUser, route: string, language = 'en') {
-  const input = await pdfBytes(api, route, language);
+export function pagesOfPdf(input: Buffer) {
   return execFileSync('pdftotext', ['-layout', '-', '-'], {input})
     .toString()
     .replace(/[ \u00a0]+/g, ' ')
     .split('\f')
     .slice(0, -1);
+}
+
+export async function pdfPages(api: ApiUser, route: string, language = 'en') {
+  return pagesOfPdf(await pdfBytes(api, route, language));
 }
 
 export async function pdfText(api: ApiUser, route: string, language = 'en') {

@@ -7,12 +7,15 @@ import {
   type Invoice,
   type Item,
   type Order,
+  liveItemsOf,
+  type ProductWithVariants,
 } from '@erp/domain';
 import {range, uniq} from 'es-toolkit';
 import type {Clerk} from './clerk';
 import {CUSTOMERS, PRODUCTS, SUPPLIERS} from './sample-company';
 import type {Shoppers} from './shoppers';
 
+const MORNING_ORDERS = 30;
 const DAYS = 29;
 /** Invoices of these ages stay unpaid, one for each of the report's ageing columns. */
 const OLD_DEBTS_DAYS = [140, 100, 70];
@@ -40,6 +43,9 @@ export class History {
       await this.invoice(await this.order('sales', ['confirm', 'ship']));
     }
     await clerk.goTo(DAYS + 1);
+    shoppers.list(
+      (await clerk.list<ProductWithVariants>('products')).flatMap(liveItemsOf),
+    );
     // Off until the end: a month's stock figures within seconds would be refused as repeats.
     const integrations = await Promise.all(
       connections.map(connection =>
@@ -59,7 +65,9 @@ export class History {
       await clerk.goTo(daysAgo);
       this.items = await clerk.plentifulItems();
       shoppers.dispatchAll();
-      range(clerk.between(1, 3)).forEach(() => shoppers.buy(this.items));
+      range(daysAgo > 0 ? clerk.between(1, 3) : MORNING_ORDERS).forEach(() =>
+        shoppers.buy(this.items),
+      );
       await sync();
       await this.workDay(daysAgo);
     }

@@ -58,6 +58,8 @@ export async function startDemo({
   });
   const server = await startServer(settings, clerk.clock);
   clerk.url = server.url.replace(/0\.0\.0\.0|\[::\]/, 'localhost');
+  // Only now is the port known, and invoice links need it.
+  server.platform.settings.publicUrl = clerk.url;
 
   await clerk.post('/auth/register', OWNER);
   await clerk.goTo(FIRST_DAY);

@@ -1,7 +1,38 @@
 import {exact, itemName, salePriceOf, type Item} from '@erp/domain';
-import type {HepsiburadaStandIn, Sale, TrendyolStandIn} from '../marketplaces';
+import type {
+  HepsiburadaStandIn,
+  Listed,
+  Sale,
+  TrendyolStandIn,
+} from '../marketplaces';
+import {HOUR_MS} from '../marketplaces/sale';
 import type {Clerk} from './clerk';
 import {BUYERS} from './sample-company';
+
+/** Listed, but in no catalogue. */
+const STRANGERS: Listed[] = ['S', 'M', 'L'].map((size, index) => ({
+  sku: `KMN-${size}`,
+  family: 'KMN',
+  name: 'Müslin Kimono Sabahlık',
+  size,
+  price: 749.9,
+  vatRate: 10,
+  stock: 6 + 3 * index,
+}));
+
+function listingOf(item: Item): Listed {
+  const {vatRate} = item.product;
+  const shelfPrice = exact(salePriceOf(item))
+    .times(100 + vatRate)
+    .div(100)
+    .round(0);
+  return {
+    sku: item.variant.sku,
+    name: itemName(item),
+    price: shelfPrice.plus('0.9').toNumber(),
+    vatRate,
+  };
+}
 
 /** The marketplaces' side of the demo: people who order, and carriers who collect. */
 export class Shoppers {
@@ -13,22 +44,24 @@ export class Shoppers {
     private readonly hepsiburada: HepsiburadaStandIn,
   ) {}
 
+  /** Puts the shop's goods on show. */
+  list(items: Item[]): void {
+    for (const listing of [
+      ...items.map(item => ({...listingOf(item), stock: 25})),
+      ...STRANGERS,
+    ]) {
+      this.trendyol.list(listing);
+      this.hepsiburada.list(listing);
+    }
+  }
+
   buy(
     items: Item[],
     where = this.clerk.pick(['trendyol', 'trendyol', 'hepsiburada']),
   ): void {
-    const item = this.clerk.pick(items);
-    const {vatRate} = item.product;
-    const shelfPrice = exact(salePriceOf(item))
-      .times(100 + vatRate)
-      .div(100)
-      .round(0);
     const line = {
-      sku: item.variant.sku,
-      name: itemName(item),
+      ...listingOf(this.clerk.pick(items)),
       qty: this.clerk.between(1, 3),
-      price: shelfPrice.plus('0.9').toNumber(),
-      vatRate,
     };
     this.order([line], where);
   }
@@ -55,10 +88,12 @@ export class Shoppers {
   }
 
   private order(lines: Sale['lines'], where: string): void {
+    const now = this.clerk.clock().getTime();
     const sale = {
       lines,
       buyer: this.clerk.pick(BUYERS),
-      placedAt: this.clerk.clock().getTime(),
+      placedAt: now,
+      shipBy: (Math.ceil(now / HOUR_MS) + this.clerk.between(4, 48)) * HOUR_MS,
     };
     if (where === 'trendyol') {
       const parcel = this.trendyol.sell(sale);

@@ -4,6 +4,7 @@ import {
   buyerOf,
   linesOf,
   nextSerial,
+  shipByOf,
   TURKISH_OFFSET_MS,
   type Sale,
 } from './sale';
@@ -31,6 +32,12 @@ export interface HepsiburadaLine {
   customerId: string;
   customerName: string;
   packageNumber: string;
+  /** The parcel's. */
+  barcode: string;
+  dueDate: string;
+  creationReason: string;
+  isMicroExport: boolean;
+  shippingAddress: Record<'name' | 'address' | 'town' | 'city', string>;
   invoice: {
     turkishIdentityNumber: string;
     taxNumber: string;
@@ -72,6 +79,16 @@ export function hepsiburadaLines(sale: Sale): HepsiburadaLine[] {
     customerId: `a0950652-de32-504f-9b63-${String(buyer.id).padStart(12, '0')}`,
     customerName: buyer.name,
     packageNumber: '',
+    barcode: '',
+    dueDate: hepsiburadaDate(shipByOf(sale)),
+    creationReason: 'OrderCreated',
+    isMicroExport: false,
+    shippingAddress: {
+      name: buyer.name,
+      address: buyer.address,
+      town: buyer.district,
+      city: buyer.city,
+    },
     invoice: {
       turkishIdentityNumber: buyer.identityNumber,
       taxNumber: buyer.company?.taxNumber ?? '',
@@ -98,7 +115,12 @@ export function hepsiburadaPackage(
     id: first.id,
     status: 'Open',
     packageNumber: first.packageNumber,
-    barcode: `629${first.packageNumber}1`,
+    barcode: first.barcode,
+    dueDate: first.dueDate,
+    recipientName: first.shippingAddress.name,
+    shippingAddressDetail: first.shippingAddress.address,
+    shippingTown: first.shippingAddress.town,
+    shippingCity: first.shippingAddress.city,
     orderDate: first.orderDate,
     cargoCompany: first.cargoCompany,
     customerId: first.customerId,
@@ -113,6 +135,8 @@ export function hepsiburadaPackage(
     identityNo: tax.turkishIdentityNumber,
     items: lines.map(line => ({
       lineItemId: line.id,
+      creationReason: line.creationReason,
+      isMicroExport: line.isMicroExport,
       orderNumber: line.orderNumber,
       orderDate: line.orderDate,
       hbSku: line.sku,

@@ -7,8 +7,19 @@ import {
   hepsiburadaPackage,
   type HepsiburadaLine,
 } from './hepsiburada-bodies';
+import {routeHepsiburadaCatalogue} from './hepsiburada-catalogue';
+import {routeHepsiburadaDesk} from './hepsiburada-desk';
 import {basicAuth, Loopback, type Request} from './loopback';
-import {DAY_MS, HOUR_MS, nextSerial, type Sale} from './sale';
+import {
+  DAY_MS,
+  fullListing,
+  HOUR_MS,
+  linesOf,
+  nextSerial,
+  type FullListing,
+  type Listed,
+  type Sale,
+} from './sale';
 
 interface StockItem {
   hepsiburadaSku: string;
@@ -32,7 +43,7 @@ function filterTime(text: string | undefined): number {
 const changeTimeOf = (line: HepsiburadaLine): number =>
   Date.parse(`${line.lastStatusUpdateDate}+03:00`);
 
-/** One Hepsiburada merchant: the order host and the listing host, at one address. */
+/** One Hepsiburada merchant: the order, listing and product hosts, at one address. */
 export class HepsiburadaStandIn extends Loopback {
   readonly sellerId = 'ee3db07e-5060-5e17-97b5-c4bea137d792';
   readonly credentials = {
@@ -48,6 +59,12 @@ export class HepsiburadaStandIn extends Loopback {
   readonly listingErrors = new Map<string, string>();
   /** How many times an upload's result is asked for before it is ready. */
   slowReads = 0;
+  /** By Hepsiburada's SKU. */
+  readonly listings = new Map<string, FullListing>();
+  /** By package number. */
+  readonly invoiceLinks = new Map<string, string>();
+  /** As one shop saw it: open lines come for one day at a time, the last unless dates say otherwise. */
+  listsOneDay = false;
   private readonly uploads = new Map<
     string,
     {reads: number; total: number; errors: object[]}
@@ -77,6 +94,8 @@ export class HepsiburadaStandIn extends Loopback {
     });
     this.routeOrders('merchantid/:merchant');
     this.routeListings('/listings/merchantid/:merchant');
+    routeHepsiburadaDesk(this.app, this);
+    routeHepsiburadaCatalogue(this.app, this);
   }
 
   /** The body of `POST /integrations` that connects this merchant. */
@@ -85,10 +104,19 @@ export class HepsiburadaStandIn extends Loopback {
     return {marketplace: 'marketplaceB', sellerId, credentials};
   }
 
+  list({stock, ...listed}: Listed): void {
+    const sku = `HBCV-${listed.sku}`;
+    this.listings.set(sku, fullListing(listed));
+    this.stock.set(sku, stock ?? this.stock.get(sku) ?? null);
+  }
+
+  /** With the status `Unpaid`, which is ours, it is listed only as awaiting payment. */
   sell(sale: Sale): HepsiburadaLine[] {
     const lines = hepsiburadaLines(sale);
     this.lines.push(...lines);
-    lines.forEach(({sku}) => this.stock.set(sku, this.stock.get(sku) ?? null));
+    linesOf(sale).forEach(line =>
+      this.list(this.listings.get(`HBCV-${line.sku}`) ?? line),
+    );
     this.setStatus(lines, sale.status ?? 'Open', sale.placedAt);
     return lines;
   }
@@ -101,13 +129,32 @@ export class HepsiburadaStandIn extends Loopback {
       line.lastStatusUpdateDate = hepsiburadaDate(at);
       if (['Packaged', 'InTransit', 'Delivered'].includes(status)) {
         line.packageNumber ||= packageNumber;
+        line.barcode = `629${line.packageNumber}1`;
+      } else if (status === 'Unpacked') {
+        line.packageNumber = line.barcode = '';
       }
     }
   }
 
   private routeOrders(merchant: string): void {
-    this.routeList(`/orders/${merchant}`, 100, () =>
-      this.linesIn('Open', 'Unpacked'),
+    this.routeList(`/orders/${merchant}`, 100, ({begindate}) => {
+      const from = begindate ? filterTime(begindate) : Date.now() - DAY_MS;
+      return this.linesIn('Open', 'Unpacked').filter(
+        line =>
+          !this.listsOneDay ||
+          (changeTimeOf(line) >= from && changeTimeOf(line) <= from + DAY_MS),
+      );
+    });
+    this.routeList(`/orders/${merchant}/paymentawaiting`, 50, () =>
+      this.linesIn('Unpaid').map(line => ({
+        Id: line.id,
+        OrderNumber: line.orderNumber,
+        OrderDate: line.orderDate,
+        Sku: line.sku,
+        MerchantSku: line.merchantSKU,
+        Name: line.name,
+        Quantity: line.quantity,
+      })),
     );
     this.routeList(`/orders/${merchant}/cancelled`, 50, () =>
       this.lastMonth(
@@ -151,7 +198,6 @@ export class HepsiburadaStandIn extends Loopback {
   }
 
   private routeListings(listings: string): void {
-    this.app.get(listings, () => ({totalCount: this.stock.size, listings: []}));
     this.app.post(`${listings}/stock-uploads`, (request, reply) =>
       this.takeStock(request.body as StockItem[], reply),
     );
@@ -175,19 +221,23 @@ export class HepsiburadaStandIn extends Loopback {
     );
   }
 
-  private routeList(path: string, most: number, all: () => object[]): void {
+  private routeList(
+    path: string,
+    most: number,
+    all: (query: Request['query']) => object[],
+  ): void {
     this.app.get(path, ({query}: Request, reply) => {
       if (query.offset === undefined || query.limit === undefined) {
         return reply.code(400).send({
           message: 'Bad Request limit and offset parameters are required',
         });
       }
-      if (query.begindate ?? query.enddate) {
+      if ((query.begindate ?? query.enddate) && !this.listsOneDay) {
         return reply.code(400).send({message: 'WrongDateFormat'});
       }
       const offset = Number(query.offset);
       const limit = Math.min(Number(query.limit), most);
-      const found = all();
+      const found = all(query);
       const pageCount = Math.ceil(found.length / limit);
       return {
         totalCount: found.length,
@@ -238,8 +288,11 @@ export class HepsiburadaStandIn extends Loopback {
     }
     const errors = items.flatMap(({availableStock, ...codes}, index) => {
       const sku = codes.hepsiburadaSku;
+      const mismatches =
+        codes.merchantSku && codes.merchantSku !== this.listings.get(sku)?.sku;
       const error = this.stock.has(sku)
-        ? this.listingErrors.get(sku)
+        ? (this.listingErrors.get(sku) ??
+          (mismatches && 'MismatchingSkusSpecified'))
         : 'ProductNotFound';
       if (!error) {
         this.stock.set(sku, availableStock);

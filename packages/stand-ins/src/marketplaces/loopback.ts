@@ -8,8 +8,8 @@ export interface Fault {
   after?: number;
   /** Until `mend` unless given. */
   times?: number;
-  /** `hang` never answers, and `drop` closes the connection. */
-  status: number | 'hang' | 'drop';
+  /** `hang` never answers, `drop` closes the connection, and `loseReply` does so after the work. */
+  status: number | 'hang' | 'drop' | 'loseReply';
   body?: unknown;
   headers?: Record<string, string>;
 }
@@ -33,6 +33,10 @@ export function basicAuth(user: string, password: string): string {
 /** What both marketplace stand-ins share: a port on loopback, a request log and faults. */
 export abstract class Loopback {
   readonly requests: SeenRequest[] = [];
+  /** Each change that a call made to an order, such as `Picking 4100000001`. */
+  readonly effects: string[] = [];
+  /** Asked at each request that no other fault matches. */
+  weather?: (request: SeenRequest) => Fault | undefined;
   url = '';
   protected readonly app: FastifyInstance = Fastify({
     forceCloseConnections: true,
@@ -40,17 +44,22 @@ export abstract class Loopback {
   private faults: Fault[] = [];
 
   constructor() {
+    const unanswered = new WeakSet<FastifyRequest>();
+    this.app.addHook('onSend', async request => {
+      if (unanswered.has(request)) {
+        request.socket.destroy();
+      }
+    });
     this.app.addHook('preHandler', (request, reply, next) => {
       const path = request.url.split('?')[0] ?? '';
       const {method, body} = request;
-      this.requests.push({
-        method,
-        path,
-        body,
-        query: {...(request as Request).query},
-      });
-      const fault = this.faultFor(path);
-      if (!fault) {
+      const seen = {method, path, body, query: {...(request as Request).query}};
+      this.requests.push(seen);
+      const fault = this.faultFor(path) ?? this.weather?.(seen);
+      if (fault?.status === 'loseReply') {
+        unanswered.add(request);
+        next();
+      } else if (!fault) {
         next();
       } else if (fault.status === 'drop') {
         request.socket.destroy();
@@ -78,6 +87,7 @@ export abstract class Loopback {
 
   mend(): void {
     this.faults = [];
+    this.weather = undefined;
   }
 
   private faultFor(path: string): Fault | undefined {

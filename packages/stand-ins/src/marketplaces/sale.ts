@@ -5,6 +5,8 @@ export interface Sale {
   status?: string;
   /** Epoch milliseconds; now unless given. */
   placedAt?: number;
+  /** Epoch milliseconds; two days after the sale unless given. */
+  shipBy?: number;
   buyer?: Partial<Buyer>;
   lines: SaleLine[];
 }
@@ -17,6 +19,23 @@ export interface SaleLine {
   /** Of one unit, VAT included. */
   price?: number;
   vatRate?: number;
+}
+
+/** A listing in a few words. */
+export interface Listed extends Omit<SaleLine, 'qty'> {
+  stock?: number;
+  /** Equal for the sizes and colours of one product. */
+  family?: string;
+  colour?: string;
+  size?: string;
+  /** Hepsiburada ships it from its own warehouse. */
+  isFulfilledByHB?: boolean;
+}
+
+export type FullListing = Listed & Required<SaleLine>;
+
+export function fullListing(listed: Listed): FullListing {
+  return linesOf({lines: [listed]})[0] as FullListing;
 }
 
 export interface Buyer {
@@ -32,6 +51,10 @@ export interface Buyer {
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 export const TURKISH_OFFSET_MS = 3 * HOUR_MS;
+
+export function shipByOf({shipBy, placedAt = Date.now()}: Sale): number {
+  return shipBy ?? placedAt + 2 * DAY_MS;
+}
 
 export function buyerOf(sale: Sale): Buyer {
   return {

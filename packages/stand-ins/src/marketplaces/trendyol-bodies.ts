@@ -1,9 +1,13 @@
 import {sumOf, exact} from '@erp/domain';
+import {groupBy} from 'es-toolkit';
+import type {FastifyReply} from 'fastify';
 import {
   buyerOf,
   linesOf,
   nextSerial,
+  shipByOf,
   TURKISH_OFFSET_MS,
+  type FullListing,
   type Sale,
 } from './sale';
 
@@ -64,6 +68,11 @@ export function trendyolPackage(sale: Sale): TrendyolPackage {
     },
     cargoProviderName: 'Trendyol Express Marketplace',
     cargoTrackingNumber: 7_330_004_100_000_000 + serial,
+    agreedDeliveryDate: shipByOf(sale),
+    invoiceStatus: 'NotInvoiced',
+    micro: false,
+    is4P: false,
+    '3pByTrendyol': false,
     createdBy: 'order-creation',
     originPackageIds: null,
     lines: lines.map(line => ({
@@ -84,4 +93,54 @@ export function trendyolPackage(sale: Sale): TrendyolPackage {
       orderLineItemStatusName: status,
     })),
   };
+}
+
+export function refuse(
+  reply: FastifyReply,
+  status: number,
+  key: string,
+  message: string,
+): FastifyReply {
+  const exception =
+    status === 401
+      ? 'TrendyolAuthorizationException'
+      : 'ClientApiBusinessException';
+  return reply.code(status).send({
+    timestamp: Date.now(),
+    exception,
+    errors: [{key, message, errorCode: ''}],
+  });
+}
+
+const attribute = (attributeName: string, attributeValue?: string): object[] =>
+  attributeValue ? [{attributeName, attributeValue}] : [];
+
+/** Each colour of a product is an entry, whose variants are its sizes. */
+export function trendyolProducts(
+  listings: FullListing[],
+  stock: Map<string, number | null>,
+): object[] {
+  const colours = groupBy(
+    listings,
+    ({family, barcode, colour}) => `${family ?? barcode} ${colour}`,
+  );
+  return Object.values(colours).map((sizes, index) => {
+    const [{family, barcode, name, colour}] = sizes as [FullListing];
+    return {
+      contentId: 1_500_000_000 + index,
+      productMainId: family ?? barcode,
+      title: name,
+      attributes: [...attribute('Menşei', 'TR'), ...attribute('Renk', colour)],
+      variants: sizes.map(each => ({
+        barcode: each.barcode,
+        stockCode: each.sku,
+        vatRate: each.vatRate,
+        attributes: attribute('Beden', each.size),
+        onSale: true,
+        archived: false,
+        stock: {quantity: stock.get(each.barcode) ?? undefined},
+        price: {salePrice: each.price, listPrice: each.price},
+      })),
+    };
+  });
 }

@@ -1,8 +1,21 @@
 import {randomUUID} from 'node:crypto';
 import type {FastifyReply} from 'fastify';
 import {basicAuth, Loopback, type Request} from './loopback';
-import {DAY_MS, type Sale} from './sale';
-import {trendyolPackage, type TrendyolPackage} from './trendyol-bodies';
+import {
+  DAY_MS,
+  fullListing,
+  linesOf,
+  type FullListing,
+  type Listed,
+  type Sale,
+} from './sale';
+import {
+  refuse,
+  trendyolPackage,
+  trendyolProducts,
+  type TrendyolPackage,
+} from './trendyol-bodies';
+import {routeTrendyolDesk} from './trendyol-desk';
 
 interface StockItem {
   barcode: string;
@@ -11,23 +24,6 @@ interface StockItem {
 
 const MOST_PER_PAGE = 200;
 const DUPLICATE_MS = 15 * 60_000;
-
-function refuse(
-  reply: FastifyReply,
-  status: number,
-  key: string,
-  message: string,
-): FastifyReply {
-  const exception =
-    status === 401
-      ? 'TrendyolAuthorizationException'
-      : 'ClientApiBusinessException';
-  return reply.code(status).send({
-    timestamp: Date.now(),
-    exception,
-    errors: [{key, message, errorCode: ''}],
-  });
-}
 
 /** One Trendyol seller, with the real API's paths, authentication, paging, limits and errors. */
 export class TrendyolStandIn extends Loopback {
@@ -39,6 +35,12 @@ export class TrendyolStandIn extends Loopback {
   readonly stock = new Map<string, number | null>();
   /** How many times a batch's result is asked for before it is ready. */
   slowReads = 0;
+  /** By barcode. */
+  readonly listings = new Map<string, FullListing>();
+  /** The uploaded files, by package id. */
+  readonly invoices = new Map<number, Buffer>();
+  /** How many status changes it takes in a minute. */
+  statusLimit = 300;
   private readonly cursors = new Map<
     string,
     {filters: string; rest: TrendyolPackage[]}
@@ -83,6 +85,11 @@ export class TrendyolStandIn extends Loopback {
     this.app.get(`${orders}/orders/stream`, (request: Request, reply) =>
       this.stream(request, reply),
     );
+    routeTrendyolDesk(this.app, this);
+    this.app.get(
+      '/product/sellers/:seller/products/approved',
+      (request: Request, reply) => this.products(request, reply),
+    );
     this.app.post(
       '/inventory/sellers/:seller/products/price-and-inventory',
       (request, reply) =>
@@ -101,12 +108,21 @@ export class TrendyolStandIn extends Loopback {
     return {marketplace: 'marketplaceA', sellerId, credentials};
   }
 
+  list({stock, ...listed}: Listed): void {
+    const listing = fullListing(listed);
+    this.listings.set(listing.barcode, listing);
+    this.stock.set(
+      listing.barcode,
+      stock ?? this.stock.get(listing.barcode) ?? null,
+    );
+  }
+
   sell(sale: Sale, fields: Partial<TrendyolPackage> = {}): TrendyolPackage {
     const parcel = {...trendyolPackage(sale), ...fields};
     this.packages.push(parcel);
-    for (const {barcode} of parcel.lines) {
-      this.stock.set(barcode, this.stock.get(barcode) ?? null);
-    }
+    linesOf(sale).forEach(line =>
+      this.list(this.listings.get(line.barcode) ?? line),
+    );
     return parcel;
   }
 
@@ -140,14 +156,44 @@ export class TrendyolStandIn extends Loopback {
   private page({query}: Request): object {
     const size = Math.min(Number(query.size ?? 50), MOST_PER_PAGE);
     const page = Number(query.page ?? 0);
-    const totalElements = this.packages.length;
-    const content = this.packages.slice(page * size, (page + 1) * size);
+    const ids = query.shipmentPackageIds?.split(',').map(Number);
+    const found = this.packages.filter(
+      each => ids?.includes(each.shipmentPackageId) ?? true,
+    );
+    const totalElements = found.length;
+    const content = found.slice(page * size, (page + 1) * size);
     return {
       totalElements,
       totalPages: Math.ceil(totalElements / size),
       page,
       size,
       content,
+    };
+  }
+
+  private products({query}: Request, reply: FastifyReply): object {
+    const size = Number(query.size ?? 20);
+    const page = Number(query.page ?? 0);
+    if (size > 100 || (page + 1) * size > 10_000) {
+      return refuse(
+        reply,
+        400,
+        'invalid.page',
+        'Sayfa ya da sayfa boyutu geçersiz.',
+      );
+    }
+    const all = trendyolProducts([...this.listings.values()], this.stock);
+    const from = query.nextPageToken
+      ? Number(atob(query.nextPageToken))
+      : page * size;
+    return {
+      totalElements: all.length,
+      totalPages: Math.ceil(all.length / size),
+      page,
+      size,
+      nextPageToken:
+        from + size < all.length ? btoa(String(from + size)) : null,
+      content: all.slice(from, from + size),
     };
   }
 

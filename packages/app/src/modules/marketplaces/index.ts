@@ -1,17 +1,20 @@
 import type {AppModule} from '../../shell';
 import {DemoBand} from './components/DemoBand';
 import {IntegrationsScreen} from './screens/IntegrationsScreen';
+import {ListingsScreen} from './screens/ListingsScreen';
 import {en, tr} from './translations';
 
 export {
   CancelWarning,
   MarketplaceNotices,
 } from './components/MarketplaceNotices';
-export {useIntegrationCalls} from './data/useIntegrationCalls';
+export {ToPackCard, useToPackLink} from './components/ToPackCard';
+export {useIntegrationCalls, WAIT_SECONDS} from './data/useIntegrationCalls';
 
 declare module '../../shell/module' {
   interface Routes {
     Integrations: object;
+    Listings: {id: string};
   }
 }
 
@@ -34,6 +37,12 @@ export const marketplacesModule: AppModule = {
         icon: 'storefront-outline',
         description: 'marketplaces:settingsHint',
       },
+      ownerOnly: true,
+    },
+    Listings: {
+      path: 'settings/integrations/:id/listings',
+      title: 'marketplaces:listings.title',
+      component: ListingsScreen,
       ownerOnly: true,
     },
   },

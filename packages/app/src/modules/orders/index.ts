@@ -12,10 +12,14 @@ export {
   useDocumentFilters,
   type DocumentFilters,
 } from './components/list/useDocumentFilters';
-export {ScanResult, useScanOutcome} from './components/ScanResult';
 export {splitCount} from './components/picker/scan-text';
-export {useKeys} from './components/useKeys';
 export {TotalsBlock} from './components/TotalsBlock';
+export {
+  ScanResult,
+  useScanOutcome,
+  type ScanOutcome,
+} from './components/ScanResult';
+export {useKeys} from './components/useKeys';
 export {useOrderBadges} from './data/statuses';
 
 declare module '../../shell/module' {

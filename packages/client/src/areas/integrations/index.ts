@@ -17,3 +17,5 @@ export const ordersNeedingAttention: LocalQuery<null, Order[]> = {
       'createdAt',
     ]),
 };
+
+export * from './to-pack';

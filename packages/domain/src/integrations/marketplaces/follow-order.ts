@@ -1,5 +1,5 @@
 // What becomes of an imported order when the marketplace reports on it again.
-import {isEqual, pick, sortBy} from 'es-toolkit';
+import {keyBy, pick} from 'es-toolkit';
 import {localMoment, type RuleContext} from '../../core';
 import {
   cancelOrder,
@@ -14,9 +14,16 @@ import {
   followDispatch,
   linesOf,
   replaceLines,
+  withDetails,
   type ImportedOrder,
 } from './order-goods';
-import type {ReportedLine, ReportedOrder, SaleReport} from './reported-order';
+import {
+  DELIVERY_FACTS,
+  type ReportedLine,
+  type ReportedOrder,
+  type SaleReport,
+} from './reported-order';
+import {followWriteBacks} from './write-back';
 
 const SITES: Record<Marketplace, string> = {
   marketplaceA: 'https://www.trendyol.com',
@@ -57,6 +64,7 @@ export function detailsOf(
       'carrier',
       'state',
       'changedAt',
+      ...DELIVERY_FACTS,
     ]),
     site: SITES[marketplace],
     paymentDate: dayOf(report.placedAt),
@@ -71,12 +79,18 @@ export function detailsOf(
 }
 
 function sameGoods(held: OrderLine[], reported: ReportedLine[]): boolean {
-  const essence = (lines: Array<OrderLine | ReportedLine>): object[] =>
-    sortBy(
-      lines.map(line => pick(line, ['externalId', 'qty', 'gross', 'vatRate'])),
-      ['externalId'],
-    );
-  return isEqual(essence(held), essence(reported));
+  const byId = keyBy(held, line => line.externalId ?? '');
+  return (
+    held.length === reported.length &&
+    reported.every(({externalId, qty, gross, vatRate}) => {
+      const line = byId[externalId];
+      return (
+        line?.qty === qty &&
+        line.gross === gross &&
+        line.vatRate === (vatRate ?? line.vatRate)
+      );
+    })
+  );
 }
 
 export function raiseFlag(
@@ -86,18 +100,6 @@ export function raiseFlag(
 ): void {
   const marketplace = {...order.marketplace, flag};
   recordStep(context, order, 'flagged', {marketplace});
-}
-
-/** Stores what the marketplace now says, which is no edit by anyone. */
-function withDetails(
-  {records}: RuleContext,
-  order: ImportedOrder,
-  details: Partial<MarketplaceDetails>,
-): ImportedOrder {
-  const marketplace = {...order.marketplace, ...details};
-  return isEqual(marketplace, order.marketplace)
-    ? order
-    : (records.put('orders', {...order, marketplace}) as ImportedOrder);
 }
 
 export async function followEnd(
@@ -128,7 +130,13 @@ export async function followSale(
     carrier: sent.carrier ?? was.carrier,
     dispatchDate: was.dispatchDate ?? sent.dispatchDate,
     flag: was.flag,
+    // A reply that was read before we packed it knows nothing of that.
+    ...(was.packed &&
+      !sent.packed &&
+      sent.changedAt === was.changedAt &&
+      pick(was, ['packed', 'parcels'])),
   });
+  order = followWriteBacks(context, order, report);
   const moved = report.state !== was.state;
   if (order.status === 'cancelled') {
     if (moved && report.state === 'shipped') {

@@ -16,10 +16,12 @@ import {
   raiseFlag,
 } from './follow-order';
 import type {Integration} from './integration';
+import {doubtPushedStock} from './listings';
 import {
   followDispatch,
   isImported,
   linesOf,
+  withDetails,
   type ImportedOrder,
 } from './order-goods';
 import {
@@ -28,6 +30,12 @@ import {
   type ReportedOrder,
   type SaleReport,
 } from './reported-order';
+import {
+  holdUnpaid,
+  holdUnsupplied,
+  matchGoods,
+  releaseHolds,
+} from './stock-holds';
 
 /** `postponed`: it cannot be taken yet, so a later pull must bring it again. */
 export type ImportOutcome = 'taken' | 'postponed';
@@ -86,13 +94,35 @@ async function takeOver(
   );
 }
 
+/** An order stored by release 0.1.0 may have its replacement among its own lines. */
+async function isOnItsOriginal(
+  context: RuleContext,
+  marketplace: Marketplace,
+  {replacementFor, lines}: SaleReport,
+): Promise<boolean> {
+  const [original] = replacementFor
+    ? await heldOrders(context, marketplace, [replacementFor])
+    : [];
+  return (
+    original !== undefined &&
+    original.status !== 'confirmed' &&
+    original.lines.some(line => line.externalId === lines[0]?.externalId)
+  );
+}
+
 async function takeNew(
   context: RuleContext,
   {marketplace, firstSyncAt}: Source,
   report: SaleReport,
 ): Promise<ImportOutcome> {
   const leftAt = report.dispatchedAt ?? report.placedAt;
-  if (report.state !== 'open' && (!firstSyncAt || leftAt < firstSyncAt)) {
+  const hadLeft =
+    report.state !== 'open' && (!firstSyncAt || leftAt < firstSyncAt);
+  if (
+    hadLeft ||
+    report.shipsFromElsewhere ||
+    (await isOnItsOriginal(context, marketplace, report))
+  ) {
     await skip(context, marketplace, report.externalId);
     return 'taken';
   }
@@ -133,6 +163,32 @@ async function takeNew(
 
 type Source = Pick<Integration, 'marketplace' | 'firstSyncAt'>;
 
+async function holdMissingGoods(
+  context: RuleContext,
+  {marketplace, firstSyncAt}: Source,
+  {externalId, changedAt: since, unsupplied = []}: ReportedOrder,
+  held: ImportedOrder | undefined,
+): Promise<void> {
+  const source = {marketplace, order: externalId};
+  const wasReportedHere =
+    held?.marketplace.writeBack?.unsupplied?.lines?.length;
+  if (held?.status === 'confirmed' && !wasReportedHere) {
+    const missing = unsupplied.map(goods => ({
+      qty: goods.qty,
+      variantId:
+        held.lines.find(line => line.externalId === goods.externalId)
+          ?.variantId ?? null,
+    }));
+    await holdUnsupplied(context, source, missing, {since, isReserved: true});
+  } else if (!held && firstSyncAt && since >= firstSyncAt) {
+    const missing = await matchGoods(context, marketplace, unsupplied);
+    await holdUnsupplied(context, source, missing, {since, isReserved: false});
+  }
+  if (held?.status === 'confirmed' && since > held.marketplace.changedAt) {
+    await doubtPushedStock(context, marketplace, unsupplied, 'up');
+  }
+}
+
 /** Brings one order in line with a report. The same report again changes nothing. */
 export async function importOrder(
   anyContext: RuleContext,
@@ -141,23 +197,56 @@ export async function importOrder(
 ): Promise<ImportOutcome> {
   const {marketplace} = source;
   const context = asMarketplace(anyContext, marketplace);
-  const {externalId, state} = report;
+  const {externalId, orderNumber} = report;
   const [held] = await heldOrders(context, marketplace, [externalId]);
-  if (state === 'unpaid' || (held && isOutdated(report, held))) {
+  const isOld = held
+    ? isOutdated(report, held)
+    : (
+        await context.records.get('skippedOrders', [
+          scopedId(marketplace, externalId),
+        ])
+      ).length > 0;
+  if (isOld) {
     return 'taken';
   }
+  if (report.state === 'unpaid') {
+    await holdUnpaid(context, marketplace, report);
+    return 'taken';
+  }
+  const wasUnpaid =
+    !held &&
+    (await releaseHolds(context, {
+      marketplace,
+      cause: 'unpaid',
+      order: orderNumber,
+    }));
+  await holdMissingGoods(context, source, report, held);
   if (!('lines' in report)) {
     await (held
-      ? followEnd(context, held, state as 'cancelled' | 'split')
+      ? followEnd(context, held, report.state)
       : skip(context, marketplace, externalId));
   } else if (held) {
     demandImportable(context, report);
     await followSale(context, held, report);
   } else {
-    const id = scopedId(marketplace, externalId);
-    if ((await context.records.get('skippedOrders', [id])).length === 0) {
-      return takeNew(context, source, report);
+    if (!wasUnpaid) {
+      await doubtPushedStock(context, marketplace, report.lines, 'down');
     }
+    return takeNew(context, source, report);
   }
   return 'taken';
+}
+
+/** Flags an order whose status there is not understood, once for each such word. False if it is not here. */
+export async function flagUnknownStatus(
+  context: RuleContext,
+  marketplace: Marketplace,
+  {externalId, status}: {externalId: string; status: string},
+): Promise<boolean> {
+  const [held] = await heldOrders(context, marketplace, [externalId]);
+  if (held && held.marketplace.unknownStatus !== status) {
+    const noted = withDetails(context, held, {unknownStatus: status});
+    raiseFlag(asMarketplace(context, marketplace), noted, 'unknown');
+  }
+  return held !== undefined;
 }

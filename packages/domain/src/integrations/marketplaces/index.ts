@@ -1,6 +1,14 @@
 export * from './buyers';
+export * from './dispatch';
 export * from './import-order';
 export * from './integration';
+export * from './listing-products';
+export * from './listing-review';
 export * from './listings';
 export * from './order-attention';
+export {isImported, openImported, type ImportedOrder} from './order-goods';
+export * from './parcel-checks';
 export * from './reported-order';
+export * from './stock-holds';
+export * from './unsupplied';
+export * from './write-back';

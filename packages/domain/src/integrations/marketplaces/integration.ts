@@ -3,6 +3,7 @@ import {
   field,
   wrongState,
   type Instant,
+  type RecordReader,
   type RuleContext,
   type Versioned,
   type Wording,
@@ -30,6 +31,12 @@ export interface SyncProgress {
   stockFailures: StockFailure[];
   /** After a restore, no stock is sent until the missed orders have lowered it. */
   awaitsPull?: boolean;
+  /** When a pull last looked several days back, for orders that were listed late. */
+  sweptAt?: Instant;
+  listingsReadAt?: Instant;
+  /** Its listings are being read. */
+  readsListings?: boolean;
+  listingsError?: Wording | null;
 }
 
 export interface Integration extends Versioned, SyncProgress {
@@ -40,6 +47,10 @@ export interface Integration extends Versioned, SyncProgress {
   /** They were lost with the server's secret key. */
   needsCredentials?: boolean;
   enabled: boolean;
+  /** The marketplace is told of packing, invoices and items that cannot be supplied. */
+  writeBack: boolean;
+  /** Until an owner has seen the listings, not even a sale starts the sending of stock. */
+  awaitsStockReview?: boolean;
   /** The errors above as one English text, for clients that show only this. */
   lastError: string | null;
 }
@@ -64,6 +75,14 @@ export function demandCredentials({needsCredentials}: Integration): void {
   if (needsCredentials) {
     throw wrongState(CREDENTIALS_LOST);
   }
+}
+
+export async function integrationOf(
+  records: RecordReader,
+  marketplace: Marketplace,
+): Promise<Integration | undefined> {
+  const all = await records.find('integrations', 'marketplace', MARKETPLACES);
+  return all.find(each => each.marketplace === marketplace);
 }
 
 export function noteProgress(
@@ -145,5 +164,7 @@ export const connectionSchema = field.shape({
         : either,
     ),
   enabled: field.flag(),
+  writeBack: field.flag(),
+  awaitsStockReview: field.flag(),
 });
 export type ConnectionInput = InferType<typeof connectionSchema>;

@@ -1,42 +1,35 @@
 // What a person does about an imported order: map a line, or settle a flag.
-import {isLive, loadItems} from '../../catalog';
 import {
   actionFields,
   defineCommand,
-  expectVersion,
   field,
-  fieldMessages,
   invalid,
   load,
   NO_SUCH_RECORD,
   wrongState,
   type RuleContext,
 } from '../../core';
-import {recordStep, type Order, type OrderLine} from '../../orders';
-import {matchListing, rememberListing} from './listings';
+import {
+  recordStep,
+  type Marketplace,
+  type Order,
+  type OrderLine,
+} from '../../orders';
+import {
+  demandLiveVariant,
+  listingsWithKeys,
+  matchListing,
+  rememberListing,
+  waitAfterSale,
+} from './listings';
 import {
   followDispatch,
   isImported,
+  openImported,
   replaceLines,
+  withVariant,
   type ImportedOrder,
 } from './order-goods';
-
-export {isImported, type ImportedOrder};
-
-async function openImported(
-  {records}: RuleContext,
-  target: {id: string; baseVersion?: number},
-): Promise<ImportedOrder> {
-  const order = await load(records, 'orders', target.id);
-  expectVersion(order, target.baseVersion);
-  if (!isImported(order)) {
-    throw wrongState({
-      en: 'This is not a marketplace order',
-      tr: 'Bu bir pazaryeri siparişi değil',
-    });
-  }
-  return order;
-}
 
 async function withVariants(
   context: RuleContext,
@@ -45,7 +38,12 @@ async function withVariants(
 ): Promise<void> {
   const lines: OrderLine[] = [];
   for (const line of order.lines) {
-    lines.push({...line, variantId: await variantOf(line)});
+    const variantId = await variantOf(line);
+    lines.push(
+      variantId === line.variantId
+        ? line
+        : await withVariant(context, line, variantId),
+    );
   }
   if (lines.some((line, at) => line.variantId !== order.lines[at]?.variantId)) {
     const mapped = await replaceLines(context, order, lines, 'mapped');
@@ -69,9 +67,29 @@ export async function rematchOrders(context: RuleContext): Promise<void> {
   }
 }
 
+/** Gives every unshipped order of a listing the variant that was picked for it. */
+export async function remapOrders(
+  context: RuleContext,
+  marketplace: Marketplace,
+  key: string,
+  variantId: string,
+): Promise<void> {
+  const unshipped = await context.records.find('orders', 'dispatchStage', [
+    'ship',
+  ]);
+  for (const order of unshipped.filter(isImported)) {
+    if (order.channel === marketplace) {
+      await withVariants(context, order, line =>
+        line.listing?.key === key ? variantId : line.variantId,
+      );
+    }
+  }
+  await rematchOrders(context);
+}
+
 export const mapOrderLine = defineCommand({
   summary:
-    "Pick the variant of a marketplace order's line, for this and later orders",
+    "Pick the variant of a marketplace order's line, for all unshipped and later orders",
   method: 'POST',
   path: '/orders/:id/map',
   collection: 'orders',
@@ -94,21 +112,17 @@ export const mapOrderLine = defineCommand({
     if (!listing) {
       throw invalid({lineId: NO_SUCH_RECORD});
     }
-    const item = (await loadItems(records, [variantId])).get(variantId);
-    if (!item || !isLive(item)) {
-      throw invalid({
-        variantId: item ? fieldMessages.archived : NO_SUCH_RECORD,
-      });
-    }
-    rememberListing(context, order.channel, listing, {
+    await demandLiveVariant(records, variantId);
+    const [known] = await listingsWithKeys(records, order.channel, [
+      listing.key,
+    ]);
+    await rememberListing(context, order.channel, listing, {
       variantId,
       chosen: true,
       pushedQty: null,
+      waitingSince: await waitAfterSale(context, order.channel, known),
     });
-    await withVariants(context, order, line =>
-      line.listing?.key === listing.key ? variantId : line.variantId,
-    );
-    await rematchOrders(context);
+    await remapOrders(context, order.channel, listing.key, variantId);
     return load(records, 'orders', order.id);
   },
   queue: {

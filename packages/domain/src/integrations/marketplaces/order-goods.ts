@@ -1,5 +1,15 @@
 // The steps that importing and mapping share.
-import {exact, roundedPrice, type RuleContext} from '../../core';
+import {isEqual} from 'es-toolkit';
+import {loadItems} from '../../catalog';
+import {
+  expectVersion,
+  load,
+  wrongState,
+  exact,
+  roundedPrice,
+  type RecordReader,
+  type RuleContext,
+} from '../../core';
 import {
   fromLines,
   moveReservation,
@@ -24,6 +34,45 @@ export function isImported(order: Order): order is ImportedOrder {
   return order.marketplace !== undefined;
 }
 
+export async function openImported(
+  {records}: {records: RecordReader},
+  target: {id: string; baseVersion?: number},
+): Promise<ImportedOrder> {
+  const order = await load(records, 'orders', target.id);
+  expectVersion(order, target.baseVersion);
+  if (!isImported(order)) {
+    throw wrongState({
+      en: 'This is not a marketplace order',
+      tr: 'Bu bir pazaryeri siparişi değil',
+    });
+  }
+  return order;
+}
+
+/** Stores news of the marketplace's side, which is no edit by anyone. */
+export function withDetails(
+  {records}: RuleContext,
+  order: ImportedOrder,
+  details: Partial<MarketplaceDetails>,
+): ImportedOrder {
+  const marketplace = {...order.marketplace, ...details};
+  return isEqual(marketplace, order.marketplace)
+    ? order
+    : (records.put('orders', {...order, marketplace}) as ImportedOrder);
+}
+
+export async function withVariant<Line extends UnpricedLine>(
+  {records}: RuleContext,
+  line: Line,
+  variantId: string | null,
+): Promise<Line> {
+  const item =
+    line.takesProductVat && variantId
+      ? (await loadItems(records, [variantId])).get(variantId)
+      : null;
+  return {...line, variantId, vatRate: item?.product.vatRate ?? line.vatRate};
+}
+
 /** A line that was here before keeps its id and its variant. */
 export async function linesOf(
   context: RuleContext,
@@ -35,16 +84,20 @@ export async function linesOf(
   const lines: UnpricedLine[] = [];
   for (const line of reported) {
     const known = heldById.get(line.externalId);
-    lines.push({
+    const unmatched: UnpricedLine = {
       ...line,
       type: 'goods',
       id: known?.id ?? context.newId(),
-      variantId:
-        known?.variantId ??
-        (await matchListing(context, marketplace, line.listing)),
+      variantId: null,
       unitPrice: roundedPrice(exact(line.gross).div(line.qty)),
       discountPct: 0,
-    });
+      vatRate: line.vatRate ?? context.workspace.defaultVat,
+      ...(line.vatRate === null && {takesProductVat: true}),
+    };
+    const variantId =
+      known?.variantId ??
+      (await matchListing(context, marketplace, line.listing));
+    lines.push(await withVariant(context, unmatched, variantId));
   }
   return lines;
 }

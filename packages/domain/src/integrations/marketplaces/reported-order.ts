@@ -5,16 +5,21 @@ import {
   type InternetPaymentMethod,
   type ListingCodes,
   type Marketplace,
+  type MarketplaceDetails,
 } from '../../orders';
 
-export interface ReportedLine {
+export interface ReportedGoods {
   externalId: string;
   listing: ListingCodes;
-  description: string;
   qty: Decimal;
+}
+
+export interface ReportedLine extends ReportedGoods {
+  description: string;
   /** What the buyer pays for the whole line, VAT included. */
   gross: Decimal;
-  vatRate: number;
+  /** Null takes the product's. */
+  vatRate: number | null;
 }
 
 export interface ReportedBuyer {
@@ -31,16 +36,38 @@ export interface ReportedBuyer {
 interface Report {
   externalId: string;
   changedAt: Instant;
+  orderNumber: string;
+  /** What the seller has cancelled for lack of goods. */
+  unsupplied?: ReportedGoods[];
+}
+
+export interface UnpaidReport extends Report {
+  state: 'unpaid';
+  goods?: ReportedGoods[];
 }
 
 /** Nothing is to be sent for it, so its content does not matter. */
-export interface IdleReport extends Report {
-  state: 'unpaid' | 'cancelled' | 'split';
+export interface EndReport extends Report {
+  state: 'cancelled' | 'split';
 }
 
-export interface SaleReport extends Report {
+export const DELIVERY_FACTS = [
+  'shipBy',
+  'recipient',
+  'parcels',
+  'packed',
+  'isExport',
+  'replacementFor',
+] as const;
+
+export interface SaleReport
+  extends Report, Pick<MarketplaceDetails, (typeof DELIVERY_FACTS)[number]> {
   state: 'open' | 'shipped' | 'returned';
-  orderNumber: string;
+  /** The marketplace ships it from its own warehouse. */
+  shipsFromElsewhere?: boolean;
+  hasInvoiceNumber?: boolean;
+  /** Where the marketplace says what became of an invoice. */
+  invoiceFile?: 'held' | 'rejected';
   placedAt: Instant;
   dispatchedAt: Instant | null;
   currency: string;
@@ -52,7 +79,7 @@ export interface SaleReport extends Report {
   replaces: string[];
 }
 
-export type ReportedOrder = IdleReport | SaleReport;
+export type ReportedOrder = UnpaidReport | EndReport | SaleReport;
 
 /** An order that ended before it was ever imported, so that no old reply brings it in. */
 export interface SkippedOrder {

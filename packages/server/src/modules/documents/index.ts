@@ -25,6 +25,7 @@ import type {Printout} from './printout';
 import {returnPrintout} from './return-printout';
 
 export {invoicePrintout, Printer, returnPrintout};
+export {MarketplacePapers} from './parcels/marketplace-papers';
 export type {Print} from './printer';
 
 async function loadOrderSource(

@@ -11,6 +11,9 @@ import type {
   ImportReport,
   Invitation,
   JoinedWorkspace,
+  LabelReadiness,
+  ListedProducts,
+  ListingPage,
   ListPrice,
   Mailing,
   NewApiKey,
@@ -60,6 +63,9 @@ export interface Answers {
     '/reorder': ReorderList;
     '/imports': ImportReport;
     'DELETE /integrations/:id': Removal;
+    'GET /integrations/:id/listings': ListingPage;
+    'POST /integrations/:id/listings/products': ListedProducts;
+    'POST /orders/start-packing': LabelReadiness;
     '/einvoice-profile': EInvoiceProfile;
     '/einvoice-gateway': {configured: boolean};
     '/account-payments': AccountEntry;

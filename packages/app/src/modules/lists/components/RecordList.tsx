@@ -1,4 +1,5 @@
 import {
+  ActionBar,
   Button,
   Column,
   Fab,
@@ -48,6 +49,8 @@ interface RecordListProps<Filter extends ListFilter, Item> {
   sum?: ListSum | null;
   empty: EmptyStateProps;
   create?: Action | false;
+  /** For a list of work, whose rows are mostly taken together. */
+  offersAll?: boolean;
   /** The three parts of the panel above the rows. The search field takes `grow`. */
   segments?: ReactNode;
   search?: ReactNode;
@@ -70,6 +73,7 @@ export function RecordList<Filter extends ListFilter, Item>({
   sum,
   empty,
   create,
+  offersAll,
   segments,
   search,
   chips,
@@ -141,6 +145,16 @@ export function RecordList<Filter extends ListFilter, Item>({
         onPress={open(row)}
       />
     </>
+  );
+
+  const selectAll = offersAll && Boolean(page.items?.length) && (
+    <Button
+      grow={!wide}
+      icon="checkbox-multiple-marked-outline"
+      label={t('selectAll')}
+      onPress={selection.selectAll}
+      style={wide && styles.create}
+    />
   );
 
   const sumLine = (
@@ -222,10 +236,12 @@ export function RecordList<Filter extends ListFilter, Item>({
       {!isSelecting && wide && (
         <Row style={[styles.surface, styles.foot]}>
           {sumLine}
+          {selectAll}
           {create && <Button icon="plus" {...create} style={styles.create} />}
         </Row>
       )}
       {!isSelecting && !wide && create && <Fab {...create} />}
+      {!isSelecting && !wide && selectAll && <ActionBar>{selectAll}</ActionBar>}
       {run && (
         <RunSheet {...run} nameOf={nameOf} onClose={() => setRun(undefined)} />
       )}

@@ -5,9 +5,8 @@ import {
   itemName,
   liveItemsOf,
   MARKETPLACE_NAMES,
-  type ImportedOrder,
   type Item,
-  type OrderLine,
+  type Marketplace,
   type ProductWithVariants,
 } from '@erp/domain';
 import {
@@ -20,7 +19,7 @@ import {
   useIsWide,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useRun, useStore, withRetryToast} from '../../../data';
+import {useStore, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
 import {ProductList, VariantPicker} from '../../catalog';
 
@@ -35,25 +34,24 @@ function Named({label, name}: {label: string; name: string}): ReactElement {
 
 /** Search or scan a product, pick its variant, and confirm: the choice also reaches other orders. */
 export function MappingSheet({
-  order,
-  line,
+  marketplace,
+  sold,
+  onMap,
   onClose,
 }: {
-  order: ImportedOrder;
-  line: OrderLine;
+  marketplace: Marketplace;
+  /** The marketplace's name and code for it. */
+  sold: string;
+  onMap: (variantId: string) => Promise<unknown>;
   onClose: () => void;
 }): ReactElement {
   const t = useT('marketplaces');
-  const run = useRun();
   const store = useStore();
   const wide = useIsWide();
   const [search, setSearch] = useState('');
   const [product, setProduct] = useState<ProductWithVariants>();
   const [item, setItem] = useState<Item>();
-  const name = MARKETPLACE_NAMES[order.channel];
-  const sold = [line.description, line.listing?.sku ?? line.listing?.key].join(
-    ' · ',
-  );
+  const name = MARKETPLACE_NAMES[marketplace];
 
   async function open(productId: string): Promise<void> {
     const chosen = await findProduct(store.local.records, productId);
@@ -63,11 +61,7 @@ export function MappingSheet({
   }
 
   async function map(chosen: Item): Promise<void> {
-    await run('mapOrderLine', {
-      id: order.id,
-      lineId: line.id,
-      variantId: chosen.variant.id,
-    });
+    await onMap(chosen.variant.id);
     onClose();
     showToast({
       message: t('mapping.done', {item: itemName(chosen)}),

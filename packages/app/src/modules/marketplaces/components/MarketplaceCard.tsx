@@ -13,6 +13,8 @@ import {
   IconButton,
   IconTile,
   KeyValue,
+  ListRow,
+  Notice,
   Row,
   SwitchRow,
   Text,
@@ -20,6 +22,7 @@ import {
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
+import {useAppNavigation} from '../../../shell';
 import {ConnectSheet} from './ConnectSheet';
 import {SyncProblems} from './SyncProblems';
 import {useIntegrationCalls} from '../data/useIntegrationCalls';
@@ -48,6 +51,7 @@ export function MarketplaceCard({
 }): ReactElement {
   const t = useT('marketplaces');
   const format = useFormat();
+  const {navigate} = useAppNavigation();
   const calls = useIntegrationCalls();
   const [sheet, setSheet] = useState<'connect' | 'menu' | 'disconnect'>();
   const [syncing, setSyncing] = useState(false);
@@ -93,8 +97,32 @@ export function MarketplaceCard({
               label={t('autoSync')}
               hint={t('autoSyncHint')}
               value={integration.enabled}
-              onChange={enabled => void calls.setEnabled(integration, enabled)}
+              onChange={enabled => void calls.change(integration, {enabled})}
             />
+            <SwitchRow
+              label={t('writeBack.switch', {name})}
+              hint={t('writeBack.hint')}
+              value={integration.writeBack}
+              onChange={writeBack =>
+                void calls.change(integration, {writeBack})
+              }
+            />
+            {integration.awaitsStockReview ? (
+              <Notice
+                tone="caution"
+                message={t('listings.awaitsReview')}
+                action={{
+                  label: t('listings.review'),
+                  onPress: () => navigate('Listings', {id: integration.id}),
+                }}
+              />
+            ) : (
+              <ListRow
+                title={t('listings.title')}
+                subtitle={t('listings.hint')}
+                onPress={() => navigate('Listings', {id: integration.id})}
+              />
+            )}
             <Row>
               <IconButton
                 large

@@ -11,6 +11,7 @@ import {useState, type ReactElement} from 'react';
 import {useRun, useWorkspace, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
 import {MappingSheet} from './MappingSheet';
+import {MarketplaceSide} from './MarketplaceSide';
 
 /** For an order's screen: where it came from, and what it needs. A direct order has none. */
 export function MarketplaceNotices({
@@ -27,7 +28,7 @@ export function MarketplaceNotices({
   if (!isImported(order)) return null;
 
   const name = MARKETPLACE_NAMES[order.channel];
-  const {flag, orderNumber} = order.marketplace;
+  const {flag, unknownStatus} = order.marketplace;
   const unmapped = order.lines.filter(line => !line.variantId);
   return (
     <>
@@ -36,7 +37,7 @@ export function MarketplaceNotices({
           tone="error"
           icon="flag-outline"
           title={t(`flags.${flag}.title`, {name})}
-          message={t(`flags.${flag}.message`)}
+          message={t(`flags.${flag}.message`, {status: unknownStatus})}
           action={
             mayAct && {
               label: t('clearFlag'),
@@ -60,12 +61,7 @@ export function MarketplaceNotices({
           }
         />
       )}
-      <Notice
-        tone="accent"
-        icon="storefront-outline"
-        title={t('order.title', {name, number: orderNumber})}
-        message={t('order.oneWay', {name})}
-      />
+      <MarketplaceSide order={order} />
       {mayAct && order.status === 'confirmed' && (
         <CollapsibleSection icon="link-variant" title={t('mapping.section')}>
           {order.lines.map(line => {
@@ -83,8 +79,11 @@ export function MarketplaceNotices({
       )}
       {mapping && (
         <MappingSheet
-          order={order}
-          line={mapping}
+          marketplace={order.channel}
+          sold={`${mapping.description} · ${mapping.listing?.sku ?? mapping.listing?.key}`}
+          onMap={variantId =>
+            run('mapOrderLine', {id: order.id, lineId: mapping.id, variantId})
+          }
           onClose={() => setMapping(undefined)}
         />
       )}

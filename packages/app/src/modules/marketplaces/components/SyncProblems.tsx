@@ -35,7 +35,7 @@ export function SyncProblems({
             .slice(0, MOST_SHOWN)
             .map(({listingId, sku, reason}) => (
               <Text key={listingId} variant="label" tone="plain" selectable>
-                {`${sku}: ${reason}`}
+                {`${sku}: ${reason.includes('DiscountedListingStockDecrease') ? t('inCampaign') : reason}`}
               </Text>
             ))}
           {stockFailures.length > MOST_SHOWN && (

@@ -8,13 +8,21 @@ import {useStore, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
 
 /** A request is given up after 20 seconds. */
-const SYNC_WAIT_SECONDS = 17;
+export const WAIT_SECONDS = 17;
 
 interface IntegrationCalls {
   /** Throws a refusal, for the form to show. */
   save(input: ConnectionInput, existing?: Integration): Promise<Integration>;
   sync(integration: Integration): Promise<void>;
-  setEnabled(integration: Integration, enabled: boolean): Promise<void>;
+  change(
+    integration: Integration,
+    switches: Partial<Pick<Integration, 'enabled' | 'writeBack'>>,
+  ): Promise<void>;
+  onListings<Answer>(
+    integration: Integration,
+    action: 'read' | 'link' | 'products' | 'send',
+    body: object,
+  ): Promise<Answer>;
   disconnect(integration: Integration): Promise<void>;
 }
 
@@ -35,12 +43,12 @@ export function useIntegrationCalls(): IntegrationCalls {
     save: (input, existing) =>
       existing
         ? call('PATCH', `/${existing.id}`, {credentials: input.credentials})
-        : call('POST', '', input),
+        : call('POST', '', {...input, awaitsStockReview: true}),
     sync: ({id, marketplace}) =>
       withRetryToast(async () => {
         const {syncing, syncError} = await call<
           Integration & {syncing: boolean}
-        >('POST', `/${id}/sync`, {waitSeconds: SYNC_WAIT_SECONDS});
+        >('POST', `/${id}/sync`, {waitSeconds: WAIT_SECONDS});
         // An error stays on the card, which a toast would only cover.
         if (syncing) {
           showToast({tone: 'info', message: t('stillSyncing')});
@@ -50,8 +58,10 @@ export function useIntegrationCalls(): IntegrationCalls {
           });
         }
       }),
-    setEnabled: ({id}, enabled) =>
-      withRetryToast(() => call('PATCH', `/${id}`, {enabled})),
+    change: ({id}, switches) =>
+      withRetryToast(() => call('PATCH', `/${id}`, switches)),
+    onListings: ({id}, action, body) =>
+      call('POST', `/${id}/listings/${action}`, body),
     disconnect: ({id}) => withRetryToast(() => call('DELETE', `/${id}`)),
   };
 }

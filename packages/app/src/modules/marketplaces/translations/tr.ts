@@ -41,6 +41,8 @@ export const tr: typeof en = {
   stockRefused: 'Stok kabul edilmedi',
   stockRefusedHint:
     'Bunları satıcı panelinde düzeltin, ardından yeniden göndermek için eşitleyin.',
+  inCampaign:
+    'kampanya nedeniyle stok düşürülemiyor; elinizde olmayan ürün satışta kalıyor. Ürünü kampanyadan çıkarın',
   andMore: '{{count}} tane daha',
   disconnect: 'Bağlantıyı kaldır',
   disconnectTitle: '{{name}} bağlantısı kaldırılsın mı?',
@@ -50,12 +52,100 @@ export const tr: typeof en = {
   needsMapping: 'Eşleştirme gerekli',
   order: {
     title: '{{name}} siparişi {{number}}',
+    shipBy: 'Son kargolama',
+    parcel: 'Kargo barkodu',
     oneWay:
       'Burada yapılan sevk, iptal ve faturalama {{name}} tarafına iletilmez; satıcı panelinde de yapın.',
     cancelWarning:
       'Bu işlem siparişi {{name}} tarafında iptal etmez. Orada da iptal edin; yoksa alıcı beklemeye devam eder.',
   },
+  toPack: {
+    title: 'Paketlenecekler',
+    waiting_one: 'Paketlenecek bir pazaryeri siparişi',
+    waiting_other: 'Paketlenecek {{count}} pazaryeri siparişi',
+    firstDue: 'İlki en geç {{time}}',
+  },
+  writeBack: {
+    switch: '{{name}} tarafına bildir',
+    hint: 'Paketleme, faturalar ve tedarik edilemeyen ürünler',
+    kinds: {
+      unsupplied: 'Tedarik edilemedi bildirimi',
+      packed: 'Paketleme durumu',
+      invoiceNumber: 'Fatura numarası',
+      invoiceFile: 'Fatura dosyası',
+    },
+    states: {
+      pending: 'Gönderiliyor',
+      done: 'Bildirildi',
+      failed: 'Bildirilemedi',
+      byHand: 'Satıcı panelinde',
+    },
+    leave: 'Satıcı panelinden yapacağım',
+    sendInvoice: 'Faturayı {{name}} tarafına gönder',
+  },
+  unsupplied: {
+    action: 'Tedarik edemiyorum',
+    title: 'Neyi tedarik edemiyorsunuz?',
+    line: '{{item}} (sipariş: {{qty}})',
+    fined:
+      '{{name}} bu ürünleri alıcı için iptal eder. Size ceza keser ve ilanı kapatabilir. Bu işlem geri alınamaz.',
+    count: 'Eksik adetler, stoğu sayana ya da düzeltene kadar satışa çıkmaz.',
+    confirm: 'Cezayı kabul et ve iptal et',
+  },
+  listings: {
+    title: 'İlanlar',
+    hint: 'Hangi ilan hangi ürün; oradaki ve buradaki stok',
+    awaitsReview: 'Neyin değişeceğini görüp onaylayana kadar stok gönderilmez.',
+    review: 'İlanları incele',
+    filters: {
+      all: 'Tümü',
+      unmatched: 'Eşleşmeyen',
+      changing: 'Değişecek',
+      matched: 'Eşleşen',
+    },
+    states: {
+      unmatched: 'Eşleşmedi',
+      waiting: 'Onay bekliyor',
+      sent: 'Stok gönderiliyor',
+    },
+    ours: 'sizde: {{qty}}',
+    unpaid: '{{qty}} adet ödeme bekleyen siparişlerde',
+    missing: '{{qty}} adet sayıma kadar satış dışı',
+    reading: '{{name}} ilanları okunuyor…',
+    readAt: '{{name}} ilanlarının son okunması: {{time}}',
+    stale: 'Bağlantı yok. Rakamlar {{time}} itibarıyladır.',
+    readAgain: 'İlanları yeniden oku',
+    empty: 'Okunmuş {{name}} ilanı yok.',
+    previous: 'Önceki sayfa',
+    next: 'Sonraki sayfa',
+    link: 'Bir ürünle eşleştir',
+    relink: 'Başka bir ürünle eşleştir',
+    openProduct: 'Ürünü aç',
+    createOne: 'İlandan ürün oluştur',
+    createAll: 'Ürün oluştur',
+    createMessage:
+      'Bedenler ve renkler tek ürünün varyantları olur. Ad, kod, fiyat, KDV ve açılış stoğu {{name}} ilanlarından alınır.',
+    created:
+      'Oluşturulan ürün: {{created}}. Eşleşen ilan: {{linked}}. Eşleşmeden kalan: {{skipped}}.',
+    send: 'Stoğu gönder',
+    sendOne: 'Stoğunu göndermeye başla (şu an {{qty}})',
+    sendTitle: 'Stoğunuz {{name}} tarafına gönderilsin mi?',
+    sendMessage:
+      'Satılabilir stoğunuz, şimdi ve her değiştiğinde bu ilanlardaki rakamların yerine geçer.',
+    unchanged: 'Aynı kalacak',
+    emptied_one:
+      'Burada satılabilir stoğu olmadığı için bir ilan satıştan kalkar.',
+    emptied_other:
+      'Burada satılabilir stoğu olmadığı için {{count}} ilan satıştan kalkar.',
+    sending: 'Stok {{name}} tarafına gönderiliyor.',
+    paused: 'Otomatik eşitleme açılınca stok {{name}} tarafına gönderilir.',
+  },
   flags: {
+    unknown: {
+      title: '{{name}} tarafında bilinmeyen durum',
+      message:
+        'Durumu “{{status}}” olarak bildirildi. Siparişe satıcı panelinden bakın; burada da sevk ya da iptal edin.',
+    },
     cancelled: {
       title: '{{name}} tarafında iptal edildi',
       message:

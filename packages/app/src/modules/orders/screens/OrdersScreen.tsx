@@ -12,6 +12,7 @@ import {
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {RecordList, useTalliedSum} from '../../lists';
+import {useToPackLink} from '../../marketplaces';
 import {FilterChips} from '../components/list/FilterChips';
 import {
   filterNamesOf,
@@ -78,8 +79,10 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
   };
   const field = useRef<TextInput>(null);
   useKeys({n: create && create.onPress}, () => field.current?.focus());
+  const toPack = useToPackLink();
   useHeader({
     actions: [
+      kind === 'sales' && toPack,
       {
         icon: 'receipt-text-outline',
         label: t('list.invoices'),

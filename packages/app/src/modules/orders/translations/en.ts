@@ -237,6 +237,7 @@ export const en = {
     received: 'Received',
     invoiced: 'Invoiced',
     mapped: 'Line mapped',
+    unsupplied: 'Items reported as out of stock',
     flagged: 'The marketplace reported a change',
     flagCleared: 'Marketplace change handled',
     invoiceCancelled: 'Invoice cancelled',

@@ -242,6 +242,7 @@ export const tr: typeof en = {
     received: 'Teslim alındı',
     invoiced: 'Faturalandı',
     mapped: 'Kalem eşleştirildi',
+    unsupplied: 'Tedarik edilemedi bildirimi yapıldı',
     flagged: 'Pazaryeri değişiklik bildirdi',
     flagCleared: 'Pazaryeri değişikliği ele alındı',
     invoiceCancelled: 'Fatura iptal edildi',

@@ -9,6 +9,7 @@ import {
 } from '../../../data';
 import {useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
+import {ToPackCard} from '../../marketplaces';
 import {FigureGrid} from '../components/FigureGrid';
 import {FirstSteps} from '../components/FirstSteps';
 import {ReportLinks} from '../components/ReportLinks';
@@ -37,6 +38,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH} onRefresh={refresh}>
       {steps.data && <FirstSteps done={steps.data} />}
+      <ToPackCard />
       <FigureGrid figures={data} />
       <SalesChart days={data.days} />
       <Card>

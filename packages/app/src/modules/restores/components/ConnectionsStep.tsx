@@ -9,7 +9,7 @@ import {useIntegrations} from '../data/connections';
 export function ConnectionsStep(): ReactElement {
   const t = useT('restores');
   const {navigate} = useAppNavigation();
-  const {setEnabled} = useIntegrationCalls();
+  const {change} = useIntegrationCalls();
   const integrations = useIntegrations();
   return (
     <Section title={t('connections.title')}>
@@ -30,7 +30,7 @@ export function ConnectionsStep(): ReactElement {
             key={integration.id}
             label={MARKETPLACE_NAMES[integration.marketplace]}
             value={integration.enabled}
-            onChange={enabled => void setEnabled(integration, enabled)}
+            onChange={enabled => void change(integration, {enabled})}
           />
         ),
       )}

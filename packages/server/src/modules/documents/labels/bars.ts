@@ -1,4 +1,5 @@
 import JsBarcode from 'jsbarcode';
+import type {CanvasRect} from 'pdfmake/interfaces';
 
 const RETAIL_FORMATS: Record<number, string> = {
   8: 'EAN8',
@@ -19,5 +20,25 @@ export function barsOf(code: string): string {
     return '';
   }
   const retail = RETAIL_FORMATS[code.length];
-  return (retail && encode(code, retail)) || encode(code, 'CODE128');
+  return (retail && encode(code, retail)) || code128Of(code);
+}
+
+export function code128Of(code: string): string {
+  return encode(code, 'CODE128');
+}
+
+/** `narrowest` is the width of one stripe. */
+export function stripes(
+  bars: string,
+  narrowest: number,
+  height: number,
+): CanvasRect[] {
+  return [...bars.matchAll(/1+/g)].map(({0: run, index}) => ({
+    type: 'rect',
+    x: index * narrowest,
+    y: 0,
+    w: run.length * narrowest,
+    h: height,
+    color: 'black',
+  }));
 }

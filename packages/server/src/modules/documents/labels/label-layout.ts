@@ -6,7 +6,7 @@ import type {
   TDocumentDefinitions,
 } from 'pdfmake/interfaces';
 import {qrCode} from '../qr-code';
-import {barsOf} from './bars';
+import {barsOf, stripes} from './bars';
 import type {Label, LabelJob} from './label-job';
 
 /** Lengths are in points. */
@@ -108,14 +108,7 @@ function symbolIn(
   const left = middle - (bars.length * bar) / 2;
   return {
     absolutePosition: {x: Math.round(left / DOT) * DOT, y: box.y},
-    canvas: [...bars.matchAll(/1+/g)].map(({0: run, index}) => ({
-      type: 'rect',
-      x: index * bar,
-      y: 0,
-      w: run.length * bar,
-      h: box.height,
-      color: 'black',
-    })),
+    canvas: stripes(bars, bar, box.height),
   };
 }
 

@@ -11,6 +11,7 @@ import {
   NEVER_SYNCED,
   noteProgress,
   Refusal,
+  releaseUnpaid,
   revise,
   validate,
   wrongState,
@@ -88,6 +89,9 @@ export function connectionRoutes(platform: Platform): Route[] {
             sellerId: input.sellerId,
             credentialRef: unit.newId(),
             enabled: input.enabled ?? true,
+            writeBack: input.writeBack ?? true,
+            awaitsStockReview: input.awaitsStockReview ?? false,
+            readsListings: true,
           });
           await credentials.save(
             unit,
@@ -95,6 +99,7 @@ export function connectionRoutes(platform: Platform): Route[] {
             input.credentials,
           );
           unit.enqueue(jobFor('pull', integration, FIRST_PULL_MS));
+          unit.enqueue(jobFor('listings', integration));
           return integration;
         });
       },
@@ -102,11 +107,13 @@ export function connectionRoutes(platform: Platform): Route[] {
     memberRoute({
       method: 'PATCH',
       path: '/integrations/:id',
-      summary: 'Switch sync on or off, or replace the credentials',
+      summary:
+        'Switch sync or write-back on or off, or replace the credentials',
       permissions: ['administer'],
       schema: field.shape({
         ...actionFields,
         enabled: field.flag(),
+        writeBack: field.flag(),
         credentials: credentialsSchema.default(undefined),
       }),
       async handle({input, records, write}) {
@@ -137,12 +144,20 @@ export function connectionRoutes(platform: Platform): Route[] {
               renewed.credentials,
             );
           }
-          const next = revise(unit, current, {enabled: input.enabled, needsCredentials: renewed && false});
+          const next = revise(unit, current, {
+            enabled: input.enabled,
+            writeBack: input.writeBack,
+            needsCredentials: renewed && false,
+          });
           if (next.enabled && !current.enabled) {
- demandCredentials(next);
+            demandCredentials(next);
             unit.enqueue(jobFor('pull', next));
           }
-          return noteProgress(unit, next, renewed && current.needsCredentials ? {syncError: null} : {});
+          return noteProgress(
+            unit,
+            next,
+            renewed && current.needsCredentials ? {syncError: null} : {},
+          );
         });
       },
     }),
@@ -164,6 +179,7 @@ export function connectionRoutes(platform: Platform): Route[] {
           ])) {
             records.remove('listings', id);
           }
+          await releaseUnpaid(unit, integration.marketplace, []);
           records.remove('integrations', integration.id);
           await credentials.remove(unit, integration.credentialRef);
           return {outcome: 'deleted'};

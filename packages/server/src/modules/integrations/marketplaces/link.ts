@@ -33,11 +33,13 @@ export const JOBS = {
   pull: 'pullMarketplaceOrders',
   push: 'pushMarketplaceStock',
   readResult: 'readMarketplaceStockResult',
+  listings: 'readMarketplaceListings',
+  writeBack: 'writeBackToMarketplace',
 };
 
 /** An integration has one job of each kind, so it never pulls or pushes twice at once. */
 export function jobFor(
-  kind: 'pull' | 'push',
+  kind: 'pull' | 'push' | 'listings',
   {workspaceId, id, marketplace: service}: Integration,
   delayMs = 0,
   more: object = {},

@@ -1,16 +1,20 @@
 import {
+  flagUnknownStatus,
   importOrder,
   inEveryLanguage,
+  isImported,
   noteProgress,
   Refusal,
+  releaseUnpaid,
   rematchOrders,
+  type ImportedOrder,
   type Instant,
   type Integration,
   type ReportedOrder,
   type SyncProgress,
   type Wording,
 } from '@erp/domain';
-import {parseRows} from '@erp/store';
+import {SqlRecords} from '@erp/store';
 import {sortBy, uniqBy} from 'es-toolkit';
 import type {JobHandler, Platform} from '../../../platform';
 import {DAY_MS, type BadOrder, type Reading} from './clients';
@@ -26,31 +30,63 @@ const EVERY_MS = 15 * 60_000;
 const AFTER_FAILURE_MS = 3 * 60_000;
 /** With its margins this is one of Trendyol's windows, so one call. */
 const LOOK_BACK_MS = 13 * DAY_MS;
+/** Once a day a pull goes back this far, for orders that the marketplace listed late. */
+const SWEEP_MS = 3 * DAY_MS;
 const NAMED_BAD_ORDERS = 3;
 
 /** What a pull could not take, and from when the next one must therefore start. */
 interface Leftovers {
   bad: BadOrder[];
   from: Instant[];
+  /** The numbers of the orders that it saw awaiting payment, and of those past that. */
+  unpaid: string[];
+  settled: Set<string>;
 }
 
 async function unshippedOrders(
   {database}: Platform,
   {workspaceId, marketplace}: Integration,
-): Promise<Map<string, Map<string, string>>> {
-  const rows = await database.reader
-    .selectFrom('orders')
-    .select('data')
-    .where('workspace_id', '=', workspaceId)
-    .where('external_id', 'is not', null)
-    .where('channel', '=', marketplace)
-    .where('status', '=', 'confirmed')
-    .execute();
-  return new Map(
-    parseRows('orders', rows).map(order => [
-      order.externalId as string,
-      new Map(order.lines.map(line => [line.externalId as string, line.qty])),
-    ]),
+): Promise<ImportedOrder[]> {
+  const orders = await new SqlRecords(database.reader, workspaceId).find(
+    'orders',
+    'dispatchStage',
+    ['ship'],
+  );
+  return orders
+    .filter(isImported)
+    .filter(({channel}) => channel === marketplace);
+}
+
+async function reportsIn(
+  link: Link,
+  page: Reading[],
+  left: Leftovers,
+): Promise<ReportedOrder[]> {
+  const reports: ReportedOrder[] = [];
+  for (const reading of page) {
+    if ('fault' in reading) {
+      const {unknown} = reading;
+      const isFlagged =
+        unknown &&
+        (await link.write((unit, {marketplace}) =>
+          flagUnknownStatus(unit, marketplace, unknown),
+        ));
+      if (!isFlagged) {
+        left.bad.push(reading);
+      }
+    } else {
+      reports.push(reading);
+      if (reading.state === 'unpaid') {
+        left.unpaid.push(reading.orderNumber);
+      } else {
+        left.settled.add(reading.orderNumber);
+      }
+    }
+  }
+  // An unpaid package has no id yet, and may still be listed beside the one that it became.
+  return reports.filter(
+    ({state, orderNumber}) =>
+      state !== 'unpaid' || !left.settled.has(orderNumber),
   );
 }
 
@@ -60,10 +96,7 @@ async function takePage(
   page: Reading[],
   left: Leftovers,
 ): Promise<void> {
-  const reports: ReportedOrder[] = [];
-  page.forEach(reading =>
-    'fault' in reading ? left.bad.push(reading) : reports.push(reading),
-  );
+  const reports = await reportsIn(link, page, left);
   const take = async (report: ReportedOrder): Promise<void> => {
     try {
       const outcome = await link.write((unit, current) =>
@@ -76,9 +109,7 @@ async function takePage(
       if (!(error instanceof Refusal)) {
         throw error;
       }
-      const label =
-        'orderNumber' in report ? report.orderNumber : report.externalId;
-      left.bad.push({label, fault: error.wording});
+      left.bad.push({label: report.orderNumber, fault: error.wording});
     }
   };
   await Promise.all(sortBy(reports, ['changedAt']).map(take));
@@ -103,6 +134,10 @@ function describe(bad: BadOrder[]): Wording {
   });
 }
 
+function isOverADayAgo(moment: Instant | undefined, now: Instant): boolean {
+  return !moment || Math.abs(Date.parse(now) - Date.parse(moment)) > DAY_MS;
+}
+
 async function pull(
   platform: Platform,
   link: Link,
@@ -116,15 +151,29 @@ async function pull(
     moment && moment <= until ? moment : null;
   const since = ifPast(integration.syncedUntil) ?? lookBack;
   const firstSyncAt = ifPast(integration.firstSyncAt);
-  const left: Leftovers = {bad: [], from: [until]};
+  const sweeps = isOverADayAgo(integration.sweptAt, until);
+  const sweepFrom = new Date(start.getTime() - SWEEP_MS).toISOString();
+  const left: Leftovers = {
+    bad: [],
+    from: [until],
+    unpaid: [],
+    settled: new Set(),
+  };
   for await (const page of client.pull({
-    since,
+    since: sweeps && sweepFrom < since ? sweepFrom : since,
     until,
     isFirst: firstSyncAt === null,
     unshipped: () => unshippedOrders(platform, integration),
   })) {
     await takePage(link, page, left);
   }
+  await link.write(unit =>
+    releaseUnpaid(
+      unit,
+      integration.marketplace,
+      client.listsAllUnpaid ? left.unpaid : null,
+    ),
+  );
   // What was left is asked for again by every pull, until it is too old.
   const from = left.bad.length > 0 ? since : (left.from.sort()[0] as Instant);
   return {
@@ -132,6 +181,7 @@ async function pull(
     lastSyncAt: platform.clock().toISOString(),
     syncedUntil: from < lookBack ? lookBack : from,
     awaitsPull: false,
+    ...(sweeps && {sweptAt: until}),
     syncError: left.bad.length > 0 ? describe(left.bad) : null,
   };
 }
@@ -162,6 +212,9 @@ export function pullOrders(platform: Platform): JobHandler<PullJob> {
           requestedAt && requestedAt > startedAt ? requestedAt : startedAt;
         noteProgress(unit, current, {...progress, lastRequestAt});
         unit.enqueue(jobFor('push', current));
+        if (current.enabled && progress.sweptAt && current.firstSyncAt) {
+          unit.enqueue(jobFor('listings', current));
+        }
       });
       const afterMs = progress.lastSyncAt ? EVERY_MS : AFTER_FAILURE_MS;
       return {afterMs, payload: target};

@@ -1,5 +1,6 @@
 import {
   availableQty,
+  correctedHolds,
   MARKETPLACES,
   noteProgress,
   sellableQty,
@@ -10,6 +11,7 @@ import {
   type Variant,
   type Wording,
 } from '@erp/domain';
+import {SqlRecords} from '@erp/store';
 import {chunk, isEqual, pick} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {
@@ -20,6 +22,7 @@ import type {
 } from '../../../platform';
 import type {PushResult, StockLevel} from './clients';
 import {explain, jobFor, JOBS, openLink, type Link, type Target} from './link';
+import {heldQty, SELLABLE_QTY} from './listing-page';
 
 interface Level extends StockLevel {
   listingId: string;
@@ -41,12 +44,14 @@ const PUSH_RETRIES_MS = seconds(10, 30, 60, 120, 300, 600);
 const RESULT_WAITS_MS = seconds(1, 2, 5, 10, 30, 60, 120, 300, 900, 1800, 3600);
 const MOST_FAILURES_KEPT = 100;
 
-function movesAvailableStock(change: Change): boolean {
+/** A count that finds no difference still ends a hold. */
+function movesSellableStock(change: Change): boolean {
+  if (change.collection !== 'variants' || !change.record || !change.before) {
+    return change.collection === 'stockHolds';
+  }
   return (
-    change.collection === 'variants' &&
-    change.record !== null &&
-    change.before !== null &&
-    availableQty(change.record) !== availableQty(change.before)
+    availableQty(change.record) !== availableQty(change.before) ||
+    change.record.countedAt !== change.before.countedAt
   );
 }
 
@@ -58,7 +63,7 @@ export const scheduleStockPush: CommitHook = async commit => {
     MARKETPLACES,
   );
   const enabled = integrations.filter(integration => integration.enabled);
-  if (enabled.length > 0 && commit.changes.some(movesAvailableStock)) {
+  if (enabled.length > 0 && commit.changes.some(movesSellableStock)) {
     enabled.forEach(integration =>
       commit.enqueue(jobFor('push', integration, GATHER_MS)),
     );
@@ -77,19 +82,23 @@ async function dueLevels(
         .onRef('variants.workspace_id', '=', 'listings.workspace_id')
         .onRef('variants.id', '=', 'listings.variant_id'),
     )
-    .select(['listings.data as listing', 'variants.data as variant'])
+    .select([
+      'listings.data as listing',
+      'variants.data as variant',
+      heldQty().as('held'),
+    ])
     .where('listings.workspace_id', '=', workspaceId)
     .where('listings.marketplace', '=', marketplace)
+    .where('listings.waiting_since', 'is', null)
     .where('variants.data', 'is not', null)
     // Only a sieve, which spares reading the many that are plainly unchanged.
-    .where(
-      sql<boolean>`(pushed_qty is null or pushed_qty * 1000 <> stock_milli - reserved_milli)`,
-    )
+    .where(sql<boolean>`(pushed_qty is null or pushed_qty <> ${SELLABLE_QTY})`)
     .orderBy('listings.id')
     .execute();
   return rows.flatMap(row => {
     const listing = JSON.parse(row.listing as string) as Listing;
-    const qty = sellableQty(JSON.parse(row.variant as string) as Variant);
+    const variant = JSON.parse(row.variant as string) as Variant;
+    const qty = sellableQty(variant, Number(row.held));
     return qty === listing.pushedQty
       ? []
       : {
@@ -165,6 +174,19 @@ export function pushStock(platform: Platform): JobHandler<Target> {
       if (!link?.integration.enabled || link.integration.awaitsPull) {
         return;
       }
+      const corrected = await correctedHolds(
+        new SqlRecords(platform.database.reader, target.workspaceId),
+      );
+      if (corrected.length > 0) {
+        await link.write(async ({records}) => {
+          for (const {id} of await records.get(
+            'stockHolds',
+            corrected.map(hold => hold.id),
+          )) {
+            records.remove('stockHolds', id);
+          }
+        });
+      }
       try {
         const due = await dueLevels(platform, link.integration);
         for (const levels of chunk(due, link.client.mostPerPush)) {
@@ -202,6 +224,12 @@ async function noteResult(
     ({listingId, qty}) => pushed.get(listingId) === qty,
   );
   const answered = new Set(latest.map(level => level.listingId));
+  for (const listing of listings) {
+    const {id, key, offer, pushedQty: qty} = listing;
+    if (offer && offer.qty !== qty && answered.has(id) && !result.has(key)) {
+      unit.records.put('listings', {...listing, offer: {...offer, qty}});
+    }
+  }
   const refused = latest.flatMap(({listingId, key, sku}): StockFailure[] => {
     const reason = result.get(key);
     return reason ? [{listingId, sku: sku ?? key, reason}] : [];

@@ -1,11 +1,13 @@
-import {demandCredentials, demandReviewed, field, load, type Integration} from '@erp/domain';
-import {delay} from 'es-toolkit';
+import {
+  demandCredentials,
+  demandReviewed,
+  field,
+  load,
+  type Integration,
+} from '@erp/domain';
 import {memberRoute, type Platform, type Route} from '../../../platform';
 import {jobFor} from './link';
-
-/** Below the five minutes after which many HTTP clients give up. */
-const LONGEST_WAIT_SECONDS = 280;
-const LOOK_EVERY_MS = 50;
+import {readUntil, waitSeconds} from './waiting';
 
 /** The pull runs as the integration's one job, in whichever process; this only waits for it. */
 export function syncRoute({jobs, clock}: Platform): Route {
@@ -17,27 +19,29 @@ export function syncRoute({jobs, clock}: Platform): Route {
     permissions: ['administer'],
     schema: field.shape({
       id: field.id().required(),
-      waitSeconds: field
-        .wholeNumber(0, LONGEST_WAIT_SECONDS)
-        .default(LONGEST_WAIT_SECONDS),
+      waitSeconds,
     }),
-    async handle({input, records, workspaceId}): Promise<Integration & {syncing: boolean}> {
-      const deadline = performance.now() + input.waitSeconds * 1000;
+    async handle({
+      input,
+      records,
+      workspaceId,
+    }): Promise<Integration & {syncing: boolean}> {
       const requestedAt = clock().toISOString();
-      let integration = await load(records, 'integrations', input.id);
+      const integration = await load(records, 'integrations', input.id);
       demandReviewed(await load(records, 'workspaces', workspaceId));
       demandCredentials(integration);
       await jobs.enqueue(jobFor('pull', integration, 0, {requestedAt}));
       // One that is ahead already was noted by a wrong clock.
       const before = integration.lastRequestAt ?? '';
-      const isSyncing = (): boolean =>
-        (before > requestedAt && integration.lastRequestAt === before) ||
-        (integration.lastRequestAt ?? '') < requestedAt;
-      while (isSyncing() && performance.now() < deadline) {
-        await delay(LOOK_EVERY_MS);
-        integration = await load(records, 'integrations', input.id);
-      }
-      return {...integration, syncing: isSyncing()};
+      const isSyncing = ({lastRequestAt}: Integration): boolean =>
+        (before > requestedAt && lastRequestAt === before) ||
+        (lastRequestAt ?? '') < requestedAt;
+      const after = await readUntil(
+        input.waitSeconds,
+        () => load(records, 'integrations', input.id),
+        current => !isSyncing(current),
+      );
+      return {...after, syncing: isSyncing(after)};
     },
   });
 }

@@ -24,6 +24,7 @@ const LOOKS: Record<OrderEventType, {icon: IconName; tone: Tone}> = {
   returned: {icon: 'keyboard-return', tone: 'caution'},
   returnCancelled: {icon: 'undo', tone: TONES.cancelled},
   mapped: {icon: 'link-variant', tone: 'accent'},
+  unsupplied: {icon: 'package-variant-remove', tone: 'error'},
   flagged: {icon: 'flag-outline', tone: 'caution'},
   flagCleared: {icon: 'flag-checkered', tone: 'accent'},
   cancelled: {icon: 'close', tone: TONES.cancelled},

@@ -1,18 +1,27 @@
-import type {Instant, ListingCodes, ReportedOrder, Wording} from '@erp/domain';
+import type {
+  ImportedOrder,
+  Instant,
+  ListingCodes,
+  Parcel,
+  ReportedListing,
+  ReportedOrder,
+  Wording,
+  WriteBack,
+} from '@erp/domain';
 
 export interface PullRequest {
   since: Instant;
   until: Instant;
   /** Nothing has been imported yet, so orders that have ended are of no interest. */
   isFirst: boolean;
-  /** The orders that wait here: each line's quantity, by the marketplace's ids. */
-  unshipped(): Promise<Map<string, Map<string, string>>>;
+  unshipped(): Promise<ImportedOrder[]>;
 }
 
 /** One order that could not be read; the others go on. */
 export interface BadOrder {
   label: string;
   fault: Wording;
+  unknown?: {externalId: string; status: string};
 }
 
 export type Reading = ReportedOrder | BadOrder;
@@ -24,9 +33,22 @@ export interface StockLevel extends ListingCodes {
 /** The refused listings' reasons, by listing key. */
 export type PushResult = Map<string, string>;
 
+/** Each marketplace asks for the form that it takes. */
+export interface OutgoingInvoice {
+  /** The legal one, if it has one. */
+  number: string | null;
+  issuedAt: Instant;
+  pdf(): Promise<Uint8Array>;
+  link(): Promise<string>;
+}
+
+export type MissingLines = NonNullable<WriteBack['lines']>;
+
 /** One seller's account on one marketplace. A call that fails throws a MarketplaceError. */
 export interface MarketplaceClient {
   readonly mostPerPush: number;
+  /** Each pull reports every unpaid order, not only those that changed. */
+  readonly listsAllUnpaid: boolean;
   checkCredentials(): Promise<void>;
   /** Every order that changed in the period, a page at a time. It may repeat some. */
   pull(request: PullRequest): AsyncIterable<Reading[]>;
@@ -37,6 +59,20 @@ export interface MarketplaceClient {
     batchId: string,
     levels: StockLevel[],
   ): Promise<PushResult | null>;
+  readListings(): Promise<ReportedListing[]>;
+  readonly orders: OrderDesk;
+}
+
+/** The calls about one order. */
+export interface OrderDesk {
+  /** Null if the marketplace no longer lists it. */
+  lookUp(order: ImportedOrder): Promise<Reading | null>;
+  /** Answers its packages, where packing makes them. */
+  pack(order: ImportedOrder): Promise<Parcel[] | void>;
+  sendInvoiceNumber?(order: ImportedOrder, number: string): Promise<void>;
+  /** Fails with status 409 if the order has an invoice there already. */
+  sendInvoice(order: ImportedOrder, invoice: OutgoingInvoice): Promise<void>;
+  reportUnsupplied(order: ImportedOrder, lines: MissingLines): Promise<void>;
 }
 
 export const HOUR_MS = 3_600_000;

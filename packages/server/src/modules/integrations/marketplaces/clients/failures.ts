@@ -45,9 +45,23 @@ export class MarketplaceError extends Error {
     readonly kind: FailureKind,
     marketplaceName: string,
     detail = '',
+    readonly status?: number,
   ) {
     const wording = WORDINGS[kind](marketplaceName, detail);
     super(wording.en);
     this.wording = wording;
   }
+}
+
+/** For `catch`: gives `instead` for the failures that pass the test, and throws any other on. */
+export function tolerating<Instead>(
+  test: (error: MarketplaceError) => boolean,
+  instead: Instead,
+): (error: unknown) => Instead {
+  return error => {
+    if (error instanceof MarketplaceError && test(error)) {
+      return instead;
+    }
+    throw error;
+  };
 }

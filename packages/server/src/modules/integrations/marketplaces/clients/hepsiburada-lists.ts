@@ -1,6 +1,7 @@
 import {isPlainObject, mapAsync, range} from 'es-toolkit';
 import * as yup from 'yup';
 import {DAY_MS, HOUR_MS, TURKISH_OFFSET_MS, windowsOf} from './client';
+import {tolerating, type MarketplaceError} from './failures';
 import {
   instantOf,
   linesOfPackage,
@@ -17,6 +18,9 @@ export const pageSchema = yup.object({
   items: items(),
   totalCount: yup.number().nullable(),
 });
+
+export const meansNone = ({status}: MarketplaceError): boolean =>
+  status === 404;
 
 const bodiesIn = (list: unknown[]): Body[] => list.filter(isPlainObject);
 
@@ -36,16 +40,39 @@ export class HepsiburadaLists {
     private readonly packages: string,
   ) {}
 
-  openLines(): Promise<Body[]> {
-    return this.list(this.orders, PAGE_SIZES.open);
+  /** Without dates it may list the last day alone, and with them it may refuse, so both are asked. */
+  async openLines(since: number, until: number): Promise<Body[]> {
+    const earlier = await mapAsync(
+      since < until - DAY_MS ? windowsOf(since, until, DAY_MS) : [],
+      ([from, to]) =>
+        this.list(this.orders, PAGE_SIZES.open, {
+          begindate: filterDate(from),
+          enddate: filterDate(to),
+        }).catch(tolerating(({kind}) => kind === 'refused', [])),
+      TOGETHER,
+    );
+    return [
+      ...(await this.list(this.orders, PAGE_SIZES.open)),
+      ...earlier.flat(),
+    ];
   }
 
-  /** These lists refuse date filters, so each is read whole. */
-  private async list(url: string, limit: number): Promise<Body[]> {
+  unpaidLines(): Promise<Body[]> {
+    return this.list(`${this.orders}/paymentawaiting`, PAGE_SIZES.events).catch(
+      tolerating(meansNone, []),
+    );
+  }
+
+  /** Most of these lists refuse date filters, and are read whole. */
+  private async list(url: string, limit: number, dates = {}): Promise<Body[]> {
     const page = async (
       offset: number,
     ): Promise<yup.InferType<typeof pageSchema>> =>
-      (await this.caller.call(url, pageSchema, {query: {offset, limit}})).body;
+      (
+        await this.caller.call(url, pageSchema, {
+          query: {offset, limit, ...dates},
+        })
+      ).body;
     const first = await page(0);
     const offsets = range(limit, Math.max(limit, first.totalCount ?? 0), limit);
     const rest = await mapAsync(offsets, page, TOGETHER);
@@ -91,7 +118,7 @@ export class HepsiburadaLists {
   }
 
   /** The orders that were cancelled, shipped, delivered or brought back since then. */
-  async events(since: number): Promise<Map<string, Tracking>> {
+  async events(since: number): Promise<Map<string, Tracking[]>> {
     const lists = [
       [`${this.orders}/cancelled`, 'cancelDate'],
       [`${this.packages}/shipped`, 'ShippedDate'],
@@ -101,7 +128,7 @@ export class HepsiburadaLists {
     const pages = await Promise.all(
       lists.map(([url]) => this.list(url, PAGE_SIZES.events)),
     );
-    const events = new Map<string, Tracking>();
+    const events = new Map<string, Tracking[]>();
     lists.forEach(([, dateField], index) => {
       for (const entry of pages[index] ?? []) {
         const at = instantOf(String(entry[dateField]));
@@ -115,11 +142,14 @@ export class HepsiburadaLists {
         for (const number of at && Date.parse(at) < since
           ? []
           : numbers.map(String)) {
-          events.set(number, {
-            ...events.get(number),
-            ...(dateField === 'ShippedDate' && {shippedAt: at}),
-            ...(dateField === 'UndeliveredDate' && {undelivered: true}),
-          });
+          events.set(number, [
+            ...(events.get(number) ?? []),
+            {
+              packageNumber: String(entry.PackageNumber),
+              ...(dateField === 'ShippedDate' && {shippedAt: at}),
+              ...(dateField === 'UndeliveredDate' && {undelivered: true}),
+            },
+          ]);
         }
       }
     });

@@ -1,5 +1,10 @@
-import {MARKETPLACE_NAMES, type CredentialsOf} from '@erp/domain';
-import {chunk, groupBy, mapAsync, uniq, uniqBy} from 'es-toolkit';
+import {
+  MARKETPLACE_NAMES,
+  type CredentialsOf,
+  type ImportedOrder,
+  type ReportedListing,
+} from '@erp/domain';
+import {chunk, groupBy, mapAsync, uniq, uniqBy, xor} from 'es-toolkit';
 import * as yup from 'yup';
 import {
   DAY_MS,
@@ -10,9 +15,16 @@ import {
   type Reading,
   type StockLevel,
 } from './client';
-import {MarketplaceError} from './failures';
+import {MarketplaceError, tolerating} from './failures';
+import {HepsiburadaDesk} from './hepsiburada-desk';
+import {HepsiburadaListings} from './hepsiburada-listings';
 import {HepsiburadaLists, pageSchema, TOGETHER} from './hepsiburada-lists';
-import {readLines, type Body, type Tracking} from './hepsiburada-orders';
+import {
+  readOrders,
+  readUnpaid,
+  type Body,
+  type Tracking,
+} from './hepsiburada-orders';
 import {Caller, type Patience} from './http';
 import {text} from './reading';
 
@@ -35,21 +47,47 @@ const resultSchema = yup.object({
     .nullable(),
 });
 
+/** The lists show just the lines and packages that wait here. */
+function isUnchanged(held: ImportedOrder[], listed: Body[]): boolean {
+  const lines = held.flatMap(order =>
+    order.lines.map(line => `${line.externalId} ${line.qty}`),
+  );
+  const parcels = held.flatMap(
+    ({marketplace}) => marketplace.parcels?.map(({id}) => id) ?? 'never read',
+  );
+  const packed = listed.filter(line => line.status === 'Packaged');
+  return (
+    held.length > 0 &&
+    xor(
+      lines,
+      listed.map(line => `${String(line.id)} ${String(line.quantity)}`),
+    ).length === 0 &&
+    xor(
+      parcels,
+      packed.map(line => String(line.packageNumber)),
+    ).length === 0
+  );
+}
+
 export class HepsiburadaClient implements MarketplaceClient {
   readonly mostPerPush = 4000;
+  readonly listsAllUnpaid = true;
+  readonly orders: HepsiburadaDesk;
   private readonly caller: Caller;
-  private readonly orders: string;
+  private readonly openLines: string;
+  private readonly catalogue: HepsiburadaListings;
   private readonly lists: HepsiburadaLists;
   private readonly listings: string;
 
   constructor(
-    urls: {orders: string; listings: string},
+    urls: {orders: string; listings: string; products: string},
     merchantId: string,
     {serviceKey, integratorName}: CredentialsOf<'marketplaceB'>,
     patience: Patience,
   ) {
     const merchant = `merchantid/${encodeURIComponent(merchantId)}`;
-    this.orders = `${urls.orders}/orders/${merchant}`;
+    const packages = `${urls.orders}/packages/${merchant}`;
+    this.openLines = `${urls.orders}/orders/${merchant}`;
     this.listings = `${urls.listings}/listings/${merchant}`;
     this.caller = new Caller({
       ...patience,
@@ -58,17 +96,24 @@ export class HepsiburadaClient implements MarketplaceClient {
       password: serviceKey,
       userAgent: integratorName,
     });
-    this.lists = new HepsiburadaLists(
+    this.lists = new HepsiburadaLists(this.caller, this.openLines, packages);
+    this.orders = new HepsiburadaDesk(this.caller, {
+      orders: this.openLines,
+      packages,
+      lines: `${urls.orders}/lineitems/${merchant}`,
+    });
+    const products = `${urls.products}/product/api/products/all-products-of-merchant/${encodeURIComponent(merchantId)}`;
+    this.catalogue = new HepsiburadaListings(
       this.caller,
-      this.orders,
-      `${urls.orders}/packages/${merchant}`,
+      {listings: this.listings, products},
+      patience,
     );
   }
 
   async checkCredentials(): Promise<void> {
     const query = {offset: 0, limit: 1};
     await Promise.all([
-      this.caller.call(this.orders, pageSchema, {query}),
+      this.caller.call(this.openLines, pageSchema, {query}),
       this.caller.call(this.listings, yup.mixed(), {query}),
     ]);
   }
@@ -83,8 +128,9 @@ export class HepsiburadaClient implements MarketplaceClient {
       Date.parse(request.since) - OVERLAP_MS,
       until - HISTORY_MS,
     );
-    // In this order, since lines only move from the first list to the second.
-    const open = await this.lists.openLines();
+    // In this order, since lines only move from each list to the next.
+    const unpaid = readUnpaid(await this.lists.unpaidLines());
+    const open = await this.lists.openLines(since, until);
     const packed = await this.lists.packedLines(
       Math.min(since, until - DAY_MS),
       until,
@@ -96,41 +142,45 @@ export class HepsiburadaClient implements MarketplaceClient {
       line => String(line.orderNumber),
     );
     const events = request.isFirst
-      ? new Map<string, Tracking>()
+      ? new Map<string, Tracking[]>()
       : await this.lists.events(since);
-    const unshipped = await request.unshipped();
-    const isUnchanged = (number: string): boolean => {
-      const held = unshipped.get(number);
-      const lines = listed[number] ?? [];
-      return (
-        !events.has(number) &&
-        held?.size === lines.length &&
-        lines.every(line => held.get(String(line.id)) === String(line.quantity))
-      );
-    };
+    const unshipped = groupBy(
+      await request.unshipped(),
+      order => order.marketplace.orderNumber,
+    );
     const numbers = uniq([
       ...Object.keys(listed),
-      ...unshipped.keys(),
+      ...Object.keys(unshipped),
       ...events.keys(),
-    ]).filter(number => !isUnchanged(number));
+    ]).filter(
+      number =>
+        events.has(number) ||
+        !isUnchanged(unshipped[number] ?? [], listed[number] ?? []),
+    );
+    yield unpaid;
     for (const some of chunk(numbers, ORDERS_PER_STEP)) {
-      yield await mapAsync(
+      const readings = await mapAsync(
         some,
         number =>
           this.order(
             number,
-            unshipped.has(number) ? undefined : listed[number],
+            unshipped[number] ? undefined : listed[number],
             events.get(number),
           ),
         TOGETHER,
       );
+      yield await this.markItsOwn(readings.flat());
     }
   }
 
+  readListings(): Promise<ReportedListing[]> {
+    return this.catalogue.all();
+  }
+
   async pushStock(levels: StockLevel[]): Promise<string> {
-    const stock = levels.map(({key, sku, qty}) => ({
+    // With our SKU beside its own, one that was renamed there would be refused.
+    const stock = levels.map(({key, qty}) => ({
       hepsiburadaSku: key,
-      merchantSku: sku ?? undefined,
       availableStock: qty,
     }));
     const {body} = await this.caller.call(
@@ -169,16 +219,28 @@ export class HepsiburadaClient implements MarketplaceClient {
     ]);
   }
 
+  /** Marks the orders that it ships from its own warehouse. In doubt an order is ours, and reserves. */
+  private async markItsOwn(readings: Reading[]): Promise<Reading[]> {
+    const keysOf = (reading: Reading): string[] =>
+      'lines' in reading ? reading.lines.map(line => line.listing.key) : [];
+    const elsewhere = await this.catalogue
+      .stockedElsewhere(uniq(readings.flatMap(keysOf)))
+      .catch(tolerating(() => true, new Set<string>()));
+    return readings.map(reading =>
+      'lines' in reading && keysOf(reading).every(key => elsewhere.has(key))
+        ? {...reading, shipsFromElsewhere: true}
+        : reading,
+    );
+  }
+
   /** A new order whose own page is refused is taken from what the lists show of it. */
   private async order(
     number: string,
     listed?: Body[],
-    tracking?: Tracking,
-  ): Promise<Reading> {
+    tracked?: Tracking[],
+  ): Promise<Reading[]> {
     try {
-      const url = `${this.orders}/ordernumber/${encodeURIComponent(number)}`;
-      const {body} = await this.caller.call(url, pageSchema);
-      return readLines(number, body.items, tracking);
+      return readOrders(number, await this.orders.allLines(number), tracked);
     } catch (error) {
       if (
         !(error instanceof MarketplaceError) ||
@@ -187,8 +249,8 @@ export class HepsiburadaClient implements MarketplaceClient {
         throw error;
       }
       return listed && error.kind === 'refused'
-        ? readLines(number, listed)
-        : {label: number, fault: error.wording};
+        ? readOrders(number, listed)
+        : [{label: number, fault: error.wording}];
     }
   }
 }

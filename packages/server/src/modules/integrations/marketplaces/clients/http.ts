@@ -20,12 +20,15 @@ export interface Account extends Patience {
 
 export interface Call {
   query?: Record<string, string | number | undefined>;
-  /** Makes it a POST. */
+  /** JSON or a form. It makes the call a POST unless `method` says otherwise. */
   body?: unknown;
+  method?: 'POST' | 'PUT';
 }
 
 const LONGEST_WAIT_MS = 6000;
 const DETAIL_LENGTH = 200;
+/** Trendyol's can have more digits than a JavaScript number keeps. */
+const TRACKING_NUMBER = /("cargoTrackingNumber"\s*:\s*)(\d+)(?=\s*[,}])/g;
 
 /** The message in any of the marketplaces' error shapes: objects, a bare string, or text. */
 function messageIn(text: string): string {
@@ -64,6 +67,23 @@ export class Caller {
     schema: Schema<Body>,
     call: Call = {},
   ): Promise<{body: Body; headers: Headers}> {
+    const {response, text} = await this.tell(url, call);
+    try {
+      const body = schema.validateSync(
+        JSON.parse(text.replace(TRACKING_NUMBER, '$1"$2"')),
+      );
+      return {body, headers: response.headers};
+    } catch (error) {
+      const path = ValidationError.isError(error) && error.path;
+      throw this.failure('unreadable', path || 'JSON');
+    }
+  }
+
+  /** A call whose success may have no body. */
+  async tell(
+    url: string,
+    call: Call,
+  ): Promise<{response: Response; text: string}> {
     let reply = await this.send(url, call);
     const wait = this.waitAskedBy(reply.response);
     if (wait !== null && wait <= LONGEST_WAIT_MS) {
@@ -73,25 +93,32 @@ export class Caller {
     const {response, text} = reply;
     if (!response.ok) {
       const detail = [`HTTP ${response.status}`, messageIn(text)];
-      throw this.failure(kindOf(response), detail.filter(Boolean).join(': '));
+      throw this.failure(
+        kindOf(response),
+        detail.filter(Boolean).join(': '),
+        response.status,
+      );
     }
-    try {
-      const body = schema.validateSync(JSON.parse(text));
-      return {body, headers: response.headers};
-    } catch (error) {
-      const path = ValidationError.isError(error) && error.path;
-      throw this.failure('unreadable', path || 'JSON');
+    // A proxy's page proves nothing.
+    if (text.trimStart().startsWith('<')) {
+      throw this.failure('unreadable', 'JSON');
     }
+    return reply;
   }
 
   /** A service may quote the request back, so the credentials are taken out. */
-  failure(kind: FailureKind, detail = ''): MarketplaceError {
+  failure(kind: FailureKind, detail = '', status?: number): MarketplaceError {
     const {name, user, password} = this.account;
     const safe = [this.token, password, user].reduce(
       (text, secret) => text.replaceAll(secret, '…'),
       detail,
     );
-    return new MarketplaceError(kind, name, safe.slice(0, DETAIL_LENGTH));
+    return new MarketplaceError(
+      kind,
+      name,
+      safe.slice(0, DETAIL_LENGTH),
+      status,
+    );
   }
 
   private waitAskedBy({status, headers}: Response): number | null {
@@ -105,12 +132,14 @@ export class Caller {
 
   private async send(
     address: string,
-    {query = {}, body}: Call,
+    {query = {}, body, method}: Call,
   ): Promise<{response: Response; text: string}> {
     const search = Object.entries(query)
       .filter(([, value]) => value !== undefined)
       .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
       .join('&');
+    const form = body instanceof FormData ? body : undefined;
+    const json = body && !form ? JSON.stringify(body) : undefined;
     // Not AbortSignal.any: on Node 20 it lets a time-out be garbage collected.
     const {signal: stopping, timeoutMs} = this.account;
     const abort = new AbortController();
@@ -120,14 +149,14 @@ export class Caller {
     stopping?.addEventListener('abort', giveUp);
     try {
       const response = await fetch(search ? `${address}?${search}` : address, {
-        method: body ? 'POST' : 'GET',
+        method: method ?? (body ? 'POST' : 'GET'),
         headers: {
           accept: 'application/json',
           authorization: `Basic ${this.token}`,
           'user-agent': this.account.userAgent,
-          ...(body ? {'content-type': 'application/json'} : {}),
+          ...(json ? {'content-type': 'application/json'} : {}),
         },
-        body: body ? JSON.stringify(body) : undefined,
+        body: json ?? form,
         // Only the operator names the hosts that this server calls.
         redirect: 'manual',
         signal: abort.signal,

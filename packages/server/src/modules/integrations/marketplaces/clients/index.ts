@@ -36,6 +36,11 @@ export function clientFor(
       listings:
         settings.hepsiburadaListingsUrl ??
         'https://listing-external.hepsiburada.com',
+      // A server that is set to test hosts never reaches for a live one.
+      products:
+        settings.hepsiburadaProductsUrl ??
+        settings.hepsiburadaListingsUrl ??
+        'https://mpop.hepsiburada.com',
     },
     sellerId,
     credentials as CredentialsOf<typeof marketplace>,

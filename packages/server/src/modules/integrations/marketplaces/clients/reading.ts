@@ -1,5 +1,6 @@
 // Yup pieces for the marketplaces' bodies, which carry many more fields than we read.
 import {field, FIGURE_LIMIT} from '@erp/domain';
+import {attempt} from 'es-toolkit';
 import * as yup from 'yup';
 import type {BadOrder, Reading} from './client';
 
@@ -43,6 +44,29 @@ export function badField(label: string, path: string): BadOrder {
     tr: `“${path}” alanı eksik ya da anlaşılamadı`,
   };
   return {label, fault};
+}
+
+export function unknownStatus(
+  label: string,
+  externalId: string,
+  status: string,
+): BadOrder {
+  const fault = {
+    en: `its status “${status}” is not understood`,
+    tr: `“${status}” durumu anlaşılamadı`,
+  };
+  return {label, fault, unknown: {externalId, status}};
+}
+
+/** Those of the bodies that can be read, for a list in which a bad one is simply of no use. */
+export function readable<Item>(
+  schema: yup.Schema<Item>,
+  bodies: unknown,
+): Item[] {
+  return (Array.isArray(bodies) ? bodies : []).flatMap(body => {
+    const [error, item] = attempt(() => schema.validateSync(body));
+    return error ? [] : [item as Item];
+  });
 }
 
 /** The reading, or the field that spoiled it. */

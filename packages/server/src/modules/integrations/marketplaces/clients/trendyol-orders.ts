@@ -8,6 +8,7 @@ import {
   type InternetPaymentMethod,
   type MarketplaceState,
   type ReportedBuyer,
+  type ReportedGoods,
   type ReportedLine,
 } from '@erp/domain';
 import * as yup from 'yup';
@@ -18,8 +19,10 @@ import {
   count,
   money,
   percent,
+  readable,
   readOrder,
   text,
+  unknownStatus,
 } from './reading';
 
 const STATES = {
@@ -38,6 +41,15 @@ const STATES = {
   UnPacked: 'split',
 } as const satisfies Record<string, MarketplaceState>;
 type Status = keyof typeof STATES;
+
+const INVOICE_STATES = new Map<unknown, 'held' | 'rejected'>([
+  ['Received', 'held'],
+  ['Invoiced', 'held'],
+  ['Rejected', 'rejected'],
+]);
+
+/** The seller's reason for cancelling. */
+export const OUT_OF_STOCK = 500;
 
 /** Fields were renamed in 2026, and either name may arrive; the new one counts. */
 function withOldNames(names: Record<string, string>) {
@@ -59,36 +71,43 @@ const moment = (): yup.NumberSchema<number> =>
 const headSchema = yup
   .object({
     shipmentPackageId: text().required(),
-    status: yup
-      .string()
-      .required()
-      .oneOf(Object.keys(STATES) as Status[]),
+    status: text().required(),
     lastModifiedDate: moment(),
   })
   .transform(
     withOldNames({shipmentPackageId: 'id', status: 'shipmentPackageStatus'}),
   );
 
-const lineSchema = yup
+const goodsSchema = yup
   .object({
     lineId: text().required(),
     stockCode: text(),
     barcode: text(),
-    productName: text(),
     quantity: count(),
-    vatRate: percent(),
+    orderLineItemStatusName: text(),
+    cancelReasonCode: text(),
+  })
+  .transform(withOldNames({lineId: 'id', stockCode: 'merchantSku'}));
+
+const lineSchema = goodsSchema
+  .shape({
+    productName: text(),
+    vatRate: percent().notRequired(),
     lineUnitPrice: money(),
     discountDetails: yup.array(yup.object({lineItemPrice: money()})).nullable(),
-    orderLineItemStatusName: text(),
   })
-  .transform(
-    withOldNames({
-      lineId: 'id',
-      stockCode: 'merchantSku',
-      lineUnitPrice: 'price',
-      vatRate: 'vatBaseAmount',
-    }),
-  );
+  .transform(withOldNames({lineUnitPrice: 'price', vatRate: 'vatBaseAmount'}));
+
+const addressSchema = yup.object({
+  fullName: text(),
+  company: text(),
+  taxNumber: text(),
+  taxOffice: text(),
+  fullAddress: address(),
+  district: text(),
+  city: text(),
+  countryCode: text(),
+});
 
 const saleSchema = yup
   .object({
@@ -105,17 +124,15 @@ const saleSchema = yup
     identityNumber: text(),
     taxNumber: text(),
     commercial: yup.boolean().nullable(),
-    invoiceAddress: yup
-      .object({
-        fullName: text(),
-        company: text(),
-        taxNumber: text(),
-        taxOffice: text(),
-        fullAddress: address(),
-        district: text(),
-        city: text(),
-      })
-      .nullable(),
+    invoiceAddress: addressSchema.nullable(),
+    shipmentAddress: addressSchema.nullable(),
+    cargoTrackingNumber: text(),
+    agreedDeliveryDate: moment().min(0).notRequired(),
+    invoiceStatus: text(),
+    invoiceLink: text(),
+    micro: yup.boolean().nullable(),
+    is4P: yup.boolean().nullable(),
+    '3pByTrendyol': yup.boolean().nullable(),
     originPackageIds: yup.array(text().required()).nullable(),
     packageHistories: yup
       .array(yup.object({createdDate: moment(), status: text()}))
@@ -137,6 +154,28 @@ function grossOf(line: Sale['lines'][number]): Decimal {
   );
 }
 
+function goodsOf(line: yup.InferType<typeof goodsSchema>): ReportedGoods {
+  const key = line.barcode ?? line.stockCode ?? line.lineId;
+  return {
+    externalId: line.lineId,
+    listing: {key, sku: line.stockCode, barcode: line.barcode},
+    qty: String(line.quantity),
+  };
+}
+
+/** Where no line names a reason, whatever the seller cancelled may be missing. */
+function unsuppliedOf(status: string, bodies: unknown): ReportedGoods[] {
+  const lines = readable(goodsSchema, bodies);
+  const hasReasons = lines.some(line => Number(line.cancelReasonCode) > 0);
+  return lines
+    .filter(line =>
+      hasReasons
+        ? Number(line.cancelReasonCode) === OUT_OF_STOCK
+        : status === 'UnSupplied',
+    )
+    .map(goodsOf);
+}
+
 function linesOf(sale: Sale): ReportedLine[] {
   const live = sale.lines.filter(
     line => STATES[line.orderLineItemStatusName as Status] !== 'cancelled',
@@ -148,26 +187,43 @@ function linesOf(sale: Sale): ReportedLine[] {
       ? spread(toAmount(sale.packageTotalPrice), own)
       : own;
   return live.map((line, index) => {
-    const key = line.barcode ?? line.stockCode ?? line.lineId;
+    const goods = goodsOf(line);
     return {
-      externalId: line.lineId,
-      listing: {key, sku: line.stockCode, barcode: line.barcode},
-      description: line.productName ?? key,
-      qty: String(line.quantity),
+      ...goods,
+      description: line.productName ?? goods.listing.key,
       gross: grosses[index] as Decimal,
-      vatRate: line.vatRate,
+      vatRate: line.vatRate ?? null,
     };
   });
+}
+
+function placeOf(
+  given: Sale['invoiceAddress'],
+): Pick<ReportedBuyer, 'address' | 'district' | 'city'> {
+  const {fullAddress: full = null, district = null, city = null} = given ?? {};
+  // The full address ends with the district and city, which have fields of their own.
+  const town = ` ${district} ${city}`;
+  return {
+    address: full?.endsWith(town) ? full.slice(0, -town.length) : full,
+    district,
+    city,
+  };
+}
+
+function goesAbroad(sale: Sale): boolean {
+  const country = sale.shipmentAddress?.countryCode ?? 'TR';
+  return Boolean(
+    sale.micro ||
+    sale.is4P ||
+    sale['3pByTrendyol'] ||
+    country.toUpperCase() !== 'TR',
+  );
 }
 
 function buyerOf(sale: Sale): ReportedBuyer {
   const billed = sale.invoiceAddress;
   const account = [sale.customerFirstName, sale.customerLastName];
   const person = billed?.fullName ?? account.filter(Boolean).join(' ');
-  // The full address ends with the district and city, which have fields of their own.
-  const town = ` ${billed?.district} ${billed?.city}`;
-  const full = billed?.fullAddress;
-  const street = full?.endsWith(town) ? full.slice(0, -town.length) : full;
   return {
     customerId: sale.customerId,
     name:
@@ -178,9 +234,7 @@ function buyerOf(sale: Sale): ReportedBuyer {
       (sale.commercial && (billed?.taxNumber ?? sale.taxNumber)) ||
       sale.identityNumber,
     taxOffice: billed?.taxOffice ?? null,
-    address: street ?? null,
-    district: billed?.district ?? null,
-    city: billed?.city ?? null,
+    ...placeOf(billed),
   };
 }
 
@@ -200,13 +254,29 @@ export function readPackage(body: unknown): Reading {
   );
   return readOrder(label, () => {
     const head = headSchema.validateSync(body);
-    const state = STATES[head.status];
+    if (!Object.hasOwn(STATES, head.status)) {
+      return unknownStatus(label, head.shipmentPackageId, head.status);
+    }
+    const state = STATES[head.status as Status];
+    const {lines} = body as {lines?: unknown};
     const report = {
-      externalId: head.shipmentPackageId,
+      // An order that was never paid may have no package id.
+      externalId:
+        head.shipmentPackageId === '0'
+          ? `unpaid ${label}`
+          : head.shipmentPackageId,
       changedAt: instantOf(head.lastModifiedDate),
+      orderNumber: label,
     };
-    if (state === 'unpaid' || state === 'cancelled' || state === 'split') {
-      return {...report, state};
+    if (state === 'unpaid') {
+      return {
+        ...report,
+        state,
+        goods: readable(goodsSchema, lines).map(goodsOf),
+      };
+    }
+    if (state === 'cancelled' || state === 'split') {
+      return {...report, state, unsupplied: unsuppliedOf(head.status, lines)};
     }
     const sale = saleSchema.validateSync(body);
     if (sale.packageTotalPrice > 0 && sumOf(sale.lines.map(grossOf)).eq(0)) {
@@ -229,6 +299,28 @@ export function readPackage(body: unknown): Reading {
       buyer: buyerOf(sale),
       lines: linesOf(sale),
       replaces: sale.originPackageIds ?? [],
+      shipBy: sale.agreedDeliveryDate
+        ? instantOf(sale.agreedDeliveryDate)
+        : null,
+      recipient: {
+        name: sale.shipmentAddress?.fullName ?? null,
+        ...placeOf(sale.shipmentAddress),
+      },
+      parcels: [
+        {
+          id: head.shipmentPackageId,
+          barcode:
+            sale.cargoTrackingNumber === '0' ? null : sale.cargoTrackingNumber,
+        },
+      ],
+      packed: head.status !== 'Created',
+      hasInvoiceNumber: [head, ...(sale.packageHistories ?? [])].some(
+        ({status}) => status === 'Invoiced',
+      ),
+      invoiceFile: sale.invoiceLink
+        ? 'held'
+        : INVOICE_STATES.get(sale.invoiceStatus),
+      ...(goesAbroad(sale) && {isExport: true}),
     };
   });
 }

@@ -1,4 +1,8 @@
-import {MARKETPLACE_NAMES, type CredentialsOf} from '@erp/domain';
+import {
+  MARKETPLACE_NAMES,
+  type CredentialsOf,
+  type ReportedListing,
+} from '@erp/domain';
 import {delay} from 'es-toolkit';
 import * as yup from 'yup';
 import {
@@ -13,6 +17,8 @@ import {
 } from './client';
 import {Caller, type Patience} from './http';
 import {items, text} from './reading';
+import {TrendyolDesk} from './trendyol-desk';
+import {readTrendyolListings} from './trendyol-listings';
 import {readPackage} from './trendyol-orders';
 
 const PAGE_SIZE = 200;
@@ -45,6 +51,8 @@ const lastStreamed = new Map<string, number>();
 
 export class TrendyolClient implements MarketplaceClient {
   readonly mostPerPush = 1000;
+  readonly listsAllUnpaid = false;
+  readonly orders: TrendyolDesk;
   private readonly caller: Caller;
 
   constructor(
@@ -59,6 +67,11 @@ export class TrendyolClient implements MarketplaceClient {
       user: apiKey,
       password: apiSecret,
       userAgent: `${sellerId} - SelfIntegration`,
+    });
+    const seller = `sellers/${encodeURIComponent(sellerId)}`;
+    this.orders = new TrendyolDesk(this.caller, {
+      orders: `${baseUrl}/order/${seller}`,
+      seller: `${baseUrl}/${seller}`,
     });
   }
 
@@ -135,6 +148,13 @@ export class TrendyolClient implements MarketplaceClient {
           item.requestItem.barcode ?? '',
           item.failureReasons?.join(' ') || 'FAILED',
         ]),
+    );
+  }
+
+  readListings(): Promise<ReportedListing[]> {
+    return readTrendyolListings(
+      this.caller,
+      this.url('product', 'products/approved'),
     );
   }
 
