@@ -36,7 +36,9 @@ async function settingsWays(api: ApiUser): Promise<Way[]> {
 async function tradeWays(
   api: ApiUser,
   trendyol: TrendyolStandIn,
+  isPhone: boolean,
 ): Promise<Way[]> {
+  const rarer = isPhone ? ['More'] : [];
   const {customer, shirt, small, order} = await shop(api);
   const count = await api.post('/stock-counts');
   await api.post(`/stock-counts/${count.id}/lines`, {
@@ -87,8 +89,8 @@ async function tradeWays(
     [`/orders/${unmapped.id}`, 'Pick the product', /T-shirt/, /TS-M/],
     [`/orders/edit?id=${short.id}`, /Deniz Market/, 'New customer'],
     [`/orders/edit?id=${short.id}`, 'Discount on all lines'],
-    [`/orders/edit?id=${short.id}`, 'Order discount'],
-    [`/orders/edit?id=${short.id}`, 'Add a service'],
+    [`/orders/edit?id=${short.id}`, ...rarer, 'Order discount'],
+    [`/orders/edit?id=${short.id}`, ...rarer, 'Add a service'],
     [`/invoices/${invoice.id}`, 'Record payment'],
     [`/invoices/${invoice.id}`, /^Void the payment/],
     [`/invoices/${invoice.id}`, MORE],
@@ -123,7 +125,7 @@ for (const [viewport, colorScheme] of [
       });
       const ways = [
         ...(await settingsWays(api)),
-        ...(await tradeWays(api, trendyol)),
+        ...(await tradeWays(api, trendyol, viewport === PHONE)),
       ];
       await signIn(page, api);
 

@@ -13,6 +13,11 @@ const radio = (page, name) => page.getByRole('radio', {name, exact: true});
 const expectTotal = (page, total) =>
   expect(shown(page, 'live-total')).toHaveText(total);
 
+async function more(page, name) {
+  await button(page, 'More').click();
+  await inSheet(page, name).click();
+}
+
 test('a shop that quotes with VAT sells and invoices at its shelf price', async ({
   api,
   app,
@@ -35,10 +40,9 @@ test('a shop that quotes with VAT sells and invoices at its shelf price', async 
   await search(app).fill('kettle');
   await button(app, /^Kettle.*₺399.90/).click();
   await expectTotal(app, '₺399.90');
-  const withVat = app.getByRole('checkbox', {name: 'Prices include VAT'});
-  await withVat.click();
+  await more(app, 'Quote without VAT');
   await expect(field(app, 'Unit price: Kettle')).toHaveValue('363.5455');
-  await withVat.click();
+  await more(app, 'Quote with VAT');
   await button(app, 'Confirm').click();
   await inSheet(app, 'Confirm anyway').click();
   await button(app, 'Ship').click();
@@ -67,11 +71,11 @@ test('a service and an agreed total, typed offline, carry through a part shipmen
   await expectTotal(app, '₺415.00');
   await app.route('**/api/**', route => route.abort());
 
-  await button(app, 'Add a service').click();
+  await more(app, 'Add a service');
   await field(sheet(app), 'Description').fill('Shipping');
   await field(sheet(app), 'Unit price').fill('40');
   await inSheet(app, 'Add').click();
-  await button(app, 'Order discount').click();
+  await more(app, 'Order discount');
   await field(app, 'Amount off the goods').fill('351');
   await expect(sheet(app)).toContainText(
     "Cannot be more than the goods' 350.00",

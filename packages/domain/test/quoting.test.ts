@@ -9,18 +9,24 @@ import {
   followEntry,
   fromCents,
   goodsAmountOf,
+  KINDS,
   lineAmountOf,
+  netPriceOf,
   placeOfLine,
   PLAIN_TERMS,
   quoteEntry,
   readDiscount,
+  shownAmountOf,
   splitDiscount,
   splitShipment,
   toCents,
   toEntryInput,
   toEntryLine,
   typeInto,
+  undoShortening,
+  upgraded,
   withLineVat,
+  withPicks,
   withTypedDiscount,
 } from '../src';
 
@@ -67,6 +73,31 @@ test.each([
 ])('prices with VAT total to what was typed: %#', (lines, expected) => {
   const {subtotal, vatTotal, grandTotal} = computeTotals(lines, WITH_VAT);
   expect(`${subtotal} + ${vatTotal} = ${grandTotal}`).toBe(expected);
+});
+
+test("a marketplace's order that 0.1.0 stored with net prices keeps every figure", () => {
+  const stored = {
+    lines: [
+      {qty: '1', unitPrice: '83.325', lineNet: '83.33'},
+      {qty: '3', unitPrice: '27.775', lineNet: '83.32'},
+    ].map(line => ({...line, gross: '99.99', discountPct: 0, vatRate: 20})),
+    subtotal: '166.65',
+    vatTotal: '33.33',
+    grandTotal: '199.98',
+    vatByRate: [{rate: 20, net: '166.65', vat: '33.33'}],
+  };
+  const order = upgraded(KINDS.orders, stored);
+  expect(computeTotals(order.lines, order)).toMatchObject(stored);
+  expect(
+    withLineVat(order).map(line => [
+      netPriceOf(order, line),
+      shownAmountOf(order, line),
+      line.lineVat,
+    ]),
+  ).toEqual([
+    ['83.325', '83.33', '16.66'],
+    ['27.775', '83.32', '16.67'],
+  ]);
 });
 
 test('a price is converted to 2 decimals with VAT, and to 4 without', () => {
@@ -209,6 +240,53 @@ test('three variants are a group, and five are folded', () => {
     'a1 b c c1 c2 c3 c4 c5 a2 shipping',
   );
   expect(['b2', 'c4'].map(id => placeOfLine(rowsWith(), id))).toEqual([3, 5]);
+});
+
+test.each([
+  ['90.00', '90.00'],
+  ['100.00', '110.00'],
+])(
+  'a dearer size joins a group at %s for %s, ahead of the services',
+  (shared, unitPrice) => {
+    const itemOf = id => ({
+      product: {
+        id: 'boot',
+        salePrice: '100.00',
+        vatRate: 20,
+        pricesIncludeVat: false,
+      },
+      variant: {id, salePrice: id === 'xl' ? '110.00' : null},
+    });
+    const {lines} = entryOf([
+      ...['s', 'm', 'l'].map(id => goods(id, '1', shared, 20, 5)),
+      shipping,
+    ]);
+    const start = {
+      ...PLAIN_TERMS,
+      kind: 'sales',
+      discountPct: 0,
+      newId: () => 'xl',
+    };
+    expect(
+      withPicks(lines, [{item: itemOf('xl'), qty: '2'}], start, itemOf).slice(
+        3,
+      ),
+    ).toMatchObject([
+      {id: 'xl', qty: '2', unitPrice, discountPct: 5},
+      {id: 'shipping'},
+    ]);
+  },
+);
+
+test('a removal that is undone after requoting comes back converted', () => {
+  const before = entryOf(BASKET);
+  const after = editEntry(before, {lines: before.lines.slice(1)});
+  const {lines} = undoShortening(before, after, quoteEntry(after, true));
+  expect(lines.map(line => line.unitPrice)).toEqual([
+    '120.00',
+    '55.00',
+    '48.00',
+  ]);
 });
 
 describe('for any order', () => {

@@ -5,7 +5,7 @@ export {Icon, type IconName} from './basics/Icon';
 export {IconTile} from './basics/IconTile';
 export {counted} from './basics/inputCount';
 export {Picture, type PictureProps} from './basics/Picture';
-export {Column, Row} from './basics/Stack';
+export {Column, Flow, Row} from './basics/Stack';
 export {Text, type TextTone} from './basics/Text';
 export {Touchable} from './basics/Touchable';
 export {Button, type ButtonProps} from './buttons/Button';

@@ -3,7 +3,7 @@ import {groupBy} from 'es-toolkit';
 import type {EntryLine} from './editor-lines';
 import type {ItemOf} from './order-margin';
 
-const LEAST_GROUPED = 3;
+export const LEAST_GROUPED = 3;
 const LEAST_FOLDED = 5;
 
 export interface GroupRow {

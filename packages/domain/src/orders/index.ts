@@ -12,6 +12,7 @@ export * from './chained-discount';
 export * from './editor-lines';
 export * from './order-cost';
 export * from './editor-rows';
+export * from './entry-edits';
 export * from './entry-figures';
 export * from './order-margin';
 export * from './order-discount';

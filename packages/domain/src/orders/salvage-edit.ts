@@ -1,4 +1,4 @@
-import {convertPrice, type Salvage} from '../core';
+import {convertPrice, type Decimal, type Salvage} from '../core';
 import {splitLateLines} from './late-lines';
 import type {Order} from './order';
 import {quotedAs, toLineInput, type OrderLineInput} from './order-lines';
@@ -30,26 +30,39 @@ function inOneKind<Input extends OrderEdit>(
   }
   const theyRequoted = input.pricesIncludeVat === undefined;
   const to = theyRequoted ? current : mine;
+  /** The figure that is still of the old kind, if any. One that I only converted gives way to theirs. */
+  const unconverted = (
+    [was, edited, theirs]: Array<Decimal | undefined>,
+    convert: (figure: Decimal) => Decimal,
+  ): Decimal | undefined => {
+    if (theyRequoted) {
+      return edited === theirs ? undefined : edited;
+    }
+    const isUntyped = edited === theirs || edited === (was && convert(was));
+    return isUntyped && theirs !== was ? theirs : undefined;
+  };
+  const settled: typeof unconverted = (versions, convert) => {
+    const figure = unconverted(versions, convert);
+    return figure ? convert(figure) : versions[1];
+  };
   const [stored, before] = [inputsById(current), inputsById(seen)];
   const lines = input.lines?.map(line => {
-    const theirs = stored.get(line.id);
-    const {unitPrice, vatRate = theirs?.vatRate ?? 0} = line;
-    const isTheirs = unitPrice === theirs?.unitPrice;
-    const isOfOldKind = theyRequoted
-      ? !isTheirs
-      : isTheirs && unitPrice !== before.get(line.id)?.unitPrice;
-    return unitPrice && isOfOldKind
-      ? {...line, unitPrice: convertPrice(unitPrice, vatRate, seen, to)}
-      : line;
+    const [was, theirs] = [before.get(line.id), stored.get(line.id)];
+    const {vatRate = theirs?.vatRate ?? 0} = line;
+    const unitPrice = settled(
+      [was?.unitPrice, line.unitPrice, theirs?.unitPrice],
+      price => convertPrice(price, vatRate, seen, to),
+    );
+    return {...line, unitPrice};
   });
-  const {discountAmount} = input;
+  const discountAmount = settled(
+    [seen.discountAmount, input.discountAmount, current.discountAmount],
+    amount => quotedAs({...seen, discountAmount: amount}, to).discountAmount,
+  );
   return {
     ...input,
     ...(lines && {lines}),
-    ...(discountAmount && {
-      discountAmount: quotedAs({...seen, ...mine, discountAmount}, to)
-        .discountAmount,
-    }),
+    ...(discountAmount && {discountAmount}),
   };
 }
 

@@ -64,17 +64,40 @@ describe("the tax authority's schema and rules", () => {
           {unit: 'box'},
         ],
         [plain, COMPANY, [{qty: 999, unitPrice: '99999999.9999'}], {unit: 'm'}],
+        ...[false, true].map(pricesIncludeVat => [
+          plain,
+          COMPANY,
+          [...MIXED, {description: AWKWARD, qty: 1, unitPrice: '49.90'}],
+          {},
+          {pricesIncludeVat, discountAmount: '33.33'},
+        ]),
+        [
+          plain,
+          PERSON,
+          [
+            {qty: 7, unitPrice: '9.99'},
+            {qty: 1, unitPrice: '399.90', vatRate: 10},
+          ],
+          {},
+          {pricesIncludeVat: true},
+        ],
       ] as const;
       const documents = (await marketplaceDocuments()).map(({xml}) => xml);
-      for (const [api, buyer, lines, product] of cases) {
+      for (const [api, buyer, lines, product, terms] of cases) {
         for (const type of ['eInvoice', 'eArchive']) {
-          const invoice = await invoiceTo(api, buyer, [...lines], product);
+          const invoice = await invoiceTo(
+            api,
+            buyer,
+            [...lines],
+            product,
+            terms,
+          );
           documents.push(await xmlOf(api, invoice, `?type=${type}`));
         }
       }
       const {status, output} = validate(documents);
       expect(status, output).toBe(0);
-      expect(output.match(/^PASS/gm)).toHaveLength(14);
+      expect(output.match(/^PASS/gm)).toHaveLength(20);
       expect(validate([documents[0].replace('TR1.2', 'TR9')]).status).toBe(1);
     },
   );

@@ -37,6 +37,7 @@ export async function invoiceTo(
   buyer: object,
   lines: object[] = [{qty: 3, discountPct: 10}],
   productFields = {},
+  terms = {},
 ) {
   const contact = await api.addContact(buyer);
   const {variants} = await api.addProduct({
@@ -46,6 +47,9 @@ export async function invoiceTo(
   });
   return api.addInvoice({
     contactId: contact.id,
-    lines: lines.map(line => ({variantId: variants[0].id, ...line})),
+    lines: lines.map(line =>
+      'description' in line ? line : {variantId: variants[0].id, ...line},
+    ),
+    ...terms,
   });
 }

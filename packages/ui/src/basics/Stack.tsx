@@ -46,8 +46,25 @@ export function Row({
   );
 }
 
+/** Children that run on like words, with no gap between the lines. */
+export function Flow({
+  gap = 'sm',
+  style,
+  ...rest
+}: ViewProps & {gap?: Space}): ReactElement {
+  return (
+    <View {...rest} style={[styles.flow, {columnGap: space[gap]}, style]} />
+  );
+}
+
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
+  flow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+  },
   grow: {flex: 1, minWidth: 0},
   wrap: {flexWrap: 'wrap'},
 });

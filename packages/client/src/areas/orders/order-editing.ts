@@ -1,19 +1,17 @@
 import {
-  addPicks,
-  cutToAvailable,
-  discountInProportion,
+  cutEntry,
   editEntry,
   fractionFault,
   isGoods,
   MOST_LINES,
   quoteEntry,
   serviceLine,
-  sharedDiscount,
   toEntryInput,
   toLineInput,
-  typeInto,
   typing,
+  undoShortening,
   versionConflict,
+  withPicks,
   withListPrices,
   type Cut,
   type EntryLine,
@@ -27,7 +25,7 @@ import {
   type Service,
   type Shortage,
 } from '@erp/domain';
-import {debounce, isEqual, memoize} from 'es-toolkit';
+import {debounce, difference, isEqual, memoize} from 'es-toolkit';
 import {v7 as newId} from 'uuid';
 import {Signal} from '../../observable';
 import {oneAtATime} from '../../turns';
@@ -171,22 +169,25 @@ export class OrderEditing extends Signal<void> {
   /** The last line that it touched; nothing if the order has no room. */
   add(picks: readonly ItemPick[]): EntryLine | undefined {
     const {kind, entry, items, terms} = this.state;
-    const goods = entry.lines.filter(isGoods);
-    const discountPct =
-      (goods.length > 1 && sharedDiscount(goods)) || terms.discountPct;
     const {pricesIncludeVat} = entry;
-    const start = {kind, pricesIncludeVat, discountPct, newId};
-    const lines = addPicks(entry.lines, picks, start);
+    const start = {
+      kind,
+      pricesIncludeVat,
+      discountPct: terms.discountPct,
+      newId,
+    };
+    const picked = picks.map(({item}) => [item.variant.id, item] as const);
+    const known = new Map([...picked, ...items]);
+    const lines = withPicks(entry.lines, picks, start, id => known.get(id));
     if (lines.length > MOST_LINES) {
       return undefined;
     }
-    const picked = picks.map(({item}) => [item.variant.id, item] as const);
-    this.edit({lines}, {items: new Map([...picked, ...items])});
+    this.edit({lines}, {items: known});
     if (picks[0] && !picks[1]) {
       this.open(picks[0].item.product.id, true);
     }
     void this.flush();
-    return lines.filter((line, place) => line !== entry.lines[place]).pop();
+    return difference(lines, entry.lines).pop();
   }
 
   /** Adds a service, or changes the one with this id. Nothing if the order has no room. */
@@ -204,27 +205,15 @@ export class OrderEditing extends Signal<void> {
   /** Returns the undo. */
   remove(...ids: string[]): () => void {
     const gone = new Set(ids);
-    return this.shorten(this.state.entry.lines.filter(({id}) => !gone.has(id)));
+    const lines = this.state.entry.lines.filter(({id}) => !gone.has(id));
+    return this.shorten({lines});
   }
 
   cut(shortages: readonly Shortage[]): {cuts: Cut[]; undo: () => void} {
     const {order, entry} = this.state;
     const held = order?.status === 'confirmed' ? order.lines : [];
-    const {lines, cuts} = cutToAvailable(entry.lines, shortages, held);
-    const {discountAmount} = entry;
-    const restore = this.shorten(
-      lines.map(line =>
-        line.qty === line.typed.qty ? line : typeInto(line, 'qty', line.qty),
-      ),
-    );
-    this.edit({
-      discountAmount: discountInProportion(discountAmount, entry.lines, lines),
-    });
-    const undo = (): void => {
-      restore();
-      this.edit({discountAmount});
-    };
-    return {cuts, undo};
+    const {cuts, ...shorter} = cutEntry(entry, shortages, held);
+    return {cuts, undo: this.shorten(shorter)};
   }
 
   /** Puts the goods that were added too late on a draft of their own. */
@@ -323,21 +312,12 @@ export class OrderEditing extends Signal<void> {
     });
   }
 
-  /** Lowers or removes lines. The undo puts back just those, whatever was typed since. */
-  private shorten(lines: EntryLine[]): () => void {
-    const before = this.state.entry.lines;
-    const untouched = new Set(lines);
-    this.edit({lines});
-    return () => {
-      const restored = [...this.state.entry.lines];
-      before.forEach((line, place) => {
-        if (!untouched.has(line)) {
-          const now = restored.findIndex(({id}) => id === line.id);
-          restored.splice(now < 0 ? place : now, now < 0 ? 0 : 1, line);
-        }
-      });
-      this.edit({lines: restored});
-    };
+  /** Lowers or removes lines, and returns the undo. */
+  private shorten(edits: Partial<OrderEntry>): () => void {
+    const before = this.state.entry;
+    this.edit(edits);
+    const after = this.state.entry;
+    return () => this.edit(undoShortening(before, after, this.state.entry));
   }
 
   private editLines(change: (line: EntryLine) => EntryLine): void {

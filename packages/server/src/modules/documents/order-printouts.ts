@@ -1,6 +1,7 @@
 import {
   formatDate,
   fulfilledOn,
+  isGoods,
   type Language,
   type OrderSource,
 } from '@erp/domain';
@@ -57,7 +58,10 @@ export function deliveryNotePrintout(
   const {status} = order;
   const fulfilled = fulfilledOn(order, workspace.timeZone);
   return {
-    ...unpricedParts(source, language),
+    ...unpricedParts(
+      {...source, lines: source.lines.filter(isGoods)},
+      language,
+    ),
     fileName: `${order.number}-delivery-note`,
     title: t.deliveryNote,
     number: order.number,

@@ -1,8 +1,7 @@
 import type {Earnings} from '@erp/domain';
-import {Row, space, Text} from '@erp/ui';
+import {Flow, Text} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 
@@ -14,7 +13,7 @@ export function Earned({earnings}: {earnings: Earnings}): ReactElement | null {
   const count = earnings.belowCost.size;
   if (!margin && count === 0) return null;
   return (
-    <Row wrap gap="none" testID="earnings" style={styles.row}>
+    <Flow testID="earnings">
       {margin && (
         <Text variant="caption">
           {`${t(margin.isPartial ? 'margin.partial' : 'margin.name')} `}
@@ -34,8 +33,6 @@ export function Earned({earnings}: {earnings: Earnings}): ReactElement | null {
           {t('margin.belowCost', {count})}
         </Text>
       )}
-    </Row>
+    </Flow>
   );
 }
-
-const styles = StyleSheet.create({row: {columnGap: space.md, flexShrink: 1}});

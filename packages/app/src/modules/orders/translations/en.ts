@@ -123,7 +123,10 @@ export const en = {
     fixLine: 'Correct the line of {{name}} first.',
     scanTitle: 'Scan products',
     scanHint: 'Each scan adds one. Scan the same code again for another.',
-    withVat: 'Prices include VAT',
+    more: 'More',
+    moreTitle: 'Services, discount and VAT',
+    withVat: 'Quote with VAT',
+    withoutVat: 'Quote without VAT',
     discountAll: 'Discount on all lines',
   },
   line: {
@@ -173,7 +176,7 @@ export const en = {
   },
   margin: {
     name: 'Margin',
-    partial: 'Margin where cost is known',
+    partial: 'Partial margin',
     belowCost_one: '{{count}} line below cost',
     belowCost_other: '{{count}} lines below cost',
   },

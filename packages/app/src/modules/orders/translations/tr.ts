@@ -129,7 +129,10 @@ export const tr: typeof en = {
     fixLine: 'Önce şu kalemi düzeltin: {{name}}',
     scanTitle: 'Ürünleri okutun',
     scanHint: 'Her okutma bir tane ekler. Fazlası için aynı kodu yine okutun.',
-    withVat: 'Fiyatlara KDV dahil',
+    more: 'Diğer',
+    moreTitle: 'Hizmet, iskonto ve KDV',
+    withVat: 'KDV dahil fiyata geç',
+    withoutVat: 'KDV hariç fiyata geç',
     discountAll: 'Tüm kalemlere iskonto',
   },
   line: {
@@ -178,7 +181,7 @@ export const tr: typeof en = {
   },
   margin: {
     name: 'Kâr',
-    partial: 'Maliyeti bilinenlerde kâr',
+    partial: 'Kısmi kâr',
     belowCost_one: '{{count}} kalem maliyetin altında',
     belowCost_other: '{{count}} kalem maliyetin altında',
   },

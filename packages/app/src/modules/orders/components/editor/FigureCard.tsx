@@ -155,6 +155,7 @@ export function FigureCard({
 
   const fields = (
     <Row wrap={!roomy} align="flex-start" style={roomy && styles.fields}>
+      {isGroup && roomy && <Column style={styles.noQty} />}
       {typed.qty !== undefined && (
         <Column gap="none" style={styles.qty}>
           {caption(unit ? `${t('line.qty')} (${unit})` : t('line.qty'))}
@@ -163,7 +164,9 @@ export function FigureCard({
       )}
       {figure(
         'unitPrice',
-        `${t(withVat ? 'line.withVat' : 'line.unitPrice')} (${format.currency})`,
+        withVat
+          ? t('line.withVat')
+          : `${t('line.unitPrice')} (${format.currency})`,
       )}
       {figure('discountPct', `${t('line.discountPct')} %`)}
       {figure('vatRate', `${t('line.vatRate')} %`)}
@@ -213,6 +216,8 @@ const useStyles = makeStyles(palette => ({
   marked: {boxShadow: `0 0 0 2px ${palette.tones.primary.fill}`},
   fields: {minWidth: 350},
   qty: {flexGrow: 1},
+  // Keeps a group's fields above those of its lines.
+  noQty: {flexGrow: 1, width: 142},
   price: {flexGrow: 3, width: 80},
   percent: {flexGrow: 1, width: 66},
   figure: {paddingHorizontal: space.sm, textAlign: 'right'},

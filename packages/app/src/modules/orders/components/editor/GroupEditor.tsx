@@ -6,7 +6,7 @@ import {
   type GroupRow,
   type LineField,
 } from '@erp/domain';
-import {Column, Icon, Row, size, space, Text, Touchable} from '@erp/ui';
+import {Column, Flow, Icon, size, space, Text, Touchable} from '@erp/ui';
 import {memo, useMemo, useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useT} from '../../../../shared';
@@ -45,9 +45,8 @@ export const GroupEditor = memo(function MemoGroupEditor({
     ({order}) => order?.status === 'confirmed' && order.version,
   );
   const short = goodsMoved ? 0 : editing.shortagesOf(items).length;
-  const belowCost = useEditing(
-    editing,
-    state => lineIds.filter(each => state.belowCost.has(each)).length,
+  const isBelowCost = useEditing(editing, state =>
+    lineIds.some(each => state.belowCost.has(each)),
   );
   const mixed = useRef<Partial<Record<LineField, Map<string, string>>>>({});
   const product = items[0]?.product;
@@ -99,7 +98,7 @@ export const GroupEditor = memo(function MemoGroupEditor({
           <Text variant="strong" numberOfLines={2}>
             {product.name}
           </Text>
-          <Row wrap gap="none" style={styles.facts}>
+          <Flow>
             <Text variant="caption">
               {`${t('lineCount', {count: lines.length})} · ${units.measure(qty, product.unit)}`}
             </Text>
@@ -108,12 +107,12 @@ export const GroupEditor = memo(function MemoGroupEditor({
                 {t('group.short', {count: short})}
               </Text>
             )}
-            {belowCost > 0 && (
+            {isBelowCost && (
               <Text variant="label" tone="caution">
-                {t('margin.belowCost', {count: belowCost})}
+                {t('line.belowCost')}
               </Text>
             )}
-          </Row>
+          </Flow>
         </Column>
       </Touchable>
     </FigureCard>
@@ -128,5 +127,4 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     marginLeft: -space.xs,
   },
-  facts: {columnGap: space.sm},
 });

@@ -6,7 +6,7 @@ import {
   type EntryLine,
   type Item,
 } from '@erp/domain';
-import {Icon, Row, size, space, Text, Touchable} from '@erp/ui';
+import {Flow, Icon, Row, size, Text, Touchable} from '@erp/ui';
 import {omit} from 'es-toolkit';
 import {memo, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -86,7 +86,7 @@ function GoodsLine({
       <Text variant="strong" numberOfLines={2}>
         {isGrouped ? variant : item.product.name}
       </Text>
-      <Row wrap gap="none" style={styles.facts}>
+      <Flow>
         {!isGrouped && <Text variant="label">{variant}</Text>}
         {goodsMoved ? (
           <Text variant="caption">{`${format.quantity(line.qty)} ${unit}`}</Text>
@@ -98,7 +98,7 @@ function GoodsLine({
             {t('line.belowCost')}
           </Text>
         )}
-      </Row>
+      </Flow>
       <ArchivedMark item={item} />
     </FigureCard>
   );
@@ -167,6 +167,5 @@ export const LineEditor = memo(function MemoLineEditor({
 });
 
 const styles = StyleSheet.create({
-  facts: {columnGap: space.sm},
   service: {minHeight: size.target, justifyContent: 'center'},
 });

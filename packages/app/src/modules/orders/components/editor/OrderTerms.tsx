@@ -1,16 +1,20 @@
 import {recentServices, type OrderEditing} from '@erp/client';
 import {codeKey, isGoods, MOST_LINES, ZERO, type Service} from '@erp/domain';
 import {
+  ActionMenu,
   Button,
   Card,
-  Checkbox,
   Chip,
   Column,
+  Flow,
   Icon,
   Row,
   space,
   Text,
+  useIsWide,
+  type Action,
 } from '@erp/ui';
+import {compact} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useLocalQuery} from '../../../../data';
@@ -87,6 +91,8 @@ const SHEETS = {
 export function OrderTerms({editing}: Props): ReactElement {
   const t = useT('orders');
   const [open, setOpen] = useState<keyof typeof SHEETS>();
+  const [choosing, setChoosing] = useState(false);
+  const wide = useIsWide();
   const pricing = usePricing(editing);
   const hasGoods = useEditing(editing, ({entry}) => entry.lines.some(isGoods));
   const hasRoom = useEditing(
@@ -100,6 +106,25 @@ export function OrderTerms({editing}: Props): ReactElement {
     ...pricing,
     exceptId: editing.id,
   });
+  const {pricesIncludeVat} = pricing;
+  const rarer = compact<Action | false>([
+    hasGoods &&
+      !hasDiscount && {
+        icon: 'tag-minus-outline',
+        label: t('discount.name'),
+        onPress: () => setOpen('orderDiscount'),
+      },
+    hasRoom && {
+      icon: 'truck-plus-outline',
+      label: t('service.add'),
+      onPress: () => setOpen('service'),
+    },
+    {
+      icon: 'swap-horizontal',
+      label: t(pricesIncludeVat ? 'editor.withoutVat' : 'editor.withVat'),
+      onPress: () => editing.quote(!pricesIncludeVat),
+    },
+  ]);
   const OpenSheet = open && SHEETS[open];
   return (
     <>
@@ -109,21 +134,13 @@ export function OrderTerms({editing}: Props): ReactElement {
           onPress={() => setOpen('orderDiscount')}
         />
       )}
-      <Row wrap gap="none" style={styles.chips}>
+      <Flow>
         {hasRoom &&
           recent.data?.map(service => (
             <RecentService key={service.description} {...{editing, service}} />
           ))}
-      </Row>
-      <Row wrap gap="none" justify="space-between">
-        <Button
-          variant="text"
-          compact
-          icon="truck-plus-outline"
-          label={t('service.add')}
-          disabled={!hasRoom}
-          onPress={() => setOpen('service')}
-        />
+      </Flow>
+      <Row wrap gap="none" justify="flex-end">
         {hasGoods && (
           <Button
             variant="text"
@@ -133,21 +150,26 @@ export function OrderTerms({editing}: Props): ReactElement {
             onPress={() => setOpen('lineDiscount')}
           />
         )}
-        {hasGoods && !hasDiscount && (
+        {wide ? (
+          rarer.map(action => (
+            <Button key={action.icon} variant="text" compact {...action} />
+          ))
+        ) : (
           <Button
             variant="text"
             compact
-            icon="tag-minus-outline"
-            label={t('discount.name')}
-            onPress={() => setOpen('orderDiscount')}
+            icon="plus"
+            label={t('editor.more')}
+            onPress={() => setChoosing(true)}
           />
         )}
-        <Checkbox
-          label={t('editor.withVat')}
-          value={pricing.pricesIncludeVat}
-          onChange={withVat => editing.quote(withVat)}
-        />
       </Row>
+      <ActionMenu
+        visible={choosing}
+        title={t('editor.moreTitle')}
+        actions={rarer}
+        onClose={() => setChoosing(false)}
+      />
       {OpenSheet && (
         <OpenSheet editing={editing} onClose={() => setOpen(undefined)} />
       )}
@@ -157,5 +179,4 @@ export function OrderTerms({editing}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {gap: space.xs, paddingHorizontal: space.md},
-  chips: {columnGap: space.xs},
 });
