@@ -98,6 +98,35 @@ test('what a device reports after the posting opens a follow-up, which posts onl
   expect((await checkBooks(server.platform.database)).faults).toEqual([]);
 });
 
+test('goods that were posted as 0 come back when an earlier find arrives, less what was sold since', async () => {
+  const {api, device, colleague, count, small, find, sell} = await counting();
+  await find(colleague, 9);
+  await sell(2);
+  await find(device, 0);
+  await device.run('postStockCount', {id: count.id});
+  await expectSettled(device, api);
+  await expectSettled(colleague, api);
+  expect(await api.stockOf(small)).toBe('0 / 0');
+
+  const {followUpId} = await api.get(`/stock-counts/${count.id}`);
+  const {posting} = await api.post(`/stock-counts/${followUpId}/post`);
+  expect(posting.totals.surplusValue).toBe('420.00');
+  expect(await api.stockOf(small)).toBe('7 / 0');
+  expect((await checkBooks(server.platform.database)).faults).toEqual([]);
+});
+
+test('a line gives way to a later count of its variant', async () => {
+  const {api, device, count, small, find} = await counting();
+  await find(device, 4);
+  await device.run('adjustStock', {variantId: small.id, countedQty: 12});
+  await device.run('postStockCount', {id: count.id});
+  await expectSettled(device, api);
+  expect(await api.stockOf(small)).toBe('12 / 0');
+  expect(await device.all('countLines')).toMatchObject([
+    {superseded: true, difference: '0'},
+  ]);
+});
+
 test('a posting does not take in what its user never reviewed', async () => {
   const {api, device, colleague, count, medium, find} = await counting();
   await find(device, 5);

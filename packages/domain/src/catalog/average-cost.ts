@@ -3,7 +3,7 @@ import type Big from 'big.js';
 import {
   exact,
   PLACES,
-  toPrice,
+  roundedPrice,
   type Decimal,
   type DecimalSource,
 } from '../core';
@@ -26,8 +26,6 @@ export interface Lot {
 
 const LAST_PLACE = `1e-${PLACES.price}`;
 
-const toCost = (value: Big): Decimal => toPrice(value.round(PLACES.price));
-
 /** What one unit costs today, if that is known. */
 export function unitCostOf({product, variant}: Item): Decimal | null {
   return variant.averageCost ?? product.purchasePrice;
@@ -48,7 +46,7 @@ function afterComing(held: Holding, {qty, value, isBought}: Lot): Costing {
     return held;
   }
   const cost = held.averageCost ?? held.purchasePrice;
-  const each = toCost(exact(value).div(qty));
+  const each = roundedPrice(exact(value).div(qty));
   // A shop that records no purchases goes on costing by the price that it types.
   if (!isBought && !held.averageCost && cost && exact(each).eq(cost)) {
     return held;
@@ -59,7 +57,9 @@ function afterComing(held: Holding, {qty, value, isBought}: Lot): Costing {
     return {averageCost: each, costRange};
   }
   return {
-    averageCost: toCost(onHand.times(cost).plus(value).div(onHand.plus(qty))),
+    averageCost: roundedPrice(
+      onHand.times(cost).plus(value).div(onHand.plus(qty)),
+    ),
     costRange: held.averageCost ? costRange : rangeWith(costRange, cost),
   };
 }
@@ -78,7 +78,7 @@ function afterGoing(held: Holding, {qty, value}: Lot): Costing {
   const slack = onHand.times(LAST_PLACE).div(left);
   return cost.minus(nearest).abs().gt(slack)
     ? held
-    : {averageCost: toCost(exact(nearest)), costRange};
+    : {averageCost: roundedPrice(exact(nearest)), costRange};
 }
 
 /** The cost once the lots have come in, or have left at their own value. */
@@ -107,10 +107,13 @@ export function costAfterCorrection(
   to: Big,
 ): Costing {
   const {averageCost, onHand} = held;
-  const costRange = rangeWith(held.costRange, toCost(to));
+  const costRange = rangeWith(held.costRange, roundedPrice(to));
   if (!averageCost || units.lte(0)) {
     return {averageCost, costRange};
   }
   const cost = to.minus(from).times(units).div(onHand).plus(averageCost);
-  return {averageCost: cost.lt(0) ? costRange.low : toCost(cost), costRange};
+  return {
+    averageCost: cost.lt(0) ? costRange.low : roundedPrice(cost),
+    costRange,
+  };
 }

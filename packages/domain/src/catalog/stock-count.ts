@@ -73,17 +73,18 @@ export async function stockBeforeMoving(
   return stockWithout(variant, later);
 }
 
-/** Whether goods came or went after one moment and up to another. */
-export async function hasMovedBetween(
+/** The quantities that came or went after one moment and up to another. */
+export async function goodsMovedBetween(
   records: RecordReader,
   variant: Variant,
   from: Instant,
   to: Instant,
-): Promise<boolean> {
+): Promise<Decimal[]> {
   const moved = (await movementsFrom(records, variant, from)) ?? [];
   return moved
     .filter(each => !each.countedQty && !each.offsetOf)
-    .some(each => momentOf(each) > from && momentOf(each) <= to);
+    .filter(each => momentOf(each) > from && momentOf(each) <= to)
+    .map(each => each.qty);
 }
 
 /** Records what was on the shelf at `at`, or else now, even if that makes no difference. */

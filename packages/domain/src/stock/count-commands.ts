@@ -1,4 +1,3 @@
-import {countStock} from '../catalog';
 import {
   actionFields,
   always,
@@ -16,7 +15,7 @@ import {
   type RuleContext,
   type Wording,
 } from '../core';
-import {compareAgain} from './count-line';
+import {compareAgain, postLine} from './count-line';
 import {
   countTotalsOf,
   type CountStatus,
@@ -125,12 +124,8 @@ export const postStockCount = defineCommand({
         tr: 'Henüz hiçbir ürün sayılmadı',
       });
     }
-    for (const {variantId, countedQty, at, expectedQty} of lines) {
-      if (countedQty !== null) {
-        const variant = await load(records, 'variants', variantId);
-        const cause = {at, note: count.name};
-        await countStock(context, variant, countedQty, cause, expectedQty);
-      }
+    for (const line of lines) {
+      await postLine(context, line, count.name);
     }
     return records.put(
       'stockCounts',

@@ -1,14 +1,18 @@
+import type Big from 'big.js';
 import {isEqual, sortBy} from 'es-toolkit';
 import {
-  hasMovedBetween,
+  countStock,
+  goodsMovedBetween,
   loadItems,
   mayHaveMovedSince,
   stockAsOf,
   unitCostOf,
   type Item,
+  type Variant,
 } from '../catalog';
 import {
   exact,
+  load,
   sumOf,
   toAmount,
   toQuantity,
@@ -94,6 +98,24 @@ export function tallyWith(
   };
 }
 
+/**
+ * The moment as of which a line sets stock, and what moved between its own moment and that.
+ * They differ where the line was posted as 0, and an earlier find was reported afterwards.
+ */
+async function standingOf(
+  records: RecordReader,
+  variant: Variant,
+  {entries, at}: Tally,
+): Promise<{at: Instant; moved: Big}> {
+  const {countedAt = at} = variant;
+  return at < countedAt && entries.some(entry => entry.at === countedAt)
+    ? {
+        at: countedAt,
+        moved: sumOf(await goodsMovedBetween(records, variant, at, countedAt)),
+      }
+    : {at, moved: ZERO};
+}
+
 /** The line beside the books as they stood at its moment. */
 export async function comparedWithBooks(
   records: RecordReader,
@@ -103,8 +125,20 @@ export async function comparedWithBooks(
   lastExpected?: Decimal,
 ): Promise<CountLine> {
   const {variant} = item;
-  const expectedQty = await stockAsOf(records, variant, at, lastExpected);
-  const superseded = at < (variant.countedAt ?? at);
+  const standing = await standingOf(records, variant, {
+    entries,
+    countedQty,
+    at,
+  });
+  const onHand = await stockAsOf(records, variant, standing.at, lastExpected);
+  const expectedQty = toQuantity(exact(onHand).minus(standing.moved));
+  const superseded = standing.at < (variant.countedAt ?? at);
+  const meanwhile = await goodsMovedBetween(
+    records,
+    variant,
+    entries.find(({type}) => type !== 'cleared')?.at ?? at,
+    at,
+  );
   const counts = countedQty !== null && !superseded;
   const difference = counts ? exact(countedQty).minus(expectedQty) : ZERO;
   const cost = unitCostOf(item);
@@ -119,9 +153,7 @@ export async function comparedWithBooks(
     expectedQty,
     difference: toQuantity(difference),
     value: cost && toAmount(difference.times(cost)),
-    movedMeanwhile:
-      counts &&
-      (await hasMovedBetween(records, variant, entries[0]?.at ?? at, at)),
+    movedMeanwhile: counts && meanwhile.length > 0,
     superseded,
   };
 }
@@ -164,4 +196,24 @@ export async function compareAgain(
     );
   }
   return compared;
+}
+
+/** Sets the variant's stock by a line that has just been compared, if it is counted. */
+export async function postLine(
+  context: RuleContext,
+  line: CountLine,
+  note: string,
+): Promise<void> {
+  if (line.countedQty !== null) {
+    const variant = await load(context.records, 'variants', line.variantId);
+    const {at, moved} = await standingOf(context.records, variant, line);
+    const countedQty = toQuantity(moved.plus(line.countedQty));
+    await countStock(
+      context,
+      variant,
+      countedQty,
+      {at, note},
+      line.expectedQty,
+    );
+  }
 }

@@ -9,6 +9,7 @@ import {
   type Invoice,
   type OpenItem,
   type SeriesNotes,
+  type StockMovement,
   type Variant,
   type Workspace,
 } from '@erp/domain';
@@ -69,7 +70,7 @@ async function* countFaults(records: Records): Faults {
       counted.set(variant.id, variant);
     }
   }
-  const counts = new Map<string, Decimal>();
+  const counts = new Map<string, StockMovement>();
   const movedSince = new Tally();
   for await (const movement of counted.size > 0 ? records('movements') : []) {
     const {variantId, countedQty, qty} = movement;
@@ -77,11 +78,17 @@ async function* countFaults(records: Records): Faults {
     if (countedAt && momentOf(movement) > countedAt) {
       movedSince.add(variantId, qty);
     } else if (countedQty && momentOf(movement) === countedAt) {
-      counts.set(variantId, countedQty);
+      // Of two counts of one moment, the one that arrived last stands.
+      if (movement.createdAt >= (counts.get(variantId)?.createdAt ?? '')) {
+        counts.set(variantId, movement);
+      }
     }
   }
   for (const {id, sku, stockQty} of counted.values()) {
-    const [count = '0', moved] = [counts.get(id), movedSince.of(id)];
+    const [count = '0', moved] = [
+      counts.get(id)?.countedQty,
+      movedSince.of(id),
+    ];
     if (!exact(count).plus(moved).eq(stockQty)) {
       yield `${sku} has ${stockQty} in stock, but was counted as ${count} and has moved by ${moved} since`;
     }

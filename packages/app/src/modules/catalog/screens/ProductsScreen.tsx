@@ -8,6 +8,7 @@ import {
   ActionMenu,
   Button,
   ChipRow,
+  Row,
   SearchField,
   useIsWide,
   type EmptyStateProps,
@@ -197,7 +198,9 @@ export function ProductsScreen({
           />
           {groups.chips}
           {filter === 'low' && mayReorder && (
-            <Button compact variant="text" {...reorder} />
+            <Row>
+              <Button compact variant="outlined" {...reorder} />
+            </Row>
           )}
         </>
       }

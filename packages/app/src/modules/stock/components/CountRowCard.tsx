@@ -19,11 +19,10 @@ function outcomeOf(
   }
   const sign = exact(line.difference).cmp(0);
   if (sign === 0) return {tone: 'success', label: t('count.matches')};
-  const qty = `${sign > 0 ? '+' : ''}${format.quantity(line.difference)}`;
-  return {
-    tone: sign > 0 ? 'caution' : 'error',
-    label: line.value ? `${qty} · ${format.money(line.value)}` : qty,
-  };
+  const qty = format.quantity(line.difference.replace('-', ''));
+  return sign > 0
+    ? {tone: 'caution', label: t('count.extra', {qty})}
+    : {tone: 'error', label: t('count.missing', {qty})};
 }
 
 interface CountRowCardProps {
@@ -44,6 +43,10 @@ export const CountRowCard = memo(
     const outcome = outcomeOf(t, format, line);
     const counters = uniq(line?.entries.map(entry => entry.userName) ?? []);
     const expected = line?.expectedQty ?? item?.variant.stockQty ?? '0';
+    const worth =
+      line?.value && line.difference !== '0'
+        ? ` · ${format.money(line.value)}`
+        : '';
     return (
       <RecordCard
         testID="count-row"
@@ -64,7 +67,7 @@ export const CountRowCard = memo(
           },
           {
             icon: counters.length > 1 ? 'account-multiple-outline' : undefined,
-            text: t('count.expected', {qty: format.quantity(expected)}),
+            text: t('count.expected', {qty: format.quantity(expected)}) + worth,
           },
         ]}
         badges={[

@@ -1,5 +1,5 @@
 import {readQuantity, type ReorderLine} from '@erp/domain';
-import {Card, Checkbox, Column, Row, Text} from '@erp/ui';
+import {Card, Checkbox, Column, Row, space, Text} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {DecimalStepper, useFormat, useT} from '../../../shared';
@@ -30,15 +30,18 @@ export const ReorderLineCard = memo(function MemoReorderLineCard({
       t(`reorder.${fact}`, {qty: format.quantity(figure)}),
     );
   return (
-    <Card testID="reorder-line">
+    <Card testID="reorder-line" style={styles.card}>
+      <Checkbox
+        label={line.name}
+        value={qty !== '0'}
+        onChange={isOn => type(isOn ? line.qty : '0')}
+      />
       <Row>
         <Column grow gap="none">
-          <Checkbox
-            label={line.name}
-            value={qty !== '0'}
-            onChange={isOn => type(isOn ? line.qty : '0')}
-          />
-          <Text variant="caption">{facts.join(' · ')}</Text>
+          <Text variant="caption">{facts.slice(0, 2).join(' · ')}</Text>
+          <Text variant="caption">
+            {[...facts.slice(2), format.money(line.unitPrice)].join(' · ')}
+          </Text>
         </Column>
         <DecimalStepper
           hideLabel
@@ -53,4 +56,7 @@ export const ReorderLineCard = memo(function MemoReorderLineCard({
   );
 });
 
-const styles = StyleSheet.create({stepper: {minWidth: 148}});
+const styles = StyleSheet.create({
+  card: {gap: space.xs, paddingTop: space.sm},
+  stepper: {minWidth: 148},
+});

@@ -127,21 +127,19 @@ function Reordering({
   return (
     <Screen>
       <HeaderPanel>
-        <Row align="flex-end">
-          <Column grow gap="none">
-            <Text variant="label">{t('reorder.cover')}</Text>
-            <ChipRow
-              label={t('reorder.cover')}
-              options={COVER_DAYS.map(value => ({
-                value,
-                label: t('reorder.days', {days: value}),
-              }))}
-              value={days}
-              onChange={setDays}
-            />
-          </Column>
+        <Row justify="space-between">
+          <Text variant="label">{t('reorder.cover')}</Text>
           {filters.button}
         </Row>
+        <ChipRow
+          label={t('reorder.cover')}
+          options={COVER_DAYS.map(value => ({
+            value,
+            label: t('reorder.days', {days: value}),
+          }))}
+          value={days}
+          onChange={setDays}
+        />
         {filters.isNarrowed && filters.chips}
       </HeaderPanel>
       <VirtualList

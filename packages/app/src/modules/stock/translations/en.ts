@@ -39,6 +39,8 @@ export const en = {
     outside: '{{name}} is not part of this count',
     countAnyway: 'Count it anyway',
     expected: 'Expected: {{qty}}',
+    missing: '{{qty}} missing',
+    extra: '{{qty}} extra',
     matches: 'Matches',
     notCounted: 'Not counted',
     moved: 'Recount',
@@ -71,7 +73,7 @@ export const en = {
   review: {
     missing: 'Missing, at cost',
     surplus: 'Extra, at cost',
-    net: 'Change in stock value',
+    net: 'Net difference',
     countedLines: 'Items counted',
     differingLines: 'Items that differ',
     withoutCost_one:

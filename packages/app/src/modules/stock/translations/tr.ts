@@ -41,6 +41,8 @@ export const tr: typeof en = {
     outside: '{{name}} bu sayımın kapsamında değil',
     countAnyway: 'Yine de say',
     expected: 'Beklenen: {{qty}}',
+    missing: '{{qty}} eksik',
+    extra: '{{qty}} fazla',
     matches: 'Tutuyor',
     notCounted: 'Sayılmadı',
     moved: 'Yeniden sayın',
@@ -73,7 +75,7 @@ export const tr: typeof en = {
   review: {
     missing: 'Eksik (maliyetle)',
     surplus: 'Fazla (maliyetle)',
-    net: 'Stok değerindeki değişim',
+    net: 'Net fark',
     countedLines: 'Sayılan kalem',
     differingLines: 'Farklı çıkan kalem',
     withoutCost_one:
