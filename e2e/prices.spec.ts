@@ -70,7 +70,8 @@ test('a list is typed offline, given to a customer, and goes through a file', as
   });
   await expect(page.getByText(/₺88.00/)).toBeVisible();
   await button(page, 'Import').click();
-  await expect.poll(() => listPrices(api, list)).toContain('88.00');
+  await expect(page).toHaveURL(new RegExp(`${list.id}$`));
+  expect(await listPrices(api, list)).toContain('88.00');
 
   await page.goto(`/contacts/edit?id=${customer.id}`);
   await button(page, 'Prices and credit').click();

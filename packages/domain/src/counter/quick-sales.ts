@@ -23,6 +23,7 @@ import {
 } from '../invoices';
 import {
   confirmOrder,
+  creditFields,
   hasReached,
   movedSameGoods,
   openOrder,
@@ -67,7 +68,7 @@ export const sellOrder = defineCommand({
   permissions: ['salesInvoices'],
   schema: field.shape({
     ...stepFields,
-    overrideCredit: field.flag(),
+    ...creditFields,
     paymentId: field.id(),
     /** Without the change. */
     amount: field.amount(),

@@ -74,7 +74,13 @@ export function linesToRepeat(
     if (type === 'service') {
       lines.push({description, qty, unitPrice, discountPct, vatRate});
     } else if (item && isLive(item)) {
-      lines.push({variantId: item.variant.id, qty, discountPct, vatRate});
+      // Goods that had no discount get today's standing one.
+      lines.push({
+        variantId: item.variant.id,
+        qty,
+        discountPct: discountPct || undefined,
+        vatRate,
+      });
     } else {
       skipped.add(item ? itemName(item) : (description ?? ''));
     }

@@ -28,6 +28,7 @@ import {
 import {ACCOUNT_PAYMENT_METHODS, documentLines} from '../invoices';
 import {
   confirmOrder,
+  creditFields,
   createOrder,
   demandOrderRole,
   needsLine,
@@ -47,7 +48,7 @@ const schema = field.shape({
   ...returnFields,
   returnId: field.id(),
   exchange: exchangeSchema.default(undefined).optional(),
-  overrideCredit: field.flag(),
+  ...creditFields,
   paymentId: field.id(),
   /** Money that goes back, or else the difference that is paid for an exchange. */
   refundAmount: field.amount(),
@@ -154,7 +155,13 @@ async function handOut(
   }
   const step = {
     id: draft.id,
-    ...pick(input, ['override', 'acceptedShortages', 'overrideCredit', 'at']),
+    ...pick(input, [
+      'override',
+      'acceptedShortages',
+      'overrideCredit',
+      'acceptedExcess',
+      'at',
+    ]),
   };
   await confirmOrder.run(context, step);
   return shipOrder.run(context, step);

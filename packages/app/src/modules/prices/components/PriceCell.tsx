@@ -1,4 +1,10 @@
-import {field, fieldErrorsOf, toPrice, type Decimal} from '@erp/domain';
+import {
+  field,
+  fieldErrorsOf,
+  toPrice,
+  type Decimal,
+  type Wording,
+} from '@erp/domain';
 import {showToast} from '@erp/ui';
 import {
   useEffect,
@@ -13,12 +19,14 @@ import {withRetryToast} from '../../../data';
 import {DecimalField, useFormat, useT} from '../../../shared';
 
 const schema = field.shape({price: field.price().nullable()});
+const faultOf = (price?: string): Wording | undefined =>
+  fieldErrorsOf(schema, {price}).price;
 
 interface PriceCellProps {
   name: string;
   price: Decimal | null;
-  /** What applies while it is empty. */
-  fallback: Decimal | undefined;
+  /** While it is empty, its product's price in the list applies. */
+  followsProduct: boolean;
   onSave(price: Decimal | null): Promise<unknown>;
   onNext(): void;
   ref: Ref<TextInput>;
@@ -28,7 +36,7 @@ interface PriceCellProps {
 export function PriceCell({
   name,
   price,
-  fallback,
+  followsProduct,
   onSave,
   onNext,
   ref,
@@ -36,13 +44,15 @@ export function PriceCell({
   const t = useT('prices');
   const format = useFormat();
   const [typed, setTyped] = useState<string>();
-  const isUnsaved = useRef(false);
-  const fault = typed ? fieldErrorsOf(schema, {price: typed}).price : undefined;
+  // No state, since leaving the field may take a scanned code out of it just before it is saved.
+  const unsaved = useRef<string>(undefined);
+  const fault = faultOf(typed);
 
   function save(): void {
-    if (!isUnsaved.current || fault) return;
-    isUnsaved.current = false;
-    const next = typed ? toPrice(typed) : null;
+    const text = unsaved.current;
+    if (text === undefined || faultOf(text)) return;
+    unsaved.current = undefined;
+    const next = text ? toPrice(text) : null;
     void withRetryToast(async () => {
       if (next !== price) await onSave(next);
     });
@@ -59,7 +69,7 @@ export function PriceCell({
   useEffect(() => () => leave(), []);
   // The typed text stays until the stored price has followed, so the old one never flashes.
   useEffect(() => {
-    if (!isUnsaved.current) setTyped(undefined);
+    if (unsaved.current === undefined) setTyped(undefined);
   }, [price]);
 
   return (
@@ -68,14 +78,14 @@ export function PriceCell({
       hideLabel
       label={t('table.priceOf', {name})}
       value={typed ?? price ?? ''}
-      placeholder={fallback && format.number(fallback)}
-      suffix={format.currency}
+      placeholder={followsProduct ? t('table.asProduct') : undefined}
+      suffix={(typed ?? price) ? format.currency : undefined}
       error={fault && format.wording(fault)}
       inputStyle={styles.input}
       enterKeyHint="next"
       blurOnSubmit={false}
       onChange={text => {
-        isUnsaved.current = true;
+        unsaved.current = text;
         setTyped(text);
       }}
       onBlur={save}

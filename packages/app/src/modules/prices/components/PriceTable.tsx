@@ -9,7 +9,6 @@ import {
   priceTargetOf,
   standardPriceOf,
   variantLabel,
-  type Decimal,
   type Priceable,
   type PriceList,
 } from '@erp/domain';
@@ -38,7 +37,7 @@ import {
 import {useFormat, useT} from '../../../shared';
 import {PriceCell} from './PriceCell';
 
-type TableRow = Priceable & Partial<PricedProduct> & {productPrice?: Decimal};
+type TableRow = Priceable & Partial<PricedProduct> & {followsProduct?: boolean};
 
 const keyOf = ({product, variant}: TableRow): string =>
   product.id + (variant?.id ?? '');
@@ -106,7 +105,7 @@ export function PriceTable({
     row,
     ...(variantsOf[row.product.id] ?? []).map(each => ({
       ...each,
-      productPrice: row.listPrice?.price,
+      followsProduct: !!row.listPrice,
     })),
   ]);
 
@@ -146,7 +145,7 @@ export function PriceTable({
               ref={input => void inputs.set(keyOf(row), input)}
               name={priceableName(row)}
               price={listPrice?.price ?? null}
-              fallback={row.productPrice}
+              followsProduct={row.followsProduct ?? false}
               onSave={price =>
                 run('setListPrices', {
                   id: list.id,

@@ -51,7 +51,11 @@ function PreviewRow({
   const next = rule ? priceByRule(basePrice, rule) : oldPrice;
   return (
     <OldAndNew
-      name={name}
+      name={
+        oldPrice && oldPrice !== basePrice
+          ? `${name}\n${t('table.standard')} ${money(basePrice)}`
+          : name
+      }
       from={money(oldPrice ?? basePrice)}
       to={next && next !== oldPrice ? money(next) : undefined}
       note={t(rule && !next ? 'reprice.impossible' : 'reprice.stays')}

@@ -3,6 +3,7 @@ import {offeredPriceOf, priceOriginOf, type EntryLine} from '@erp/domain';
 import {Text} from '@erp/ui';
 import {compact, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {useLocalQuery} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {priceRange} from '../../../catalog';
@@ -67,8 +68,15 @@ export function PriceNotes(props: PriceNotesProps): ReactElement | null {
       }),
   ]);
   return notes.length > 0 ? (
-    <Text variant="small" tone="muted" testID="price-notes">
+    <Text
+      variant="small"
+      tone="muted"
+      style={styles.notes}
+      testID="price-notes"
+    >
       {notes.join(' · ')}
     </Text>
   ) : null;
 }
+
+const styles = StyleSheet.create({notes: {fontWeight: 'normal'}});

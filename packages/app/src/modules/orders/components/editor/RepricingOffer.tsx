@@ -30,15 +30,6 @@ function OfferSheet({editing}: {editing: OrderEditing}): ReactElement {
         t(repriced.pricesIncludeVat ? 'withVat' : 'withoutVat'),
       ].join(' · ')}
       onClose={keep}
-      header={
-        <OldAndNew
-          name={t('offer.total')}
-          from={money(totals.grandTotal)}
-          to={money(
-            computeTotals(repriced.lines, termsInForce(repriced)).grandTotal,
-          )}
-        />
-      }
       footer={
         <>
           <Button
@@ -55,6 +46,13 @@ function OfferSheet({editing}: {editing: OrderEditing}): ReactElement {
         </>
       }
     >
+      <OldAndNew
+        name={t('offer.total')}
+        from={money(totals.grandTotal)}
+        to={money(
+          computeTotals(repriced.lines, termsInForce(repriced)).grandTotal,
+        )}
+      />
       {changes.slice(0, MOST_SHOWN).map(({item, from, to}) => (
         <OldAndNew
           key={from.id}
