@@ -62,6 +62,11 @@ async function tradeWays(
     method: 'cash',
   });
 
+  const returned = await api.post('/returns', {
+    invoiceId: invoice.id,
+    lines: [{variantId: small.id, amount: 10}],
+  });
+
   trendyol.sell({lines: [{sku: 'UNKNOWN'}]});
   const {id} = await api.post('/integrations', trendyol.connection);
   await api.post(`/integrations/${id}/sync`);
@@ -91,6 +96,10 @@ async function tradeWays(
     [`/orders/edit?id=${short.id}`, 'Discount on all lines'],
     [`/orders/edit?id=${short.id}`, ...rarer, 'Order discount'],
     [`/orders/edit?id=${short.id}`, ...rarer, 'Add a service'],
+    [`/sell?id=${short.id}`, 'Sell now'],
+    [`/orders/${invoice.orderId}/return`, 'Exchange for another product'],
+    [`/returns/${returned.id}`, MORE, /^Edit reason/],
+    [`/returns/${returned.id}`, MORE, /^Cancel return/],
     [`/invoices/${invoice.id}`, 'Record payment'],
     [`/invoices/${invoice.id}`, /^Void the payment/],
     [`/invoices/${invoice.id}`, MORE],

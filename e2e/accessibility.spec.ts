@@ -24,6 +24,9 @@ const WITHOUT_PARAMETERS = [
   '/orders',
   '/to-pack',
   '/invoices',
+  '/returns',
+  '/returns/new',
+  '/sell',
   '/pending',
   '/join',
   '/workspaces',
@@ -48,6 +51,10 @@ async function recordScreens(api: ApiUser) {
     contactId: customer.id,
     lines: [{variantId: small.id, qty: 1}],
   });
+  const returned = await api.post('/returns', {
+    invoiceId: invoice.id,
+    lines: [{variantId: small.id, amount: 10}],
+  });
   const count = await api.post('/stock-counts');
   await api.post(`/stock-counts/${count.id}/lines`, {
     lines: [{variantId: small.id, qty: 3}],
@@ -71,6 +78,8 @@ async function recordScreens(api: ApiUser) {
     '/orders/:id': `/orders/${confirmed.id}`,
     '/orders/:id/pack': `/orders/${confirmed.id}/pack`,
     '/orders/edit': `/orders/edit?id=${draft.id}`,
+    '/orders/:orderId/return': `/orders/${invoice.orderId}/return?variantId=${small.id}`,
+    '/returns/:id': `/returns/${returned.id}`,
     '/invoices/:id': `/invoices/${invoice.id}`,
     // With listings in it, morning-run.spec.ts audits it.
     '/settings/integrations/:id/listings': `/settings/integrations/${draft.id}/listings`,

@@ -21,7 +21,11 @@ export {
   type Payload,
   type PendingChange,
 } from './queue/pending-change';
-export {dependentsOf, isDiscardedAlong} from './queue/queue-edits';
+export {
+  dependentsOf,
+  isDiscardedAlong,
+  leftOnDiscard,
+} from './queue/queue-edits';
 export type {Remedies} from './queue/remedies';
 export type {LeftBehind} from './session/left-behind';
 export {Session} from './session/session';

@@ -13,18 +13,27 @@ async function newServer() {
 }
 
 let choices = 0;
+let returned = 0;
 
 test.each(range(FIRST, FIRST + COUNT))(
   'three devices agree after partitions, lost replies and restarts: seed %i',
   async seed => {
-    const {commands, checkedChoices} = await simulate(await newServer(), seed);
+    const {commands, checkedChoices, returns} = await simulate(
+      await newServer(),
+      seed,
+    );
     choices += checkedChoices;
+    returned += returns;
     expect(commands).toBeGreaterThan(0);
   },
 );
 
 test('some of those seeds compared a conflict sheet with what was then stored', () => {
   expect(choices).toBeGreaterThan(0);
+});
+
+test('goods came back in some of those seeds', () => {
+  expect(returned).toBeGreaterThan(0);
 });
 
 test('without idempotency keys, the same checks fail', async () => {

@@ -8,7 +8,7 @@ import {serverForFile, type ApiUser} from './support';
 
 const server = serverForFile();
 const OPENING_STOCK = 12;
-const STEPS = 60;
+const STEPS = 75;
 
 const choices = fc.record({
   kind: fc.constantFrom(
@@ -29,6 +29,9 @@ const choices = fc.record({
       'pay',
       'adjust',
       'count',
+      'return',
+      'return',
+      'cancelReturn',
     ] as const),
   ),
   pick: fc.nat(1000),
@@ -71,9 +74,11 @@ async function playAndCheck(seed: number) {
   const orders = new Map();
   const adjustments: Array<{variantId: string; qty: string}> = [];
   const issued = new Set<string>();
-  const paid: number[] = [];
+  const paid = [];
   const overrides: Array<{taken: number; seen: number}> = [];
   const counts = [];
+  const returns = new Map();
+  const undone = new Set<string>();
   const refusals = new Set<string>();
   const learn = order =>
     order.version > (orders.get(order.id)?.version ?? 0) &&
@@ -152,12 +157,30 @@ async function playAndCheck(seed: number) {
       return created && learn(created);
     }
     const route = `/orders/${order.id}`;
-    if (order.invoiceId && step.kind === 'cancelInvoice') {
+    if (step.kind === 'return') {
+      const outcome = await send('POST', `${route}/return`, {
+        lines: [
+          {id: order.lines[0].id, qty: pick % 2 ? 1 : order.lines[0].qty},
+        ],
+        override,
+        at,
+      });
+      if (outcome?.return) returns.set(outcome.return.id, outcome.return);
+    } else if (step.kind === 'cancelReturn') {
+      const made = [...returns.values()][pick % (2 * returns.size)];
+      if (
+        made &&
+        (await send('POST', `/returns/${made.id}/cancel`, {override, at}))
+      ) {
+        undone.add(made.id);
+        learn(await user.get(`/orders/${made.orderId}`));
+      }
+    } else if (order.invoiceId && step.kind === 'cancelInvoice') {
       await send('POST', `/invoices/${order.invoiceId}/cancel`, {});
     } else if (order.invoiceId) {
       const payment = {amount: 150, method: 'cash'};
       if (await send('POST', `/invoices/${order.invoiceId}/payments`, payment))
-        paid.push(payment.amount);
+        paid.push({...payment, kind: order.kind});
     } else if (step.kind === 'edit') {
       await send('PATCH', route, {baseVersion: order.version, lines, override});
     } else if (step.kind === 'cancel') {
@@ -206,6 +229,9 @@ async function playAndCheck(seed: number) {
     new Map((await owner.list('orders')).map(order => [order.id, order])),
   ).toEqual(orders);
 
+  const standing = [...returns.values()].filter(({id}) => !undone.has(id));
+  const returned = (kind: string) =>
+    standing.filter(each => each.kind === kind).flatMap(each => each.lines);
   for (const {id, stockQty, reservedQty} of variants) {
     const own = (rows: Array<{variantId: string; qty: string}>) =>
       sum(rows.filter(row => row.variantId === id).map(row => row.qty));
@@ -234,6 +260,8 @@ async function playAndCheck(seed: number) {
     expect(own(moved)).toBe(
       OPENING_STOCK +
         own(adjustments) +
+        own(returned('sales')) -
+        own(returned('purchase')) +
         onOrders('purchase', 'received', 'invoiced') -
         onOrders('sales', 'shipped', 'invoiced'),
     );
@@ -255,7 +283,16 @@ async function playAndCheck(seed: number) {
       order.status === 'invoiced' ? [order.grandTotal] : [],
     );
   }
-  expect(sum(invoices.map(invoice => invoice.paidAmount))).toBe(sum(paid));
+  const billed = invoices.filter(({status}) => status !== 'cancelled');
+  const owed = (rows, key: string) =>
+    sum(rows.map(row => (row.kind === 'sales' ? row[key] : -row[key])));
+  expect(
+    Number((await owner.get(`/contacts/${contactId}/statement`)).closing),
+  ).toBeCloseTo(
+    owed(billed, 'grandTotal') -
+      owed(standing, 'grandTotal') -
+      owed(paid, 'amount'),
+  );
   expect(
     invoices.filter(
       invoice => Number(invoice.paidAmount) > Number(invoice.grandTotal),
@@ -268,6 +305,7 @@ async function playAndCheck(seed: number) {
     overrides: overrides.length,
     offsets: movements.filter(each => each.offsetOf).length,
     invoices: issued.size,
+    returns: returns.size,
     refusals: [...refusals],
   };
 }
@@ -278,6 +316,7 @@ test('random users at the same time leave stock and money right', async () => {
   expect((await checkBooks(server.platform.database)).faults).toEqual([]);
   // The runs are worth something only if they got this far.
   expect(sum(runs.map(run => run.invoices))).toBeGreaterThan(4);
+  expect(sum(runs.map(run => run.returns))).toBeGreaterThan(0);
   expect(sum(runs.map(run => run.overrides))).toBeGreaterThan(0);
   expect(sum(runs.map(run => run.offsets))).toBeGreaterThan(0);
   expect(runs.flatMap(run => run.refusals)).toEqual(

@@ -16,6 +16,7 @@ import {reportsModule} from './reports';
 import {restoresModule} from './restores';
 import {stockModule} from './stock';
 import {syncModule} from './sync';
+import {returnsModule} from './returns';
 
 /** Tabs, the side rail and Settings list their entries in this order. */
 export const modules: readonly AppModule[] = [
@@ -25,6 +26,7 @@ export const modules: readonly AppModule[] = [
   catalogModule,
   ordersModule,
   invoicesModule,
+  returnsModule,
   accountsModule,
   pricesModule,
   marketplacesModule,

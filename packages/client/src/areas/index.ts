@@ -7,4 +7,5 @@ export * from './invoices';
 export * from './orders';
 export * from './prices';
 export * from './reports';
+export * from './returns';
 export * from './stock';

@@ -83,9 +83,18 @@ export function isDiscardedAlong({command}: PendingChange): boolean {
   return !queueingOf(command).booksMoney;
 }
 
+/** The money that changed hands in a refused change, as a change of its own. */
+export function leftOnDiscard(change: PendingChange): PendingChange | null {
+  const payload = queueingOf(change.command).leftOnDiscard?.(change.payload);
+  return payload
+    ? {...change, payload, state: 'queued', refusal: undefined, revises: []}
+    : null;
+}
+
 export function discard(queue: PendingChange[], id: string): PendingChange[] {
   const kept = queue.filter(
     change => !(change.waitsFor?.includes(id) && isDiscardedAlong(change)),
   );
-  return release(kept, id, null);
+  const refused = queue.find(change => change.id === id);
+  return release(kept, id, refused ? leftOnDiscard(refused) : null);
 }

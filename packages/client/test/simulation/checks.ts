@@ -3,6 +3,7 @@ import {sortBy} from 'es-toolkit';
 import {expect} from 'vitest';
 import {accountFaults} from '../../../server/src/operations/account-faults';
 import {contactBalance, type PendingChange} from '../../src';
+import {COMPOUND} from './returns';
 
 /** The balance that a device shows closes its statement, and every share is matched. */
 export async function expectAccountsToAddUp(device) {
@@ -60,7 +61,10 @@ export function expectOverridesToBeSeen({orders}, commands: PendingChange[]) {
       : [];
   for (const {id, overriddenShortages = []} of orders) {
     const accepted = commands
-      .filter(({entityId}) => lineage(id).includes(entityId))
+      .filter(
+        ({entityId, creates}) =>
+          lineage(id).includes(entityId) || creates.includes(id),
+      )
       .flatMap(({payload}): any => payload.acceptedShortages ?? []);
     for (const {variantId, qty} of overriddenShortages)
       expect(
@@ -98,12 +102,22 @@ export function expectEachOnce(
   const movesShares = ({command, payload}: PendingChange) =>
     payload.onAccount ||
     ['voidAccountPayment', 'setOpeningBalance'].includes(command);
+  const unforeseen = new Set(
+    applied
+      .filter(({command}) => COMPOUND.includes(command))
+      .flatMap(({entityId, creates, revises}) => [
+        entityId,
+        ...creates,
+        ...revises,
+      ]),
+  );
   const isCreation = (change, id) =>
     change.op === 'create' && change.payload.id === id;
 
-  for (const {id, version, shares, payments} of stored.values()) {
+  for (const {id, version, shares, payments, orderId} of stored.values()) {
     // Only the server knows where a share falls, so no command can foretell these versions.
     if (shares || payments?.some(payment => payment.sourceId)) continue;
+    if (unforeseen.has(id) || unforeseen.has(orderId)) continue;
     // A record that was deleted and created again starts afresh.
     const born = applied.findLastIndex(change => isCreation(change, id));
     const moves = applied

@@ -1,5 +1,6 @@
 import type {CommandName} from '@erp/domain';
 import type {Random} from '../../../../bench/support/random';
+import {anyReturn} from './returns';
 
 type Maker = (view, random: Random) => object | undefined;
 
@@ -140,6 +141,27 @@ const MAKERS: Array<[CommandName, number, Maker]> = [
         lines: random.pick([[...kept, line(view, random)], raised]),
       };
     },
+  ],
+  ['returnGoods', 8, anyReturn],
+  [
+    'cancelReturn',
+    2,
+    (view, random) => ({id: anyOf(random, view.returns)?.id}),
+  ],
+  [
+    'sellOrder',
+    2,
+    (view, random) => ({
+      ...step('confirmOrder')(view, random),
+      amount: 200,
+      method: 'cash',
+    }),
+  ],
+  [
+    'billOrder',
+    3,
+    (view, random) =>
+      edit(anyOf(random, inStates(view.orders, ['shipped', 'received']))),
   ],
   ['confirmOrder', 8, step('confirmOrder')],
   ['shipOrder', 7, step('shipOrder')],

@@ -1,6 +1,7 @@
 import {sortBy} from 'es-toolkit';
 import {expect} from 'vitest';
 import {Random} from '../../../../bench/support/random';
+import {checkBooks} from '../../../server/src/operations/check';
 import type {TestServer} from '../../../server/test/support/test-server';
 import {Device, serverView} from '../support/device';
 import {
@@ -11,6 +12,7 @@ import {
   expectStockToAddUp,
 } from './checks';
 import {World} from './world';
+import {expectReturnsOnce} from './returns';
 
 const STEPS = 120;
 const FAULTS = ['lost', 'replyLost', 'replyLost', 'repeated'] as const;
@@ -28,6 +30,14 @@ export async function simulate(
   await api.addInvoice({
     contactId: contact.id,
     lines: [{variantId: variants[0].id, qty: 1}],
+  });
+  const paid = await api.addInvoice({
+    contactId: contact.id,
+    lines: [{variantId: variants[1].id, qty: 2}],
+  });
+  await api.post(`/invoices/${paid.id}/payments`, {
+    amount: paid.grandTotal,
+    method: 'cash',
   });
   const users = [
     api,
@@ -81,7 +91,13 @@ export async function simulate(
       aside.has(id) || world.dropped.has(id) || world.wasDoneByAnother(id);
     expectEachOnce(commands, isWithheld, start, end, movements);
     expectOverridesToBeSeen(end as never, commands);
+    const returns = expectReturnsOnce(
+      end as never,
+      commands.filter(({id}) => world.taken.has(id)),
+    );
+    expect((await checkBooks(server.platform.database)).faults).toEqual([]);
     return {
+      returns,
       checkedChoices: world.checkedChoices,
       commands: world.commands.size,
       aside: aside.size,

@@ -1,5 +1,6 @@
 // Several of an order's steps as one command, so that they happen whole or not at all.
-import {omit} from 'es-toolkit';
+import Big from 'big.js';
+import {omit, uniq} from 'es-toolkit';
 import {recordAccountPayment, uncoveredByDeposits} from '../balances';
 import {
   actionFields,
@@ -22,8 +23,8 @@ import {
   type Invoice,
 } from '../invoices';
 import {
-  confirmOrder,
-  creditFields,
+  confirmDraft,
+  confirmFields,
   hasReached,
   movedSameGoods,
   openOrder,
@@ -60,6 +61,18 @@ export function readTender(
     : {amount: due, change: toAmount(over), rest: '0.00', fault};
 }
 
+const BANKNOTES = [10, 50, 100, 200, 500];
+
+/** The round sums above what is due that a customer is likely to hand over. */
+export function likelyTenders(due: Decimal): Decimal[] {
+  const sums = BANKNOTES.map(note =>
+    toAmount(exact(due).div(note).round(0, Big.roundUp).times(note)),
+  );
+  return uniq(sums)
+    .filter(sum => sum !== due)
+    .slice(0, 4);
+}
+
 export const sellOrder = defineCommand({
   summary: 'Confirm and ship a draft, with the money for it as its deposit',
   method: 'POST',
@@ -67,8 +80,7 @@ export const sellOrder = defineCommand({
   collection: 'orders',
   permissions: ['salesInvoices'],
   schema: field.shape({
-    ...stepFields,
-    ...creditFields,
+    ...confirmFields,
     paymentId: field.id(),
     /** Without the change. */
     amount: field.amount(),
@@ -104,11 +116,12 @@ export const sellOrder = defineCommand({
       });
     }
     const {walkIn} = await load(records, 'contacts', contactId);
-    if (walkIn && exact(await uncoveredByDeposits(records, order)).gt(0)) {
+    const isPaidFor = exact(await uncoveredByDeposits(records, order)).lte(0);
+    if (walkIn && !isPaidFor) {
       throw invalid({amount: WALK_IN_PAYS});
     }
     const step = omit(seen, ['baseVersion']);
-    await confirmOrder.run(context, step);
+    await confirmDraft(context, step, {isPaidFor});
     return shipOrder.run(context, step);
   },
   queue: {
@@ -116,8 +129,7 @@ export const sellOrder = defineCommand({
     effect: 'step',
     shows: ['amount'],
     booksMoney: true,
-    remedies: (refusal, input) =>
-      confirmOrder.queue?.remedies?.(refusal, input) ?? [],
+    remedies: overrideRemedy,
   },
 });
 

@@ -1,5 +1,6 @@
+import type {InferType} from 'yup';
 import {passShortages} from '../catalog';
-import {defineCommand, field} from '../core';
+import {defineCommand, field, type RuleContext} from '../core';
 import {creditFields, passCreditLimit} from './credit-limit';
 import {needsLine} from './edit-order';
 import type {Order} from './order';
@@ -22,36 +23,47 @@ import {
 } from './ship-order';
 import {stepFields} from './step-fields';
 
+export const confirmFields = {...stepFields, ...creditFields};
+const confirmSchema = field.shape(confirmFields);
+
+/** An order that is paid for adds no debt, so it passes even a credit limit that is passed already. */
+export async function confirmDraft(
+  context: RuleContext,
+  input: InferType<typeof confirmSchema>,
+  {isPaidFor = false} = {},
+): Promise<Order> {
+  const order = await openOrder(context, input, 'confirm');
+  if (order.lines.length === 0) {
+    throw needsLine();
+  }
+  const tookCredit =
+    !isPaidFor && (await passCreditLimit(context, order, input));
+  if (order.kind === 'purchase') {
+    await moveIncoming(context, [], order.lines);
+  }
+  const reserved =
+    order.kind === 'sales'
+      ? await moveReservation(context, NOTHING_RESERVED, order.lines, input)
+      : undefined;
+  const edits = {status: 'confirmed' as const, ...reserved?.edits};
+  return recordStep(
+    context,
+    order,
+    'confirmed',
+    edits,
+    reserved?.tookOverride,
+    tookCredit,
+  );
+}
+
 export const confirmOrder = defineCommand({
   summary: 'Confirm a draft; a sales order reserves its stock',
   method: 'POST',
   path: '/orders/:id/confirm',
   collection: 'orders',
   permissions: ['salesOrders', 'purchases'],
-  schema: field.shape({...stepFields, ...creditFields}),
-  async run(context, input): Promise<Order> {
-    const order = await openOrder(context, input, 'confirm');
-    if (order.lines.length === 0) {
-      throw needsLine();
-    }
-    const tookCredit = await passCreditLimit(context, order, input);
-    if (order.kind === 'purchase') {
-      await moveIncoming(context, [], order.lines);
-    }
-    const reserved =
-      order.kind === 'sales'
-        ? await moveReservation(context, NOTHING_RESERVED, order.lines, input)
-        : undefined;
-    const edits = {status: 'confirmed' as const, ...reserved?.edits};
-    return recordStep(
-      context,
-      order,
-      'confirmed',
-      edits,
-      reserved?.tookOverride,
-      tookCredit,
-    );
-  },
+  schema: confirmSchema,
+  run: (context, input): Promise<Order> => confirmDraft(context, input),
   queue: {
     title: {en: 'Order confirmation', tr: 'Sipariş onayı'},
     effect: 'step',

@@ -15,17 +15,19 @@ import {quantitiesByVariant, type Quantities} from './order-stock';
 /** How much of each line is packed, by the line's id. */
 export type Packed = Readonly<Record<string, Decimal>>;
 
-export type CheckOff =
-  | {outcome: 'packed'; line: OrderLine; qty: Decimal}
+export type CheckOff<Line> =
+  | {outcome: 'packed'; line: Line; qty: Decimal}
   | {outcome: 'notOnOrder' | 'complete'};
 
 /** Counts scanned units on the first line of their variant that still lacks so many. One unit also fills a fraction. */
-export function checkOff(
-  lines: readonly OrderLine[],
+export function checkOff<
+  Line extends Pick<OrderLine, 'id' | 'variantId' | 'qty'>,
+>(
+  lines: readonly Line[],
   packed: Packed,
   variantId: string,
   units: Decimal = '1',
-): CheckOff {
+): CheckOff<Line> {
   const own = lines.filter(line => line.variantId === variantId);
   const line = own.find(({id, qty}) => {
     const lacking = exact(qty).minus(packed[id] ?? 0);

@@ -1,4 +1,3 @@
-import {groupBy, keyBy} from 'es-toolkit';
 import type {InferType} from 'yup';
 import {
   accepting,
@@ -37,6 +36,7 @@ import {
 } from './order-queueing';
 import {heldSince, moveReservation, shortagesLeft} from './reservation';
 import {stepFields} from './step-fields';
+import {lineFinder} from './named-lines';
 
 const pickSchema = field.shape({
   id: field.id(),
@@ -50,22 +50,11 @@ function pickedQuantities(
   order: Order,
   picks: LinePick[],
 ): Map<string, Decimal> {
-  const byId = keyBy(order.lines, line => line.id);
-  const byVariant = groupBy(order.lines, line => line.variantId ?? '');
+  const lineOf = lineFinder(order.lines);
   const picked = new Map<string, Decimal>();
   picks.forEach((pick, index) => {
     const path = `lines[${index}]`;
-    const [line, another] = pick.id
-      ? [byId[pick.id]]
-      : (byVariant[pick.variantId ?? ''] ?? []);
-    if (!line || another) {
-      throw invalid({
-        [`${path}.id`]: {
-          en: 'Must name exactly one line of this order',
-          tr: 'Bu siparişin tek bir satırını belirtmeli',
-        },
-      });
-    }
+    const line = lineOf(pick, index);
     if (picked.has(line.id)) {
       throw invalid({[`${path}.id`]: fieldMessages.repeated});
     }

@@ -1,4 +1,4 @@
-import {kindOf, toCents} from '../core';
+import {kindOf, searchKey, toCents} from '../core';
 import {costOf} from '../orders';
 import type {Return} from './return';
 
@@ -18,6 +18,7 @@ export const returns = kindOf<Return>()({
     status: each => each.status,
     channel: each => each.channel,
     number: each => each.number,
+    numbers: each => searchKey([each.number, each.documentNumber].join(' ')),
     date: each => each.date,
     createdAt: each => each.createdAt,
   },
@@ -29,7 +30,8 @@ export const returns = kindOf<Return>()({
   },
   serverIndexes: {by_date: '(workspace_id, date)'},
   deviceIndexes: {
-    by_date: '(kind, date, created_at)',
+    by_date:
+      '(kind, date, created_at, status, total_cents, channel, invoice_id, numbers)',
     by_number: '(kind, number)',
     by_total: '(kind, total_cents)',
   },

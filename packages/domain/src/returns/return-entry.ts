@@ -20,6 +20,11 @@ export interface TypedReturn {
   amount?: string;
 }
 
+const MORE_THAN_RETURNED: Wording = {
+  en: 'Cannot be more than comes back',
+  tr: 'İade edilenden fazla olamaz',
+};
+
 const amountSchema = field.shape({amount: field.amountOrZero()});
 
 export function readTypedReturn(
@@ -27,9 +32,13 @@ export function readTypedReturn(
   typed: TypedReturn = {},
 ): {picks: ReturnPick[]; faults: Partial<Record<keyof TypedReturn, Wording>>} {
   const back = readQuantity(typed.qty ?? '', unit, left.qty);
-  const damaged = readQuantity(typed.damaged ?? '', unit, back.qty);
-  // Lowering the quantity takes the damaged ones down with it.
-  const unsound = exact(damaged.qty).gt(back.qty) ? back.qty : damaged.qty;
+  const damaged = readQuantity(
+    back.qty === '0' ? '' : (typed.damaged ?? ''),
+    unit,
+    back.qty,
+  );
+  const isTooMany = exact(damaged.qty).gt(back.qty);
+  const unsound = isTooMany ? back.qty : damaged.qty;
   const sound = toQuantity(exact(back.qty).minus(unsound));
   const unreadable = typed.amount
     ? fieldErrorsOf(amountSchema, typed).amount
@@ -43,7 +52,7 @@ export function readTypedReturn(
     ]),
     faults: {
       qty: back.fault ?? overReturn({qty: back.qty}, left),
-      damaged: damaged.fault,
+      damaged: isTooMany ? MORE_THAN_RETURNED : damaged.fault,
       amount: unreadable ?? overReturn({amount}, left),
     },
   };

@@ -27,11 +27,12 @@ import {
 } from '../core';
 import {ACCOUNT_PAYMENT_METHODS, documentLines} from '../invoices';
 import {
-  confirmOrder,
-  creditFields,
+  confirmDraft,
   createOrder,
+  creditFields,
   demandOrderRole,
   needsLine,
+  overrideRemedy,
   shipOrder,
   toLineInput,
   type Order,
@@ -153,17 +154,11 @@ async function handOut(
       sharesDepositWith: [...sharesDepositWith, draft.id],
     });
   }
-  const step = {
-    id: draft.id,
-    ...pick(input, [
-      'override',
-      'acceptedShortages',
-      'overrideCredit',
-      'acceptedExcess',
-      'at',
-    ]),
-  };
-  await confirmOrder.run(context, step);
+  const step = {...omit(input, ['lines', 'baseVersion']), id: draft.id};
+  const isPaidFor = exact(back.credit)
+    .plus(input.paidAmount ?? 0)
+    .gte(draft.grandTotal);
+  await confirmDraft(context, step, {isPaidFor});
   return shipOrder.run(context, step);
 }
 
@@ -274,7 +269,7 @@ export const returnGoods = defineCommand({
       if (refusal.code === 'OVERPAYMENT') {
         return [{title: RECORD_AS_PAID_OUT, corrections: {alreadyPaid: true}}];
       }
-      const overrides = confirmOrder.queue?.remedies?.(refusal, input) ?? [];
+      const overrides = overrideRemedy(refusal);
       const title = input.exchange
         ? {en: 'Record it without the return', tr: 'İadesiz kaydet'}
         : {en: 'Record only the refund', tr: 'Yalnızca geri ödemeyi kaydet'};

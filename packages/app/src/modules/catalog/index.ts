@@ -9,6 +9,7 @@ export {useLabels} from './components/labels/useLabels';
 export {Photo, thumbnailOf} from './components/photos/Photo';
 export {priceRange} from './components/priceRange';
 export {useStockBadge} from './components/stock-badges';
+export {useItemSearch} from './components/useItemSearch';
 export {useUnits} from './components/useUnits';
 export {RestoreItemSheet} from './components/RestoreItemSheet';
 export {VariantPicker} from './components/VariantPicker';

@@ -1,6 +1,7 @@
 import type {AppModule} from '../../shell';
 import {contactOrders} from './components/contactOrders';
 import type {DocumentFilters} from './components/list/useDocumentFilters';
+import {CounterScreen} from './screens/CounterScreen';
 import {OrderEditorScreen} from './screens/OrderEditorScreen';
 import {OrderScreen} from './screens/OrderScreen';
 import {OrdersScreen} from './screens/OrdersScreen';
@@ -13,6 +14,10 @@ export {
   type DocumentFilters,
 } from './components/list/useDocumentFilters';
 export {splitCount} from './components/picker/scan-text';
+export {OrderLink, ReturnLinks} from './components/detail/ReturnLinks';
+export {ScanField} from './components/ScanField';
+export {NoOrder} from './components/WithOrder';
+export {useOrderStep} from './data/useOrderStep';
 export {TotalsBlock} from './components/TotalsBlock';
 export {
   ScanResult,
@@ -27,6 +32,7 @@ declare module '../../shell/module' {
     Orders: DocumentFilters & {kind?: 'sales' | 'purchase'; filter?: string};
     OrderPacking: {id: string};
     OrderDetail: {id: string};
+    Counter: {id?: string};
     OrderEditor: {id?: string; kind?: 'sales' | 'purchase'; contactId?: string};
   }
 }
@@ -61,6 +67,12 @@ export const ordersModule: AppModule = {
       path: 'orders/edit',
       title: 'orders:titles.orderEditor',
       component: OrderEditorScreen,
+    },
+    Counter: {
+      path: 'sell',
+      title: 'orders:actions.sell',
+      component: CounterScreen,
+      rail: {icon: 'cash-register'},
     },
     OrderPacking: {
       path: 'orders/:id/pack',

@@ -15,6 +15,7 @@ import {
   withListPrices,
   type Cut,
   type EntryLine,
+  type InputOf,
   type Item,
   type ItemPick,
   type LineField,
@@ -247,8 +248,12 @@ export class OrderEditing extends Signal<void> {
     }
   }
 
-  /** Stores what is on screen and confirms a draft, unless a colleague's change came in since `seen`. */
-  finish(seen: EditingState, override?: Override): Promise<void> {
+  /** Stores what is on screen and confirms a draft, or sells it with `payment`, unless a colleague's change came in since `seen`. */
+  finish(
+    seen: EditingState,
+    override?: Override,
+    payment?: Omit<InputOf<'sellOrder'>, 'id'>,
+  ): Promise<void> {
     return this.inTurn(async () => {
       if (this.state.takenIn !== seen.takenIn) {
         throw versionConflict(this.state.order);
@@ -256,7 +261,10 @@ export class OrderEditing extends Signal<void> {
       const order = await this.store(override);
       const step = {id: order.id, baseVersion: order.version, ...override};
       if (order.status === 'draft') {
-        this.set({order: await this.workspace.run('confirmOrder', step)});
+        const next = payment
+          ? this.workspace.run('sellOrder', {...step, ...payment})
+          : this.workspace.run('confirmOrder', step);
+        this.set({order: await next});
       }
     });
   }

@@ -2,12 +2,15 @@ import {
   addDays,
   BOOKED_ORDER_STATUSES,
   daysBetween,
+  exact,
   fromCents,
   OPEN_ORDER_STATUSES,
   presetRange,
+  toAmount,
   type CalendarDate,
   type DailySales,
   type DateRange,
+  type Decimal,
   type OrderStatus,
 } from '@erp/domain';
 import {textSum} from '@erp/store';
@@ -17,9 +20,12 @@ import type {LocalQuery, Reader} from '../../database/query';
 import {lowStockCount} from '../catalog';
 import {openInvoiceSums, type Sums} from '../invoices';
 import {orderMatches} from '../orders';
+import {returnedByDay} from '../returns';
 
 export interface DashboardFigures {
+  /** Less today's returns, as each of `days` is less its own. */
   todaySales: Sums;
+  todayReturned: Decimal | null;
   openOrders: Sums;
   unpaidInvoices: Sums;
   lowStock: number;
@@ -59,7 +65,7 @@ async function salesBy(
 /** Takes the workspace's today. Each figure goes through the filter of the list that its card opens. */
 export const dashboardFigures: LocalQuery<CalendarDate, DashboardFigures> = {
   name: 'dashboardFigures',
-  reads: ['orders', 'invoices', 'products', 'variants'],
+  reads: ['orders', 'returns', 'invoices', 'products', 'variants'],
   async run(reader, today) {
     const dates = presetRange('last30Days', today);
     const [sold, open, unpaidInvoices, lowStock] = await Promise.all([
@@ -68,9 +74,17 @@ export const dashboardFigures: LocalQuery<CalendarDate, DashboardFigures> = {
       openInvoiceSums.run(reader, {kind: 'sales'}),
       lowStockCount.run(reader, null),
     ]);
-    const soldOn = (date: CalendarDate): Sums => sold.get(date) ?? NO_SALES;
+    const returned = await returnedByDay(reader, {kind: 'sales', ...dates});
+    function soldOn(date: CalendarDate): Sums {
+      const {count, total} = sold.get(date) ?? NO_SALES;
+      return {
+        count,
+        total: toAmount(exact(total).minus(returned.get(date) ?? 0)),
+      };
+    }
     return {
       todaySales: soldOn(today),
+      todayReturned: returned.get(today) ?? null,
       openOrders: open.get('sales') ?? NO_SALES,
       unpaidInvoices,
       lowStock,

@@ -62,7 +62,9 @@ export function checkItem(
   checks: ParcelChecks,
   variantId: string,
 ): ItemCheck {
-  const tryOn = (order: ImportedOrder): ReturnType<typeof checkOff> =>
+  const tryOn = (
+    order: ImportedOrder,
+  ): ReturnType<typeof checkOff<OrderLine>> =>
     checkOff(order.lines, checkedOf(order, checks), variantId);
   const order =
     orders.find(({id}) => id === checks.openId) ??

@@ -48,10 +48,17 @@ export function useMayBook(): (kind: OrderKind) => boolean {
   return kind => may(ORDER_KIND_RULES[kind].invoicePermission);
 }
 
+const SCREENS = {
+  invoice: 'InvoiceDetail',
+  return: 'ReturnDetail',
+  payment: 'AccountEntry',
+  refund: 'AccountEntry',
+  opening: 'AccountEntry',
+} as const;
+
 export function useOpenDocument(): (type: Share['type'], id: string) => void {
   const {navigate} = useAppNavigation();
-  return (type, id) =>
-    navigate(type === 'invoice' ? 'InvoiceDetail' : 'AccountEntry', {id});
+  return (type, id) => navigate(SCREENS[type], {id});
 }
 
 interface AccountWords {

@@ -20,7 +20,8 @@ import {useFormat, useLanguage, useT} from '../../../shared';
 import {useHeader, type ScreenProps} from '../../../shell';
 
 /** The path comes from a URL, which must not make the app call just any route. */
-const PDF_ROUTE = /^\/(invoices|orders)\/[\da-f-]{36}\/(pdf|delivery-note)$/;
+const PDF_ROUTE =
+  /^\/(invoices|returns|orders)\/[\da-f-]{36}\/(pdf|delivery-note)$/;
 const ACCOUNT_PDF_ROUTE =
   /^\/(account-payments\/[\da-f-]{36}\/pdf|contacts\/[\da-f-]{36}\/statement\/pdf(\?from=[\d-]+&to=[\d-]+)?)$/;
 

@@ -4,6 +4,7 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
+import {ReturnLinks} from '../../orders';
 
 /** The contact as the invoice names it, and the order; each opens its record. */
 export function InvoiceLinks({invoice}: {invoice: Invoice}): ReactElement {
@@ -27,6 +28,7 @@ export function InvoiceLinks({invoice}: {invoice: Invoice}): ReactElement {
         subtitle={invoice.orderNumber ? t('fields.order') : undefined}
         onPress={() => navigate('OrderDetail', {id: invoice.orderId})}
       />
+      <ReturnLinks invoice={invoice} />
     </Card>
   );
 }

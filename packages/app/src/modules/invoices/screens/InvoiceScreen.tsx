@@ -23,6 +23,7 @@ import {PaymentsSection} from '../components/PaymentsSection';
 
 function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
   const t = useT('invoices');
+  const returns = useT('returns');
   const {navigate} = useAppNavigation();
   const actions = invoiceActions(invoice, useWorkspace().role);
   const [sheet, setSheet] = useState<'menu' | 'payment'>();
@@ -53,14 +54,22 @@ function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
   const nextStep = actions.includes('issue') ? (
     <IssueBar invoice={invoice} />
   ) : (
-    actions.includes('pay') && (
+    actions.includes('return') && (
       <ActionBar>
         <Button
-          grow
-          icon="cash-plus"
-          label={t('payments.record')}
-          onPress={() => setSheet('payment')}
+          grow={!actions.includes('pay')}
+          variant="outlined"
+          label={returns('action')}
+          onPress={() => navigate('ReturnEditor', {orderId: invoice.orderId})}
         />
+        {actions.includes('pay') && (
+          <Button
+            grow
+            icon="cash-plus"
+            label={t('payments.record')}
+            onPress={() => setSheet('payment')}
+          />
+        )}
       </ActionBar>
     )
   );

@@ -15,7 +15,8 @@ import {useLocalQuery} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {HolderRows} from './HolderRows';
 
-export type ShortStep = 'confirm' | 'save' | 'ship' | 'cancel';
+export type ShortStep =
+  'confirm' | 'save' | 'ship' | 'sell' | 'return' | 'cancel';
 
 export interface ShortageSheetProps {
   step: ShortStep;
@@ -97,7 +98,7 @@ export function ShortageSheet({
   onClose,
 }: ShortageSheetProps): ReactElement {
   const t = useT('orders');
-  const onHand = step === 'ship' || step === 'cancel';
+  const onHand = ['ship', 'return', 'cancel'].includes(step);
   const variantIds = shortages.map(shortage => shortage.variantId);
   const items = useLocalQuery(itemsById, variantIds).data;
   const holds = useLocalQuery(stockHolds, variantIds, {enabled: !onHand}).data;

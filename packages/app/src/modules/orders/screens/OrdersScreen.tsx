@@ -1,6 +1,6 @@
 import {orderList, orderTallies} from '@erp/client';
 import {mayOrder, ORDER_KINDS, type OrderKind} from '@erp/domain';
-import {SearchField, SegmentedControl} from '@erp/ui';
+import {Button, SearchField, SegmentedControl} from '@erp/ui';
 import {useRef, useState, type ReactElement} from 'react';
 import type {TextInput} from 'react-native';
 import {
@@ -26,6 +26,7 @@ import {
 import {useOrderList} from '../components/list/useOrderList';
 import {useTabBlur} from '../components/list/useTabBlur';
 import {useKeys} from '../components/useKeys';
+import {useSalesLessReturns} from '../components/list/useSalesLessReturns';
 
 export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
   const t = useT('orders');
@@ -58,9 +59,15 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
   const wanted = {...scope, ...statusFilterOf(filter)};
   const tallies =
     useLocalQuery(orderTallies, scope, {keepPrevious: true}).data ?? undefined;
-  const sum = useTalliedSum(tallies && talliesOf(filter, tallies), figures =>
+  const listed = tallies && talliesOf(filter, tallies);
+  const gross = useTalliedSum(listed, figures =>
     word('counts.orders', figures),
   );
+  const lessReturns = useSalesLessReturns(
+    listed,
+    onlyToday && !search.trim() && scope,
+  );
+  const sum = gross && {...gross, total: lessReturns ?? gross.total};
 
   // Asks afresh, because a scanner's Enter comes before the list has caught up.
   async function openFirst(typed: string): Promise<void> {
@@ -134,6 +141,15 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
             }
           />
           {chips}
+          {lessReturns && (
+            <Button
+              compact
+              variant="text"
+              icon="keyboard-return"
+              label={t('list.todaysReturns')}
+              onPress={() => navigate('Returns', filters)}
+            />
+          )}
         </>
       }
       empty={

@@ -13,22 +13,19 @@ import {
   LoadingState,
   ProgressBar,
   Screen,
-  SearchField,
   Text,
-  useIsWide,
   VirtualList,
 } from '@erp/ui';
-import {useRef, useState, type ReactElement} from 'react';
-import type {TextInput} from 'react-native';
+import type {ReactElement} from 'react';
 import {
   useRun,
   useUnfinished,
   useWorkspace,
   type Unfinished,
 } from '../../../data';
-import {ScanSheet, useFormat, useT} from '../../../shared';
+import {useFormat, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
-import {ScanResult} from '../components/ScanResult';
+import {ScanField} from '../components/ScanField';
 import {WithOrder} from '../components/WithOrder';
 import {DELIVERIES} from '../components/packing/deliveries';
 import {GoodsChanged} from '../components/packing/GoodsChanged';
@@ -46,12 +43,9 @@ function PackingList({
 }): ReactElement {
   const t = useT('orders');
   const run = useRun();
-  const wide = useIsWide();
   const {replace} = useAppNavigation();
   const {attempt, sheet} = useOrderStep();
   const packing = usePacking(view, work);
-  const [code, setCode] = useState('');
-  const [scanning, setScanning] = useState(false);
   const {order, items} = view;
   const {action, command, texts} = DELIVERIES[order.kind];
   const {picks, fullLines, canShip, outcome} = packing;
@@ -74,8 +68,7 @@ function PackingList({
           }
         : undefined,
     );
-  const search = useRef<TextInput>(null);
-  useKeys({'Ctrl+Enter': canShip && deliver}, () => search.current?.focus());
+  useKeys({'Ctrl+Enter': canShip && deliver});
 
   const progress = t(`${texts}.progress`, {done: fullLines, total});
   const meter = (
@@ -87,20 +80,13 @@ function PackingList({
   return (
     <Screen>
       <HeaderPanel>
-        <SearchField
-          ref={search}
-          autoFocus={wide}
-          icon="barcode"
+        <ScanField
           label={t('pack.search')}
-          value={code}
-          onChangeText={setCode}
-          onScan={() => setScanning(true)}
-          onSubmit={text => {
-            setCode('');
-            if (text.trim()) void packing.scan(text.trim());
-          }}
-        />
-        {outcome && !scanning && <ScanResult outcome={outcome} />}
+          outcome={outcome}
+          onScan={packing.scan}
+        >
+          {meter}
+        </ScanField>
         {packing.changes.length > 0 && (
           <GoodsChanged
             order={order}
@@ -150,22 +136,6 @@ function PackingList({
           onPress={deliver}
         />
       </ActionBar>
-      <ScanSheet
-        visible={scanning}
-        title={t('pack.search')}
-        onScan={packing.scan}
-        onClose={() => setScanning(false)}
-        footer={
-          <Button
-            grow
-            label={t('common:done')}
-            onPress={() => setScanning(false)}
-          />
-        }
-      >
-        {outcome && <ScanResult outcome={outcome} />}
-        {meter}
-      </ScanSheet>
       {sheet}
     </Screen>
   );

@@ -10,7 +10,7 @@ const ROOM_FOR_FOUR = 680;
 
 /** The four cards. Each opens the list that adds up to it. */
 export function FigureGrid({
-  figures: {todaySales, openOrders, unpaidInvoices, lowStock},
+  figures: {todaySales, todayReturned, openOrders, unpaidInvoices, lowStock},
 }: {
   figures: DashboardFigures;
 }): ReactElement {
@@ -22,12 +22,15 @@ export function FigureGrid({
     count,
     shown: format.number(count),
   });
+  const orders = t('cards.orders', counted(todaySales.count));
   const cards: FigureCardProps[] = [
     {
       testID: 'today-sales',
       label: t('cards.today'),
       figure: format.money(todaySales.total),
-      detail: t('cards.orders', counted(todaySales.count)),
+      detail: todayReturned
+        ? t('cards.returned', {orders, amount: format.money(todayReturned)})
+        : orders,
       icon: 'trending-up',
       tone: 'primary',
       onPress: () => navigate('Orders', {kind: 'sales', filter: 'today'}),

@@ -1,12 +1,15 @@
 import {
   AGEING_BUCKETS,
   exact,
+  lessReturns,
   marginPercent,
   netAndGross,
+  returnedOf,
   sumOf,
   toAmount,
   type AgeingBucket,
   type Decimal,
+  type NetAndGross,
   type Report,
 } from '@erp/domain';
 import {
@@ -50,11 +53,34 @@ export function Headline({
   );
 }
 
+/** How the headline came about, where anything came back. */
+function ReturnRows({
+  all,
+  returned,
+}: Record<'all' | 'returned', NetAndGross>): ReactElement | null {
+  const t = useT('reports');
+  const {money} = useFormat();
+  return exact(returned.gross).gt(0) ? (
+    <>
+      <KeyValue label={t('beforeReturns')} value={money(all.net)} />
+      <KeyValue
+        testID="returned"
+        label={t('returned')}
+        value={money(`-${returned.net}`)}
+      />
+    </>
+  ) : null;
+}
+
 export function SalesSection({report}: Props): ReactElement {
   const t = useT('reports');
   const format = useFormat();
   const badges = useOrderBadges();
-  const channels = report.salesByChannel;
+  const {salesByChannel} = report;
+  const channels = salesByChannel.map(sold => ({
+    ...sold,
+    ...lessReturns(sold, returnedOf([sold])),
+  }));
   const {net, gross} = netAndGross(channels);
   return (
     <Section title={t('sales.title')} icon="storefront-outline" testID="sales">
@@ -64,6 +90,10 @@ export function SalesSection({report}: Props): ReactElement {
       />
       {channels.length > 0 && (
         <>
+          <ReturnRows
+            all={netAndGross(salesByChannel)}
+            returned={returnedOf(salesByChannel)}
+          />
           <KeyValue label={t('gross')} value={format.money(gross)} />
           <Divider />
         </>
@@ -89,7 +119,7 @@ export function SalesSection({report}: Props): ReactElement {
 export function PurchasesSection({report}: Props): ReactElement {
   const t = useT('reports');
   const format = useFormat();
-  const {net, gross} = report.purchases;
+  const {net, gross} = lessReturns(report.purchases, report.purchaseReturns);
   return (
     <Section
       title={t('purchases.title')}
@@ -97,6 +127,7 @@ export function PurchasesSection({report}: Props): ReactElement {
       testID="purchases"
     >
       <Headline amount={net} note={t('net')} />
+      <ReturnRows all={report.purchases} returned={report.purchaseReturns} />
       <KeyValue label={t('gross')} value={format.money(gross)} />
     </Section>
   );

@@ -95,7 +95,7 @@ export function SalesChart({days}: {days: DailySales[]}): ReactElement {
   const t = useT('reports');
   const format = useFormat();
   const [asTable, setAsTable] = useState(false);
-  const sold = days.filter(day => exact(day.total).gt(0));
+  const sold = days.filter(day => !exact(day.total).eq(0));
   const best = maxBy(sold, day => Number(day.total));
   const bars = useBars(best !== undefined);
   const total = format.money(totalOf(days, 'total'));

@@ -15,6 +15,7 @@ import {FirstSteps} from '../components/FirstSteps';
 import {ReportLinks} from '../components/ReportLinks';
 import {SalesChart} from '../components/SalesChart';
 import {useToday} from '../data/useToday';
+import {CounterButtons} from '../components/CounterButtons';
 
 /** Wider than a form's column, since figures stand side by side. */
 const PAGE_WIDTH = 1080;
@@ -38,6 +39,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH} onRefresh={refresh}>
       {steps.data && <FirstSteps done={steps.data} />}
+      <CounterButtons />
       <ToPackCard />
       <FigureGrid figures={data} />
       <SalesChart days={data.days} />
@@ -54,6 +56,12 @@ export function DashboardScreen(): ReactElement {
           title={t('links.invoicesTitle')}
           subtitle={t('links.invoices')}
           onPress={() => navigate('Invoices')}
+        />
+        <ListRow
+          icon="keyboard-return"
+          title={t('returned')}
+          subtitle={t('links.returns')}
+          onPress={() => navigate('Returns')}
         />
       </Card>
     </ScrollScreen>

@@ -7,6 +7,7 @@ export const en = {
     deadStock: 'Dead stock',
   },
   cards: {
+    returned: '{{orders}}, {{amount}} returned',
     today: 'Today’s sales',
     open: 'Open orders',
     unpaid: 'Unpaid invoices',
@@ -123,6 +124,7 @@ export const en = {
     today: 'Today',
   },
   links: {
+    returns: 'From customers and to suppliers',
     reports: 'Channels, margin, ageing, stock value',
     bestSellers: 'By product, size and colour, with margin',
     deadStock: 'What has not sold, and what it cost',
@@ -142,6 +144,8 @@ export const en = {
   },
   net: 'Without VAT',
   gross: 'With VAT',
+  beforeReturns: 'Before returns',
+  returned: 'Returns',
   grossOf: '{{amount}} with VAT',
   sales: {
     title: 'Sales by channel',

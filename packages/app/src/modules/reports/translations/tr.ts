@@ -9,6 +9,7 @@ export const tr: typeof en = {
     deadStock: 'Hareketsiz stok',
   },
   cards: {
+    returned: '{{orders}}, {{amount}} iade',
     today: 'Bugünkü satış',
     open: 'Açık siparişler',
     unpaid: 'Ödenmemiş faturalar',
@@ -125,6 +126,7 @@ export const tr: typeof en = {
     today: 'Bugün',
   },
   links: {
+    returns: 'Müşteri ve tedarikçi iadeleri',
     reports: 'Kanallar, kâr, yaşlandırma, stok değeri',
     bestSellers: 'Ürün, beden ve renge göre, kârıyla',
     deadStock: 'Satılmayanlar ve maliyetleri',
@@ -144,6 +146,8 @@ export const tr: typeof en = {
   },
   net: 'KDV hariç',
   gross: 'KDV dahil',
+  beforeReturns: 'İadelerden önce',
+  returned: 'İadeler',
   grossOf: 'KDV dahil {{amount}}',
   sales: {
     title: 'Kanala göre satışlar',

@@ -1,4 +1,4 @@
-import {isDiscardedAlong, type PendingChange} from '@erp/client';
+import {isDiscardedAlong, leftOnDiscard, type PendingChange} from '@erp/client';
 import {Button, Card, Column, ConfirmSheet, Row, Text} from '@erp/ui';
 import {uniq} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
@@ -132,7 +132,9 @@ export function RefusedCard({
         confirmLabel={t('refused.discard')}
         onConfirm={act(() => outbox.discard(id))}
         onClose={close}
-      />
+      >
+        {leftOnDiscard(change) && <Text bold>{t('refused.moneyStays')}</Text>}
+      </ConfirmSheet>
     </Card>
   );
 }

@@ -35,6 +35,8 @@ export const en = {
     openOwner: 'Open the product that has it',
     recreate: 'Create again',
     discard: 'Discard',
+    moneyStays:
+      'The money that changed hands is still recorded on the account. Void it there if it was given back.',
     discardTitle: 'Discard this change?',
     discardMessage: 'It will not be sent, and cannot be brought back.',
     discardWith_one:

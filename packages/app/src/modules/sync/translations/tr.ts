@@ -37,6 +37,8 @@ export const tr: typeof en = {
     openOwner: 'Kodu kullanan ürünü aç',
     recreate: 'Yeniden oluştur',
     discard: 'Değişikliği sil',
+    moneyStays:
+      'El değiştiren para yine de cari hesaba işlenir. Geri verildiyse oradan iptal edin.',
     discardTitle: 'Bu değişiklik silinsin mi?',
     discardMessage: 'Gönderilmeyecek ve geri getirilemeyecek.',
     discardWith_one:

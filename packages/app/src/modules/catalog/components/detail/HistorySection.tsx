@@ -1,4 +1,5 @@
 import {
+  isReturnNumber,
   momentOf,
   variantLabel,
   type ProductWithVariants,
@@ -73,7 +74,15 @@ function Movement({
         format.dateTime(momentOf(movement)),
         movement.superseded && t('history.superseded'),
       ]).join('\n')}
-      onPress={refId ? () => navigate('OrderDetail', {id: refId}) : undefined}
+      onPress={
+        refId
+          ? () =>
+              navigate(
+                isReturnNumber(refNumber) ? 'ReturnDetail' : 'OrderDetail',
+                {id: refId},
+              )
+          : undefined
+      }
       trailing={
         <Column gap="none" align="flex-end">
           <Text bold tone={qty === '0' ? 'muted' : isOut ? 'error' : 'success'}>

@@ -2,7 +2,9 @@ import type {OrderView} from '@erp/client';
 import {
   bringsGoods,
   isGoods,
+  may,
   mayRepeat,
+  mayReturn,
   orderActions,
   orderPapers,
   type OrderPaper,
@@ -25,10 +27,15 @@ import {useKeys} from '../useKeys';
 import {useOrderActions, type DetailAction} from './useOrderActions';
 
 /** Everything that this role can do with the order now. */
-function offered({order, contact}: OrderView, role: Role): DetailAction[] {
-  const actions: DetailAction[] = orderActions(order, role).filter(
-    name => name !== 'takeBack',
-  );
+function offered(
+  {order, contact, invoice}: OrderView,
+  role: Role,
+): DetailAction[] {
+  const actions: DetailAction[] = orderActions(order, role);
+  const sells =
+    order.kind === 'sales' &&
+    may(role, 'salesInvoices') &&
+    order.lines.length > 0;
   return [
     ...actions.filter(name => name !== 'confirm' || order.lines.length > 0),
     ...(actions.includes('ship') && order.lines.some(isGoods)
@@ -37,6 +44,9 @@ function offered({order, contact}: OrderView, role: Role): DetailAction[] {
     ...(actions.includes('receive') && order.lines.some(isGoods)
       ? (['receivePart'] as const)
       : []),
+    ...(sells && actions.includes('confirm') ? (['sell'] as const) : []),
+    ...(sells && actions.includes('ship') ? (['shipAndInvoice'] as const) : []),
+    ...(mayReturn(order, invoice, role) ? (['takeBack'] as const) : []),
     ...(order.invoiceId ? (['openInvoice'] as const) : []),
     ...(mayRepeat(order, contact, role) ? (['again'] as const) : []),
   ];
@@ -49,7 +59,7 @@ const NEXT_STEPS: DetailAction[] = [
   'invoice',
   'openInvoice',
 ];
-const BESIDE: DetailAction[] = ['pack', 'receivePart', 'edit'];
+const BESIDE: DetailAction[] = ['pack', 'receivePart', 'edit', 'takeBack'];
 
 /** The next step under the thumb, and the rest in a menu. It also sets the screen's header. */
 export function OrderActionBar({view}: {view: OrderView}): ReactElement {
@@ -92,6 +102,7 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
   });
   const menu = [
     entry(edit),
+    entry('sell'),
     entry('again', {description: t('actions.againHint')}),
     ...orderPapers(order).map(paper),
     bringsGoods(order) && labels.actionFor({orderId: order.id}),
@@ -127,12 +138,20 @@ export function OrderActionBar({view}: {view: OrderView}): ReactElement {
       {hasBar && (
         <ActionBar
           summary={
-            awaitsEnter &&
-            step && (
-              <Text role="status" variant="label" align="right">
-                {t('actions.pressEnter', {step: step.label})}
-              </Text>
-            )
+            <>
+              {names.includes('shipAndInvoice') && (
+                <Button
+                  compact
+                  variant="text"
+                  {...actionOf('shipAndInvoice')}
+                />
+              )}
+              {awaitsEnter && step && (
+                <Text role="status" variant="label" align="right">
+                  {t('actions.pressEnter', {step: step.label})}
+                </Text>
+              )}
+            </>
           }
         >
           {more && <IconButton large variant="outlined" {...more} />}

@@ -6,10 +6,12 @@ import {Linking, StyleSheet} from 'react-native';
 import {useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
 import {useOrderBadges} from '../../data/statuses';
+import {OrderLink, ReturnLinks} from './ReturnLinks';
 
 /** The customer or supplier, then the records that came of the order. */
 export function OrderLinks({view}: {view: OrderView}): ReactElement {
   const t = useT('orders');
+  const returns = useT('returns');
   const badges = useOrderBadges();
   const {navigate} = useAppNavigation();
   const {order, contact, invoice, backorder, origin} = view;
@@ -61,6 +63,13 @@ export function OrderLinks({view}: {view: OrderView}): ReactElement {
           onPress={() => navigate('InvoiceDetail', {id: invoice.id})}
         />
       )}
+      {invoice && <ReturnLinks invoice={invoice} />}
+      {order.exchangeOf && (
+        <OrderLink id={order.exchangeOf} subtitle={returns('exchange.of')} />
+      )}
+      {order.sharesDepositWith?.map(id => (
+        <OrderLink key={id} id={id} subtitle={returns('exchange.order')} />
+      ))}
       {backorder && orderRow(backorder, t('detail.backorder'))}
       {origin && orderRow(origin, t('detail.backorderOf'))}
     </Card>

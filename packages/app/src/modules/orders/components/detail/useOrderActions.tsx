@@ -28,7 +28,9 @@ import {useOrderStep, type CutOutcome} from '../../data/useOrderStep';
 import {CancelSheet} from './CancelSheet';
 
 export type DetailAction =
-  | Exclude<OrderAction, 'takeBack'>
+  | OrderAction
+  | 'sell'
+  | 'shipAndInvoice'
   | 'pack'
   | 'receivePart'
   | 'again'
@@ -44,6 +46,9 @@ const ICONS: Record<DetailAction, IconName> = {
   editPrices: 'pencil-outline',
   pack: 'package-variant',
   receivePart: 'barcode-scan',
+  sell: 'cash-register',
+  shipAndInvoice: 'truck-check-outline',
+  takeBack: 'keyboard-return',
   again: 'repeat',
   cancel: 'close-circle-outline',
   delete: 'trash-can-outline',
@@ -155,6 +160,16 @@ export function useOrderActions(view: OrderView): {
       }),
     receive: () => attempt(() => run('receiveOrder', seen)),
     invoice: () => attempt(invoice),
+    sell: () => navigate('Counter', {id}),
+    shipAndInvoice: () =>
+      attempt(
+        async override => {
+          const draft = await run('shipAndInvoice', {...seen, ...override});
+          navigate('InvoiceDetail', {id: draft.id});
+        },
+        {step: 'ship', orderId: id, going: order.lines},
+      ),
+    takeBack: () => navigate('ReturnEditor', {orderId: id}),
     openInvoice: () => navigate('InvoiceDetail', {id: order.invoiceId ?? ''}),
     edit: () => navigate('OrderEditor', {id}),
     editPrices: () => navigate('OrderEditor', {id}),

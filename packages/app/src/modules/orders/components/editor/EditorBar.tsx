@@ -1,7 +1,7 @@
 import type {OrderEditing} from '@erp/client';
 import {hasFault, itemName, type Override} from '@erp/domain';
 import {ActionBar, Button, Notice, showToast} from '@erp/ui';
-import type {ReactElement} from 'react';
+import {useContext, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   describeFailure,
@@ -15,6 +15,9 @@ import {useArchivedQuestion} from '../../data/useArchivedQuestion';
 import {useOrderStep} from '../../data/useOrderStep';
 import {LiveBreakdown, LiveTotal} from './LiveTotals';
 import {useEditing} from './useEditing';
+import {CheckoutSheet} from '../counter/CheckoutSheet';
+import {CounterContext, type Tender} from '../counter/counter';
+import {newId} from '../../../../data';
 
 /** Apart from the bar, since "Saving…" comes and goes with typing. */
 function EditorHeader({
@@ -26,13 +29,16 @@ function EditorHeader({
 }): null {
   const t = useT('orders');
   const number = useEditing(editing, state => state.order?.number);
+  const isCounter = useContext(CounterContext) !== null;
   const stored = useEditing(editing, state => state.order !== null);
   const status = useEditing(editing, ({dirty, failure}) => {
     if (failure || !editing.savesItself) return dirty && 'unsaved';
     return dirty ? 'saving' : stored && 'saved';
   });
   useHeader({
-    title: number ?? t(`${editing.state.kind}.new`),
+    title: isCounter
+      ? t('actions.sell')
+      : (number ?? t(`${editing.state.kind}.new`)),
     subtitle: status ? t(`editor.${status}`) : undefined,
     actions: [
       stored &&
@@ -47,7 +53,7 @@ function EditorHeader({
   return null;
 }
 
-/** The live totals, and Confirm for a draft or Save for any other order. */
+/** The live totals, and Confirm or Sell now for a draft, or Save for any other order. */
 export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
   const t = useT('orders');
   const format = useFormat();
@@ -67,7 +73,11 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
   const guard = useLeaveGuard(atRisk);
   const showOrder = (): void => replace('OrderDetail', {id: editing.id});
 
-  function submit(): Promise<void> | void {
+  const onSold = useContext(CounterContext);
+  const sells = isDraft && onSold !== null;
+  const [paying, setPaying] = useState(false);
+
+  function submit(tender?: Tender): Promise<void> | void {
     const seen = editing.state;
     const {entry, items, discountFault} = seen;
     const faulty = entry.lines.find(hasFault);
@@ -77,21 +87,31 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
       : discountFault &&
         `${t('discount.name')}: ${format.wording(discountFault)}`;
     if (message) return showToast({tone: 'error', message});
+    setPaying(sells && !tender);
+    if (sells && !tender) return editing.flush();
+    const payment = tender && {
+      amount: tender.amount,
+      method: tender.method,
+      paymentId: newId(),
+      date: format.today(),
+    };
     const finish = async (override?: Override): Promise<void> => {
-      await editing.finish(seen, override);
+      await editing.finish(seen, override, payment);
       guard.release();
-      showOrder();
+      if (tender) onSold?.(editing.id, tender);
+      else showOrder();
     };
     const step = (): Promise<void> =>
       attempt(finish, {
         step: isDraft ? 'confirm' : 'save',
         orderId: editing.id,
         cut: shortages => editing.cut(shortages),
+        ...(sells && {step: 'sell'}),
       });
     const ordered = entry.lines.map(line => items.get(line.variantId ?? ''));
     return isDraft ? archived.confirm(ordered, step) : step();
   }
-  useKeys({'Ctrl+Enter': !isEmpty && submit});
+  useKeys({'Ctrl+Enter': !isEmpty && (() => submit())});
 
   return (
     <>
@@ -119,13 +139,24 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
       >
         <LiveTotal editing={editing} />
         <Button
-          icon="check"
-          label={t(isDraft ? 'actions.confirm' : 'common:save')}
+          icon={sells ? 'cash-register' : 'check'}
+          label={
+            sells
+              ? t('counter.sell')
+              : t(isDraft ? 'actions.confirm' : 'common:save')
+          }
           disabled={isEmpty}
           style={styles.main}
-          onPress={submit}
+          onPress={() => submit()}
         />
       </ActionBar>
+      {paying && (
+        <CheckoutSheet
+          editing={editing}
+          onSell={submit}
+          onClose={() => setPaying(false)}
+        />
+      )}
       {sheet}
       {archived.sheet}
       {guard.sheet}

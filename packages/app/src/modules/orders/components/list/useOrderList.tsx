@@ -1,6 +1,7 @@
 import {orderList, type OrderFilter, type OrderSummary} from '@erp/client';
 import {
   attentionOf,
+  may,
   orderActions,
   orderPapers,
   type OrderKind,
@@ -111,6 +112,15 @@ export function useOrderList(
       step('invoice', 'receipt-text-plus-outline', ({id, baseVersion}) =>
         run('createInvoice', {orderId: id, baseVersion}),
       ),
+      {
+        label: t('actions.shipAndInvoice'),
+        icon: 'truck-check-outline',
+        appliesTo: ({order}) =>
+          may(role, 'salesInvoices') &&
+          orderActions(order, role).includes('ship'),
+        each: ({order}) =>
+          run('shipAndInvoice', {id: order.id, baseVersion: order.version}),
+      },
       {
         label: word('print.action'),
         icon: 'printer-outline',

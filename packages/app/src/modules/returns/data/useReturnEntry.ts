@@ -1,0 +1,202 @@
+import {itemByCode, returnPreview, type OrderView} from '@erp/client';
+import {
+  checkOff,
+  exact,
+  isLive,
+  itemName,
+  itemWithCode,
+  readQuantity,
+  readTypedReturn,
+  takesExchanges,
+  toQuantity,
+  type Decimal,
+  type Item,
+  type ReturnableLine,
+  type ReturnGoodsInput,
+  type ReturnOutcome,
+  type TypedReturn,
+  type Wording,
+} from '@erp/domain';
+import {isEqual, mapValues, omit} from 'es-toolkit';
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {useLocalQuery, useStore, useWorkspace} from '../../../data';
+import {useFormat, useT} from '../../../shared';
+import {useScanOutcome, type ScanOutcome} from '../../orders';
+
+export interface Given {
+  item: Item;
+  text: string;
+}
+
+interface Chosen {
+  /** By the line's id. */
+  typed: Readonly<Record<string, TypedReturn>>;
+  /** What goes out in exchange, by variant. */
+  given: Readonly<Record<string, Given>>;
+}
+
+export interface ReturnEntry extends Chosen {
+  input: ReturnGoodsInput;
+  /** The latest figures, which lag a moment behind a tap. */
+  outcome?: ReturnOutcome;
+  fault?: Wording;
+  /** The figures are those of what is on screen, and nothing is at fault. */
+  isReady: boolean;
+  isTouched: boolean;
+  scanned?: ScanOutcome;
+  type(lineId: string, edits: TypedReturn): void;
+  takeAll(): void;
+  give(item: Item, more: Decimal): void;
+  /** Null takes it off. */
+  typeGiven(item: Item, text: string | null): void;
+  scan(code: string): Promise<void>;
+}
+
+/** Counts one more of the variant, as packing does, against what can still come back. */
+function oneMore(
+  lines: ReturnableLine[],
+  {typed}: Chosen,
+  variantId: string,
+): ReturnType<typeof checkOff<ReturnableLine>> {
+  return checkOff(
+    lines.map(line => ({...line, qty: line.left.qty})),
+    mapValues(typed, ({qty = ''}) => readQuantity(qty).qty),
+    variantId,
+  );
+}
+
+export function useReturnEntry(
+  {order, items}: OrderView,
+  lines: ReturnableLine[],
+  firstVariantId = '',
+): ReturnEntry {
+  const t = useT('returns');
+  const orders = useT('orders');
+  const format = useFormat();
+  const store = useStore();
+  const {workspace} = useWorkspace();
+  const [scanned, report] = useScanOutcome();
+  const [start] = useState((): Chosen => {
+    const first = oneMore(lines, {typed: {}, given: {}}, firstVariantId);
+    return {
+      typed:
+        first.outcome === 'packed' ? {[first.line.id]: {qty: first.qty}} : {},
+      given: {},
+    };
+  });
+  const [chosen, setChosen] = useState(start);
+  // A scanner is quicker than a render, and each scan must see the one before it.
+  const latest = useRef(chosen);
+  const update = useCallback((changed: Partial<Chosen>) => {
+    setChosen((latest.current = {...latest.current, ...changed}));
+  }, []);
+  const type = useCallback(
+    (id: string, edits: TypedReturn) => {
+      const {typed} = latest.current;
+      update({typed: {...typed, [id]: {...typed[id], ...edits}}});
+    },
+    [update],
+  );
+
+  function typeGiven(item: Item, text: string | null): void {
+    const {given} = latest.current;
+    const {id} = item.variant;
+    update({
+      given: text === null ? omit(given, [id]) : {...given, [id]: {item, text}},
+    });
+  }
+
+  function give(item: Item, more: Decimal): void {
+    if (!isLive(item))
+      return report({
+        good: false,
+        message: orders('archived.scanned', {name: itemName(item)}),
+      });
+    const {qty} = readQuantity(
+      latest.current.given[item.variant.id]?.text ?? '',
+    );
+    typeGiven(item, toQuantity(exact(qty).plus(more)));
+    report(undefined);
+  }
+
+  async function scan(code: string): Promise<void> {
+    const item =
+      itemWithCode(Object.values(items), code) ??
+      (await store.read(itemByCode, code));
+    if (!item)
+      return report({
+        good: false,
+        message: orders('editor.unknownCode', {code}),
+      });
+    const name = itemName(item);
+    const result = oneMore(lines, latest.current, item.variant.id);
+    if (result.outcome === 'packed') {
+      type(result.line.id, {qty: result.qty});
+      return report({
+        good: true,
+        message: t('editor.scanned', {name, qty: format.quantity(result.qty)}),
+      });
+    }
+    report({
+      good: false,
+      message: t(`editor.${result.outcome}`, {name}),
+      action: takesExchanges(order) && {
+        label: t('exchange.give'),
+        onPress: () => give(item, '1'),
+      },
+    });
+  }
+
+  const {input, hasFault} = useMemo(() => {
+    const back = lines
+      .filter(({id}) => chosen.typed[id])
+      .map(line => readTypedReturn(line, chosen.typed[line.id]));
+    const out = Object.values(chosen.given).map(({item, text}) => ({
+      variantId: item.variant.id,
+      ...readQuantity(text, item.product.unit),
+    }));
+    const going = out.flatMap(({variantId, qty}) =>
+      qty === '0' ? [] : {variantId, qty},
+    );
+    return {
+      input: {
+        id: order.id,
+        lines: back.flatMap(each => each.picks),
+        ...(going.length > 0 && {exchange: {lines: going}}),
+      },
+      hasFault:
+        back.some(({faults}) => Object.values(faults).some(Boolean)) ||
+        out.some(each => each.fault),
+    };
+  }, [order.id, lines, chosen]);
+  const enabled = input.lines.length > 0;
+  const {data} = useLocalQuery(
+    returnPreview,
+    {workspace, input},
+    {enabled, keepPrevious: true},
+  );
+  const preview = enabled ? data : undefined;
+
+  return {
+    ...chosen,
+    ...preview,
+    input,
+    isReady:
+      !hasFault && Boolean(preview?.outcome) && isEqual(preview?.input, input),
+    isTouched: chosen !== start && (enabled || 'exchange' in input),
+    scanned,
+    type,
+    typeGiven,
+    give,
+    scan,
+    takeAll: () =>
+      update({
+        typed: Object.fromEntries(
+          lines.map(({id, left}) => [
+            id,
+            {damaged: chosen.typed[id]?.damaged, qty: left.qty},
+          ]),
+        ),
+      }),
+  };
+}

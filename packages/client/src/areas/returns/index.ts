@@ -1,0 +1,2 @@
+export * from './list-queries';
+export * from './sale-queries';
