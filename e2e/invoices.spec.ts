@@ -162,7 +162,7 @@ test('purchasing staff buy from a supplier, receive the goods and pay', async ({
   await search.fill('5*TS-S');
   await search.press('Enter');
   await button(page, 'Confirm').click();
-  await button(page, /^Receive/).click();
+  await button(page, /^Receive(?! part)/).click();
   await button(page, 'Create invoice').click();
 
   await page.getByRole('textbox', {name: 'Supplier’s number'}).fill('OZK-77');

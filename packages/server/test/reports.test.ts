@@ -165,6 +165,8 @@ describe('a month of trade', () => {
       },
       receivables: NOTHING_OPEN,
       payables: NOTHING_OPEN,
+      customerCredit: '0.00',
+      supplierCredit: '0.00',
       stockValue: '0.00',
       unitsWithoutCost: '0',
     });

@@ -1,3 +1,4 @@
+import {recordPayment} from '@erp/domain';
 import {expect, test} from 'vitest';
 import {accountFaults} from '../../src/operations/account-faults';
 import {serverForFile} from '../support';
@@ -61,6 +62,25 @@ test('a statement has each standing document once, and any period agrees with th
     `${home}/statement?from=${days[1]}&to=${days[0]}`,
   );
   expect(backwards.body.fields).toHaveProperty('to');
+});
+
+test('a payment that an earlier release dated in the future counts in the balance', async () => {
+  const {owner, statement, sold} = await history();
+  const actor = {userId: null, name: 'Test', role: 'owner' as const};
+  await server.platform.writer.write(
+    {workspaceId: owner.workspace.id, actor},
+    unit =>
+      recordPayment.run(
+        {...unit, now: '2099-01-01T12:00:00.000Z'},
+        {id: sold.id, amount: '50.00', method: 'cash'},
+      ),
+  );
+  expect((await statement()).closing).toBe('400.00');
+  expect(await statement(`from=${daysAgo(0)}&to=${daysAgo(0)}`)).toEqual({
+    opening: '450.00',
+    closing: '450.00',
+    entries: [],
+  });
 });
 
 test('the PDFs say in words who owes whom, and what a payment settled', async () => {

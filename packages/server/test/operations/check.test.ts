@@ -73,9 +73,10 @@ test('erp check passes sound books, and names each fault in spoiled ones', async
       `${series}-000001 is paid with 0.00 of 240.00 paid`,
       `${series}-000001 is on 2 invoices`,
       ...[2, 3, 4].map(count => `${series}-00000${count} is missing`),
-      `${series}-000009 is past the counter of its series, and would be given again`,
+      `${series}-000009 is past the counter of its series or in a gap, and would be given again`,
       `${deleted.orderNumber} is invoiced, and has 0 live invoices`,
-      'Workspaces checked: 1. Faults: 13.',
+      `The statement of contact ${overpaid.contactId} closes at 420.00, but open items less credit are 380.00`,
+      'Workspaces checked: 1. Faults: 14.',
     ].sort(),
   );
 });
