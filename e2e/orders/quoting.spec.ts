@@ -1,4 +1,5 @@
 import {button, expect, field, inSheet, sheet, test} from '../support';
+import {seriousFaults} from '../support/axe';
 import {
   addPlain,
   chooseFromMenu,
@@ -160,6 +161,7 @@ test('twelve sizes are one group with one price, and only an owner sees the marg
   await button(group, /^Boot/).click();
   await field(app, 'Unit price: Boot (36)').fill('80');
   await expect(shown(app, 'order-line').nth(1)).toContainText('Below cost');
+  expect(await seriousFaults(app, 'an open group')).toEqual([]);
   const seller = await openDevice(await api.addMember('sales'));
   await seller.goto(`${api.serverUrl}/orders/edit?id=${id}`);
   await expect(shown(seller, 'earnings')).toHaveText('1 line below cost');

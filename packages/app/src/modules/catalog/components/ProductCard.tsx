@@ -12,7 +12,7 @@ import {memo, type ReactElement} from 'react';
 import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {thumbnailOf} from './photos/Photo';
-import {priceRange} from './priceRange';
+import {useListedPrice} from './useListedPrice';
 import {useStockBadge} from './stock-badges';
 
 interface ProductCardProps extends ListedCardProps {
@@ -49,6 +49,7 @@ export const ProductCard = memo(
   ({summary, onPick, ...card}: ProductCardProps): ReactElement => {
     const t = useT('catalog');
     const format = useFormat();
+    const listedPrice = useListedPrice();
     const {product, variantCount: count} = summary;
     const hasVariants = product.options.length > 0;
     const pending = useIsPending(product.id);
@@ -74,10 +75,7 @@ export const ProductCard = memo(
           },
           {
             icon: ifRoom('tag-outline'),
-            text: priceRange(format, [
-              summary.lowestPrice,
-              summary.highestPrice,
-            ]),
+            text: listedPrice(summary),
           },
         ]}
         badges={status ? [status, stock] : [stock]}

@@ -54,6 +54,7 @@ export const en = {
     m: 'm',
     box: 'box',
   },
+  marked: {withVat: '{{price}} incl. VAT', withoutVat: '{{price}} + VAT'},
   fields: {
     name: 'Name',
     sku: 'SKU',

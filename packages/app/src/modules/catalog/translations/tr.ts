@@ -56,6 +56,7 @@ export const tr: typeof en = {
     m: 'm',
     box: 'kutu',
   },
+  marked: {withVat: '{{price}} KDV dahil', withoutVat: '{{price}} + KDV'},
   fields: {
     name: 'Ürün adı',
     sku: 'Stok kodu',

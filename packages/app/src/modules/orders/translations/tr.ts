@@ -41,8 +41,8 @@ export const tr: typeof en = {
   },
   totals: {
     vatIncluded: '{{rate}} KDV dahil',
-    lines: 'Ara toplam',
-    linesWithVat: 'KDV dahil ara toplam',
+    lines: 'Kalemler',
+    linesWithVat: 'Kalemler (KDV dahil)',
     net: 'Net',
     vatAt: 'KDV {{rate}}',
     total: 'Toplam',

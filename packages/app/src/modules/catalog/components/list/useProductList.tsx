@@ -15,7 +15,7 @@ import {
 import {useOpenRepricing} from '../../../prices';
 import type {Labels} from '../labels/useLabels';
 import {thumbnailOf} from '../photos/Photo';
-import {priceRange} from '../priceRange';
+import {useListedPrice} from '../useListedPrice';
 import {ProductCard, useProductBadges} from '../ProductCard';
 
 export function useProductList(
@@ -24,6 +24,7 @@ export function useProductList(
   const t = useT('catalog');
   const word = useT('lists');
   const format = useFormat();
+  const listedPrice = useListedPrice();
   const {navigate} = useAppNavigation();
   const badgesOf = useProductBadges();
   const archiving = useArchiveActions<ProductSummary>(
@@ -85,7 +86,7 @@ export function useProductList(
         width: 180,
         kind: 'figure',
         sort: 'price',
-        cell: row => priceRange(format, [row.lowestPrice, row.highestPrice]),
+        cell: listedPrice,
       },
       {
         title: word('columns.variants'),

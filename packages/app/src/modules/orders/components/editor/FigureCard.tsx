@@ -217,7 +217,7 @@ const useStyles = makeStyles(palette => ({
   fields: {minWidth: 350},
   qty: {flexGrow: 1},
   // Keeps a group's fields above those of its lines.
-  noQty: {flexGrow: 1, width: 142},
+  noQty: {flexGrow: 1, width: 138},
   price: {flexGrow: 3, width: 80},
   percent: {flexGrow: 1, width: 66},
   figure: {paddingHorizontal: space.sm, textAlign: 'right'},
