@@ -40,7 +40,9 @@ program
       writeBackup(database, settings(), file),
     );
     console.log(`Backed up to ${file}`);
-    console.log('It has passed its check. Keep it private, and on another disk. It does not hold the secret key: keep a copy of that apart from it.');
+    console.log(
+      'It has passed its check. Keep it private, and on another disk. It does not hold the secret key: keep a copy of that apart from it.',
+    );
   });
 
 program
@@ -51,7 +53,11 @@ program
   .argument('<file>', 'a file from "erp backup" or from DATA_DIR/backups')
   .option('--replace', 'replace an existing database, keeping a copy of it')
   .action(async (file: string, {replace = false}: {replace?: boolean}) => {
-    const {kept, lostCredentials} = await restore(settings(), path.resolve(file), replace);
+    const {kept, lostCredentials} = await restore(
+      settings(),
+      path.resolve(file),
+      replace,
+    );
     console.log(
       'Restored. Devices will fetch everything afresh and keep their unsent changes.',
     );

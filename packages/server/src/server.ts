@@ -80,7 +80,10 @@ export async function startServer(
     await app.listen({host: settings.host, port: settings.port});
     settings.port = (app.server.address() as AddressInfo).port;
     await platform.jobs.start(
-      heldDuringReview(platform.database.reader, Object.assign({}, ...modules.map(m => m.jobs))),
+      heldDuringReview(
+        platform.database.reader,
+        Object.assign({}, ...modules.map(m => m.jobs)),
+      ),
       modules.flatMap(module => module.startJobs ?? []),
     );
     return {

@@ -57,7 +57,10 @@ export async function lostNumberFor(
 }
 
 /** Gives out a number that its series has passed, unless a document here has it. */
-export async function reclaimNumber(context: RuleContext, number: string): Promise<string> {
+export async function reclaimNumber(
+  context: RuleContext,
+  number: string,
+): Promise<string> {
   const place = parseNumber(number);
   if (!place || !(await isInGap(context, number))) {
     throw invalid({
@@ -90,7 +93,9 @@ export async function reclaimEDocument(
   if (!lost) {
     return undefined;
   }
-  const [own] = await context.records.get('lostNumbers', [document.number ?? '']);
+  const [own] = await context.records.get('lostNumbers', [
+    document.number ?? '',
+  ]);
   return own?.fate === 'givenTwice'
     ? undefined
     : {number: await reclaimNumber(context, lost.id), uuid: lost.uuid};

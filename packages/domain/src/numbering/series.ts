@@ -50,7 +50,9 @@ export function isSeries(text: string): boolean {
 }
 
 /** Null for what is no number of a lasting series, such as that of an order taken during a review. */
-export function parseNumber(number: string): {series: string; count: number} | null {
+export function parseNumber(
+  number: string,
+): {series: string; count: number} | null {
   const [, ours, ourCount, legal, legalCount] = NUMBER.exec(number) ?? [];
   const series = ours ?? legal;
   const count = Number(ourCount ?? legalCount);
@@ -83,7 +85,9 @@ async function notesOn(
   series: string,
 ): Promise<SeriesNotes> {
   const [notes] = await records.get('seriesNotes', [series]);
-  return notes ?? {id: series, workspaceId: workspace.id, gaps: [], witnesses: []};
+  return (
+    notes ?? {id: series, workspaceId: workspace.id, gaps: [], witnesses: []}
+  );
 }
 
 export async function seriesState(
@@ -107,12 +111,19 @@ export async function seriesState(
 }
 
 /** The gap that a series ends in, if it ends in one. */
-function lastGap({gaps}: SeriesNotes, last: number): {from: number} | undefined {
+function lastGap(
+  {gaps}: SeriesNotes,
+  last: number,
+): {from: number} | undefined {
   return gaps.find(gap => gap.to === last);
 }
 
 /** Moves a counter, which grows or shrinks the gap at the end of its series. */
-function moveCounter(context: CountingContext, notes: SeriesNotes, to: number): void {
+function moveCounter(
+  context: CountingContext,
+  notes: SeriesNotes,
+  to: number,
+): void {
   const last = lastCount(context, notes.id);
   const from = lastGap(notes, last)?.from ?? last + 1;
   const earlier = notes.gaps.filter(gap => gap.from < from);
@@ -159,7 +170,9 @@ export async function setLastNumber(
   }
   moveCounter(context, notes, last);
   if (last < current) {
-    for (const {id} of await context.records.find('lostNumbers', 'fate', ['lost'])) {
+    for (const {id} of await context.records.find('lostNumbers', 'fate', [
+      'lost',
+    ])) {
       const place = parseNumber(id);
       if (place?.series === series && place.count > last) {
         context.records.remove('lostNumbers', id);
@@ -169,7 +182,10 @@ export async function setLastNumber(
   return seriesState(context.records, series, last);
 }
 
-export async function isInGap(context: RuleContext, number: string): Promise<boolean> {
+export async function isInGap(
+  context: RuleContext,
+  number: string,
+): Promise<boolean> {
   const place = parseNumber(number);
   return (
     place !== null &&

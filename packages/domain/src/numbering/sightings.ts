@@ -59,7 +59,11 @@ export const sightingsSchema = field.shape({
         number: field.text().required(),
         date: field.date().nullable().default(null),
         party: field.text(field.NOTE_LENGTH).nullable().default(null),
-        total: field.text().matches(/^-?\d{1,20}\.\d\d$/).nullable().default(null),
+        total: field
+          .text()
+          .matches(/^-?\d{1,20}\.\d\d$/)
+          .nullable()
+          .default(null),
         claim: field.text(field.NOTE_LENGTH).nullable().default(null),
         uuid: field.id().nullable().default(null),
       }),
@@ -82,8 +86,11 @@ export async function sightingOf(
 ): Promise<Sighting> {
   const record = (await recordOf(records, seen)) ?? {id: seen.id};
   const [contact] = await records.get('contacts', [record.contactId ?? '']);
-  const isLiveInvoice = seen.collection === 'invoices' && record.status !== 'cancelled';
-  const [order] = isLiveInvoice ? await records.get('orders', [record.orderId ?? '']) : [];
+  const isLiveInvoice =
+    seen.collection === 'invoices' && record.status !== 'cancelled';
+  const [order] = isLiveInvoice
+    ? await records.get('orders', [record.orderId ?? ''])
+    : [];
   return {
     ...seen,
     date: record.issueDate ?? record.date ?? null,
@@ -117,14 +124,20 @@ export async function takeSightings(
     }
     const {series, count} = place;
     outcome.isNews ||= count > lastCount(context, series);
-    await raiseSeries(context, series, {userId: actor.userId, name: actor.name, count});
+    await raiseSeries(context, series, {
+      userId: actor.userId,
+      name: actor.name,
+      count,
+    });
     const held = await recordOf(records, sighting);
     if (held?.number === number || held?.eDocument?.number === number) {
       continue;
     }
     outcome.lacking += 1;
     if ((await records.get('lostNumbers', [number])).length === 0) {
-      const fate: LostNumber['fate'] = (await isInGap(context, number)) ? 'lost' : 'givenTwice';
+      const fate: LostNumber['fate'] = (await isInGap(context, number))
+        ? 'lost'
+        : 'givenTwice';
       outcome.isNews ||= fate === 'givenTwice';
       records.put('lostNumbers', {
         ...pick(sighting, ['date', 'party', 'total', 'uuid']),

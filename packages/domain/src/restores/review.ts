@@ -1,6 +1,10 @@
 import type {RestoreReview, Workspace} from '../accounts';
 import {field, load, revise, wrongState, type RuleContext} from '../core';
-import {CREDENTIALS_LOST, noteProgress, type Integration} from '../integrations';
+import {
+  CREDENTIALS_LOST,
+  noteProgress,
+  type Integration,
+} from '../integrations';
 import {raiseSeries, type CountingContext} from '../numbering';
 import {MARKETPLACES} from '../orders';
 
@@ -26,7 +30,11 @@ async function pauseMarketplaces(context: RuleContext): Promise<void> {
       revise(context, integration, {enabled: false, awaitsPull: true}),
     );
   }
-  for (const listing of await records.find('listings', 'marketplace', MARKETPLACES)) {
+  for (const listing of await records.find(
+    'listings',
+    'marketplace',
+    MARKETPLACES,
+  )) {
     records.put('listings', {...listing, pushedQty: null});
   }
 }
@@ -48,13 +56,22 @@ export async function openReview(
 }
 
 /** After a restore without the key that sealed them. */
-export async function askForCredentialsAgain(context: RuleContext): Promise<void> {
+export async function askForCredentialsAgain(
+  context: RuleContext,
+): Promise<void> {
   const {records, workspace} = context;
   for (const integration of await integrationsOf(context)) {
-    noteProgress(context, {...integration, needsCredentials: true}, {syncError: CREDENTIALS_LOST});
+    noteProgress(
+      context,
+      {...integration, needsCredentials: true},
+      {syncError: CREDENTIALS_LOST},
+    );
   }
   for (const profile of await records.get('eInvoiceProfiles', [workspace.id])) {
-    records.put('eInvoiceProfiles', revise(context, profile, {hasApiKey: false}));
+    records.put(
+      'eInvoiceProfiles',
+      revise(context, profile, {hasApiKey: false}),
+    );
   }
 }
 

@@ -1,6 +1,11 @@
 import {compact, sortBy, uniq} from 'es-toolkit';
 import {seriesOf, type CalendarDate, type RecordReader} from '../core';
-import {isSeries, seriesState, type LostNumber, type SeriesState} from '../numbering';
+import {
+  isSeries,
+  seriesState,
+  type LostNumber,
+  type SeriesState,
+} from '../numbering';
 import {ORDER_KIND_RULES} from '../orders';
 
 const MOST_LISTED = 500;
@@ -22,7 +27,11 @@ export async function listSeries(
 ): Promise<SeriesList> {
   const [profile] = await records.get('eInvoiceProfiles', [workspaceId]);
   const kinds = Object.values(ORDER_KIND_RULES);
-  const legal = compact([profile?.eInvoiceSeries, profile?.eArchiveSeries, profile?.internetSeries]);
+  const legal = compact([
+    profile?.eInvoiceSeries,
+    profile?.eArchiveSeries,
+    profile?.internetSeries,
+  ]);
   const yearOf = (series: string): number => Number(series.slice(-4));
   const all = uniq([
     ...kinds.map(kind => seriesOf(kind.invoicePrefix, today)),
@@ -30,8 +39,13 @@ export async function listSeries(
     ...kinds.map(kind => seriesOf(kind.prefix, today)),
     ...Object.keys(counts).filter(isSeries),
   ]).sort((a, b) => yearOf(b) - yearOf(a));
-  const numbersThatAre = async (fate: LostNumber['fate']): Promise<LostNumber[]> =>
-    sortBy(await records.find('lostNumbers', 'fate', [fate]), ['id']).slice(0, MOST_LISTED);
+  const numbersThatAre = async (
+    fate: LostNumber['fate'],
+  ): Promise<LostNumber[]> =>
+    sortBy(await records.find('lostNumbers', 'fate', [fate]), ['id']).slice(
+      0,
+      MOST_LISTED,
+    );
   const items: SeriesState[] = [];
   for (const series of all) {
     items.push(await seriesState(records, series, counts[series] ?? 0));

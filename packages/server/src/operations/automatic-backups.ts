@@ -23,7 +23,9 @@ async function sizeOf(database: Database, settings: Settings): Promise<number> {
   if (database.kind === 'sqlite') {
     return fs.statSync(sqliteFile(settings)).size;
   }
-  const size = sql<{bytes: number}>`select pg_database_size(current_database()) as bytes`;
+  const size = sql<{
+    bytes: number;
+  }>`select pg_database_size(current_database()) as bytes`;
   return (await size.execute(database.reader)).rows[0]?.bytes ?? 0;
 }
 
@@ -138,7 +140,8 @@ export const dailyBackup: ModuleFactory = platform => {
         async run(_payload, stopping) {
           // Caught, so that the job is never given up.
           await backUpIfDue(stopping).catch(
-            err => stopping.aborted || log.error({err}, 'The daily backup failed'),
+            err =>
+              stopping.aborted || log.error({err}, 'The daily backup failed'),
           );
           return {afterMs: HOUR_MS};
         },

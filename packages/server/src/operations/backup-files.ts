@@ -31,7 +31,11 @@ export function namedBackup(file: string): BackupFile | undefined {
   const [, kind, hour, minute, second, rest] =
     NAME.exec(path.basename(file)) ?? [];
   return kind
-    ? {path: file, kind, madeAt: new Date(`${hour}:${minute}:${second}.${rest}`)}
+    ? {
+        path: file,
+        kind,
+        madeAt: new Date(`${hour}:${minute}:${second}.${rest}`),
+      }
     : undefined;
 }
 
@@ -54,7 +58,9 @@ export function listBackups(settings: Settings, now: Date): BackupFile[] {
 /** Removes what a crash left of this kind of backup. */
 export function removeUnfinished(settings: Settings, kind: BackupKind): void {
   folderContents(settings)
-    .filter(file => new RegExp(`^${kind}-.*\\.partial`).test(path.basename(file)))
+    .filter(file =>
+      new RegExp(`^${kind}-.*\\.partial`).test(path.basename(file)),
+    )
     .forEach(file => fs.rmSync(file));
 }
 

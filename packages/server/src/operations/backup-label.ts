@@ -32,9 +32,14 @@ export async function adoptBackup(
 ): Promise<void> {
   await sql`pragma secure_delete = on`.execute(db);
   await db.transaction().execute(async transaction => {
-    await sql`drop table if exists ${sql.table(LABEL_TABLE)}`.execute(transaction);
+    await sql`drop table if exists ${sql.table(LABEL_TABLE)}`.execute(
+      transaction,
+    );
     // These mails have gone out since, or are out of date.
-    await transaction.deleteFrom('jobs').where('kind', 'like', '%Mail').execute();
+    await transaction
+      .deleteFrom('jobs')
+      .where('kind', 'like', '%Mail')
+      .execute();
     await transaction
       .insertInto('meta')
       .values({name: 'restored_from', value: madeAt ?? ''})

@@ -37,7 +37,11 @@ export async function mailOwners(
     .distinct()
     .execute();
   for (const {email: to, locale} of owners) {
-    const mail = {to, subject: SUBJECT[locale], text: BACKUP_FAULTS[fault][locale]};
+    const mail = {
+      to,
+      subject: SUBJECT[locale],
+      text: BACKUP_FAULTS[fault][locale],
+    };
     await sendMail(settings, mail, stopping).catch(error => {
       stopping.throwIfAborted();
       log.warn({reason: String(error)}, 'An owner was not told of the backup');

@@ -39,10 +39,16 @@ async function copySqlite(
   }
 }
 
-async function copyPostgres(source: Database, to: string, stopping?: AbortSignal): Promise<void> {
+async function copyPostgres(
+  source: Database,
+  to: string,
+  stopping?: AbortSignal,
+): Promise<void> {
   await using(openSqlite(to), async copy => {
     await migrateLike(copy, source);
-    await copy.db.transaction().execute(target => copyTables(source, target, stopping));
+    await copy.db
+      .transaction()
+      .execute(target => copyTables(source, target, stopping));
   });
 }
 
@@ -70,7 +76,10 @@ async function writeVerified(
     throw new Error(`${file} already exists. Name a new file for the backup.`);
   }
   const partial = `${file}.partial`;
-  const created = fs.mkdirSync(path.dirname(file), {recursive: true, mode: 0o700});
+  const created = fs.mkdirSync(path.dirname(file), {
+    recursive: true,
+    mode: 0o700,
+  });
   if (created) {
     await syncToDisk(path.dirname(created));
   }

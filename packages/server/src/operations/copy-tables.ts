@@ -19,7 +19,10 @@ async function tablesOf({kind, db}: Snapshot): Promise<TableMetadata[]> {
 }
 
 /** Fewer where rows are large, as pictures and long orders are. */
-async function rowsAtOnce(db: Db, {name, columns}: TableMetadata): Promise<number> {
+async function rowsAtOnce(
+  db: Db,
+  {name, columns}: TableMetadata,
+): Promise<number> {
   const lengths = columns
     .filter(({dataType}) => /^(text|bytea|blob)$/i.test(dataType))
     .map(column => sql`coalesce(octet_length(${sql.ref(column.name)}), 0)`);
@@ -48,7 +51,11 @@ async function insert(
  * Replaces the target's rows with the source's, and returns how many. Both must have
  * had the same migrations, and `target` must be a transaction, so it is all or nothing.
  */
-export function copyTables(source: Database, target: Db, stopping?: AbortSignal): Promise<number> {
+export function copyTables(
+  source: Database,
+  target: Db,
+  stopping?: AbortSignal,
+): Promise<number> {
   return inSnapshot(source, async snapshot => {
     let copied = 0;
     for (const table of await tablesOf(snapshot)) {

@@ -42,7 +42,9 @@ const needsReplace = (): Error =>
 
 /** Copies a database file and its log as they are. */
 async function copyRaw(from: string, to: string): Promise<void> {
-  for (const suffix of ['', '-wal'].filter(each => fs.existsSync(from + each))) {
+  for (const suffix of ['', '-wal'].filter(each =>
+    fs.existsSync(from + each),
+  )) {
     fs.copyFileSync(from + suffix, to + suffix);
     fs.chmodSync(to + suffix, 0o600);
     await syncToDisk(to + suffix);
@@ -100,7 +102,10 @@ async function keepSqlite(settings: Settings): Promise<string> {
   }
   const folder = kept.replace(/\.sqlite$/, '-damaged');
   fs.mkdirSync(`${folder}.partial`, {mode: 0o700});
-  await copyRaw(sqliteFile(settings), path.join(`${folder}.partial`, SQLITE_FILE_NAME));
+  await copyRaw(
+    sqliteFile(settings),
+    path.join(`${folder}.partial`, SQLITE_FILE_NAME),
+  );
   await renameDurably(`${folder}.partial`, folder);
   return folder;
 }

@@ -14,7 +14,7 @@ export interface Snapshot {
 async function* sqliteBatches<Row>(
   db: Db,
   query: RawBuilder<Row>,
- size: number,
+  size: number,
 ): AsyncGenerator<Row[]> {
   let batch: Row[] = [];
   for await (const {rows} of db.getExecutor().stream<Row>(
@@ -35,13 +35,12 @@ async function* sqliteBatches<Row>(
 async function* postgresBatches<Row>(
   db: Db,
   query: RawBuilder<Row>,
- size: number,
+  size: number,
 ): AsyncGenerator<Row[]> {
   await sql`declare reading no scroll cursor for ${query}`.execute(db);
   let rows: Row[];
   do {
-    ({rows} =
-      await sql<Row>`fetch ${sql.lit(size)} from reading`.execute(db));
+    ({rows} = await sql<Row>`fetch ${sql.lit(size)} from reading`.execute(db));
     yield rows;
   } while (rows.length === size);
   await sql`close reading`.execute(db);
@@ -55,5 +54,11 @@ export function inSnapshot<Result>(
   return reader
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute(db => read({kind, db, batches: (query, size = ROWS_AT_ONCE) => batches(db, query, size)}));
+    .execute(db =>
+      read({
+        kind,
+        db,
+        batches: (query, size = ROWS_AT_ONCE) => batches(db, query, size),
+      }),
+    );
 }

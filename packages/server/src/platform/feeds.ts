@@ -1,8 +1,4 @@
-import {
-  field,
-  type Collection,
-  type RecordOf,
-} from '@erp/domain';
+import {field, type Collection, type RecordOf} from '@erp/domain';
 import {parseRows} from '@erp/store';
 import type {Db} from './database/tables';
 import {firstPageOf, readChanges, type FeedRow} from './feed-rows';
@@ -59,7 +55,11 @@ export class Feeds {
     {updatedSince, limit}: PageRequest,
     read: (since: number, most: number) => Promise<Row[]>,
   ): Promise<FeedRows<Row>> {
-    const {seq: asked, headSeq, era} = await this.history.locate(workspaceId, updatedSince, 'updatedSince');
+    const {
+      seq: asked,
+      headSeq,
+      era,
+    } = await this.history.locate(workspaceId, updatedSince, 'updatedSince');
     const reset = asked === null;
     const found = await read(reset ? 0 : asked, limit + 1);
     const {rows, hasMore} = firstPageOf(found, limit);

@@ -35,8 +35,16 @@ export interface Place {
   era: string;
 }
 
-async function standingOf(db: Db, workspaceId: string, point?: Point): Promise<Standing> {
-  const [head] = await selectRows<{seq: number; eras: string | null; mark: string | null}>(
+async function standingOf(
+  db: Db,
+  workspaceId: string,
+  point?: Point,
+): Promise<Standing> {
+  const [head] = await selectRows<{
+    seq: number;
+    eras: string | null;
+    mark: string | null;
+  }>(
     db,
     `select seq, eras, (${MARK_AT}) as mark from workspace_heads where workspace_id = ?`,
     [workspaceId, point?.seq ?? 0, workspaceId],
@@ -44,14 +52,21 @@ async function standingOf(db: Db, workspaceId: string, point?: Point): Promise<S
   const headSeq = head?.seq ?? 0;
   const eras = (head?.eras ?? FIRST).split(' ');
   if (point && point.era !== eras.at(-1)) {
-    return {headSeq, eras, verdict: eras.includes(point.era) ? 'earlierEra' : 'unknown'};
+    return {
+      headSeq,
+      eras,
+      verdict: eras.includes(point.era) ? 'earlierEra' : 'unknown',
+    };
   }
-  const isOurs = !point || (point.seq <= headSeq && point.mark === (head?.mark ?? FIRST));
+  const isOurs =
+    !point || (point.seq <= headSeq && point.mark === (head?.mark ?? FIRST));
   return {headSeq, eras, verdict: isOurs ? 'present' : 'unknown'};
 }
 
 async function storeEras(unit: WriteUnit, eras: string[]): Promise<void> {
-  await (await unit.transaction())
+  await (
+    await unit.transaction()
+  )
     .updateTable('workspace_heads')
     .set({eras: eras.join(' ')})
     .where('workspace_id', '=', unit.workspace.id)
@@ -82,8 +97,15 @@ export class History {
     private readonly epoch: string,
   ) {}
 
-  async cursorAt(workspaceId: string, era: string, seq: number): Promise<string> {
-    const [row] = await selectRows<{mark: string}>(this.reader, MARK_AT, [workspaceId, seq]);
+  async cursorAt(
+    workspaceId: string,
+    era: string,
+    seq: number,
+  ): Promise<string> {
+    const [row] = await selectRows<{mark: string}>(this.reader, MARK_AT, [
+      workspaceId,
+      seq,
+    ]);
     const mark = row?.mark ?? FIRST;
     return `${this.sign(workspaceId, mark, era, seq)}${mark}${era}.${seq}`;
   }
@@ -111,8 +133,13 @@ export class History {
   }
 
   /** Versions read before a restore mean nothing after it: the same number may be another edit. */
-  async refuseIfRestoredSince(workspaceId: string, cursor: string): Promise<void> {
-    if ((await this.locate(workspaceId, cursor, 'X-Sync-Cursor')).seq === null) {
+  async refuseIfRestoredSince(
+    workspaceId: string,
+    cursor: string,
+  ): Promise<void> {
+    if (
+      (await this.locate(workspaceId, cursor, 'X-Sync-Cursor')).seq === null
+    ) {
       throw new Refusal('RESTORED', {
         en: 'The server was restored from a backup. Check the record and try again',
         tr: 'Sunucu yedekten geri yüklendi. Kaydı kontrol edip yeniden deneyin',
@@ -121,24 +148,35 @@ export class History {
   }
 
   private noticeRewind(workspaceId: string, point: Point): Promise<void> {
-    return this.writer.write({workspaceId, actor: RESTORE_ACTOR}, async unit => {
-      const {eras, verdict} = await standingOf(await unit.transaction(), workspaceId, point);
-      if (verdict !== 'unknown') {
-        return;
-      }
-      // An era that was lost whole is noted, so that it starts one review and not one for each device.
-      const isLostEra = !eras.includes(point.era);
-      if (isLostEra) {
-        await storeEras(unit, [point.era, ...eras]);
-      }
-      if (!(isLostEra && unit.workspace.review)) {
-        await beginEra(unit, {cause: 'rewind', backupAt: null});
-      }
-    });
+    return this.writer.write(
+      {workspaceId, actor: RESTORE_ACTOR},
+      async unit => {
+        const {eras, verdict} = await standingOf(
+          await unit.transaction(),
+          workspaceId,
+          point,
+        );
+        if (verdict !== 'unknown') {
+          return;
+        }
+        // An era that was lost whole is noted, so that it starts one review and not one for each device.
+        const isLostEra = !eras.includes(point.era);
+        if (isLostEra) {
+          await storeEras(unit, [point.era, ...eras]);
+        }
+        if (!(isLostEra && unit.workspace.review)) {
+          await beginEra(unit, {cause: 'rewind', backupAt: null});
+        }
+      },
+    );
   }
 
   /** Undefined if this workspace never gave the cursor out. */
-  private read(workspaceId: string, cursor: string, name: string): Point | undefined {
+  private read(
+    workspaceId: string,
+    cursor: string,
+    name: string,
+  ): Point | undefined {
     const [, signature, mark, era, digits] = CURSOR.exec(cursor) ?? [];
     if (!signature) {
       throw invalid({

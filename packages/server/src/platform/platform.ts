@@ -70,7 +70,7 @@ export async function openPlatform(
       callers: new Callers(reader, clock),
       rateLimits: new RateLimits(db, clock),
       history,
- feeds: new Feeds(reader, history),
+      feeds: new Feeds(reader, history),
       signals,
       jobs,
       heavy: heavyWork(),

@@ -13,7 +13,10 @@ export async function openReviewOf(
   reader: Db,
   workspaceId: string,
 ): Promise<RestoreReview | null> {
-  const [workspace] = await new SqlRecords(reader, workspaceId).get('workspaces', [workspaceId]);
+  const [workspace] = await new SqlRecords(reader, workspaceId).get(
+    'workspaces',
+    [workspaceId],
+  );
   return workspace?.review ?? null;
 }
 
@@ -34,7 +37,9 @@ export function heldDuringReview(
 }
 
 export async function releaseHeldJobs(unit: WriteUnit): Promise<void> {
-  await (await unit.transaction())
+  await (
+    await unit.transaction()
+  )
     .updateTable('jobs')
     .set({run_at: 0, requests: sql`requests + 1`})
     .where('payload', 'like', `%"workspaceId":"${unit.workspace.id}"%`)

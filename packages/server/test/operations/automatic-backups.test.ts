@@ -22,7 +22,7 @@ async function serverWithAccount(env = {}) {
     return owner.get('/backups');
   };
   const runDailyJob = async (hour: string) => {
- server.setTime(`${hour}:00:00Z`);
+    server.setTime(`${hour}:00:00Z`);
     const {jobs, database} = server.platform;
     await jobs.enqueue({kind: 'backup', key: 'daily'});
     await until(() =>
@@ -37,42 +37,51 @@ async function serverWithAccount(env = {}) {
   return {server, owner, state, backups, runDailyJob};
 }
 
-  test('the database is backed up once a day, and the last seven are kept', async () => {
-    const {server, backups, runDailyJob} = await serverWithAccount();
-    for (let day = 10; day <= 19; day++) {
-      for (const hour of ['01', '13']) {
-await runDailyJob(`2090-03-${day}T${hour}`);
-      }
+test('the database is backed up once a day, and the last seven are kept', async () => {
+  const {server, backups, runDailyJob} = await serverWithAccount();
+  for (let day = 10; day <= 19; day++) {
+    for (const hour of ['01', '13']) {
+      await runDailyJob(`2090-03-${day}T${hour}`);
     }
+  }
 
-    expect(
-      backups('daily').map(file => /03-(\d\dT\d\d)/.exec(file)![1]),
-    ).toEqual([13, 14, 15, 16, 17, 18, 19].map(day => `${day}T01`));
-    const other = await newProcess();
-    expect(await other.run(['restore', backups('daily')[0]!])).toMatchObject({
-      status: 0,
-    });
-    await other.start();
+  expect(backups('daily').map(file => /03-(\d\dT\d\d)/.exec(file)![1])).toEqual(
+    [13, 14, 15, 16, 17, 18, 19].map(day => `${day}T01`),
+  );
+  const other = await newProcess();
+  expect(await other.run(['restore', backups('daily')[0]!])).toMatchObject({
+    status: 0,
   });
+  await other.start();
+});
 
 test('a damaged database pushes no good backup out, and its owners are told once a day', async () => {
-  const {server, owner, backups, state, runDailyJob} = await serverWithAccount();
+  const {server, owner, backups, state, runDailyJob} =
+    await serverWithAccount();
   const {id} = await owner.addContact();
   const {db} = server.platform.database;
   await runDailyJob('2090-03-10T01');
   const good = backups('daily');
   await sql`update contacts set data = substr(data, 1, 20)`.execute(db);
-  for (const hour of ['11T01', '11T02', '12T01']) await runDailyJob(`2090-03-${hour}`);
+  for (const hour of ['11T01', '11T02', '12T01'])
+    await runDailyJob(`2090-03-${hour}`);
 
-  expect(fs.readdirSync(path.dirname(good[0]!))).toEqual(good.map(file => path.basename(file)));
+  expect(fs.readdirSync(path.dirname(good[0]!))).toEqual(
+    good.map(file => path.basename(file)),
+  );
   expect(await state()).toMatchObject({
     lastGoodAt: expect.stringContaining('2090-03-10'),
     failure: {fault: 'damaged'},
   });
-  expect(server.mailsTo(owner.email)).toEqual(Array(2).fill(expect.stringContaining('database is damaged')));
+  expect(server.mailsTo(owner.email)).toEqual(
+    Array(2).fill(expect.stringContaining('database is damaged')),
+  );
   await db.deleteFrom('contacts').where('id', '=', id).execute();
   await runDailyJob('2090-03-12T02');
-  expect(await state()).toEqual({lastGoodAt: expect.stringContaining('2090-03-12'), failure: null});
+  expect(await state()).toEqual({
+    lastGoodAt: expect.stringContaining('2090-03-12'),
+    failure: null,
+  });
 });
 
 test('backups that a wrong clock dated ahead do not count as the newest', async () => {
@@ -80,16 +89,22 @@ test('backups that a wrong clock dated ahead do not count as the newest', async 
   await runDailyJob('2090-03-10T01');
   await runDailyJob('2095-01-01T01');
   const ahead = backups('daily-2095')[0]!;
-  for (const day of [2, 3, 4, 5, 6, 7]) fs.copyFileSync(ahead, ahead.replace('01T', `0${day}T`));
+  for (const day of [2, 3, 4, 5, 6, 7])
+    fs.copyFileSync(ahead, ahead.replace('01T', `0${day}T`));
   server.setTime('2090-03-10T02:00:00Z');
   expect((await state()).lastGoodAt).toContain('2090-03-10');
 
   await runDailyJob('2090-03-11T01');
   expect(backups('daily')).toHaveLength(7);
-  expect([...backups('daily-2090-03-10T01'), ...backups('daily-2090-03-11')]).toHaveLength(2);
+  expect([
+    ...backups('daily-2090-03-10T01'),
+    ...backups('daily-2090-03-11'),
+  ]).toHaveLength(2);
 });
 
-test.skipIf(onPostgres)('the default database is backed up before a migration, and only then', async () => {
+test.skipIf(onPostgres)(
+  'the default database is backed up before a migration, and only then',
+  async () => {
     const {server, backups} = await serverWithAccount();
     await server.restart();
     expect(backups('before-migration')).toEqual([]);
@@ -103,4 +118,5 @@ test.skipIf(onPostgres)('the default database is backed up before a migration, a
     const backup = new BetterSqlite(backups('before-migration')[0]);
     expect(backup.prepare('select count(*) from users').pluck().get()).toBe(1);
     backup.close();
-});
+  },
+);

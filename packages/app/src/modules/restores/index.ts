@@ -36,7 +36,10 @@ export const restoresModule: AppModule = {
       path: 'settings/backups',
       title: 'restores:titles.backups',
       component: BackupsScreen,
-      settings: {icon: 'backup-restore', description: 'restores:backups.description'},
+      settings: {
+        icon: 'backup-restore',
+        description: 'restores:backups.description',
+      },
       ownerOnly: true,
     },
     RestoreReview: {

@@ -72,7 +72,11 @@ export function movementListRoute({feeds, history, database}: Platform): Route {
         );
         return toPage('movements', feed);
       }
-      const {seq, era} = await history.locate(workspaceId, input.before, 'before');
+      const {seq, era} = await history.locate(
+        workspaceId,
+        input.before,
+        'before',
+      );
       const before = (input.before ? seq : null) ?? Number.MAX_SAFE_INTEGER;
       const found = await read('<', before, limit + 1);
       const {rows, hasMore} = firstPageOf(found, limit);

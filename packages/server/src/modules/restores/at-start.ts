@@ -43,7 +43,8 @@ export async function noteProgressOutside(platform: Platform): Promise<void> {
 
 function progressNoted(platform: Platform): Progress {
   const [, noted] = attempt(
-    () => JSON.parse(fs.readFileSync(progressFile(platform), 'utf8')) as Progress,
+    () =>
+      JSON.parse(fs.readFileSync(progressFile(platform), 'utf8')) as Progress,
   );
   return noted ?? {};
 }
@@ -63,7 +64,9 @@ function holdForReview(
 ): Promise<void> {
   return writer.write({workspaceId, actor: RESTORE_ACTOR}, async unit => {
     await beginEra(unit, reason);
-    const hasCredentials = await (await unit.transaction())
+    const hasCredentials = await (
+      await unit.transaction()
+    )
       .selectFrom('credentials')
       .select('ref')
       .where('workspace_id', '=', workspaceId)
@@ -83,13 +86,18 @@ export async function noticeRewindsAtStart(platform: Platform): Promise<void> {
   const knownId = await readMeta(reader, 'tables_id');
   const hasNewTables = Boolean(tablesId && knownId && tablesId !== knownId);
   const noted = progressNoted(platform);
-  for (const [workspaceId, seq] of Object.entries(await progressInDatabase(platform))) {
+  for (const [workspaceId, seq] of Object.entries(
+    await progressInDatabase(platform),
+  )) {
     if (isRestored || hasNewTables || seq < (noted[workspaceId] ?? 0)) {
       await holdForReview(platform, workspaceId, {
         cause: isRestored ? 'restore' : 'rewind',
         backupAt: backupAt || null,
       });
-      platform.log.warn({workspaceId}, "A restored workspace waits for its owner's review");
+      platform.log.warn(
+        {workspaceId},
+        "A restored workspace waits for its owner's review",
+      );
     }
   }
   if (isRestored) {

@@ -7,11 +7,19 @@ import {
   takeGatewayCounts,
   type SeriesList,
 } from '@erp/domain';
-import {memberRoute, type MemberCall, type Platform, type Route} from '../../platform';
+import {
+  memberRoute,
+  type MemberCall,
+  type Platform,
+  type Route,
+} from '../../platform';
 import {lastCountsAtGateway} from '../integrations';
 
 export function seriesRoutes(platform: Platform): Route[] {
-  async function list({records, workspaceId}: MemberCall<unknown>): Promise<SeriesList> {
+  async function list({
+    records,
+    workspaceId,
+  }: MemberCall<unknown>): Promise<SeriesList> {
     const {counts} = await platform.database.reader
       .selectFrom('workspace_heads')
       .select('counts')
@@ -26,7 +34,8 @@ export function seriesRoutes(platform: Platform): Route[] {
     memberRoute({
       method: 'GET',
       path: '/number-series',
-      summary: 'Where each number series stands, and the documents that a restore lost',
+      summary:
+        'Where each number series stands, and the documents that a restore lost',
       handle: list,
     }),
     memberRoute({
@@ -40,7 +49,8 @@ export function seriesRoutes(platform: Platform): Route[] {
     memberRoute({
       method: 'POST',
       path: '/number-series/ask-gateway',
-      summary: 'Raise the legal series to the last numbers that the e-invoice provider has',
+      summary:
+        'Raise the legal series to the last numbers that the e-invoice provider has',
       permissions: ['administer'],
       async handle(call) {
         const counts = await lastCountsAtGateway(platform, call.workspaceId);

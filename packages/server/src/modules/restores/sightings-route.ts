@@ -42,15 +42,22 @@ export function sightingsRoute({history, database}: Platform): Route {
       if (!place.predatesRestore) {
         return {lacking: 0};
       }
-      const sightings = await withoutDeleted(database.reader, workspaceId, input.sightings);
+      const sightings = await withoutDeleted(
+        database.reader,
+        workspaceId,
+        input.sightings,
+      );
       return write(async unit => {
         const {lacking, isNews} = await takeSightings(unit, sightings);
         if (isNews && !unit.workspace.review) {
           await openReview(unit, {cause: 'lateDevice', backupAt: null});
         } else if (lacking > 0) {
- // Series stay on the server, so this is what makes an open review read them again.
- unit.records.put('workspaces', await load(unit.records, 'workspaces', workspaceId));
- }
+          // Series stay on the server, so this is what makes an open review read them again.
+          unit.records.put(
+            'workspaces',
+            await load(unit.records, 'workspaces', workspaceId),
+          );
+        }
         return {lacking};
       });
     },

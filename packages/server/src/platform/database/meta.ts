@@ -2,7 +2,10 @@ import type {Db, Tables} from './tables';
 
 type Name = Tables['meta']['name'];
 
-export async function readMeta(db: Db, name: Name): Promise<string | undefined> {
+export async function readMeta(
+  db: Db,
+  name: Name,
+): Promise<string | undefined> {
   const row = await db
     .selectFrom('meta')
     .select('value')
@@ -11,7 +14,11 @@ export async function readMeta(db: Db, name: Name): Promise<string | undefined> 
   return row?.value;
 }
 
-export async function writeMeta(db: Db, name: Name, value: string): Promise<void> {
+export async function writeMeta(
+  db: Db,
+  name: Name,
+  value: string,
+): Promise<void> {
   await db
     .insertInto('meta')
     .values({name, value})

@@ -129,7 +129,11 @@ export class Batch {
     return {seq, changes, hasJobs: this.jobs.length > 0};
   }
 
-  *queries({seq, changes}: Outcome, jobs: Jobs, marks: Iterable<CompiledQuery>): Generator<CompiledQuery> {
+  *queries(
+    {seq, changes}: Outcome,
+    jobs: Jobs,
+    marks: Iterable<CompiledQuery>,
+  ): Generator<CompiledQuery> {
     const {connection, workspaceId, head, counts} = this;
     yield* writeQueries(connection, workspaceId, changes);
     yield* marks;

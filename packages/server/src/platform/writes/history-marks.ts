@@ -18,7 +18,10 @@ export function newMark(): string {
  * that tells a process that it was woken from a snapshot of its machine.
  */
 export class HistoryMarks {
-  private readonly stretches = new LRUCache<string, {seq: number; since: number}>({max: 10_000});
+  private readonly stretches = new LRUCache<
+    string,
+    {seq: number; since: number}
+  >({max: 10_000});
 
   /** For a commit that takes the sequence from `head` to `seq`. */
   *queries(
@@ -32,7 +35,11 @@ export class HistoryMarks {
       return;
     }
     const last = this.stretches.get(workspaceId);
-    if (last && last.seq <= head && Math.abs(now.getTime() - last.since) < STRETCH_MS) {
+    if (
+      last &&
+      last.seq <= head &&
+      Math.abs(now.getTime() - last.since) < STRETCH_MS
+    ) {
       last.seq = seq;
       return;
     }

@@ -118,7 +118,13 @@ export class Writer {
           early && isEqual(early.opening, opening)
             ? early
             : await this.apply(connection, workspaceId, writes, opening);
-        const marks = this.marks.queries(connection, workspaceId, opening.head.seq, applied.outcome.seq, clock());
+        const marks = this.marks.queries(
+          connection,
+          workspaceId,
+          opening.head.seq,
+          applied.outcome.seq,
+          clock(),
+        );
         await storeAndCommit(
           database,
           connection,

@@ -11,8 +11,14 @@ export function AccessStep(): ReactElement {
   const t = useT('restores');
   const accounts = useT('accounts');
   const {navigate} = useAppNavigation();
-  const team = useServerQuery<{items: Membership[]}>('/memberships', undefined, {reads: ['memberships']}).data?.items.filter(({status}) => status !== 'removed');
-  const keys = useServerQuery<{items: ApiKey[]}>('/api-keys', undefined, {reads: ['memberships']});
+  const team = useServerQuery<{items: Membership[]}>(
+    '/memberships',
+    undefined,
+    {reads: ['memberships']},
+  ).data?.items.filter(({status}) => status !== 'removed');
+  const keys = useServerQuery<{items: ApiKey[]}>('/api-keys', undefined, {
+    reads: ['memberships'],
+  });
   return (
     <Section title={t('access.title')}>
       <Text variant="caption">{t('access.hint')}</Text>
@@ -24,7 +30,9 @@ export function AccessStep(): ReactElement {
                 key={id}
                 icon="account-outline"
                 title={displayName ?? email}
-                subtitle={status === 'invited' ? accounts('team.invited') : undefined}
+                subtitle={
+                  status === 'invited' ? accounts('team.invited') : undefined
+                }
                 value={accounts(`roles.${role}`)}
                 onPress={() => navigate('Team')}
               />

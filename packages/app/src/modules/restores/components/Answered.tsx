@@ -11,5 +11,9 @@ export function Answered<Data>({
   children: (data: Data) => ReactElement;
 }): ReactElement {
   if (data !== undefined) return children(data);
-  return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+  return error ? (
+    <ErrorState error={error} onRetry={retry} />
+  ) : (
+    <LoadingState />
+  );
 }

@@ -29,18 +29,27 @@ export function GatewayCheck({
           variant="outlined"
           icon="cloud-search-outline"
           label={t('gateway.ask')}
-          onPress={() => write('POST', '/number-series/ask-gateway').catch(setFailure)}
+          onPress={() =>
+            write('POST', '/number-series/ask-gateway').catch(setFailure)
+          }
         />
       ) : (
         <Notice
           tone="caution"
           message={t('gateway.noKey')}
-          action={{label: t('gateway.enterKey'), onPress: () => navigate('EInvoiceProfile')}}
+          action={{
+            label: t('gateway.enterKey'),
+            onPress: () => navigate('EInvoiceProfile'),
+          }}
         />
       )}
       {failure && <Notice tone="error" message={failure.message} />}
       {(failure || !profile.hasApiKey) && (
-        <Checkbox label={t('gateway.vouch')} value={isVouched} onChange={onVouch} />
+        <Checkbox
+          label={t('gateway.vouch')}
+          value={isVouched}
+          onChange={onVouch}
+        />
       )}
     </>
   );

@@ -7,7 +7,11 @@ import {useSeries} from '../data/server';
 
 const SHOWN_AT_FIRST = 5;
 
-function Documents({fate, tone, documents}: {
+function Documents({
+  fate,
+  tone,
+  documents,
+}: {
   fate: 'lost' | 'givenTwice';
   tone: Tone;
   documents: LostNumber[];
@@ -30,7 +34,11 @@ function Documents({fate, tone, documents}: {
         ))}
       </Column>
       {shown.length < documents.length && (
-        <Button variant="outlined" label={t('showAll', {total: documents.length})} onPress={() => setShowsAll(true)} />
+        <Button
+          variant="outlined"
+          label={t('showAll', {total: documents.length})}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </Section>
   );
@@ -41,7 +49,11 @@ export function LostNumbers(): ReactElement {
   const {data} = useSeries();
   return (
     <>
-      <Documents fate="givenTwice" tone="error" documents={data?.givenTwice ?? []} />
+      <Documents
+        fate="givenTwice"
+        tone="error"
+        documents={data?.givenTwice ?? []}
+      />
       <Documents fate="lost" tone="caution" documents={data?.lost ?? []} />
     </>
   );

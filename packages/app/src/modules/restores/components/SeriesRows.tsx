@@ -1,4 +1,9 @@
-import {isSeries, lastNumberSchema, numberIn, type SeriesState} from '@erp/domain';
+import {
+  isSeries,
+  lastNumberSchema,
+  numberIn,
+  type SeriesState,
+} from '@erp/domain';
 import {Column, KeyValue, ListRow, showToast} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
@@ -29,12 +34,19 @@ function LastNumberSheet({
   const write = useServerWrite();
   const form = useForm({
     schema: lastNumberSchema,
-    initialValues: {series: state?.series ?? '', last: state ? String(state.last) : ''},
+    initialValues: {
+      series: state?.series ?? '',
+      last: state ? String(state.last) : '',
+    },
     async onSubmit(input) {
       await write('PUT', '/number-series', input);
       await onSaved();
       onClose();
-      showToast({message: t('series.next', {number: numberIn(input.series, input.last + 1)})});
+      showToast({
+        message: t('series.next', {
+          number: numberIn(input.series, input.last + 1),
+        }),
+      });
     },
   });
   const series = form.values.series.toUpperCase();
@@ -47,7 +59,11 @@ function LastNumberSheet({
         footer={<SubmitButton grow label={t('common:save')} />}
       >
         {!state && (
-          <FormTextField name="series" label={t('series.name')} autoCapitalize="characters" />
+          <FormTextField
+            name="series"
+            label={t('series.name')}
+            autoCapitalize="characters"
+          />
         )}
         <FormTextField
           name="last"
@@ -59,7 +75,11 @@ function LastNumberSheet({
         <KeyValue
           strong
           label={t('series.nextLabel')}
-          value={isSeries(series) && /^\d{1,9}$/.test(last) ? numberIn(series, Number(last) + 1) : '–'}
+          value={
+            isSeries(series) && /^\d{1,9}$/.test(last)
+              ? numberIn(series, Number(last) + 1)
+              : '–'
+          }
         />
         <FormError />
       </FormSheet>
@@ -67,7 +87,8 @@ function LastNumberSheet({
   );
 }
 
-const isNamed = (prefix: string): prefix is keyof typeof en.prefixes => prefix in en.prefixes;
+const isNamed = (prefix: string): prefix is keyof typeof en.prefixes =>
+  prefix in en.prefixes;
 
 /** Every series with its last number, which a tap changes. */
 export function SeriesRows(): ReactElement {
@@ -81,7 +102,9 @@ export function SeriesRows(): ReactElement {
     return compact([
       isNamed(prefix) ? t(`prefixes.${prefix}`) : !year && t('series.legal'),
       wasRaised &&
-        (witness.userId ? t('series.fromDevice', {name: witness.name}) : t('series.fromGateway')),
+        (witness.userId
+          ? t('series.fromDevice', {name: witness.name})
+          : t('series.fromGateway')),
     ]).join(' · ');
   }
 
@@ -98,9 +121,18 @@ export function SeriesRows(): ReactElement {
               onPress={() => setEditing(state)}
             />
           ))}
-          <ListRow icon="plus" title={t('series.another')} trailing={null} onPress={() => setEditing(null)} />
+          <ListRow
+            icon="plus"
+            title={t('series.another')}
+            trailing={null}
+            onPress={() => setEditing(null)}
+          />
           {editing !== undefined && (
-            <LastNumberSheet state={editing} onSaved={answer.retry} onClose={() => setEditing(undefined)} />
+            <LastNumberSheet
+              state={editing}
+              onSaved={answer.retry}
+              onClose={() => setEditing(undefined)}
+            />
           )}
         </Column>
       )}

@@ -1,4 +1,9 @@
-import {earlierNumberSchema, numberIn, ORDER_KIND_RULES, type Invoice} from '@erp/domain';
+import {
+  earlierNumberSchema,
+  numberIn,
+  ORDER_KIND_RULES,
+  type Invoice,
+} from '@erp/domain';
 import {Notice, showToast, type MenuAction} from '@erp/ui';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useCommand} from '../../../data';
@@ -22,7 +27,11 @@ interface Gap {
   last: string;
 }
 
-function EarlierNumberSheet({invoice, gaps, onClose}: {
+function EarlierNumberSheet({
+  invoice,
+  gaps,
+  onClose,
+}: {
   invoice: Invoice;
   gaps: Gap[];
   onClose: () => void;
@@ -71,7 +80,10 @@ function EarlierNumberSheet({invoice, gaps, onClose}: {
 }
 
 /** A draft's menu entry for taking a number that its series lacks. Most workspaces lack none, and get no entry. */
-export function useEarlierNumber(invoice: Invoice): {actions: MenuAction[]; sheet: ReactNode} {
+export function useEarlierNumber(invoice: Invoice): {
+  actions: MenuAction[];
+  sheet: ReactNode;
+} {
   const t = useT('restores');
   const [isOpen, setOpen] = useState(false);
   const isDraft = invoice.status === 'draft';
@@ -80,11 +92,20 @@ export function useEarlierNumber(invoice: Invoice): {actions: MenuAction[]; shee
     .filter(({series}) => isDraft && series.startsWith(prefix))
     .reverse()
     .flatMap(({series, gaps: own}) =>
-      own.map(({from, to}) => ({first: numberIn(series, from), last: numberIn(series, to)})),
+      own.map(({from, to}) => ({
+        first: numberIn(series, from),
+        last: numberIn(series, to),
+      })),
     );
-  const action: MenuAction = {icon: 'numeric', label: t('earlier.action'), onPress: () => setOpen(true)};
+  const action: MenuAction = {
+    icon: 'numeric',
+    label: t('earlier.action'),
+    onPress: () => setOpen(true),
+  };
   return {
     actions: gaps.length > 0 ? [action] : [],
-    sheet: isOpen && <EarlierNumberSheet {...{invoice, gaps}} onClose={() => setOpen(false)} />,
+    sheet: isOpen && (
+      <EarlierNumberSheet {...{invoice, gaps}} onClose={() => setOpen(false)} />
+    ),
   };
 }

@@ -9,6 +9,9 @@ export function useIntegrations(): Integration[] {
 
 /** The e-invoice profile, if the workspace has one and the server has a gateway to send to. */
 export function useGatewayProfile(): EInvoiceProfile | null {
-  const profile = useRecord('eInvoiceProfiles', useWorkspace().workspace.id).data;
+  const profile = useRecord(
+    'eInvoiceProfiles',
+    useWorkspace().workspace.id,
+  ).data;
   return (useHasGateway() && profile) || null;
 }

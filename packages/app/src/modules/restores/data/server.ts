@@ -1,5 +1,10 @@
 import type {BackupState, SeriesList} from '@erp/domain';
-import {useServerQuery, useStore, useWorkspace, type Loaded} from '../../../data';
+import {
+  useServerQuery,
+  useStore,
+  useWorkspace,
+  type Loaded,
+} from '../../../data';
 
 export function useBackupState(): Loaded<BackupState> {
   const enabled = useWorkspace().may('administer');

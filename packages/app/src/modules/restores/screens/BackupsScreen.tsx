@@ -18,14 +18,20 @@ export function BackupsScreen(): ReactElement {
               {failure && (
                 <Notice
                   tone="error"
-                  title={t('backups.failedAt', {time: format.dateTime(failure.at)})}
+                  title={t('backups.failedAt', {
+                    time: format.dateTime(failure.at),
+                  })}
                   message={format.wording(BACKUP_FAULTS[failure.fault])}
                 />
               )}
               <KeyValue
                 testID="last-backup"
                 label={t('backups.lastGood')}
-                value={lastGoodAt ? format.dateTime(lastGoodAt) : t('backups.noneYet')}
+                value={
+                  lastGoodAt
+                    ? format.dateTime(lastGoodAt)
+                    : t('backups.noneYet')
+                }
               />
             </Column>
           )}

@@ -1,5 +1,15 @@
 import type {RestoreReview} from '@erp/domain';
-import {Button, EmptyState, KeyValue, Notice, Screen, ScrollScreen, Section, showToast, Text} from '@erp/ui';
+import {
+  Button,
+  EmptyState,
+  KeyValue,
+  Notice,
+  Screen,
+  ScrollScreen,
+  Section,
+  showToast,
+  Text,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useWorkspace, withRetryToast} from '../../../data';
 import {useFormat, useT} from '../../../shared';
@@ -33,9 +43,15 @@ function Review({review}: {review: RestoreReview}): ReactElement {
       <Section title={t('review.whatHappened')}>
         <Text>{t(`review.causes.${cause}`)}</Text>
         {backupAt ? (
-          <KeyValue label={t('review.backupAt')} value={format.dateTime(backupAt)} />
+          <KeyValue
+            label={t('review.backupAt')}
+            value={format.dateTime(backupAt)}
+          />
         ) : (
-          <KeyValue label={t('review.noticedAt')} value={format.dateTime(noticedAt)} />
+          <KeyValue
+            label={t('review.noticedAt')}
+            value={format.dateTime(noticedAt)}
+          />
         )}
         <Notice message={t('review.held')} />
       </Section>
@@ -54,7 +70,10 @@ function Review({review}: {review: RestoreReview}): ReactElement {
       </Section>
       <LostNumbers />
       <ConnectionsStep />
-      <Notice tone="caution" message={t(awaitsGateway ? 'review.askFirst' : 'review.trial')} />
+      <Notice
+        tone="caution"
+        message={t(awaitsGateway ? 'review.askFirst' : 'review.trial')}
+      />
       <Button
         icon="check"
         label={t('review.finish')}
@@ -78,7 +97,10 @@ export function ReviewScreen(): ReactElement {
         tone="success"
         message={t('review.none')}
         detail={t('review.noneDetail')}
-        action={{label: t('titles.numbering'), onPress: () => navigate('Numbering')}}
+        action={{
+          label: t('titles.numbering'),
+          onPress: () => navigate('Numbering'),
+        }}
       />
     </Screen>
   );
