@@ -267,7 +267,7 @@ test.describe('on a wide window', () => {
     await button(app, 'Save').click();
     await inSheet(app, 'Save').click();
     await expect(stockOf(app, 'S / Siyah', '10 / 0 / 10')).toBeVisible();
-    await expect(app.getByTestId('product-card')).toContainText('4 variants');
+    await expect(app.getByTestId('list-sum')).toContainText('4 variants');
   });
 
   test('2,000 variants are edited with only the rows in view drawn', async ({

@@ -52,6 +52,8 @@ export async function startServer(
     bodyLimit: BODY_LIMIT,
     requestTimeout: 300_000,
     return503OnClosing: false,
+    // Closing may wait on the database, which has limits of its own.
+    pluginTimeout: 0,
     frameworkErrors: sendError,
   });
   const platform = await openPlatform(

@@ -23,7 +23,8 @@ const keyOf = server =>
 const names = async api => (await api.list('contacts')).map(({name}) => name);
 
 async function backUp(server) {
-  const file = path.join(server.dataDir, 'copy.sqlite');
+  const folder = fs.mkdtempSync(path.join(server.dataDir, 'elsewhere-'));
+  const file = path.join(folder, 'copy.sqlite');
   expect(await server.run(['backup', file])).toMatchObject({status: 0});
   return file;
 }
