@@ -29,6 +29,9 @@ Cari Kodu;Ünvanı;Vergi No;Vergi Dairesi;Telefon;İl;Vade;Cari Tipi;Borç;Alaca
 120.02;Çınar Ev;;;;Bursa;Peşin;Müşteri;0,00;150,00
 320.01;Ege İplik;;;;İzmir;60;Satıcı;-;8.000,00
 ;Toplam;;;;;;;2.450,50;9.350,00
+;GENEL TOPLAM (3 kayıt) :;;;;;;;2.450,50;9.350,00
+;-----
+;Sayfa 1 / 1
 `;
 const BOOKED = [
   'Ege İplik | 320.01 | supplier | -8000.00',

@@ -2,7 +2,14 @@
 import {pick} from 'es-toolkit';
 import type {InferType} from 'yup';
 import {contactFields} from '../contacts';
-import {exact, field, toQuantity, type Decimal, type Wording} from '../core';
+import {
+  exact,
+  field,
+  searchKey,
+  toQuantity,
+  type Decimal,
+  type Wording,
+} from '../core';
 import {
   currencyCheck,
   findTable,
@@ -53,6 +60,28 @@ const SIGN_AGAINST_SIDE: Wording = {
   en: 'Is below 0, but marked as a debit',
   tr: 'Sıfırın altında ama borç olarak işaretli',
 };
+
+const TAKEN_FOR_FOOTER: Wording = {
+  en: 'Left out as a total or a footer. If it is a contact, give it a code',
+  tr: 'Toplam ya da dipnot sayılarak atlandı. Bir cariyse kod verin',
+};
+
+const FOOTER =
+  /^((genel|ara|grand) )?(toplam(lar)?|totals?|sayfa|page|rapor tarihi)([^a-z]+(bakiye|tutar|balance|kayit|cari|of))?[^a-z]*$/;
+
+/** A name is all that a contact needs, so a list's last lines would pass for one, with everyone's balance. */
+function isFooter({
+  name,
+  code,
+  taxNumber,
+  phone,
+}: ReadRow<ContactField>['values']): boolean {
+  return (
+    name !== undefined &&
+    !(code || taxNumber || phone) &&
+    (FOOTER.test(searchKey(name)) || !/[\p{L}\p{N}]/u.test(name))
+  );
+}
 
 function balanceIn({
   values,
@@ -115,6 +144,9 @@ export function readContacts(
       const {row, cells, values, faults, blame} = read;
       if (Object.keys(values).length === 0 || faults.length > 0) {
         return null;
+      }
+      if (isFooter(values)) {
+        return {skipped: TAKEN_FOR_FOOTER};
       }
       faults.push(...currencyFaults(cells));
       // A fault is named by the column that its value came from.
