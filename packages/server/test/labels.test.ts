@@ -137,6 +137,16 @@ test('a label has the name, the options and the price that a shopper pays', asyn
   ]);
 });
 
+test.each(['قميص', 'เสื้อ', 'சட்டை', '셔츠'])(
+  'the smallest label has room for %s',
+  async name => {
+    const api = await server.owner();
+    const {variants} = await api.addProduct({name});
+    const {pages} = await print(api, [variants[0]], {paper: 'roll-40x20'});
+    expect(pages).toEqual([expect.stringContaining(name[0])]);
+  },
+);
+
 test('a partly used sheet starts where it is told to, and a run that cannot be is refused', async () => {
   const api = await server.owner();
   const [small, medium] = (await api.addProduct()).variants;

@@ -70,7 +70,8 @@ function textIn(
     ...style,
     text: words.replace(/\s+/g, ' '),
     width,
-    maxHeight: height,
+    // The lines of other scripts reach further down than Roboto's.
+    maxHeight: height + (style.fontSize ?? 0) / 2,
   };
   return {absolutePosition: {x, y}, columns: [text]};
 }
