@@ -39,7 +39,7 @@ test('the 0.1.0 web app brings its unsent changes through an upgrade of the serv
     await server.restart();
     const turnedAway = page.waitForResponse(
       async reply =>
-        reply.status() >= 400 && (await reply.text()).includes('APP_OUTDATED'),
+        reply.status() >= 400 && (await reply.text()).includes('app is older'),
     );
     await page.context().setOffline(false);
     await turnedAway;

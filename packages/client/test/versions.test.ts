@@ -66,7 +66,7 @@ test('an outside client names no version, but our own page must', async () => {
   const fromPage = {'sec-fetch-site': 'same-origin'};
   expect((await api.attempt('GET', '/sync')).status).toBe(200);
   expect(await api.attempt('GET', '/sync', undefined, fromPage)).toMatchObject({
-    status: 409,
-    body: {code: 'APP_OUTDATED'},
+    status: 503,
+    body: {code: 'UNAVAILABLE', message: expect.stringContaining('older')},
   });
 });

@@ -22,7 +22,8 @@ export function expectSameDataVersion(
     });
   }
   if (lead !== 0) {
-    throw new Refusal('APP_OUTDATED', {
+    // An app that names no version would take a code that it does not know as a final no.
+    throw new Refusal(app ? 'APP_OUTDATED' : 'UNAVAILABLE', {
       en: 'This app is older than the server. Update it; in a browser, reload the page. Your unsent changes are kept',
       tr: 'Bu uygulama sunucudan eski. Uygulamayı güncelleyin; tarayıcıdaysanız sayfayı yenileyin. Gönderilmemiş değişiklikleriniz saklanıyor',
     });
