@@ -23,6 +23,8 @@ const WITHOUT_PARAMETERS = [
   '/reorder',
   '/orders',
   '/to-pack',
+  '/claims',
+  '/payouts',
   '/invoices',
   '/returns',
   '/returns/new',

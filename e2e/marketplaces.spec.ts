@@ -2,7 +2,9 @@ import {
   HepsiburadaStandIn,
   TrendyolStandIn,
 } from '../packages/stand-ins/src/marketplaces';
+import {goOffline, goOnline} from './offline/device';
 import {DESKTOP, expect, signIn, test as base} from './support';
+import {seriousFaults} from './support/axe';
 
 const test = base.extend<{
   standIns: {trendyol: TrendyolStandIn; hepsiburada: HepsiburadaStandIn};
@@ -206,6 +208,77 @@ test('parcels are checked by scan and shipped without a connection, and wait the
   await button(page, /^Done$/).click();
   await expect(text(page, 'Nothing is waiting to be packed.')).toBeVisible();
   expect(await api.list('invoices')).toHaveLength(2);
+});
+
+test('a claim that two people receive makes one return, shoppers stay out of the way, and a payout settles their invoices', async ({
+  api,
+  page,
+  standIns: {trendyol},
+}) => {
+  await api.addProduct();
+  await api.addContact({name: 'Deniz Market'});
+  const parcels = ['Ada Bir', 'Can İki', 'Ece Üç'].map((name, id) =>
+    trendyol.sell({lines: [{sku: 'TS-S', qty: 2}], buyer: {id, name}}),
+  );
+  const claim = trendyol.claim(parcels[0]);
+  await (
+    await connected(api, trendyol)
+  )();
+  for (const {id} of await api.list('orders'))
+    await api.post(`/orders/${id}/dispatch`);
+  const regular = (await api.list('contacts')).find(
+    ({name}) => name === 'Ece Üç',
+  );
+  await api.addOrder({contactId: regular.id, lines: []});
+  await signIn(page, api);
+  const sheet = page.getByRole('dialog');
+
+  await button(page, /One marketplace return waits/).click();
+  await page.getByRole('searchbox').fill(String(claim.cargoTrackingNumber));
+  await page.keyboard.press('Enter');
+  await expect(sheet).toContainText('Vazgeçtim');
+  expect(await seriousFaults(page, 'Claim')).toEqual([]);
+  await goOffline(page);
+  await button(sheet, 'Receive').click();
+  await expect(text(page, /No claims here/)).toBeVisible();
+  await api.post(`/claims/${(await api.list('claims'))[0].id}/receive`);
+  await goOnline(page);
+  await expect(
+    page.getByTestId('sync-band').filter({visible: true}),
+  ).toHaveCount(0);
+  expect(await api.list('returns')).toHaveLength(1);
+
+  await page.goto('/orders/edit?kind=sales');
+  await expect(button(sheet, /Deniz Market|Ada|Can İki|Ece/)).toHaveText([
+    /Ece Üç/,
+    /Deniz Market/,
+  ]);
+
+  await page.goto('/who-owes');
+  await expect(page.getByTestId('owing-contact')).toHaveText([
+    /Trendyol.*600\.00/,
+  ]);
+  await page.getByTestId('owing-contact').click();
+  await expect(page.getByTestId('open-item')).toHaveCount(3);
+  await button(page, 'Payouts').click();
+  await page
+    .getByRole('searchbox')
+    .fill(`${parcels[0].orderNumber}, ${parcels[1].orderNumber}`);
+  await button(page, 'Select all').click();
+  await button(page, 'Record a payout (2)').click();
+  await sheet.getByLabel('Commission').fill('54,5');
+  await expect(page.getByTestId('payout-net')).toContainText('305.50');
+  await sheet.getByLabel('Money received').fill('300');
+  await button(sheet, 'Save').click();
+  await expect(sheet).toContainText(/leave .*305\.50/);
+  expect(await seriousFaults(page, 'Payout')).toEqual([]);
+  await sheet.getByLabel('Money received').fill('305.5');
+  await button(sheet, 'Save').click();
+  await expect
+    .poll(async () =>
+      (await api.list('invoices')).map(({status}) => status).sort(),
+    )
+    .toEqual(['issued', 'paid', 'paid']);
 });
 
 test.describe('in Turkish, on a desktop', () => {

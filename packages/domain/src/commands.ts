@@ -25,12 +25,16 @@ import {createContact, deleteContact, updateContact} from './contacts';
 import type {Collection, Command} from './core';
 import {
   clearOrderFlag,
+  closeClaim,
   dispatchOrder,
   mapOrderLine,
+  receiveClaim,
+  recordPayout,
   reportUnsupplied,
   requestWriteBack,
   saveEInvoiceProfile,
   sendEInvoice,
+  voidPayout,
 } from './integrations';
 import {
   cancelInvoice,
@@ -116,7 +120,10 @@ export const COMMANDS = {
   shipAndInvoice,
   mapOrderLine,
   clearOrderFlag,
+  closeClaim,
   dispatchOrder,
+  receiveClaim,
+  recordPayout,
   reportUnsupplied,
   requestWriteBack,
   createInvoice,
@@ -130,6 +137,7 @@ export const COMMANDS = {
   setOpeningBalance,
   saveEInvoiceProfile,
   sendEInvoice,
+  voidPayout,
 };
 
 export type CommandName = keyof typeof COMMANDS;

@@ -2,6 +2,7 @@ import type {AppModule} from '../shell';
 import {accountsModule} from './accounts';
 import {balancesModule} from './balances';
 import {catalogModule} from './catalog';
+import {claimsModule} from './claims';
 import {contactsModule} from './contacts';
 import {documentsModule} from './documents';
 import {eInvoiceModule} from './e-invoice';
@@ -11,6 +12,7 @@ import {listsModule} from './lists';
 import {marketplacesModule} from './marketplaces';
 import {morningRunModule} from './morning-run';
 import {ordersModule} from './orders';
+import {payoutsModule} from './payouts';
 import {pricesModule} from './prices';
 import {reportsModule} from './reports';
 import {restoresModule} from './restores';
@@ -31,6 +33,8 @@ export const modules: readonly AppModule[] = [
   pricesModule,
   marketplacesModule,
   morningRunModule,
+  claimsModule,
+  payoutsModule,
   eInvoiceModule,
   documentsModule,
   importsModule,

@@ -48,6 +48,8 @@ export interface AccountEntry extends Versioned {
   /** Of an item: the credit that settles it, and what is left open. */
   settledBy: Array<{sourceId: string; amount: Decimal}>;
   openAmount: Decimal;
+  /** On a refund: the marketplace's payout that it was taken from. */
+  payoutId?: string;
   recordedBy: string;
   /** A voided entry is kept, and no longer counts. */
   voidedAt: Instant | null;

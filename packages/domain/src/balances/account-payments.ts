@@ -23,7 +23,7 @@ import {
 } from '../core';
 import {ACCOUNT_PAYMENT_METHODS} from '../invoices/invoice';
 import {INVOICE_PERMISSIONS} from '../invoices/invoice-states';
-import {ALREADY_VOIDED} from '../invoices/paid-amount';
+import {ALREADY_VOIDED, refusePartOfPayout} from '../invoices/paid-amount';
 import {ORDER_KIND_RULES, ORDER_KINDS} from '../orders';
 import {isMoney, unappliedSum, type AccountEntry} from './account-entry';
 import {depositsOf, freeCreditUpTo, saleOf} from './credit';
@@ -271,6 +271,7 @@ export const voidAccountPayment = defineCommand({
     if (entry.voidedAt) {
       throw wrongState(ALREADY_VOIDED);
     }
+    refusePartOfPayout(entry);
     return voidEntry(context, entry);
   },
   queue: {

@@ -7,5 +7,5 @@ export * from './open-items';
 export * from './opening-balance';
 export * from './order-payments';
 export * from './return-credit';
-export {itemsWithIds, unsettleInvoice} from './shares';
+export {itemsWithIds, unsettleInvoice, voidEntry} from './shares';
 export * from './statement';

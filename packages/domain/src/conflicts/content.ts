@@ -98,10 +98,10 @@ export async function recordName(
   if (!record) {
     return null;
   }
-  const {name, number, contactId} = record as Partial<
-    Record<'name' | 'number' | 'contactId', string>
+  const {name, number, contactId, orderNumber} = record as Partial<
+    Record<'name' | 'number' | 'contactId' | 'orderNumber', string>
   >;
   const contact =
     contactId && (await recordName(records, 'contacts', contactId));
-  return [number, name ?? contact].filter(Boolean).join(' · ');
+  return [number, name ?? contact ?? orderNumber].filter(Boolean).join(' · ');
 }

@@ -1,11 +1,15 @@
 import {kindOf, searchKey} from '../core';
 import type {EInvoiceProfile} from './e-invoice-profile';
-import type {
-  Integration,
-  InvoiceLink,
-  Listing,
-  SkippedOrder,
-  StockHold,
+import {
+  isOpenClaim,
+  scopedId,
+  type Claim,
+  type Integration,
+  type InvoiceLink,
+  type Listing,
+  type Payout,
+  type SkippedOrder,
+  type StockHold,
 } from './marketplaces';
 
 export const integrations = kindOf<Integration>()({
@@ -47,3 +51,25 @@ export const invoiceLinks = kindOf<InvoiceLink>()({onDevices: false});
 export const skippedOrders = kindOf<SkippedOrder>()({onDevices: false});
 
 export const eInvoiceProfiles = kindOf<EInvoiceProfile>()({onDevices: true});
+
+export const claims = kindOf<Claim>()({
+  route: '/claims',
+  onDevices: true,
+  keys: {
+    externalId: claim => scopedId(claim.marketplace, claim.externalId),
+    orderId: claim => claim.orderId,
+  },
+  texts: {claimedAt: claim => claim.claimedAt},
+  numbers: {isOpen: claim => Number(isOpenClaim(claim))},
+  deviceIndexes: {by_date: '(is_open, claimed_at)'},
+});
+
+export const payouts = kindOf<Payout>()({
+  route: '/payouts',
+  onDevices: true,
+  texts: {
+    marketplace: payout => payout.marketplace,
+    date: payout => payout.date,
+  },
+  deviceIndexes: {by_date: '(marketplace, date)'},
+});

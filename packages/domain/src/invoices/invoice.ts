@@ -40,6 +40,8 @@ export interface Payment {
   invoiceId: string;
   /** On a share: the account payment, return or opening balance that it is part of. */
   sourceId?: string;
+  /** The marketplace's payout that made it. */
+  payoutId?: string;
   amount: Decimal;
   date: CalendarDate;
   method: PaymentMethod;

@@ -52,6 +52,7 @@ export const invoices = kindOf<Invoice>()({
     issueDate: invoice => invoice.issueDate,
     dueDate: invoice => invoice.dueDate,
     createdAt: invoice => invoice.createdAt,
+    marketplace: ({channel}) => (channel === 'direct' ? null : channel),
     openKey,
     firstPostedOn: invoice => postingDates(invoice)[0] ?? null,
     lastPostedOn: invoice => postingDates(invoice).pop() ?? null,
@@ -82,7 +83,7 @@ export const invoices = kindOf<Invoice>()({
     by_contact: '(contact_id, created_at)',
     open: '(kind, created_at, due_date, open_cents, id) where open_cents > 0',
     open_by_contact:
-      '(contact_id, kind, due_date, open_cents, id) where open_cents > 0',
+      '(contact_id, kind, due_date, open_cents, id, marketplace) where open_cents > 0',
   },
   upgrades: [withPriceTerms],
 });

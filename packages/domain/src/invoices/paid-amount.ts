@@ -3,6 +3,7 @@ import {
   revise,
   sumOf,
   toAmount,
+  wrongState,
   type Decimal,
   type RuleContext,
   type Wording,
@@ -13,6 +14,16 @@ export const ALREADY_VOIDED: Wording = {
   en: 'This payment is already voided',
   tr: 'Bu ödeme zaten iptal edilmiş',
 };
+
+/** Voiding one part would leave a payout that no longer adds up. */
+export function refusePartOfPayout({payoutId}: {payoutId?: string}): void {
+  if (payoutId) {
+    throw wrongState({
+      en: 'This is part of a marketplace’s payout. Void that instead',
+      tr: 'Bu tutar bir pazaryeri hakedişinin parçası. Hakedişi iptal edin',
+    });
+  }
+}
 
 export function statusAfterPaying(
   grandTotal: Decimal,

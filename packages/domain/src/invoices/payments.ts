@@ -21,7 +21,12 @@ import {
   type Payment,
 } from './invoice';
 import {INVOICE_PERMISSIONS, openInvoice} from './invoice-states';
-import {ALREADY_VOIDED, voidingTrace, withPayments} from './paid-amount';
+import {
+  ALREADY_VOIDED,
+  refusePartOfPayout,
+  voidingTrace,
+  withPayments,
+} from './paid-amount';
 
 /** Why the amount cannot be paid on the invoice; null if it can. */
 function overpayment(invoice: Invoice, amount: string): Wording | null {
@@ -120,6 +125,7 @@ export const voidPayment = defineCommand({
     if (payment.voidedAt) {
       throw wrongState(ALREADY_VOIDED);
     }
+    refusePartOfPayout(payment);
     if (payment.sourceId) {
       throw wrongState({
         en: 'This is a share of an account payment, a return or an opening balance. Undo that instead',

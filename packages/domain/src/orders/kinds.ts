@@ -44,7 +44,10 @@ export const orders = kindOf<Order>()({
     hasServices: order => (order.lines.every(isGoods) ? null : 1),
     netCents: order => toCents(order.subtotal),
     totalCents: order => toCents(order.grandTotal),
-    costCents: order => costCentsOf(order).cost,
+    costCents(order) {
+      const regained = order.marketplace?.regainedCost;
+      return costCentsOf(order).cost - (regained ? toCents(regained) : 0);
+    },
     uncostedCents: order => costCentsOf(order).uncosted,
   },
   links: {

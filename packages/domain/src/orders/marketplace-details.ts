@@ -1,8 +1,12 @@
-import type {CalendarDate, Instant, Wording} from '../core';
+import type {CalendarDate, Decimal, Instant, Wording} from '../core';
 
 export const MARKETPLACES = ['marketplaceA', 'marketplaceB'] as const;
 export type Marketplace = (typeof MARKETPLACES)[number];
 export type Channel = 'direct' | Marketplace;
+
+export function isMarketplace(name: string | undefined): name is Marketplace {
+  return MARKETPLACES.includes(name as Marketplace);
+}
 
 export const MARKETPLACE_NAMES: Record<Marketplace, string> = {
   marketplaceA: 'Trendyol',
@@ -82,6 +86,8 @@ export interface MarketplaceDetails {
   isExport?: boolean;
   /** An exchange or a resend for the order of this external id: goods, but no sale. */
   replacementFor?: string;
+  /** What its goods had cost that came back to stock in an exchange. */
+  regainedCost?: Decimal;
   writeBack?: Partial<Record<WriteBackKind, WriteBack>>;
 }
 

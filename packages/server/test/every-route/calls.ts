@@ -363,7 +363,7 @@ export async function sceneWithEveryRoute() {
     credentials: trendyol.credentials,
   });
   add(OWNER, 'POST /integrations/:id/sync', [integration.id], {});
-  trendyol.sell({lines: [{sku: 'TS-M'}]});
+  trendyol.claim(trendyol.sell({lines: [{sku: 'TS-M'}]}));
   await owner.post(`/integrations/${integration.id}/sync`);
   await owner.post(`/integrations/${integration.id}/listings/read`);
   const sold = (await owner.list('orders')).find(each => each.marketplace);
@@ -394,6 +394,22 @@ export async function sceneWithEveryRoute() {
     acceptFine: false,
   });
   add(SELLERS, 'POST /orders/:id/dispatch', [sold.id], {sendEInvoice: false});
+  const [claim] = await owner.list('claims');
+  readable('claims', claim.id);
+  add(SELLERS, 'POST /claims/:id/receive', [claim.id], {
+    damaged: [{externalId: claim.lines[0].externalId, qty: 1}],
+  });
+  add(SELLERS, 'POST /claims/:id/close', [claim.id], {});
+  const payout = {
+    marketplace: 'marketplaceA',
+    invoiceIds: [(await owner.post(`/orders/${sold.id}/dispatch`)).invoiceId],
+    amount: '100',
+    deductions: [{type: 'commission', amount: '20'}],
+  };
+  const {id: payoutId} = await owner.post('/payouts', payout);
+  readable('payouts', payoutId);
+  add(SELLERS, 'DELETE /payouts/:id', [payoutId]);
+  add(SELLERS, 'POST /payouts', [], payout);
   add(OWNER, 'DELETE /integrations/:id', [integration.id]);
 
   /** Equal for as long as nothing in the workspace changes. */

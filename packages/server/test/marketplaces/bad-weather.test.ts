@@ -11,7 +11,7 @@ function dice(seed: number) {
 }
 
 test(
-  'with lost replies, 429s and restarts, each order, invoice and write-back is there once',
+  'with lost replies, 429s and restarts, each order, invoice, write-back and return is there once',
   {timeout: 240_000},
   async () => {
     const {
@@ -97,6 +97,26 @@ test(
       uniq((await orders()).map(order => order.status)),
       await stock(),
     ]).toEqual([['invoiced'], '64 / 0']);
+
+    for (const {parcel, lines} of sales.slice(0, 4)) {
+      trendyol.claim(parcel);
+      hepsiburada.claim(lines[0]);
+    }
+    for (const round of range(2)) {
+      await settled(() => sync().then(() => owner.list('claims'))).toHaveLength(
+        8,
+      );
+      for (const {id} of await owner.list('claims')) {
+        expect(
+          (await owner.attempt('POST', `/claims/${id}/receive`, {})).status,
+        ).toBe(round ? 422 : 200);
+      }
+      await server.restart();
+    }
+    expect([(await owner.list('returns')).length, await stock()]).toEqual([
+      8,
+      '76 / 0',
+    ]);
   },
 );
 

@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {pagesOfPdf} from '../support/pdf';
+import {scanned} from '../support/scanned';
 import {eventually, openFullShop} from './shop';
 
 const shirts = {lines: [{sku: 'TS-S', qty: 2}, {sku: 'TS-M'}]};
@@ -45,6 +46,10 @@ test('both channels’ orders are picked, labelled, shipped and invoiced, and ea
     expect.stringContaining(lines[0].barcode),
   ]);
   expect(labels[1]).toContain('Bornova / İzmir');
+  const again = await owner.fetch('POST', '/orders/cargo-labels', {ids});
+  expect(
+    JSON.stringify(await scanned(Buffer.from(await again.arrayBuffer()))),
+  ).toContain(parcel.cargoTrackingNumber);
 
   for (const order of [...both, ...both]) {
     await dispatch(order);

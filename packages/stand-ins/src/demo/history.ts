@@ -74,6 +74,7 @@ export class History {
 
     await this.collectOnAccount();
     shoppers.buyUnknown();
+    shoppers.sendBack();
     for (const {id} of integrations) {
       await clerk.call('PATCH', `/integrations/${id}`, {enabled: true});
     }

@@ -82,6 +82,16 @@ export class Shoppers {
     );
   }
 
+  /** Two of the month's first buyers want their money back. */
+  sendBack(): void {
+    this.trendyol.packages
+      .slice(0, 1)
+      .forEach(parcel => this.trendyol.claim(parcel));
+    this.hepsiburada.lines
+      .slice(0, 1)
+      .forEach(line => this.hepsiburada.claim(line));
+  }
+
   dispatchAll(): void {
     const at = this.clerk.clock().getTime();
     this.waiting.splice(0).forEach(dispatch => dispatch(at));

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {groupBy} from 'es-toolkit';
 import type {FastifyReply} from 'fastify';
+import {hepsiburadaClaim, type HepsiburadaClaim} from './claims';
 import {
   hepsiburadaDate,
   hepsiburadaLines,
@@ -61,6 +62,7 @@ export class HepsiburadaStandIn extends Loopback {
   slowReads = 0;
   /** By Hepsiburada's SKU. */
   readonly listings = new Map<string, FullListing>();
+  readonly claims: HepsiburadaClaim[] = [];
   /** By package number. */
   readonly invoiceLinks = new Map<string, string>();
   /** As one shop saw it: open lines come for one day at a time, the last unless dates say otherwise. */
@@ -75,7 +77,7 @@ export class HepsiburadaStandIn extends Loopback {
     this.app.addHook('preHandler', async (request, reply) => {
       const {headers, params, url} = request as Request;
       const {serviceKey, integratorName} = this.credentials;
-      if (url.includes('/merchantId/')) {
+      if (url.includes('/merchantId/') && !url.startsWith('/claims')) {
         return reply.code(400).send('Bad Request');
       }
       if (
@@ -94,6 +96,15 @@ export class HepsiburadaStandIn extends Loopback {
     });
     this.routeOrders('merchantid/:merchant');
     this.routeListings('/listings/merchantid/:merchant');
+    this.app.get('/claims/merchantId/:merchant', ({query}: Request) =>
+      this.claims
+        .filter(
+          ({claimDate}) =>
+            Date.parse(`${claimDate}+03:00`) >= filterTime(query.beginDate),
+        )
+        .slice(Number(query.offset))
+        .slice(0, Math.min(Number(query.limit), 100)),
+    );
     routeHepsiburadaDesk(this.app, this);
     routeHepsiburadaCatalogue(this.app, this);
   }
@@ -119,6 +130,12 @@ export class HepsiburadaStandIn extends Loopback {
     );
     this.setStatus(lines, sale.status ?? 'Open', sale.placedAt);
     return lines;
+  }
+
+  claim(line: HepsiburadaLine, type = 'Return'): HepsiburadaClaim {
+    const claim = hepsiburadaClaim(line, type);
+    this.claims.push(claim);
+    return claim;
   }
 
   /** Lines that are packed together share a package. */

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {FastifyReply} from 'fastify';
+import {trendyolClaim, type TrendyolClaim} from './claims';
 import {basicAuth, Loopback, type Request} from './loopback';
 import {
   DAY_MS,
@@ -35,6 +36,7 @@ export class TrendyolStandIn extends Loopback {
   readonly stock = new Map<string, number | null>();
   /** How many times a batch's result is asked for before it is ready. */
   slowReads = 0;
+  readonly claims: TrendyolClaim[] = [];
   /** By barcode. */
   readonly listings = new Map<string, FullListing>();
   /** The uploaded files, by package id. */
@@ -84,6 +86,9 @@ export class TrendyolStandIn extends Loopback {
     );
     this.app.get(`${orders}/orders/stream`, (request: Request, reply) =>
       this.stream(request, reply),
+    );
+    this.app.get(`${orders}/claims`, (request: Request) =>
+      this.claimPage(request),
     );
     routeTrendyolDesk(this.app, this);
     this.app.get(
@@ -148,6 +153,12 @@ export class TrendyolStandIn extends Loopback {
     );
   }
 
+  claim(parcel: TrendyolPackage, units = 1): TrendyolClaim {
+    const claim = trendyolClaim(parcel, units);
+    this.claims.push(claim);
+    return claim;
+  }
+
   /** As if the 15 minutes had passed in which a repeated stock body is refused. */
   forgetRepeats(): void {
     this.sentBodies.clear();
@@ -168,6 +179,21 @@ export class TrendyolStandIn extends Loopback {
       page,
       size,
       content,
+    };
+  }
+
+  private claimPage({query}: Request): object {
+    const [page, size] = [Number(query.page), Number(query.size)];
+    const found = this.claims.filter(
+      ({lastModifiedDate: at}) =>
+        at >= Number(query.startDate) && at <= Number(query.endDate),
+    );
+    return {
+      totalElements: found.length,
+      totalPages: Math.ceil(found.length / size),
+      ...(found.length > 0 && {
+        content: found.slice(page * size, (page + 1) * size),
+      }),
     };
   }
 

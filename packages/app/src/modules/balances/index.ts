@@ -17,7 +17,12 @@ export {METHOD_ICONS, useOpenDocument} from './data/entries';
 declare module '../../shell/module' {
   interface Routes {
     WhoOwes: {kind?: OrderKind; days?: string};
-    OpenItems: {contactId: string; kind?: OrderKind; days?: string};
+    OpenItems: {
+      contactId: string;
+      as?: 'debtor';
+      kind?: OrderKind;
+      days?: string;
+    };
     Cheques: {direction?: string; filter?: 'past'; contactId?: string};
     AccountEntry: {id: string};
   }

@@ -2,7 +2,9 @@
 import {
   dueDatesOf,
   fromCents,
+  isMarketplace,
   itemsWithIds,
+  MARKETPLACE_NAMES,
   type AgeingBucket,
   type CalendarDate,
   type OpenItem,
@@ -20,6 +22,8 @@ export const ACCOUNT_RECORDS = ['invoices', 'accountEntries'] as const;
 interface OpenItemRow {
   id: string;
   contact_id: string;
+  /** The marketplace that collected the money, or else the contact. */
+  debtor: string;
   due_date: CalendarDate;
   open_cents: number;
 }
@@ -29,6 +33,8 @@ export interface AgeingFilter {
   today: CalendarDate;
   bucket?: AgeingBucket;
   contactId?: string;
+  /** A row of the list of who owes: a marketplace, or a contact without what marketplaces collect. */
+  debtor?: string;
 }
 
 export function openItemRows({
@@ -39,10 +45,10 @@ export function openItemRows({
   'items'
 > {
   return sql<OpenItemRow>`(
-    select id, contact_id, due_date, open_cents from invoices indexed by invoices_open_by_contact
+    select id, contact_id, coalesce(marketplace, contact_id) as debtor, due_date, open_cents from invoices indexed by invoices_open_by_contact
       where open_cents > 0 and kind = ${kind} and ${contactId ? sql`contact_id = ${contactId}` : sql`1`}
     union all
-    select id, contact_id, date, open_cents from account_entries
+    select id, contact_id, contact_id, date, open_cents from account_entries
       where workspace_id = '' and ${startsWith('open_key', contactId ?? '')} and kind = ${kind})`.as(
     'items',
   );
@@ -58,7 +64,10 @@ function matching(
   return db
     .selectFrom(openItemRows(filter))
     .where('due_date', '>=', from)
-    .where('due_date', '<', before);
+    .where('due_date', '<', before)
+    .$if(!!filter.debtor, query =>
+      query.where('debtor', '=', filter.debtor ?? ''),
+    );
 }
 
 const SUMS = [
@@ -90,13 +99,13 @@ export const owingContacts: PagedQuery<AgeingFilter, OwingContact> = {
   async run({db, records}, {limit, offset, ...filter}) {
     const rows = await matching(db, filter)
       .select([
-        'contact_id as id',
+        'debtor as id',
         sql<string>`min(due_date)`.as('earliestDue'),
         ...SUMS,
       ])
-      .groupBy('contact_id')
+      .groupBy('debtor')
       .orderBy(sql`sum(open_cents)`, 'desc')
-      .orderBy('contact_id')
+      .orderBy('debtor')
       .limit(limit)
       .offset(offset)
       .execute();
@@ -104,7 +113,9 @@ export const owingContacts: PagedQuery<AgeingFilter, OwingContact> = {
     const contacts = keyBy(await records.get('contacts', ids), ({id}) => id);
     return rows.map(({cents, ...row}) => ({
       ...row,
-      name: contacts[row.id]?.name ?? '',
+      name: isMarketplace(row.id)
+        ? MARKETPLACE_NAMES[row.id]
+        : (contacts[row.id]?.name ?? ''),
       total: fromCents(cents),
     }));
   },

@@ -10,6 +10,8 @@ export interface ContactFilter {
   type?: 'customer' | 'supplier';
   search?: string;
   archived?: boolean;
+  /** Leaves out those who have only bought on a marketplace. */
+  withoutShoppers?: boolean;
   /** Puts the most recently ordered first. */
   recentFirst?: boolean;
   /** In the Turkish alphabet's order unless given. */
@@ -22,15 +24,21 @@ export interface ContactSummary {
   balance: Decimal;
 }
 
+const LISTED_AS = {
+  customer: ['customer', 'both', 'shopper'],
+  supplier: ['supplier', 'both'],
+};
 const BALANCE = balanceCents('', sql`contact_list.id`);
 
 function contactMatches({
   type,
   search,
   archived = false,
+  withoutShoppers,
 }: ContactFilter): RawBuilder<SqlBool> {
   return sql`archived = ${Number(archived)}
-    and ${type ? sql`type in (${type}, 'both')` : sql`1`}
+    and ${type ? sql`type in (${sql.join(LISTED_AS[type])})` : sql`1`}
+    and ${withoutShoppers ? sql`(type <> 'shopper' or last_ordered is not null)` : sql`1`}
     and ${everyTerm(search, term => hasTerm('contact_list', term))}`;
 }
 

@@ -10,11 +10,12 @@ declare module '../../database/tables' {
     contact_list: {
       key: number;
       id: string;
+      /** Also `shopper`: a customer whom a marketplace's order made. */
       type: string;
       archived: number;
       sort_key: string;
       search: string;
-      /** Sorts by its latest order; null with none. */
+      /** Sorts by its latest order, a shopper's by the latest direct one; null with none. */
       last_ordered: string | null;
     };
   }
@@ -35,6 +36,7 @@ function noteLastOrders(changes: Change[]): Statement[] {
     list => `update contact_list set last_ordered = (
         select date || created_at from orders
         where workspace_id = '' and contact_id = contact_list.id
+          and (contact_list.type <> 'shopper' or channel = 'direct')
         order by date desc, created_at desc limit 1)
       where id in ${list}`,
   );
@@ -44,7 +46,10 @@ export const contactsArea: Area = {
   tables: ['contact_list'],
   *follow(changes) {
     yield* mirror('contact_list', 'contacts', changes, contact => ({
-      type: contact.type,
+      type:
+        contact.externalId && contact.type === 'customer'
+          ? 'shopper'
+          : contact.type,
       archived: Number(contact.archived),
       sort_key: sortKey(contact.name),
       search: searchText(

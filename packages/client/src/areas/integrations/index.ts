@@ -19,3 +19,5 @@ export const ordersNeedingAttention: LocalQuery<null, Order[]> = {
 };
 
 export * from './to-pack';
+export * from './claims';
+export * from './payouts';

@@ -40,7 +40,7 @@ import {
 /** `postponed`: it cannot be taken yet, so a later pull must bring it again. */
 export type ImportOutcome = 'taken' | 'postponed';
 
-async function heldOrders(
+export async function heldOrders(
   {records}: RuleContext,
   marketplace: Marketplace,
   externalIds: string[],
@@ -95,14 +95,10 @@ async function takeOver(
 }
 
 /** An order stored by release 0.1.0 may have its replacement among its own lines. */
-async function isOnItsOriginal(
-  context: RuleContext,
-  marketplace: Marketplace,
-  {replacementFor, lines}: SaleReport,
-): Promise<boolean> {
-  const [original] = replacementFor
-    ? await heldOrders(context, marketplace, [replacementFor])
-    : [];
+function isOnItsOriginal(
+  original: ImportedOrder | undefined,
+  {lines}: SaleReport,
+): boolean {
   return (
     original !== undefined &&
     original.status !== 'confirmed' &&
@@ -115,13 +111,16 @@ async function takeNew(
   {marketplace, firstSyncAt}: Source,
   report: SaleReport,
 ): Promise<ImportOutcome> {
+  const [original] = report.replacementFor
+    ? await heldOrders(context, marketplace, [report.replacementFor])
+    : [];
   const leftAt = report.dispatchedAt ?? report.placedAt;
   const hadLeft =
     report.state !== 'open' && (!firstSyncAt || leftAt < firstSyncAt);
   if (
     hadLeft ||
     report.shipsFromElsewhere ||
-    (await isOnItsOriginal(context, marketplace, report))
+    isOnItsOriginal(original, report)
   ) {
     await skip(context, marketplace, report.externalId);
     return 'taken';
@@ -130,7 +129,9 @@ async function takeNew(
   if (!(await takeOver(context, marketplace, report.replaces))) {
     return 'postponed';
   }
-  const contact = await contactOfBuyer(context, marketplace, report.buyer);
+  const contactId =
+    original?.contactId ??
+    (await contactOfBuyer(context, marketplace, report.buyer)).id;
   const lines = await linesOf(context, marketplace, report.lines);
   const details = detailsOf(context, marketplace, report);
   const reserved = await moveReservation(context, NOTHING_RESERVED, lines, {
@@ -138,7 +139,7 @@ async function takeNew(
   });
   const draft = await insertOrder(context, {
     kind: 'sales',
-    contactId: contact.id,
+    contactId,
     channel: marketplace,
     externalId: report.externalId,
     marketplace: details,
@@ -227,7 +228,10 @@ export async function importOrder(
       : skip(context, marketplace, externalId));
   } else if (held) {
     demandImportable(context, report);
-    await followSale(context, held, report);
+    const lines = held.marketplace.replacementFor
+      ? report.lines.map(line => ({...line, gross: '0.00'}))
+      : report.lines;
+    await followSale(context, held, {...report, lines});
   } else {
     if (!wasUnpaid) {
       await doubtPushedStock(context, marketplace, report.lines, 'down');

@@ -1,5 +1,7 @@
 export * from './buyers';
+export * from './claim';
 export * from './dispatch';
+export * from './import-claim';
 export * from './import-order';
 export * from './integration';
 export * from './listing-products';
@@ -8,6 +10,8 @@ export * from './listings';
 export * from './order-attention';
 export {isImported, openImported, type ImportedOrder} from './order-goods';
 export * from './parcel-checks';
+export * from './payouts';
+export * from './receive-claim';
 export * from './reported-order';
 export * from './stock-holds';
 export * from './unsupplied';

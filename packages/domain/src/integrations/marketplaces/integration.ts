@@ -37,6 +37,9 @@ export interface SyncProgress {
   /** Its listings are being read. */
   readsListings?: boolean;
   listingsError?: Wording | null;
+  /** When its claims were first and last read. */
+  claimsRead?: {first: Instant; last: Instant};
+  claimsError?: Wording | null;
 }
 
 export interface Integration extends Versioned, SyncProgress {

@@ -123,6 +123,28 @@ export async function replaceLines(
   ) as ImportedOrder;
 }
 
+/** For an order that arrived as a sale before its claim showed it to be an exchange. An invoiced one keeps its figures. */
+export function asReplacement(
+  context: RuleContext,
+  held: ImportedOrder,
+  replacementFor: string,
+): ImportedOrder {
+  const order = withDetails(context, held, {replacementFor});
+  const free = order.lines.map(line => ({
+    ...line,
+    unitPrice: '0.00',
+    gross: '0.00',
+  }));
+  return order.status === 'confirmed' || order.status === 'shipped'
+    ? (recordStep(
+        context,
+        order,
+        'edited',
+        fromLines(free, order),
+      ) as ImportedOrder)
+    : order;
+}
+
 /** Ships the order here once the marketplace has, and all its lines are known. */
 export async function followDispatch(
   context: RuleContext,

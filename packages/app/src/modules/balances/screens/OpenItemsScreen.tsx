@@ -1,5 +1,11 @@
 import {openItemList} from '@erp/client';
-import {dueDateOf, isInvoice, openOn} from '@erp/domain';
+import {
+  dueDateOf,
+  isInvoice,
+  isMarketplace,
+  MARKETPLACE_NAMES,
+  openOn,
+} from '@erp/domain';
 import {
   ActionBar,
   Button,
@@ -19,15 +25,22 @@ export function OpenItemsScreen({
   params,
 }: ScreenProps<'OpenItems'>): ReactElement {
   const t = useT('balances');
+  const payoutWord = useT('payouts');
   const format = useFormat();
   const words = useAccountWords();
   const open = useOpenDocument();
   const {navigate} = useAppNavigation();
   const {contactId} = params;
-  const filter = {...useAgeingFilter(params), contactId};
+  const marketplace = isMarketplace(contactId) && contactId;
+  const filter = {
+    ...useAgeingFilter(params),
+    ...(!marketplace && {contactId}),
+    ...((marketplace || params.as) && {debtor: contactId}),
+  };
+  const contact = useRecord('contacts', contactId).data;
   const height = useRecordHeight(1);
   useHeader({
-    title: useRecord('contacts', contactId).data?.name,
+    title: marketplace ? MARKETPLACE_NAMES[marketplace] : contact?.name,
     subtitle: t(`${filter.kind}.owing`),
   });
   return (
@@ -57,12 +70,21 @@ export function OpenItemsScreen({
         }}
       />
       <ActionBar>
-        <Button
-          grow
-          icon="account-outline"
-          label={t('owing.openAccount')}
-          onPress={() => navigate('ContactDetail', {id: contactId})}
-        />
+        {marketplace ? (
+          <Button
+            grow
+            icon="bank-transfer-in"
+            label={payoutWord('title')}
+            onPress={() => navigate('Payouts', {marketplace})}
+          />
+        ) : (
+          <Button
+            grow
+            icon="account-outline"
+            label={t('owing.openAccount')}
+            onPress={() => navigate('ContactDetail', {id: contactId})}
+          />
+        )}
       </ActionBar>
     </Screen>
   );

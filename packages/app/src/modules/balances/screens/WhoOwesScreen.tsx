@@ -63,7 +63,9 @@ export function WhoOwesScreen({params}: ScreenProps<'WhoOwes'>): ReactElement {
               amount={format.money(total)}
               lines={[due]}
               badges={[{label: t('owing.items', {count})}]}
-              onPress={() => navigate('OpenItems', {contactId: id, kind, days})}
+              onPress={() =>
+                navigate('OpenItems', {contactId: id, kind, days, as: 'debtor'})
+              }
             />
           );
         }}

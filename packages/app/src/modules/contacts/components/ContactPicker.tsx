@@ -56,7 +56,7 @@ function OpenPicker({
   const [search, setSearch] = useState('');
   const [cursor, setCursor] = useState(0);
   const [creating, setCreating] = useState(false);
-  const filter = {type, search, recentFirst: true};
+  const filter = {type, search, recentFirst: true, withoutShoppers: true};
   const list = usePagedQuery(contactList, filter);
   const name = search.trim();
 

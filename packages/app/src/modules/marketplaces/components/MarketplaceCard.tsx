@@ -50,6 +50,8 @@ export function MarketplaceCard({
   integration: Integration | undefined;
 }): ReactElement {
   const t = useT('marketplaces');
+  const claimWord = useT('claims');
+  const payoutWord = useT('payouts');
   const format = useFormat();
   const {navigate} = useAppNavigation();
   const calls = useIntegrationCalls();
@@ -144,6 +146,16 @@ export function MarketplaceCard({
               title={name}
               onClose={closeIf('menu')}
               actions={[
+                {
+                  label: claimWord('title'),
+                  icon: 'keyboard-return',
+                  onPress: () => navigate('Claims'),
+                },
+                {
+                  label: payoutWord('title'),
+                  icon: 'bank-transfer-in',
+                  onPress: () => navigate('Payouts', {marketplace}),
+                },
                 {
                   label: t('renew'),
                   icon: 'key-outline',

@@ -10,6 +10,7 @@ import {CollapsibleSection, ListRow, Notice} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRun, useWorkspace, withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
+import {OrderClaims} from '../../claims';
 import {MappingSheet} from './MappingSheet';
 import {MarketplaceSide} from './MarketplaceSide';
 
@@ -61,6 +62,7 @@ export function MarketplaceNotices({
           }
         />
       )}
+      <OrderClaims order={order} />
       <MarketplaceSide order={order} />
       {mayAct && order.status === 'confirmed' && (
         <CollapsibleSection icon="link-variant" title={t('mapping.section')}>

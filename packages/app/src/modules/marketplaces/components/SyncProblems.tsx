@@ -12,7 +12,7 @@ export function SyncProblems({
 }): ReactElement {
   const t = useT('marketplaces');
   const format = useFormat();
-  const {syncError, stockError, stockFailures} = integration;
+  const {syncError, claimsError, stockError, stockFailures} = integration;
   return (
     <>
       {syncError && (
@@ -20,6 +20,13 @@ export function SyncProblems({
           tone="error"
           title={t('syncFailed')}
           message={format.wording(syncError)}
+        />
+      )}
+      {claimsError && (
+        <Notice
+          tone="caution"
+          title={t('claimsFailed')}
+          message={format.wording(claimsError)}
         />
       )}
       {stockError && (

@@ -36,6 +36,7 @@ export const en = {
   stillSyncing:
     'There is a lot to fetch. Orders keep arriving in the background.',
   syncFailed: 'The last sync had a problem',
+  claimsFailed: 'Return claims could not be read',
   stockRefused: 'Stock was refused',
   stockRefusedHint:
     'Fix these in the seller panel, then sync to send them again.',
@@ -163,7 +164,7 @@ export const en = {
     returned: {
       title: 'Returned or undelivered on {{name}}',
       message:
-        'Stock has not changed. Once the goods are back, cancel this order or adjust the stock.',
+        'Stock has not changed. Once the goods are back, enter a return on this order.',
     },
     shipped: {
       title: 'Shipped on {{name}}',

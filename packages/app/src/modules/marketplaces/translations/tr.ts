@@ -38,6 +38,7 @@ export const tr: typeof en = {
   stillSyncing:
     'Alınacak çok sipariş var. Arka planda gelmeye devam edecekler.',
   syncFailed: 'Son eşitlemede sorun çıktı',
+  claimsFailed: 'İade talepleri okunamadı',
   stockRefused: 'Stok kabul edilmedi',
   stockRefusedHint:
     'Bunları satıcı panelinde düzeltin, ardından yeniden göndermek için eşitleyin.',
@@ -164,7 +165,7 @@ export const tr: typeof en = {
     returned: {
       title: '{{name}}: iade edildi ya da teslim edilemedi',
       message:
-        'Stok değişmedi. Mallar geri geldiğinde bu siparişi iptal edin ya da stoğu düzeltin.',
+        'Stok değişmedi. Mallar geri geldiğinde bu siparişten iade girin.',
     },
     shipped: {
       title: '{{name}} tarafında kargoya verildi',

@@ -1,5 +1,11 @@
 import type {OrderToPack} from '@erp/client';
-import {canBePacked, checkStateOf, type LabelReadiness} from '@erp/domain';
+import {
+  canBePacked,
+  checkStateOf,
+  dispatchProblemOf,
+  dispatchStageOf,
+  type LabelReadiness,
+} from '@erp/domain';
 import {Button, ListRow, Sheet} from '@erp/ui';
 import {useState, type ReactNode} from 'react';
 import {
@@ -62,12 +68,19 @@ export function useRunActions({checks, progress}: Checking): {
     progress !== null &&
     order.status === 'confirmed' &&
     checkStateOf(order, checks) !== 'checked';
+  const hasStepLeft = ({order, invoice}: OrderToPack): boolean =>
+    invoices
+      ? dispatchStageOf(order) !== 'writeBack' || invoice !== undefined
+      : order.status === 'confirmed';
   const send: RunAction = {
     label: invoices ? t('actions.dispatch') : word('actions.ship'),
     icon: 'truck-outline',
-    appliesTo: row =>
-      !isUnchecked(row) && (invoices || row.order.status === 'confirmed'),
-    whyNot: row => (isUnchecked(row) ? t('check.notChecked') : undefined),
+    appliesTo: row => !isUnchecked(row) && hasStepLeft(row),
+    whyNot(row) {
+      const problem = dispatchProblemOf(row.order, row.invoice);
+      if (problem) return format.wording(problem);
+      return isUnchecked(row) ? t('check.notChecked') : undefined;
+    },
     each({order}) {
       const seen = {id: order.id, baseVersion: order.version};
       return invoices

@@ -9,6 +9,7 @@ import {
 } from '../../../data';
 import {useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
+import {OpenClaimsCard} from '../../claims';
 import {ToPackCard} from '../../marketplaces';
 import {FigureGrid} from '../components/FigureGrid';
 import {FirstSteps} from '../components/FirstSteps';
@@ -41,6 +42,7 @@ export function DashboardScreen(): ReactElement {
       {steps.data && <FirstSteps done={steps.data} />}
       <CounterButtons />
       <ToPackCard />
+      <OpenClaimsCard />
       <FigureGrid figures={data} />
       <SalesChart days={data.days} />
       <Card>

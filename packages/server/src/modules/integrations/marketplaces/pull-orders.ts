@@ -19,6 +19,7 @@ import {sortBy, uniqBy} from 'es-toolkit';
 import type {JobHandler, Platform} from '../../../platform';
 import {DAY_MS, type BadOrder, type Reading} from './clients';
 import {explain, jobFor, openLink, type Link, type Target} from './link';
+import {pullClaims} from './pull-claims';
 import {retryRefusedStock} from './push-stock';
 
 export interface PullJob extends Target {
@@ -203,6 +204,15 @@ export function pullOrders(platform: Platform): JobHandler<PullJob> {
           return {syncError: explain(platform, error)};
         },
       );
+      // Claims that cannot be read hold up neither orders nor stock.
+      const ofClaims = progress.lastSyncAt
+        ? await pullClaims(platform, link).catch(
+            (error): Partial<SyncProgress> => {
+              stopping.throwIfAborted();
+              return {claimsError: explain(platform, error)};
+            },
+          )
+        : {};
       await link.write(async (unit, current) => {
         await rematchOrders(unit);
         if (requestedAt) {
@@ -210,9 +220,12 @@ export function pullOrders(platform: Platform): JobHandler<PullJob> {
         }
         const lastRequestAt =
           requestedAt && requestedAt > startedAt ? requestedAt : startedAt;
-        noteProgress(unit, current, {...progress, lastRequestAt});
+        noteProgress(unit, current, {...progress, ...ofClaims, lastRequestAt});
         unit.enqueue(jobFor('push', current));
-        if (current.enabled && progress.sweptAt && current.firstSyncAt) {
+        const isDue = current.listingsError
+          ? progress.sweptAt
+          : isOverADayAgo(current.listingsReadAt, unit.now);
+        if (current.enabled && isDue && !current.readsListings) {
           unit.enqueue(jobFor('listings', current));
         }
       });

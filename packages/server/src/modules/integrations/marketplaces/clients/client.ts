@@ -3,6 +3,7 @@ import type {
   Instant,
   ListingCodes,
   Parcel,
+  ReportedClaim,
   ReportedListing,
   ReportedOrder,
   Wording,
@@ -60,6 +61,11 @@ export interface MarketplaceClient {
     levels: StockLevel[],
   ): Promise<PushResult | null>;
   readListings(): Promise<ReportedListing[]>;
+  /** At least the claims that changed in the period. */
+  readClaims(
+    since: Instant,
+    until: Instant,
+  ): Promise<Array<ReportedClaim | BadOrder>>;
   readonly orders: OrderDesk;
 }
 

@@ -65,3 +65,7 @@ export function tolerating<Instead>(
     throw error;
   };
 }
+
+/** Some lists answer this when they are empty. */
+export const meansNone = ({status}: MarketplaceError): boolean =>
+  status === 404;

@@ -2,8 +2,8 @@ import type {ImportedOrder, Parcel} from '@erp/domain';
 import {partition} from 'es-toolkit';
 import * as yup from 'yup';
 import type {MissingLines, OrderDesk, OutgoingInvoice, Reading} from './client';
-import {tolerating} from './failures';
-import {meansNone, pageSchema} from './hepsiburada-lists';
+import {meansNone, tolerating} from './failures';
+import {pageSchema} from './hepsiburada-lists';
 import {
   isPacked,
   linesByOrder,

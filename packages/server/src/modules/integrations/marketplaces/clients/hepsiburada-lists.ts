@@ -1,7 +1,7 @@
 import {isPlainObject, mapAsync, range} from 'es-toolkit';
 import * as yup from 'yup';
 import {DAY_MS, HOUR_MS, TURKISH_OFFSET_MS, windowsOf} from './client';
-import {tolerating, type MarketplaceError} from './failures';
+import {meansNone, tolerating} from './failures';
 import {
   instantOf,
   linesOfPackage,
@@ -19,13 +19,10 @@ export const pageSchema = yup.object({
   totalCount: yup.number().nullable(),
 });
 
-export const meansNone = ({status}: MarketplaceError): boolean =>
-  status === 404;
-
 const bodiesIn = (list: unknown[]): Body[] => list.filter(isPlainObject);
 
 /** Any other spelling gets an empty list instead of an error. */
-function filterDate(epochMs: number): string {
+export function filterDate(epochMs: number): string {
   return new Date(epochMs + TURKISH_OFFSET_MS)
     .toISOString()
     .slice(0, 16)

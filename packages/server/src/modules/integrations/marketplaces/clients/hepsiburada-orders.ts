@@ -45,7 +45,7 @@ export function instantOf(date: string | null | undefined): Instant | null {
   return Number.isNaN(epochMs) ? null : new Date(epochMs).toISOString();
 }
 
-const moment = (): ReturnType<typeof text> =>
+export const moment = (): ReturnType<typeof text> =>
   text().transform(value => instantOf(value));
 
 const addressSchema = yup
@@ -219,7 +219,7 @@ export function readLines(
   tracking: Tracking = {},
   externalId = orderNumber,
 ): Reading {
-  return readOrder(orderNumber, () => {
+  return readOrder<Reading>(orderNumber, () => {
     const {items} = orderSchema.validateSync({items: bodies});
     const strange = items.find(line => !stateOf(line));
     if (strange) {

@@ -2,6 +2,8 @@ import {
   MARKETPLACE_NAMES,
   type CredentialsOf,
   type ImportedOrder,
+  type Instant,
+  type ReportedClaim,
   type ReportedListing,
 } from '@erp/domain';
 import {chunk, groupBy, mapAsync, uniq, uniqBy, xor} from 'es-toolkit';
@@ -9,6 +11,7 @@ import * as yup from 'yup';
 import {
   DAY_MS,
   HOUR_MS,
+  type BadOrder,
   type MarketplaceClient,
   type PullRequest,
   type PushResult,
@@ -16,6 +19,7 @@ import {
   type StockLevel,
 } from './client';
 import {MarketplaceError, tolerating} from './failures';
+import {readHepsiburadaClaims} from './hepsiburada-claims';
 import {HepsiburadaDesk} from './hepsiburada-desk';
 import {HepsiburadaListings} from './hepsiburada-listings';
 import {HepsiburadaLists, pageSchema, TOGETHER} from './hepsiburada-lists';
@@ -74,6 +78,7 @@ export class HepsiburadaClient implements MarketplaceClient {
   readonly listsAllUnpaid = true;
   readonly orders: HepsiburadaDesk;
   private readonly caller: Caller;
+  private readonly claims: string;
   private readonly openLines: string;
   private readonly catalogue: HepsiburadaListings;
   private readonly lists: HepsiburadaLists;
@@ -87,6 +92,8 @@ export class HepsiburadaClient implements MarketplaceClient {
   ) {
     const merchant = `merchantid/${encodeURIComponent(merchantId)}`;
     const packages = `${urls.orders}/packages/${merchant}`;
+    // Only here has it a capital I.
+    this.claims = `${urls.orders}/claims/merchantId/${encodeURIComponent(merchantId)}`;
     this.openLines = `${urls.orders}/orders/${merchant}`;
     this.listings = `${urls.listings}/listings/${merchant}`;
     this.caller = new Caller({
@@ -171,6 +178,18 @@ export class HepsiburadaClient implements MarketplaceClient {
       );
       yield await this.markItsOwn(readings.flat());
     }
+  }
+
+  readClaims(
+    since: Instant,
+    until: Instant,
+  ): Promise<Array<ReportedClaim | BadOrder>> {
+    return readHepsiburadaClaims(
+      this.caller,
+      this.claims,
+      Date.parse(since),
+      Date.parse(until),
+    );
   }
 
   readListings(): Promise<ReportedListing[]> {

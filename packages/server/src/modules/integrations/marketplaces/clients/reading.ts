@@ -38,6 +38,10 @@ export const percent = (): yup.NumberSchema<number> => money().max(100);
 export const items = (): yup.ArraySchema<unknown[], yup.AnyObject> =>
   yup.array().required();
 
+export function orderNumberIn(body: unknown): string {
+  return String((body as {orderNumber?: unknown} | null)?.orderNumber ?? '?');
+}
+
 export function badField(label: string, path: string): BadOrder {
   const fault = {
     en: `its field “${path}” is missing or not understood`,
@@ -70,7 +74,10 @@ export function readable<Item>(
 }
 
 /** The reading, or the field that spoiled it. */
-export function readOrder(label: string, read: () => Reading): Reading {
+export function readOrder<Read = Reading>(
+  label: string,
+  read: () => Read,
+): Read | BadOrder {
   try {
     return read();
   } catch (error) {

@@ -18,6 +18,7 @@ import {
   badField,
   count,
   money,
+  orderNumberIn,
   percent,
   readable,
   readOrder,
@@ -65,7 +66,7 @@ function withOldNames(names: Record<string, string>) {
     };
 }
 
-const moment = (): yup.NumberSchema<number> =>
+export const moment = (): yup.NumberSchema<number> =>
   yup.number().required().positive().lessThan(Date.UTC(3000, 0));
 
 const headSchema = yup
@@ -142,7 +143,8 @@ const saleSchema = yup
   .transform(withOldNames({packageTotalPrice: 'totalPrice'}));
 type Sale = yup.InferType<typeof saleSchema>;
 
-const instantOf = (epochMs: number): string => new Date(epochMs).toISOString();
+export const instantOf = (epochMs: number): string =>
+  new Date(epochMs).toISOString();
 
 /** `lineUnitPrice` is an average; each unit's own price is exact. */
 function grossOf(line: Sale['lines'][number]): Decimal {
@@ -249,10 +251,8 @@ function paymentMethodOf(sale: Sale): InternetPaymentMethod {
 
 /** Reads one shipment package, which is one order to us. */
 export function readPackage(body: unknown): Reading {
-  const label = String(
-    (body as {orderNumber?: unknown} | null)?.orderNumber ?? '?',
-  );
-  return readOrder(label, () => {
+  const label = orderNumberIn(body);
+  return readOrder<Reading>(label, () => {
     const head = headSchema.validateSync(body);
     if (!Object.hasOwn(STATES, head.status)) {
       return unknownStatus(label, head.shipmentPackageId, head.status);

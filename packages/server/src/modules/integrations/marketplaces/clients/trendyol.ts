@@ -1,6 +1,8 @@
 import {
   MARKETPLACE_NAMES,
   type CredentialsOf,
+  type Instant,
+  type ReportedClaim,
   type ReportedListing,
 } from '@erp/domain';
 import {delay} from 'es-toolkit';
@@ -9,6 +11,7 @@ import {
   DAY_MS,
   TURKISH_OFFSET_MS,
   windowsOf,
+  type BadOrder,
   type MarketplaceClient,
   type PullRequest,
   type PushResult,
@@ -17,6 +20,7 @@ import {
 } from './client';
 import {Caller, type Patience} from './http';
 import {items, text} from './reading';
+import {readTrendyolClaims} from './trendyol-claims';
 import {TrendyolDesk} from './trendyol-desk';
 import {readTrendyolListings} from './trendyol-listings';
 import {readPackage} from './trendyol-orders';
@@ -148,6 +152,18 @@ export class TrendyolClient implements MarketplaceClient {
           item.requestItem.barcode ?? '',
           item.failureReasons?.join(' ') || 'FAILED',
         ]),
+    );
+  }
+
+  readClaims(
+    since: Instant,
+    until: Instant,
+  ): Promise<Array<ReportedClaim | BadOrder>> {
+    return readTrendyolClaims(
+      this.caller,
+      this.url('order', 'claims'),
+      Date.parse(since),
+      Date.parse(until),
     );
   }
 

@@ -1,0 +1,25 @@
+import type {en} from './en';
+
+export const tr: typeof en = {
+  title: 'Hakedişler',
+  unsettled: 'Açık faturalar',
+  recorded: 'Kaydedilenler',
+  search: 'Sipariş numaralarını yapıştırın',
+  upTo: 'Bu tarihe kadar kesilenler',
+  orderNumber: 'Sipariş no',
+  buyer: 'Alıcı',
+  nothingOpen: 'Eşleşen açık {{name}} faturası yok.',
+  none: 'Henüz hakediş yok. Hakedişin ödediği faturaları seçin.',
+  record: 'Hakediş kaydet',
+  invoices_one: 'Bir fatura',
+  invoices_other: '{{count}} fatura',
+  refund: 'Düşülen iade {{number}}',
+  expected: 'Gelmesi gereken',
+  amount: 'Hesaba geçen tutar',
+  date: 'Tarih',
+  reference: 'Referans',
+  saved: 'Hakediş kaydedildi.',
+  voided: 'İptal edildi',
+  void: 'Hakedişi iptal et',
+  voidMessage: 'Faturaları ve iadeleri yeniden açılır.',
+};
