@@ -164,3 +164,14 @@ test('Reports follow the range, and keep their last answer offline', async ({
   await page.context().setOffline(false);
   await expect(figures(page)).toHaveCount(6);
 });
+
+test('a large amount stays on one line of its card', async ({page, api}) => {
+  const [{id: variantId}] = (await api.addProduct()).variants;
+  const lines = [{variantId, qty: 1, unitPrice: '106608.99'}];
+  await api.addInvoice({contactId: (await api.addContact()).id, lines});
+  await signIn(page, api);
+  await expect(figures(page).first()).toHaveText('₺127,930.79');
+  const heightOf = async (at: number) =>
+    (await figures(page).nth(at).boundingBox())!.height;
+  expect(await heightOf(0)).toBe(await heightOf(1));
+});

@@ -124,6 +124,7 @@ test('the Dashboard’s figures, at the edges of their definitions', async () =>
 
   const {days, ...cards} = await device.store.read(dashboardFigures, today);
   expect(cards).toEqual({
+    todayReturned: null,
     todaySales: {count: 3, total: '70.00'},
     openOrders: {count: 4, total: '39.00'},
     unpaidInvoices: {count: 2, total: '164.00'},

@@ -1,6 +1,7 @@
 import {
   Card,
   Column,
+  figureFit,
   Icon,
   IconTile,
   Row,
@@ -9,9 +10,8 @@ import {
   type IconName,
   type Tone,
 } from '@erp/ui';
-import {clamp} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 export interface FigureCardProps {
   label: string;
@@ -23,10 +23,7 @@ export interface FigureCardProps {
   testID: string;
 }
 
-/** The mean width of an amount's digits and marks, as a share of the font size. */
-const DIGIT_WIDTH = 0.57;
-
-/** One figure of the Dashboard. The type shrinks so that `longest` characters fit: an amount is never cut. */
+/** One figure of the Dashboard. The type shrinks so that all the cards' `figures` fit: an amount is never cut. */
 export function FigureCard({
   label,
   figure,
@@ -34,14 +31,18 @@ export function FigureCard({
   icon,
   tone,
   width,
-  longest,
+  figures,
   columns,
   ...card
-}: FigureCardProps &
-  Record<'width' | 'longest' | 'columns', number>): ReactElement {
-  const {fontScale} = useWindowDimensions();
-  const room = (width - 2 * space.md) / fontScale;
-  const fontSize = clamp(Math.floor(room / (longest * DIGIT_WIDTH)), 12, 26);
+}: FigureCardProps & {
+  width: number;
+  columns: number;
+  figures: string[];
+}): ReactElement {
+  const room = width - 2 * space.md;
+  const fontSize = Math.min(
+    ...figures.map(each => figureFit(each, room, 26).fontSize),
+  );
   return (
     <Card {...card} style={[styles.card, {flexBasis: `${80 / columns}%`}]}>
       <Row justify="space-between">

@@ -65,7 +65,7 @@ export function FigureGrid({
   ];
   const columns = room < ROOM_FOR_FOUR ? 2 : 4;
   const width = (room - (columns - 1) * space.md) / columns;
-  const longest = Math.max(...cards.map(card => card.figure.length));
+  const figures = cards.map(card => card.figure);
   return (
     <Row
       wrap
@@ -80,7 +80,7 @@ export function FigureGrid({
         <FigureCard
           key={card.testID}
           {...card}
-          {...{width, longest, columns}}
+          {...{width, figures, columns}}
         />
       ))}
     </Row>
