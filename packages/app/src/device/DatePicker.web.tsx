@@ -33,7 +33,7 @@ export function DatePicker({
         max={max}
         style={{
           ...overlay,
-          opacity: usesKeys || isUnusable ? 1 : 0,
+          opacity: Number(usesKeys || isUnusable),
           color: palette.text,
           backgroundColor: palette.surface,
         }}
