@@ -26,12 +26,16 @@ test('a counter sale takes 3 taps with change; offline it is exchanged, and invo
   await expectStock(api, mug, '17 / 0');
 
   await goOffline(app);
-  await scan(app, '2*TS-S');
-  await tapsOf(
-    button(app, 'Sell now'),
+  await button(app, 'Scan a barcode').click();
+  await expect(sheet(app)).toContainText(/camera (is not allowed|can be used)/);
+  await field(sheet(app), 'Type or scan a code').click();
+  await scan(app, 'TS-S', 'TS-S');
+  await expect(shown(app, 'scan-total')).toContainText('240.00');
+  expect(await tapsOf(
+    inSheet(app, 'Sell now'),
     sheet(app).getByRole('radio', {name: 'Card'}),
     inSheet(app, 'Complete sale'),
-  );
+  )).toBe(3);
   await expect(lastSale).toContainText('issued once connected');
   await tapsOf(
     lastSale.getByRole('button'),

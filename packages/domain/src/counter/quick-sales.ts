@@ -70,7 +70,7 @@ export function likelyTenders(due: Decimal): Decimal[] {
   );
   return uniq(sums)
     .filter(sum => sum !== due)
-    .slice(0, 4);
+    .slice(0, 3);
 }
 
 export const sellOrder = defineCommand({

@@ -100,6 +100,8 @@ async function bringBack(
         id: input.returnId,
         invoiceId: invoice.id,
         baseVersion: undefined,
+        // A sale that was made offline may be invoiced a day after its goods came back.
+        date: [input.date, invoice.issueDate].sort().pop() ?? undefined,
       },
       input.exchange?.id,
     );

@@ -1,27 +1,21 @@
-import {itemByCode} from '@erp/client';
 import {
-  findProduct,
   isLive,
   itemName,
-  liveItemsOf,
   MARKETPLACE_NAMES,
   type Item,
   type Marketplace,
-  type ProductWithVariants,
 } from '@erp/domain';
 import {
   Column,
   ConfirmSheet,
-  SearchField,
   Sheet,
   showToast,
   Text,
-  useIsWide,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useStore, withRetryToast} from '../../../data';
+import {withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
-import {ProductList, VariantPicker} from '../../catalog';
+import {useItemSearch} from '../../catalog';
 
 function Named({label, name}: {label: string; name: string}): ReactElement {
   return (
@@ -46,19 +40,9 @@ export function MappingSheet({
   onClose: () => void;
 }): ReactElement {
   const t = useT('marketplaces');
-  const store = useStore();
-  const wide = useIsWide();
-  const [search, setSearch] = useState('');
-  const [product, setProduct] = useState<ProductWithVariants>();
   const [item, setItem] = useState<Item>();
+  const search = useItemSearch({label: t('mapping.search'), noProducts: t('mapping.noProducts')}, found => isLive(found) && setItem(found));
   const name = MARKETPLACE_NAMES[marketplace];
-
-  async function open(productId: string): Promise<void> {
-    const chosen = await findProduct(store.local.records, productId);
-    const [only, another] = chosen ? liveItemsOf(chosen) : [];
-    if (another) setProduct(chosen);
-    else setItem(only);
-  }
 
   async function map(chosen: Item): Promise<void> {
     await onMap(chosen.variant.id);
@@ -86,41 +70,8 @@ export function MappingSheet({
       </ConfirmSheet>
     );
   }
-  if (product) {
-    return (
-      <VariantPicker
-        product={product}
-        onPick={variant => setItem({product, variant})}
-        onClose={() => setProduct(undefined)}
-      />
-    );
-  }
   return (
-    <Sheet
-      fill
-      title={t('mapping.title')}
-      subtitle={sold}
-      onClose={onClose}
-      header={
-        <SearchField
-          autoFocus={wide}
-          label={t('mapping.search')}
-          value={search}
-          onChangeText={setSearch}
-          onSubmit={code =>
-            void withRetryToast(async () => {
-              const found = await store.read(itemByCode, code);
-              if (found && isLive(found)) setItem(found);
-            })
-          }
-        />
-      }
-    >
-      <ProductList
-        filter={{search}}
-        empty={{message: t('mapping.noProducts')}}
-        onPress={id => void withRetryToast(() => open(id))}
-      />
+<Sheet fill title={t('mapping.title')} subtitle={sold} onClose={onClose} header={search.field}>{search.results}
     </Sheet>
   );
 }

@@ -1,9 +1,7 @@
 import type {OrderView} from '@erp/client';
 import {
   amountsIncludeVat,
-  exact,
   field,
-  readQuantity,
   takesExchanges,
   type Item,
   type ReturnableLine,
@@ -80,14 +78,8 @@ export function ReturnForm({
 
   function give(item: Item): void {
     setExchanging(undefined);
-    if (!line) return entry.give(item, '1');
-    const {qty} = readQuantity(entry.typed[line.id]?.qty ?? '');
-    const one = exact(line.left.qty).lt(1) ? line.left.qty : '1';
-    if (qty === '0') entry.type(line.id, {qty: one});
-    const isFirst = Object.values(entry.given).every(
-      each => each.item.product.id !== item.product.id,
-    );
-    entry.give(item, isFirst && qty !== '0' ? qty : one);
+    if (line) entry.exchange(line, item);
+    else entry.give(item, '1');
   }
 
   async function finish({
@@ -145,7 +137,7 @@ export function ReturnForm({
           />
           <DateField
             label={t('fields.date')}
-            max={format.today()}
+            min={invoice.issueDate ?? undefined} max={format.today()}
             value={notes.date}
             onChange={date => setNotes({...notes, date})}
           />

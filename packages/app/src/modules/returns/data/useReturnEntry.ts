@@ -1,22 +1,5 @@
 import {itemByCode, returnPreview, type OrderView} from '@erp/client';
-import {
-  checkOff,
-  exact,
-  isLive,
-  itemName,
-  itemWithCode,
-  readQuantity,
-  readTypedReturn,
-  takesExchanges,
-  toQuantity,
-  type Decimal,
-  type Item,
-  type ReturnableLine,
-  type ReturnGoodsInput,
-  type ReturnOutcome,
-  type TypedReturn,
-  type Wording,
-} from '@erp/domain';
+import {checkOff, exact, isLive, itemName, itemWithCode, readQuantity, readTypedReturn, sumOf, takesExchanges, toQuantity, type Decimal, type Item, type ReturnableLine, type ReturnGoodsInput, type ReturnOutcome, type TypedReturn, type Wording} from '@erp/domain';
 import {isEqual, mapValues, omit} from 'es-toolkit';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useLocalQuery, useStore, useWorkspace} from '../../../data';
@@ -26,6 +9,8 @@ import {useScanOutcome, type ScanOutcome} from '../../orders';
 export interface Given {
   item: Item;
   text: string;
+  /** The line that it was chosen for. */
+  lineId?: string;
 }
 
 interface Chosen {
@@ -46,6 +31,8 @@ export interface ReturnEntry extends Chosen {
   scanned?: ScanOutcome;
   type(lineId: string, edits: TypedReturn): void;
   takeAll(): void;
+  /** Gives the item for those of the line that nothing replaces yet, or else for one more. */
+  exchange(line: ReturnableLine, item: Item): void;
   give(item: Item, more: Decimal): void;
   /** Null takes it off. */
   typeGiven(item: Item, text: string | null): void;
@@ -98,15 +85,15 @@ export function useReturnEntry(
     [update],
   );
 
-  function typeGiven(item: Item, text: string | null): void {
+  function typeGiven(item: Item, text: string | null, lineId?: string): void {
     const {given} = latest.current;
     const {id} = item.variant;
     update({
-      given: text === null ? omit(given, [id]) : {...given, [id]: {item, text}},
+      given: text === null ? omit(given, [id]) : {...given, [id]: {item, text, lineId: lineId ?? given[id]?.lineId}},
     });
   }
 
-  function give(item: Item, more: Decimal): void {
+  function give(item: Item, more: Decimal, lineId?: string): void {
     if (!isLive(item))
       return report({
         good: false,
@@ -115,8 +102,17 @@ export function useReturnEntry(
     const {qty} = readQuantity(
       latest.current.given[item.variant.id]?.text ?? '',
     );
-    typeGiven(item, toQuantity(exact(qty).plus(more)));
+    typeGiven(item, toQuantity(exact(qty).plus(more)), lineId);
     report(undefined);
+  }
+
+  function exchange({id, left}: ReturnableLine, item: Item): void {
+    const {typed, given} = latest.current;
+    const back = exact(readQuantity(typed[id]?.qty ?? '').qty);
+    const replacing = Object.values(given).filter(each => each.lineId === id);
+    const unmatched = back.minus(sumOf(replacing.map(({text}) => readQuantity(text).qty)));
+    if (unmatched.lte(0)) type(id, {qty: back.plus(1).gt(left.qty) ? left.qty : toQuantity(back.plus(1))});
+    give(item, unmatched.gt(0) ? toQuantity(unmatched) : '1', id);
   }
 
   async function scan(code: string): Promise<void> {
@@ -188,6 +184,7 @@ export function useReturnEntry(
     type,
     typeGiven,
     give,
+    exchange,
     scan,
     takeAll: () =>
       update({

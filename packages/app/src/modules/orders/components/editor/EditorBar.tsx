@@ -1,7 +1,7 @@
 import type {OrderEditing} from '@erp/client';
 import {hasFault, itemName, type Override} from '@erp/domain';
 import {ActionBar, Button, Notice, showToast} from '@erp/ui';
-import {useContext, useState, type ReactElement} from 'react';
+import {useContext, useImperativeHandle, useState, type ReactElement, type Ref} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   describeFailure,
@@ -54,7 +54,9 @@ function EditorHeader({
 }
 
 /** The live totals, and Confirm or Sell now for a draft, or Save for any other order. */
-export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
+export function EditorBar({editing, ref}: {editing: OrderEditing;
+/** Gets the press of its main button. */
+ref?: Ref<() => unknown>}): ReactElement {
   const t = useT('orders');
   const format = useFormat();
   const {replace} = useAppNavigation();
@@ -111,7 +113,9 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
     const ordered = entry.lines.map(line => items.get(line.variantId ?? ''));
     return isDraft ? archived.confirm(ordered, step) : step();
   }
-  useKeys({'Ctrl+Enter': !isEmpty && (() => submit())});
+  const press = (): unknown => !isEmpty && submit();
+  useImperativeHandle(ref, () => press);
+  useKeys({'Ctrl+Enter': press});
 
   return (
     <>
@@ -139,7 +143,7 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
       >
         <LiveTotal editing={editing} />
         <Button
-          icon={sells ? 'cash-register' : 'check'}
+          icon={sells ? undefined : 'check'}
           label={
             sells
               ? t('counter.sell')
@@ -147,7 +151,7 @@ export function EditorBar({editing}: {editing: OrderEditing}): ReactElement {
           }
           disabled={isEmpty}
           style={styles.main}
-          onPress={() => submit()}
+          onPress={press}
         />
       </ActionBar>
       {paying && (

@@ -12,18 +12,13 @@ import {
   useIsWide,
 } from '@erp/ui';
 import {clamp} from 'es-toolkit';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import {useCallback, useContext, useEffect, useRef, useState, type ReactElement} from 'react';
 import {Keyboard, View, type TextInput} from 'react-native';
 import {usePagedQuery} from '../../../../data';
 import {ScanSheet, ScanTarget, useT} from '../../../../shared';
 import {RestoreItemSheet} from '../../../catalog';
 import {ScanResult} from '../ScanResult';
+import {CounterContext} from '../counter/counter';
 import {ProductResults} from '../picker/ProductResults';
 import {useItemPicker} from '../picker/useItemPicker';
 import {VariantSheet} from '../picker/VariantSheet';
@@ -52,6 +47,8 @@ export function EditorBody({
   const discountPct = useEditing(editing, ({terms}) => terms.discountPct);
   const [browsing, setBrowsing] = useState(false);
   const [scanning, setScanning] = useState(false);
+  const isCounter = useContext(CounterContext) !== null;
+  const sell = useRef<() => unknown>(null);
   const search = useRef<TextInput>(null);
   const picker = useItemPicker(editing, wide);
   const products = usePagedQuery(productList, {search: picker.term});
@@ -155,7 +152,7 @@ export function EditorBody({
             </View>
             {seeking && <View style={styles.cover}>{results}</View>}
           </View>
-          <EditorBar editing={editing} />
+          <EditorBar ref={sell} editing={editing} />
         </View>
       </View>
       {picker.opened && (
@@ -176,8 +173,8 @@ export function EditorBody({
             <LiveTotal editing={editing} testID="scan-total" />
             <Button
               grow
-              label={t('common:done')}
-              onPress={() => setScanning(false)}
+              label={t(isCounter ? 'counter.sell' : 'common:done')}
+              onPress={() => {setScanning(false); if (isCounter) sell.current?.();}}
             />
           </>
         }
