@@ -31,11 +31,13 @@ test('a counter sale takes 3 taps with change; offline it is exchanged, and invo
   await field(sheet(app), 'Type or scan a code').click();
   await scan(app, 'TS-S', 'TS-S');
   await expect(shown(app, 'scan-total')).toContainText('240.00');
-  expect(await tapsOf(
-    inSheet(app, 'Sell now'),
-    sheet(app).getByRole('radio', {name: 'Card'}),
-    inSheet(app, 'Complete sale'),
-  )).toBe(3);
+  expect(
+    await tapsOf(
+      inSheet(app, 'Sell now'),
+      sheet(app).getByRole('radio', {name: 'Card'}),
+      inSheet(app, 'Complete sale'),
+    ),
+  ).toBe(3);
   await expect(lastSale).toContainText('issued once connected');
   await tapsOf(
     lastSale.getByRole('button'),

@@ -149,9 +149,19 @@ export function eInvoiceParties({
     company.taxOffice && company.address && company.district && company.city;
   const buyer = {...partyOf(contact), ...omitBy(party, isNull)};
   // Marketplaces withhold most consumers' identity numbers, and nobody asks a walk-in for one.
-  const unnamed = invoice.channel === 'direct' && !contact.walkIn ? null : ANONYMOUS_TAX_NUMBER;
+  const unnamed =
+    invoice.channel === 'direct' && !contact.walkIn
+      ? null
+      : ANONYMOUS_TAX_NUMBER;
   return {
-    party: {...buyer, taxNumber: buyer.taxNumber ?? unnamed, ...(contact.walkIn && {district: buyer.district ?? current.district, city: buyer.city ?? current.city})},
+    party: {
+      ...buyer,
+      taxNumber: buyer.taxNumber ?? unnamed,
+      ...(contact.walkIn && {
+        district: buyer.district ?? current.district,
+        city: buyer.city ?? current.city,
+      }),
+    },
     company: {
       ...(wasComplete ? company : current),
       // The workspace's name only stands in until there is a legal one.

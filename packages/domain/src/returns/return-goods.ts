@@ -266,6 +266,7 @@ export const returnGoods = defineCommand({
     title: {en: 'Return', tr: 'İade'},
     effect: 'addition',
     shows: ['refundAmount', 'paidAmount'],
+    booksMoney: true,
     remedies(refusal, input) {
       const alone = withoutReturn(input);
       if (refusal.code === 'OVERPAYMENT') {

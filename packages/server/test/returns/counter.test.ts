@@ -108,11 +108,22 @@ describe('a counter sale', () => {
   test('a customer over their limit may pay in full and exchange evenly, but take nothing more on account', async () => {
     const {owner, contact, order, invoice, act, line, other} = await counter();
     const {orderId} = await invoice([line(2)]);
-    await owner.patch(`/contacts/${contact.id}`, {baseVersion: 1, creditLimit: 0});
+    await owner.patch(`/contacts/${contact.id}`, {
+      baseVersion: 1,
+      creditLimit: 0,
+    });
     const {id} = await order([line(1)]);
-    expect((await act(id, 'sell', {amount: 119, method: 'cash'})).code).toBe('CREDIT_LIMIT');
-    expect((await act(id, 'sell', {amount: 120, method: 'cash'})).status).toBe('shipped');
-    const exchange = qty => act(orderId, 'return', {lines: [line(1)], exchange: {lines: [{variantId: other.id, qty}]}});
+    expect((await act(id, 'sell', {amount: 119, method: 'cash'})).code).toBe(
+      'CREDIT_LIMIT',
+    );
+    expect((await act(id, 'sell', {amount: 120, method: 'cash'})).status).toBe(
+      'shipped',
+    );
+    const exchange = qty =>
+      act(orderId, 'return', {
+        lines: [line(1)],
+        exchange: {lines: [{variantId: other.id, qty}]},
+      });
     expect((await exchange(2)).code).toBe('CREDIT_LIMIT');
     expect((await exchange(1)).payable).toBe('0.00');
   });
@@ -125,8 +136,17 @@ describe('a counter sale', () => {
     const home = `/workspaces/${owner.workspace.id}`;
     await owner.patch(home, {baseVersion: 1, taxNumber: SELLER_TAX_NUMBER});
     const profile = await owner.put('/einvoice-profile', PROFILE);
-    const facts = {invoice, contact: walkIn, workspace: await owner.get(home), profile};
-    expect(eInvoiceParties(facts).party).toMatchObject({taxNumber: '11111111111', district: PROFILE.district, city: PROFILE.city});
+    const facts = {
+      invoice,
+      contact: walkIn,
+      workspace: await owner.get(home),
+      profile,
+    };
+    expect(eInvoiceParties(facts).party).toMatchObject({
+      taxNumber: '11111111111',
+      district: PROFILE.district,
+      city: PROFILE.city,
+    });
   });
 
   test('one walk-in’s credit never pays for another’s sale', async () => {

@@ -13,12 +13,21 @@ test('the check of the books finds a return that differs from its invoice, its c
   async function faultsWith(...returns) {
     const found = [];
     for await (const fault of returnFaults(async function* (name) {
-      yield* {returns, movements}[name] ?? changes.filter(each => each.collection === name).map(each => each.record);
+      yield* (
+        {returns, movements}[name] ??
+        changes
+          .filter(each => each.collection === name)
+          .map(each => each.record)
+      );
     }))
       found.push(fault);
     return found.join('\n');
   }
   expect(await faultsWith(made)).toBe('');
-  expect(await faultsWith(made, {...made, id: 'twin'})).toMatch(/More was returned.*credits its contact 0\.00.*stock movements/s);
-  expect(await faultsWith()).toMatch(/0 standing returns.*credited, but missing/s);
+  expect(await faultsWith(made, {...made, id: 'twin'})).toMatch(
+    /More was returned.*credits its contact 0\.00.*stock movements/s,
+  );
+  expect(await faultsWith()).toMatch(
+    /0 standing returns.*credited, but missing/s,
+  );
 });

@@ -129,8 +129,8 @@ export class History {
     for (const invoice of this.paymentsDue.get(daysAgo) ?? []) {
       await this.pay(invoice);
       if (invoice.channel === 'direct' && invoice.number?.endsWith('7')) {
- await this.takeBack(invoice);
-}
+        await this.takeBack(invoice);
+      }
     }
   }
 
@@ -192,7 +192,11 @@ export class History {
   }
 
   private async takeBack({id, lines}: Invoice): Promise<void> {
-    await this.clerk.post('/returns', {invoiceId: id, lines: [{id: lines[0]?.id, qty: 1}], reason: 'Yanlış ürün'});
+    await this.clerk.post('/returns', {
+      invoiceId: id,
+      lines: [{id: lines[0]?.id, qty: 1}],
+      reason: 'Yanlış ürün',
+    });
   }
 
   private async pay({id, channel, grandTotal}: Invoice): Promise<void> {

@@ -5,13 +5,7 @@ import {
   type Item,
   type Marketplace,
 } from '@erp/domain';
-import {
-  Column,
-  ConfirmSheet,
-  Sheet,
-  showToast,
-  Text,
-} from '@erp/ui';
+import {Column, ConfirmSheet, Sheet, showToast, Text} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {withRetryToast} from '../../../data';
 import {useT} from '../../../shared';
@@ -41,7 +35,10 @@ export function MappingSheet({
 }): ReactElement {
   const t = useT('marketplaces');
   const [item, setItem] = useState<Item>();
-  const search = useItemSearch({label: t('mapping.search'), noProducts: t('mapping.noProducts')}, found => isLive(found) && setItem(found));
+  const search = useItemSearch(
+    {label: t('mapping.search'), noProducts: t('mapping.noProducts')},
+    found => isLive(found) && setItem(found),
+  );
   const name = MARKETPLACE_NAMES[marketplace];
 
   async function map(chosen: Item): Promise<void> {
@@ -71,7 +68,14 @@ export function MappingSheet({
     );
   }
   return (
-<Sheet fill title={t('mapping.title')} subtitle={sold} onClose={onClose} header={search.field}>{search.results}
+    <Sheet
+      fill
+      title={t('mapping.title')}
+      subtitle={sold}
+      onClose={onClose}
+      header={search.field}
+    >
+      {search.results}
     </Sheet>
   );
 }

@@ -89,7 +89,12 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
   const toPack = useToPackLink();
   useHeader({
     actions: [
-      kind === 'sales' && may('salesInvoices') && {icon: 'cash-register', label: t('actions.sell'), onPress: () => navigate('Counter')},
+      kind === 'sales' &&
+        may('salesInvoices') && {
+          icon: 'cash-register',
+          label: t('actions.sell'),
+          onPress: () => navigate('Counter'),
+        },
       kind === 'sales' && toPack,
       {
         icon: 'receipt-text-outline',

@@ -137,7 +137,8 @@ export function ReturnForm({
           />
           <DateField
             label={t('fields.date')}
-            min={invoice.issueDate ?? undefined} max={format.today()}
+            min={invoice.issueDate ?? undefined}
+            max={format.today()}
             value={notes.date}
             onChange={date => setNotes({...notes, date})}
           />

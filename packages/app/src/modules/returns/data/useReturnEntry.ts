@@ -1,5 +1,23 @@
 import {itemByCode, returnPreview, type OrderView} from '@erp/client';
-import {checkOff, exact, isLive, itemName, itemWithCode, readQuantity, readTypedReturn, sumOf, takesExchanges, toQuantity, type Decimal, type Item, type ReturnableLine, type ReturnGoodsInput, type ReturnOutcome, type TypedReturn, type Wording} from '@erp/domain';
+import {
+  checkOff,
+  exact,
+  isLive,
+  itemName,
+  itemWithCode,
+  readQuantity,
+  readTypedReturn,
+  sumOf,
+  takesExchanges,
+  toQuantity,
+  type Decimal,
+  type Item,
+  type ReturnableLine,
+  type ReturnGoodsInput,
+  type ReturnOutcome,
+  type TypedReturn,
+  type Wording,
+} from '@erp/domain';
 import {isEqual, mapValues, omit} from 'es-toolkit';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useLocalQuery, useStore, useWorkspace} from '../../../data';
@@ -89,7 +107,10 @@ export function useReturnEntry(
     const {given} = latest.current;
     const {id} = item.variant;
     update({
-      given: text === null ? omit(given, [id]) : {...given, [id]: {item, text, lineId: lineId ?? given[id]?.lineId}},
+      given:
+        text === null
+          ? omit(given, [id])
+          : {...given, [id]: {item, text, lineId: lineId ?? given[id]?.lineId}},
     });
   }
 
@@ -110,8 +131,13 @@ export function useReturnEntry(
     const {typed, given} = latest.current;
     const back = exact(readQuantity(typed[id]?.qty ?? '').qty);
     const replacing = Object.values(given).filter(each => each.lineId === id);
-    const unmatched = back.minus(sumOf(replacing.map(({text}) => readQuantity(text).qty)));
-    if (unmatched.lte(0)) type(id, {qty: back.plus(1).gt(left.qty) ? left.qty : toQuantity(back.plus(1))});
+    const unmatched = back.minus(
+      sumOf(replacing.map(({text}) => readQuantity(text).qty)),
+    );
+    if (unmatched.lte(0))
+      type(id, {
+        qty: back.plus(1).gt(left.qty) ? left.qty : toQuantity(back.plus(1)),
+      });
     give(item, unmatched.gt(0) ? toQuantity(unmatched) : '1', id);
   }
 

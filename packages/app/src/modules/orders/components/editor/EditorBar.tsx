@@ -1,7 +1,13 @@
 import type {OrderEditing} from '@erp/client';
 import {hasFault, itemName, type Override} from '@erp/domain';
 import {ActionBar, Button, Notice, showToast} from '@erp/ui';
-import {useContext, useImperativeHandle, useState, type ReactElement, type Ref} from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   describeFailure,
@@ -54,9 +60,14 @@ function EditorHeader({
 }
 
 /** The live totals, and Confirm or Sell now for a draft, or Save for any other order. */
-export function EditorBar({editing, ref}: {editing: OrderEditing;
-/** Gets the press of its main button. */
-ref?: Ref<() => unknown>}): ReactElement {
+export function EditorBar({
+  editing,
+  ref,
+}: {
+  editing: OrderEditing;
+  /** Gets the press of its main button. */
+  ref?: Ref<() => unknown>;
+}): ReactElement {
   const t = useT('orders');
   const format = useFormat();
   const {replace} = useAppNavigation();

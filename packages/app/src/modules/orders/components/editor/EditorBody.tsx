@@ -12,7 +12,14 @@ import {
   useIsWide,
 } from '@erp/ui';
 import {clamp} from 'es-toolkit';
-import {useCallback, useContext, useEffect, useRef, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {Keyboard, View, type TextInput} from 'react-native';
 import {usePagedQuery} from '../../../../data';
 import {ScanSheet, ScanTarget, useT} from '../../../../shared';
@@ -174,7 +181,10 @@ export function EditorBody({
             <Button
               grow
               label={t(isCounter ? 'counter.sell' : 'common:done')}
-              onPress={() => {setScanning(false); if (isCounter) sell.current?.();}}
+              onPress={() => {
+                setScanning(false);
+                if (isCounter) sell.current?.();
+              }}
             />
           </>
         }
