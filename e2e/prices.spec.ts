@@ -79,6 +79,7 @@ test('a list is typed offline, given to a customer, and goes through a file', as
   await field(page, 'Standing discount').fill('5');
   await field(page, 'Credit limit').fill('1000');
   await button(page, 'Save').click();
+  await button(page, /^Details/).click();
   await expect(page.getByText('Credit limit · ₺1,000.00 left')).toBeVisible();
   await expect
     .poll(() => api.get(`/contacts/${customer.id}`))

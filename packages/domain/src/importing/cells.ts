@@ -127,3 +127,11 @@ export function readCode(cell: SheetCell): Reading {
       }
     : code;
 }
+
+/** A number format puts thousands marks into a barcode of 12 to 15 digits, or decimals after it. */
+const FORMATTED_BARCODE = /^((?:\d{1,3}[.,\s]?)?\d{3}(?:[.,\s]?\d{3}){3})(?:[.,]00?)?$/;
+
+export function readBarcode(cell: SheetCell): Reading {
+  const [, digits] = FORMATTED_BARCODE.exec(cellText(cell)) ?? [];
+  return digits?.replace(/\D/g, '') ?? readCode(cell);
+}

@@ -8,6 +8,7 @@ import {
   formulaFault,
   priceHeaderFault,
   priceTermsReader,
+  readBarcode,
   readCode,
   readSheet,
   validRow,
@@ -170,7 +171,7 @@ export function readCatalogue(
     cells: {
       sku: readCode,
       productSku: readCode,
-      barcode: readCode,
+      barcode: readBarcode,
       category: readCategory,
       unit: readUnit,
       vatRate: 'percent',

@@ -3,6 +3,7 @@ import {
   findPriceTable,
   priceHeaderFault,
   priceTermsReader,
+  readBarcode,
   readCode,
   readSheet,
   readVatFlag,
@@ -57,7 +58,7 @@ export function readPriceSheet(
     cells: {
       sku: readCode,
       productSku: readCode,
-      barcode: readCode,
+      barcode: readBarcode,
       salePrice: 'number',
       variantPrice: 'number',
       pricesIncludeVat: readVatFlag,
