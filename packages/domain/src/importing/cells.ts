@@ -129,7 +129,8 @@ export function readCode(cell: SheetCell): Reading {
 }
 
 /** A number format puts thousands marks into a barcode of 12 to 15 digits, or decimals after it. */
-const FORMATTED_BARCODE = /^((?:\d{1,3}[.,\s]?)?\d{3}(?:[.,\s]?\d{3}){3})(?:[.,]00?)?$/;
+const FORMATTED_BARCODE =
+  /^((?:\d{1,3}[.,\s]?)?\d{3}(?:[.,\s]?\d{3}){3})(?:[.,]00?)?$/;
 
 export function readBarcode(cell: SheetCell): Reading {
   const [, digits] = FORMATTED_BARCODE.exec(cellText(cell)) ?? [];

@@ -42,14 +42,18 @@ describe("the products' import", () => {
     },
   );
 
-  test.each(['8.690.000.000.012', '8,690,000,000,012.00', '8 690 000 000 012', '8690000000012.0'])(
-    'reads the barcode %s without its number format',
-    async barcode => {
-      const owner = await server.owner();
-      await importProducts(owner, `SKU;Ad;Fiyat;Barkod\nA;Çay;5;${barcode}`);
-      expect(await owner.list('products')).toMatchObject([{variants: [{barcode: '8690000000012'}]}]);
-    },
-  );
+  test.each([
+    '8.690.000.000.012',
+    '8,690,000,000,012.00',
+    '8 690 000 000 012',
+    '8690000000012.0',
+  ])('reads the barcode %s without its number format', async barcode => {
+    const owner = await server.owner();
+    await importProducts(owner, `SKU;Ad;Fiyat;Barkod\nA;Çay;5;${barcode}`);
+    expect(await owner.list('products')).toMatchObject([
+      {variants: [{barcode: '8690000000012'}]},
+    ]);
+  });
 
   test('takes the VAT out of a purchase price, by the rate of the row or else the default', async () => {
     const owner = await server.owner();

@@ -7,11 +7,13 @@ export function OldAndNew({
   from,
   to,
   note,
+  detail,
 }: {
   name: string;
   from: string;
   to?: string;
   note?: string;
+  detail?: string;
 }): ReactElement {
   const styles = useStyles();
   return (
@@ -26,6 +28,11 @@ export function OldAndNew({
           <Text variant="caption">{`· ${note}`}</Text>
         )}
       </Row>
+      {detail && (
+        <Text variant="caption" style={styles.detail}>
+          {detail}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -38,5 +45,6 @@ const useStyles = makeStyles(palette => ({
     borderBottomColor: palette.divider,
   },
   name: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  detail: {width: '100%'},
   figures: {flexShrink: 1},
 }));

@@ -51,10 +51,11 @@ function PreviewRow({
   const next = rule ? priceByRule(basePrice, rule) : oldPrice;
   return (
     <OldAndNew
-      name={
+      name={name}
+      detail={
         oldPrice && oldPrice !== basePrice
-          ? `${name}\n${t('table.standard')} ${money(basePrice)}`
-          : name
+          ? `${t('table.standard')} ${money(basePrice)}`
+          : undefined
       }
       from={money(oldPrice ?? basePrice)}
       to={next && next !== oldPrice ? money(next) : undefined}
