@@ -15,6 +15,7 @@ import {
 } from '@erp/domain';
 import {parseRows, TABLE_OF} from '@erp/store';
 import {sql} from 'kysely';
+import {needsMigration} from '../platform/database/migrate';
 import type {Database} from '../platform/database/tables';
 import {accountFaults} from './account-faults';
 import {inSnapshot, type Snapshot} from './snapshot';
@@ -222,9 +223,14 @@ async function fileFaults({kind, db}: Snapshot): Promise<string[]> {
 }
 
 /** Verifies the identities that every write must keep. It only reads, so servers may go on running. */
-export function checkBooks(
+export async function checkBooks(
   database: Database,
 ): Promise<{workspaces: number; faults: string[]}> {
+  if (await needsMigration(database)) {
+    throw new Error(
+      'An earlier release stored this data. Start the server once, which backs it up and updates it, and then check.',
+    );
+  }
   return inSnapshot(database, async snapshot => {
     const faults = await fileFaults(snapshot);
     const workspaces = await snapshot.db

@@ -1,4 +1,6 @@
 import {expect, test} from 'vitest';
+import {up} from '../../src/platform/database/migrations/009-accepted-shortages';
+import {whileStopped} from '../restores/scene';
 import {serverForFile} from '../support';
 import {shopOn} from './shop';
 
@@ -76,4 +78,25 @@ test('a backorder takes over only the accepted shortage that is left', async () 
   expect(backorder.overriddenShortages).toEqual([short(variant, 2)]);
   await step(backorder, 'ship');
   expect(await stock()).toBe('-3 / 0');
+});
+
+test('an override that 0.1.0 stored covers what was short at the upgrade', async () => {
+  const {owner, variant, other, line, order, step} = await shopOn(server);
+  const draft = await order([line(12), {variantId: other.id, qty: 1}]);
+  const {overriddenShortages, ...stored} = (
+    await step(draft, 'confirm', {override: true})
+  ).body;
+  const {db} = server.platform.database;
+  await db
+    .updateTable('orders')
+    .set({data: JSON.stringify(stored)})
+    .where('id', '=', draft.id)
+    .execute();
+
+  await up(db as any);
+  await whileStopped(server, () => {});
+
+  expect(
+    (await owner.post(`/orders/${draft.id}/ship`)).overriddenShortages,
+  ).toEqual([short(variant, 2)]);
 });

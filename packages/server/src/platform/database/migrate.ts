@@ -13,6 +13,7 @@ import * as jobLanes from './migrations/005-job-lanes';
 import * as history from './migrations/006-history';
 import * as images from './migrations/007-images';
 import * as averageCosts from './migrations/008-average-costs';
+import * as acceptedShortages from './migrations/009-accepted-shortages';
 import {LONGEST_LOCK_WAIT_MS, type Database, type Db} from './tables';
 import {updateRecords} from './update-records';
 
@@ -26,6 +27,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-history': history,
   '007-images': images,
   '008-average-costs': averageCosts,
+  '009-accepted-shortages': acceptedShortages,
 };
 
 const MIGRATIONS_TABLE = 'kysely_migration';

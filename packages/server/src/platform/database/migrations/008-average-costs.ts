@@ -14,30 +14,8 @@ import {
   type Lot,
 } from '@erp/domain';
 import {groupBy} from 'es-toolkit';
-import {sql, type Kysely, type RawBuilder} from 'kysely';
-
-const ROWS_AT_ONCE = 100;
-
-type Reader = <Item>(
-  table: string,
-  condition: RawBuilder<unknown>,
-) => AsyncGenerator<Item>;
-
-/** Reads a workspace's records in the order in which they were stored. */
-function readerOf(db: Kysely<unknown>, workspaceId: string): Reader {
-  return async function* (table, condition) {
-    for (let after: number | undefined = -1; after !== undefined;) {
-      const {rows}: {rows: Array<{seq: number; data: string}>} =
-        await sql<never>`
-        select seq, data from ${sql.table(table)}
-        where workspace_id = ${workspaceId} and seq > ${after} and data is not null
-          and ${condition}
-        order by seq limit ${ROWS_AT_ONCE}`.execute(db);
-      yield* rows.map(row => JSON.parse(row.data));
-      after = rows[ROWS_AT_ONCE - 1]?.seq;
-    }
-  };
-}
+import {sql, type Kysely} from 'kysely';
+import {storedWorkspaces, type Reader} from './stored-records';
 
 interface Trade {
   incomingQty: Decimal;
@@ -99,20 +77,14 @@ async function costingOf(
 }
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  const heads = await sql<{
-    id: string;
-  }>`select workspace_id as id from workspace_heads`.execute(db);
-  for (const {id: workspaceId} of heads.rows) {
-    const read = readerOf(db, workspaceId);
+  for (const {read, write} of await storedWorkspaces(db)) {
     for (const [id, trade] of await tradeByVariant(read)) {
       for await (const variant of read<Variant>('variants', sql`id = ${id}`)) {
-        const data = JSON.stringify({
+        await write('variants', {
           ...variant,
           incomingQty: trade.incomingQty,
           ...(await costingOf(read, variant, trade)),
         });
-        await sql`update variants set data = ${data}
-          where workspace_id = ${workspaceId} and id = ${id}`.execute(db);
       }
     }
   }
