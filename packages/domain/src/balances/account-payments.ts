@@ -79,6 +79,8 @@ const paymentSchema = field.shape({
   /** It settles nothing now. */
   keepAsCredit: field.flag(),
   refund: field.flag(),
+  /** How a refund that was read says so. */
+  type: field.choice(['payment', 'refund'] as const),
   /** For a refund: the one credit that it pays back. */
   sourceId: field.id(),
   /** For a refund: the money has left, so what no credit covers stands as an open item. */
@@ -220,7 +222,8 @@ export const recordAccountPayment = defineCommand({
   schema: paymentSchema,
   async run(context, input): Promise<AccountEntry> {
     demandSide(context, input);
-    return bookAccountPayment(context, input);
+    const {refund = input.type === 'refund'} = input;
+    return bookAccountPayment(context, {...input, refund});
   },
   pin: (input, {id, date}) => ({...input, id, date}),
   queue: {

@@ -48,6 +48,10 @@ async function loadProduct(
   return {product, variants};
 }
 
+function withoutArchived(inputs: VariantInput[]): VariantInput[] {
+  return inputs.filter(input => !input.archived);
+}
+
 async function saveProduct(
   context: RuleContext,
   product: Product,
@@ -58,11 +62,12 @@ async function saveProduct(
   const {records} = context;
   // Stored first, so that a clash within the product can name it.
   records.put('products', product);
+  const listed = withoutArchived(inputs);
   const live = await replaceVariants(
     context,
     product,
     existing,
-    inputs.length > 0 ? inputs : [{options: {}, sku: product.sku}],
+    listed.length > 0 ? listed : [{options: {}, sku: product.sku}],
     more,
   );
   const options = optionsOf(live, product.options);
@@ -94,9 +99,10 @@ function pinVariants(
   inputs: VariantInput[],
   {variants}: ProductWithVariants,
 ): VariantInput[] {
+  const listed = withoutArchived(inputs);
   return variants
     .filter(variant => !variant.archived)
-    .map(({id, sku, options}, index) => ({...inputs[index], id, sku, options}));
+    .map(({id, sku, options}, index) => ({...listed[index], id, sku, options}));
 }
 
 export const createProduct = defineCommand({

@@ -69,6 +69,8 @@ export const variantSchema = field.shape({
   salePrice: field.price().nullable(),
   // An existing variant may come back with the negative stock that it was read with.
   stockQty: field.quantity(() => false).nullable(),
+  /** Counts as left out, so that sending back a product that was read restores nothing. */
+  archived: field.flag(),
 });
 export type VariantInput = InferType<typeof variantSchema>;
 

@@ -133,7 +133,8 @@ export async function resolveLines(
       });
     const variantId = input.variantId ?? known?.variantId ?? null;
     const {description = known?.description} = input;
-    if (variantId && input.description) {
+    // A line that was read has an id, and may have a marketplace's text.
+    if (variantId && input.description && !input.id) {
       throw invalid({
         [`${path}.description`]: {
           en: 'Only a service has one; goods take the name of their product',
@@ -170,14 +171,19 @@ export async function resolveLines(
     if (!isLive(item) && !onOrder.has(item.variant.id)) {
       throw invalid({[`${path}.variantId`]: fieldMessages.archived});
     }
+    const {vatRate = item.product.vatRate} = input;
+    // VAT comes off a price at its product's rate, and goes on at the line's.
+    const taxed = order.pricesIncludeVat
+      ? {...item, product: {...item.product, vatRate}}
+      : item;
     return given({
       id,
       type: 'goods',
       variantId: item.variant.id,
-      unitPrice: listPriceOf(item, order),
+      unitPrice: listPriceOf(taxed, order),
       discountPct:
         known?.discountPct ?? (input.unitPrice ? 0 : terms.discountPct),
-      vatRate: item.product.vatRate,
+      vatRate,
     });
   });
 }

@@ -102,3 +102,38 @@ test('a record that was read can be sent back, as an edit or as a new record els
     PROFILE.alias,
   );
 });
+
+test('what is sent back means what it did when it was read', async () => {
+  const api = await server.owner();
+  const {id: contactId} = await api.addContact();
+  const {id: productId, variants} = await api.addProduct();
+  const edit = fields => api.patch(`/products/${productId}`, fields);
+  const halfArchived = await edit({baseVersion: 1, variants: [variants[0]]});
+  expect(
+    (await edit({...halfArchived, baseVersion: 2})).variants,
+  ).toMatchObject([{archived: false}, {archived: true}]);
+
+  const prices = `/price-lists/${(await api.post('/price-lists', {name: 'A'})).id}/prices`;
+  await api.put(prices, {prices: [{productId, price: 5}]});
+  const {items} = await api.get(prices);
+  await api.put(prices, {prices: items});
+  expect((await api.get(prices)).items).toEqual(items);
+
+  const open = body => api.put(`/contacts/${contactId}/opening-balance`, body);
+  const opening = await open({kind: 'sales', amount: -50});
+  expect(await open(opening)).toEqual(opening);
+
+  const {id, ...refund} = await api.post('/account-payments', {
+    contactId,
+    kind: 'sales',
+    amount: 20,
+    method: 'cash',
+    refund: true,
+  });
+  expect((await api.post('/account-payments', refund)).type).toBe('refund');
+
+  const lines = [
+    {id, variantId: variants[0].id, qty: 1, description: 'Listed as'},
+  ];
+  expect((await api.addOrder({contactId, lines})).lines[0].type).toBe('goods');
+});

@@ -123,3 +123,13 @@ test.runIf(isAvailable(pdfTools))(
     expect(note).not.toContain('Shipping');
   },
 );
+
+test('VAT goes onto a price at its line’s own rate', async () => {
+  const {owner, contact, line} = await shopOn(server);
+  const order = await owner.addOrder({
+    contactId: contact.id,
+    pricesIncludeVat: true,
+    lines: [line(1, {vatRate: 10})],
+  });
+  expect([order.subtotal, order.grandTotal]).toEqual(['100.00', '110.00']);
+});

@@ -62,6 +62,12 @@ function fieldsOf(schema: JsonSchema | undefined): FieldTree {
  */
 export const recordFieldsOf = memoize((route: Route): FieldTree | undefined => {
   const [, resource, ...below] = route.path.replace('/:id', '').split('/');
+  if (route.method === 'PUT' && below[0]) {
+    const listed = fieldsOf(ofRoutes[`GET ${route.path}`]).get('items');
+    return listed
+      ? new Map([[below[0], listed]])
+      : fieldsOf(answerSchemaOf(route));
+  }
   if (takesQuery(route) || (below.length > 0 && !route.newIdField)) {
     return undefined;
   }
