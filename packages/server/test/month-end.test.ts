@@ -1,10 +1,10 @@
 // Every expected figure is worked out in the comments, without the product's code.
 import {execFileSync} from 'node:child_process';
 import {strFromU8, unzipSync} from 'fflate';
-import {readSheet} from 'read-excel-file/node';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {serverForFile, type ApiUser} from './support';
 import {COMPANY, PROFILE} from './support/e-invoice-scene';
+import {columns} from './support/workbooks';
 
 const server = serverForFile({EINVOICE_URL: ''});
 const MARCH = 'from=2027-03-01&to=2027-03-31';
@@ -13,19 +13,6 @@ let shirt;
 
 const bytesOf = async (reply: Response) =>
   Buffer.from(await reply.arrayBuffer());
-
-/** The named columns of each row, with a space between. */
-async function columns(workbook: Uint8Array, ...names: string[]) {
-  const [header, ...rows] = await readSheet(Buffer.from(workbook));
-  return rows.map(cells =>
-    names
-      .map(name => cells[header.indexOf(name)])
-      .map(cell =>
-        cell instanceof Date ? cell.toISOString().slice(5, 10) : (cell ?? '-'),
-      )
-      .join(' '),
-  );
-}
 
 beforeAll(async () => {
   server.setTime('2027-04-10T09:00:00Z');

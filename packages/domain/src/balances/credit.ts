@@ -139,6 +139,10 @@ export async function applyCreditTo(
   const {contactId, orderId} = invoice;
   settle(context, await depositsOf(records, contactId, orderId), [invoice]);
   const rest = await current();
+  // A marketplace has collected its invoice in full, and pays it out so.
+  if (invoice.channel !== 'direct') {
+    return rest;
+  }
   settle(context, await freeCreditUpTo(records, rest, openAmountOf(rest)), [
     rest,
   ]);

@@ -1,6 +1,7 @@
 import type {Unit} from '../catalog';
 import {
   exact,
+  sumOf,
   toAmount,
   type CalendarDate,
   type Decimal,
@@ -111,6 +112,22 @@ export function openAmountOf(invoice: Invoice): Decimal {
       ? exact(invoice.grandTotal).minus(invoice.paidAmount)
       : 0,
   );
+}
+
+/** `paidAmount` includes what returns credited, which a document names apart. */
+export function settlementOf(
+  invoice: Invoice,
+): Record<'paid' | 'returned' | 'left', Decimal> {
+  const returned = sumOf(
+    invoice.payments.flatMap(({method, voidedAt, amount}) =>
+      method === 'return' && !voidedAt ? amount : [],
+    ),
+  );
+  return {
+    paid: toAmount(exact(invoice.paidAmount).minus(returned)),
+    returned: toAmount(returned),
+    left: openAmountOf(invoice),
+  };
 }
 
 export function isOverdue(invoice: Invoice, today: CalendarDate): boolean {

@@ -1,3 +1,4 @@
+import type {InferType} from 'yup';
 import {KEEP_ON_ACCOUNT, recordAccountPayment} from '../balances';
 import {
   actionFields,
@@ -12,11 +13,12 @@ import {
   refuseUnlikelyDate,
   todayOf,
   wrongState,
+  type RuleContext,
   type Wording,
 } from '../core';
 import {
+  ACCOUNT_PAYMENT_METHODS,
   openAmountOf,
-  PAYMENT_METHODS,
   type Invoice,
   type Payment,
 } from './invoice';
@@ -39,35 +41,52 @@ function overpayment(invoice: Invoice, amount: string): Wording | null {
     : null;
 }
 
+const paymentSchema = field.shape({
+  ...actionFields,
+  paymentId: field.id(),
+  amount: field.amount().required(),
+  method: field.choice(ACCOUNT_PAYMENT_METHODS).required(),
+  date: field.date(),
+  dueDate: field.date().nullable(),
+  /** Books it on the contact's account, so that what the invoice cannot take is credit. */
+  onAccount: field.flag(),
+});
+
+async function payOnAccount(
+  context: RuleContext,
+  {
+    id,
+    paymentId,
+    amount,
+    method,
+    date,
+    dueDate,
+  }: InferType<typeof paymentSchema>,
+): Promise<Invoice> {
+  const {contactId, kind} = await load(context.records, 'invoices', id);
+  await recordAccountPayment.run(context, {
+    id: paymentId,
+    contactId,
+    kind,
+    amount,
+    method,
+    date,
+    dueDate,
+    invoiceIds: [id],
+  });
+  return load(context.records, 'invoices', id);
+}
+
 export const recordPayment = defineCommand({
   summary: 'Record a payment of at most the open amount',
   method: 'POST',
   path: '/invoices/:id/payments',
   collection: 'invoices',
   permissions: INVOICE_PERMISSIONS,
-  schema: field.shape({
-    ...actionFields,
-    paymentId: field.id(),
-    amount: field.amount().required(),
-    method: field.choice(PAYMENT_METHODS).required(),
-    date: field.date(),
-    /** Books it on the contact's account, so that what the invoice cannot take is credit. */
-    onAccount: field.flag(),
-  }),
+  schema: paymentSchema,
   async run(context, input): Promise<Invoice> {
     if (input.onAccount) {
-      const {id, paymentId, amount, method, date} = input;
-      const {contactId, kind} = await load(context.records, 'invoices', id);
-      await recordAccountPayment.run(context, {
-        id: paymentId,
-        contactId,
-        kind,
-        amount,
-        method,
-        date,
-        invoiceIds: [id],
-      });
-      return load(context.records, 'invoices', id);
+      return payOnAccount(context, input);
     }
     const invoice = await openInvoice(context, input, 'pay');
     if (invoice.payments.some(payment => payment.id === input.paymentId)) {
@@ -78,6 +97,10 @@ export const recordPayment = defineCommand({
     if (fault) {
       const facts = {openAmount: openAmountOf(invoice)};
       throw new Refusal('OVERPAYMENT', fault, facts, {amount: fault});
+    }
+    // Only the account keeps a due date, and lists cheques by it.
+    if (input.method === 'cheque' || input.dueDate) {
+      return payOnAccount(context, input);
     }
     const payment: Payment = {
       id: input.paymentId ?? context.newId(),
@@ -95,7 +118,11 @@ export const recordPayment = defineCommand({
     const payment = payments[payments.length - 1];
     return input.onAccount
       ? input
-      : {...input, paymentId: payment?.id, date: payment?.date};
+      : {
+          ...input,
+          paymentId: payment?.sourceId ?? payment?.id,
+          date: payment?.date,
+        };
   },
   queue: {
     title: {en: 'Payment', tr: 'Ödeme'},

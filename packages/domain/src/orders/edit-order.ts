@@ -1,3 +1,4 @@
+import {passOnWalkInMoney} from '../balances/walk-in-money';
 import {
   actionFields,
   defineCommand,
@@ -187,6 +188,7 @@ export const updateOrder = defineCommand({
     }
     if (contactId !== order.contactId) {
       await demandLiveContact(context, contactId);
+      await passOnWalkInMoney(context, order, contactId);
     }
     if (order.status !== 'draft' && lines.length === 0) {
       throw needsLine();

@@ -1,14 +1,15 @@
 import {kindOf, toCents} from '../core';
-import {costOf} from './margin';
+import {costBearingOf, costOf, type CostBearing} from './margin';
 import {attentionOf, dispatchStageOf} from './marketplace-details';
 import type {Order} from './order';
 import {withPriceTerms} from './stored-terms';
 import {isGoods} from './totals';
 
 /** By an order's lines, which most of its steps leave as they are. */
-const costs = new WeakMap<Order['lines'], {cost: number; uncosted: number}>();
+const costs = new WeakMap<CostBearing[], {cost: number; uncosted: number}>();
 
-function costCentsOf({lines}: Order): {cost: number; uncosted: number} {
+function costCentsOf(order: Order): {cost: number; uncosted: number} {
+  const lines = costBearingOf(order);
   let cents = costs.get(lines);
   if (!cents) {
     const {cost, netWithoutCost} = costOf({lines});
@@ -44,10 +45,7 @@ export const orders = kindOf<Order>()({
     hasServices: order => (order.lines.every(isGoods) ? null : 1),
     netCents: order => toCents(order.subtotal),
     totalCents: order => toCents(order.grandTotal),
-    costCents(order) {
-      const regained = order.marketplace?.regainedCost;
-      return costCentsOf(order).cost - (regained ? toCents(regained) : 0);
-    },
+    costCents: order => costCentsOf(order).cost,
     uncostedCents: order => costCentsOf(order).uncosted,
   },
   links: {

@@ -9,6 +9,47 @@ import {
 } from '../core';
 import type {Order, OrderLine} from './order';
 
+export interface CostBearing extends Pick<
+  OrderLine,
+  'variantId' | 'qty' | 'unitCost' | 'lineNet'
+> {
+  /** It has its cost, but is no quantity sold. */
+  isLost?: boolean;
+}
+
+/** All that a sale's margin counts. Damaged goods are lost even if their order is cancelled. */
+export function costBearingOf({
+  status,
+  lines,
+  unbilledGoods,
+}: Order): CostBearing[] {
+  const sold = status === 'cancelled' ? [] : lines;
+  return unbilledGoods
+    ? [
+        ...sold,
+        ...unbilledGoods.map(goods => ({
+          ...goods,
+          lineNet: '0.00',
+          isLost: exact(goods.qty).gt(0),
+        })),
+      ]
+    : sold;
+}
+
+/** The edit that adds to an order's `unbilledGoods`. */
+export function withUnbilledGoods(
+  {unbilledGoods = []}: Order,
+  lines: OrderLine[],
+  fate: 'lost' | 'restocked',
+): Pick<Order, 'unbilledGoods'> {
+  const added = lines.flatMap(({variantId, qty, unitCost}) =>
+    variantId
+      ? {variantId, qty: fate === 'lost' ? qty : `-${qty}`, unitCost}
+      : [],
+  );
+  return added.length > 0 ? {unbilledGoods: [...unbilledGoods, ...added]} : {};
+}
+
 /** What a shipped order's goods cost, and the net of lines with no known cost. */
 export function costOf({
   lines,

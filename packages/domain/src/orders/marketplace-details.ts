@@ -1,4 +1,4 @@
-import type {CalendarDate, Decimal, Instant, Wording} from '../core';
+import type {CalendarDate, Instant, Wording} from '../core';
 
 export const MARKETPLACES = ['marketplaceA', 'marketplaceB'] as const;
 export type Marketplace = (typeof MARKETPLACES)[number];
@@ -86,8 +86,6 @@ export interface MarketplaceDetails {
   isExport?: boolean;
   /** An exchange or a resend for the order of this external id: goods, but no sale. */
   replacementFor?: string;
-  /** What its goods had cost that came back to stock in an exchange. */
-  regainedCost?: Decimal;
   writeBack?: Partial<Record<WriteBackKind, WriteBack>>;
 }
 

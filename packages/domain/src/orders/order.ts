@@ -99,6 +99,11 @@ export interface Order extends Versioned, PriceTerms, Totals {
   exchangeOf?: string;
   /** The exchanges that were made before its invoice was issued. */
   sharesDepositWith?: string[];
+  /**
+   * Goods that change its cost but not its lines: above 0 those that were taken back
+   * damaged, and below 0 those that a marketplace's exchange put back in stock.
+   */
+  unbilledGoods?: Array<Pick<OrderLine, 'variantId' | 'qty' | 'unitCost'>>;
   /** Its one live invoice. */
   invoiceId: string | null;
   timeline: OrderEvent[];

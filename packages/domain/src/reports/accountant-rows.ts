@@ -10,6 +10,7 @@ import {
   type Wording,
 } from '../core';
 import type {ExportCell} from '../importing';
+import {DEDUCTION_NAMES, type Payout} from '../integrations';
 import type {EInvoiceStatus, Invoice} from '../invoices';
 import {MARKETPLACE_NAMES, type VatShare} from '../orders';
 import {
@@ -168,4 +169,23 @@ export function paymentRow(
     number,
     dueDate && {date: dueDate},
   ];
+}
+
+/** A payout's invoices are listed as paid in full, so what it kept back is money out. */
+export function deductionRows(
+  {date, marketplace, reference, deductions, voidedAt}: Payout,
+  language: Language,
+): ExportCell[][] {
+  return (voidedAt ? [] : deductions).map(({type, amount}) => [
+    {date},
+    DEDUCTION_NAMES[type][language],
+    null,
+    MARKETPLACE_NAMES[marketplace],
+    null,
+    METHOD_NAMES.marketplace[language],
+    null,
+    money(amount),
+    reference,
+    null,
+  ]);
 }

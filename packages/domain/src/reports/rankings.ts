@@ -22,7 +22,7 @@ import {
   type CalendarDate,
   type Decimal,
 } from '../core';
-import type {OrderLine} from '../orders';
+import type {CostBearing} from '../orders';
 import {dateRangeSchema} from './ranges';
 
 export const RANKED_BY = [
@@ -117,12 +117,7 @@ function figuresOf(sums: Sums): RankedFigures {
   };
 }
 
-type SoldLine = Pick<
-  OrderLine,
-  'variantId' | 'qty' | 'lineNet' | 'unitCost'
-> & {
-  restock?: boolean;
-};
+type SoldLine = CostBearing & {restock?: boolean};
 
 /** What each variant has sold, less what came back. */
 export class VariantSales {
@@ -132,7 +127,14 @@ export class VariantSales {
   add({lines}: {lines: SoldLine[]}, sign: 1 | -1): void {
     // A document's cost is rounded once, so each line takes its step of the rounded running sum.
     let running = ZERO;
-    for (const {variantId, qty, lineNet, unitCost, restock = true} of lines) {
+    for (const {
+      variantId,
+      qty,
+      lineNet,
+      unitCost,
+      isLost,
+      restock = true,
+    } of lines) {
       const before = running.round(PLACES.amount);
       if (unitCost && restock) {
         running = running.plus(exact(qty).times(unitCost));
@@ -142,7 +144,7 @@ export class VariantSales {
         this.byVariant.set(
           variantId,
           added(this.byVariant.get(variantId) ?? NOTHING, {
-            qty: exact(qty).times(sign),
+            qty: isLost ? ZERO : exact(qty).times(sign),
             net,
             cost: running.round(PLACES.amount).minus(before).times(sign),
             netWithoutCost: unitCost ? ZERO : net,

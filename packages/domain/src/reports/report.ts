@@ -132,13 +132,15 @@ function salesOn(
     : [];
 }
 
-function marginOf(sales: OrderSums[], returns: ReturnSums[]): GrossMargin {
-  const shipped = sales.filter(sums => COSTED_STATUSES.includes(sums.status));
+function marginOf(orders: OrderSums[], returns: ReturnSums[]): GrossMargin {
+  const shipped = orders.filter(sums => COSTED_STATUSES.includes(sums.status));
   const kept = (key: 'net' | 'cost' | 'netWithoutCost'): Decimal =>
     toAmount(exact(totalOf(shipped, key)).minus(totalOf(returns, key)));
   const netWithoutCost = kept('netWithoutCost');
   const net = exact(kept('net')).minus(netWithoutCost);
-  const cost = kept('cost');
+  // A cancelled order has only the cost of what came back damaged.
+  const cancelled = orders.filter(sums => sums.status === 'cancelled');
+  const cost = toAmount(exact(kept('cost')).plus(totalOf(cancelled, 'cost')));
   return {
     net: toAmount(net),
     cost,
@@ -187,7 +189,10 @@ export function buildReport(
     ),
     purchases: netAndGross(booked.filter(sums => sums.kind === 'purchase')),
     purchaseReturns: netAndGross(returned('purchase')),
-    grossMargin: marginOf(sales, returned('sales')),
+    grossMargin: marginOf(
+      orders.filter(sums => sums.kind === 'sales'),
+      returned('sales'),
+    ),
     receivables: ageingOf(dues, 'sales'),
     payables: ageingOf(dues, 'purchase'),
     customerCredit: credit.sales,

@@ -1,4 +1,5 @@
 // Before its invoice is issued, an order simply shrinks by what comes back.
+import Big from 'big.js';
 import {
   defineCommand,
   exact,
@@ -6,8 +7,10 @@ import {
   HUNDRED,
   load,
   percentOf,
+  PLACES,
   roundedPrice,
   toAmount,
+  toPrice,
   toQuantity,
   expectVersion,
   type Decimal,
@@ -19,6 +22,7 @@ import {
   correctReceivedCost,
   demandOrderRole,
   fromLines,
+  isGoods,
   lineAmountOf,
   lineFinder,
   needsLine,
@@ -27,6 +31,7 @@ import {
   recordStep,
   splitDiscount,
   stepFields,
+  withUnbilledGoods,
   type Order,
   type OrderLine,
 } from '../orders';
@@ -66,31 +71,51 @@ function lessGoods(order: Order, picks: LinePick[]): Figures {
   });
 }
 
+/** Among many units no price may give the amount exactly. The line then stays a little dearer. */
 function cheaperBy(line: OrderLine, amount: Decimal): OrderLine {
   const rest = exact(lineAmountOf(line)).minus(amount);
-  return line.gross
-    ? {
-        ...line,
-        gross: toAmount(rest),
-        unitPrice: roundedPrice(rest.times(line.unitPrice).div(line.gross)),
-      }
-    : {
-        ...line,
-        unitPrice: roundedPrice(
-          rest.div(percentOf(line.qty, HUNDRED.minus(line.discountPct))),
-        ),
-      };
+  if (line.gross) {
+    const unitPrice = roundedPrice(rest.times(line.unitPrice).div(line.gross));
+    return {...line, gross: toAmount(rest), unitPrice};
+  }
+  const price = rest.div(percentOf(line.qty, HUNDRED.minus(line.discountPct)));
+  const nearest = {...line, unitPrice: roundedPrice(price)};
+  return rest.lte(lineAmountOf(nearest))
+    ? nearest
+    : {...line, unitPrice: toPrice(price.round(PLACES.price, Big.roundUp))};
 }
 
+/** What a price cannot give goes onto the order's discount. */
 function lessMoney(figures: Figures, picks: LinePick[]): Figures {
   const lines = new Map(figures.lines.map(line => [line.id, line]));
+  let discount = exact(figures.discountAmount);
   for (const {pick, index, line: named} of picks) {
     const line = lines.get(named.id);
     const amount = line ? chargedAmountOf(line) : '0.00';
     demandReturnable(pick, index, {qty: '0', amount}, named.description);
-    lines.set(named.id, cheaperBy(line as OrderLine, pick.amount as Decimal));
+    if (line && pick.amount) {
+      const cheaper = cheaperBy(line, pick.amount);
+      const given = exact(lineAmountOf(line)).minus(lineAmountOf(cheaper));
+      lines.set(line.id, cheaper);
+      if (isGoods(line)) {
+        discount = discount.plus(pick.amount).minus(given);
+      }
+    }
   }
-  return fromLines([...lines.values()], figures);
+  return fromLines([...lines.values()], {
+    ...figures,
+    discountAmount: toAmount(discount),
+  });
+}
+
+/** A customer's damaged goods leave the order, but not its cost. */
+function damagedGoods(order: Order, picks: LinePick[]): OrderLine[] {
+  const lineOf = lineFinder(order.lines);
+  return picks.flatMap(({pick: {qty, restock}, line, index}) =>
+    order.kind === 'sales' && qty && restock === false
+      ? {...lineOf(line, index), qty}
+      : [],
+  );
 }
 
 /** A draft invoice would bill the goods as they were, so it goes. */
@@ -150,8 +175,10 @@ export const takeBackOrder = defineCommand({
     if (order.kind === 'purchase') {
       await correctReceivedCost(context, {...order, ...smaller}, cheaper.lines);
     }
-    const edits =
-      cheaper.lines.length > 0 ? cheaper : {status: 'cancelled' as const};
+    const edits = {
+      ...(cheaper.lines.length > 0 ? cheaper : {status: 'cancelled' as const}),
+      ...withUnbilledGoods(order, damagedGoods(order, picks), 'lost'),
+    };
     return recordStep(context, order, 'takenBack', edits, override);
   },
   queue: {

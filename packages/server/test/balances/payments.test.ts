@@ -262,3 +262,14 @@ test('what the walk-in customer pays too much stays with that sale until it is r
   await pay(20, {refund: true, orderId: sale.orderId});
   expect(await balance()).toBe('50.00');
 });
+
+test('a cheque on an invoice is an account payment, of at most what is open', async () => {
+  const {owner, invoice} = await booksOf(await server.owner());
+  const route = `/invoices/${(await invoice(100)).id}/payments`;
+  const cheque = {amount: '60.00', method: 'cheque', dueDate: daysAgo(-30)};
+  const {payments} = await owner.post(route, cheque);
+  expect(
+    await owner.get(`/account-payments/${payments[0].sourceId}`),
+  ).toMatchObject(cheque);
+  await expect(owner.post(route, cheque)).rejects.toThrow(/OVERPAYMENT/);
+});

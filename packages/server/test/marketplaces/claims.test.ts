@@ -26,9 +26,10 @@ async function delivered() {
     line,
     claims: () => shop.sync().then(() => owner.list('claims')),
     receive: ({id}, body = {}) => owner.post(`/claims/${id}/receive`, body),
-    margin: async () =>
-      (await owner.get(`/reports?from=${sales[0].date}&to=2099-01-01`))
-        .grossMargin,
+    margin: async (days = `from=${sales[0].date}&to=2099-01-01`) => [
+      (await owner.get(`/reports?${days}`)).grossMargin,
+      (await owner.get(`/reports/best-sellers?${days}`)).total,
+    ],
   };
 }
 
@@ -158,5 +159,20 @@ test('every page is read, old settled claims stay out, and a failure stops no or
   expect(await ty.sync()).toMatchObject({
     syncError: null,
     claimsError: {en: expect.stringContaining('fault')},
+  });
+});
+
+test('goods that were taken back are no change by the marketplace', async () => {
+  const {owner, trendyol, small, sync} = await openFullShop();
+  const parcel = trendyol.sell({lines: [{sku: 'TS-S', qty: 3}]});
+  const [{id}] = await sync();
+  await owner.post(`/orders/${id}/ship`);
+  await owner.post(`/orders/${id}/take-back`, {
+    lines: [{variantId: small.id, qty: 1}],
+  });
+  trendyol.setStatus(parcel, 'Delivered');
+  expect((await sync())[0].marketplace).toMatchObject({
+    state: 'shipped',
+    flag: null,
   });
 });

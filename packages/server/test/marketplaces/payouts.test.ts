@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {accountantFiles, columns} from '../support/workbooks';
 import {openFullShop} from './shop';
 
 /** Trendyol invoices of 120.00, 240.00 and 360.00 to three shoppers, and one of Hepsiburada's. */
@@ -22,6 +23,8 @@ async function invoiced() {
   }
   return {
     owner,
+    trendyol,
+    sync,
     invoices,
     pay: (paid, body) =>
       owner.post('/payouts', {
@@ -101,4 +104,43 @@ test('a return after the payout comes off the next one, and only whole payouts a
   }
   await owner.delete(`/payouts/${payout.id}`);
   expect(await balances()).toEqual(before);
+});
+
+test('a shopper’s credit waits for a payout, and the accountant sees what that kept back', async () => {
+  const {
+    owner,
+    trendyol,
+    sync,
+    invoices: [first],
+    pay,
+  } = await invoiced();
+  await pay([first], {
+    amount: 100,
+    deductions: [{type: 'commission', amount: 20}],
+  });
+  const returned = await owner.post('/returns', {
+    invoiceId: first.id,
+    lines: [{id: first.lines[0].id, qty: 1}],
+  });
+  trendyol.sell({lines: [{sku: 'TS-M', qty: 2}], buyer: {id: 1}});
+  const again = await owner.post(
+    `/orders/${(await sync()).at(-1).id}/dispatch`,
+  );
+  expect(again.contactId).toBe(first.contactId);
+  await pay([{id: again.invoiceId}], {amount: 120, returnIds: [returned.id]});
+
+  const files = await accountantFiles(
+    owner,
+    `from=${first.issueDate}&to=2099-01-01`,
+  );
+  expect(
+    (
+      await columns(files['payments.xlsx'], 'Type', 'Money in', 'Money out')
+    ).sort(),
+  ).toEqual([
+    'Commission - 20',
+    'From a customer 120 -',
+    'From a customer 240 -',
+    'Refund to a customer - 120',
+  ]);
 });

@@ -163,7 +163,8 @@ export async function followSale(
   } else if (
     differs &&
     !canFollow &&
-    !order.timeline.some(event => event.type === 'flagged')
+    // After a take-back the lines differ by our own doing.
+    !order.timeline.some(({type}) => type === 'flagged' || type === 'takenBack')
   ) {
     raiseFlag(context, order, 'changed');
   }

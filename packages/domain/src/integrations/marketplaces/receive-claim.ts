@@ -1,23 +1,21 @@
 import {
   actionFields,
   defineCommand,
-  exact,
   expectVersion,
   field,
   invalid,
   load,
   revise,
-  toAmount,
   wrongState,
   type Instant,
   type RuleContext,
   type Wording,
 } from '../../core';
 import {
-  costOf,
   MOST_LINES,
   moveGoodsAtCost,
   recordStep,
+  withUnbilledGoods,
   type Order,
   type OrderLine,
 } from '../../orders';
@@ -69,12 +67,12 @@ async function restockExchanged(
 ): Promise<void> {
   const order = await openImported(context, {id});
   await moveGoodsAtCost(context, order, lines, 'in', 'return', at);
-  const regainedCost = toAmount(
-    exact(costOf({lines}).cost).plus(order.marketplace.regainedCost ?? 0),
+  recordStep(
+    context,
+    order,
+    'returned',
+    withUnbilledGoods(order, lines, 'restocked'),
   );
-  recordStep(context, order, 'returned', {
-    marketplace: {...order.marketplace, regainedCost},
-  });
 }
 
 export const receiveClaim = defineCommand({

@@ -1,6 +1,7 @@
 // Reads a period's invoices, returns and payments, a batch at a time.
 import {
   countsForVat,
+  deductionRows,
   isReturnDocument,
   paymentRow,
   postingsOf,
@@ -128,6 +129,17 @@ export async function paymentRows(
           }
         }
       }
+    }
+  }
+  const payoutIds = await idsFrom(db, datedIn('payouts', call));
+  for await (const payouts of inBatches(records, 'payouts', payoutIds)) {
+    for (const payout of payouts) {
+      rows.push(
+        ...deductionRows(payout, language).map(cells => ({
+          date: payout.date,
+          cells,
+        })),
+      );
     }
   }
   return sortBy(rows, ['date']).map(row => row.cells);

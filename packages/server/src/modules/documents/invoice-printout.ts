@@ -4,7 +4,7 @@ import {
   formatDate,
   hasEDocument,
   INTERNET_SALE_NOTICE,
-  openAmountOf,
+  settlementOf,
   type EDocument,
   type ExemptionCode,
   type Invoice,
@@ -65,7 +65,7 @@ export function invoicePrintout(
   const {eDocument, issueDate, dueDate, currency} = invoice;
   const isSale = invoice.kind === 'sales';
   const priced = pricedParts(invoice, language);
-  const payments = {paid: invoice.paidAmount, left: openAmountOf(invoice)};
+  const payments = settlementOf(invoice);
   return {
     ...unpricedParts(invoice, language),
     ...priced,

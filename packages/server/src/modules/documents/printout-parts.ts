@@ -183,16 +183,26 @@ export function pricedParts(
   };
 }
 
-/** The last two lines of the totals, once anything is paid. */
+/** The last lines of the totals, once anything is paid or returned. */
 export function paidAndLeft(
-  {paid, left}: {paid: Decimal; left: Decimal},
+  {
+    paid,
+    returned = '0',
+    left,
+  }: {paid: Decimal; returned?: Decimal; left: Decimal},
   currency: string,
   language: Language,
 ): Fact[] {
   const t = TEXTS[language];
-  return exact(paid).gt(0)
+  const ifAny = (amount: Decimal): string | null =>
+    exact(amount).gt(0) ? formatMoney(amount, currency, language) : null;
+  const settled = knownFacts([
+    [t.paid, ifAny(paid)],
+    [t.returned, ifAny(returned)],
+  ]);
+  return settled.length > 0
     ? [
-        {label: t.paid, value: formatMoney(paid, currency, language)},
+        ...settled,
         {label: t.open, value: formatMoney(left, currency, language)},
       ]
     : [];

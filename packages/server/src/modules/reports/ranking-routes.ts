@@ -2,6 +2,7 @@ import {
   addDays,
   bestSellersSchema,
   BOOKED_ORDER_STATUSES,
+  costBearingOf,
   COSTED_STATUSES,
   deadStockSchema,
   heldSums,
@@ -64,11 +65,17 @@ async function bestSellers(
   call: MemberCall<InferType<typeof bestSellersSchema>>,
 ): Promise<Ranking> {
   const {input, records} = call;
-  const orders = salesDocuments(db, call, 'orders', COSTED_STATUSES, input);
+  const orders = salesDocuments(
+    db,
+    call,
+    'orders',
+    [...COSTED_STATUSES, 'cancelled'],
+    input,
+  );
   const returns = salesDocuments(db, call, 'returns', ['issued'], input);
   const sales = new VariantSales();
   for await (const order of orders) {
-    sales.add(order, 1);
+    sales.add({lines: costBearingOf(order)}, 1);
   }
   for await (const returned of returns) {
     sales.add(returned, -1);
