@@ -1,3 +1,4 @@
+export {FORM_WIDTH} from './forms/layout';
 export {useLeaveGuard} from './forms/useLeaveGuard';
 export {
   addTranslations,
@@ -11,6 +12,7 @@ export {
 export type {Namespace, TextKey, Texts, Translate} from './i18n/types';
 export {definePreference, usePreference} from './preference';
 export {ScanTarget} from './forms/scans';
+export {CodeSearchField} from './CodeSearchField';
 export {ScanSheet} from './ScanSheet';
 export {describeFailure} from './failure';
 export {currencyDisplayPreference, useFormat, type Format} from './format';

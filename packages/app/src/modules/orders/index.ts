@@ -15,7 +15,7 @@ export {
 } from './components/list/useDocumentFilters';
 export {splitCount} from './components/picker/scan-text';
 export {OrderLink, ReturnLinks} from './components/detail/ReturnLinks';
-export {ScanField} from './components/ScanField';
+export {ScanField, type ScanFieldHandle} from './components/ScanField';
 export {NoOrder} from './components/WithOrder';
 export {useOrderStep} from './data/useOrderStep';
 export {TotalsBlock} from './components/TotalsBlock';

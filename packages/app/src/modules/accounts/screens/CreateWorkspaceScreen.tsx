@@ -3,8 +3,7 @@ import {Card, Column, ScrollScreen, Text} from '@erp/ui';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
 import {isFailure, newId, useSession} from '../../../data';
-import {Form, FormError, SubmitButton, useForm, useT} from '../../../shared';
-import {PAGE_WIDTH} from '../components/layout';
+import {Form, FORM_WIDTH, FormError, SubmitButton, useForm, useT} from '../../../shared';
 import {WorkspaceFields} from '../components/WorkspaceFields';
 
 const STANDARD_VAT = '20';
@@ -39,7 +38,7 @@ export function CreateWorkspaceForm({
   });
   return (
     <Form form={form}>
-      <ScrollScreen maxWidth={PAGE_WIDTH}>
+      <ScrollScreen maxWidth={FORM_WIDTH}>
         {above}
         <Card>
           <Column gap="lg">

@@ -2,10 +2,9 @@ import {acceptInvitationSchema} from '@erp/domain';
 import {Card, Column, ScrollScreen, Text} from '@erp/ui';
 import {useEffect, type ReactElement} from 'react';
 import {useSession} from '../../../data';
-import {Form, FormError, SubmitButton, useForm, useT} from '../../../shared';
+import {Form, FORM_WIDTH, FormError, SubmitButton, useForm, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {InviteCodeField} from '../components/fields';
-import {PAGE_WIDTH} from '../components/layout';
 
 export function JoinScreen({
   params: {code},
@@ -27,7 +26,7 @@ export function JoinScreen({
   return (
     user && (
       <Form form={form}>
-        <ScrollScreen maxWidth={PAGE_WIDTH}>
+        <ScrollScreen maxWidth={FORM_WIDTH}>
           <Card>
             <Column gap="lg">
               <Text tone="muted">

@@ -8,11 +8,10 @@ import {
 } from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useWorkspace} from '../../../data';
-import {useFormat, useT, useText} from '../../../shared';
+import {FORM_WIDTH, useFormat, useT, useText} from '../../../shared';
 import {useAppNavigation, useRegistry} from '../../../shell';
 import {AccountCard} from '../components/AccountCard';
 import {DeviceSettings} from '../components/DeviceSettings';
-import {PAGE_WIDTH} from '../components/layout';
 import {useSignOut} from '../components/useSignOut';
 
 export function SettingsScreen(): ReactElement {
@@ -27,7 +26,7 @@ export function SettingsScreen(): ReactElement {
     screen => isOwner || !screen.ownerOnly,
   );
   return (
-    <ScrollScreen maxWidth={PAGE_WIDTH}>
+    <ScrollScreen maxWidth={FORM_WIDTH}>
       <AccountCard />
       <DeviceSettings />
       <Section title={workspace.name}>

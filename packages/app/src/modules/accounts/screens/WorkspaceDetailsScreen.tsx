@@ -15,10 +15,9 @@ import {
 import {omitBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useLocalQuery, useRecord, useRun, useWorkspace} from '../../../data';
-import {Form, SaveBar, useForm, useLeaveGuard, useT} from '../../../shared';
+import {Form, FORM_WIDTH, SaveBar, useForm, useLeaveGuard, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {CompanySection, companyValues} from '../components/CompanySection';
-import {PAGE_WIDTH} from '../components/layout';
 import {TimeZoneField} from '../components/TimeZoneField';
 import {WorkspaceFields} from '../components/WorkspaceFields';
 
@@ -70,7 +69,7 @@ function DetailsForm({
   const guard = useLeaveGuard(form.dirty);
   return (
     <Form form={form}>
-      <ScrollScreen maxWidth={PAGE_WIDTH} footer={<SaveBar />}>
+      <ScrollScreen maxWidth={FORM_WIDTH} footer={<SaveBar />}>
         <Card>
           <Column gap="lg">
             <WorkspaceFields currencyFixed={isFixed} />

@@ -2,10 +2,9 @@ import {Button, Notice, RecordCard, ScrollScreen, Text} from '@erp/ui';
 import {noop} from 'es-toolkit';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useSession, withRetryToast} from '../../../data';
-import {useT} from '../../../shared';
+import {FORM_WIDTH, useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
 import {LeftBehindNotices} from '../../sync';
-import {PAGE_WIDTH} from '../components/layout';
 import {useSignOut} from '../components/useSignOut';
 import {CreateWorkspaceForm} from './CreateWorkspaceScreen';
 
@@ -75,7 +74,7 @@ export function WorkspacesScreen(): ReactElement {
     return <CreateWorkspaceForm above={removal} below={join} />;
   return (
     <ScrollScreen
-      maxWidth={PAGE_WIDTH}
+      maxWidth={FORM_WIDTH}
       onRefresh={() => withRetryToast(loadWorkspaces)}
     >
       {removal}

@@ -5,10 +5,10 @@ import {
   type Item,
   type ProductWithVariants,
 } from '@erp/domain';
-import {SearchField, useIsWide} from '@erp/ui';
+import {useIsWide} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useStore, withRetryToast} from '../../../data';
-import {ScanSheet} from '../../../shared';
+import {CodeSearchField} from '../../../shared';
 import {ProductList} from './list/ProductList';
 import {VariantPicker} from './VariantPicker';
 
@@ -20,7 +20,6 @@ export function useItemSearch(
   const store = useStore();
   const wide = useIsWide();
   const [search, setSearch] = useState('');
-  const [scanning, setScanning] = useState(false);
   const [product, setProduct] = useState<ProductWithVariants>();
 
   function pick(item: Item): void {
@@ -37,7 +36,6 @@ export function useItemSearch(
   }
 
   function take(code: string): void {
-    setScanning(false);
     void withRetryToast(async () => {
       const found = await store.read(itemByCode, code.trim());
       if (found) pick(found);
@@ -48,18 +46,13 @@ export function useItemSearch(
   return {
     field: (
       <>
-        <SearchField
+        <CodeSearchField
           autoFocus={wide}
           label={texts.label}
           value={search}
           onChangeText={setSearch}
           onSubmit={take}
-          onScan={() => setScanning(true)}
-        />
-        <ScanSheet
-          visible={scanning}
           onScan={take}
-          onClose={() => setScanning(false)}
         />
       </>
     ),

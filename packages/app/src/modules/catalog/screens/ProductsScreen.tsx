@@ -4,15 +4,7 @@ import {
   productCounts,
   productList,
 } from '@erp/client';
-import {
-  ActionMenu,
-  Button,
-  ChipRow,
-  Row,
-  SearchField,
-  useIsWide,
-  type EmptyStateProps,
-} from '@erp/ui';
+import {ActionMenu, Button, ChipRow, Row, useIsWide, type EmptyStateProps} from '@erp/ui';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {
   showFailure,
@@ -20,7 +12,7 @@ import {
   useStore,
   useWorkspace,
 } from '../../../data';
-import {ScanSheet, useFormat, useT} from '../../../shared';
+import {CodeSearchField, useFormat, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {RecordList} from '../../lists';
 import {PricesMenu} from '../../prices';
@@ -46,7 +38,6 @@ export function ProductsScreen({
   const [search, setSearch] = useState('');
   const stockText = useT('stock');
   const [showsStockMenu, setShowsStockMenu] = useState(false);
-  const [scanning, setScanning] = useState(false);
   const [showsPrices, setShowsPrices] = useState(false);
   const [unknownCode, setUnknownCode] = useState<string>();
 
@@ -160,14 +151,14 @@ export function ProductsScreen({
       }
       search={
         <>
-          <SearchField
+          <CodeSearchField
             grow
             autoFocus={wide}
             label={t('list.search')}
             value={search}
             onChangeText={setSearch}
             onSubmit={typed => typed.trim() && void follow(typed.trim(), false)}
-            onScan={() => setScanning(true)}
+            onScan={code => void follow(code, true)}
           />
           {groups.button}
         </>
@@ -227,14 +218,6 @@ export function ProductsScreen({
           },
         ]}
         onClose={() => setShowsStockMenu(false)}
-      />
-      <ScanSheet
-        visible={scanning}
-        onClose={() => setScanning(false)}
-        onScan={code => {
-          setScanning(false);
-          void follow(code, true);
-        }}
       />
       {unknownCode !== undefined && (
         <UnknownCode

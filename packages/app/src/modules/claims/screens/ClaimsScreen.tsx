@@ -1,17 +1,9 @@
 import {claimList, type ClaimSummary} from '@erp/client';
 import {MARKETPLACE_NAMES} from '@erp/domain';
-import {
-  HeaderPanel,
-  RecordCard,
-  Screen,
-  SearchField,
-  SegmentedControl,
-  useRecordHeight,
-  VirtualList,
-} from '@erp/ui';
+import {HeaderPanel, RecordCard, Screen, SegmentedControl, useRecordHeight, VirtualList} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {usePagedQuery, useStore, withRetryToast} from '../../../data';
-import {ScanSheet, useT} from '../../../shared';
+import {CodeSearchField, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {ClaimSheet} from '../components/ClaimSheet';
 import {CLAIM_TONES, goodsOf, typeOf} from '../data/wording';
@@ -23,12 +15,10 @@ export function ClaimsScreen(): ReactElement {
   const height = useRecordHeight(2);
   const [shown, setShown] = useState<'open' | 'ended'>('open');
   const [search, setSearch] = useState('');
-  const [scanning, setScanning] = useState(false);
   const [opened, setOpened] = useState<ClaimSummary>();
   const isOpen = shown === 'open';
 
   function find(code: string): void {
-    setScanning(false);
     void withRetryToast(async () => {
       const [only, another] = await store.read(claimList, {
         isOpen,
@@ -54,12 +44,12 @@ export function ClaimsScreen(): ReactElement {
           }))}
           onChange={setShown}
         />
-        <SearchField
+        <CodeSearchField
           label={t('search')}
           value={search}
           onChangeText={setSearch}
           onSubmit={find}
-          onScan={() => setScanning(true)}
+          onScan={find}
         />
       </HeaderPanel>
       <VirtualList
@@ -104,11 +94,6 @@ export function ClaimsScreen(): ReactElement {
             />
           );
         }}
-      />
-      <ScanSheet
-        visible={scanning}
-        onScan={find}
-        onClose={() => setScanning(false)}
       />
       {opened && (
         <ClaimSheet

@@ -15,7 +15,7 @@ import {useRun, useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {useEInvoiceBadge, useSendsEInvoices} from '../../e-invoice';
-import {usePrintTogether, type ListDefinition} from '../../lists';
+import {useDocumentColumns, usePrintTogether, type ListDefinition} from '../../lists';
 import {INVOICE_TONES, lateness} from '../data/statuses';
 import {InvoiceCard} from './InvoiceCard';
 
@@ -31,13 +31,13 @@ export function useInvoiceList(
 ): ListDefinition<InvoiceFilter, Invoice> {
   const t = useT('invoices');
   const word = useT('lists');
-  const party = useT('orders')(`${kind}.contact`);
   const format = useFormat();
   const {navigate} = useAppNavigation();
   const {role} = useWorkspace();
   const eInvoice = useT('eInvoice');
   const sendsEInvoices = useSendsEInvoices();
   const run = useRun();
+  const column = useDocumentColumns(kind);
   const print = usePrintTogether();
   return {
     query: invoiceList,
@@ -48,25 +48,11 @@ export function useInvoiceList(
     cardLines: 2,
     card: (invoice, props) => <InvoiceCard invoice={invoice} {...props} />,
     columns: [
-      {
-        title: word('columns.number'),
-        width: 135,
-        essential: true,
-        sort: '-number',
-        cell: ({number}) => number ?? t('draftTitle'),
+      {...column.number, width: 135, cell: ({number}) => number ?? t('draftTitle'),
       },
-      {
-        title: word('columns.date'),
-        width: 100,
-        sort: '-date',
-        cell: ({issueDate}) => issueDate && format.date(issueDate),
+      {...column.date, cell: ({issueDate}) => issueDate && format.date(issueDate),
       },
-      {
-        title: party,
-        width: 110,
-        kind: 'name',
-        essential: true,
-        cell: invoice => invoice.party.name,
+      {...column.contact, cell: invoice => invoice.party.name,
       },
       {
         title: word('columns.due'),
@@ -79,11 +65,7 @@ export function useInvoiceList(
             : invoice.dueDate && format.date(invoice.dueDate);
         },
       },
-      {
-        title: word('columns.status'),
-        width: 115,
-        essential: true,
-        cell: ({status}) => [
+      {...column.status, cell: ({status}) => [
           {label: t(`status.${status}`), tone: INVOICE_TONES[status]},
         ],
       },
@@ -101,13 +83,7 @@ export function useInvoiceList(
             ? format.money(openAmountOf(invoice))
             : null,
       },
-      {
-        title: word('columns.total'),
-        width: 100,
-        kind: 'figure',
-        essential: true,
-        sort: '-total',
-        cell: ({grandTotal}) => format.money(grandTotal),
+      {...column.total, cell: ({grandTotal}) => format.money(grandTotal),
       },
     ],
     actions: [

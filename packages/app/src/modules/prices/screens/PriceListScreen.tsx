@@ -1,8 +1,8 @@
 import type {PriceList} from '@erp/domain';
-import {ChipRow, HeaderPanel, Notice, Screen, SearchField} from '@erp/ui';
+import {ChipRow, HeaderPanel, Notice, Screen} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord, useWorkspace} from '../../../data';
-import {NoRecord, ScanSheet, useT} from '../../../shared';
+import {CodeSearchField, NoRecord, useT} from '../../../shared';
 import {useHeader, type ScreenProps} from '../../../shell';
 import {PriceListMenu} from '../components/PriceListMenu';
 import {PriceTable} from '../components/PriceTable';
@@ -13,8 +13,7 @@ function PriceListView({list}: {list: PriceList}): ReactElement {
   const reprice = useOpenRepricing();
   const [search, setSearch] = useState('');
   const [pricedIn, setPricedIn] = useState<string>();
-  const [sheet, setSheet] = useState<'menu' | 'scan'>();
-  const close = (): void => setSheet(undefined);
+  const [showsMenu, setShowsMenu] = useState(false);
   const filter = {search, pricedIn};
   const whyEmpty = pricedIn ? 'table.nonePriced' : 'table.noProducts';
 
@@ -31,7 +30,7 @@ function PriceListView({list}: {list: PriceList}): ReactElement {
       {
         icon: 'dots-vertical',
         label: t('common:more'),
-        onPress: () => setSheet('menu'),
+        onPress: () => setShowsMenu(true),
       },
     ],
   });
@@ -47,11 +46,11 @@ function PriceListView({list}: {list: PriceList}): ReactElement {
             message={t('list.archiveAbout')}
           />
         )}
-        <SearchField
+        <CodeSearchField
           label={t('table.search')}
           value={search}
           onChangeText={setSearch}
-          onScan={() => setSheet('scan')}
+          onScan={setSearch}
         />
         <ChipRow
           label={t('table.filter')}
@@ -71,15 +70,7 @@ function PriceListView({list}: {list: PriceList}): ReactElement {
             : {icon: 'tag-outline', message: t(whyEmpty)}
         }
       />
-      <PriceListMenu list={list} visible={sheet === 'menu'} onClose={close} />
-      <ScanSheet
-        visible={sheet === 'scan'}
-        onClose={close}
-        onScan={code => {
-          close();
-          setSearch(code);
-        }}
-      />
+      <PriceListMenu list={list} visible={showsMenu} onClose={() => setShowsMenu(false)} />
     </Screen>
   );
 }

@@ -1,18 +1,12 @@
-import {BEST_SELLER_SORTS, exact, type Ranking} from '@erp/domain';
-import {
-  Card,
-  EmptyState,
-  KeyValue,
-  Notice,
-  ScrollScreen,
-  SegmentedControl,
-} from '@erp/ui';
+import {BEST_SELLER_SORTS, type Ranking} from '@erp/domain';
+import {Card, EmptyState, KeyValue, ScrollScreen, SegmentedControl} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useServerQuery} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {RankingChart, useMarginText} from '../components/rankings/RankingChart';
 import {useRankingChoices} from '../components/rankings/useRankingChoices';
+import {WithoutCostNotice} from '../components/rankings/WithoutCostNotice';
 import {Headline} from '../components/ReportSections';
 import {ServerFigures} from '../components/ServerFigures';
 import {useReportRange} from '../components/useReportRange';
@@ -77,13 +71,7 @@ export function BestSellersScreen({
           <Headline amount={total.net} note={t('best.note')} />
           <KeyValue label={t('best.qty')} value={format.quantity(total.qty)} />
           <KeyValue label={t('best.margin')} value={marginOf(total)} />
-          {exact(total.netWithoutCost).gt(0) && (
-            <Notice
-              message={t('ranking.withoutCost', {
-                amount: format.money(total.netWithoutCost),
-              })}
-            />
-          )}
+          <WithoutCostNotice total={total} />
         </Card>
       </>
     );

@@ -1,13 +1,5 @@
-import {exact, type RankedRow, type Ranking} from '@erp/domain';
-import {
-  Card,
-  ChipRow,
-  EmptyState,
-  HeaderPanel,
-  KeyValue,
-  Notice,
-  ScrollScreen,
-} from '@erp/ui';
+import {type RankedRow, type Ranking} from '@erp/domain';
+import {Card, ChipRow, EmptyState, HeaderPanel, KeyValue, ScrollScreen} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useServerQuery} from '../../../data';
@@ -15,6 +7,7 @@ import {useFormat, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {RankingChart, useMarginText} from '../components/rankings/RankingChart';
 import {useRankingChoices} from '../components/rankings/useRankingChoices';
+import {WithoutCostNotice} from '../components/rankings/WithoutCostNotice';
 import {Headline} from '../components/ReportSections';
 import {ServerFigures} from '../components/ServerFigures';
 
@@ -62,13 +55,7 @@ export function DeadStockScreen({
           <Headline amount={total.cost} note={t('dead.note', {days})} />
           <KeyValue label={t('dead.net')} value={format.money(total.net)} />
           <KeyValue label={t('dead.margin')} value={marginOf(total)} />
-          {exact(total.netWithoutCost).gt(0) && (
-            <Notice
-              message={t('ranking.withoutCost', {
-                amount: format.money(total.netWithoutCost),
-              })}
-            />
-          )}
+          <WithoutCostNotice total={total} />
         </Card>
         <RankingChart
           {...{ranking, choices, noteOf}}

@@ -1,8 +1,7 @@
 import {BACKUP_FAULTS} from '@erp/domain';
 import {Column, KeyValue, Notice, ScrollScreen, Section, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
-import {useFormat, useT} from '../../../shared';
-import {PAGE_WIDTH} from '../components/layout';
+import {FORM_WIDTH, useFormat, useT} from '../../../shared';
 import {Answered} from '../components/Answered';
 import {useBackupState} from '../data/server';
 
@@ -10,7 +9,7 @@ export function BackupsScreen(): ReactElement {
   const t = useT('restores');
   const format = useFormat();
   return (
-    <ScrollScreen maxWidth={PAGE_WIDTH}>
+    <ScrollScreen maxWidth={FORM_WIDTH}>
       <Section title={t('backups.daily')}>
         <Answered answer={useBackupState()}>
           {({lastGoodAt, failure}) => (

@@ -1,14 +1,13 @@
 import {ScrollScreen, Section, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
-import {useT} from '../../../shared';
-import {PAGE_WIDTH} from '../components/layout';
+import {FORM_WIDTH, useT} from '../../../shared';
 import {LostNumbers} from '../components/LostNumbers';
 import {SeriesRows} from '../components/SeriesRows';
 
 export function NumberingScreen(): ReactElement {
   const t = useT('restores');
   return (
-    <ScrollScreen maxWidth={PAGE_WIDTH}>
+    <ScrollScreen maxWidth={FORM_WIDTH}>
       <Section title={t('series.title')}>
         <Text variant="caption">{t('series.hint')}</Text>
         <SeriesRows />

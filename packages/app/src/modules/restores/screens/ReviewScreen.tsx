@@ -12,9 +12,8 @@ import {
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useWorkspace, withRetryToast} from '../../../data';
-import {useFormat, useT} from '../../../shared';
+import {FORM_WIDTH, useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {PAGE_WIDTH} from '../components/layout';
 import {AccessStep} from '../components/AccessStep';
 import {ConnectionsStep} from '../components/ConnectionsStep';
 import {GatewayCheck} from '../components/GatewayCheck';
@@ -39,7 +38,7 @@ function Review({review}: {review: RestoreReview}): ReactElement {
 
   // The button ends the page and is no footer, so that every step is passed on the way to it.
   return (
-    <ScrollScreen maxWidth={PAGE_WIDTH}>
+    <ScrollScreen maxWidth={FORM_WIDTH}>
       <Section title={t('review.whatHappened')}>
         <Text>{t(`review.causes.${cause}`)}</Text>
         {backupAt ? (

@@ -3,7 +3,7 @@ import type {OrderKind} from '@erp/domain';
 import {RecordCard} from '@erp/ui';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {usePrintTogether, type ListDefinition} from '../../lists';
+import {useDocumentColumns, usePrintTogether, type ListDefinition} from '../../lists';
 import {useOrderBadges} from '../../orders';
 import {useReturnBadge} from '../data/statuses';
 
@@ -19,6 +19,7 @@ export function useReturnList(
   const {navigate} = useAppNavigation();
   const {channel} = useOrderBadges();
   const badgeOf = useReturnBadge();
+  const column = useDocumentColumns(kind);
   const print = usePrintTogether();
   const numberOf = ({record}: ReturnSummary): string =>
     record.number ?? t('common:pending');
@@ -43,25 +44,11 @@ export function useReturnList(
       />
     ),
     columns: [
-      {
-        title: word('columns.number'),
-        width: 150,
-        essential: true,
-        sort: '-number',
-        cell: numberOf,
+      {...column.number, width: 150, cell: numberOf,
       },
-      {
-        title: word('columns.date'),
-        width: 100,
-        sort: '-date',
-        cell: ({record}) => date(record.date),
+      {...column.date, cell: ({record}) => date(record.date),
       },
-      {
-        title: orders(`${kind}.contact`),
-        width: 110,
-        kind: 'name',
-        essential: true,
-        cell: row => row.contactName,
+      {...column.contact, cell: row => row.contactName,
       },
       {
         title: orders('detail.invoice'),
@@ -73,19 +60,9 @@ export function useReturnList(
         width: 160,
         cell: ({record}) => record.reason,
       },
-      {
-        title: word('columns.status'),
-        width: 115,
-        essential: true,
-        cell: ({record}) => [badgeOf(record)],
+      {...column.status, cell: ({record}) => [badgeOf(record)],
       },
-      {
-        title: word('columns.total'),
-        width: 100,
-        kind: 'figure',
-        essential: true,
-        sort: '-total',
-        cell: ({record}) => money(record.grandTotal),
+      {...column.total, cell: ({record}) => money(record.grandTotal),
       },
     ],
     actions: [

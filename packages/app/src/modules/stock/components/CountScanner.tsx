@@ -8,18 +8,10 @@ import {
   type Item,
   type StockCount,
 } from '@erp/domain';
-import {Button, SearchField, useIsWide} from '@erp/ui';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import type {TextInput} from 'react-native';
 import {useRun, useStore} from '../../../data';
-import {
-  describeFailure,
-  ScanSheet,
-  useFormat,
-  useLanguage,
-  useT,
-} from '../../../shared';
-import {ScanResult, splitCount, useKeys, useScanOutcome} from '../../orders';
+import {describeFailure, useFormat, useLanguage, useT} from '../../../shared';
+import {ScanField, splitCount, useScanOutcome, type ScanFieldHandle} from '../../orders';
 
 /** A scanner's keys come faster than this, so a code is never searched for. */
 const SEARCH_WAIT_MS = 200;
@@ -45,14 +37,8 @@ export function CountScanner({
   const store = useStore();
   const run = useRun();
   const [text, setText] = useState('');
-  const [scanning, setScanning] = useState(false);
   const [outcome, report] = useScanOutcome();
-  const field = useRef<TextInput>(null);
-  // A scan replaces the words that were last searched for.
-  useKeys({}, () => {
-    field.current?.clear();
-    field.current?.focus();
-  });
+  const field = useRef<ScanFieldHandle>(null);
   useEffect(() => {
     const timer = setTimeout(() => onSearch(text), text ? SEARCH_WAIT_MS : 0);
     return () => clearTimeout(timer);
@@ -82,7 +68,7 @@ export function CountScanner({
       });
     if (!isStated && !isCountedWhole(item.product.unit)) {
       report(undefined);
-      setScanning(false);
+      field.current?.closeCamera();
       return onAskFigure(variantId);
     }
     const {lines} = await run('enterCount', {
@@ -125,28 +111,14 @@ export function CountScanner({
     });
   }
 
-  const close = (): void => setScanning(false);
   return (
-    <>
-      <SearchField
-        ref={field}
-        autoFocus={useIsWide()}
-        label={t(mayCount ? 'count.search' : 'count.searchOnly')}
-        value={text}
-        onChangeText={setText}
-        onScan={mayCount ? () => setScanning(true) : undefined}
-        onSubmit={typed => submit(typed.trim())}
-      />
-      {outcome && mayCount && !scanning && <ScanResult outcome={outcome} />}
-      <ScanSheet
-        visible={scanning && mayCount}
-        title={t('count.scanTitle')}
-        onScan={code => inTurn(() => scan(code))}
-        onClose={close}
-        footer={<Button grow label={t('common:done')} onPress={close} />}
-      >
-        {outcome && <ScanResult outcome={outcome} />}
-      </ScanSheet>
-    </>
+    <ScanField
+      ref={field}
+      label={t(mayCount ? 'count.search' : 'count.searchOnly')}
+      cameraTitle={t('count.scanTitle')}
+      outcome={outcome}
+      onScan={mayCount ? code => inTurn(() => scan(code)) : undefined}
+      search={{value: text, onChangeText: setText, onSubmit: typed => submit(typed.trim())}}
+    />
   );
 }

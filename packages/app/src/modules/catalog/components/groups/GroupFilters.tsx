@@ -1,9 +1,10 @@
 import {productGroups} from '@erp/client';
 import {GROUPINGS, type GroupFilter, type Grouping} from '@erp/domain';
-import {Chip, IconButton, Row, Sheet} from '@erp/ui';
+import {Row, Sheet} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useLocalQuery} from '../../../../data';
 import {useT} from '../../../../shared';
+import {ActiveFilter, FilterButton} from '../../../lists';
 import {GroupField} from './GroupField';
 
 type GroupChange = Partial<Record<Grouping, string>>;
@@ -56,26 +57,16 @@ export function useGroupFilters(
     chips: (
       <Row wrap gap="xs">
         {narrowing.map(each => (
-          <Chip
+          <ActiveFilter
             key={each}
-            selected
-            role="button"
-            trailingIcon="close"
-            label={value[each] ?? ''}
-            aria-label={t('filters.remove', {filter: value[each]})}
-            onPress={() => onChange({[each]: undefined})}
+            label={value[each] ?? ''} onRemove={() => onChange({[each]: undefined})}
           />
         ))}
       </Row>
     ),
     button: useGroupingsInUse(value).length > 0 && (
       <>
-        <IconButton
-          icon="filter-variant"
-          variant={isNarrowed ? 'filled' : 'outlined'}
-          tone={isNarrowed ? 'primary' : 'neutral'}
-          label={t('filters.title')}
-          onPress={() => setOpen(true)}
+        <FilterButton isNarrowed={isNarrowed} onPress={() => setOpen(true)}
         />
         <Sheet
           visible={open}

@@ -5,11 +5,12 @@ import {
   type Channel,
   type OrderKind,
 } from '@erp/domain';
-import {ChoiceField, Chip, IconButton, PickerField, Row, Sheet} from '@erp/ui';
+import {ChoiceField, PickerField, Row, Sheet} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {ContactPicker} from '../../../contacts';
+import {ActiveFilter, FilterButton} from '../../../lists';
 import {DateFilterSheet} from './DateFilterSheet';
 
 export interface DocumentFilters {
@@ -61,13 +62,8 @@ export function useDocumentFilters(
     without: DocumentFilters,
   ): ReactElement | null =>
     filter ? (
-      <Chip
-        selected
-        role="button"
-        trailingIcon="close"
-        label={filter}
-        aria-label={t('filters.remove', {filter})}
-        onPress={() => onChange(without)}
+      <ActiveFilter
+        label={filter} onRemove={() => onChange(without)}
       />
     ) : null;
 
@@ -85,12 +81,7 @@ export function useDocumentFilters(
     ),
     button: (
       <>
-        <IconButton
-          icon="filter-variant"
-          variant={isNarrowed ? 'filled' : 'outlined'}
-          tone={isNarrowed ? 'primary' : 'neutral'}
-          label={t('filters.title')}
-          onPress={() => setOpen('filters')}
+        <FilterButton isNarrowed={isNarrowed} onPress={() => setOpen('filters')}
         />
         <Sheet
           visible={open === 'filters'}

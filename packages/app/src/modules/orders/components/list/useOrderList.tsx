@@ -9,11 +9,7 @@ import {
 import {useRun, useWorkspace} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
-import {
-  usePrintTogether,
-  type BulkAction,
-  type ListDefinition,
-} from '../../../lists';
+import {useDocumentColumns, usePrintTogether, type BulkAction, type ListDefinition} from '../../../lists';
 import {useOrderBadges} from '../../data/statuses';
 import {OrderCard} from '../OrderCard';
 
@@ -30,6 +26,7 @@ export function useOrderList(
   const {navigate} = useAppNavigation();
   const {role} = useWorkspace();
   const run = useRun();
+  const column = useDocumentColumns(kind);
   const print = usePrintTogether();
   const numberOf = ({order}: OrderSummary): string =>
     order.number ?? t('unnumbered');
@@ -53,25 +50,11 @@ export function useOrderList(
     cardLines: 2,
     card: (row, props) => <OrderCard {...row} {...props} />,
     columns: [
-      {
-        title: word('columns.number'),
-        width: 130,
-        essential: true,
-        sort: '-number',
-        cell: numberOf,
+      {...column.number, cell: numberOf,
       },
-      {
-        title: word('columns.date'),
-        width: 100,
-        sort: '-date',
-        cell: ({order}) => format.date(order.date),
+      {...column.date, cell: ({order}) => format.date(order.date),
       },
-      {
-        title: t(`${kind}.contact`),
-        width: 110,
-        kind: 'name',
-        essential: true,
-        cell: row => row.contactName,
+      {...column.contact, cell: row => row.contactName,
       },
       {
         title: word('columns.channel'),
@@ -87,22 +70,12 @@ export function useOrderList(
           ];
         },
       },
-      {
-        title: word('columns.status'),
-        width: 115,
-        essential: true,
-        cell: ({order, pending}) => [
+      {...column.status, cell: ({order, pending}) => [
           badges.status(order.status),
           pending && {label: t('common:pending')},
         ],
       },
-      {
-        title: word('columns.total'),
-        width: 100,
-        kind: 'figure',
-        essential: true,
-        sort: '-total',
-        cell: ({order}) => format.money(order.grandTotal),
+      {...column.total, cell: ({order}) => format.money(order.grandTotal),
       },
     ],
     actions: [

@@ -1,10 +1,11 @@
 import {MOST_RANKED, RANKED_BY, type RankedBy} from '@erp/domain';
-import {Chip, ChipRow, Row} from '@erp/ui';
+import {ChipRow, Row} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord} from '../../../../data';
 import {useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
 import {GroupFilterFields} from '../../../catalog';
+import {ActiveFilter} from '../../../lists';
 
 export type RankingParams = Partial<
   Record<'by' | 'category' | 'brand' | 'productId', string>
@@ -25,7 +26,6 @@ const ROW_LIMITS = [20, 100, 300, MOST_RANKED];
 /** How a ranking is grouped and narrowed, which its URL keeps. */
 export function useRankingChoices(params: RankingParams): RankingChoices {
   const t = useT('reports');
-  const word = useT('lists');
   const {setParams} = useAppNavigation();
   const chosen = JSON.stringify(params);
   const [extended, setExtended] = useState({chosen, step: 0});
@@ -61,13 +61,8 @@ export function useRankingChoices(params: RankingParams): RankingChoices {
         />
         {productId ? (
           <Row>
-            <Chip
-              selected
-              role="button"
-              trailingIcon="close"
-              label={productName}
-              aria-label={word('filters.remove', {filter: productName})}
-              onPress={() => change({productId: undefined, by: undefined})}
+            <ActiveFilter
+              label={productName} onRemove={() => change({productId: undefined, by: undefined})}
             />
           </Row>
         ) : (

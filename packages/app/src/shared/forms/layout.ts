@@ -1,2 +1,2 @@
 /** The widest that a short form or a settings page grows. */
-export const PAGE_WIDTH = 640;
+export const FORM_WIDTH = 640;
