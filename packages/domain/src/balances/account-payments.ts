@@ -1,26 +1,6 @@
 import {uniq} from 'es-toolkit';
 import type {InferType} from 'yup';
-import {
-  actionFields,
-  defineCommand,
-  demand,
-  exact,
-  expectVersion,
-  field,
-  formatMoney,
-  inEveryLanguage,
-  invalid,
-  load,
-  NO_SUCH_RECORD,
-  notFound,
-  Refusal,
-  refuseUnlikelyDate,
-  todayOf,
-  wrongState,
-  type RecordReader,
-  type RuleContext,
-  type Wording,
-} from '../core';
+import {actionFields, defineCommand, demand, exact, expectVersion, field, formatMoney, inEveryLanguage, invalid, load, mapById, NO_SUCH_RECORD, notFound, Refusal, refuseUnlikelyDate, todayOf, wrongState, type RecordReader, type RuleContext, type Wording} from '../core';
 import {ACCOUNT_PAYMENT_METHODS} from '../invoices/invoice';
 import {INVOICE_PERMISSIONS} from '../invoices/invoice-states';
 import {ALREADY_VOIDED, refusePartOfPayout} from '../invoices/paid-amount';
@@ -106,7 +86,7 @@ async function namedItems(
 ): Promise<OpenItem[]> {
   const {invoiceIds = []} = input;
   const items = await itemsWithIds(records, uniq(invoiceIds));
-  const byId = new Map(items.map(item => [item.id, item]));
+  const byId = mapById(items);
   invoiceIds.forEach((id, index) => {
     const path = `invoiceIds[${index}]`;
     const item = demandOfSide(input, byId.get(id), path);

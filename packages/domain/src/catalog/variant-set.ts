@@ -1,14 +1,5 @@
 import {isEqual, sortBy, uniq} from 'es-toolkit';
-import {
-  codeKey,
-  exact,
-  fieldMessages,
-  idTaken,
-  invalid,
-  type RecordReader,
-  type RuleContext,
-  type Wording,
-} from '../core';
+import {codeKey, exact, fieldMessages, idTaken, invalid, mapById, type RecordReader, type RuleContext, type Wording} from '../core';
 import {followOptions, type OptionsEdit} from './follow-options';
 import {
   MOST_OPTIONS,
@@ -95,7 +86,7 @@ function optionsOfUnnamed(
   inputs: VariantInput[],
   archivedInputs: NonNullable<ProductEdit['archivedVariants']>,
 ): OptionsEdit[] {
-  const left = new Map(existing.map(variant => [variant.id, variant]));
+  const left = mapById(existing);
   const take = (
     some: Array<Pick<VariantInput, 'id' | 'options'>>,
   ): OptionsEdit[] =>
@@ -121,7 +112,7 @@ function identify(
   existing: Variant[],
   unnamed: OptionsEdit[],
 ): Array<Variant | undefined> {
-  const byId = new Map(existing.map(variant => [variant.id, variant]));
+  const byId = mapById(existing);
   const byOptions = new Map(
     unnamed.map(({variant, options}) => [optionsKey(options), variant]),
   );

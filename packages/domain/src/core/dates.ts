@@ -5,8 +5,9 @@ export type CalendarDate = string;
 /** An ISO 8601 moment in UTC. */
 export type Instant = string;
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 const clockOf = memoize(
   (timeZone: string): Intl.DateTimeFormat =>

@@ -1,6 +1,6 @@
 import {Refusal} from './refusal';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export interface ImageLimits {
   bytes: number;

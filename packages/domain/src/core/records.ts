@@ -74,3 +74,7 @@ export interface SyncPage {
   /** The server's clock, by which a device corrects its own. */
   serverTime: Instant;
 }
+
+export function mapById<Each extends {id?: string}>(all: readonly Each[]): Map<Each['id'], Each> {
+  return new Map(all.map(each => [each.id, each]));
+}

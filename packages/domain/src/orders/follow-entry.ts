@@ -1,5 +1,6 @@
 // A colleague's change reaches an order while it is being typed.
 import {isEqual} from 'es-toolkit';
+import {mapById} from '../core';
 import {
   editEntry,
   LINE_FIELDS,
@@ -14,10 +15,6 @@ import type {UnpricedLine} from './load-and-save';
 import type {Order} from './order';
 import {toLineInput} from './order-lines';
 import {isGoods} from './totals';
-
-function byId({lines}: OrderEntry): Map<string, EntryLine> {
-  return new Map(lines.map(line => [line.id, line]));
-}
 
 function followLine(
   was: EntryLine,
@@ -41,7 +38,7 @@ function followInOneKind(
   mine: OrderEntry,
   theirs: OrderEntry,
 ): OrderEntry {
-  const [before, own, now] = [byId(was), byId(mine), byId(theirs)];
+  const [before, own, now] = [mapById(was.lines), mapById(mine.lines), mapById(theirs.lines)];
   const kept = mine.lines.flatMap(line => {
     const [old, other] = [before.get(line.id), now.get(line.id)];
     if (old && other) {
@@ -103,7 +100,7 @@ export function followShipment(
     edited: followed.lines,
     stored: theirs.lines,
   });
-  const [before, own] = [byId(was), byId(mine)];
+  const [before, own] = [mapById(was.lines), mapById(mine.lines)];
   const more = extra.filter(({id}) => own.get(id)?.qty !== before.get(id)?.qty);
   const fewer = linesBeyond(
     was.lines.filter(isGoods),

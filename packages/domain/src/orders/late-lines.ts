@@ -1,5 +1,5 @@
 // An edit of an order's lines that a colleague's step has overtaken.
-import {exact, toQuantity, type Decimal, type DecimalSource} from '../core';
+import {exact, mapById, toQuantity, type Decimal, type DecimalSource} from '../core';
 import type {Order} from './order';
 import {orderObstacle} from './order-states';
 
@@ -7,12 +7,6 @@ interface EditedLine {
   id?: string;
   variantId?: string | null;
   qty?: Decimal;
-}
-
-function byId<Line extends EditedLine>(
-  lines: readonly Line[],
-): Map<string | undefined, Line> {
-  return new Map(lines.map(line => [line.id, line]));
 }
 
 /** The lines that want more than is covered, each with the difference as its quantity. */
@@ -35,9 +29,9 @@ export function splitLateLines<Line extends EditedLine>(
   lines: {seen: readonly EditedLine[]; edited: Line[]; stored: Line[]},
 ): {kept: Line[]; extra: Line[]} {
   const [seen, edited, stored] = [
-    byId(lines.seen),
-    byId(lines.edited),
-    byId(lines.stored),
+    mapById(lines.seen),
+    mapById(lines.edited),
+    mapById(lines.stored),
   ];
   const isOpenService = (line: Line): boolean =>
     !line.variantId && !orderObstacle(order, 'editPrices');

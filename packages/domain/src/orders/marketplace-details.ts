@@ -3,6 +3,7 @@ import type {CalendarDate, Instant, Wording} from '../core';
 export const MARKETPLACES = ['marketplaceA', 'marketplaceB'] as const;
 export type Marketplace = (typeof MARKETPLACES)[number];
 export type Channel = 'direct' | Marketplace;
+export const CHANNELS: Channel[] = ['direct', ...MARKETPLACES];
 
 export function isMarketplace(name: string | undefined): name is Marketplace {
   return MARKETPLACES.includes(name as Marketplace);

@@ -1,15 +1,6 @@
 import type {InferType} from 'yup';
 import {isLive, loadItems} from '../catalog';
-import {
-  convertPrice,
-  field,
-  fieldMessages,
-  invalid,
-  merged,
-  NO_SUCH_RECORD,
-  type Decimal,
-  type RuleContext,
-} from '../core';
+import {convertPrice, field, fieldMessages, invalid, mapById, merged, NO_SUCH_RECORD, type Decimal, type RuleContext} from '../core';
 import {
   loadCustomerTerms,
   NO_TERMS,
@@ -94,7 +85,7 @@ export async function resolveLines(
   inputs: OrderLineInput[],
   existing: OrderLine[],
 ): Promise<UnpricedLine[]> {
-  const byId = new Map(existing.map(line => [line.id, line]));
+  const byId = mapById(existing);
   const onOrder = new Set(existing.map(line => line.variantId));
   const {records} = context;
   const terms =

@@ -1,15 +1,5 @@
 import type {Product, Variant} from '../catalog';
-import {
-  defineCommand,
-  field,
-  fieldMessages,
-  invalid,
-  load,
-  NO_SUCH_RECORD,
-  type Decimal,
-  type RecordReader,
-  type WorkingSet,
-} from '../core';
+import {defineCommand, field, fieldMessages, invalid, load, mapById, NO_SUCH_RECORD, type Decimal, type RecordReader, type WorkingSet} from '../core';
 import type {PriceList} from './price-list';
 
 /** What a price is for: one variant or, without one, the whole product. */
@@ -50,22 +40,19 @@ export function priceTargetOf({product, variant}: Priceable): PriceTarget {
   return {productId: product.id, variantId: variant?.id};
 }
 
-const byId = <Each extends {id: string}>(all: Each[]): Map<string, Each> =>
-  new Map(all.map(each => [each.id, each]));
-
 /** In the targets' order; undefined for one that does not exist. */
 export async function loadPriceables(
   records: RecordReader,
   priceListId: string | undefined,
   targets: readonly PriceTarget[],
 ): Promise<Array<Priceable | undefined>> {
-  const products = byId(
+  const products = mapById(
     await records.get(
       'products',
       targets.map(each => each.productId),
     ),
   );
-  const variants = byId(
+  const variants = mapById(
     await records.get(
       'variants',
       targets.flatMap(each => each.variantId ?? []),
@@ -74,7 +61,7 @@ export async function loadPriceables(
   const ids = priceListId
     ? targets.map(each => listPriceId(priceListId, each))
     : [];
-  const prices = byId(await records.get('listPrices', ids));
+  const prices = mapById(await records.get('listPrices', ids));
   return targets.map(({productId, variantId}, at) => {
     const product = products.get(productId);
     const variant = variants.get(variantId ?? '');

@@ -1,11 +1,5 @@
 import {exact, sumOf, toAmount, type CalendarDate, type Decimal} from '../core';
-import {
-  BOOKED_ORDER_STATUSES,
-  MARKETPLACES,
-  type Channel,
-  type OrderKind,
-  type OrderStatus,
-} from '../orders';
+import {BOOKED_ORDER_STATUSES, CHANNELS, type Channel, type OrderKind, type OrderStatus} from '../orders';
 import {AGEING_BUCKETS, type Ageing, type AgeingBucket} from './ageing';
 import type {DateRange} from './ranges';
 import {isStandingReturn, type ReturnStatus} from '../returns';
@@ -88,7 +82,6 @@ export interface ReportSums {
   stock: StockAtPrice[];
 }
 
-const CHANNELS: Channel[] = ['direct', ...MARKETPLACES];
 export const COSTED_STATUSES: OrderStatus[] = ['shipped', 'invoiced'];
 
 export function totalOf<Key extends string>(

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import type {BackupFault, BackupState} from '@erp/domain';
+import {HOUR_MS, type BackupFault, type BackupState} from '@erp/domain';
 import {sql} from 'kysely';
 import {memberRoute} from '../platform';
 import {needsMigration} from '../platform/database/migrate';
@@ -12,7 +12,6 @@ import {mailOwners, readBackupState, writeBackupState} from './backup-state';
 import {hasAccounts, sqliteFile} from './databases';
 import {isDamage} from './verify';
 
-const HOUR_MS = 3_600_000;
 const KEPT = {daily: 7, 'before-migration': 3};
 
 class TooLittleSpace extends Error {

@@ -1,17 +1,10 @@
-import {
-  AWAITS_REVIEW,
-  Refusal,
-  type Actor,
-  type Role,
-  type User,
-} from '@erp/domain';
+import {AWAITS_REVIEW, MINUTE_MS, Refusal, type Actor, type Role, type User} from '@erp/domain';
 import {selectRows} from '@erp/store';
 import type {FastifyRequest} from 'fastify';
 import type {Db, Tables} from './database/tables';
 import {openReviewOf} from './review-hold';
 import {digest} from './secrets';
 
-const MINUTE_MS = 60_000;
 export const TOKEN_LIFETIME_MS = {
   access: 15 * MINUTE_MS,
   refresh: 60 * 24 * 60 * MINUTE_MS,

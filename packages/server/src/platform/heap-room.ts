@@ -1,11 +1,10 @@
 // A full heap ends the process, so work that needs much of it looks first.
 import v8 from 'node:v8';
 import vm from 'node:vm';
-import {Refusal} from '@erp/domain';
+import {MEGABYTE, Refusal} from '@erp/domain';
 import {once} from 'es-toolkit';
 import {takingTurns} from './turns';
 
-export const MEGABYTE = 1024 * 1024;
 /** The limit that V8 reports includes this, in which nothing can stay. */
 const YOUNG_GENERATION = 48 * MEGABYTE;
 /** For storing what an import has worked out, and for everyday requests meanwhile. */

@@ -1,4 +1,4 @@
-import {MEGABYTE} from './heap-room';
+import {MEGABYTE} from '@erp/domain';
 import {WaitingLine} from './waiting-line';
 
 /** The kinds of work that hold much memory. Each workspace is a party in their lines. */

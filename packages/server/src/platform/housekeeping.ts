@@ -1,10 +1,10 @@
+import {HOUR_MS} from '@erp/domain';
 import {TOKEN_LIFETIME_MS} from './callers';
 import {CLOCK_TOLERANCE_MS, steadyTime} from './clock-jumps';
 import type {Db, Tables} from './database/tables';
 import {healthRoute} from './health';
 import type {ModuleFactory} from './module';
 
-const HOUR_MS = 3_600_000;
 /** Longer than a device is expected to hold a change whose reply was lost. */
 const IDEMPOTENCY_DAYS = 90;
 

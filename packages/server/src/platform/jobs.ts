@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {setMaxListeners} from 'node:events';
+import {MINUTE_MS} from '@erp/domain';
 import type {FastifyBaseLogger} from 'fastify';
 import {
   sql,
@@ -43,7 +44,6 @@ type JobRow = Selectable<Tables['jobs']>;
 
 const POLL_MS = 1000;
 const LEASE_MS = 15_000;
-const MINUTE_MS = 60_000;
 const DEFAULT_RETRY_DELAYS_MS = [0.1, 1, 5, 30, 120, 720].map(
   minutes => minutes * MINUTE_MS,
 );

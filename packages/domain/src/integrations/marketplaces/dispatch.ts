@@ -73,6 +73,14 @@ export function canBePacked(order: Order): boolean {
     : order.status !== 'cancelled';
 }
 
+export function awaitsLabel(order: ImportedOrder): boolean {
+  return order.marketplace.state === 'open' && canBePacked(order);
+}
+
+export function isLateToShip(order: ImportedOrder, nowMs: number): boolean {
+  return order.status === 'confirmed' && Date.parse(order.marketplace.shipBy ?? '') < nowMs;
+}
+
 /** Why the order has no cargo label; null if it has. */
 export function labelObstacle(order: ImportedOrder): Wording | null {
   const {marketplace} = order;

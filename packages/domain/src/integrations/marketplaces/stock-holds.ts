@@ -1,6 +1,6 @@
 // Goods that no order reserves here, and that must not be offered on a marketplace all the same.
 import {availableQty, momentOf} from '../../catalog';
-import type {Instant, RecordReader, RuleContext} from '../../core';
+import {DAY_MS, type Instant, type RecordReader, type RuleContext} from '../../core';
 import {
   quantitiesByVariant,
   type Marketplace,
@@ -36,7 +36,7 @@ export interface HoldSource {
 }
 
 /** For an order that is never reported paid or cancelled. */
-const LONGEST_UNPAID_MS = 7 * 86_400_000;
+const LONGEST_UNPAID_MS = 7 * DAY_MS;
 
 function referenceOf({marketplace, cause, order}: HoldSource): string {
   return scopedId(marketplace, `${cause}:${order}`);

@@ -1,14 +1,5 @@
 import {randomInt} from 'node:crypto';
-import {
-  acceptInvitationSchema,
-  admitMember,
-  invalid,
-  inviteMember,
-  load,
-  type Invitation,
-  type Membership,
-  type Refusal,
-} from '@erp/domain';
+import {acceptInvitationSchema, admitMember, DAY_MS, invalid, inviteMember, load, type Invitation, type Membership, type Refusal} from '@erp/domain';
 import {SqlRecords} from '@erp/store';
 import {range} from 'es-toolkit';
 import {
@@ -23,7 +14,7 @@ import type {InvitationMail} from './invitation-mail';
 import {LIMITS} from './limits';
 import {invitationMail, mailingOf} from './mails';
 
-const LIFETIME_MS = 14 * 86_400_000;
+const LIFETIME_MS = 14 * DAY_MS;
 /** Without the letters and digits that are mistaken for each other. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 

@@ -1,10 +1,9 @@
-import {ALL_LANGUAGES_HEADER, Refusal, REFUSAL_STATUS} from '@erp/domain';
+import {ALL_LANGUAGES_HEADER, MEGABYTE, Refusal, REFUSAL_STATUS} from '@erp/domain';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {outageOf} from '../database/unavailable';
 import {RateLimited} from '../rate-limits';
 import {languageOf} from './language';
 
-const MEGABYTE = 1024 * 1024;
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.statusCode === 413) {

@@ -1,5 +1,5 @@
 import {ordersToPack, type OrderToPack, type ToPackFilter} from '@erp/client';
-import {checkStateOf, dispatchProblemOf, MARKETPLACE_NAMES} from '@erp/domain';
+import {checkStateOf, dispatchProblemOf, isLateToShip, MARKETPLACE_NAMES} from '@erp/domain';
 import {
   Badge,
   RecordCard,
@@ -30,7 +30,7 @@ function useStanding({order, invoice}: OrderToPack): Standing {
   const problem = dispatchProblemOf(order, invoice);
   const {shipBy} = order.marketplace;
   const isLate =
-    order.status === 'confirmed' && Date.parse(shipBy ?? '') < Date.now();
+    isLateToShip(order, Date.now());
   const badges: Array<BadgeProps | false> = [
     problem !== null && {label: t('problem'), tone: 'caution'},
     order.status === 'shipped' && {label: t('toInvoice'), tone: 'info'},

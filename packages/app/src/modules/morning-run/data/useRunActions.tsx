@@ -1,11 +1,5 @@
 import type {OrderToPack} from '@erp/client';
-import {
-  canBePacked,
-  checkStateOf,
-  dispatchProblemOf,
-  dispatchStageOf,
-  type LabelReadiness,
-} from '@erp/domain';
+import {awaitsLabel, checkStateOf, dispatchProblemOf, dispatchStageOf, type LabelReadiness} from '@erp/domain';
 import {Button, ListRow, Sheet} from '@erp/ui';
 import {useState, type ReactNode} from 'react';
 import {
@@ -98,7 +92,7 @@ export function useRunActions({checks, progress}: Checking): {
     label: t('actions.labels'),
     icon: 'barcode',
     appliesTo: ({order}) =>
-      order.marketplace.state === 'open' && canBePacked(order),
+      awaitsLabel(order),
     together: printLabels,
   };
 

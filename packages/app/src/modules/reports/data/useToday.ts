@@ -1,8 +1,7 @@
-import type {CalendarDate} from '@erp/domain';
+import {MINUTE_MS, type CalendarDate} from '@erp/domain';
 import {useSyncExternalStore} from 'react';
 import {useWorkspace} from '../../../data';
 
-const MINUTE_MS = 60_000;
 
 function everyMinute(check: () => void): () => void {
   const timer = setInterval(check, MINUTE_MS);

@@ -1,44 +1,12 @@
 import {itemByCode, returnPreview, type OrderView} from '@erp/client';
-import {
-  checkOff,
-  exact,
-  isLive,
-  itemName,
-  itemWithCode,
-  readQuantity,
-  readTypedReturn,
-  sumOf,
-  takesExchanges,
-  toQuantity,
-  type Decimal,
-  type Item,
-  type ReturnableLine,
-  type ReturnGoodsInput,
-  type ReturnOutcome,
-  type TypedReturn,
-  type Wording,
-} from '@erp/domain';
-import {isEqual, mapValues, omit} from 'es-toolkit';
+import {exact, isLive, itemName, itemWithCode, nextExchange, oneMoreBack, readChosenReturn, readQuantity, takesExchanges, toQuantity, type ChosenReturn, type Decimal, type Item, type ReturnableLine, type ReturnGoodsInput, type ReturnOutcome, type TypedReturn, type Wording} from '@erp/domain';
+import {isEqual, omit} from 'es-toolkit';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useLocalQuery, useStore, useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useScanOutcome, type ScanOutcome} from '../../orders';
 
-export interface Given {
-  item: Item;
-  text: string;
-  /** The line that it was chosen for. */
-  lineId?: string;
-}
-
-interface Chosen {
-  /** By the line's id. */
-  typed: Readonly<Record<string, TypedReturn>>;
-  /** What goes out in exchange, by variant. */
-  given: Readonly<Record<string, Given>>;
-}
-
-export interface ReturnEntry extends Chosen {
+export interface ReturnEntry extends ChosenReturn {
   input: ReturnGoodsInput;
   /** The latest figures, which lag a moment behind a tap. */
   outcome?: ReturnOutcome;
@@ -49,25 +17,11 @@ export interface ReturnEntry extends Chosen {
   scanned?: ScanOutcome;
   type(lineId: string, edits: TypedReturn): void;
   takeAll(): void;
-  /** Gives the item for those of the line that nothing replaces yet, or else for one more. */
   exchange(line: ReturnableLine, item: Item): void;
   give(item: Item, more: Decimal): void;
   /** Null takes it off. */
   typeGiven(item: Item, text: string | null): void;
   scan(code: string): Promise<void>;
-}
-
-/** Counts one more of the variant, as packing does, against what can still come back. */
-function oneMore(
-  lines: ReturnableLine[],
-  {typed}: Chosen,
-  variantId: string,
-): ReturnType<typeof checkOff<ReturnableLine>> {
-  return checkOff(
-    lines.map(line => ({...line, qty: line.left.qty})),
-    mapValues(typed, ({qty = ''}) => readQuantity(qty).qty),
-    variantId,
-  );
 }
 
 export function useReturnEntry(
@@ -81,8 +35,8 @@ export function useReturnEntry(
   const store = useStore();
   const {workspace} = useWorkspace();
   const [scanned, report] = useScanOutcome();
-  const [start] = useState((): Chosen => {
-    const first = oneMore(lines, {typed: {}, given: {}}, firstVariantId);
+  const [start] = useState((): ChosenReturn => {
+    const first = oneMoreBack(lines, {typed: {}, given: {}}, firstVariantId);
     return {
       typed:
         first.outcome === 'packed' ? {[first.line.id]: {qty: first.qty}} : {},
@@ -92,7 +46,7 @@ export function useReturnEntry(
   const [chosen, setChosen] = useState(start);
   // A scanner is quicker than a render, and each scan must see the one before it.
   const latest = useRef(chosen);
-  const update = useCallback((changed: Partial<Chosen>) => {
+  const update = useCallback((changed: Partial<ChosenReturn>) => {
     setChosen((latest.current = {...latest.current, ...changed}));
   }, []);
   const type = useCallback(
@@ -127,18 +81,10 @@ export function useReturnEntry(
     report(undefined);
   }
 
-  function exchange({id, left}: ReturnableLine, item: Item): void {
-    const {typed, given} = latest.current;
-    const back = exact(readQuantity(typed[id]?.qty ?? '').qty);
-    const replacing = Object.values(given).filter(each => each.lineId === id);
-    const unmatched = back.minus(
-      sumOf(replacing.map(({text}) => readQuantity(text).qty)),
-    );
-    if (unmatched.lte(0))
-      type(id, {
-        qty: back.plus(1).gt(left.qty) ? left.qty : toQuantity(back.plus(1)),
-      });
-    give(item, unmatched.gt(0) ? toQuantity(unmatched) : '1', id);
+  function exchange(line: ReturnableLine, item: Item): void {
+    const {givenQty, backQty} = nextExchange(line, latest.current);
+    if (backQty) type(line.id, {qty: backQty});
+    give(item, givenQty, line.id);
   }
 
   async function scan(code: string): Promise<void> {
@@ -151,7 +97,7 @@ export function useReturnEntry(
         message: orders('editor.unknownCode', {code}),
       });
     const name = itemName(item);
-    const result = oneMore(lines, latest.current, item.variant.id);
+    const result = oneMoreBack(lines, latest.current, item.variant.id);
     if (result.outcome === 'packed') {
       type(result.line.id, {qty: result.qty});
       return report({
@@ -169,28 +115,7 @@ export function useReturnEntry(
     });
   }
 
-  const {input, hasFault} = useMemo(() => {
-    const back = lines
-      .filter(({id}) => chosen.typed[id])
-      .map(line => readTypedReturn(line, chosen.typed[line.id]));
-    const out = Object.values(chosen.given).map(({item, text}) => ({
-      variantId: item.variant.id,
-      ...readQuantity(text, item.product.unit),
-    }));
-    const going = out.flatMap(({variantId, qty}) =>
-      qty === '0' ? [] : {variantId, qty},
-    );
-    return {
-      input: {
-        id: order.id,
-        lines: back.flatMap(each => each.picks),
-        ...(going.length > 0 && {exchange: {lines: going}}),
-      },
-      hasFault:
-        back.some(({faults}) => Object.values(faults).some(Boolean)) ||
-        out.some(each => each.fault),
-    };
-  }, [order.id, lines, chosen]);
+  const {input, hasFault} = useMemo(() => readChosenReturn(order.id, lines, chosen), [order.id, lines, chosen]);
   const enabled = input.lines.length > 0;
   const {data} = useLocalQuery(
     returnPreview,

@@ -1,6 +1,11 @@
 import JsBarcode from 'jsbarcode';
 import type {CanvasRect} from 'pdfmake/interfaces';
 
+/** A label printer of 203 dpi draws bars evenly only in whole dots. */
+export const DOT = 72 / 203;
+/** The blank that a scanner needs on each side, in narrow bars. */
+export const QUIET_BARS = 11;
+
 const RETAIL_FORMATS: Record<number, string> = {
   8: 'EAN8',
   12: 'UPC',

@@ -6,7 +6,7 @@ import type {
   TDocumentDefinitions,
 } from 'pdfmake/interfaces';
 import {qrCode} from '../qr-code';
-import {barsOf, stripes} from './bars';
+import {barsOf, DOT, QUIET_BARS, stripes} from './bars';
 import type {Label, LabelJob} from './label-job';
 
 /** Lengths are in points. */
@@ -14,12 +14,8 @@ const MM = 72 / 25.4;
 const A4 = {width: 210 * MM, height: 297 * MM};
 /** Office printers leave a sheet's edges blank. */
 const UNPRINTABLE = 4.5 * MM;
-/** A label printer of 203 dpi draws bars evenly only in whole dots. */
-const DOT = 72 / 203;
 const NARROWEST_BAR = 2 * DOT;
 const WIDEST_BAR = 3 * DOT;
-/** The blank that a scanner needs on each side, in narrow bars. */
-const QUIET_BARS = 11;
 /** Roboto's line, and a generous letter, as shares of the type's size. */
 const LINE = 1.18;
 const LETTER = 0.57;

@@ -1,17 +1,13 @@
 import {truncate} from 'es-toolkit/compat';
 import type {Content, TDocumentDefinitions} from 'pdfmake/interfaces';
-import {code128Of, stripes} from '../labels/bars';
+import {code128Of, DOT, QUIET_BARS, stripes} from '../labels/bars';
 import type {CargoLabel, CargoLabelJob} from './cargo-labels';
 
 /** Lengths are in points: the 100 × 150 mm of a thermal cargo label. */
 const PAGE = {width: 283, height: 425};
 const MARGIN = 14;
 const WIDTH = PAGE.width - 2 * MARGIN;
-/** A label printer of 203 dpi draws bars evenly only in whole dots. */
-const DOT = 72 / 203;
 const MOST_DOTS = 4;
-/** The blank that a scanner needs on each side, in narrow bars. */
-const QUIET_BARS = 11;
 const BAR_HEIGHT = 70;
 
 const rule = (): Content => ({

@@ -1,7 +1,6 @@
-import {importClaim, type SyncProgress} from '@erp/domain';
+import {DAY_MS, importClaim, type SyncProgress} from '@erp/domain';
 import {chunk} from 'es-toolkit';
 import type {Platform} from '../../../platform';
-import {DAY_MS} from './clients';
 import type {Link} from './link';
 
 /** Long enough for a claim to meet an order that arrived after it. */

@@ -1,23 +1,8 @@
-import {
-  flagUnknownStatus,
-  importOrder,
-  inEveryLanguage,
-  isImported,
-  noteProgress,
-  Refusal,
-  releaseUnpaid,
-  rematchOrders,
-  type ImportedOrder,
-  type Instant,
-  type Integration,
-  type ReportedOrder,
-  type SyncProgress,
-  type Wording,
-} from '@erp/domain';
+import {DAY_MS, flagUnknownStatus, importOrder, inEveryLanguage, isImported, noteProgress, Refusal, releaseUnpaid, rematchOrders, type ImportedOrder, type Instant, type Integration, type ReportedOrder, type SyncProgress, type Wording} from '@erp/domain';
 import {SqlRecords} from '@erp/store';
 import {sortBy, uniqBy} from 'es-toolkit';
 import type {JobHandler, Platform} from '../../../platform';
-import {DAY_MS, type BadOrder, type Reading} from './clients';
+import {type BadOrder, type Reading} from './clients';
 import {explain, jobFor, openLink, type Link, type Target} from './link';
 import {pullClaims} from './pull-claims';
 import {retryRefusedStock} from './push-stock';

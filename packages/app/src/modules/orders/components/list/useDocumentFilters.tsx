@@ -1,10 +1,4 @@
-import {
-  isCalendarDate,
-  MARKETPLACE_NAMES,
-  MARKETPLACES,
-  type Channel,
-  type OrderKind,
-} from '@erp/domain';
+import {CHANNELS, isCalendarDate, MARKETPLACE_NAMES, type Channel, type OrderKind} from '@erp/domain';
 import {ChoiceField, PickerField, Row, Sheet} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord} from '../../../../data';
@@ -26,7 +20,6 @@ export const NO_FILTERS: DocumentFilters = {
   contactId: undefined,
   channel: undefined,
 };
-const CHANNELS: Channel[] = ['direct', ...MARKETPLACES];
 
 /** Narrows a list of orders or invoices by dates, contact and, where offered, channel. `params` may come from a URL. */
 export function useDocumentFilters(

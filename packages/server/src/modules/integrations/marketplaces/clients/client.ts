@@ -1,14 +1,4 @@
-import type {
-  ImportedOrder,
-  Instant,
-  ListingCodes,
-  Parcel,
-  ReportedClaim,
-  ReportedListing,
-  ReportedOrder,
-  Wording,
-  WriteBack,
-} from '@erp/domain';
+import {HOUR_MS, type ImportedOrder, type Instant, type ListingCodes, type Parcel, type ReportedClaim, type ReportedListing, type ReportedOrder, type Wording, type WriteBack} from '@erp/domain';
 
 export interface PullRequest {
   since: Instant;
@@ -81,8 +71,6 @@ export interface OrderDesk {
   reportUnsupplied(order: ImportedOrder, lines: MissingLines): Promise<void>;
 }
 
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
 /** Turkish time has been UTC+3 all year since 2016. */
 export const TURKISH_OFFSET_MS = 3 * HOUR_MS;
 

@@ -1,7 +1,7 @@
-import type {ReportedClaim} from '@erp/domain';
+import {DAY_MS, HOUR_MS, type ReportedClaim} from '@erp/domain';
 import {compact} from 'es-toolkit';
 import * as yup from 'yup';
-import {DAY_MS, HOUR_MS, type BadOrder} from './client';
+import {type BadOrder} from './client';
 import {meansNone, tolerating} from './failures';
 import {filterDate} from './hepsiburada-lists';
 import {moment} from './hepsiburada-orders';

@@ -1,6 +1,7 @@
+import {DAY_MS, HOUR_MS} from '@erp/domain';
 import {isPlainObject, mapAsync, range} from 'es-toolkit';
 import * as yup from 'yup';
-import {DAY_MS, HOUR_MS, TURKISH_OFFSET_MS, windowsOf} from './client';
+import {TURKISH_OFFSET_MS, windowsOf} from './client';
 import {meansNone, tolerating} from './failures';
 import {
   instantOf,
