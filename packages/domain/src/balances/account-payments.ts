@@ -1,6 +1,27 @@
 import {uniq} from 'es-toolkit';
 import type {InferType} from 'yup';
-import {actionFields, defineCommand, demand, exact, expectVersion, field, formatMoney, inEveryLanguage, invalid, load, mapById, NO_SUCH_RECORD, notFound, Refusal, refuseUnlikelyDate, todayOf, wrongState, type RecordReader, type RuleContext, type Wording} from '../core';
+import {
+  actionFields,
+  defineCommand,
+  demand,
+  exact,
+  expectVersion,
+  field,
+  formatMoney,
+  inEveryLanguage,
+  invalid,
+  load,
+  mapById,
+  NO_SUCH_RECORD,
+  notFound,
+  Refusal,
+  refuseUnlikelyDate,
+  todayOf,
+  wrongState,
+  type RecordReader,
+  type RuleContext,
+  type Wording,
+} from '../core';
 import {ACCOUNT_PAYMENT_METHODS} from '../invoices/invoice';
 import {INVOICE_PERMISSIONS} from '../invoices/invoice-states';
 import {ALREADY_VOIDED, refusePartOfPayout} from '../invoices/paid-amount';

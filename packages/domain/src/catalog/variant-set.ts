@@ -1,5 +1,15 @@
 import {isEqual, sortBy, uniq} from 'es-toolkit';
-import {codeKey, exact, fieldMessages, idTaken, invalid, mapById, type RecordReader, type RuleContext, type Wording} from '../core';
+import {
+  codeKey,
+  exact,
+  fieldMessages,
+  idTaken,
+  invalid,
+  mapById,
+  type RecordReader,
+  type RuleContext,
+  type Wording,
+} from '../core';
 import {followOptions, type OptionsEdit} from './follow-options';
 import {
   MOST_OPTIONS,

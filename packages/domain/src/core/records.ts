@@ -75,6 +75,8 @@ export interface SyncPage {
   serverTime: Instant;
 }
 
-export function mapById<Each extends {id?: string}>(all: readonly Each[]): Map<Each['id'], Each> {
+export function mapById<Each extends {id?: string}>(
+  all: readonly Each[],
+): Map<Each['id'], Each> {
   return new Map(all.map(each => [each.id, each]));
 }

@@ -38,7 +38,11 @@ function followInOneKind(
   mine: OrderEntry,
   theirs: OrderEntry,
 ): OrderEntry {
-  const [before, own, now] = [mapById(was.lines), mapById(mine.lines), mapById(theirs.lines)];
+  const [before, own, now] = [
+    mapById(was.lines),
+    mapById(mine.lines),
+    mapById(theirs.lines),
+  ];
   const kept = mine.lines.flatMap(line => {
     const [old, other] = [before.get(line.id), now.get(line.id)];
     if (old && other) {

@@ -1,5 +1,11 @@
 // An edit of an order's lines that a colleague's step has overtaken.
-import {exact, mapById, toQuantity, type Decimal, type DecimalSource} from '../core';
+import {
+  exact,
+  mapById,
+  toQuantity,
+  type Decimal,
+  type DecimalSource,
+} from '../core';
 import type {Order} from './order';
 import {orderObstacle} from './order-states';
 

@@ -1,6 +1,16 @@
 import type {InferType} from 'yup';
 import {isLive, loadItems} from '../catalog';
-import {convertPrice, field, fieldMessages, invalid, mapById, merged, NO_SUCH_RECORD, type Decimal, type RuleContext} from '../core';
+import {
+  convertPrice,
+  field,
+  fieldMessages,
+  invalid,
+  mapById,
+  merged,
+  NO_SUCH_RECORD,
+  type Decimal,
+  type RuleContext,
+} from '../core';
 import {
   loadCustomerTerms,
   NO_TERMS,

@@ -1,5 +1,16 @@
 import type {Product, Variant} from '../catalog';
-import {defineCommand, field, fieldMessages, invalid, load, mapById, NO_SUCH_RECORD, type Decimal, type RecordReader, type WorkingSet} from '../core';
+import {
+  defineCommand,
+  field,
+  fieldMessages,
+  invalid,
+  load,
+  mapById,
+  NO_SUCH_RECORD,
+  type Decimal,
+  type RecordReader,
+  type WorkingSet,
+} from '../core';
 import type {PriceList} from './price-list';
 
 /** What a price is for: one variant or, without one, the whole product. */

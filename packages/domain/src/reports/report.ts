@@ -1,5 +1,11 @@
 import {exact, sumOf, toAmount, type CalendarDate, type Decimal} from '../core';
-import {BOOKED_ORDER_STATUSES, CHANNELS, type Channel, type OrderKind, type OrderStatus} from '../orders';
+import {
+  BOOKED_ORDER_STATUSES,
+  CHANNELS,
+  type Channel,
+  type OrderKind,
+  type OrderStatus,
+} from '../orders';
 import {AGEING_BUCKETS, type Ageing, type AgeingBucket} from './ageing';
 import type {DateRange} from './ranges';
 import {isStandingReturn, type ReturnStatus} from '../returns';

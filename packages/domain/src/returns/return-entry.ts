@@ -1,7 +1,16 @@
 // A return while it is being chosen.
 import {compact, mapValues} from 'es-toolkit';
 import type {Item} from '../catalog';
-import {exact, field, fieldErrorsOf, sumOf, toAmount, toQuantity, type Decimal, type Wording} from '../core';
+import {
+  exact,
+  field,
+  fieldErrorsOf,
+  sumOf,
+  toAmount,
+  toQuantity,
+  type Decimal,
+  type Wording,
+} from '../core';
 import {checkOff, readQuantity} from '../orders';
 import {overReturn, type ReturnPick} from './picks';
 import type {ReturnGoodsInput} from './return-goods';
@@ -87,12 +96,17 @@ export function nextExchange(
 ): {givenQty: Decimal; backQty?: Decimal} {
   const back = exact(readQuantity(typed[id]?.qty ?? '').qty);
   const replacing = Object.values(given).filter(each => each.lineId === id);
-  const unmatched = back.minus(sumOf(replacing.map(({text}) => readQuantity(text).qty)));
+  const unmatched = back.minus(
+    sumOf(replacing.map(({text}) => readQuantity(text).qty)),
+  );
   if (unmatched.gt(0)) {
     return {givenQty: toQuantity(unmatched)};
   }
   const raised = back.plus(1);
-  return {givenQty: '1', backQty: raised.gt(left.qty) ? left.qty : toQuantity(raised)};
+  return {
+    givenQty: '1',
+    backQty: raised.gt(left.qty) ? left.qty : toQuantity(raised),
+  };
 }
 
 export function readChosenReturn(
@@ -100,18 +114,24 @@ export function readChosenReturn(
   lines: ReturnableLine[],
   {typed, given}: ChosenReturn,
 ): {input: ReturnGoodsInput; hasFault: boolean} {
-  const back = lines.filter(({id}) => typed[id]).map(line => readTypedReturn(line, typed[line.id]));
+  const back = lines
+    .filter(({id}) => typed[id])
+    .map(line => readTypedReturn(line, typed[line.id]));
   const out = Object.values(given).map(({item, text}) => ({
     variantId: item.variant.id,
     ...readQuantity(text, item.product.unit),
   }));
-  const going = out.flatMap(({variantId, qty}) => qty === '0' ? [] : {variantId, qty});
+  const going = out.flatMap(({variantId, qty}) =>
+    qty === '0' ? [] : {variantId, qty},
+  );
   return {
     input: {
       id: orderId,
       lines: back.flatMap(each => each.picks),
       ...(going.length > 0 && {exchange: {lines: going}}),
     },
-    hasFault: back.some(({faults}) => Object.values(faults).some(Boolean)) || out.some(each => each.fault),
+    hasFault:
+      back.some(({faults}) => Object.values(faults).some(Boolean)) ||
+      out.some(each => each.fault),
   };
 }

@@ -1,4 +1,11 @@
-import {AWAITS_REVIEW, MINUTE_MS, Refusal, type Actor, type Role, type User} from '@erp/domain';
+import {
+  AWAITS_REVIEW,
+  MINUTE_MS,
+  Refusal,
+  type Actor,
+  type Role,
+  type User,
+} from '@erp/domain';
 import {selectRows} from '@erp/store';
 import type {FastifyRequest} from 'fastify';
 import type {Db, Tables} from './database/tables';

@@ -1,6 +1,13 @@
-import {addDays, availableQty, liveItemsOf, localMoment, MINUTE_MS, type Item, type ProductWithVariants} from '@erp/domain';
+import {
+  addDays,
+  availableQty,
+  liveItemsOf,
+  localMoment,
+  MINUTE_MS,
+  type Item,
+  type ProductWithVariants,
+} from '@erp/domain';
 import {SIGN_IN, WORKSPACE} from './sample-company';
-
 
 /** The owner at work in the demo's past: the real API, on a clock that can be turned back. */
 export class Clerk {

@@ -78,7 +78,10 @@ export function awaitsLabel(order: ImportedOrder): boolean {
 }
 
 export function isLateToShip(order: ImportedOrder, nowMs: number): boolean {
-  return order.status === 'confirmed' && Date.parse(order.marketplace.shipBy ?? '') < nowMs;
+  return (
+    order.status === 'confirmed' &&
+    Date.parse(order.marketplace.shipBy ?? '') < nowMs
+  );
 }
 
 /** Why the order has no cargo label; null if it has. */

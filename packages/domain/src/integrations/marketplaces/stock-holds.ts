@@ -1,6 +1,11 @@
 // Goods that no order reserves here, and that must not be offered on a marketplace all the same.
 import {availableQty, momentOf} from '../../catalog';
-import {DAY_MS, type Instant, type RecordReader, type RuleContext} from '../../core';
+import {
+  DAY_MS,
+  type Instant,
+  type RecordReader,
+  type RuleContext,
+} from '../../core';
 import {
   quantitiesByVariant,
   type Marketplace,

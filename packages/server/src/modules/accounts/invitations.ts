@@ -1,5 +1,15 @@
 import {randomInt} from 'node:crypto';
-import {acceptInvitationSchema, admitMember, DAY_MS, invalid, inviteMember, load, type Invitation, type Membership, type Refusal} from '@erp/domain';
+import {
+  acceptInvitationSchema,
+  admitMember,
+  DAY_MS,
+  invalid,
+  inviteMember,
+  load,
+  type Invitation,
+  type Membership,
+  type Refusal,
+} from '@erp/domain';
 import {SqlRecords} from '@erp/store';
 import {range} from 'es-toolkit';
 import {

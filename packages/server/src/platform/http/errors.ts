@@ -1,9 +1,13 @@
-import {ALL_LANGUAGES_HEADER, MEGABYTE, Refusal, REFUSAL_STATUS} from '@erp/domain';
+import {
+  ALL_LANGUAGES_HEADER,
+  MEGABYTE,
+  Refusal,
+  REFUSAL_STATUS,
+} from '@erp/domain';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {outageOf} from '../database/unavailable';
 import {RateLimited} from '../rate-limits';
 import {languageOf} from './language';
-
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.statusCode === 413) {

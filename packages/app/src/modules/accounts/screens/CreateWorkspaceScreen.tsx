@@ -3,7 +3,14 @@ import {Card, Column, ScrollScreen, Text} from '@erp/ui';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
 import {isFailure, newId, useSession} from '../../../data';
-import {Form, FORM_WIDTH, FormError, SubmitButton, useForm, useT} from '../../../shared';
+import {
+  Form,
+  FORM_WIDTH,
+  FormError,
+  SubmitButton,
+  useForm,
+  useT,
+} from '../../../shared';
 import {WorkspaceFields} from '../components/WorkspaceFields';
 
 const STANDARD_VAT = '20';

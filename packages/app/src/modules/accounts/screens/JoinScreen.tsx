@@ -2,7 +2,14 @@ import {acceptInvitationSchema} from '@erp/domain';
 import {Card, Column, ScrollScreen, Text} from '@erp/ui';
 import {useEffect, type ReactElement} from 'react';
 import {useSession} from '../../../data';
-import {Form, FORM_WIDTH, FormError, SubmitButton, useForm, useT} from '../../../shared';
+import {
+  Form,
+  FORM_WIDTH,
+  FormError,
+  SubmitButton,
+  useForm,
+  useT,
+} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {InviteCodeField} from '../components/fields';
 

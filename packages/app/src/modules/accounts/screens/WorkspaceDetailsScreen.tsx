@@ -15,7 +15,14 @@ import {
 import {omitBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useLocalQuery, useRecord, useRun, useWorkspace} from '../../../data';
-import {Form, FORM_WIDTH, SaveBar, useForm, useLeaveGuard, useT} from '../../../shared';
+import {
+  Form,
+  FORM_WIDTH,
+  SaveBar,
+  useForm,
+  useLeaveGuard,
+  useT,
+} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {CompanySection, companyValues} from '../components/CompanySection';
 import {TimeZoneField} from '../components/TimeZoneField';

@@ -4,7 +4,14 @@ import {
   productCounts,
   productList,
 } from '@erp/client';
-import {ActionMenu, Button, ChipRow, Row, useIsWide, type EmptyStateProps} from '@erp/ui';
+import {
+  ActionMenu,
+  Button,
+  ChipRow,
+  Row,
+  useIsWide,
+  type EmptyStateProps,
+} from '@erp/ui';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {
   showFailure,

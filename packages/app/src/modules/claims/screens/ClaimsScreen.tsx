@@ -1,6 +1,13 @@
 import {claimList, type ClaimSummary} from '@erp/client';
 import {MARKETPLACE_NAMES} from '@erp/domain';
-import {HeaderPanel, RecordCard, Screen, SegmentedControl, useRecordHeight, VirtualList} from '@erp/ui';
+import {
+  HeaderPanel,
+  RecordCard,
+  Screen,
+  SegmentedControl,
+  useRecordHeight,
+  VirtualList,
+} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {usePagedQuery, useStore, withRetryToast} from '../../../data';
 import {CodeSearchField, useT} from '../../../shared';

@@ -15,7 +15,11 @@ import {useRun, useWorkspace} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {useEInvoiceBadge, useSendsEInvoices} from '../../e-invoice';
-import {useDocumentColumns, usePrintTogether, type ListDefinition} from '../../lists';
+import {
+  useDocumentColumns,
+  usePrintTogether,
+  type ListDefinition,
+} from '../../lists';
 import {INVOICE_TONES, lateness} from '../data/statuses';
 import {InvoiceCard} from './InvoiceCard';
 
@@ -48,12 +52,16 @@ export function useInvoiceList(
     cardLines: 2,
     card: (invoice, props) => <InvoiceCard invoice={invoice} {...props} />,
     columns: [
-      {...column.number, width: 135, cell: ({number}) => number ?? t('draftTitle'),
+      {
+        ...column.number,
+        width: 135,
+        cell: ({number}) => number ?? t('draftTitle'),
       },
-      {...column.date, cell: ({issueDate}) => issueDate && format.date(issueDate),
+      {
+        ...column.date,
+        cell: ({issueDate}) => issueDate && format.date(issueDate),
       },
-      {...column.contact, cell: invoice => invoice.party.name,
-      },
+      {...column.contact, cell: invoice => invoice.party.name},
       {
         title: word('columns.due'),
         width: 150,
@@ -65,7 +73,9 @@ export function useInvoiceList(
             : invoice.dueDate && format.date(invoice.dueDate);
         },
       },
-      {...column.status, cell: ({status}) => [
+      {
+        ...column.status,
+        cell: ({status}) => [
           {label: t(`status.${status}`), tone: INVOICE_TONES[status]},
         ],
       },
@@ -83,8 +93,7 @@ export function useInvoiceList(
             ? format.money(openAmountOf(invoice))
             : null,
       },
-      {...column.total, cell: ({grandTotal}) => format.money(grandTotal),
-      },
+      {...column.total, cell: ({grandTotal}) => format.money(grandTotal)},
     ],
     actions: [
       {

@@ -3,7 +3,13 @@ import type {ReactElement} from 'react';
 import {useT} from '../../../shared';
 
 /** Opens a list's filters, and stands out while any is set. */
-export function FilterButton({isNarrowed, onPress}: {isNarrowed: boolean; onPress: () => void}): ReactElement {
+export function FilterButton({
+  isNarrowed,
+  onPress,
+}: {
+  isNarrowed: boolean;
+  onPress: () => void;
+}): ReactElement {
   const t = useT('lists');
   return (
     <IconButton
@@ -16,7 +22,13 @@ export function FilterButton({isNarrowed, onPress}: {isNarrowed: boolean; onPres
   );
 }
 
-export function ActiveFilter({label, onRemove}: {label: string; onRemove: () => void}): ReactElement {
+export function ActiveFilter({
+  label,
+  onRemove,
+}: {
+  label: string;
+  onRemove: () => void;
+}): ReactElement {
   const t = useT('lists');
   return (
     <Chip

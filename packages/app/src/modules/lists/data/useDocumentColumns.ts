@@ -11,10 +11,21 @@ export function useDocumentColumns(
   const t = useT('lists');
   const contact = useT('orders')(`${kind}.contact`);
   return {
-    number: {title: t('columns.number'), width: 130, essential: true, sort: '-number'},
+    number: {
+      title: t('columns.number'),
+      width: 130,
+      essential: true,
+      sort: '-number',
+    },
     date: {title: t('columns.date'), width: 100, sort: '-date'},
     contact: {title: contact, width: 110, kind: 'name', essential: true},
     status: {title: t('columns.status'), width: 115, essential: true},
-    total: {title: t('columns.total'), width: 100, kind: 'figure', essential: true, sort: '-total'},
+    total: {
+      title: t('columns.total'),
+      width: 100,
+      kind: 'figure',
+      essential: true,
+      sort: '-total',
+    },
   };
 }

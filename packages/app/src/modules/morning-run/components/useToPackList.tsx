@@ -1,5 +1,10 @@
 import {ordersToPack, type OrderToPack, type ToPackFilter} from '@erp/client';
-import {checkStateOf, dispatchProblemOf, isLateToShip, MARKETPLACE_NAMES} from '@erp/domain';
+import {
+  checkStateOf,
+  dispatchProblemOf,
+  isLateToShip,
+  MARKETPLACE_NAMES,
+} from '@erp/domain';
 import {
   Badge,
   RecordCard,
@@ -29,8 +34,7 @@ function useStanding({order, invoice}: OrderToPack): Standing {
   const check = checkStateOf(order, use(ChecksContext));
   const problem = dispatchProblemOf(order, invoice);
   const {shipBy} = order.marketplace;
-  const isLate =
-    isLateToShip(order, Date.now());
+  const isLate = isLateToShip(order, Date.now());
   const badges: Array<BadgeProps | false> = [
     problem !== null && {label: t('problem'), tone: 'caution'},
     order.status === 'shipped' && {label: t('toInvoice'), tone: 'info'},

@@ -1,5 +1,11 @@
 import type {OrderToPack} from '@erp/client';
-import {awaitsLabel, checkStateOf, dispatchProblemOf, dispatchStageOf, type LabelReadiness} from '@erp/domain';
+import {
+  awaitsLabel,
+  checkStateOf,
+  dispatchProblemOf,
+  dispatchStageOf,
+  type LabelReadiness,
+} from '@erp/domain';
 import {Button, ListRow, Sheet} from '@erp/ui';
 import {useState, type ReactNode} from 'react';
 import {
@@ -91,8 +97,7 @@ export function useRunActions({checks, progress}: Checking): {
   const labels: RunAction = {
     label: t('actions.labels'),
     icon: 'barcode',
-    appliesTo: ({order}) =>
-      awaitsLabel(order),
+    appliesTo: ({order}) => awaitsLabel(order),
     together: printLabels,
   };
 

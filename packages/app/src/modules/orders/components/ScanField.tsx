@@ -1,5 +1,12 @@
 import {Button, SearchField, useIsWide} from '@erp/ui';
-import {useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import type {TextInput} from 'react-native';
 import {ScanSheet, useT} from '../../../shared';
 import {ScanResult, type ScanOutcome} from './ScanResult';
@@ -27,7 +34,15 @@ interface ScanFieldProps {
 }
 
 /** Takes one code after another, from a scanner or the camera, and says what came of the last. */
-export function ScanField({ref, label, cameraTitle = label, outcome, onScan, search, children}: ScanFieldProps): ReactElement {
+export function ScanField({
+  ref,
+  label,
+  cameraTitle = label,
+  outcome,
+  onScan,
+  search,
+  children,
+}: ScanFieldProps): ReactElement {
   const t = useT();
   const [code, setCode] = useState('');
   const [scanning, setScanning] = useState(false);

@@ -70,7 +70,11 @@ function PriceListView({list}: {list: PriceList}): ReactElement {
             : {icon: 'tag-outline', message: t(whyEmpty)}
         }
       />
-      <PriceListMenu list={list} visible={showsMenu} onClose={() => setShowsMenu(false)} />
+      <PriceListMenu
+        list={list}
+        visible={showsMenu}
+        onClose={() => setShowsMenu(false)}
+      />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import {MINUTE_MS, type CalendarDate} from '@erp/domain';
 import {useSyncExternalStore} from 'react';
 import {useWorkspace} from '../../../data';
 
-
 function everyMinute(check: () => void): () => void {
   const timer = setInterval(check, MINUTE_MS);
   return () => clearInterval(timer);

@@ -1,5 +1,11 @@
 import {BEST_SELLER_SORTS, type Ranking} from '@erp/domain';
-import {Card, EmptyState, KeyValue, ScrollScreen, SegmentedControl} from '@erp/ui';
+import {
+  Card,
+  EmptyState,
+  KeyValue,
+  ScrollScreen,
+  SegmentedControl,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useServerQuery} from '../../../data';
 import {useFormat, useT} from '../../../shared';

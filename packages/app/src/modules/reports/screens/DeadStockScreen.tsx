@@ -1,5 +1,12 @@
 import {type RankedRow, type Ranking} from '@erp/domain';
-import {Card, ChipRow, EmptyState, HeaderPanel, KeyValue, ScrollScreen} from '@erp/ui';
+import {
+  Card,
+  ChipRow,
+  EmptyState,
+  HeaderPanel,
+  KeyValue,
+  ScrollScreen,
+} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useServerQuery} from '../../../data';

@@ -3,7 +3,11 @@ import type {OrderKind} from '@erp/domain';
 import {RecordCard} from '@erp/ui';
 import {useFormat, useT} from '../../../shared';
 import {useAppNavigation} from '../../../shell';
-import {useDocumentColumns, usePrintTogether, type ListDefinition} from '../../lists';
+import {
+  useDocumentColumns,
+  usePrintTogether,
+  type ListDefinition,
+} from '../../lists';
 import {useOrderBadges} from '../../orders';
 import {useReturnBadge} from '../data/statuses';
 
@@ -44,12 +48,9 @@ export function useReturnList(
       />
     ),
     columns: [
-      {...column.number, width: 150, cell: numberOf,
-      },
-      {...column.date, cell: ({record}) => date(record.date),
-      },
-      {...column.contact, cell: row => row.contactName,
-      },
+      {...column.number, width: 150, cell: numberOf},
+      {...column.date, cell: ({record}) => date(record.date)},
+      {...column.contact, cell: row => row.contactName},
       {
         title: orders('detail.invoice'),
         width: 150,
@@ -60,10 +61,8 @@ export function useReturnList(
         width: 160,
         cell: ({record}) => record.reason,
       },
-      {...column.status, cell: ({record}) => [badgeOf(record)],
-      },
-      {...column.total, cell: ({record}) => money(record.grandTotal),
-      },
+      {...column.status, cell: ({record}) => [badgeOf(record)]},
+      {...column.total, cell: ({record}) => money(record.grandTotal)},
     ],
     actions: [
       {

@@ -1,5 +1,24 @@
 import {itemByCode, returnPreview, type OrderView} from '@erp/client';
-import {exact, isLive, itemName, itemWithCode, nextExchange, oneMoreBack, readChosenReturn, readQuantity, takesExchanges, toQuantity, type ChosenReturn, type Decimal, type Item, type ReturnableLine, type ReturnGoodsInput, type ReturnOutcome, type TypedReturn, type Wording} from '@erp/domain';
+import {
+  exact,
+  isLive,
+  itemName,
+  itemWithCode,
+  nextExchange,
+  oneMoreBack,
+  readChosenReturn,
+  readQuantity,
+  takesExchanges,
+  toQuantity,
+  type ChosenReturn,
+  type Decimal,
+  type Item,
+  type ReturnableLine,
+  type ReturnGoodsInput,
+  type ReturnOutcome,
+  type TypedReturn,
+  type Wording,
+} from '@erp/domain';
 import {isEqual, omit} from 'es-toolkit';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useLocalQuery, useStore, useWorkspace} from '../../../data';
@@ -115,7 +134,10 @@ export function useReturnEntry(
     });
   }
 
-  const {input, hasFault} = useMemo(() => readChosenReturn(order.id, lines, chosen), [order.id, lines, chosen]);
+  const {input, hasFault} = useMemo(
+    () => readChosenReturn(order.id, lines, chosen),
+    [order.id, lines, chosen],
+  );
   const enabled = input.lines.length > 0;
   const {data} = useLocalQuery(
     returnPreview,

@@ -11,7 +11,12 @@ import {
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useRun, useStore} from '../../../data';
 import {describeFailure, useFormat, useLanguage, useT} from '../../../shared';
-import {ScanField, splitCount, useScanOutcome, type ScanFieldHandle} from '../../orders';
+import {
+  ScanField,
+  splitCount,
+  useScanOutcome,
+  type ScanFieldHandle,
+} from '../../orders';
 
 /** A scanner's keys come faster than this, so a code is never searched for. */
 const SEARCH_WAIT_MS = 200;
@@ -118,7 +123,11 @@ export function CountScanner({
       cameraTitle={t('count.scanTitle')}
       outcome={outcome}
       onScan={mayCount ? code => inTurn(() => scan(code)) : undefined}
-      search={{value: text, onChangeText: setText, onSubmit: typed => submit(typed.trim())}}
+      search={{
+        value: text,
+        onChangeText: setText,
+        onSubmit: typed => submit(typed.trim()),
+      }}
     />
   );
 }

@@ -1,4 +1,20 @@
-import {DAY_MS, flagUnknownStatus, importOrder, inEveryLanguage, isImported, noteProgress, Refusal, releaseUnpaid, rematchOrders, type ImportedOrder, type Instant, type Integration, type ReportedOrder, type SyncProgress, type Wording} from '@erp/domain';
+import {
+  DAY_MS,
+  flagUnknownStatus,
+  importOrder,
+  inEveryLanguage,
+  isImported,
+  noteProgress,
+  Refusal,
+  releaseUnpaid,
+  rematchOrders,
+  type ImportedOrder,
+  type Instant,
+  type Integration,
+  type ReportedOrder,
+  type SyncProgress,
+  type Wording,
+} from '@erp/domain';
 import {SqlRecords} from '@erp/store';
 import {sortBy, uniqBy} from 'es-toolkit';
 import type {JobHandler, Platform} from '../../../platform';

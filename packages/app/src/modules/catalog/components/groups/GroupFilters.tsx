@@ -59,15 +59,15 @@ export function useGroupFilters(
         {narrowing.map(each => (
           <ActiveFilter
             key={each}
-            label={value[each] ?? ''} onRemove={() => onChange({[each]: undefined})}
+            label={value[each] ?? ''}
+            onRemove={() => onChange({[each]: undefined})}
           />
         ))}
       </Row>
     ),
     button: useGroupingsInUse(value).length > 0 && (
       <>
-        <FilterButton isNarrowed={isNarrowed} onPress={() => setOpen(true)}
-        />
+        <FilterButton isNarrowed={isNarrowed} onPress={() => setOpen(true)} />
         <Sheet
           visible={open}
           title={t('filters.title')}

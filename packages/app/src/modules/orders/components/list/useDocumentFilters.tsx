@@ -1,4 +1,10 @@
-import {CHANNELS, isCalendarDate, MARKETPLACE_NAMES, type Channel, type OrderKind} from '@erp/domain';
+import {
+  CHANNELS,
+  isCalendarDate,
+  MARKETPLACE_NAMES,
+  type Channel,
+  type OrderKind,
+} from '@erp/domain';
 import {ChoiceField, PickerField, Row, Sheet} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
 import {useRecord} from '../../../../data';
@@ -55,9 +61,7 @@ export function useDocumentFilters(
     without: DocumentFilters,
   ): ReactElement | null =>
     filter ? (
-      <ActiveFilter
-        label={filter} onRemove={() => onChange(without)}
-      />
+      <ActiveFilter label={filter} onRemove={() => onChange(without)} />
     ) : null;
 
   return {
@@ -74,7 +78,9 @@ export function useDocumentFilters(
     ),
     button: (
       <>
-        <FilterButton isNarrowed={isNarrowed} onPress={() => setOpen('filters')}
+        <FilterButton
+          isNarrowed={isNarrowed}
+          onPress={() => setOpen('filters')}
         />
         <Sheet
           visible={open === 'filters'}

@@ -9,7 +9,12 @@ import {
 import {useRun, useWorkspace} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
-import {useDocumentColumns, usePrintTogether, type BulkAction, type ListDefinition} from '../../../lists';
+import {
+  useDocumentColumns,
+  usePrintTogether,
+  type BulkAction,
+  type ListDefinition,
+} from '../../../lists';
 import {useOrderBadges} from '../../data/statuses';
 import {OrderCard} from '../OrderCard';
 
@@ -50,12 +55,9 @@ export function useOrderList(
     cardLines: 2,
     card: (row, props) => <OrderCard {...row} {...props} />,
     columns: [
-      {...column.number, cell: numberOf,
-      },
-      {...column.date, cell: ({order}) => format.date(order.date),
-      },
-      {...column.contact, cell: row => row.contactName,
-      },
+      {...column.number, cell: numberOf},
+      {...column.date, cell: ({order}) => format.date(order.date)},
+      {...column.contact, cell: row => row.contactName},
       {
         title: word('columns.channel'),
         width: 200,
@@ -70,13 +72,14 @@ export function useOrderList(
           ];
         },
       },
-      {...column.status, cell: ({order, pending}) => [
+      {
+        ...column.status,
+        cell: ({order, pending}) => [
           badges.status(order.status),
           pending && {label: t('common:pending')},
         ],
       },
-      {...column.total, cell: ({order}) => format.money(order.grandTotal),
-      },
+      {...column.total, cell: ({order}) => format.money(order.grandTotal)},
     ],
     actions: [
       step('confirm', 'check', seen => run('confirmOrder', seen)),

@@ -4,8 +4,12 @@ import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../../shared';
 
 /** Names the part of a ranking's total that its margin leaves out. */
-export function WithoutCostNotice({total: {netWithoutCost}}: Pick<Ranking, 'total'>): ReactElement | null {
+export function WithoutCostNotice({
+  total: {netWithoutCost},
+}: Pick<Ranking, 'total'>): ReactElement | null {
   const t = useT('reports');
   const amount = useFormat().money(netWithoutCost);
-  return exact(netWithoutCost).gt(0) ? <Notice message={t('ranking.withoutCost', {amount})} /> : null;
+  return exact(netWithoutCost).gt(0) ? (
+    <Notice message={t('ranking.withoutCost', {amount})} />
+  ) : null;
 }

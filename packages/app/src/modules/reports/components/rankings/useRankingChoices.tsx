@@ -62,7 +62,8 @@ export function useRankingChoices(params: RankingParams): RankingChoices {
         {productId ? (
           <Row>
             <ActiveFilter
-              label={productName} onRemove={() => change({productId: undefined, by: undefined})}
+              label={productName}
+              onRemove={() => change({productId: undefined, by: undefined})}
             />
           </Row>
         ) : (

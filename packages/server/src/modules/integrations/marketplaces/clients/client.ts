@@ -1,4 +1,15 @@
-import {HOUR_MS, type ImportedOrder, type Instant, type ListingCodes, type Parcel, type ReportedClaim, type ReportedListing, type ReportedOrder, type Wording, type WriteBack} from '@erp/domain';
+import {
+  HOUR_MS,
+  type ImportedOrder,
+  type Instant,
+  type ListingCodes,
+  type Parcel,
+  type ReportedClaim,
+  type ReportedListing,
+  type ReportedOrder,
+  type Wording,
+  type WriteBack,
+} from '@erp/domain';
 
 export interface PullRequest {
   since: Instant;

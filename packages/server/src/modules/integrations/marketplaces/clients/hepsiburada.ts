@@ -1,7 +1,23 @@
-import {DAY_MS, HOUR_MS, MARKETPLACE_NAMES, type CredentialsOf, type ImportedOrder, type Instant, type ReportedClaim, type ReportedListing} from '@erp/domain';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MARKETPLACE_NAMES,
+  type CredentialsOf,
+  type ImportedOrder,
+  type Instant,
+  type ReportedClaim,
+  type ReportedListing,
+} from '@erp/domain';
 import {chunk, groupBy, mapAsync, uniq, uniqBy, xor} from 'es-toolkit';
 import * as yup from 'yup';
-import {type BadOrder, type MarketplaceClient, type PullRequest, type PushResult, type Reading, type StockLevel} from './client';
+import {
+  type BadOrder,
+  type MarketplaceClient,
+  type PullRequest,
+  type PushResult,
+  type Reading,
+  type StockLevel,
+} from './client';
 import {MarketplaceError, tolerating} from './failures';
 import {readHepsiburadaClaims} from './hepsiburada-claims';
 import {HepsiburadaDesk} from './hepsiburada-desk';

@@ -1,7 +1,23 @@
-import {DAY_MS, MARKETPLACE_NAMES, type CredentialsOf, type Instant, type ReportedClaim, type ReportedListing} from '@erp/domain';
+import {
+  DAY_MS,
+  MARKETPLACE_NAMES,
+  type CredentialsOf,
+  type Instant,
+  type ReportedClaim,
+  type ReportedListing,
+} from '@erp/domain';
 import {delay} from 'es-toolkit';
 import * as yup from 'yup';
-import {TURKISH_OFFSET_MS, windowsOf, type BadOrder, type MarketplaceClient, type PullRequest, type PushResult, type Reading, type StockLevel} from './client';
+import {
+  TURKISH_OFFSET_MS,
+  windowsOf,
+  type BadOrder,
+  type MarketplaceClient,
+  type PullRequest,
+  type PushResult,
+  type Reading,
+  type StockLevel,
+} from './client';
 import {Caller, type Patience} from './http';
 import {items, text} from './reading';
 import {readTrendyolClaims} from './trendyol-claims';
