@@ -6,6 +6,7 @@ export {IconTile} from './basics/IconTile';
 export {counted} from './basics/inputCount';
 export {Picture, type PictureProps} from './basics/Picture';
 export {Column, Flow, Row} from './basics/Stack';
+export {steady, steadyControl, useSteadyHandler} from './basics/steady';
 export {Text, type TextTone} from './basics/Text';
 export {Touchable} from './basics/Touchable';
 export {Button, type ButtonProps} from './buttons/Button';
@@ -42,6 +43,7 @@ export {
 export {SearchField} from './inputs/SearchField';
 export {TextField, VERBATIM, type TextFieldProps} from './inputs/TextField';
 export {Checkbox, RadioList, SwitchRow} from './inputs/Toggles';
+export {BelowFold, useIsBelowFoldDue} from './layout/BelowFold';
 export {FieldScrollView} from './layout/keyboard';
 export {ActionBar, HeaderPanel} from './layout/Panels';
 export {Screen, ScrollScreen} from './layout/Screen';

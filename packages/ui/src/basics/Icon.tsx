@@ -1,9 +1,10 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons';
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type {ReactElement} from 'react';
+import {Text} from 'react-native';
+import {sharedStyle} from '../theme/sharedStyle';
 import {usePalette} from '../theme/theme';
+import {steady} from './steady';
 import {toneColor, type TextTone} from './Text';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -23,19 +24,30 @@ export const paperIcon =
   );
 
 /** Decoration only: screen readers skip it, so the control around it carries the label. */
-export function Icon({
+export const Icon = steady(function SteadyIcon({
   name,
   size = 22,
   tone = 'muted',
   color,
 }: IconProps): ReactElement {
   const palette = usePalette();
+  // The library's own component is two more for each icon, and builds this style anew each time.
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={color ?? toneColor(palette, tone)}
-    />
+      selectable={false}
+      allowFontScaling={false}
+      style={glyphStyle(size, color ?? toneColor(palette, tone))}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
-}
+});
+
+const glyphStyle = sharedStyle((fontSize: number, color: string) => ({
+  fontSize,
+  color,
+  fontFamily: 'MaterialDesignIcons',
+  fontWeight: 'normal',
+  fontStyle: 'normal',
+}));

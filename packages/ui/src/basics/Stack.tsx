@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
+import {View, type FlexStyle, type ViewProps} from 'react-native';
 import {space, type Space} from '../theme/metrics';
+import {sharedStyle} from '../theme/sharedStyle';
 
 interface StackProps extends ViewProps {
   gap?: Space | 'none';
@@ -11,39 +12,27 @@ interface StackProps extends ViewProps {
   wrap?: boolean;
 }
 
-/** Children one under another. */
-export function Column({
-  gap = 'md',
-  align,
-  justify,
-  grow,
-  wrap,
-  style,
-  ...rest
-}: StackProps): ReactElement {
-  const layout = {
+const stackStyle = sharedStyle(
+  (flexDirection: 'row' | 'column', gap: Space | 'none', alignItems: StackProps['align'], justifyContent: StackProps['justify'], grow?: boolean, wrap?: boolean) => ({
+    flexDirection,
     gap: gap === 'none' ? 0 : space[gap],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return (
-    <View
-      {...rest}
-      style={[layout, grow && styles.grow, wrap && styles.wrap, style]}
-    />
-  );
+    alignItems,
+    justifyContent,
+    ...(grow && {flex: 1, minWidth: 0}),
+    ...(wrap && {flexWrap: 'wrap'}),
+  }),
+);
+
+/** Children one under another. */
+export function Column({gap = 'md', align, justify, grow, wrap, style, ...rest}: StackProps): ReactElement {
+  const layout = stackStyle('column', gap, align, justify, grow, wrap);
+  return <View {...rest} style={[layout, style]} />;
 }
 
 /** Children side by side. */
-export function Row({
-  gap = 'sm',
-  align = 'center',
-  style,
-  ...rest
-}: StackProps): ReactElement {
-  return (
-    <Column {...rest} gap={gap} align={align} style={[styles.row, style]} />
-  );
+export function Row({gap = 'sm', align = 'center', justify, grow, wrap, style, ...rest}: StackProps): ReactElement {
+  const layout = stackStyle('row', gap, align, justify, grow, wrap);
+  return <View {...rest} style={[layout, style]} />;
 }
 
 /** Children that run on like words, with no gap between the lines. */
@@ -53,18 +42,8 @@ export function Flow({
   ...rest
 }: ViewProps & {gap?: Space}): ReactElement {
   return (
-    <View {...rest} style={[styles.flow, {columnGap: space[gap]}, style]} />
+    <View {...rest} style={[flowStyle(gap), style]} />
   );
 }
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
-  flow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'center',
-  },
-  grow: {flex: 1, minWidth: 0},
-  wrap: {flexWrap: 'wrap'},
-});
+const flowStyle = sharedStyle((gap: Space) => ({flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: space[gap]}));

@@ -13,6 +13,9 @@ import {mainActionColor, ON_MAIN_ACTION, type Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
 import {useDoubleTapGuard} from './useDoubleTapGuard';
 import {useSinglePress} from './useSinglePress';
+import {steadyControl} from '../basics/steady';
+import {edge, ground} from '../theme/sharedStyle';
+import {useIsSlow} from '../feedback/useIsSlow';
 
 export interface ButtonProps {
   label: string;
@@ -33,7 +36,7 @@ export interface ButtonProps {
 }
 
 /** On Paper's ripple. Its button takes four times as long (`npm run bench controls`), and cuts a long label short. */
-export function Button({
+export const Button = steadyControl(function SteadyButton({
   label,
   onPress,
   variant = 'filled',
@@ -49,6 +52,7 @@ export function Button({
   const {resting, act} = useDoubleTapGuard(label, onPress);
   const {press, working} = useSinglePress(act);
   const waiting = busy || working;
+  const isSlow = useIsSlow(waiting);
   const isMain = variant === 'filled' && !compact;
   const color = isMain ? ON_MAIN_ACTION : colors.text;
   return (
@@ -60,15 +64,13 @@ export function Button({
       style={[
         styles.button,
         (compact || variant === 'text') && styles.compact,
-        variant !== 'text' && !isMain && {borderColor: colors.solid},
-        variant === 'filled' && {
-          backgroundColor: isMain ? mainActionColor(tone) : colors.tint,
-        },
+        variant !== 'text' && !isMain && edge(colors.solid),
+        variant === 'filled' && ground(isMain ? mainActionColor(tone) : colors.tint),
         grow && styles.grow,
         style,
       ]}
     >
-      {waiting ? (
+      {isSlow ? (
         <ActivityIndicator aria-hidden size={20} color={color} />
       ) : (
         icon && <Icon name={icon} size={20} color={color} />
@@ -77,13 +79,13 @@ export function Button({
         variant={compact ? 'label' : 'strong'}
         bold
         align="center"
-        style={[styles.label, {color}]}
+        color={color} style={styles.label}
       >
         {label}
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -6,6 +6,8 @@ import {Touchable} from '../basics/Touchable';
 import {radius, size, space, useIsWide} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
+import {steadyControl} from '../basics/steady';
+import {edge, ground} from '../theme/sharedStyle';
 
 export interface ChipProps {
   label: string;
@@ -24,7 +26,7 @@ export interface ChipProps {
 }
 
 /** On Paper's ripple. Its chip takes four times as long (`npm run bench controls`), and cannot be a radio in a browser. */
-export function Chip({
+export const Chip = steadyControl(function SteadyChip({
   label,
   selected,
   tone = 'primary',
@@ -36,6 +38,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const palette = usePalette();
   const {solid, fill, onFill} = palette.tones[tone];
+  const restingEdge = tone === 'primary' ? palette.divider : fill;
   const color = selected ? onFill : palette.text;
   return (
     <Touchable
@@ -47,20 +50,15 @@ export function Chip({
       <View
         style={[
           styles.chip,
-          selected
-            ? {borderColor: solid, backgroundColor: fill}
-            : {
-                borderColor: tone === 'primary' ? palette.divider : fill,
-                backgroundColor: palette.surface,
-              },
+edge(selected ? solid : restingEdge), ground(selected ? fill : palette.surface),
         ]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" numberOfLines={1} style={[styles.label, {color}]}>
+        <Text variant="label" numberOfLines={1} color={color} style={styles.label}>
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="caption" style={selected && {color}}>
+          <Text variant="caption" color={selected ? color : undefined}>
             {count}
           </Text>
         )}
@@ -68,7 +66,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 export interface ChipOption<T> extends Pick<
   ChipProps,

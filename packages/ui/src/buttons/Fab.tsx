@@ -7,6 +7,7 @@ import {counted} from '../basics/inputCount';
 import {space} from '../theme/metrics';
 import {mainActionColor, ON_MAIN_ACTION} from '../theme/palette';
 import {useSinglePress} from './useSinglePress';
+import {steadyControl} from '../basics/steady';
 
 const SIDE = 58;
 /** The room that a list keeps under its last row for the button. */
@@ -19,7 +20,7 @@ interface FabProps {
 }
 
 /** The floating + of a list screen. Put it last in the screen. */
-export function Fab({label, onPress, icon = 'plus'}: FabProps): ReactElement {
+export const Fab = steadyControl(function SteadyFab({label, onPress, icon = 'plus'}: FabProps): ReactElement {
   const {press} = useSinglePress(onPress);
   return (
     <FAB
@@ -32,7 +33,7 @@ export function Fab({label, onPress, icon = 'plus'}: FabProps): ReactElement {
       style={[styles.fab, {bottom: space.lg + useSafeAreaInsets().bottom}]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   fab: {

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {IconButton as PaperIconButton} from 'react-native-paper';
-import {paperIcon, type IconName} from '../basics/Icon';
-import {counted} from '../basics/inputCount';
-import {RIPPLE, type TouchableProps} from '../basics/Touchable';
+import {Icon, type IconName} from '../basics/Icon';
+import {Touchable, type TouchableProps} from '../basics/Touchable';
 import {radius, size} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
+import {steadyControl} from '../basics/steady';
+import {edge, ground} from '../theme/sharedStyle';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children' | 'ref'> {
   icon: IconName;
@@ -18,41 +18,40 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'ref'> {
   large?: boolean;
 }
 
-export function IconButton({
+/** On Paper's ripple. Every header and order line has several, and Paper's own is slower (`npm run bench controls`). */
+export const IconButton = steadyControl(function SteadyIconButton({
   icon,
   label,
   variant = 'plain',
   tone = 'neutral',
   large,
   style,
-  onPress,
   ...rest
 }: IconButtonProps): ReactElement {
   const colors = usePalette().tones[tone];
   return (
-    <PaperIconButton
-      hitSlop={0}
+    <Touchable
       {...rest}
       aria-label={label}
-      icon={paperIcon(icon)}
-      iconColor={variant === 'filled' ? colors.onFill : colors.text}
-      containerColor={variant === 'filled' ? colors.fill : 'transparent'}
-      rippleColor={RIPPLE}
-      onPress={counted(onPress)}
       style={[
         styles.button,
         large && styles.large,
-        variant !== 'plain' && [styles.edged, {borderColor: colors.solid}],
+        variant !== 'plain' && [styles.edged, edge(colors.solid)],
+        variant === 'filled' && ground(colors.fill),
+        style,
       ]}
-    />
+    >
+      <Icon name={icon} size={24} color={variant === 'filled' ? colors.onFill : colors.text} />
+    </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {
     width: size.target,
     height: size.target,
-    margin: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radius.control,
   },
   edged: {borderWidth: 2},

@@ -41,7 +41,7 @@ export function SegmentedControl<T>({
               variant="label"
               bold
               align="center"
-              style={[styles.label, {color}]}
+              color={color} style={styles.label}
             >
               {option.label}
             </Text>

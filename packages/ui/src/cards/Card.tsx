@@ -4,6 +4,7 @@ import {Touchable, type TouchableProps} from '../basics/Touchable';
 import {radius, size, space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {makeStyles, usePalette} from '../theme/theme';
+import {ground} from '../theme/sharedStyle';
 
 export interface CardProps extends TouchableProps {
   /** Draws the status stripe. */
@@ -34,7 +35,7 @@ export function Card({
       ]}
     >
       {tone && (
-        <View style={[styles.stripe, {backgroundColor: tones[tone].solid}]} />
+        <View style={[styles.stripe, ground(tones[tone].solid)]} />
       )}
       {children}
     </Box>

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row} from '../basics/Stack';
 import {Text, type TextTone} from '../basics/Text';
+import {steady} from '../basics/steady';
 
 interface KeyValueProps {
   label: string;
@@ -12,7 +13,7 @@ interface KeyValueProps {
   testID?: string;
 }
 
-export function KeyValue({
+export const KeyValue = steady(function SteadyKeyValue({
   label,
   value,
   strong,
@@ -43,6 +44,6 @@ export function KeyValue({
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({label: {maxWidth: '60%'}, value: {flex: 1}});

@@ -7,6 +7,7 @@ import {Text} from '../basics/Text';
 import {Touchable, type TouchableProps} from '../basics/Touchable';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
+import {steadyControl} from '../basics/steady';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -19,7 +20,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** A row inside a card or a sheet: a setting, a menu entry, a choice. */
-export function ListRow({
+export const ListRow = steadyControl(function SteadyListRow({
   title,
   subtitle,
   icon,
@@ -53,7 +54,7 @@ export function ListRow({
         : trailing}
     </Box>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

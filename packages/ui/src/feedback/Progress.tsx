@@ -6,6 +6,7 @@ import {Text} from '../basics/Text';
 import {space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {makeStyles, usePalette} from '../theme/theme';
+import {edge, ground} from '../theme/sharedStyle';
 
 /** `value` runs from 0 to 1. Without one the bar shows only that work is going on. */
 export function ProgressBar({
@@ -61,14 +62,14 @@ export function StepProgress({
             <View
               style={[
                 styles.link,
-                index <= current && {backgroundColor: solid},
+                index <= current && ground(solid),
                 index === 0 && styles.unseen,
               ]}
             />
             <View
               style={[
                 styles.dot,
-                index <= current && {borderColor: solid, backgroundColor: fill},
+                index <= current && [edge(solid), ground(fill)],
               ]}
             >
               {index <= current && (
@@ -78,7 +79,7 @@ export function StepProgress({
             <View
               style={[
                 styles.link,
-                index < current && {backgroundColor: solid},
+                index < current && ground(solid),
                 index === steps.length - 1 && styles.unseen,
               ]}
             />

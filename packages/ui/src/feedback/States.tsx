@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {IconName} from '../basics/Icon';
 import {IconTile} from '../basics/IconTile';
@@ -8,6 +8,7 @@ import {space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
+import {useIsSlow} from './useIsSlow';
 
 export interface Action {
   label: string;
@@ -51,23 +52,12 @@ export function EmptyState({
   );
 }
 
-/** Most loads are over before this, and a spinner would only flicker. */
-const SPINNER_DELAY_MS = 200;
-
 export function LoadingState(): ReactElement {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const {solid} = usePalette().tones.primary;
+  const isSlow = useIsSlow(true);
   return (
-    <View style={styles.state}>
-      <ActivityIndicator
-        aria-label={useLabels().loading}
-        animating={isSlow}
-        size="large"
-        color={usePalette().tones.primary.solid}
-      />
+    <View accessible role="progressbar" aria-label={useLabels().loading} style={[styles.state, styles.loading]}>
+      {isSlow && <ActivityIndicator aria-hidden size="large" color={solid} />}
     </View>
   );
 }
@@ -101,5 +91,7 @@ const styles = StyleSheet.create({
     gap: space.lg,
     padding: space.xl,
   },
+  // Keeps the spinner's room.
+  loading: {minHeight: 36 + 2 * space.xl},
   message: {maxWidth: 340},
 });

@@ -3,6 +3,7 @@ import {IconButton} from '../buttons/IconButton';
 import {makeStyles} from '../theme/theme';
 import {useLabels} from '../theme/UiProvider';
 import {TextField, VERBATIM, type TextFieldProps} from './TextField';
+import {steadyControl} from '../basics/steady';
 
 interface SearchFieldProps extends Omit<
   TextFieldProps,
@@ -16,7 +17,7 @@ interface SearchFieldProps extends Omit<
   onScan?: () => void;
 }
 
-export function SearchField({
+export const SearchField = steadyControl(function SteadySearchField({
   onSubmit,
   onScan,
   ...field
@@ -55,7 +56,7 @@ export function SearchField({
       {...field}
     />
   );
-}
+});
 
 const useStyles = makeStyles(palette => ({
   box: {

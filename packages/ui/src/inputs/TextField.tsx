@@ -22,6 +22,7 @@ import {Text} from '../basics/Text';
 import {useFocusWhenShown} from '../overlays/sheetFocus';
 import {usePalette} from '../theme/theme';
 import {FieldFrame, useInputStyles, type FieldProps} from './FieldFrame';
+import {steadyControl} from '../basics/steady';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -58,7 +59,7 @@ function selectAll(target: unknown): void {
 }
 
 /** Choose the keypad with `inputMode`. Our own, since grids hold hundreds: Paper's is half as slow again. */
-export function TextField({
+export const TextField = steadyControl(function SteadyTextField({
   label,
   hideLabel,
   error,
@@ -137,4 +138,4 @@ export function TextField({
       </View>
     </FieldFrame>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type {ReactElement, Ref} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {Dimensions, FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FAB_CLEARANCE} from '../buttons/Fab';
 import {
@@ -44,6 +44,11 @@ export interface VirtualListProps<T> {
 }
 
 const GAP = space.sm;
+/** About what a header, a search field and a bar at the foot take of the window. */
+const SURROUNDINGS = 240;
+
+const rowsInView = (stride: number): number =>
+  Math.max(1, Math.ceil((Dimensions.get('window').height - SURROUNDINGS) / stride));
 
 export function VirtualList<T>({
   items,
@@ -114,7 +119,7 @@ export function VirtualList<T>({
       }}
       onEndReachedThreshold={dense ? 1 : 2}
       windowSize={dense ? 3 : 7}
-      initialNumToRender={dense ? 25 : 10}
+      initialNumToRender={itemHeight ? rowsInView(stride) : dense ? 25 : 10}
       refreshControl={useRefreshControl(onRefresh)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

@@ -1,7 +1,8 @@
 import {createContext, use, type ReactElement, type ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
-import {darkTheme, lightTheme} from './theme';
+import {darkTheme, lightTheme, PaletteContext} from './theme';
+import {useIsWindowWide, WideContext} from './metrics';
 
 /** The words that the components need on every screen. The app supplies them in its language. */
 export interface UiLabels {
@@ -28,7 +29,7 @@ export function UiProvider({
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
     <ThemeProvider theme={theme}>
-      <LabelsContext value={labels}>{children}</LabelsContext>
+      <PaletteContext value={theme.palette}><WideContext value={useIsWindowWide()}><LabelsContext value={labels}>{children}</LabelsContext></WideContext></PaletteContext>
     </ThemeProvider>
   );
 }

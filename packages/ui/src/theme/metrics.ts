@@ -1,4 +1,4 @@
-import {useSyncExternalStore} from 'react';
+import {createContext, use, useSyncExternalStore} from 'react';
 import {Dimensions} from 'react-native';
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
@@ -30,7 +30,10 @@ function onResize(listener: () => void): () => void {
 
 const isWide = (): boolean => Dimensions.get('window').width >= size.wideWindow;
 
-/** Whether there is room for a side rail, and for a list beside its detail. Other changes of size render nothing again. */
-export function useIsWide(): boolean {
-  return useSyncExternalStore(onResize, isWide);
-}
+/** Other changes of size render nothing again. */
+export const useIsWindowWide = (): boolean => useSyncExternalStore(onResize, isWide);
+
+export const WideContext = createContext(false);
+
+/** Whether there is room for a side rail, and for a list beside its detail. */
+export const useIsWide = (): boolean => use(WideContext);

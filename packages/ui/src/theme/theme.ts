@@ -1,3 +1,4 @@
+import {createContext, use} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   MD3DarkTheme,
@@ -46,8 +47,10 @@ export function useTheme(): Theme {
   return usePaperTheme<Theme>();
 }
 
+export const PaletteContext = createContext(lightPalette);
+
 export function usePalette(): Palette {
-  return useTheme().palette;
+  return use(PaletteContext);
 }
 
 /** Declares styles that depend on the palette, and returns the hook that reads them. Each palette's are built once. */

@@ -1,0 +1,12 @@
+import {useDeferredValue, type ReactNode} from 'react';
+import {useIsWide} from '../theme/metrics';
+
+/** False while a phone draws what is in view, which need not wait for what takes scrolling to reach. */
+export function useIsBelowFoldDue(): boolean {
+  return useDeferredValue(true, useIsWide());
+}
+
+/** The end of a screen, where a phone does not show it without scrolling. */
+export function BelowFold({children}: {children: ReactNode}): ReactNode {
+  return useIsBelowFoldDue() && children;
+}
