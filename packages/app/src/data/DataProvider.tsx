@@ -11,7 +11,7 @@ import {showFailure} from './failures';
 import {followChanges} from './following';
 import {queryClient} from './queryClient';
 import {createSession, SessionContext, useSession} from './session';
-import {StoreContext} from './workspace';
+import {AccessContext, StoreContext, useAccessTo} from './workspace';
 
 function StoreProvider({children}: PropsWithChildren): ReactElement {
   const session = useSession();
@@ -32,7 +32,12 @@ function StoreProvider({children}: PropsWithChildren): ReactElement {
     };
   }, [store]);
 
-  return <StoreContext value={store ?? latest}>{children}</StoreContext>;
+  const shown = store ?? latest;
+  return (
+    <StoreContext value={shown}>
+      <AccessContext value={useAccessTo(shown)}>{children}</AccessContext>
+    </StoreContext>
+  );
 }
 
 /** Draws its children once the remembered session is open, which takes no network. */

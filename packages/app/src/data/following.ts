@@ -41,12 +41,30 @@ async function rerunWhenDone(query: Query): Promise<void> {
 const rerunAllSoon = debounce(() => postponed.forEach(rerun), COVERED_WAIT_MS);
 const rerunShown = (): void => [...postponed].filter(isShown).forEach(rerun);
 
+/** A step that leads to another screen has set its own screen reading again, for nobody to see. */
+function postponeCovered(): void {
+  const fetching = queryClient
+    .getQueryCache()
+    .findAll({fetchStatus: 'fetching', stale: true});
+  for (const query of fetching) {
+    if (query.state.data === undefined || isRecord(query) || isShown(query))
+      continue;
+    void queryClient.cancelQueries(only(query));
+    postponed.add(query);
+    rerunAllSoon();
+  }
+}
+
 /** The `meta` of a query that reads these. */
 export function useFollowing(reads: readonly Topic[]): Following {
   const navigation = use(NavigationContext);
   // A screen that opens may share its query with a covered one. It subscribes after this effect.
   useEffect(() => void Promise.resolve().then(rerunShown));
   useEffect(() => navigation?.addListener('focus', rerunShown), [navigation]);
+  useEffect(
+    () => navigation?.addListener('blur', postponeCovered),
+    [navigation],
+  );
   return {reads, isShown: () => navigation?.isFocused() ?? true};
 }
 

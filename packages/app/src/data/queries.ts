@@ -118,8 +118,11 @@ export function usePagedQuery<Args, Item>(
   // A list that is on screen would draw several screens of a new search before showing any.
   const shown = result.isPlaceholderData ? null : hashKey([args]);
   const [drawn, setDrawn] = useState(shown);
-  useEffect(() => startTransition(() => setDrawn(shown)), [shown]);
-  const isNew = shown !== null && shown !== drawn;
+  const isLong = (pages?.[0]?.length ?? 0) > FIRST_SCREEN;
+  const isNew = isLong && shown !== null && shown !== drawn;
+  useEffect(() => {
+    if (isNew) startTransition(() => setDrawn(shown));
+  }, [isNew, shown]);
   const items = useMemo(
     () => (isNew ? pages?.[0]?.slice(0, FIRST_SCREEN) : pages?.flat()),
     [pages, isNew],
@@ -141,11 +144,16 @@ export function usePagedQuery<Args, Item>(
 
 /** Whether the record shows a change that the server has not confirmed. */
 export function useIsPending(id: string | null | undefined): boolean {
-  const {outbox} = useStore();
-  const read = (): Promise<boolean> => outbox.isPending(id ?? '');
-  return (
-    useRead(['isPending', id], ['queue'], read, {enabled: !!id}).data ?? false
-  );
+  const {name, outbox} = useStore();
+  const {data} = useQuery({
+    queryKey: [name, 'isPending', id],
+    queryFn: () => outbox.isPending(id ?? ''),
+    meta: useFollowing(['queue']),
+    enabled: !!id,
+    // The usual answer then draws no row a second time.
+    placeholderData: false,
+  });
+  return data === true;
 }
 
 /** Reads the queue, and again whenever it or the given collections change. */

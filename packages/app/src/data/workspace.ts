@@ -30,9 +30,16 @@ export interface WorkspaceAccess {
 
 const neverChanges = (): (() => void) => () => {};
 
+export const AccessContext = createContext<WorkspaceAccess | null>(null);
+
 /** Null before a workspace has been opened. */
-export function useOptionalWorkspace(): WorkspaceAccess | null {
-  const store = use(StoreContext);
+export const useOptionalWorkspace = (): WorkspaceAccess | null =>
+  use(AccessContext);
+
+/** Follows the store once, for `AccessContext`. */
+export function useAccessTo(
+  store: WorkspaceStore | null,
+): WorkspaceAccess | null {
   const access = useSyncExternalStore(
     store?.access.subscribe ?? neverChanges,
     () => store?.access.get(),

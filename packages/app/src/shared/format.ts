@@ -6,12 +6,14 @@ import {
   formatQuantity,
   localMoment,
   type CalendarDate,
+  type CurrencyDisplay,
   type Decimal,
   type Instant,
+  type Language,
   type Wording,
   type Workspace,
 } from '@erp/domain';
-import {useMemo} from 'react';
+import {memoize} from 'es-toolkit';
 import {getTimeZone} from 'react-native-localize';
 import {useOptionalWorkspace} from '../data/workspace';
 import {useLanguage} from './i18n/language';
@@ -38,30 +40,34 @@ export interface Format {
   wording(wording: Wording): string;
 }
 
+type Settings = [Language, CurrencyDisplay, currency: string, timeZone: string];
+
+const formatFor = memoize(
+  ([language, display, currency, timeZone]: Settings): Format => ({
+    money: value => formatMoney(value, currency, language, display),
+    currency: formatMoney('0', currency, language, display).replace(
+      /[\d\s.,]/g,
+      '',
+    ),
+    quantity: value => formatQuantity(value, language),
+    number: value => formatNumber(String(value), language),
+    percent: value => formatPercent(value, language),
+    date: date => formatDate(date, language),
+    dateTime(moment) {
+      const {date, time} = localMoment(moment, timeZone);
+      return `${formatDate(date, language)} ${time}`;
+    },
+    today: () => localMoment(new Date(), timeZone).date,
+    wording: wording => wording[language],
+  }),
+  {getCacheKey: settings => settings.join()},
+);
+
 /** `workspace` is for values that are not the open workspace's. */
 export function useFormat(workspace?: Workspace): Format {
   const language = useLanguage();
   const display = usePreference(currencyDisplayPreference);
   const open = useOptionalWorkspace()?.workspace;
   const {currency = 'TRY', timeZone = getTimeZone()} = workspace ?? open ?? {};
-  return useMemo(
-    () => ({
-      money: value => formatMoney(value, currency, language, display),
-      currency: formatMoney('0', currency, language, display).replace(
-        /[\d\s.,]/g,
-        '',
-      ),
-      quantity: value => formatQuantity(value, language),
-      number: value => formatNumber(String(value), language),
-      percent: value => formatPercent(value, language),
-      date: date => formatDate(date, language),
-      dateTime(moment) {
-        const {date, time} = localMoment(moment, timeZone);
-        return `${formatDate(date, language)} ${time}`;
-      },
-      today: () => localMoment(new Date(), timeZone).date,
-      wording: wording => wording[language],
-    }),
-    [language, display, currency, timeZone],
-  );
+  return formatFor([language, display, currency, timeZone]);
 }

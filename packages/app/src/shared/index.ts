@@ -4,6 +4,7 @@ export {
   addTranslations,
   LANGUAGE_NAMES,
   languagePreference,
+  LanguageProvider,
   useLanguage,
   useT,
   useText,

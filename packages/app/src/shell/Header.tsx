@@ -5,6 +5,7 @@ import {
   space,
   Text,
   useIsWide,
+  useSteadyHandler,
   type IconName,
 } from '@erp/ui';
 import {
@@ -40,7 +41,20 @@ export const SetHeaderContext = createContext<(options: HeaderOptions) => void>(
 /** Sets the screen's title and header buttons. Call it in one component of the screen. */
 export function useHeader(options: HeaderOptions): void {
   const setHeader = useContext(SetHeaderContext);
-  useLayoutEffect(() => setHeader(options));
+  const press = useSteadyHandler((place: number) =>
+    (options.actions?.[place] || undefined)?.onPress(),
+  );
+  // Without its handlers, so that the header is drawn again only when it looks different.
+  const look = JSON.stringify(options);
+  useLayoutEffect(() => {
+    const {actions, ...titles} = JSON.parse(look) as HeaderOptions;
+    setHeader({
+      ...titles,
+      actions: actions?.map(
+        (action, place) => action && {...action, onPress: () => press(place)},
+      ),
+    });
+  }, [setHeader, look, press]);
   useLayoutEffect(() => () => setHeader({}), [setHeader]);
 }
 

@@ -1,11 +1,19 @@
-import {Icon, makeStyles, radius, space, Text, Touchable} from '@erp/ui';
+import {
+  Icon,
+  makeStyles,
+  radius,
+  space,
+  steadyControl,
+  Text,
+  Touchable,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useText} from '../shared';
 import type {RegisteredScreen} from './registry';
 
 /** An entry of the bottom tabs or of the side rail. */
-export function NavItem({
+export const NavItem = steadyControl(function SteadyNavItem({
   screen,
   active,
   onPress,
@@ -41,7 +49,7 @@ export function NavItem({
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(palette => ({
   item: {

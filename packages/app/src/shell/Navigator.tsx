@@ -49,10 +49,7 @@ export function Navigator(): ReactElement {
           initialState={initialState}
           linking={linking}
           theme={theme}
-          documentTitle={{
-            formatter: options =>
-              [options?.title, t('appName')].filter(Boolean).join(' · '),
-          }}
+          documentTitle={{enabled: false}}
         >
           <Screens stage={stage} />
         </NavigationContainer>

@@ -1,14 +1,14 @@
 import {makeStyles, useIsWide} from '@erp/ui';
 import {useNavigation} from '@react-navigation/native';
 import {
+  memo,
   useContext,
-  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useOptionalWorkspace} from '../data';
 import {NotAllowed, useT, useText} from '../shared';
 import {Crash} from './Crash';
@@ -22,12 +22,13 @@ import {useAppNavigation} from './navigation';
 import {useRegistry, type RegisteredScreen} from './registry';
 import {InPaneContext} from './selection';
 import {useStage} from './stage';
+import {PageTitle} from './PageTitle';
 
-function Bands(): ReactElement[] {
+const Bands = memo(function SteadyBands(): ReactElement[] {
   return useRegistry().modules.flatMap(({name, band: Band}) =>
     Band ? [<Band key={name} />] : [],
   );
-}
+});
 
 /** The header and the app-wide band around a screen. `children` keeps its identity, so a new header does not render it again. */
 export function ScreenFrame({
@@ -49,10 +50,6 @@ export function ScreenFrame({
   const [options, setOptions] = useState<HeaderOptions>({});
   const title = options.title ?? text(screen.title);
 
-  useEffect(() => {
-    if (!inPane) navigator.setOptions({title});
-  }, [navigator, inPane, title]);
-
   const depth = navigator.getState()?.index ?? 0;
   const isRoot =
     Boolean(screen.tab) ||
@@ -70,6 +67,7 @@ export function ScreenFrame({
 
   return (
     <View style={styles.frame}>
+      {Platform.OS === 'web' && !inPane && <PageTitle title={title} />}
       {!screen.bare && (
         <Header
           title={title}

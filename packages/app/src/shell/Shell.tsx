@@ -6,7 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import {addTranslations, useLanguage, useT} from '../shared';
+import {addTranslations, LanguageProvider, useLanguage, useT} from '../shared';
 import {Crash} from './Crash';
 import type {AppModule} from './module';
 import {Navigator} from './Navigator';
@@ -30,11 +30,11 @@ function useUiLabels(): UiLabels {
   );
 }
 
-export function Shell({
-  modules,
-}: {
+interface ShellProps {
   modules: readonly AppModule[];
-}): ReactElement {
+}
+
+function TranslatedShell({modules}: ShellProps): ReactElement {
   const [registry] = useState(() => {
     for (const module of modules)
       addTranslations(module.name, module.translations);
@@ -63,3 +63,9 @@ export function Shell({
     </SafeAreaProvider>
   );
 }
+
+export const Shell = (props: ShellProps): ReactElement => (
+  <LanguageProvider>
+    <TranslatedShell {...props} />
+  </LanguageProvider>
+);

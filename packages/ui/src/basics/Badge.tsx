@@ -31,8 +31,10 @@ export const Badge = steady(function SteadyBadge({
   );
 });
 
-const badgeStyle = sharedStyle((borderColor: string, backgroundColor: string) => ({
- borderColor, backgroundColor,
+const badgeStyle = sharedStyle(
+  (borderColor: string, backgroundColor: string) => ({
+    borderColor,
+    backgroundColor,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
@@ -40,4 +42,5 @@ const badgeStyle = sharedStyle((borderColor: string, backgroundColor: string) =>
     paddingVertical: 1,
     borderWidth: 2,
     borderRadius: radius.control,
-}));
+  }),
+);

@@ -17,9 +17,18 @@ export const IconTile = steady(function SteadyIconTile({
   size?: number;
 }): ReactElement {
   const {tint, text} = usePalette().tones[tone];
-  return <View style={tileStyle(size, tint)}><Icon name={icon} size={size * 0.6} color={text} /></View>;
+  return (
+    <View style={tileStyle(size, tint)}>
+      <Icon name={icon} size={size * 0.6} color={text} />
+    </View>
+  );
 });
 
 const tileStyle = sharedStyle((side: number, backgroundColor: string) => ({
-  width: side, height: side, alignItems: 'center', justifyContent: 'center', borderRadius: side / 3.5, backgroundColor,
+  width: side,
+  height: side,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: side / 3.5,
+  backgroundColor,
 }));

@@ -13,7 +13,14 @@ interface StackProps extends ViewProps {
 }
 
 const stackStyle = sharedStyle(
-  (flexDirection: 'row' | 'column', gap: Space | 'none', alignItems: StackProps['align'], justifyContent: StackProps['justify'], grow?: boolean, wrap?: boolean) => ({
+  (
+    flexDirection: 'row' | 'column',
+    gap: Space | 'none',
+    alignItems: StackProps['align'],
+    justifyContent: StackProps['justify'],
+    grow?: boolean,
+    wrap?: boolean,
+  ) => ({
     flexDirection,
     gap: gap === 'none' ? 0 : space[gap],
     alignItems,
@@ -24,13 +31,29 @@ const stackStyle = sharedStyle(
 );
 
 /** Children one under another. */
-export function Column({gap = 'md', align, justify, grow, wrap, style, ...rest}: StackProps): ReactElement {
+export function Column({
+  gap = 'md',
+  align,
+  justify,
+  grow,
+  wrap,
+  style,
+  ...rest
+}: StackProps): ReactElement {
   const layout = stackStyle('column', gap, align, justify, grow, wrap);
   return <View {...rest} style={[layout, style]} />;
 }
 
 /** Children side by side. */
-export function Row({gap = 'sm', align = 'center', justify, grow, wrap, style, ...rest}: StackProps): ReactElement {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  grow,
+  wrap,
+  style,
+  ...rest
+}: StackProps): ReactElement {
   const layout = stackStyle('row', gap, align, justify, grow, wrap);
   return <View {...rest} style={[layout, style]} />;
 }
@@ -41,9 +64,13 @@ export function Flow({
   style,
   ...rest
 }: ViewProps & {gap?: Space}): ReactElement {
-  return (
-    <View {...rest} style={[flowStyle(gap), style]} />
-  );
+  return <View {...rest} style={[flowStyle(gap), style]} />;
 }
 
-const flowStyle = sharedStyle((gap: Space) => ({flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: space[gap]}));
+const flowStyle = sharedStyle((gap: Space) => ({
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  flexShrink: 1,
+  alignItems: 'center',
+  columnGap: space[gap],
+}));

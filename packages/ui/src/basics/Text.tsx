@@ -41,7 +41,8 @@ export const Text = steady(function SteadyText({
 }: TextProps): ReactElement {
   const quiet = variant === 'caption' || variant === 'label';
   const palette = usePalette();
-  const shade = color ?? toneColor(palette, tone ?? (quiet ? 'muted' : 'plain'));
+  const shade =
+    color ?? toneColor(palette, tone ?? (quiet ? 'muted' : 'plain'));
   const look = textStyle(variant, shade, align, bold);
   return (
     <NativeText
@@ -63,7 +64,12 @@ const variants = {
 } as const;
 
 const textStyle = sharedStyle(
-  (variant: TextVariant, color: string, textAlign: TextProps['align'], bold?: boolean) => ({
+  (
+    variant: TextVariant,
+    color: string,
+    textAlign: TextProps['align'],
+    bold?: boolean,
+  ) => ({
     ...variants[variant],
     ...(bold && {fontWeight: '700'}),
     ...(textAlign && {textAlign}),

@@ -65,7 +65,8 @@ export const Button = steadyControl(function SteadyButton({
         styles.button,
         (compact || variant === 'text') && styles.compact,
         variant !== 'text' && !isMain && edge(colors.solid),
-        variant === 'filled' && ground(isMain ? mainActionColor(tone) : colors.tint),
+        variant === 'filled' &&
+          ground(isMain ? mainActionColor(tone) : colors.tint),
         grow && styles.grow,
         style,
       ]}
@@ -79,7 +80,8 @@ export const Button = steadyControl(function SteadyButton({
         variant={compact ? 'label' : 'strong'}
         bold
         align="center"
-        color={color} style={styles.label}
+        color={color}
+        style={styles.label}
       >
         {label}
       </Text>

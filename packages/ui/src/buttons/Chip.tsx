@@ -50,11 +50,17 @@ export const Chip = steadyControl(function SteadyChip({
       <View
         style={[
           styles.chip,
-edge(selected ? solid : restingEdge), ground(selected ? fill : palette.surface),
+          edge(selected ? solid : restingEdge),
+          ground(selected ? fill : palette.surface),
         ]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" numberOfLines={1} color={color} style={styles.label}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          color={color}
+          style={styles.label}
+        >
           {label}
         </Text>
         {count !== undefined && (

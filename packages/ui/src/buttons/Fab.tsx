@@ -20,7 +20,11 @@ interface FabProps {
 }
 
 /** The floating + of a list screen. Put it last in the screen. */
-export const Fab = steadyControl(function SteadyFab({label, onPress, icon = 'plus'}: FabProps): ReactElement {
+export const Fab = steadyControl(function SteadyFab({
+  label,
+  onPress,
+  icon = 'plus',
+}: FabProps): ReactElement {
   const {press} = useSinglePress(onPress);
   return (
     <FAB

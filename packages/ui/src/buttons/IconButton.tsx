@@ -41,7 +41,11 @@ export const IconButton = steadyControl(function SteadyIconButton({
         style,
       ]}
     >
-      <Icon name={icon} size={24} color={variant === 'filled' ? colors.onFill : colors.text} />
+      <Icon
+        name={icon}
+        size={24}
+        color={variant === 'filled' ? colors.onFill : colors.text}
+      />
     </Touchable>
   );
 });

@@ -41,7 +41,8 @@ export function SegmentedControl<T>({
               variant="label"
               bold
               align="center"
-              color={color} style={styles.label}
+              color={color}
+              style={styles.label}
             >
               {option.label}
             </Text>

@@ -34,9 +34,7 @@ export function Card({
         style,
       ]}
     >
-      {tone && (
-        <View style={[styles.stripe, ground(tones[tone].solid)]} />
-      )}
+      {tone && <View style={[styles.stripe, ground(tones[tone].solid)]} />}
       {children}
     </Box>
   );

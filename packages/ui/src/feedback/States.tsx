@@ -56,7 +56,12 @@ export function LoadingState(): ReactElement {
   const {solid} = usePalette().tones.primary;
   const isSlow = useIsSlow(true);
   return (
-    <View accessible role="progressbar" aria-label={useLabels().loading} style={[styles.state, styles.loading]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={useLabels().loading}
+      style={[styles.state, styles.loading]}
+    >
       {isSlow && <ActivityIndicator aria-hidden size="large" color={solid} />}
     </View>
   );

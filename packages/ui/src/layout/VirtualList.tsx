@@ -48,7 +48,10 @@ const GAP = space.sm;
 const SURROUNDINGS = 240;
 
 const rowsInView = (stride: number): number =>
-  Math.max(1, Math.ceil((Dimensions.get('window').height - SURROUNDINGS) / stride));
+  Math.max(
+    1,
+    Math.ceil((Dimensions.get('window').height - SURROUNDINGS) / stride),
+  );
 
 export function VirtualList<T>({
   items,

@@ -29,7 +29,11 @@ export function UiProvider({
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
     <ThemeProvider theme={theme}>
-      <PaletteContext value={theme.palette}><WideContext value={useIsWindowWide()}><LabelsContext value={labels}>{children}</LabelsContext></WideContext></PaletteContext>
+      <PaletteContext value={theme.palette}>
+        <WideContext value={useIsWindowWide()}>
+          <LabelsContext value={labels}>{children}</LabelsContext>
+        </WideContext>
+      </PaletteContext>
     </ThemeProvider>
   );
 }

@@ -31,7 +31,8 @@ function onResize(listener: () => void): () => void {
 const isWide = (): boolean => Dimensions.get('window').width >= size.wideWindow;
 
 /** Other changes of size render nothing again. */
-export const useIsWindowWide = (): boolean => useSyncExternalStore(onResize, isWide);
+export const useIsWindowWide = (): boolean =>
+  useSyncExternalStore(onResize, isWide);
 
 export const WideContext = createContext(false);
 

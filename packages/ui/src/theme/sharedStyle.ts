@@ -18,5 +18,7 @@ export function sharedStyle<Choices extends Choice[]>(
   };
 }
 
-export const ground = sharedStyle((backgroundColor: string) => ({backgroundColor}));
+export const ground = sharedStyle((backgroundColor: string) => ({
+  backgroundColor,
+}));
 export const edge = sharedStyle((borderColor: string) => ({borderColor}));

@@ -1,5 +1,13 @@
 import {LANGUAGES, type Language} from '@erp/domain';
+import {memoize} from 'es-toolkit';
 import {createInstance} from 'i18next';
+import {
+  createContext,
+  createElement,
+  use,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {initReactI18next, useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {findBestLanguageTag} from 'react-native-localize';
@@ -57,22 +65,40 @@ export function addTranslations(
   texts: Record<Language, Texts>,
 ): void {
   for (const [language, bundle] of Object.entries(texts))
-    i18n.addResourceBundle(language, namespace, bundle);
+    // `addResourceBundle` would copy every text.
+    Object.assign(i18n.store.data[language] ?? {}, {[namespace]: bundle});
 }
+
+const LanguageContext = createContext<Language>(currentLanguage());
+
+/** The one `useTranslation`: each use of it copies the whole of i18next when it mounts. */
+export function LanguageProvider({children}: PropsWithChildren): ReactElement {
+  const value = useTranslation().i18n.language as Language;
+  return createElement(LanguageContext, {value}, children);
+}
+
+export const useLanguage = (): Language => use(LanguageContext);
+
+type Lookup = (key: string, values?: object) => string;
+
+const lookupIn = memoize((language: Language) =>
+  memoize((namespace: Namespace): Lookup => {
+    const lookUp = i18n.getFixedT(language, namespace) as unknown as Lookup;
+    const fixedText = memoize((key: string) => lookUp(key));
+    return (key, values) => (values ? lookUp(key, values) : fixedText(key));
+  }),
+);
 
 /** The module's own keys need no prefix; shared ones are `common:save`. */
 export function useT<N extends Namespace = 'common'>(
   namespace?: N,
 ): Translate<N> {
-  return useTranslation([namespace ?? 'common', 'common'])
-    .t as unknown as Translate<N>;
+  return lookupIn(useLanguage())(
+    namespace ?? 'common',
+  ) as unknown as Translate<N>;
 }
 
 /** Translates a key of any module. */
 export function useText(): (key: TextKey) => string {
-  return useTranslation().t as (key: TextKey) => string;
-}
-
-export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return lookupIn(useLanguage())('common');
 }

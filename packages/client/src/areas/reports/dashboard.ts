@@ -68,13 +68,13 @@ export const dashboardFigures: LocalQuery<CalendarDate, DashboardFigures> = {
   reads: ['orders', 'returns', 'invoices', 'products', 'variants'],
   async run(reader, today) {
     const dates = presetRange('last30Days', today);
-    const [sold, open, unpaidInvoices, lowStock] = await Promise.all([
+    const [sold, open, unpaidInvoices, lowStock, returned] = await Promise.all([
       salesBy(reader, 'date', BOOKED_ORDER_STATUSES, dates),
       salesBy(reader, 'kind', OPEN_ORDER_STATUSES),
       openInvoiceSums.run(reader, {kind: 'sales'}),
       lowStockCount.run(reader, null),
+      returnedByDay(reader, {kind: 'sales', ...dates}),
     ]);
-    const returned = await returnedByDay(reader, {kind: 'sales', ...dates});
     function soldOn(date: CalendarDate): Sums {
       const {count, total} = sold.get(date) ?? NO_SALES;
       return {

@@ -4,7 +4,7 @@ import {
   type OrderLine,
   type Unit,
 } from '@erp/domain';
-import {Button, Column, Divider, Row, Text} from '@erp/ui';
+import {Button, Column, Divider, Row, Text, useIsBelowFoldDue} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import {Fragment, useState, type ReactElement, type ReactNode} from 'react';
 import {useFormat, useT} from '../../../shared';
@@ -12,6 +12,7 @@ import {useUnits} from '../../catalog';
 
 /** A long document opens as fast as a short one, and keeps what follows its lines near. */
 const FIRST_LINES = 20;
+const LINES_IN_VIEW = 3;
 
 type PricedLine = Pick<
   OrderLine,
@@ -84,9 +85,10 @@ export function DocumentLines<Line extends PricedLine>({
   const [showsAll, setShowsAll] = useState(false);
   const {lines} = document;
   const shown = showsAll ? lines : lines.slice(0, FIRST_LINES);
+  const drawn = useIsBelowFoldDue() ? shown : shown.slice(0, LINES_IN_VIEW);
   return (
     <>
-      {shown.map((line, index) => (
+      {drawn.map((line, index) => (
         <Fragment key={line.id}>
           {index > 0 && <Divider />}
           <LineRow

@@ -1,4 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
 
@@ -20,8 +20,9 @@ export function useKeys(
   >,
   onStrayText?: () => void,
 ): void {
-  const focused = useIsFocused();
+  const navigation = useNavigation();
   const handle = useEffectEvent((event: KeyboardEvent): void => {
+    if (!navigation.isFocused()) return;
     const chord = event.ctrlKey || event.metaKey;
     const shortcut = `${chord ? 'Ctrl+' : ''}${event.key}`;
     const handler = handlers[shortcut];
@@ -39,7 +40,7 @@ export function useKeys(
     handler(isSecondPress);
   });
   useEffect(() => {
-    if (!focused || Platform.OS !== 'web') return;
+    if (Platform.OS !== 'web') return;
     const listener = (event: KeyboardEvent): void => handle(event);
     const forget = (): void => (lastShortcut = undefined);
     // Text fields stop their keys from bubbling.
@@ -49,5 +50,5 @@ export function useKeys(
       window.removeEventListener('keydown', listener, true);
       window.removeEventListener('pointerdown', forget, true);
     };
-  }, [focused]);
+  }, []);
 }

@@ -2,6 +2,7 @@ import type {OrderView} from '@erp/client';
 import {orderEarnings} from '@erp/domain';
 import {
   Badge,
+  BelowFold,
   Card,
   CollapsibleSection,
   Column,
@@ -73,7 +74,9 @@ function OrderDetail({view}: {view: OrderView}): ReactElement {
           <Text selectable>{order.note}</Text>
         </CollapsibleSection>
       )}
-      <Timeline events={order.timeline} />
+      <BelowFold>
+        <Timeline events={order.timeline} />
+      </BelowFold>
     </ScrollScreen>
   );
 }

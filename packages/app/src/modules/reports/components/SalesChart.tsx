@@ -63,7 +63,10 @@ function Plot({
       <Column grow gap="xs" style={styles.plot}>
         <View
           style={[styles.rules, {height}]}
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          // A covered screen has no width, and would draw its bars anew on return.
+          onLayout={({nativeEvent: {layout}}) =>
+            layout.width > 0 && setWidth(layout.width)
+          }
         >
           {marks.map(mark => (
             <View key={mark} style={styles.rule} />

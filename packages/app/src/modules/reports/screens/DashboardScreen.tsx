@@ -1,5 +1,12 @@
 import {dashboardFigures, firstSteps} from '@erp/client';
-import {Card, ErrorState, ListRow, LoadingState, ScrollScreen} from '@erp/ui';
+import {
+  BelowFold,
+  Card,
+  ErrorState,
+  ListRow,
+  LoadingState,
+  ScrollScreen,
+} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {
   useIsArriving,
@@ -45,27 +52,29 @@ export function DashboardScreen(): ReactElement {
       <OpenClaimsCard />
       <FigureGrid figures={data} />
       <SalesChart days={data.days} />
-      <Card>
-        <ListRow
-          icon="chart-box-outline"
-          title={t('titles.reports')}
-          subtitle={t('links.reports')}
-          onPress={() => navigate('Reports')}
-        />
-        <ReportLinks />
-        <ListRow
-          icon="receipt-text-outline"
-          title={t('links.invoicesTitle')}
-          subtitle={t('links.invoices')}
-          onPress={() => navigate('Invoices')}
-        />
-        <ListRow
-          icon="keyboard-return"
-          title={t('returned')}
-          subtitle={t('links.returns')}
-          onPress={() => navigate('Returns')}
-        />
-      </Card>
+      <BelowFold>
+        <Card>
+          <ListRow
+            icon="chart-box-outline"
+            title={t('titles.reports')}
+            subtitle={t('links.reports')}
+            onPress={() => navigate('Reports')}
+          />
+          <ReportLinks />
+          <ListRow
+            icon="receipt-text-outline"
+            title={t('links.invoicesTitle')}
+            subtitle={t('links.invoices')}
+            onPress={() => navigate('Invoices')}
+          />
+          <ListRow
+            icon="keyboard-return"
+            title={t('returned')}
+            subtitle={t('links.returns')}
+            onPress={() => navigate('Returns')}
+          />
+        </Card>
+      </BelowFold>
     </ScrollScreen>
   );
 }

@@ -30,13 +30,12 @@ const LOOKS: Record<OrderEventType, {icon: IconName; tone: Tone}> = {
   cancelled: {icon: 'close', tone: TONES.cancelled},
 };
 
-/** Who did what, the latest first. */
-export function Timeline({events}: {events: OrderEvent[]}): ReactElement {
+function EventRow({event}: {event: OrderEvent}): ReactElement {
   const t = useT('orders');
   const word = useT('prices');
   const format = useFormat();
-  const rows = events.map((event, index) => (
-    <Row key={index} gap="md">
+  return (
+    <Row gap="md">
       <IconTile {...LOOKS[event.type]} size={32} />
       <Column grow gap="none">
         <Text>{t(`events.${event.type}`)}</Text>
@@ -55,7 +54,12 @@ export function Timeline({events}: {events: OrderEvent[]}): ReactElement {
         </Text>
       </Column>
     </Row>
-  ));
+  );
+}
+
+/** Who did what, the latest first. */
+export function Timeline({events}: {events: OrderEvent[]}): ReactElement {
+  const t = useT('orders');
   return (
     <CollapsibleSection
       testID="timeline"
@@ -63,7 +67,9 @@ export function Timeline({events}: {events: OrderEvent[]}): ReactElement {
       title={t('detail.timeline')}
       summary={String(events.length)}
     >
-      {rows.reverse()}
+      {events
+        .map((event, index) => <EventRow key={index} event={event} />)
+        .reverse()}
     </CollapsibleSection>
   );
 }

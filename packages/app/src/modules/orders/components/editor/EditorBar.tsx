@@ -2,6 +2,7 @@ import type {OrderEditing} from '@erp/client';
 import {hasFault, itemName, type Override} from '@erp/domain';
 import {ActionBar, Button, Notice, showToast} from '@erp/ui';
 import {
+  memo,
   useContext,
   useImperativeHandle,
   useState,
@@ -60,7 +61,7 @@ function EditorHeader({
 }
 
 /** The live totals, and Confirm or Sell now for a draft, or Save for any other order. */
-export function EditorBar({
+export const EditorBar = memo(function SteadyEditorBar({
   editing,
   ref,
 }: {
@@ -177,6 +178,6 @@ export function EditorBar({
       {guard.sheet}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({main: {width: '42%', maxWidth: 260}});

@@ -1,4 +1,4 @@
-import {productList, type OrderEditing} from '@erp/client';
+import type {OrderEditing} from '@erp/client';
 import {
   Button,
   Column,
@@ -21,7 +21,6 @@ import {
   type ReactElement,
 } from 'react';
 import {Keyboard, View, type TextInput} from 'react-native';
-import {usePagedQuery} from '../../../../data';
 import {ScanSheet, ScanTarget, useT} from '../../../../shared';
 import {RestoreItemSheet} from '../../../catalog';
 import {ScanResult} from '../ScanResult';
@@ -58,7 +57,7 @@ export function EditorBody({
   const sell = useRef<() => unknown>(null);
   const search = useRef<TextInput>(null);
   const picker = useItemPicker(editing, wide);
-  const products = usePagedQuery(productList, {search: picker.term});
+  const found = useRef<number>(null);
 
   const toSearch = useCallback(() => {
     if (wide) search.current?.focus();
@@ -97,7 +96,7 @@ export function EditorBody({
           onScan={scan}
           onKeyPress={event => {
             const step = ARROWS[event.nativeEvent.key];
-            const count = products.items?.length;
+            const count = found.current;
             if (!step || !count) return;
             event.preventDefault();
             picker.moveCursor(clamp((highlighted ?? -1) + step, 0, count - 1));
@@ -128,7 +127,7 @@ export function EditorBody({
     </HeaderPanel>
   );
   const results = (
-    <ProductResults list={products} {...{editing, picker, highlighted}} />
+    <ProductResults countRef={found} {...{editing, picker, highlighted}} />
   );
 
   return (

@@ -1,6 +1,6 @@
 import {type OrderEditing} from '@erp/client';
 import {dateFault, field} from '@erp/domain';
-import {Column, PickerField, Row, TextField} from '@erp/ui';
+import {Column, PickerField, Row, steady, TextField} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useRecord} from '../../../../data';
@@ -8,7 +8,7 @@ import {DateField, useFormat, useT} from '../../../../shared';
 import {BalanceLine} from '../../../balances';
 import {useEditing} from './useEditing';
 
-export function PartyAndDate({
+export const PartyAndDate = steady(function SteadyPartyAndDate({
   editing,
   onChooseContact,
 }: {
@@ -46,9 +46,13 @@ export function PartyAndDate({
       ) : null}
     </Column>
   );
-}
+});
 
-export function NoteField({editing}: {editing: OrderEditing}): ReactElement {
+export const NoteField = steady(function SteadyNoteField({
+  editing,
+}: {
+  editing: OrderEditing;
+}): ReactElement {
   const t = useT('orders');
   return (
     <TextField
@@ -60,6 +64,6 @@ export function NoteField({editing}: {editing: OrderEditing}): ReactElement {
       onChangeText={note => editing.describe({note})}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({date: {minWidth: 146, maxWidth: '55%'}});

@@ -10,6 +10,7 @@ import {
   Icon,
   Row,
   space,
+  steady,
   Text,
   useIsWide,
   type Action,
@@ -88,7 +89,9 @@ const SHEETS = {
 };
 
 /** What follows the lines: services, discounts, and whether prices include VAT. */
-export function OrderTerms({editing}: Props): ReactElement {
+export const OrderTerms = steady(function SteadyOrderTerms({
+  editing,
+}: Props): ReactElement {
   const t = useT('orders');
   const [open, setOpen] = useState<keyof typeof SHEETS>();
   const [choosing, setChoosing] = useState(false);
@@ -175,7 +178,7 @@ export function OrderTerms({editing}: Props): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {gap: space.xs, paddingHorizontal: space.md},

@@ -1,19 +1,20 @@
 import {
   offeredItems,
+  productList,
   type OrderEditing,
   type ProductSummary,
 } from '@erp/client';
 import {convertPrice, PLAIN_TERMS, sumOf, toQuantity} from '@erp/domain';
+import {Icon, RecordCard, useRecordHeight, VirtualList} from '@erp/ui';
 import {
-  Icon,
-  RecordCard,
-  useRecordHeight,
-  VirtualList,
-  type VirtualListProps,
-} from '@erp/ui';
-import {useEffect, useRef, type ReactElement} from 'react';
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import type {FlatList} from 'react-native';
-import {useLocalQuery} from '../../../../data';
+import {useLocalQuery, usePagedQuery} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
 import {thumbnailOf} from '../../../catalog';
@@ -86,15 +87,13 @@ function ProductResult({
 /** The live products that match the search, with their price and available stock. */
 export function ProductResults({
   editing,
-  list,
+  countRef,
   picker,
   highlighted,
 }: {
   editing: OrderEditing;
-  list: Omit<
-    VirtualListProps<ProductSummary>,
-    'keyOf' | 'renderItem' | 'empty'
-  >;
+  /** Takes the number of products, for the arrow keys. */
+  countRef: Ref<number>;
   picker: ItemPicker;
   /** The one that Enter would take. */
   highlighted: number | undefined;
@@ -103,7 +102,9 @@ export function ProductResults({
   const {navigate} = useAppNavigation();
   const height = useRecordHeight(2);
   const scroller = useRef<FlatList<ProductSummary>>(null);
+  const list = usePagedQuery(productList, {search: picker.term});
   const count = list.items?.length ?? 0;
+  useImperativeHandle(countRef, () => count, [count]);
   useEffect(() => {
     if (highlighted !== undefined && highlighted < count)
       scroller.current?.scrollToIndex({
