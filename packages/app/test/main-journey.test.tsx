@@ -64,7 +64,7 @@ async function fill(values: Record<string, string>) {
 const expectText = (testID: string, text: RegExp) =>
   waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
-test('the phone app gets from registering to an issued invoice, on the real server', async () => {
+test('the phone app gets from registering to an issued invoice and a return, on the real server', async () => {
   render(<App />);
   await press('Create an account');
   await fill({
@@ -110,12 +110,19 @@ test('the phone app gets from registering to an issued invoice, on the real serv
   await press('Issue invoice');
   await screen.findByRole('heading', {name: /INV-\d{4}-000001/});
 
+  await press('Return');
+  await fill({'Returned: Shirt (M)': '1'});
+  await expectText('credit', /108\.00/);
+  await press('Save return');
+  await screen.findByRole('heading', {name: /RET-\d{4}-000001/});
+  await press('Back');
+
   await press('Back');
   await press('Back');
   await press(/Products/, 'tab');
   await press(/Shirt/);
   expect(
-    await screen.findByLabelText('M: 7 on hand, 0 reserved, 7 available'),
+    await screen.findByLabelText('M: 8 on hand, 0 reserved, 8 available'),
   ).toBeOnTheScreen();
 
   // An expired sign-in gives the open form back.
