@@ -1,6 +1,7 @@
 import {
   addDays,
   exact,
+  openAmountOf,
   toAmount,
   type Contact,
   type Integration,
@@ -199,14 +200,18 @@ export class History {
     });
   }
 
-  private async pay({id, channel, grandTotal}: Invoice): Promise<void> {
+  /** An earlier return's credit may have settled some or all of it. */
+  private async pay({id, channel}: Invoice): Promise<void> {
     const {clerk} = this;
+    const open = openAmountOf(
+      await clerk.call<Invoice>('GET', `/invoices/${id}`),
+    );
+    if (exact(open).eq(0)) return;
     const direct = channel === 'direct';
-    const inPart = direct && clerk.between(1, 6) === 1;
+    const half = exact(open).div(2).round(-1);
+    const inPart = direct && clerk.between(1, 6) === 1 && half.gt(0);
     await clerk.post(`/invoices/${id}/payments`, {
-      amount: inPart
-        ? toAmount(exact(grandTotal).div(2).round(-1))
-        : grandTotal,
+      amount: inPart ? toAmount(half) : open,
       method: direct
         ? clerk.pick(['bank', 'bank', 'card', 'cash'])
         : 'marketplace',
