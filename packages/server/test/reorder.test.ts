@@ -99,3 +99,16 @@ test('a variant goes to its last supplier at the last price, unless they are arc
   await owner.delete(`/contacts/${id}`);
   expect(await due()).toMatchObject([{supplierId: null, unitPrice: '80.00'}]);
 });
+
+test('goods that are back on the shelf have not sold', async () => {
+  const {owner, contact, line, due} = await shop(50, 100);
+  const {id} = await owner.addInvoice({
+    contactId: contact.id,
+    lines: [line(9)],
+  });
+  await owner.post('/returns', {
+    invoiceId: id,
+    lines: [line(2), line(1, {restock: false})],
+  });
+  expect(await due()).toMatchObject([{soldQty: '7'}]);
+});

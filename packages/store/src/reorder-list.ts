@@ -41,6 +41,20 @@ async function recentTrade(
   today: CalendarDate,
 ): Promise<Map<string, RecentTrade>> {
   const trades = new Map<string, RecentTrade>();
+  const add = (
+    figure: keyof RecentTrade,
+    variantId: string | null,
+    qty: string,
+  ): void => {
+    if (variantId) {
+      const trade = trades.get(variantId) ?? NO_TRADE;
+      const sum = exact(trade[figure]).plus(qty);
+      trades.set(variantId, {
+        ...trade,
+        [figure]: toQuantity(sum.gt(0) ? sum : 0),
+      });
+    }
+  };
   const days = range(SELLING_DAYS).map(back => addDays(today, -back));
   for (const condition of [
     sql`kind = 'purchase' and status = 'draft' and date >= ${days.at(-1)}`,
@@ -52,13 +66,18 @@ async function recentTrade(
     );
     for (const {kind, lines} of parseRows('orders', rows)) {
       const figure = kind === 'sales' ? 'soldQty' : 'draftQty';
-      for (const {variantId, qty} of lines) {
-        if (variantId) {
-          const trade = trades.get(variantId) ?? NO_TRADE;
-          const sum = toQuantity(exact(trade[figure]).plus(qty));
-          trades.set(variantId, {...trade, [figure]: sum});
-        }
-      }
+      lines.forEach(line => add(figure, line.variantId, line.qty));
+    }
+  }
+  // What is back on the shelf will sell again, and needs no buying.
+  for (const day of days) {
+    const {rows} = await sql<{data: string}>`
+      select data from returns where workspace_id = ${workspaceId}
+        and kind = 'sales' and status = 'issued' and date = ${day}`.execute(db);
+    for (const {lines} of parseRows('returns', rows)) {
+      lines
+        .filter(line => line.restock)
+        .forEach(line => add('soldQty', line.variantId, `-${line.qty}`));
     }
   }
   return trades;
