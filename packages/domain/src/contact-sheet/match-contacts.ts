@@ -121,6 +121,10 @@ function isSomeoneElse(line: Details, contact: Contact): boolean {
   );
 }
 
+function homeOf({name = '', address}: Details): string {
+  return nameKey(`${name} ${address ?? ''}`);
+}
+
 async function storedCandidates(
   records: RecordReader,
   lines: ContactLine[],
@@ -136,7 +140,16 @@ async function storedCandidates(
       await records.find('contacts', lookup, compact(lookups[lookup])),
     );
   }
-  return uniqBy(found.flat(), ({id}) => id).filter(contact => !contact.walkIn);
+  const homes = new Set(lines.map(homeOf));
+  // Among thousands of a marketplace's shoppers, a name alone proves nothing.
+  const isNamesake = (contact: Contact): boolean =>
+    Boolean(contact.externalId) &&
+    !contact.code &&
+    !ownTaxNumber(contact) &&
+    !homes.has(homeOf(contact));
+  return uniqBy(found.flat(), ({id}) => id).filter(
+    contact => !contact.walkIn && !isNamesake(contact),
+  );
 }
 
 /** The lines that are each about one contact of their own. The others go to the log. */

@@ -154,3 +154,25 @@ describe('buyers', () => {
     });
   });
 });
+
+test('an imported customer’s debt does not fall on a shopper of the same name', async () => {
+  const {owner, trendyol, connect, orders} = await openShop();
+  trendyol.sell({lines: [{sku: 'TS-S'}], buyer: {name: 'Ali Kaya'}});
+  await (await connect(trendyol)).sync();
+  const imported = async file =>
+    (await owner.upload('/imports/contacts', Buffer.from(file))).json();
+  const exported = await owner.fetch('GET', '/exports/contacts');
+  expect(await imported(await exported.arrayBuffer())).toMatchObject({
+    unchanged: 1,
+  });
+  for (const created of [1, 0]) {
+    expect(await imported('Unvan,Bakiye\nAli Kaya,500')).toMatchObject({
+      created,
+      updated: 0,
+    });
+  }
+  const [{contactId}] = await orders();
+  expect((await owner.get(`/contacts/${contactId}/statement`)).closing).toBe(
+    '0.00',
+  );
+});
