@@ -5,7 +5,7 @@ import {EInvoiceStandIn} from '@erp/stand-ins';
 import {onTestFinished} from 'vitest';
 import {PROFILE} from '../support/e-invoice-scene';
 import {addPhoto} from '../support/photos';
-import {openShop} from '../marketplaces/shop';
+import {eventually, openShop} from '../marketplaces/shop';
 
 export const ROLES = ['owner', 'sales', 'purchasing', 'viewer'];
 const STAFF = ['owner', 'sales', 'purchasing'];
@@ -411,6 +411,13 @@ export async function sceneWithEveryRoute() {
   add(SELLERS, 'DELETE /payouts/:id', [payoutId]);
   add(SELLERS, 'POST /payouts', [], payout);
   add(OWNER, 'DELETE /integrations/:id', [integration.id]);
+
+  // Shipping tells the marketplace by a job, whose outcome is a change too.
+  await eventually(
+    async () =>
+      (await owner.get(`/orders/${sold.id}`)).marketplace.writeBack?.packed
+        ?.state,
+  ).toMatch(/done|failed/);
 
   /** Equal for as long as nothing in the workspace changes. */
   const state = async () => [

@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import {chunk, range} from 'es-toolkit';
 import {expect, onTestFinished, test} from 'vitest';
+import {checkBooks} from '../../src/operations/check';
 import {appliedKeys} from '../../src/platform';
 import {migrate} from '../../src/platform/database/migrate';
 import {openDatabase} from '../../src/platform/database/open';
@@ -38,6 +39,7 @@ test('every idempotency key is still known once keys are stored as digests', asy
       .execute();
   }
 
+  await expect(checkBooks(database)).rejects.toThrow(/Start the server once/);
   await migrate(database);
 
   const known = sender => appliedKeys(database.reader, 'w', sender, keys, 3);
