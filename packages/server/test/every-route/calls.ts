@@ -369,9 +369,7 @@ export async function sceneWithEveryRoute() {
   const sold = (await owner.list('orders')).find(each => each.marketplace);
   const keys = ['BC-TS-M'];
   const listings = '/integrations/:id/listings';
-  add(ROLES, `GET ${listings}?show=all&search=ts&offset=0&limit=5`, [
-    integration.id,
-  ]);
+  add(ROLES, `GET ${listings}?show=all&offset=0&limit=5`, [integration.id]);
   add(OWNER, `POST ${listings}/read`, [integration.id], {});
   add(OWNER, `POST ${listings}/link`, [integration.id], {
     key: keys[0],
