@@ -39,6 +39,7 @@ function startWorker({beside, name}: WorkThreadOptions): Worker {
  */
 export class WorkThread<Task, Result> {
   private readonly line: WaitingLine;
+  private readonly closing = new AbortController();
   private worker?: Worker;
   private idleTimer?: NodeJS.Timeout;
 
@@ -54,21 +55,34 @@ export class WorkThread<Task, Result> {
   async run(task: Task): Promise<Result> {
     const leave = await this.line.enter('');
     clearTimeout(this.idleTimer);
+    const overdue = new AbortController();
+    const limit = setTimeout(
+      () => overdue.abort(),
+      this.options.longestMs ?? LONGEST_MS,
+    );
     try {
+      this.closing.signal.throwIfAborted();
       this.worker ??= startWorker(this.options);
       this.worker.postMessage(task);
-      const signal = AbortSignal.timeout(this.options.longestMs ?? LONGEST_MS);
+      const signal = AbortSignal.any([this.closing.signal, overdue.signal]);
       return ((await once(this.worker, 'message', {signal})) as [Result])[0];
     } catch (error) {
-      await this.close();
+      await this.endWorker();
       throw error;
     } finally {
-      this.idleTimer = setTimeout(() => void this.close(), IDLE_MS).unref();
+      clearTimeout(limit);
+      this.idleTimer = setTimeout(() => void this.endWorker(), IDLE_MS).unref();
       leave();
     }
   }
 
-  async close(): Promise<void> {
+  /** Work under way fails at once, and so does any that comes later. */
+  close(): Promise<void> {
+    this.closing.abort();
+    return this.endWorker();
+  }
+
+  private async endWorker(): Promise<void> {
     const {worker} = this;
     this.worker = undefined;
     clearTimeout(this.idleTimer);

@@ -44,6 +44,7 @@ export async function sceneWithEveryRoute() {
   const integration = await owner.post('/integrations', {
     ...trendyol.connection,
     enabled: false,
+    writeBack: false,
   });
   const [movement] = await owner.list('stock-movements');
   await owner.put('/einvoice-profile', PROFILE);

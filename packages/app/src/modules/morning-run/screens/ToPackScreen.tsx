@@ -1,22 +1,13 @@
 import {toPackTallies} from '@erp/client';
 import {MARKETPLACE_NAMES, MARKETPLACES, type ParcelChecks} from '@erp/domain';
-import {
-  Button,
-  ChipRow,
-  Column,
-  LoadingState,
-  Row,
-  SearchField,
-  Text,
-} from '@erp/ui';
+import {Button, ChipRow, Column, LoadingState, Row, Text} from '@erp/ui';
 import {sumBy} from 'es-toolkit';
-import {useRef, useState, type ReactElement} from 'react';
-import type {TextInput} from 'react-native';
+import type {ReactElement} from 'react';
 import {useLocalQuery, useUnfinished, type Unfinished} from '../../../data';
-import {ScanSheet, useT} from '../../../shared';
+import {useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {RecordList} from '../../lists';
-import {ScanResult, useKeys} from '../../orders';
+import {ScanField} from '../../orders';
 import {useToPackList} from '../components/useToPackList';
 import {ChecksContext, useParcelChecks} from '../data/useParcelChecks';
 import {useRunActions} from '../data/useRunActions';
@@ -33,12 +24,7 @@ function ToPack({
   const {actions, sheet} = useRunActions(checking);
   const list = useToPackList(actions);
   const tallies = useLocalQuery(toPackTallies, null).data ?? [];
-  const [code, setCode] = useState('');
-  const [scanning, setScanning] = useState(false);
-  const field = useRef<TextInput>(null);
-  useKeys({}, () => field.current?.focus());
   const {outcome, progress} = checking;
-  const stopScanning = (): void => setScanning(false);
 
   return (
     <ChecksContext value={checking.checks}>
@@ -53,19 +39,13 @@ function ToPack({
           detail: t('emptyDetail'),
         }}
         search={
-          <SearchField
-            ref={field}
-            grow
-            icon="barcode"
-            label={t('check.field')}
-            value={code}
-            onChangeText={setCode}
-            onScan={() => setScanning(true)}
-            onSubmit={text => {
-              setCode('');
-              if (text.trim()) checking.scan(text.trim());
-            }}
-          />
+          <Column grow>
+            <ScanField
+              label={t('check.field')}
+              outcome={outcome}
+              onScan={checking.scan}
+            />
+          </Column>
         }
         chips={
           <Column gap="xs">
@@ -89,7 +69,6 @@ function ToPack({
                 setParams<'ToPack'>({channel: channel || undefined})
               }
             />
-            {outcome && !scanning && <ScanResult outcome={outcome} />}
             {progress && (
               <Row>
                 <Column grow>
@@ -106,17 +85,6 @@ function ToPack({
           </Column>
         }
       >
-        <ScanSheet
-          visible={scanning}
-          title={t('check.field')}
-          onScan={checking.scan}
-          onClose={stopScanning}
-          footer={
-            <Button grow label={t('common:done')} onPress={stopScanning} />
-          }
-        >
-          {outcome && <ScanResult outcome={outcome} />}
-        </ScanSheet>
         {sheet}
       </RecordList>
     </ChecksContext>
