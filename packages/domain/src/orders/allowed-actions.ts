@@ -1,7 +1,9 @@
 // What the screens may offer for an order, beyond its state's own actions.
+import {compact} from 'es-toolkit';
 import {may, type Role} from '../core';
 import type {Order, OrderKind, OrderStatus} from './order';
 import {ORDER_KIND_RULES, orderActions} from './order-states';
+import {isGoods} from './totals';
 
 /** The states on an order's way. A cancelled one has those that it had reached, then the cancellation. */
 export function orderProgress({
@@ -47,6 +49,21 @@ export function mayRepeat(
   return (
     mayOrder(role, order.kind) && order.lines.length > 0 && !contact?.archived
   );
+}
+
+export type StepAlternative = 'pack' | 'receivePart' | 'sell' | 'shipAndInvoice';
+
+/** The other ways to take the order's next step: in part, or together with later ones. */
+export function stepAlternatives(order: Order, role: Role): StepAlternative[] {
+  const actions = orderActions(order, role);
+  const hasGoods = order.lines.some(isGoods);
+  const sells = order.kind === 'sales' && may(role, 'salesInvoices') && order.lines.length > 0;
+  return compact([
+    hasGoods && actions.includes('ship') && 'pack',
+    hasGoods && actions.includes('receive') && 'receivePart',
+    sells && actions.includes('confirm') && 'sell',
+    sells && actions.includes('ship') && 'shipAndInvoice',
+  ] as const);
 }
 
 export type OrderPaper = 'quotation' | 'confirmation' | 'deliveryNote';

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import type {ApiUser} from '../support';
-import {sceneWithEveryRoute, type Call} from './calls';
+import {type Call} from './call-list';
+import {sceneWithEveryRoute} from './calls';
 
 const DEEP = `${'['.repeat(50_000)}${']'.repeat(50_000)}`;
 const LONG_LIST = JSON.stringify(Array(5000).fill({}));

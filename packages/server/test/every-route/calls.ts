@@ -5,26 +5,12 @@ import {EInvoiceStandIn} from '@erp/stand-ins';
 import {onTestFinished} from 'vitest';
 import {PROFILE} from '../support/e-invoice-scene';
 import {addPhoto} from '../support/photos';
-import {eventually, openShop} from '../marketplaces/shop';
-
-export const ROLES = ['owner', 'sales', 'purchasing', 'viewer'];
-const STAFF = ['owner', 'sales', 'purchasing'];
-const SELLERS = ['owner', 'sales'];
-const BUYERS = ['owner', 'purchasing'];
-const OWNER = ['owner'];
-
-export interface Call {
-  method: string;
-  /** As the server declares it. */
-  path: string;
-  url: string;
-  body?: object;
-  /** "anyone" needs no sign-in, and "user" no workspace. */
-  roles: string[] | 'anyone' | 'user';
-}
+import {openShop} from '../marketplaces/shop';
+import {BUYERS, callList, OWNER, ROLES, SELLERS, STAFF} from './call-list';
 
 export async function sceneWithEveryRoute() {
-  const {server, owner, small, trendyol, hepsiburada} = await openShop();
+  const shop = await openShop();
+const {server, owner, small, trendyol} = shop;
   const gateway = await EInvoiceStandIn.start();
   onTestFinished(() => gateway.close());
   server.platform.settings.eInvoiceUrl = gateway.url;
@@ -49,23 +35,7 @@ export async function sceneWithEveryRoute() {
   const [movement] = await owner.list('stock-movements');
   await owner.put('/einvoice-profile', PROFILE);
 
-  const calls: Call[] = [];
-  const add = (
-    roles: Call['roles'],
-    route: string,
-    ids: string[] = [],
-    body?: object,
-  ) => {
-    const [method, target] = route.split(' ');
-    const unused = [...ids];
-    const url = target.replace(/:\w+/g, () => unused.shift()!);
-    calls.push({method, path: target.split('?')[0], url, body, roles});
-  };
-  const readable = (resource: string, id: string) => {
-    add(ROLES, `GET /${resource}?limit=5`);
-    add(ROLES, `GET /${resource}/:id`, [id]);
-  };
-
+  const {calls, add, readable} = callList();
   const account = {email: 'someone@example.com', password: 'long enough'};
   const workspace = {
     name: 'A',
@@ -356,67 +326,7 @@ export async function sceneWithEveryRoute() {
   add(ROLES, 'GET /einvoice-gateway');
   add(ROLES, 'GET /einvoice-profile');
   add(OWNER, 'PUT /einvoice-profile', [], PROFILE);
-  readable('integrations', integration.id);
-  add(OWNER, 'POST /integrations', [], hepsiburada.connection);
-  add(OWNER, 'PATCH /integrations/:id', [integration.id], {
-    baseVersion: 1,
-    enabled: false,
-    credentials: trendyol.credentials,
-  });
-  add(OWNER, 'POST /integrations/:id/sync', [integration.id], {});
-  trendyol.claim(trendyol.sell({lines: [{sku: 'TS-M'}]}));
-  await owner.post(`/integrations/${integration.id}/sync`);
-  await owner.post(`/integrations/${integration.id}/listings/read`);
-  const sold = (await owner.list('orders')).find(each => each.marketplace);
-  const keys = ['BC-TS-M'];
-  const listings = '/integrations/:id/listings';
-  add(ROLES, `GET ${listings}?show=all&offset=0&limit=5`, [integration.id]);
-  add(OWNER, `POST ${listings}/read`, [integration.id], {});
-  add(OWNER, `POST ${listings}/link`, [integration.id], {
-    key: keys[0],
-    variantId: small.id,
-  });
-  add(OWNER, `POST ${listings}/products`, [integration.id], {keys});
-  add(OWNER, `POST ${listings}/send`, [integration.id], {
-    keys,
-    asOf: sold.createdAt,
-  });
-  add(STAFF, 'POST /orders/start-packing', [], {ids: [sold.id]});
-  add(ROLES, 'POST /orders/pick-list', [], {ids: [sold.id]});
-  add(ROLES, 'POST /orders/cargo-labels', [], {ids: [sold.id]});
-  add(STAFF, 'POST /orders/:id/write-back', [sold.id], {
-    what: 'packed',
-    byHand: false,
-  });
-  add(SELLERS, 'POST /orders/:id/unsupplied', [sold.id], {
-    lines: [{id: sold.lines[0].id, qty: 1}],
-    acceptFine: false,
-  });
-  add(SELLERS, 'POST /orders/:id/dispatch', [sold.id], {sendEInvoice: false});
-  const [claim] = await owner.list('claims');
-  readable('claims', claim.id);
-  add(SELLERS, 'POST /claims/:id/receive', [claim.id], {
-    damaged: [{externalId: claim.lines[0].externalId, qty: 1}],
-  });
-  add(SELLERS, 'POST /claims/:id/close', [claim.id], {});
-  const payout = {
-    marketplace: 'marketplaceA',
-    invoiceIds: [(await owner.post(`/orders/${sold.id}/dispatch`)).invoiceId],
-    amount: '100',
-    deductions: [{type: 'commission', amount: '20'}],
-  };
-  const {id: payoutId} = await owner.post('/payouts', payout);
-  readable('payouts', payoutId);
-  add(SELLERS, 'DELETE /payouts/:id', [payoutId]);
-  add(SELLERS, 'POST /payouts', [], payout);
-  add(OWNER, 'DELETE /integrations/:id', [integration.id]);
-
-  // Shipping tells the marketplace by a job, whose outcome is a change too.
-  await eventually(
-    async () =>
-      (await owner.get(`/orders/${sold.id}`)).marketplace.writeBack?.packed
-        ?.state,
-  ).toMatch(/done|failed/);
+  await addMarketplaceCalls({add, readable}, shop, integration);
 
   /** Equal for as long as nothing in the workspace changes. */
   const state = async () => [

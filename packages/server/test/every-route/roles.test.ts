@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 import type {ApiUser} from '../support';
-import {ROLES, sceneWithEveryRoute, type Call} from './calls';
+import {ROLES, type Call} from './call-list';
+import {sceneWithEveryRoute} from './calls';
 
 const statusOf = async (
   user: ApiUser,

@@ -8,48 +8,13 @@ import {
   type ExportCell,
   type ProductWithVariants,
 } from '@erp/domain';
-import {chunk, keyBy, sortBy} from 'es-toolkit';
-import {
-  download,
-  memberRoute,
-  TABLE_FILE,
-  TABLE_FORMATS,
-  takingTurns,
-  type Db,
-  type MemberCall,
-  type Platform,
-  type Route,
-} from '../../platform';
+import {chunk, keyBy} from 'es-toolkit';
+import {download, liveInOrder, memberRoute, TABLE_FILE, TABLE_FORMATS, type Db, type MemberCall, type Platform, type Route} from '../../platform';
 import {idsByBytes} from './product-sizes';
 
 /** With thousands of option values, a product alone can be megabytes. */
 const PRODUCTS_PER_READ = 20;
 export const ROWS_PER_BATCH = 250;
-
-async function liveProductsByName(
-  reader: Db,
-  {workspaceId, records}: MemberCall<unknown>,
-): Promise<Array<{id: string}>> {
-  const live = await reader
-    .selectFrom('products')
-    .select('id')
-    .where('workspace_id', '=', workspaceId)
-    .where('archived', '=', 0)
-    .execute();
-  const letOthersIn = takingTurns();
-  const named: Array<{id: string; key: string}> = [];
-  for (const some of chunk(live, PRODUCTS_PER_READ)) {
-    const products = await records.get(
-      'products',
-      some.map(({id}) => id),
-    );
-    for (const {id, name, sku} of products) {
-      named.push({id, key: [sortKey(name), sku].join(' ')});
-    }
-    await letOthersIn();
-  }
-  return sortBy(named, ['key']).map(({id}) => ({id}));
-}
 
 /** By name, as many products at a time as are safe to hold. */
 export async function* liveCatalogue(
@@ -57,7 +22,7 @@ export async function* liveCatalogue(
   call: MemberCall<unknown>,
 ): AsyncGenerator<ProductWithVariants[]> {
   const {workspaceId, records} = call;
-  const live = await liveProductsByName(reader, call);
+  const live = await liveInOrder(reader, call, 'products', ({name, sku}) => [sortKey(name), sku].join(' '), PRODUCTS_PER_READ);
   for await (const ids of idsByBytes(reader, workspaceId, live)) {
     const products = keyBy(
       await withVariants(records, await records.get('products', ids)),

@@ -13,37 +13,8 @@ import {
   type ExportCell,
 } from '@erp/domain';
 import {textSum} from '@erp/store';
-import {groupBy, sortBy} from 'es-toolkit';
-import {
-  download,
-  inBatches,
-  memberRoute,
-  TABLE_FILE,
-  TABLE_FORMATS,
-  type Db,
-  type MemberCall,
-  type Platform,
-  type Route,
-} from '../../platform';
-
-async function liveContactsByName(
-  reader: Db,
-  {workspaceId, records}: MemberCall<unknown>,
-): Promise<Array<{id: string}>> {
-  const live = await reader
-    .selectFrom('contacts')
-    .select('id')
-    .where('workspace_id', '=', workspaceId)
-    .where('archived', '=', 0)
-    .execute();
-  const named: Array<{id: string; key: string}> = [];
-  for await (const contacts of inBatches(records, 'contacts', live)) {
-    for (const {id, name} of contacts.filter(contact => !contact.walkIn)) {
-      named.push({id, key: sortKey(name)});
-    }
-  }
-  return sortBy(named, ['key']);
-}
+import {groupBy} from 'es-toolkit';
+import {download, inBatches, liveInOrder, memberRoute, TABLE_FILE, TABLE_FORMATS, type Db, type MemberCall, type Platform, type Route} from '../../platform';
 
 async function currentBalances(
   reader: Db,
@@ -71,7 +42,7 @@ async function* contactRows(
   call: MemberCall<unknown>,
 ): AsyncGenerator<ExportCell[][]> {
   const {workspaceId, records, language} = call;
-  const live = await liveContactsByName(reader, call);
+  const live = await liveInOrder(reader, call, 'contacts', contact => contact.walkIn ? null : sortKey(contact.name));
   for await (const contacts of inBatches(records, 'contacts', live)) {
     const ids = contacts.map(({id}) => id);
     const openings = groupBy(

@@ -1,15 +1,5 @@
 import type {OrderView} from '@erp/client';
-import {
-  bringsGoods,
-  isGoods,
-  may,
-  mayRepeat,
-  mayReturn,
-  orderActions,
-  orderPapers,
-  type OrderPaper,
-  type Role,
-} from '@erp/domain';
+import {bringsGoods, mayRepeat, mayReturn, orderActions, orderPapers, stepAlternatives, type OrderPaper, type Role} from '@erp/domain';
 import {
   ActionBar,
   ActionMenu,
@@ -32,20 +22,9 @@ function offered(
   role: Role,
 ): DetailAction[] {
   const actions: DetailAction[] = orderActions(order, role);
-  const sells =
-    order.kind === 'sales' &&
-    may(role, 'salesInvoices') &&
-    order.lines.length > 0;
   return [
     ...actions.filter(name => name !== 'confirm' || order.lines.length > 0),
-    ...(actions.includes('ship') && order.lines.some(isGoods)
-      ? (['pack'] as const)
-      : []),
-    ...(actions.includes('receive') && order.lines.some(isGoods)
-      ? (['receivePart'] as const)
-      : []),
-    ...(sells && actions.includes('confirm') ? (['sell'] as const) : []),
-    ...(sells && actions.includes('ship') ? (['shipAndInvoice'] as const) : []),
+    ...stepAlternatives(order, role),
     ...(mayReturn(order, invoice, role) ? (['takeBack'] as const) : []),
     ...(order.invoiceId ? (['openInvoice'] as const) : []),
     ...(mayRepeat(order, contact, role) ? (['again'] as const) : []),

@@ -1,17 +1,5 @@
 import type {OrderView} from '@erp/client';
-import {
-  cutToAvailable,
-  discountInProportion,
-  discountToRepeat,
-  linesToRepeat,
-  loadItems,
-  toLineInput,
-  withBackorders,
-  ZERO,
-  type OrderAction,
-  type OrderLineInput,
-  type Shortage,
-} from '@erp/domain';
+import {cutToAvailable, discountInProportion, discountToRepeat, linesToRepeat, loadItems, toLineInput, withBackorders, ZERO, type OrderAction, type OrderLineInput, type Shortage, type StepAlternative} from '@erp/domain';
 import {
   ConfirmSheet,
   showToast,
@@ -29,10 +17,7 @@ import {CancelSheet} from './CancelSheet';
 
 export type DetailAction =
   | OrderAction
-  | 'sell'
-  | 'shipAndInvoice'
-  | 'pack'
-  | 'receivePart'
+  | StepAlternative
   | 'again'
   | 'openInvoice';
 

@@ -1,11 +1,5 @@
 import {orderList, type OrderFilter, type OrderSummary} from '@erp/client';
-import {
-  attentionOf,
-  may,
-  orderActions,
-  orderPapers,
-  type OrderKind,
-} from '@erp/domain';
+import {attentionOf, orderActions, orderPapers, stepAlternatives, type OrderKind} from '@erp/domain';
 import {useRun, useWorkspace} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
@@ -92,8 +86,7 @@ export function useOrderList(
         label: t('actions.shipAndInvoice'),
         icon: 'truck-check-outline',
         appliesTo: ({order}) =>
-          may(role, 'salesInvoices') &&
-          orderActions(order, role).includes('ship'),
+          stepAlternatives(order, role).includes('shipAndInvoice'),
         each: ({order}) =>
           run('shipAndInvoice', {id: order.id, baseVersion: order.version}),
       },
