@@ -113,3 +113,29 @@ test.describe('on a wide window', () => {
     }
   });
 });
+
+test('in landscape, screens and sheets stay clear of a notch', async ({app, api}) => {
+  const [width, notch] = [844, 59];
+  await app.setViewportSize({width, height: 390});
+  const browser = await app.context().newCDPSession(app);
+  await browser.send('Emulation.setSafeAreaInsetsOverride', {insets: {left: notch, right: notch}});
+  const {id} = await api.addContact();
+  await app.goto(`/contacts/${id}`);
+  const underNotch = () =>
+    app.getByRole('button').evaluateAll(
+      (buttons, [from, to]) =>
+        buttons
+          .filter(each => {
+            const {left, right} = each.getBoundingClientRect();
+            return left < from || right > to;
+          })
+          .map(each => each.ariaLabel ?? each.textContent),
+      [notch, width - notch],
+    );
+
+  await expect(heading(app, 'Deniz Market')).toBeVisible();
+  await expect.poll(underNotch).toEqual([]);
+  await app.getByRole('button', {name: 'More actions'}).click();
+  await expect(app.getByRole('dialog')).toBeVisible();
+  await expect.poll(underNotch).toEqual([]);
+});
