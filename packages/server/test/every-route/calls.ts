@@ -7,6 +7,7 @@ import {PROFILE} from '../support/e-invoice-scene';
 import {addPhoto} from '../support/photos';
 import {openShop} from '../marketplaces/shop';
 import {BUYERS, callList, OWNER, ROLES, SELLERS, STAFF} from './call-list';
+import {addMarketplaceCalls} from './marketplace-calls';
 
 export async function sceneWithEveryRoute() {
   const shop = await openShop();
