@@ -114,11 +114,16 @@ test.describe('on a wide window', () => {
   });
 });
 
-test('in landscape, screens and sheets stay clear of a notch', async ({app, api}) => {
+test('in landscape, screens and sheets stay clear of a notch', async ({
+  app,
+  api,
+}) => {
   const [width, notch] = [844, 59];
   await app.setViewportSize({width, height: 390});
   const browser = await app.context().newCDPSession(app);
-  await browser.send('Emulation.setSafeAreaInsetsOverride', {insets: {left: notch, right: notch}});
+  await browser.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: {left: notch, right: notch},
+  });
   const {id} = await api.addContact();
   await app.goto(`/contacts/${id}`);
   const underNotch = () =>

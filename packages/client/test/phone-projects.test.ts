@@ -8,13 +8,18 @@ import {expect, onTestFinished, test} from 'vitest';
 import {inRoot} from '../../../scripts/lib/project.js';
 import {LOCAL_DOMAINS, serverAddressOf} from '../src/session/server-address';
 
-const read = (file: string) => fs.readFileSync(inRoot(`packages/app/${file}`), 'utf8');
-const {NSAppTransportSecurity: security, UIApplicationSceneManifest: scenes} = plist.parse(read('ios/ErpOrders/Info.plist'));
+const read = (file: string) =>
+  fs.readFileSync(inRoot(`packages/app/${file}`), 'utf8');
+const {NSAppTransportSecurity: security, UIApplicationSceneManifest: scenes} =
+  plist.parse(read('ios/ErpOrders/Info.plist'));
 
 test('the scene manifest names a delegate that starts React Native', () => {
-  const [scene] = scenes.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const [scene] =
+    scenes.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
   const name = scene.UISceneDelegateClassName.split('.').at(-1);
-  const delegate = read('ios/ErpOrders/AppDelegate.swift').split(/^class /m).find(each => each.startsWith(`${name}:`));
+  const delegate = read('ios/ErpOrders/AppDelegate.swift')
+    .split(/^class /m)
+    .find(each => each.startsWith(`${name}:`));
   expect(delegate).toContain('UIWindowSceneDelegate');
   expect(delegate).toContain('startReactNative');
 });
@@ -32,10 +37,14 @@ test('the library fixes still find what they mend in the installed versions', ()
     return copy;
   });
 
-  execFileSync(process.execPath, ['-e', read('fix-libraries.js')], {cwd: folder});
+  execFileSync(process.execPath, ['-e', read('fix-libraries.js')], {
+    cwd: folder,
+  });
 
   expect(fs.readFileSync(picker, 'utf8')).not.toContain('modulesProvider');
-  expect(fs.readFileSync(gradle, 'utf8')).toContain('foojay-resolver-convention").version("1.0.0")');
+  expect(fs.readFileSync(gradle, 'utf8')).toContain(
+    'foojay-resolver-convention").version("1.0.0")',
+  );
 });
 
 test('iOS lets plain HTTP through to every local name that the app accepts', () => {

@@ -51,13 +51,17 @@ export function mayRepeat(
   );
 }
 
-export type StepAlternative = 'pack' | 'receivePart' | 'sell' | 'shipAndInvoice';
+export type StepAlternative =
+  'pack' | 'receivePart' | 'sell' | 'shipAndInvoice';
 
 /** The other ways to take the order's next step: in part, or together with later ones. */
 export function stepAlternatives(order: Order, role: Role): StepAlternative[] {
   const actions = orderActions(order, role);
   const hasGoods = order.lines.some(isGoods);
-  const sells = order.kind === 'sales' && may(role, 'salesInvoices') && order.lines.length > 0;
+  const sells =
+    order.kind === 'sales' &&
+    may(role, 'salesInvoices') &&
+    order.lines.length > 0;
   return compact([
     hasGoods && actions.includes('ship') && 'pack',
     hasGoods && actions.includes('receive') && 'receivePart',

@@ -32,5 +32,5 @@ export function callList() {
     add(ROLES, `GET /${resource}/:id`, [id]);
   };
 
-return {calls, add, readable};
+  return {calls, add, readable};
 }

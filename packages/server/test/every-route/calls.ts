@@ -11,7 +11,7 @@ import {addMarketplaceCalls} from './marketplace-calls';
 
 export async function sceneWithEveryRoute() {
   const shop = await openShop();
-const {server, owner, small, trendyol} = shop;
+  const {server, owner, small, trendyol} = shop;
   const gateway = await EInvoiceStandIn.start();
   onTestFinished(() => gateway.close());
   server.platform.settings.eInvoiceUrl = gateway.url;

@@ -1,7 +1,11 @@
 import {eventually} from '../marketplaces/shop';
 import {OWNER, ROLES, SELLERS, STAFF} from './call-list';
 
-export async function addMarketplaceCalls({add, readable}, {owner, small, trendyol, hepsiburada}, integration) {
+export async function addMarketplaceCalls(
+  {add, readable},
+  {owner, small, trendyol, hepsiburada},
+  integration,
+) {
   readable('integrations', integration.id);
   add(OWNER, 'POST /integrations', [], hepsiburada.connection);
   add(OWNER, 'PATCH /integrations/:id', [integration.id], {
@@ -16,9 +20,7 @@ export async function addMarketplaceCalls({add, readable}, {owner, small, trendy
   const sold = (await owner.list('orders')).find(each => each.marketplace);
   const keys = ['BC-TS-M'];
   const listings = '/integrations/:id/listings';
-  add(ROLES, `GET ${listings}?show=all&offset=0&limit=5`, [
-    integration.id,
-  ]);
+  add(ROLES, `GET ${listings}?show=all&offset=0&limit=5`, [integration.id]);
   add(OWNER, `POST ${listings}/read`, [integration.id], {});
   add(OWNER, `POST ${listings}/link`, [integration.id], {
     key: keys[0],
@@ -65,5 +67,4 @@ export async function addMarketplaceCalls({add, readable}, {owner, small, trendy
       (await owner.get(`/orders/${sold.id}`)).marketplace.writeBack?.packed
         ?.state,
   ).toMatch(/done|failed/);
-
 }

@@ -29,6 +29,8 @@ test('a backup is synced before it gets its name, and its folder after', async (
 
   expect(synced).toEqual([
     {file: partial, names: ['copy.partial']},
-    ...(process.platform === 'win32' ? [] : [{file: folder, names: ['copy.sqlite']}]),
+    ...(process.platform === 'win32'
+      ? []
+      : [{file: folder, names: ['copy.sqlite']}]),
   ]);
 });

@@ -9,7 +9,17 @@ import {
   type ProductWithVariants,
 } from '@erp/domain';
 import {chunk, keyBy} from 'es-toolkit';
-import {download, liveInOrder, memberRoute, TABLE_FILE, TABLE_FORMATS, type Db, type MemberCall, type Platform, type Route} from '../../platform';
+import {
+  download,
+  liveInOrder,
+  memberRoute,
+  TABLE_FILE,
+  TABLE_FORMATS,
+  type Db,
+  type MemberCall,
+  type Platform,
+  type Route,
+} from '../../platform';
 import {idsByBytes} from './product-sizes';
 
 /** With thousands of option values, a product alone can be megabytes. */
@@ -22,7 +32,13 @@ export async function* liveCatalogue(
   call: MemberCall<unknown>,
 ): AsyncGenerator<ProductWithVariants[]> {
   const {workspaceId, records} = call;
-  const live = await liveInOrder(reader, call, 'products', ({name, sku}) => [sortKey(name), sku].join(' '), PRODUCTS_PER_READ);
+  const live = await liveInOrder(
+    reader,
+    call,
+    'products',
+    ({name, sku}) => [sortKey(name), sku].join(' '),
+    PRODUCTS_PER_READ,
+  );
   for await (const ids of idsByBytes(reader, workspaceId, live)) {
     const products = keyBy(
       await withVariants(records, await records.get('products', ids)),

@@ -14,7 +14,18 @@ import {
 } from '@erp/domain';
 import {textSum} from '@erp/store';
 import {groupBy} from 'es-toolkit';
-import {download, inBatches, liveInOrder, memberRoute, TABLE_FILE, TABLE_FORMATS, type Db, type MemberCall, type Platform, type Route} from '../../platform';
+import {
+  download,
+  inBatches,
+  liveInOrder,
+  memberRoute,
+  TABLE_FILE,
+  TABLE_FORMATS,
+  type Db,
+  type MemberCall,
+  type Platform,
+  type Route,
+} from '../../platform';
 
 async function currentBalances(
   reader: Db,
@@ -42,7 +53,9 @@ async function* contactRows(
   call: MemberCall<unknown>,
 ): AsyncGenerator<ExportCell[][]> {
   const {workspaceId, records, language} = call;
-  const live = await liveInOrder(reader, call, 'contacts', contact => contact.walkIn ? null : sortKey(contact.name));
+  const live = await liveInOrder(reader, call, 'contacts', contact =>
+    contact.walkIn ? null : sortKey(contact.name),
+  );
   for await (const contacts of inBatches(records, 'contacts', live)) {
     const ids = contacts.map(({id}) => id);
     const openings = groupBy(

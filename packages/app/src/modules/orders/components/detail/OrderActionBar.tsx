@@ -1,5 +1,14 @@
 import type {OrderView} from '@erp/client';
-import {bringsGoods, mayRepeat, mayReturn, orderActions, orderPapers, stepAlternatives, type OrderPaper, type Role} from '@erp/domain';
+import {
+  bringsGoods,
+  mayRepeat,
+  mayReturn,
+  orderActions,
+  orderPapers,
+  stepAlternatives,
+  type OrderPaper,
+  type Role,
+} from '@erp/domain';
 import {
   ActionBar,
   ActionMenu,

@@ -1,5 +1,18 @@
 import type {OrderView} from '@erp/client';
-import {cutToAvailable, discountInProportion, discountToRepeat, linesToRepeat, loadItems, toLineInput, withBackorders, ZERO, type OrderAction, type OrderLineInput, type Shortage, type StepAlternative} from '@erp/domain';
+import {
+  cutToAvailable,
+  discountInProportion,
+  discountToRepeat,
+  linesToRepeat,
+  loadItems,
+  toLineInput,
+  withBackorders,
+  ZERO,
+  type OrderAction,
+  type OrderLineInput,
+  type Shortage,
+  type StepAlternative,
+} from '@erp/domain';
 import {
   ConfirmSheet,
   showToast,
@@ -16,10 +29,7 @@ import {useOrderStep, type CutOutcome} from '../../data/useOrderStep';
 import {CancelSheet} from './CancelSheet';
 
 export type DetailAction =
-  | OrderAction
-  | StepAlternative
-  | 'again'
-  | 'openInvoice';
+  OrderAction | StepAlternative | 'again' | 'openInvoice';
 
 const ICONS: Record<DetailAction, IconName> = {
   confirm: 'check',

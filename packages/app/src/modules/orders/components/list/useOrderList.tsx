@@ -1,5 +1,11 @@
 import {orderList, type OrderFilter, type OrderSummary} from '@erp/client';
-import {attentionOf, orderActions, orderPapers, stepAlternatives, type OrderKind} from '@erp/domain';
+import {
+  attentionOf,
+  orderActions,
+  orderPapers,
+  stepAlternatives,
+  type OrderKind,
+} from '@erp/domain';
 import {useRun, useWorkspace} from '../../../../data';
 import {useFormat, useT} from '../../../../shared';
 import {useAppNavigation} from '../../../../shell';
