@@ -1,11 +1,16 @@
 import {Button, TextField, UiProvider} from '@erp/ui';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {DecimalField, DecimalStepper, languagePreference} from '../src/shared';
+import {
+  DecimalField,
+  DecimalStepper,
+  languagePreference,
+  LanguageProvider,
+} from '../src/shared';
 
 const wrapper = ({children}) => (
   <UiProvider labels={{decrease: 'Less', increase: 'More'} as never}>
-    {children}
+    <LanguageProvider>{children}</LanguageProvider>
   </UiProvider>
 );
 const press = name => fireEvent.press(screen.getByRole('button', {name}));
@@ -38,6 +43,15 @@ describe('a button', () => {
     fireEvent.changeText(screen.getByLabelText('Name'), 'Deniz');
     press('Save');
     expect(save).toHaveBeenCalledTimes(2);
+  });
+
+  test('calls its latest handler, although it looks the same', () => {
+    const [earlier, latest] = [jest.fn(), jest.fn()];
+    render(<Button label="Save" onPress={earlier} />, {wrapper});
+    screen.rerender(<Button label="Save" onPress={latest} />);
+    press('Save');
+    expect(latest).toHaveBeenCalledTimes(1);
+    expect(earlier).not.toHaveBeenCalled();
   });
 
   test('is busy for as long as its work lasts', async () => {

@@ -6,8 +6,8 @@ import {debounce, noop, partition} from 'es-toolkit';
 import {use, useEffect} from 'react';
 import {queryClient} from './queryClient';
 
-/** A tap's change is saved, sent and confirmed within this, so a covered screen draws once. */
-const COVERED_WAIT_MS = 1000;
+/** A sale's next tap follows within this, so covered screens catch up in a pause, or when they are shown. */
+const COVERED_WAIT_MS = 5000;
 
 type Following = {reads: readonly Topic[]; isShown(): boolean};
 

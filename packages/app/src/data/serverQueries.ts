@@ -11,11 +11,17 @@ export interface ServerData<Data> extends Loaded<Data> {
   staleSince: string | null;
 }
 
+interface ServerQueryOptions extends QueryOptions {
+  reads?: Collection[];
+  /** A younger answer is not asked for again just because a change was sent. */
+  freshForMs?: number;
+}
+
 /** A GET on the server. It is asked again when a collection in `reads` changes. */
 export function useServerQuery<Data>(
   path: string,
   query?: CallOptions['query'],
-  options: QueryOptions & {reads?: Collection[]} = {},
+  options: ServerQueryOptions = {},
 ): ServerData<Data> {
   const store = useStore();
   // The server's answer moves when a queued change arrives there, not when it is made.
@@ -27,7 +33,11 @@ export function useServerQuery<Data>(
     () => store.ask<Data>(path, query),
     options,
   );
-  return useAnswer(result, isOnline && isSettled && options.enabled !== false);
+  return useAnswer(
+    result,
+    isOnline && isSettled && options.enabled !== false,
+    options.freshForMs,
+  );
 }
 
 export interface ServerFile {
@@ -78,13 +88,19 @@ export function useServerFile(
 function useAnswer<Data>(
   result: UseQueryResult<ServerAnswer<Data> & {isStale: boolean}>,
   isWorthAsking: boolean,
+  freshForMs?: number,
 ): ServerData<Data> {
   const {refetch, data: answer} = result;
+  const freshUntil =
+    freshForMs && answer && !answer.isStale
+      ? Date.parse(answer.fetchedAt) + freshForMs
+      : 0;
   const was = useRef(isWorthAsking);
   useEffect(() => {
-    if (isWorthAsking && !was.current) void refetch();
+    if (isWorthAsking && !was.current && Date.now() > freshUntil)
+      void refetch();
     was.current = isWorthAsking;
-  }, [isWorthAsking, refetch]);
+  }, [isWorthAsking, freshUntil, refetch]);
   return {
     ...loaded(result),
     data: answer?.data,

@@ -6,7 +6,7 @@ export function useIsBelowFoldDue(): boolean {
   return useDeferredValue(true, useIsWide());
 }
 
-/** The end of a screen, where a phone does not show it without scrolling. */
+/** What a phone does not show at first: the end of a long screen, or a closed menu. */
 export function BelowFold({children}: {children: ReactNode}): ReactNode {
   return useIsBelowFoldDue() && children;
 }

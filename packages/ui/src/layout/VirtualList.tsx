@@ -121,8 +121,11 @@ export function VirtualList<T>({
         if (items?.length && !loadingMore && !error) onEndReached?.();
       }}
       onEndReachedThreshold={dense ? 1 : 2}
-      windowSize={dense ? 3 : 7}
+      windowSize={dense ? 3 : 5}
       initialNumToRender={itemHeight ? rowsInView(stride) : dense ? 25 : 10}
+      // A tap waits for the batch that is being drawn.
+      maxToRenderPerBatch={dense ? 10 : 5}
+      updateCellsBatchingPeriod={25}
       refreshControl={useRefreshControl(onRefresh)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

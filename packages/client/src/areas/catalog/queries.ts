@@ -46,6 +46,8 @@ export interface ProductSummary {
   highestPrice: Decimal;
   available: Decimal;
   isLow: boolean;
+  /** It has changes that the server has not taken yet. */
+  pending: boolean;
 }
 
 const MANY_VARIANTS = 1000;
@@ -69,7 +71,7 @@ export async function productMatches(
 
 export const productList: PagedQuery<ProductFilter, ProductSummary> = {
   name: 'productList',
-  reads: ['products', 'variants'],
+  reads: ['products', 'variants', 'queue'],
   async run(
     {db},
     {
@@ -91,6 +93,11 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
           'data',
         ),
       )
+      .select(
+        sql<number>`exists (select 1 from shadows where shadows.id = product_list.id)`.as(
+          'pending',
+        ),
+      )
       .where('archived', '=', Number(archived))
       .$if(lowStock, query => query.where('is_low', '=', 1))
       .where(productInGroups('id', groups))
@@ -110,30 +117,29 @@ export const productList: PagedQuery<ProductFilter, ProductSummary> = {
       highestPrice: toPrice(fromScaled(row.highest_price, PLACES.price)),
       available: toQuantity(fromScaled(row.available_milli, PLACES.quantity)),
       isLow: row.is_low === 1,
+      pending: row.pending === 1,
     }));
   },
 };
 
-/** How many products the list has, and their live variants. Null during a search, which must stay quick. */
+/** How many products the list has, and their live variants. A search is not counted, since it must stay quick. */
 export const productCounts: LocalQuery<
-  ProductFilter,
-  {count: number; variants: number} | null
+  Omit<ProductFilter, 'search'>,
+  {count: number; variants: number}
 > = {
   name: 'productCounts',
   reads: ['products', 'variants'],
-  run: async ({db}, {search, lowStock = false, archived = false, ...groups}) =>
-    search?.trim()
-      ? null
-      : db
-          .selectFrom('product_list')
-          .select([
-            db.fn.countAll<number>().as('count'),
-            sql<number>`total(variant_count)`.as('variants'),
-          ])
-          .where('archived', '=', Number(archived))
-          .$if(lowStock, query => query.where('is_low', '=', 1))
-          .where(productInGroups('id', groups))
-          .executeTakeFirstOrThrow(),
+  run: ({db}, {lowStock = false, archived = false, ...groups}) =>
+    db
+      .selectFrom('product_list')
+      .select([
+        db.fn.countAll<number>().as('count'),
+        sql<number>`total(variant_count)`.as('variants'),
+      ])
+      .where('archived', '=', Number(archived))
+      .$if(lowStock, query => query.where('is_low', '=', 1))
+      .where(productInGroups('id', groups))
+      .executeTakeFirstOrThrow(),
 };
 
 /** The length of the list with `lowStock`. */

@@ -9,7 +9,6 @@ import {
 } from '@erp/ui';
 import {isEqual} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
-import {useIsPending} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {thumbnailOf} from './photos/Photo';
 import {useListedPrice} from './useListedPrice';
@@ -50,9 +49,8 @@ export const ProductCard = memo(
     const t = useT('catalog');
     const format = useFormat();
     const listedPrice = useListedPrice();
-    const {product, variantCount: count} = summary;
+    const {product, variantCount: count, pending} = summary;
     const hasVariants = product.options.length > 0;
-    const pending = useIsPending(product.id);
 
     const {stock, status} = useProductBadges()(summary);
     const photo = thumbnailOf(product, 56);

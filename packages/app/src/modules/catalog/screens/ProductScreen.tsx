@@ -5,6 +5,7 @@ import {
 } from '@erp/domain';
 import {
   ActionBar,
+  BelowFold,
   Button,
   CollapsibleSection,
   Notice,
@@ -160,11 +161,13 @@ function Product({
       <ProductDetails product={product} />
       <HistorySection product={product} variant={selected} onSelect={select} />
 
-      <ProductMenu
-        product={product}
-        visible={sheet?.kind === 'menu'}
-        onClose={close}
-      />
+      <BelowFold>
+        <ProductMenu
+          product={product}
+          visible={sheet?.kind === 'menu'}
+          onClose={close}
+        />
+      </BelowFold>
       {sheet?.kind === 'holders' && (
         <HoldersSheet product={product} variant={subject} onClose={close} />
       )}

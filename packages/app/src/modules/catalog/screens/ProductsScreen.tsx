@@ -6,6 +6,7 @@ import {
 } from '@erp/client';
 import {
   ActionMenu,
+  BelowFold,
   Button,
   ChipRow,
   Row,
@@ -66,27 +67,29 @@ export function ProductsScreen({
   const groups = useGroupFilters({category, brand}, change =>
     setParams<'Products'>(change),
   );
-  const wanted = {
-    search,
+  const scope = {
     category,
     brand,
     lowStock: filter === 'low',
     archived: filter === 'archived',
   };
-  const counts = useLocalQuery(productCounts, wanted, {
+  const wanted = {...scope, search};
+  const counts = useLocalQuery(productCounts, scope, {
     keepPrevious: true,
   }).data;
   const word = useT('lists');
-  const sum = counts && {
-    count: word('counts.products', {
-      count: counts.count,
-      shown: format.number(counts.count),
-    }),
-    total: t('variantCount', {
-      count: counts.variants,
-      figure: format.number(counts.variants),
-    }),
-  };
+  const sum = search.trim()
+    ? null
+    : counts && {
+        count: word('counts.products', {
+          count: counts.count,
+          shown: format.number(counts.count),
+        }),
+        total: t('variantCount', {
+          count: counts.variants,
+          figure: format.number(counts.variants),
+        }),
+      };
 
   useHeader({
     actions: [
@@ -203,11 +206,13 @@ export function ProductsScreen({
         </>
       }
     >
-      <PricesMenu
-        filter={wanted}
-        visible={showsPrices}
-        onClose={() => setShowsPrices(false)}
-      />
+      <BelowFold>
+        <PricesMenu
+          filter={wanted}
+          visible={showsPrices}
+          onClose={() => setShowsPrices(false)}
+        />
+      </BelowFold>
       {labels.sheet}
       <ActionMenu
         visible={showsStockMenu}

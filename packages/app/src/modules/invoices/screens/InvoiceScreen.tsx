@@ -2,6 +2,7 @@ import {shownInvoice} from '@erp/client';
 import {invoiceActions, type Invoice} from '@erp/domain';
 import {
   ActionBar,
+  BelowFold,
   Button,
   Divider,
   Notice,
@@ -98,11 +99,13 @@ function InvoiceView({invoice}: {invoice: Invoice}): ReactElement {
       {sheet === 'payment' && (
         <PaymentSheet invoice={invoice} onClose={close} />
       )}
-      <InvoiceMenu
-        invoice={invoice}
-        visible={sheet === 'menu'}
-        onClose={close}
-      />
+      <BelowFold>
+        <InvoiceMenu
+          invoice={invoice}
+          visible={sheet === 'menu'}
+          onClose={close}
+        />
+      </BelowFold>
     </ScrollScreen>
   );
 }

@@ -6,9 +6,15 @@ import {
   type Loaded,
 } from '../../../data';
 
+/** Every screen's band shows it, and no step of a sale changes it. */
+const BACKUPS_FRESH_MS = 60_000;
+
 export function useBackupState(): Loaded<BackupState> {
   const enabled = useWorkspace().may('administer');
-  return useServerQuery<BackupState>('/backups', undefined, {enabled});
+  return useServerQuery<BackupState>('/backups', undefined, {
+    enabled,
+    freshForMs: BACKUPS_FRESH_MS,
+  });
 }
 
 /** Whatever raises a series during a review also changes the workspace. */

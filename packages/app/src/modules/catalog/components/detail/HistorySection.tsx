@@ -7,6 +7,7 @@ import {
   type Variant,
 } from '@erp/domain';
 import {
+  BelowFold,
   Button,
   Chip,
   CollapsibleSection,
@@ -192,11 +193,13 @@ function History({product, variant, onSelect}: HistoryProps): ReactElement {
           />
         </Row>
       )}
-      <Pages
-        key={variant?.id}
-        filter={variant ? {variantId: variant.id} : {productId: product.id}}
-        labelOf={id => labelOf(byId[id])}
-      />
+      <BelowFold>
+        <Pages
+          key={variant?.id}
+          filter={variant ? {variantId: variant.id} : {productId: product.id}}
+          labelOf={id => labelOf(byId[id])}
+        />
+      </BelowFold>
       {picking && (
         <VariantPicker
           product={product}
