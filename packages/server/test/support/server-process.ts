@@ -8,6 +8,8 @@ import {freePort} from '../../../../scripts/lib/free-port.js';
 import {inRoot} from '../../../../scripts/lib/project.js';
 import {NO_OUTSIDE_SERVICES} from './outside-services';
 
+const CLOCK_TICK_MS = 10;
+
 export type Settings = Record<string, string | undefined>;
 
 /** The built `erp serve` as a process of its own, on a free port and a temporary data folder. */
@@ -104,6 +106,13 @@ export class ServerProcess {
   peakMemoryMb() {
     const status = fs.readFileSync(`/proc/${this.process!.pid}/status`, 'utf8');
     return Math.round(Number(/VmHWM:\s+(\d+)/.exec(status)![1]) / 1024);
+  }
+
+  /** The processor time of all its threads since it started. Linux only. */
+  processorMs() {
+    const stat = fs.readFileSync(`/proc/${this.process!.pid}/stat`, 'utf8');
+    const [user, system] = stat.split(') ')[1].split(' ').slice(11, 13);
+    return (Number(user) + Number(system)) * CLOCK_TICK_MS;
   }
 
   private isHealthy() {
