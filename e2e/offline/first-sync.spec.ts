@@ -69,3 +69,32 @@ test('another tab finishes the first sync of a closed one', async ({
   release();
   await expectEveryContact(otherTab);
 });
+
+test('a new device says when it is ready to sell, and which figures wait for the past', async ({
+  page,
+  api,
+}) => {
+  const contactId = (await api.addContact()).id;
+  const [{id: variantId}] = (await api.addProduct()).variants;
+  const sale = {contactId, lines: [{variantId, qty: 1}]};
+  for (const _ of range(8)) {
+    const {id, grandTotal: amount} = await api.addInvoice(sale);
+    await api.post(`/invoices/${id}/payments`, {amount, method: 'cash'});
+  }
+  await api.addInvoice(sale);
+  const release = await holdFeedAfter(page.context(), 3);
+  const notice = page.getByTestId('download-notice');
+  await signIn(page, api);
+  await expect(band(page)).toContainText('Ready to sell. History');
+  await expect(page.getByRole('button', {name: 'Sell now'})).toBeVisible();
+  await expect(notice).toBeVisible();
+  await expect(page.getByTestId('figure')).toHaveCount(0);
+
+  await page.goto(`${api.serverUrl}/contacts/${contactId}`);
+  await expect(page.getByTestId('balance')).toContainText('120.00');
+  await expect(notice).toBeVisible();
+  release();
+  await expect(notice).toHaveCount(0);
+  await page.goto(api.serverUrl);
+  await expect(page.getByTestId('figure').first()).toContainText('1,080.00');
+});

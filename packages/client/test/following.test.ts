@@ -91,6 +91,42 @@ describe('the feed', () => {
     expect(fromTheStart).toHaveLength(1);
   });
 
+  test('a new device is ready before the past arrives, and misses nothing that changes meanwhile', async () => {
+    const {api, device} = await newDeviceInPages();
+    const contactId = (await api.addContact()).id;
+    const [{id: variantId}] = (await api.addProduct({stockQty: 99})).variants;
+    const sale = {contactId, lines: [{variantId, qty: 1}]};
+    const pay = ({id, grandTotal: amount}) =>
+      api.post(`/invoices/${id}/payments`, {amount, method: 'cash'});
+    const oldest = await pay(await api.addInvoice(sale));
+    const unpaid = await api.addInvoice(sale);
+    for (const _ of range(15)) await pay(await api.addInvoice(sale));
+    const draft = await api.addOrder(sale);
+    const open = await api.addOrder(sale, ['confirm']);
+
+    while (!device.state.isReady) await device.store.syncer.sync();
+    expect(device.state.isComplete).toBe(false);
+    expect(await device.all('contacts')).toHaveLength(21);
+    expect(await device.record('variants', variantId)).toMatchObject({
+      stockQty: '82',
+      reservedQty: '1',
+    });
+    expect(await device.record('orders', draft.id)).toEqual(draft);
+    expect(await device.record('invoices', unpaid.id)).toEqual(unpaid);
+
+    await pay(unpaid);
+    await api.delete(`/orders/${draft.id}`);
+    await device.run('shipOrder', {id: open.id});
+    await device.restart();
+    await device.store.syncer.sync();
+    expect(device.state).toMatchObject({isReady: true, isComplete: false});
+    expect(await device.outline()).toEqual([]);
+    expect((await device.record('variants', variantId)).stockQty).toBe('81');
+    expect((await device.record('invoices', unpaid.id)).status).toBe('paid');
+    expect(await device.record('invoices', oldest.id)).toBeFalsy();
+    await expectSettled(device, api);
+  });
+
   test('a kill in a first sync loses the latest pages only, and they come again', async () => {
     const {api, device} = await newDeviceInPages();
     await device.store.syncer.sync();

@@ -72,7 +72,7 @@ test('nobody learns of writes that came together until their log is on disk', as
   expect(held.map(each => each.file)).toEqual([`${log.ino}`, `${log.ino}`]);
 });
 
-test('every other commit is synced by SQLite itself', async () => {
+test('a lone write is synced at once, and every other commit by SQLite itself', async () => {
   const owner = await server.owner();
   const {writer, database} = server.platform;
   const FULL = [{synchronous: 2}];
@@ -86,7 +86,14 @@ test('every other commit is synced by SQLite itself', async () => {
   const together = () => Promise.all([write(ownMode), write(ownMode)]);
 
   expect(await together()).not.toContainEqual(FULL);
-  expect(await write(ownMode)).toEqual(FULL);
+  const synced = vi.spyOn(fs, 'fdatasyncSync');
+  onTestFinished(() => synced.mockRestore());
+  await write(ownMode);
+  const log = fs.statSync(`${server.env.DATA_DIR}/erp.sqlite-wal`);
+  expect(synced.mock.calls.map(([fd]) => fs.fstatSync(fd).ino)).toEqual([
+    log.ino,
+  ]);
+  expect(await modeOf(database.db)).toEqual(FULL);
   await together();
   expect(await modeOf(database.db)).toEqual(FULL);
 });
@@ -105,7 +112,7 @@ async function openWithTable(file: string) {
     text => statement(db, text),
   );
   const commit = () =>
-    db.connection().execute(own => database.runInOrder(own, queries, true));
+    db.connection().execute(own => database.runInOrder(own, queries, 'later'));
   return {database, commit};
 }
 

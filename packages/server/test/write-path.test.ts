@@ -25,6 +25,36 @@ describe('an idempotency key', () => {
     expect(await owner.stockOf(variant)).toBe('15 / 0');
   });
 
+  test("gets each step's own answer after the order has moved on", async () => {
+    const owner = await server.owner();
+    const contactId = (await owner.addContact({name: 'Çağrı 👕'})).id;
+    const [{id: variantId}] = (await owner.addProduct()).variants;
+    const id = randomUUID();
+    const steps = {
+      '/orders': {id, kind: 'sales', contactId, lines: [{variantId, qty: 2}]},
+      [`/orders/${id}/confirm`]: {},
+      [`/orders/${id}/ship`]: {},
+      '/invoices': {orderId: id, issue: true},
+    };
+    const cycle = async () => {
+      const texts: string[] = [];
+      for (const [route, body] of Object.entries(steps)) {
+        const key = {'idempotency-key': route};
+        texts.push(await (await owner.fetch('POST', route, body, key)).text());
+      }
+      return texts;
+    };
+    const first = await cycle();
+    expect(first.map(text => JSON.parse(text).status)).toEqual([
+      'draft',
+      'confirmed',
+      'shipped',
+      'issued',
+    ]);
+    await server.restart();
+    expect(await cycle()).toEqual(first);
+  });
+
   test("belongs to its sender, so it never gives away another's answer", async () => {
     const owner = await server.owner();
     const add = user =>

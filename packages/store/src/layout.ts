@@ -42,6 +42,8 @@ function declaredLayout(side: Side, collection: Collection): Layout {
   const indexes: Layout['indexes'] = {
     ...Object.fromEntries(ofKeys),
     ...(isFollowed && {by_seq: '(workspace_id, seq)'}),
+    ...(isFollowed &&
+      kind.isPast && {under_way: '(workspace_id, seq) where is_past = 0'}),
     ...kind[`${side}Indexes`],
   };
   return {

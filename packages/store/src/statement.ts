@@ -1,6 +1,7 @@
 import {sql, type CompiledQuery, type QueryExecutorProvider} from 'kysely';
 
 export type Cell = string | number | null;
+export type Parameter = Cell | Uint8Array;
 
 const MOST_REMEMBERED = 500;
 const compiledByDialect = new WeakMap<object, Map<string, CompiledQuery>>();
@@ -10,7 +11,7 @@ export function namedStatement<Row>(
   db: QueryExecutorProvider,
   name: string,
   textOf: () => string,
-  values: readonly Cell[],
+  values: readonly Parameter[],
 ): CompiledQuery<Row> {
   const {adapter} = db.getExecutor();
   const known =

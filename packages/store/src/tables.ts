@@ -43,9 +43,10 @@ export const TABLE_OF = mapValues(kinds, (_, name) => snakeCase(name)) as {
   [Name in Collection]: SnakeCase<Name>;
 };
 
-export const COLUMNS_OF = mapValues(kinds, ({keys, texts, numbers}) => [
+export const COLUMNS_OF = mapValues(kinds, ({keys, texts, numbers, isPast}) => [
   ...columns('text', {...keys, ...texts}),
   ...columns('bigint', numbers),
+  ...columns('bigint', isPast && {isPast: record => Number(isPast(record))}),
 ]);
 
 export const LINKS_OF = mapValues(kinds, ({links = {}}): LinkTable[] =>

@@ -1,4 +1,4 @@
-import type {AnyRecord, Change, Collection} from '@erp/domain';
+import {KINDS, type AnyRecord, type Change, type Collection} from '@erp/domain';
 import {chunk, compact, difference, groupBy, uniq} from 'es-toolkit';
 import type {CompiledQuery, QueryExecutorProvider} from 'kysely';
 import {jsonOf} from './json';
@@ -9,6 +9,7 @@ import {
   namedStatement,
   statement,
   type Cell,
+  type Parameter,
 } from './statement';
 import {COLUMNS_OF, LINKS_OF, TABLE_OF, type LinkTable} from './tables';
 
@@ -17,18 +18,30 @@ const ROWS_PER_QUERY = 200;
 /** A change, with its place in the change sequence if the server has given it one. */
 export type StoredChange = Change & {seq?: number};
 
+export type Pack = (json: string) => Parameter;
+
+/** How the server saves room. */
+export interface Thrift {
+  pack?: Pack;
+  /** Whether nothing will look for the record by this key of a link. */
+  sparesLink?(record: AnyRecord, key: string): boolean;
+}
+
+const asText: Pack = json => json;
+
 function upsert(
   db: QueryExecutorProvider,
   workspaceId: string,
   collection: Collection,
   changes: StoredChange[],
+  pack: Pack,
 ): CompiledQuery {
   const columns = COLUMNS_OF[collection];
-  const values: Cell[] = [];
+  const values: Parameter[] = [];
   // Setting a column rewrites its indexes, even to the same value.
   const differs = columns.map(() => 0);
   for (const {id, seq = 0, record, before} of changes) {
-    values.push(workspaceId, id, seq, record && jsonOf(record));
+    values.push(workspaceId, id, seq, record && pack(jsonOf(record)));
     columns.forEach(({read}, index) => {
       const cell = record && read(record);
       values.push(cell);
@@ -58,6 +71,7 @@ function* relink(
   workspaceId: string,
   {table, keyColumn, idColumn, keysOf}: LinkTable,
   changes: StoredChange[],
+  spares: Thrift['sparesLink'],
 ): Generator<CompiledQuery> {
   const keysIn = (record: AnyRecord | null): string[] =>
     record ? uniq(compact(keysOf(record))) : [];
@@ -66,7 +80,9 @@ function* relink(
     const was = keysIn(before);
     const is = keysIn(record);
     for (const key of difference(is, was)) {
-      added.push([workspaceId, key, id]);
+      if (!spares?.(record as AnyRecord, key)) {
+        added.push([workspaceId, key, id]);
+      }
     }
     for (const gone of chunk(difference(was, is), ROWS_PER_QUERY)) {
       yield statement(
@@ -96,14 +112,21 @@ export function* writeQueries(
   db: QueryExecutorProvider,
   workspaceId: string,
   changes: StoredChange[],
+  {pack = asText, sparesLink}: Thrift = {},
 ): Generator<CompiledQuery> {
   const groups = groupBy(changes, change => change.collection);
   for (const collection of Object.keys(groups) as Collection[]) {
     for (const some of chunk(groups[collection], ROWS_PER_QUERY)) {
-      yield upsert(db, workspaceId, collection, some);
+      yield upsert(
+        db,
+        workspaceId,
+        collection,
+        some,
+        KINDS[collection].isPacked ? pack : asText,
+      );
     }
     for (const link of LINKS_OF[collection]) {
-      yield* relink(db, workspaceId, link, groups[collection]);
+      yield* relink(db, workspaceId, link, groups[collection], sparesLink);
     }
   }
 }

@@ -28,6 +28,7 @@ export {
   useIsOnline,
   useOptionalWorkspace,
   useStore,
+  useSyncField,
   useSyncState,
   useWorkspace,
   type WorkspaceAccess,

@@ -1,5 +1,5 @@
 import type {LocalQuery, PagedQuery, Topic} from '@erp/client';
-import {loadWhole, type Collection, type Whole} from '@erp/domain';
+import {KINDS, loadWhole, type Collection, type Whole} from '@erp/domain';
 import {
   hashKey,
   keepPreviousData,
@@ -74,16 +74,19 @@ export function useRecord<Name extends Collection>(
   const result = loaded(
     useRead(['record', collection, id], reads, read, {enabled: !!id}),
   );
-  return useIsArriving() && result.data === null
+  return useIsArriving(reads) && result.data === null
     ? {...result, data: undefined, loading: true}
     : result;
 }
 
-/** During the first sync, what is missing may still be on its way. */
-export function useIsArriving(): boolean {
+/** During the first sync, what is missing of these may still be on its way. */
+export function useIsArriving(reads: readonly Topic[]): boolean {
+  const hasPast = reads.some(topic => topic !== 'queue' && KINDS[topic].isPast);
   const isOnline = useIsOnline();
   const isFailing = useSyncField('error') !== null;
-  return !useSyncField('isComplete') && isOnline && !isFailing;
+  return (
+    !useSyncField(hasPast ? 'isComplete' : 'isReady') && isOnline && !isFailing
+  );
 }
 
 /** Made to be spread onto a `VirtualList`. */
@@ -127,7 +130,7 @@ export function usePagedQuery<Args, Item>(
     () => (isNew ? pages?.[0]?.slice(0, FIRST_SCREEN) : pages?.flat()),
     [pages, isNew],
   );
-  const isArriving = useIsArriving() && items?.length === 0;
+  const isArriving = useIsArriving(query.reads) && items?.length === 0;
   return {
     items: isArriving ? undefined : items,
     loading: result.isLoading || isArriving,

@@ -29,6 +29,7 @@ export {
 export {Form, FormError, useForm} from './forms/Form';
 export {FormSheet, GuardedSheet} from './forms/FormSheet';
 export {NoRecord} from './NoRecord';
+export {OnceDownloaded} from './OnceDownloaded';
 export {SaveBar} from './forms/SaveBar';
 export {SubmitButton} from './forms/SubmitButton';
 export {NotAllowed} from './NotAllowed';

@@ -21,5 +21,5 @@ export interface DeviceTables extends RecordTables {
   /** Collections that the areas must follow afresh, after a migration. */
   due_refills: {collection: Collection};
   /** One row: how far this device has followed the server. */
-  sync_position: {cursor: string | null; is_complete: number};
+  sync_position: {cursor: string | null; is_ready: number; is_complete: number};
 }

@@ -12,14 +12,20 @@ import {tellNumbers} from './tell-numbers';
 const MOST_KEYS = 80;
 const MOST_GATHERED = 10_000;
 
-export async function readPosition({
-  db,
-}: Reader): Promise<{cursor: string | null; isComplete: boolean}> {
+export async function readPosition({db}: Reader): Promise<{
+  cursor: string | null;
+  isReady: boolean;
+  isComplete: boolean;
+}> {
   const row = await db
     .selectFrom('sync_position')
     .selectAll()
     .executeTakeFirstOrThrow();
-  return {cursor: row.cursor, isComplete: row.is_complete === 1};
+  return {
+    cursor: row.cursor,
+    isReady: row.is_ready === 1,
+    isComplete: row.is_complete === 1,
+  };
 }
 
 /** Changes whose effects the next page may hold. A refused one may have lost an earlier "yes". */
@@ -94,15 +100,15 @@ export async function pull(
   {local, remote, options, exclusively}: Round,
   feed: Feed,
 ): Promise<SyncPage> {
-  const {cursor, isComplete} = await readPosition(local);
+  const {cursor, isReady, isComplete} = await readPosition(local);
   const keys = (await keysToAsk(local)).join(',') || null;
 
   let page = await feed.after(cursor, keys);
   // Half of a command's effects under its own overlay would count twice.
   while (
     keys &&
-    isComplete &&
-    page.hasMore &&
+    isReady &&
+    !page.isReady &&
     !page.reset &&
     page.changes.length < MOST_GATHERED
   ) {
@@ -115,6 +121,7 @@ export async function pull(
     await tellNumbers({local, remote}, cursor);
   }
   if (page.cursor !== cursor || keys || (!isComplete && !page.hasMore)) {
+    const ready = page.isReady || (isReady && !page.reset);
     const complete = !page.hasMore || (isComplete && !page.reset);
     await exclusively(async () => {
       if ((await readPosition(local)).cursor !== cursor) {
@@ -133,8 +140,8 @@ export async function pull(
           ),
         statements: [
           {
-            sql: 'update sync_position set cursor = ?, is_complete = ?',
-            parameters: [page.cursor, Number(complete)],
+            sql: 'update sync_position set cursor = ?, is_ready = ?, is_complete = ?',
+            parameters: [page.cursor, Number(ready), Number(complete)],
           },
         ],
       });

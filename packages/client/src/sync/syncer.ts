@@ -29,6 +29,8 @@ export interface SyncState {
   pending: number;
   /** Changes that the server refused. */
   needsAttention: number;
+  /** All is here but perhaps past orders and invoices, so stock and balances are right. */
+  isReady: boolean;
   /** The first sync has finished, so that an empty list really is empty. */
   isComplete: boolean;
   /** From 0 to 1 while a sync takes several pages. */
@@ -45,6 +47,7 @@ export class Syncer {
     isOnline: true,
     pending: 0,
     needsAttention: 0,
+    isReady: false,
     isComplete: false,
     progress: null,
     error: null,
@@ -242,9 +245,10 @@ export class Syncer {
   }
 
   private async recount(): Promise<void> {
-    const {isComplete} = await readPosition(this.link.local);
+    const {isReady, isComplete} = await readPosition(this.link.local);
     const counts = await countByState(this.link.local);
     this.state.update({
+      isReady,
       isComplete,
       pending: counts.queued + counts.sending,
       needsAttention: counts.refused,

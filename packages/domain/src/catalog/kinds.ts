@@ -69,9 +69,6 @@ export const variants = kindOf<Variant>()({
 export const movements = kindOf<StockMovement>()({
   route: '/stock-movements',
   onDevices: false,
-  texts: {
-    productId: movement => movement.productId,
-    variantId: movement => movement.variantId,
-  },
-  serverIndexes: {by_variant: '(workspace_id, variant_id, seq)'},
+  texts: {variantId: movement => movement.variantId},
+  serverIndexes: {by_variant: '(variant_id, seq)'},
 });

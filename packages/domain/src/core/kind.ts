@@ -21,6 +21,10 @@ export interface Kind<Item> {
   route?: string;
   /** Whether every member's device holds them all. */
   onDevices: boolean;
+  /** Whether the server compresses them, which pays for long ones that every sale adds. */
+  isPacked?: boolean;
+  /** Whether nothing is left to do about the record. A new device gets those last. */
+  isPast?: (record: Item) => boolean;
   /** Texts that each get an index. */
   keys?: Record<string, TextOf<Item>>;
   texts?: Record<string, TextOf<Item>>;

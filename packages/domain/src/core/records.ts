@@ -67,7 +67,9 @@ export interface SyncPage {
   hasMore: boolean;
   /** The cursor was from before a restore, so this page starts afresh. */
   reset: boolean;
-  /** How far the cursor has come, from 0 to 1. */
+  /** Whatever is still to come is past: finished orders and settled invoices. */
+  isReady: boolean;
+  /** From 0 to 1: how near the cursor is to being ready, and after that to the end. */
   progress: number;
   /** Those of the asked idempotency keys whose writes the server has applied. */
   appliedKeys: string[];

@@ -33,6 +33,8 @@ const accountIndexes = {
 export const invoices = kindOf<Invoice>()({
   route: '/invoices',
   onDevices: true,
+  isPacked: true,
+  isPast: ({status}) => status === 'paid' || status === 'cancelled',
   keys: {
     unbilledTo: ({kind, status, contactId}) =>
       kind === 'sales' && status === 'draft' ? contactId : null,

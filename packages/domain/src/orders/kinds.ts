@@ -22,6 +22,11 @@ function costCentsOf(order: Order): {cost: number; uncosted: number} {
 export const orders = kindOf<Order>()({
   route: '/orders',
   onDevices: true,
+  isPacked: true,
+  isPast: order =>
+    (order.status === 'invoiced' || order.status === 'cancelled') &&
+    !attentionOf(order) &&
+    !dispatchStageOf(order),
   keys: {
     externalId: order => order.externalId,
     attention: attentionOf,
@@ -48,6 +53,7 @@ export const orders = kindOf<Order>()({
     costCents: order => costCentsOf(order).cost,
     uncostedCents: order => costCentsOf(order).uncosted,
   },
+  // The server leaves out a sale's links to variants whose stock has moved.
   links: {
     variantId: {
       table: 'order_variants',

@@ -54,7 +54,9 @@ async function copyRaw(from: string, to: string): Promise<void> {
 /** Drops all that a lost key sealed, so that the database takes the next key that it is started with. */
 async function forgetKey(db: Db): Promise<number> {
   await db.deleteFrom('meta').where('name', '=', 'key_fingerprint').execute();
-  await sql`delete from first_answers where not json_valid(answer)`.execute(db);
+  await sql`delete from first_answers where not json_valid(unpacked(answer))`.execute(
+    db,
+  );
   return (await db.deleteFrom('credentials').returning('ref').execute()).length;
 }
 

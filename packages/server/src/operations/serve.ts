@@ -86,11 +86,11 @@ export async function serve(
   }
   // A log file on a full disk loses lines, and must not stop the server.
   process.stdout.on('error', () => {});
+  keepHeapSmall();
   const server = await startServer({
     ...settings,
     webDir: settings.webDir ?? builtInWebDir,
   });
-  keepHeapSmall();
   optimiseEarly();
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => server.close());

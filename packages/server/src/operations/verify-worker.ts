@@ -1,6 +1,7 @@
 // Runs in a worker thread, and is an entry point of the bundle: a check reads the whole file in one call.
 import {parentPort} from 'node:worker_threads';
 import BetterSqlite from 'better-sqlite3';
+import {addUnpackingFunctions} from '../platform/database/packing';
 
 const RECORD_TABLES = `select tables.name from sqlite_master tables
   where type = 'table' and 2 = (
@@ -20,14 +21,16 @@ function faultIn(database: BetterSqlite.Database): string | null {
   // SQLite checks how pages are linked, and not what a row holds.
   const garbled = column(RECORD_TABLES).find(
     table =>
-      column(`select 1 from "${table}" where not json_valid(data) limit 1`)
-        .length > 0,
+      column(
+        `select 1 from "${table}" where not json_valid(unpacked(data)) limit 1`,
+      ).length > 0,
   );
   return garbled ? `one of the ${garbled} cannot be read` : null;
 }
 
 parentPort?.on('message', (file: string) => {
   const database = new BetterSqlite(file, {fileMustExist: true});
+  addUnpackingFunctions(database);
   let fault: string | null;
   try {
     fault = faultIn(database);

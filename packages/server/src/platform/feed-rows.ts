@@ -1,7 +1,7 @@
 // Reads a page of changes, bounded by its bytes as well as its rows.
-import type {Collection} from '@erp/domain';
+import {KINDS, type Collection} from '@erp/domain';
 import {TABLE_OF} from '@erp/store';
-import {sql, type RawBuilder} from 'kysely';
+import {sql, SqliteAdapter, type RawBuilder} from 'kysely';
 import type {Db} from './database/tables';
 
 /** A page ends with the record that takes it to this size. */
@@ -9,6 +9,13 @@ export const PAGE_BYTES = 2 * 1024 * 1024;
 
 /** A record's stored size, which both databases know without reading the record. */
 export const RECORD_BYTES = sql<number>`coalesce(octet_length(data), 0)`;
+
+/** The same for records that may be packed: the size of their JSON. */
+function jsonBytes(db: Db): RawBuilder<number> {
+  return db.getExecutor().adapter instanceof SqliteAdapter
+    ? sql`iif(typeof(data) = 'blob', unpacked_bytes(data), ${RECORD_BYTES})`
+    : RECORD_BYTES;
+}
 
 export interface FeedRow {
   id: string;
@@ -35,6 +42,25 @@ export function firstPageOf<Row extends {bytes: number}>(
   return {rows, hasMore: rows.length < found.length};
 }
 
+/** A part of the change sequence, read away from `seq`. */
+export interface Stretch {
+  seq: number;
+  /** `underWay` passes over past records, and `past` goes back through only those. */
+  part?: 'underWay' | 'past';
+}
+
+function within(
+  {seq, part}: Stretch,
+  collection: Collection,
+): RawBuilder<unknown> {
+  if (part === 'past') {
+    return sql`seq < ${seq} and is_past = 1`;
+  }
+  return part && KINDS[collection].isPast
+    ? sql`seq > ${seq} and is_past = 0`
+    : sql`seq > ${seq}`;
+}
+
 /**
  * At most `most` changes, and at most one more than a page's bytes hold: that one
  * shows that there are more. One statement, so every collection is read at the same moment.
@@ -43,39 +69,43 @@ export async function readChanges(
   reader: Db,
   workspaceId: string,
   collections: readonly Collection[],
-  since: number,
+  stretch: Stretch,
   most: number,
 ): Promise<ChangeRow[]> {
+  const [order, furthest, upTo] =
+    stretch.part === 'past'
+      ? [sql`order by seq desc`, sql`min(seq)`, sql`seq >=`]
+      : [sql`order by seq`, sql`max(seq)`, sql`seq <=`];
   const after = (collection: Collection): RawBuilder<unknown> =>
     sql`from ${sql.table(TABLE_OF[collection])}
-      where workspace_id = ${workspaceId} and seq > ${since}`;
+      where workspace_id = ${workspaceId} and ${within(stretch, collection)}`;
   const all = (part: typeof after): RawBuilder<unknown> =>
     sql.join(collections.map(part), sql` union all `);
   // Indexes and sizes say where the page ends, so no record is read in vain.
   const {rows} = await sql<ChangeRow>`
     with by_rows as (
-      select max(seq) as last from (
+      select ${furthest} as last from (
         ${all(
           collection => sql`select seq from
-            (select seq ${after(collection)} order by seq limit ${most}) as own`,
+            (select seq ${after(collection)} ${order} limit ${most}) as own`,
         )}
-        order by seq limit ${most}
+        ${order} limit ${most}
       ) as merged
     ), by_bytes as (
-      select max(seq) as last from (
+      select ${furthest} as last from (
         select seq, sum(bytes) over (
-          order by seq rows between unbounded preceding and 2 preceding) as earlier
+          ${order} rows between unbounded preceding and 2 preceding) as earlier
         from (${all(
-          collection => sql`select seq, ${RECORD_BYTES} as bytes
-            ${after(collection)} and seq <= (select last from by_rows)`,
+          collection => sql`select seq, ${jsonBytes(reader)} as bytes
+            ${after(collection)} and ${upTo} (select last from by_rows)`,
         )}) as sizes
       ) as running where coalesce(earlier, 0) < ${sql.lit(PAGE_BYTES)}
     )
     ${all(
       collection => sql`select ${sql.lit(collection)} as collection, id, seq, data,
-          ${RECORD_BYTES} as bytes
-        ${after(collection)} and seq <= (select last from by_bytes)`,
+          ${jsonBytes(reader)} as bytes
+        ${after(collection)} and ${upTo} (select last from by_bytes)`,
     )}
-    order by seq`.execute(reader);
+    ${order}`.execute(reader);
   return rows;
 }

@@ -28,9 +28,6 @@ export interface Page<Item> {
 
 export interface FeedRows<Row> {
   rows: Row[];
-  /** Where the page ends, and where the workspace's sequence was when it was read. */
-  seq: number;
-  headSeq: number;
   cursor: string;
   hasMore: boolean;
   reset: boolean;
@@ -65,7 +62,7 @@ export class Feeds {
     const {rows, hasMore} = firstPageOf(found, limit);
     const seq = Math.max(rows.at(-1)?.seq ?? 0, hasMore ? 0 : headSeq);
     const cursor = await this.history.cursorAt(workspaceId, era, seq);
-    return {rows, seq, headSeq, cursor, hasMore, reset};
+    return {rows, cursor, hasMore, reset};
   }
 
   async page<Name extends Collection>(
@@ -74,7 +71,7 @@ export class Feeds {
     request: PageRequest,
   ): Promise<Page<RecordOf<Name>>> {
     const feed = await this.follow(workspaceId, request, (since, most) =>
-      readChanges(this.reader, workspaceId, [collection], since, most),
+      readChanges(this.reader, workspaceId, [collection], {seq: since}, most),
     );
     return toPage(collection, feed);
   }

@@ -8,8 +8,9 @@ import type {Writer} from './writes/writer';
 
 /** The era before any restore, and the mark of what 0.1.0 wrote. */
 const FIRST = '00000000';
-/** A signature, a mark, an era and a place. Those of 0.1.0 have no mark or era. */
-const CURSOR = /^([\w-]{10})(?:([\w-]{8})([\w-]{8}))?\.(\d{1,15})$/;
+/** A signature, a mark, an era, a place and perhaps `pastBefore`. Those of 0.1.0 have no mark or era. */
+const CURSOR =
+  /^([\w-]{10})(?:([\w-]{8})([\w-]{8}))?\.(\d{1,15})(?:-(\d{1,15}))?$/;
 const MARK_AT = `select mark from history_marks
   where workspace_id = ? and seq <= ? order by seq desc limit 1`;
 
@@ -17,6 +18,7 @@ interface Point {
   seq: number;
   mark: string;
   era: string;
+  pastBefore: number;
 }
 
 interface Standing {
@@ -31,6 +33,8 @@ export interface Place {
   seq: number | null;
   /** This workspace gave the cursor out, and has been restored since. */
   predatesRestore: boolean;
+  /** A new device still lacks the past records before this place; 0 once it has them all. */
+  pastBefore: number;
   headSeq: number;
   era: string;
 }
@@ -101,13 +105,15 @@ export class History {
     workspaceId: string,
     era: string,
     seq: number,
+    pastBefore = 0,
   ): Promise<string> {
     const [row] = await selectRows<{mark: string}>(this.reader, MARK_AT, [
       workspaceId,
       seq,
     ]);
     const mark = row?.mark ?? FIRST;
-    return `${this.sign(workspaceId, mark, era, seq)}${mark}${era}.${seq}`;
+    const place = pastBefore > 0 ? `${seq}-${pastBefore}` : seq;
+    return `${this.sign(workspaceId, mark, era, seq)}${mark}${era}.${place}`;
   }
 
   /** `name` is the field that the cursor came in. Without a cursor, the place is the start. */
@@ -127,6 +133,8 @@ export class History {
     return {
       seq: predatesRestore ? null : seq,
       predatesRestore,
+      pastBefore:
+        point && !predatesRestore ? point.pastBefore : standing.headSeq + 1,
       headSeq: standing.headSeq,
       era: standing.eras.at(-1) as string,
     };
@@ -177,7 +185,8 @@ export class History {
     cursor: string,
     name: string,
   ): Point | undefined {
-    const [, signature, mark, era, digits] = CURSOR.exec(cursor) ?? [];
+    const [, signature, mark, era, digits, pastBefore = 0] =
+      CURSOR.exec(cursor) ?? [];
     if (!signature) {
       throw invalid({
         [name]: {
@@ -189,7 +198,12 @@ export class History {
     const seq = Number(digits);
     const signed = mark && era ? [mark, era, seq] : [];
     return signature === this.sign(workspaceId, ...signed)
-      ? {seq, mark: mark ?? FIRST, era: era ?? FIRST}
+      ? {
+          seq,
+          mark: mark ?? FIRST,
+          era: era ?? FIRST,
+          pastBefore: Number(pastBefore),
+        }
       : undefined;
   }
 

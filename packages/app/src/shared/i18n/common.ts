@@ -24,6 +24,9 @@ export const en = {
   noMatches: 'Nothing matches. Try another search or filter.',
   optional: '{{label}} (optional)',
   pending: 'Pending',
+  awaitsRecords: 'Balances appear once your records have been downloaded.',
+  awaitsPast:
+    'Past orders and invoices are not all on this device yet. Figures that need them appear after the download.',
   remove: 'Remove',
   restore: 'Restore',
   retry: 'Retry',
@@ -103,6 +106,9 @@ export const tr: typeof en = {
   noMatches: 'Sonuç bulunamadı. Başka bir arama ya da filtre deneyin.',
   optional: '{{label}} (isteğe bağlı)',
   pending: 'Bekliyor',
+  awaitsRecords: 'Bakiyeler, kayıtlarınız indirilince görünür.',
+  awaitsPast:
+    'Geçmiş sipariş ve faturaların tümü henüz bu cihazda değil. Bunlara bağlı rakamlar indirme bitince görünür.',
   remove: 'Kaldır',
   restore: 'Arşivden çıkar',
   retry: 'Yeniden dene',

@@ -11,6 +11,7 @@ import * as variantFigures from './006-variant-figures';
 import * as listSums from './007-list-sums';
 import * as serverClock from './008-server-clock';
 import * as images from './009-images';
+import * as readiness from './010-readiness';
 
 export interface Migration {
   statements(): Promise<string[]>;
@@ -29,6 +30,7 @@ export const MIGRATIONS: Migration[] = [
   listSums,
   serverClock,
   images,
+  readiness,
 ];
 
 /** Each migration is one batch with its number, so it is never half applied. */

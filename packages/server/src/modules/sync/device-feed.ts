@@ -1,22 +1,17 @@
-import {
-  DEVICE_COLLECTIONS,
-  field,
-  type RecordState,
-  type SyncPage,
-} from '@erp/domain';
+import {field, type RecordState, type SyncPage} from '@erp/domain';
 import {
   appliedKeys,
   memberRoute,
   pageFields,
-  readChanges,
   type Platform,
   type Route,
 } from '../../platform';
+import {readDevicePage} from './device-page';
 
 const LONGEST_PAGE = 2000;
 const LONGEST_KEY_LIST = 10_000;
 
-export function deviceFeedRoute({feeds, database, clock}: Platform): Route {
+export function deviceFeedRoute({history, database, clock}: Platform): Route {
   return memberRoute({
     method: 'GET',
     path: '/sync',
@@ -29,26 +24,28 @@ export function deviceFeedRoute({feeds, database, clock}: Platform): Route {
       keys: field.text(LONGEST_KEY_LIST).nullable(),
     }),
     async handle({workspaceId, actor, input}): Promise<SyncPage> {
-      const {rows, seq, headSeq, ...page} = await feeds.follow(
+      const {era, headSeq, ...place} = await history.locate(
         workspaceId,
-        input,
-        (since, most) =>
-          readChanges(
-            database.reader,
-            workspaceId,
-            DEVICE_COLLECTIONS,
-            since,
-            most,
-          ),
+        input.updatedSince,
+        'updatedSince',
       );
+      const {rows, seq, pastBefore, ...page} = await readDevicePage(
+        database.reader,
+        workspaceId,
+        {seq: place.seq ?? 0, pastBefore: place.pastBefore, headSeq},
+        input.limit,
+      );
+      const done = page.isReady ? 1 - pastBefore / (seq + 1) : seq / headSeq;
       return {
         ...page,
+        cursor: await history.cursorAt(workspaceId, era, seq, pastBefore),
+        reset: place.seq === null,
         changes: rows.map(
           ({collection, id, data}) =>
             ({collection, id, record: data && JSON.parse(data)}) as RecordState,
         ),
         serverTime: clock().toISOString(),
-        progress: page.hasMore ? Math.min(1, seq / headSeq) : 1,
+        progress: Math.min(1, done),
         appliedKeys: input.keys
           ? await appliedKeys(
               database.reader,

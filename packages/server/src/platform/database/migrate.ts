@@ -14,6 +14,7 @@ import * as history from './migrations/006-history';
 import * as images from './migrations/007-images';
 import * as averageCosts from './migrations/008-average-costs';
 import * as acceptedShortages from './migrations/009-accepted-shortages';
+import * as smallerAnswers from './migrations/010-smaller-answers';
 import {LONGEST_LOCK_WAIT_MS, type Database, type Db} from './tables';
 import {updateRecords} from './update-records';
 
@@ -28,6 +29,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-images': images,
   '008-average-costs': averageCosts,
   '009-accepted-shortages': acceptedShortages,
+  '010-smaller-answers': smallerAnswers,
 };
 
 const MIGRATIONS_TABLE = 'kysely_migration';

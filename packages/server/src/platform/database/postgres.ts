@@ -99,6 +99,7 @@ export function openPostgres(url: string): Database {
     kind: 'postgres',
     db,
     reader,
+    pack: json => json,
     // After a failure PostgreSQL refuses the rest, and turns a commit into a rollback.
     runInOrder: (connection, queries) =>
       connection.getExecutor().provideConnection(async client => {

@@ -1,6 +1,8 @@
 import BetterSqlite from 'better-sqlite3';
 import {LRUCache} from 'lru-cache';
 import {LogSync} from './log-sync';
+import {addUnpackingFunctions} from './packing';
+import type {SyncTiming} from './tables';
 import {DatabaseUnavailable, outageOf} from './unavailable';
 
 const BUSY_MS = 10_000;
@@ -22,6 +24,7 @@ function configure(connection: BetterSqlite.Database): Prepare {
   connection.pragma('journal_size_limit = 67108864');
   // The system's file cache holds the rest.
   connection.pragma('cache_size = -4000');
+  addUnpackingFunctions(connection);
   const statements = new LRUCache<string, BetterSqlite.Statement>({
     max: 300,
     // A plain begin takes the write lock late, and fails if another process got in first.
@@ -55,7 +58,7 @@ function guarded(connection: BetterSqlite.Database, prepare: Prepare): Prepare {
 
 /** The open file. */
 interface Connections {
-  prepareWrite(sql: string, syncLater: boolean): BetterSqlite.Statement;
+  prepareWrite(sql: string, sync?: SyncTiming): BetterSqlite.Statement;
   prepareRead: Prepare;
   logSync?: LogSync;
   close(): Promise<void> | void;
@@ -76,8 +79,8 @@ function connect(file: string): Connections {
   const logSync = new LogSync(writing);
   return {
     logSync,
-    prepareWrite(sql, syncLater) {
-      logSync.defer(syncLater);
+    prepareWrite(sql, sync) {
+      logSync.takeOver(sync);
       return prepareWrite(sql);
     },
     // Every commit empties the page cache of the other connection, so a lone
@@ -123,7 +126,7 @@ export function connectEvenIfFull(file: string): () => Connections {
     const prepareRead = configure(alone);
     return {
       prepareRead,
-      prepareWrite(sql, syncLater) {
+      prepareWrite(sql, sync) {
         if (onlyReads(prepareRead(sql))) {
           return prepareRead(sql);
         }
@@ -135,7 +138,7 @@ export function connectEvenIfFull(file: string): () => Connections {
         if (outage) {
           throw outage;
         }
-        return current.prepareWrite(sql, syncLater);
+        return current.prepareWrite(sql, sync);
       },
       close: () => void alone.close(),
     };

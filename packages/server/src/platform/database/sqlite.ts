@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import {Kysely, SqliteAdapter, SqliteDialect} from 'kysely';
+import {pack, unpacking, unpackRows} from './packing';
 import {connectEvenIfFull, type Prepare} from './sqlite-connections';
 import type {Database, Db} from './tables';
 
@@ -18,7 +19,7 @@ class Dialect extends SqliteDialect {
 function kyselyOver(prepare: Prepare): Db {
   // Kysely would close only a connection that it has used.
   const database = {prepare, close: () => {}};
-  return new Kysely({dialect: new Dialect({database})});
+  return new Kysely({dialect: new Dialect({database}), plugins: [unpacking]});
 }
 
 export const SQLITE_FILE_NAME = 'erp.sqlite';
@@ -29,17 +30,18 @@ export function openSqlite(file: string): Database {
     fs.writeFileSync(file, '', {flag: 'a', mode: 0o600});
   }
   const connections = connectEvenIfFull(file);
-  const db = kyselyOver(sql => connections().prepareWrite(sql, false));
+  const db = kyselyOver(sql => connections().prepareWrite(sql));
   const reader = kyselyOver(sql => connections().prepareRead(sql));
   return {
     kind: 'sqlite',
     db,
     reader,
-    runInOrder: async (_connection, queries, syncLater = false) => {
+    pack,
+    runInOrder: async (_connection, queries, sync) => {
       return queries.map(({sql, parameters}) => {
-        const prepared = connections().prepareWrite(sql, syncLater);
+        const prepared = connections().prepareWrite(sql, sync);
         if (prepared.reader) {
-          return prepared.all(parameters);
+          return unpackRows(prepared.all(parameters));
         }
         prepared.run(parameters);
         if (sql === 'commit') {

@@ -1,5 +1,5 @@
 import type {Language, Role} from '@erp/domain';
-import type {RecordTables} from '@erp/store';
+import type {Pack, RecordTables} from '@erp/store';
 import type {CompiledQuery, Kysely} from 'kysely';
 
 /** Moments in the server's own tables are milliseconds since 1970. */
@@ -28,7 +28,6 @@ export interface Tables extends RecordTables {
   /** What each idempotency key was answered, by `answerId`. */
   first_answers: {
     id: string;
-    workspace_id: string;
     fingerprint: string;
     seq: number;
     created_at: number;
@@ -101,21 +100,26 @@ export const LONGEST_LOCK_WAIT_MS = 60_000;
 
 export type Db = Kysely<Tables>;
 
+/** When SQLite's log is synced after a commit: on this thread, or on another. */
+export type SyncTiming = 'now' | 'later';
+
 export interface Database {
   kind: 'sqlite' | 'postgres';
   /** For writes. Inside a transaction use that transaction, or SQLite waits for itself. */
   db: Db;
   /** For reads, which never wait for a write and see only what is committed. */
   reader: Db;
+  /** JSON in the least room that a `data` or `answer` column can keep it in. It reads back as JSON. */
+  pack: Pack;
   /**
    * Runs statements on a connection that `db.connection()` gave, in one round trip,
    * and gives each one's rows. In a transaction, none takes effect after one that fails.
-   * One that begins with `syncLater` may commit before it is on disk.
+   * One that begins with `later` may commit before it is on disk.
    */
   runInOrder(
     connection: Db,
     queries: CompiledQuery[],
-    syncLater?: boolean,
+    sync?: SyncTiming,
   ): Promise<unknown[][]>;
   /** Set while such a commit is on its way to the disk. Until it resolves, tell nobody what was written or read. */
   pendingSync(): Promise<void> | undefined;

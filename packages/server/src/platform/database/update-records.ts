@@ -5,6 +5,7 @@ import {
   TABLE_OF,
   writeQueries,
   type Layouts,
+  type Pack,
 } from '@erp/store';
 import {sql, type CompiledQuery} from 'kysely';
 import {SERVING_LOCK, type Database, type Db} from './tables';
@@ -18,14 +19,18 @@ async function runAll(db: Db, queries: Iterable<CompiledQuery>): Promise<void> {
   }
 }
 
-async function rewrite(db: Db, collection: Collection): Promise<void> {
+async function rewrite(
+  db: Db,
+  collection: Collection,
+  pack: Pack,
+): Promise<void> {
   const heads = await db
     .selectFrom('workspace_heads')
     .select('workspace_id as id')
     .execute();
   for (const {id} of heads) {
     await forStoredRecords(db, id, collection, changes =>
-      runAll(db, writeQueries(db, id, changes)),
+      runAll(db, writeQueries(db, id, changes, {pack})),
     );
   }
 }
@@ -42,7 +47,7 @@ async function announce(db: Db, collections: Collection[]): Promise<void> {
 
 /** Brings the record tables and their records to the wanted layouts, in one transaction. */
 export function updateRecords(
-  {kind, db: pool}: Database,
+  {kind, db: pool, pack}: Database,
   wanted: Layouts,
 ): Promise<void> {
   return pool.transaction().execute(async db => {
@@ -54,7 +59,7 @@ export function updateRecords(
     for (const {collection, start, needsRewrite, finish} of changes) {
       await runAll(db, start);
       if (needsRewrite) {
-        await rewrite(db, collection);
+        await rewrite(db, collection, pack);
       }
       await runAll(db, finish);
     }

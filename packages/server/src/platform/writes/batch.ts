@@ -1,5 +1,5 @@
 import {load, WorkingSet, type Counters, type RecordReader} from '@erp/domain';
-import {statement, writeQueries} from '@erp/store';
+import {statement, writeQueries, type Pack, type Thrift} from '@erp/store';
 import {sumBy} from 'es-toolkit';
 import {sql, type CompiledQuery} from 'kysely';
 import {v7 as newId} from 'uuid';
@@ -8,6 +8,7 @@ import type {JobRequest, Jobs} from '../jobs';
 import type {FirstAnswers} from './first-answers';
 import {sizeOf} from './record-cache';
 import {withPresentRole} from './sender';
+import {sparedLinks} from './spared-links';
 import type {Commit, CommitHook, WriteOrigin, WriteUnit} from './unit';
 
 export type Work<Result> = (unit: WriteUnit) => Promise<Result>;
@@ -18,6 +19,7 @@ export interface Outcome {
   seq: number;
   changes: Commit['changes'];
   hasJobs: boolean;
+  sparesLink: Thrift['sparesLink'];
 }
 
 /** Shipping one large order changes 2,000 records, and all are held until the commit. */
@@ -126,18 +128,25 @@ export class Batch {
         enqueue: job => this.jobs.push(job),
       });
     }
-    return {seq, changes, hasJobs: this.jobs.length > 0};
+    return {
+      seq,
+      changes,
+      hasJobs: this.jobs.length > 0,
+      sparesLink: await sparedLinks(records, changes),
+    };
   }
 
   *queries(
-    {seq, changes}: Outcome,
+    {seq, changes, sparesLink}: Outcome,
     jobs: Jobs,
     marks: Iterable<CompiledQuery>,
+    packAnew: Pack,
   ): Generator<CompiledQuery> {
     const {connection, workspaceId, head, counts} = this;
-    yield* writeQueries(connection, workspaceId, changes);
+    const pack = this.answers.packingOnce(packAnew);
+    yield* writeQueries(connection, workspaceId, changes, {pack, sparesLink});
     yield* marks;
-    yield* this.answers.storeQueries(connection, seq);
+    yield* this.answers.storeQueries(connection, seq, pack);
     if (seq !== head.seq || counts) {
       yield statement(
         connection,

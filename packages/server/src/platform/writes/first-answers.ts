@@ -4,7 +4,8 @@ import {
   keepJson,
   marks,
   namedStatement,
-  type Cell,
+  type Pack,
+  type Parameter,
 } from '@erp/store';
 import type {CompiledQuery} from 'kysely';
 import type {Db, Tables} from '../database/tables';
@@ -12,7 +13,10 @@ import type {Secrets} from '../secrets';
 import {answerId} from './answer-id';
 import type {Idempotency} from './unit';
 
-export type FirstAnswer = Omit<Tables['first_answers'], 'workspace_id' | 'seq'>;
+export type FirstAnswer = Omit<Tables['first_answers'], 'seq'>;
+
+/** 72 bits tell apart the requests under one key. */
+const KEPT_OF_FINGERPRINT = 12;
 
 const COLUMNS = ['id', 'fingerprint', 'created_at', 'answer'] as const;
 
@@ -50,7 +54,7 @@ export class FirstAnswers {
     const id = answerId(this.workspaceId, senderId, key);
     const isAsked = (row: FirstAnswer): boolean => row.id === id;
     const first = this.stored.find(isAsked) ?? this.added.find(isAsked);
-    if (first && first.fingerprint !== fingerprint) {
+    if (first && !fingerprint.startsWith(first.fingerprint)) {
       throw new Refusal('IDEMPOTENCY_KEY_REUSED', {
         en: 'This Idempotency-Key was already used for another request',
         tr: 'Bu Idempotency-Key başka bir istek için kullanılmış',
@@ -64,21 +68,35 @@ export class FirstAnswers {
     const result = await answer();
     this.added.push({
       id,
-      fingerprint,
+      fingerprint: fingerprint.slice(0, KEPT_OF_FINGERPRINT),
       created_at: now.getTime(),
       answer: secret ? this.secrets.seal(result ?? null) : keepJson(result),
     });
     return result;
   }
 
-  storeQueries(db: Db, seq: number): CompiledQuery[] {
+  /** Most answers are a record that is stored with them, and the two share the work. */
+  packingOnce(pack: Pack): Pack {
+    const packed = new Map(
+      this.added.map(({answer}) => [answer, pack(answer)]),
+    );
+    return json => packed.get(json) ?? pack(json);
+  }
+
+  storeQueries(db: Db, seq: number, pack: Pack): CompiledQuery[] {
     const {length} = this.added;
-    const values: Cell[] = [];
+    const values: Parameter[] = [];
     for (const row of this.added) {
-      values.push(this.workspaceId, seq, ...COLUMNS.map(column => row[column]));
+      values.push(
+        seq,
+        row.id,
+        row.fingerprint,
+        row.created_at,
+        pack(row.answer),
+      );
     }
     const textOf = (): string =>
-      insertText('first_answers', ['workspace_id', 'seq', ...COLUMNS], length);
+      insertText('first_answers', ['seq', ...COLUMNS], length);
     return length > 0
       ? [namedStatement(db, `remember ${length}`, textOf, values)]
       : [];

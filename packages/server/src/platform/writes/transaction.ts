@@ -97,11 +97,11 @@ export async function beginLocked(
     origins,
   );
   // Worth a thread only when others keep the server busy meanwhile.
-  const syncLater = origins.length > 1 || database.pendingSync() !== undefined;
+  const isBusy = origins.length > 1 || database.pendingSync() !== undefined;
   const found = await database.runInOrder(
     connection,
     [...first, ...Object.values(reads)],
-    syncLater,
+    isBusy ? 'later' : 'now',
   );
   return toOpening(reads, found.slice(first.length));
 }

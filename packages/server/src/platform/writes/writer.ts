@@ -128,7 +128,7 @@ export class Writer {
         await storeAndCommit(
           database,
           connection,
-          applied.batch.queries(applied.outcome, jobs, marks),
+          applied.batch.queries(applied.outcome, jobs, marks, database.pack),
         );
         return applied;
       },

@@ -8,8 +8,8 @@ import {
 } from '@erp/domain';
 import {Button, Card, Column, ErrorState, Row, Text} from '@erp/ui';
 import {useState, type ReactElement} from 'react';
-import {useLocalQuery} from '../../../data';
-import {useFormat, useT} from '../../../shared';
+import {useLocalQuery, useSyncField} from '../../../data';
+import {OnceDownloaded, useFormat, useT} from '../../../shared';
 import {isAny, standingOf, useMayBook} from '../data/entries';
 import {AccountPaymentSheet, type PaymentAim} from './AccountPaymentSheet';
 import {SideRows} from './SideRows';
@@ -24,6 +24,7 @@ export function AccountCard({contact}: {contact: Contact}): ReactElement {
   const mayBook = useMayBook();
   const [aim, setAim] = useState<PaymentAim>();
   const [asksPeriod, setAsksPeriod] = useState(false);
+  const isReady = useSyncField('isReady');
   const contactId = contact.id;
   const {
     data: account,
@@ -31,6 +32,7 @@ export function AccountCard({contact}: {contact: Contact}): ReactElement {
     retry,
   } = useLocalQuery(contactAccount, {contactId, today: format.today()});
   if (error) return <ErrorState error={error} onRetry={retry} />;
+  if (!isReady) return <OnceDownloaded stage="isReady" />;
 
   const standing = standingOf(account?.balance ?? '0');
   const kinds = ORDER_KINDS.filter(
@@ -93,6 +95,7 @@ export function AccountCard({contact}: {contact: Contact}): ReactElement {
             onRefund={amount => setAim({contactId, kind, amount, refund: true})}
           />
         ))}
+      <OnceDownloaded stage="isComplete" />
       {aim && (
         <AccountPaymentSheet aim={aim} onClose={() => setAim(undefined)} />
       )}

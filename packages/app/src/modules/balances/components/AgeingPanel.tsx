@@ -3,7 +3,7 @@ import {AGEING_BUCKETS} from '@erp/domain';
 import {ChipRow, HeaderPanel, KeyValue} from '@erp/ui';
 import type {ReactElement, ReactNode} from 'react';
 import {useLocalQuery} from '../../../data';
-import {useFormat, useT} from '../../../shared';
+import {OnceDownloaded, useFormat, useT} from '../../../shared';
 import {useAppNavigation, type ScreenProps} from '../../../shell';
 
 export function useAgeingFilter({
@@ -45,12 +45,14 @@ export function AgeingPanel({
         value={filter.bucket ?? ''}
         onChange={days => setParams<'WhoOwes'>({days: days || undefined})}
       />
-      <KeyValue
-        strong
-        testID="open-total"
-        label={sums ? t('owing.items', {count: sums.count}) : ' '}
-        value={sums ? format.money(sums.total) : ' '}
-      />
+      <OnceDownloaded stage="isReady">
+        <KeyValue
+          strong
+          testID="open-total"
+          label={sums ? t('owing.items', {count: sums.count}) : ' '}
+          value={sums ? format.money(sums.total) : ' '}
+        />
+      </OnceDownloaded>
     </HeaderPanel>
   );
 }

@@ -2,7 +2,7 @@ import {contactStanding} from '@erp/client';
 import type {AccountSide} from '@erp/domain';
 import {Row, Text} from '@erp/ui';
 import {memo, type ReactElement} from 'react';
-import {useLocalQuery} from '../../../data';
+import {useLocalQuery, useSyncField} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import {isAny, standingOf, useAccountWords} from '../data/entries';
 
@@ -13,8 +13,10 @@ export const BalanceLine = memo(function ContactBalanceLine(
   const t = useT('balances');
   const format = useFormat();
   const words = useAccountWords();
+  const enabled = useSyncField('isReady');
   const {balance = '0', overdue = '0'} =
-    useLocalQuery(contactStanding, {...side, today: format.today()}).data ?? {};
+    useLocalQuery(contactStanding, {...side, today: format.today()}, {enabled})
+      .data ?? {};
   if (standingOf(balance) === 'settled' && !isAny(overdue)) return null;
   return (
     <Row wrap testID="balance-line">

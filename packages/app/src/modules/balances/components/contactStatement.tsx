@@ -4,7 +4,7 @@ import {Badge, Card, Row, Text} from '@erp/ui';
 import {compact} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useIsPending} from '../../../data';
+import {useIsPending, useSyncField} from '../../../data';
 import {useFormat, useT} from '../../../shared';
 import type {AppModule} from '../../../shell';
 import {ENTRY_TONES, useAccountWords, useOpenDocument} from '../data/entries';
@@ -19,6 +19,8 @@ const StatementRow = memo(function StatementEntryRow({
   const open = useOpenDocument();
   const {id, type, kind, number, method, invoiceId} = entry;
   const isPending = useIsPending(type === 'invoice' ? null : id);
+  const words = useAccountWords();
+  const isComplete = useSyncField('isComplete');
   const name = compact([
     format.wording(ENTRY_NAMES[kind][type]),
     method && format.wording(METHOD_NAMES[method]),
@@ -43,7 +45,7 @@ const StatementRow = memo(function StatementEntryRow({
           <Badge label={t('common:pending')} icon="cloud-upload-outline" />
         )}
         <Text variant="caption" align="right" style={styles.balance}>
-          {useAccountWords().balance(entry.balance)}
+          {isComplete && words.balance(entry.balance)}
         </Text>
       </Row>
     </Card>

@@ -13,7 +13,7 @@ export function NoOrder({
   retry?: () => unknown;
 }): ReactElement {
   const t = useT('orders');
-  const isArriving = useIsArriving();
+  const isArriving = useIsArriving(['orders']);
   const data = isGone && !isArriving ? null : undefined;
   return <NoRecord record={{...failure, data}} missing={t('gone')} />;
 }

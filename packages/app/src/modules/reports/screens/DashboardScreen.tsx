@@ -12,9 +12,10 @@ import {
   useIsArriving,
   useLocalQuery,
   useRefresh,
+  useSyncField,
   useWorkspace,
 } from '../../../data';
-import {useT} from '../../../shared';
+import {OnceDownloaded, useT} from '../../../shared';
 import {useAppNavigation, useHeader} from '../../../shell';
 import {OpenClaimsCard} from '../../claims';
 import {ToPackCard} from '../../marketplaces';
@@ -33,25 +34,31 @@ export function DashboardScreen(): ReactElement {
   const {navigate} = useAppNavigation();
   const {workspace} = useWorkspace();
   const refresh = useRefresh();
-  // Half of the records would add up to wrong figures.
-  const arriving = useIsArriving();
-  const {data, error, retry} = useLocalQuery(dashboardFigures, useToday(), {
-    enabled: !arriving,
-    keepPrevious: true,
-  });
-  const steps = useLocalQuery(firstSteps, workspace.id, {enabled: !arriving});
+  const arriving = useIsArriving(['products', 'contacts']);
+  const enabled = useSyncField('isComplete');
+  const {data, loading, error, retry} = useLocalQuery(
+    dashboardFigures,
+    useToday(),
+    {
+      enabled,
+      keepPrevious: true,
+    },
+  );
+  const steps = useLocalQuery(firstSteps, workspace.id, {enabled});
   useHeader({subtitle: workspace.name});
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (arriving || !data || steps.loading) return <LoadingState />;
+  if (arriving || loading || steps.loading) return <LoadingState />;
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH} onRefresh={refresh}>
       {steps.data && <FirstSteps done={steps.data} />}
       <CounterButtons />
       <ToPackCard />
       <OpenClaimsCard />
-      <FigureGrid figures={data} />
-      <SalesChart days={data.days} />
+      <OnceDownloaded stage="isComplete">
+        {data && <FigureGrid figures={data} />}
+        {data && <SalesChart days={data.days} />}
+      </OnceDownloaded>
       <BelowFold>
         <Card>
           <ListRow

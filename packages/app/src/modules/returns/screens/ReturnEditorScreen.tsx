@@ -16,7 +16,7 @@ export function ReturnEditorScreen({
   const {role} = useWorkspace();
   const {replace} = useAppNavigation();
   // Without all earlier returns and payments, the credit would be wrong.
-  const isArriving = useIsArriving();
+  const isArriving = useIsArriving(['orders', 'invoices', 'returns']);
   const sale = useLocalQuery(orderView, orderId);
   const lines = useLocalQuery(returnableOn, orderId);
   if (!sale.data || !lines.data || isArriving) {

@@ -36,7 +36,7 @@ function useNotice(): Notice | null {
   const format = useFormat();
   const {worksOffline} = useStore();
   const isUpdateReady = useIsUpdateReady();
-  const {isOnline, pending, error, outdated, progress, isComplete} =
+  const {isOnline, pending, error, outdated, progress, isReady, isComplete} =
     useSyncState();
   const isStarting = useHasLasted(!isComplete, SLOW_START_MS);
   const isSlow = useHasLasted(pending > 0, SLOW_SEND_MS);
@@ -68,7 +68,7 @@ function useNotice(): Notice | null {
       message:
         progress === null
           ? t('band.starting')
-          : t('band.downloading', {
+          : t(isReady && !isComplete ? 'band.past' : 'band.downloading', {
               percent: format.percent(Math.floor(progress * 100)),
             }),
       tone: 'info',

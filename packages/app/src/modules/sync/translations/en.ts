@@ -12,6 +12,7 @@ export const en = {
     failing: 'Not syncing – trying again',
     starting: 'Downloading your records…',
     downloading: 'Downloading your records – {{percent}}',
+    past: 'Ready to sell. History – {{percent}}',
     progress: 'Download progress',
     onlineOnly: 'Offline edits are off in this browser',
   },

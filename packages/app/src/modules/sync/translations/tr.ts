@@ -14,6 +14,7 @@ export const tr: typeof en = {
     failing: 'Eşitlenemiyor – yeniden deneniyor',
     starting: 'Kayıtlarınız indiriliyor…',
     downloading: 'Kayıtlarınız indiriliyor – {{percent}}',
+    past: 'Satışa hazır. Geçmiş – {{percent}}',
     progress: 'İndirme durumu',
     onlineOnly: 'Bu tarayıcıda çevrimdışı düzenleme kapalı',
   },
