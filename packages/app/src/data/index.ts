@@ -20,7 +20,7 @@ export {
   type PagedList,
 } from './queries';
 export {useServerFile, useServerQuery, type ServerData} from './serverQueries';
-export {createSession, useSession, type SessionHandle} from './session';
+export {createSession, useSession} from './session';
 export {useImage} from './useImage';
 export {usePrint} from './usePrint';
 export {useUnfinished, type Unfinished} from './useUnfinished';
@@ -31,5 +31,4 @@ export {
   useSyncField,
   useSyncState,
   useWorkspace,
-  type WorkspaceAccess,
 } from './workspace';

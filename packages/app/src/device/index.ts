@@ -1,8 +1,8 @@
 export {updateApp, watchAppUpdate} from './appUpdate';
 export {BarcodeCamera} from './BarcodeCamera';
 export {databases} from './database';
-export {DatePicker, type DatePickerProps} from './DatePicker';
-export {files, type OutgoingFile, type PickedFile} from './files';
+export {DatePicker} from './DatePicker';
+export {files} from './files';
 export {images, type ImageSource, type PickedImage} from './images';
 export {keystore} from './keystore';
 export {network} from './network';

@@ -32,6 +32,8 @@ export interface Format {
   quantity(value: Decimal | number): string;
   /** Keeps the decimals that the value has. */
   number(value: Decimal | number): string;
+  /** The values for a text that has plural forms and shows its number. */
+  plural(count: number): {count: number; shown: string};
   percent(value: number): string;
   date(date: CalendarDate): string;
   dateTime(moment: Instant): string;
@@ -51,6 +53,7 @@ const formatFor = memoize(
     ),
     quantity: value => formatQuantity(value, language),
     number: value => formatNumber(String(value), language),
+    plural: count => ({count, shown: formatNumber(String(count), language)}),
     percent: value => formatPercent(value, language),
     date: date => formatDate(date, language),
     dateTime(moment) {

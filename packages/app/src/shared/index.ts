@@ -34,6 +34,6 @@ export {SaveBar} from './forms/SaveBar';
 export {SubmitButton} from './forms/SubmitButton';
 export {NotAllowed} from './NotAllowed';
 export {TaxNumberField} from './forms/TaxNumberField';
-export {useImagePicker, type ShrunkImage} from './useImagePicker';
+export {useImagePicker} from './useImagePicker';
 export {RangePresets} from './forms/RangePresets';
 export {useShareText} from './useShareText';

@@ -119,7 +119,7 @@ async function namedItems(
 }
 
 /** What a payment would settle, in order. The app's preview asks this too. */
-export async function itemsPaidBy(
+async function itemsPaidBy(
   records: RecordReader,
   input: Omit<AccountPaymentInput, 'method'>,
 ): Promise<OpenItem[]> {

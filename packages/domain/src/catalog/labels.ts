@@ -15,7 +15,7 @@ import {
 import {salePriceOf, type Item, type Unit} from './product';
 import {isCountedWhole} from './whole-units';
 
-export const MOST_LABELS = 5000;
+const MOST_LABELS = 5000;
 
 /** In millimetres. On a sheet the labels stand in the middle of the page; on a roll each is a page. */
 export interface LabelPaper {

@@ -18,7 +18,7 @@ export interface Remembered {
   uuid: string | null;
 }
 
-export const NOTHING_REMEMBERED: Remembered = {
+const NOTHING_REMEMBERED: Remembered = {
   date: null,
   party: null,
   total: null,

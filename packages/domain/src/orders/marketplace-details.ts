@@ -139,7 +139,6 @@ export function marketplaceObstacle(
   return null;
 }
 
-export const DISPATCH_STAGES = ['ship', 'invoice', 'writeBack'] as const;
 
 /** What keeps a marketplace order on the list of orders to pack, if anything. */
 export function dispatchStageOf({
@@ -148,7 +147,7 @@ export function dispatchStageOf({
 }: {
   status: string;
   marketplace?: MarketplaceDetails;
-}): (typeof DISPATCH_STAGES)[number] | null {
+}): 'ship' | 'invoice' | 'writeBack' | null {
   if (!marketplace || status === 'cancelled') {
     return null;
   }

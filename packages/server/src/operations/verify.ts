@@ -2,7 +2,7 @@ import {WorkThread} from '../platform/work-thread';
 
 const LONGEST_CHECK_MS = 3_600_000;
 
-export class DamagedDatabase extends Error {
+class DamagedDatabase extends Error {
   readonly code = 'SQLITE_CORRUPT';
 }
 

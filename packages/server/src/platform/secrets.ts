@@ -11,7 +11,7 @@ import {readMeta} from './database/meta';
 import type {Db} from './database/tables';
 import type {Settings} from './settings';
 
-export const KEY_FILE_NAME = 'secret.key';
+const KEY_FILE_NAME = 'secret.key';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;

@@ -17,7 +17,6 @@ export {
   GroupFilterFields,
   useGroupFilters,
 } from './components/groups/GroupFilters';
-export {ProductList} from './components/list/ProductList';
 
 declare module '../../shell/module' {
   interface Routes {

@@ -19,12 +19,7 @@ export {ScanField, type ScanFieldHandle} from './components/ScanField';
 export {NoOrder} from './components/WithOrder';
 export {useOrderStep} from './data/useOrderStep';
 export {TotalsBlock} from './components/TotalsBlock';
-export {
-  ScanResult,
-  useScanOutcome,
-  type ScanOutcome,
-} from './components/ScanResult';
-export {useKeys} from './components/useKeys';
+export {useScanOutcome, type ScanOutcome} from './components/ScanResult';
 export {useOrderBadges} from './data/statuses';
 
 declare module '../../shell/module' {

@@ -25,7 +25,7 @@ import {openImported, type ImportedOrder} from './order-goods';
 import {writeBacksOf} from './write-back';
 
 /** How many orders one pick list, or one file of labels, may hold. */
-export const MOST_PACKED_TOGETHER = 500;
+const MOST_PACKED_TOGETHER = 500;
 
 export const orderIdsSchema = field.shape({
   ids: field

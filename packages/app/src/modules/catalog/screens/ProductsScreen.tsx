@@ -81,10 +81,7 @@ export function ProductsScreen({
   const sum = search.trim()
     ? null
     : counts && {
-        count: word('counts.products', {
-          count: counts.count,
-          shown: format.number(counts.count),
-        }),
+        count: word('counts.products', format.plural(counts.count)),
         total: t('variantCount', {
           count: counts.variants,
           figure: format.number(counts.variants),

@@ -28,10 +28,7 @@ export function ContactsScreen({
   const filter = {type, search, archived} as const;
   const sums = useLocalQuery(contactSums, filter, {keepPrevious: true}).data;
   const sum = sums && {
-    count: word('counts.contacts', {
-      count: sums.count,
-      shown: format.number(sums.count),
-    }),
+    count: word('counts.contacts', format.plural(sums.count)),
     total: word('balance', {amount: format.money(sums.total)}),
   };
   const create = {

@@ -21,7 +21,7 @@ export function useTalliedSum(
     added.reduce((sum, {total}) => sum.plus(total), exact('0')).toFixed(2),
   );
   return {
-    count: counted({count, shown: format.number(count)}),
+    count: counted(format.plural(count)),
     total:
       added.length < tallies.length ? t('withoutCancelled', {amount}) : amount,
   };

@@ -78,19 +78,13 @@ export function RepricingSheet({
       {isFinished ? (
         <Notice
           tone="success"
-          message={t(isUndo ? 'run.undone' : 'run.done', {
-            count: done,
-            shown: format.number(done),
-          })}
+          message={t(isUndo ? 'run.undone' : 'run.done', format.plural(done))}
         />
       ) : (
         <Notice tone="caution" message={t('run.unfinished')} />
       )}
       {left > 0 && (
-        <Notice
-          tone="caution"
-          message={t('run.left', {count: left, shown: format.number(left)})}
-        />
+        <Notice tone="caution" message={t('run.left', format.plural(left))} />
       )}
     </Sheet>
   );

@@ -16,10 +16,6 @@ export function PriceListsScreen(): ReactElement {
     label: t('lists.new'),
     onPress: () => setCreating(true),
   };
-  const counted = (count: number): {count: number; shown: string} => ({
-    count,
-    shown: format.number(count),
-  });
   return (
     <Screen>
       <VirtualList
@@ -39,10 +35,13 @@ export function PriceListsScreen(): ReactElement {
             title={list.name}
             tone={list.archived ? 'neutral' : 'primary'}
             lines={[
-              {icon: 'tag-outline', text: t('priceCount', counted(prices))},
+              {
+                icon: 'tag-outline',
+                text: t('priceCount', format.plural(prices)),
+              },
               {
                 icon: 'account-outline',
-                text: t('lists.customers', counted(customers)),
+                text: t('lists.customers', format.plural(customers)),
               },
             ]}
             badges={[

@@ -88,7 +88,7 @@ function Repricer({scope}: {scope: RepricingScope}): ReactElement {
   const rule = ruleOf(typed);
   const {last} = run;
   const counted = (count: number): string =>
-    t('priceCount', {count, shown: format.number(count)});
+    t('priceCount', format.plural(count));
   const matching = Object.values(filter).some(Boolean)
     ? 'filtered'
     : 'allProducts';

@@ -18,11 +18,7 @@ export function FigureGrid({
   const format = useFormat();
   const {navigate} = useAppNavigation();
   const [room, setRoom] = useState(useWindowDimensions().width - 2 * space.md);
-  const counted = (count: number): {count: number; shown: string} => ({
-    count,
-    shown: format.number(count),
-  });
-  const orders = t('cards.orders', counted(todaySales.count));
+  const orders = t('cards.orders', format.plural(todaySales.count));
   const cards: FigureCardProps[] = [
     {
       testID: 'today-sales',
@@ -48,7 +44,7 @@ export function FigureGrid({
       testID: 'unpaid-invoices',
       label: t('cards.unpaid'),
       figure: format.money(unpaidInvoices.total),
-      detail: t('cards.invoices', counted(unpaidInvoices.count)),
+      detail: t('cards.invoices', format.plural(unpaidInvoices.count)),
       icon: 'receipt-text-outline',
       tone: 'info',
       onPress: () => navigate('Invoices', {kind: 'sales', filter: 'unpaid'}),

@@ -10,13 +10,12 @@ import {
   useWorkspace,
   withRetryToast,
 } from '../../../data';
-import {useT} from '../../../shared';
-import {usePlural} from '../data/usePlural';
+import {useFormat, useT} from '../../../shared';
 import {CountTotalsView} from './CountTotalsView';
 
 function UncountedNotice({count}: {count: StockCount}): ReactElement {
   const t = useT('stock');
-  const plural = usePlural();
+  const {plural} = useFormat();
   const run = useRun();
   const mayZero = useWorkspace().may('adjustStock');
   const uncounted = useLocalQuery(uncountedStock, count).data ?? [];
@@ -67,7 +66,7 @@ export function CountReview({
   progress: CountProgress;
 }): ReactElement {
   const t = useT('stock');
-  const plural = usePlural();
+  const {plural} = useFormat();
   const isOnline = useIsOnline();
   return (
     <>

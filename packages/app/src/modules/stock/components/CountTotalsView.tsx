@@ -2,12 +2,10 @@ import {netValueOf, type CountTotals} from '@erp/domain';
 import {Column, KeyValue, Text} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useFormat, useT} from '../../../shared';
-import {usePlural} from '../data/usePlural';
 
 export function CountTotalsView({totals}: {totals: CountTotals}): ReactElement {
   const t = useT('stock');
   const format = useFormat();
-  const plural = usePlural();
   return (
     <Column gap="xs" testID="count-totals">
       <KeyValue
@@ -25,7 +23,7 @@ export function CountTotalsView({totals}: {totals: CountTotals}): ReactElement {
       />
       {totals.linesWithoutCost > 0 && (
         <Text variant="caption">
-          {t('review.withoutCost', plural(totals.linesWithoutCost))}
+          {t('review.withoutCost', format.plural(totals.linesWithoutCost))}
         </Text>
       )}
     </Column>

@@ -14,12 +14,10 @@ import {
 } from '../../../shared';
 import {useAppNavigation} from '../../../shell';
 import {GroupFilterFields} from '../../catalog';
-import {usePlural} from '../data/usePlural';
 
 export function NewCountSheet({onClose}: {onClose: () => void}): ReactElement {
   const t = useT('stock');
   const format = useFormat();
-  const plural = usePlural();
   const run = useRun();
   const {navigate} = useAppNavigation();
   const [groups, setGroups] = useState<GroupFilter>({});
@@ -49,7 +47,9 @@ export function NewCountSheet({onClose}: {onClose: () => void}): ReactElement {
           value={groups}
           onChange={change => setGroups({...groups, ...change})}
         />
-        {size && <Text bold>{t('counts.scope', plural(size.variants))}</Text>}
+        {size && (
+          <Text bold>{t('counts.scope', format.plural(size.variants))}</Text>
+        )}
         <Text variant="caption">{t('counts.how')}</Text>
         <FormError />
       </FormSheet>

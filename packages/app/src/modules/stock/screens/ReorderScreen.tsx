@@ -28,7 +28,6 @@ import {useAppNavigation, type ScreenProps} from '../../../shell';
 import {useGroupFilters} from '../../catalog';
 import {ContactPicker} from '../../contacts';
 import {ReorderLineCard} from '../components/ReorderLineCard';
-import {usePlural} from '../data/usePlural';
 
 const COVER_DAYS = [7, 14, USUAL_COVER_DAYS, 60];
 
@@ -40,7 +39,6 @@ function Reordering({
 }: ScreenProps<'Reorder'>): ReactElement {
   const t = useT('stock');
   const format = useFormat();
-  const plural = usePlural();
   const run = useRun();
   const {navigate, replace, setParams} = useAppNavigation();
   const filters = useGroupFilters({category, brand}, setParams<'Reorder'>);
@@ -171,12 +169,12 @@ function Reordering({
               <KeyValue
                 strong
                 testID="reorder-sum"
-                label={t('reorder.sum', plural(plan.lineCount))}
+                label={t('reorder.sum', format.plural(plan.lineCount))}
                 value={format.money(plan.net)}
               />
               {plan.withoutSupplier > 0 && (
                 <Text variant="caption">
-                  {t('reorder.waiting', plural(plan.withoutSupplier))}
+                  {t('reorder.waiting', format.plural(plan.withoutSupplier))}
                 </Text>
               )}
               {plan.faulty && (

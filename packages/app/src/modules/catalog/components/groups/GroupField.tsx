@@ -104,10 +104,7 @@ function GroupSheet({
           <ListRow
             key={name}
             title={name}
-            subtitle={word('counts.products', {
-              count,
-              shown: format.number(count),
-            })}
+            subtitle={word('counts.products', format.plural(count))}
             trailing={
               groupKey(name) === groupKey(value) ? (
                 <Icon name="check" tone="primary" />
