@@ -139,7 +139,6 @@ export function marketplaceObstacle(
   return null;
 }
 
-
 /** What keeps a marketplace order on the list of orders to pack, if anything. */
 export function dispatchStageOf({
   status,

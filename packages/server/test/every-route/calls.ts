@@ -31,6 +31,7 @@ export async function sceneWithEveryRoute() {
   const integration = await owner.post('/integrations', {
     ...trendyol.connection,
     enabled: false,
+    // Its job would change the workspace while a test expects it to stand still.
     writeBack: false,
   });
   const [movement] = await owner.list('stock-movements');
