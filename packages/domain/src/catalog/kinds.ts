@@ -70,5 +70,5 @@ export const movements = kindOf<StockMovement>()({
   route: '/stock-movements',
   onDevices: false,
   texts: {variantId: movement => movement.variantId},
-  serverIndexes: {by_variant: '(variant_id, seq)'},
+  serverIndexes: {by_variant: '(workspace_id, variant_id, seq)'},
 });

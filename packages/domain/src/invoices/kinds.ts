@@ -64,13 +64,10 @@ export const invoices = kindOf<Invoice>()({
     openCents: invoice => toCents(openAmountOf(invoice)),
     postedCents,
   },
-  // Few invoices are open, however many there have been.
   serverIndexes: {
     by_period:
       '(workspace_id, last_posted_on, first_posted_on) where last_posted_on is not null',
     ...accountIndexes,
-    by_open:
-      '(workspace_id, created_at, kind, due_date, open_cents) where open_cents > 0',
   },
   deviceIndexes: {
     ...accountIndexes,

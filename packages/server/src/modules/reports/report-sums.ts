@@ -53,7 +53,7 @@ async function dueSums(
       case ${sql.join(fits, sql` `)} else ${sql.lit(OLDEST_BUCKET)} end as bucket
     from (
       select kind, due_date, open_cents from invoices
-      where workspace_id = ${workspaceId} and open_cents > 0
+      where workspace_id = ${workspaceId} and is_past = 0 and open_cents > 0
       union all
       select kind, date, open_cents from account_entries
       where workspace_id = ${workspaceId} and open_key is not null
