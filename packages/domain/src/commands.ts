@@ -9,6 +9,7 @@ import {
   applyCredit,
   recordAccountPayment,
   setOpeningBalance,
+  updateContactAndOpening,
   voidAccountPayment,
 } from './balances';
 import {
@@ -21,7 +22,7 @@ import {
   updatePhoto,
   updateProduct,
 } from './catalog';
-import {createContact, deleteContact, updateContact} from './contacts';
+import {createContact, deleteContact} from './contacts';
 import type {Collection, Command} from './core';
 import {
   clearOrderFlag,
@@ -82,7 +83,7 @@ export const COMMANDS = {
   changeRole,
   removeMember,
   createContact,
-  updateContact,
+  updateContact: updateContactAndOpening,
   deleteContact,
   createProduct,
   updateProduct,

@@ -247,3 +247,42 @@ test.each([
     ).toMatchObject({created: 2});
   },
 );
+
+describe('a supplier in a list of customers', () => {
+  const MIXED = 'Cari Kodu;Unvan;Bakiye\n3201;Butik;500\n320.01;İplik;-8000';
+
+  async function expectDebtOf8000(owner: ApiUser, contactId: string) {
+    const payment = {contactId, kind: 'purchase', method: 'bank'};
+    expect(
+      await owner.post('/account-payments', {...payment, amount: 8100}),
+    ).toMatchObject({unappliedAmount: '100.00'});
+    expect(await accounts(owner)).toEqual([
+      'Butik | 3201 | customer | 500.00',
+      'İplik | 320.01 | supplier | 100.00',
+    ]);
+  }
+  const supplierOf = async (owner: ApiUser) =>
+    (await owner.list('contacts')).find(({name}) => name === 'İplik');
+
+  test('is known by its account code', async () => {
+    const owner = await server.owner();
+    const {notes} = await upload(owner, MIXED, 'suppliersByCode=true');
+    expect(notes).toMatchObject([{row: 3}]);
+    await expectDebtOf8000(owner, (await supplierOf(owner)).id);
+  });
+
+  test('is owed its opening balance once its type is corrected', async () => {
+    const owner = await server.owner();
+    await upload(owner, MIXED);
+    const {id, version: baseVersion} = await supplierOf(owner);
+    await owner.patch(`/contacts/${id}`, {type: 'supplier', baseVersion});
+    await expectDebtOf8000(owner, id);
+  });
+
+  test('is owed it too when a second file corrects the type', async () => {
+    const owner = await server.owner();
+    await upload(owner, MIXED);
+    await upload(owner, 'Cari Kodu;Tür;Bakiye\n320.01;Satıcı;-8000');
+    await expectDebtOf8000(owner, (await supplierOf(owner)).id);
+  });
+});

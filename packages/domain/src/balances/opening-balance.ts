@@ -1,4 +1,4 @@
-import type {ContactType} from '../contacts';
+import {updateContact, type ContactType} from '../contacts';
 import {
   defineCommand,
   exact,
@@ -11,8 +11,8 @@ import {
   type RecordReader,
   type RuleContext,
 } from '../core';
-import {ORDER_KINDS} from '../orders';
-import {signedFor, type AccountEntry} from './account-entry';
+import {ORDER_KINDS, ORDER_KINDS_OF} from '../orders';
+import {balanceEffectOf, signedFor, type AccountEntry} from './account-entry';
 import {inSettlingOrder} from './open-items';
 import {
   insertEntry,
@@ -103,3 +103,33 @@ export const setOpeningBalance = defineCommand({
     shows: ['amount'],
   },
 });
+
+/** An opening balance that nothing has settled yet leaves a side that the contact no longer has. */
+async function carryOpening(
+  context: RuleContext,
+  contactId: string,
+  type: ContactType,
+): Promise<void> {
+  const [opening, second] = await openingBalancesOf(context.records, [contactId]);
+  if (
+    opening &&
+    !second &&
+    !ORDER_KINDS_OF[type].includes(opening.kind) &&
+    opening.shares.length + opening.settledBy.length === 0
+  ) {
+    await unsettleEntry(context, opening, openingFor(type, balanceEffectOf(opening)));
+  }
+}
+
+/** A supplier who was entered as a customer is owed a debt once corrected, and holds no customer's credit. */
+export const updateContactAndOpening: typeof updateContact = {
+  ...updateContact,
+  async run(context, input) {
+    const before = await load(context.records, 'contacts', input.id);
+    const contact = await updateContact.run(context, input);
+    if (contact.type !== before.type) {
+      await carryOpening(context, contact.id, contact.type);
+    }
+    return contact;
+  },
+};

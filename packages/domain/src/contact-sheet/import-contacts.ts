@@ -4,11 +4,11 @@ import {
   openingBalancesOf,
   openingFor,
   setOpeningBalance,
+  updateContactAndOpening,
   type AccountEntry,
 } from '../balances';
 import {
   createContact,
-  updateContact,
   type Contact,
   type ContactType,
 } from '../contacts';
@@ -40,6 +40,8 @@ import {matchContacts, type MatchedLine} from './match-contacts';
 export interface ContactImportOptions {
   /** Of the new contacts whose rows name none. */
   type: ContactType;
+  /** Such a contact is a supplier, not a customer, if its code is under account 320. */
+  suppliersByCode: boolean;
   /** The file writes what we owe above 0, as a list of suppliers often does. */
   reverseBalances: boolean;
   language: Language;
@@ -63,7 +65,13 @@ const NEEDS_NAME: Wording = {
 };
 const OWNERS_ONLY: Wording = {
   en: 'Only an owner can set opening balances and credit limits. Leave those columns out',
-  tr: 'Açılış bakiyesini ve kredi limitini yalnızca firma sahibi girebilir. Bu sütunları aktarmayın',
+  tr: 'Açılış bakiyesini ve risk limitini yalnızca işletme sahibi girebilir. Bu sütunları aktarmayın',
+};
+/** 320 is Satıcılar in Türkiye's uniform chart of accounts. */
+const SUPPLIER_CODE = /^320[.\s-]/;
+const TAKEN_FOR_SUPPLIER: Wording = {
+  en: 'Becomes a supplier, since its code starts with 320',
+  tr: 'Kodu 320 ile başladığı için tedarikçi olarak eklenecek',
 };
 const STAYS_ARCHIVED: Wording = {
   en: 'This contact is archived, and stays so',
@@ -78,9 +86,9 @@ export function openingSum(openings: AccountEntry[]): Decimal {
 async function replaceOpening(
   context: RuleContext,
   {id, type}: Contact,
-  openings: AccountEntry[],
   balance: Decimal,
 ): Promise<void> {
+  const openings = await openingBalancesOf(context.records, [id]);
   const wanted = openingFor(type, balance);
   for (const {kind} of openings.filter(each => each.kind !== wanted.kind)) {
     await setOpeningBalance.run(context, {id, kind, amount: toAmount(0)});
@@ -106,14 +114,14 @@ async function saveLine(
     throw new Refusal('INVALID', NEEDS_NAME);
   }
   const saved = await (existing
-    ? updateContact.run(context, {
+    ? updateContactAndOpening.run(context, {
         ...details,
         id,
         baseVersion: existing.version,
       })
     : createContact.run(context, {...details, id, name, type}));
   if (isNewBalance) {
-    await replaceOpening(context, saved, openings, balance);
+    await replaceOpening(context, saved, balance);
   }
   return {
     before: existing && {...existing, balance: opening},
@@ -161,7 +169,7 @@ const reversed = (line: ContactLine): ContactLine => ({
 export async function importContacts(
   context: RuleContext,
   sheet: ReadSheet<ContactLine>,
-  {type, reverseBalances, language, pause}: ContactImportOptions,
+  {type, suppliersByCode, reverseBalances, language, pause}: ContactImportOptions,
 ): Promise<ContactImportReport> {
   const {records, workspace} = context;
   const log = new ImportLog(sheet, language);
@@ -178,9 +186,14 @@ export async function importContacts(
   for (const each of matched) {
     await pause();
     const {row, balance = '0'} = each.line;
+    const isSupplier =
+      suppliersByCode &&
+      type === 'customer' &&
+      !(each.existing ?? each.line.type) &&
+      SUPPLIER_CODE.test(each.line.code ?? '');
     const trial = {...context, records: new WorkingSet(records)};
     try {
-      const {before, after} = await saveLine(trial, each, type);
+      const {before, after} = await saveLine(trial, each, isSupplier ? 'supplier' : type);
       const changes =
         before &&
         listedChanges(row, [before, after], workspace.currency, language);
@@ -190,6 +203,9 @@ export async function importContacts(
         log.count(changes ? 'updated' : 'created', changes);
         records.apply(trial.records.changes());
       }
+      if (isSupplier) {
+ log.note(row, TAKEN_FOR_SUPPLIER);
+}
       if (after.archived) {
         log.note(row, STAYS_ARCHIVED);
       }

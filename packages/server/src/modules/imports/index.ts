@@ -64,6 +64,7 @@ export const imports: ModuleFactory = platform => {
         schema: field.shape({
           ...importFields(CONTACT_COLUMNS),
           type: field.choice(CONTACT_TYPES),
+          suppliersByCode: field.queryFlag(),
           reverseBalances: field.queryFlag(),
         }),
         uploadLimit: IMPORT_LIMITS.bytes,
@@ -71,6 +72,7 @@ export const imports: ModuleFactory = platform => {
           runImport('contacts', call, (context, sheet) =>
             importContacts(context, sheet, {
               type: call.input.type ?? 'customer',
+suppliersByCode: call.input.suppliersByCode ?? false,
               reverseBalances: call.input.reverseBalances ?? false,
               language: call.language,
               pause: takingTurnsWithinHeap(),
