@@ -171,8 +171,10 @@ test('a category typed offline filters the list, the best sellers and the dead s
 
   await button(page, 'Back').click();
   await button(page, /^Dead stock/).click();
+  await expect(page.getByText(/^No stock has gone 90 days/)).toBeVisible();
+  await page.getByRole('switch', {name: 'New products too'}).click();
   await radio(page, 'Size').click();
-  await expect(rows).toHaveText([/^M₺600\.0020 in stock/]);
+  await expect(rows).toHaveText([/^M₺600\.0020 lying unsold/]);
   await chooseTops();
-  await expect(rows).toHaveText([/^M₺600\.0010 in stock/]);
+  await expect(rows).toHaveText([/^M₺600\.0010 lying unsold/]);
 });

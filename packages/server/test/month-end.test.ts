@@ -266,12 +266,12 @@ describe('best sellers', () => {
 test('dead stock is what has not sold for so many days, at its cost', async () => {
   // The black shirt last sold 41 days ago. A hat's 120.00 includes VAT.
   const hat = 'Hat 10 1000.00 300.00 700.00';
-  expect(await ranked('dead-stock?days=42')).toEqual([hat]);
-  expect(await ranked('dead-stock?days=41')).toEqual([
+  expect(await ranked('dead-stock?withNew=true&days=42')).toEqual([hat]);
+  expect(await ranked('dead-stock?withNew=true&days=41')).toEqual([
     'Shirt 19 1900.00 1140.00 760.00',
     hat,
   ]);
-  expect(await api.get('/reports/dead-stock?days=41&by=variant')).toMatchObject(
+  expect(await api.get('/reports/dead-stock?withNew=true&days=41&by=variant')).toMatchObject(
     {
       rows: [
         {name: 'Shirt (M / Siyah)', lastSoldOn: '2027-02-28'},
@@ -280,9 +280,20 @@ test('dead stock is what has not sold for so many days, at its cost', async () =
     },
   );
   expect(
-    await api.get('/reports/dead-stock?days=41&by=category'),
+    await api.get('/reports/dead-stock?withNew=true&days=41&by=category'),
   ).toMatchObject({rowCount: 1, total: {cost: '1440.00'}});
   expect(
-    await ranked(`dead-stock?days=41&by=colour&productId=${shirt.id}`),
+    await ranked(`dead-stock?withNew=true&days=41&by=colour&productId=${shirt.id}`),
   ).toEqual(['Siyah 19 1900.00 1140.00 760.00']);
+});
+
+test('a product is not dead stock until it has been there for those days', async () => {
+  server.setTime('2027-04-10T20:58:00Z');
+  const owner = await server.owner({timeZone: 'Europe/Istanbul'});
+  await owner.addProduct();
+  const rowCount = async () =>
+    (await owner.get('/reports/dead-stock?days=1')).rowCount;
+  expect(await rowCount()).toBe(0);
+  server.advanceMinutes(4);
+  expect(await rowCount()).toBe(1);
 });

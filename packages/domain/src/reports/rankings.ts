@@ -55,6 +55,8 @@ export const bestSellersSchema = dateRangeSchema.shape({
 export const deadStockSchema = field.shape({
   ...rankingFields,
   days: field.wholeNumber(1, 3650).default(90),
+  /** Also the products that were added within those days. */
+  withNew: field.queryFlag(),
 });
 
 export interface RankingQuery extends GroupFilter {

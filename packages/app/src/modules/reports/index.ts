@@ -12,7 +12,7 @@ declare module '../../shell/module' {
     Dashboard: object;
     Accountant: {from?: string; to?: string};
     BestSellers: RankingParams & {from?: string; to?: string; sort?: string};
-    DeadStock: RankingParams & {days?: string};
+    DeadStock: RankingParams & {days?: string; withNew?: 'true'};
     Reports: {from?: string; to?: string};
   }
 }

@@ -17,7 +17,7 @@ import {
   type RecordOf,
   type RecordReader,
 } from '@erp/domain';
-import {chunk} from 'es-toolkit';
+import {chunk, memoize} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {InferType} from 'yup';
 import {
@@ -120,8 +120,12 @@ async function deadStock(
   const from = addDays(localMoment(clock(), timeZone).date, 1 - input.days);
   const unsold = await unsoldVariantIds(db, call, from);
   const tally = new RankingTally({...input, sort: 'cost'});
+  const isNew = memoize(
+(createdAt: string) => localMoment(new Date(createdAt), timeZone).date >= from);
   const unsoldOf = new Map<string, string[]>();
   for await (const item of itemsOf(records, unsold)) {
+    const {createdAt} = item.product;
+    if (!input.withNew && isNew(createdAt)) continue;
     tally.add(item, heldSums(item));
     const siblings = unsoldOf.get(item.product.id) ?? [];
     siblings.push(item.variant.id);

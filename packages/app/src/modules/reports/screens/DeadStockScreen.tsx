@@ -6,6 +6,7 @@ import {
   HeaderPanel,
   KeyValue,
   ScrollScreen,
+  SwitchRow,
 } from '@erp/ui';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
@@ -29,9 +30,10 @@ export function DeadStockScreen({
   const {setParams} = useAppNavigation();
   const choices = useRankingChoices(params);
   const days = PERIODS.find(each => each === params.days) ?? '90';
+  const withNew = params.withNew === 'true';
   const answer = useServerQuery<Ranking>(
     '/reports/dead-stock',
-    {...choices.query, days},
+    {...choices.query, days, withNew},
     {
       keepPrevious: choices.isExtending,
       reads: ['orders', 'products', 'variants'],
@@ -91,6 +93,12 @@ export function DeadStockScreen({
       }
     >
       {choices.fields}
+      <SwitchRow
+        label={t('dead.withNew')}
+        hint={t('dead.withNewHint', {days})}
+        value={withNew}
+        onChange={isOn => setParams<'DeadStock'>({withNew: isOn ? 'true' : undefined})}
+      />
       <ServerFigures answer={answer}>{figures}</ServerFigures>
     </ScrollScreen>
   );
