@@ -1,10 +1,11 @@
-import type {VatReport} from '@erp/domain';
+import {ORDER_KINDS, type VatReport} from '@erp/domain';
 import {ScrollScreen} from '@erp/ui';
 import type {ReactElement} from 'react';
 import {useServerQuery} from '../../../data';
 import type {ScreenProps} from '../../../shell';
 import {DownloadBar} from '../components/DownloadBar';
 import {ServerFigures} from '../components/ServerFigures';
+import {UnbilledNotices} from '../components/UnbilledNotices';
 import {useReportRange} from '../components/useReportRange';
 import {VatSections} from '../components/VatSections';
 
@@ -23,6 +24,7 @@ export function AccountantScreen({
       header={panel}
       footer={isValid && <DownloadBar range={range} />}
     >
+      {isValid && ORDER_KINDS.map(kind => <UnbilledNotices key={kind} {...{kind, range}} />)}
       {isValid && (
         <ServerFigures answer={answer}>
           {report => <VatSections report={report} />}

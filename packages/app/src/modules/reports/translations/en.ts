@@ -74,6 +74,21 @@ export const en = {
     download: 'Download all',
     packing: 'Downloading… {{percent}}',
   },
+  unbilled: {
+    show: 'Show',
+    sales: {
+      orders_one: 'One shipped order has no invoice yet, and is left out.',
+      orders_other: '{{count}} shipped orders have no invoice yet, and are left out.',
+      drafts_one: 'One sales invoice is still a draft, and is left out.',
+      drafts_other: '{{count}} sales invoices are still drafts, and are left out.',
+    },
+    purchase: {
+      orders_one: 'One received order has no invoice yet, and is left out.',
+      orders_other: '{{count}} received orders have no invoice yet, and are left out.',
+      drafts_one: 'One purchase invoice is still a draft, and is left out.',
+      drafts_other: '{{count}} purchase invoices are still drafts, and are left out.',
+    },
+  },
   ranking: {
     groupBy: 'Group by',
     by: {
@@ -161,7 +176,7 @@ held: '{{qty}} lying unsold',
     net: 'Net sales, shipped',
     cost: 'Cost of goods',
     withoutCost:
-      '{{amount}} of net sales is left out: those products had no purchase price when they were shipped.',
+      '{{amount}} of net sales is left out: services, and goods that had no cost when they were shipped.',
   },
   asOf: 'As of {{date}}, whatever the range',
   ageing: {

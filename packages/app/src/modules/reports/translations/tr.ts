@@ -76,6 +76,21 @@ export const tr: typeof en = {
     download: 'Tümünü indir',
     packing: 'İndiriliyor… {{percent}}',
   },
+  unbilled: {
+show: 'Göster',
+sales: {
+orders_one: 'Sevk edilen {{count}} sipariş henüz faturalanmadığı için dahil değil.',
+orders_other: 'Sevk edilen {{count}} sipariş henüz faturalanmadığı için dahil değil.',
+drafts_one: '{{count}} satış faturası hâlâ taslak olduğu için dahil değil.',
+drafts_other: '{{count}} satış faturası hâlâ taslak olduğu için dahil değil.',
+},
+purchase: {
+orders_one: 'Teslim alınan {{count}} sipariş henüz faturalanmadığı için dahil değil.',
+orders_other: 'Teslim alınan {{count}} sipariş henüz faturalanmadığı için dahil değil.',
+drafts_one: '{{count}} alış faturası hâlâ taslak olduğu için dahil değil.',
+drafts_other: '{{count}} alış faturası hâlâ taslak olduğu için dahil değil.',
+},
+},
   ranking: {
     groupBy: 'Gruplama',
     by: {
@@ -163,7 +178,7 @@ held: '{{qty}} hareketsiz',
     net: 'Sevk edilen net satış',
     cost: 'Satılan malın maliyeti',
     withoutCost:
-      '{{amount}} tutarındaki net satış hesaba katılmadı: bu ürünlerin sevk edildiğinde alış fiyatı yoktu.',
+      '{{amount}} tutarındaki net satış hesaba katılmadı: hizmetler ve sevk edildiğinde maliyeti bilinmeyen ürünler.',
   },
   asOf: '{{date}} itibarıyla, tarih aralığından bağımsız',
   ageing: {
