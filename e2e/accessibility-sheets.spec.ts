@@ -78,7 +78,7 @@ async function tradeWays(
     [`/contacts/${invoice.contactId}`, 'Collect'],
     [`/contacts/${customer.id}`, 'Statement as PDF'],
     ['/products', 'Scan a barcode'],
-    ['/products', 'Count or reorder'],
+    ['/products', 'Tools'],
     ['/stock-counts', 'New count'],
     [`/stock-counts/${count.id}`, /TS-S/],
     [`/stock-counts/${count.id}?view=differing`, 'Post count'],

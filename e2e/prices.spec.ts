@@ -31,7 +31,7 @@ test('a list is typed offline, given to a customer, and goes through a file', as
   await page.goto('/products');
   await expect(shown(page, 'product-card')).toHaveCount(2);
   await page.context().setOffline(true);
-  await button(page, 'Prices').click();
+  await button(page, 'Tools').click();
   await inSheet(page, /^Price lists/).click();
   await button(page, 'New price list').click();
   await field(page, 'Name').fill('Dealers');
@@ -182,7 +182,7 @@ test.describe('at a desk', () => {
 
     await page.goto('/products');
     await page.getByRole('searchbox').fill('mug');
-    await button(page, 'Prices').click();
+    await button(page, 'Tools').click();
     await inSheet(page, /^Reprice in bulk/).click();
     await expect(shown(page, 'old-and-new')).toHaveText([/^Mug/]);
     await button(page, 'Undo it…').click();

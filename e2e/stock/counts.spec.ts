@@ -13,7 +13,7 @@ test('two people count while selling goes on, one of them offline, and the count
   const {shirt, small, medium, mug, order} = await shop(api);
   await api.patch(`/products/${shirt.id}`, {baseVersion: 1, purchasePrice: 60});
   await app.goto('/products');
-  await button(app, 'Count or reorder').click();
+  await button(app, 'Tools').click();
   await inSheet(app, /^Stock counts/).click();
   await button(app, 'New count').first().click();
   await expect(sheet(app)).toContainText('3 items to count');

@@ -22,8 +22,8 @@ export interface ScreenDefinition<N extends RouteName = RouteName> {
   component: ComponentType<ScreenProps<N>>;
   /** Makes it a bottom tab, and an entry of the side rail. */
   tab?: {icon: IconName; activeIcon: IconName};
-  /** Makes it an entry of the side rail only. */
-  rail?: {icon: IconName};
+  /** Makes it an entry of the side rail only. Those for looking back are `last`, after the day's work. */
+  rail?: {icon: IconName; last?: boolean};
   /** Lists it in Settings. */
   settings?: {icon: IconName; description?: TextKey};
   /** The screen that a wide window shows beside this list. It takes an `id`. */

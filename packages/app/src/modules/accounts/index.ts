@@ -93,7 +93,7 @@ export const accountsModule: AppModule = {
       path: 'settings',
       title: 'accounts:titles.settings',
       component: SettingsScreen,
-      rail: {icon: 'cog-outline'},
+      rail: {icon: 'cog-outline', last: true},
     },
     WorkspaceDetails: {
       path: 'settings/workspace',

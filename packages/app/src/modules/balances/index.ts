@@ -44,7 +44,7 @@ export const balancesModule: AppModule = {
       path: 'who-owes',
       title: 'balances:titles.whoOwes',
       component: WhoOwesScreen,
-      rail: {icon: 'account-cash-outline'},
+      rail: {icon: 'account-cash-outline', last: true},
     },
     OpenItems: {
       path: 'who-owes/:contactId',

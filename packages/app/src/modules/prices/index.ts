@@ -7,10 +7,10 @@ import {en, tr} from './translations';
 
 export {CreditSheet} from './components/CreditSheet';
 export {OldAndNew} from './components/OldAndNew';
-export {PricesMenu} from './components/PricesMenu';
 export {SalesTermsFields} from './components/SalesTermsFields';
 export {SalesTermsRows} from './components/SalesTermsRows';
 export {useOpenRepricing} from './data/useOpenRepricing';
+export {usePriceTools} from './data/usePriceTools';
 
 declare module '../../shell/module' {
   interface Routes {

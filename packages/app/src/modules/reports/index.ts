@@ -52,7 +52,7 @@ export const reportsModule: AppModule = {
       path: 'reports',
       title: 'reports:titles.reports',
       component: ReportsScreen,
-      rail: {icon: 'chart-box-outline'},
+      rail: {icon: 'chart-box-outline', last: true},
     },
   },
 };

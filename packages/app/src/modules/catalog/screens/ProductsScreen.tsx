@@ -23,7 +23,7 @@ import {
 import {CodeSearchField, useFormat, useT} from '../../../shared';
 import {useAppNavigation, useHeader, type ScreenProps} from '../../../shell';
 import {RecordList} from '../../lists';
-import {PricesMenu} from '../../prices';
+import {usePriceTools} from '../../prices';
 import {useGroupFilters} from '../components/groups/GroupFilters';
 import {useLabels} from '../components/labels/useLabels';
 import {UnknownCode} from '../components/list/UnknownCode';
@@ -45,8 +45,7 @@ export function ProductsScreen({
   const lowCount = useLocalQuery(lowStockCount, null).data;
   const [search, setSearch] = useState('');
   const stockText = useT('stock');
-  const [showsStockMenu, setShowsStockMenu] = useState(false);
-  const [showsPrices, setShowsPrices] = useState(false);
+  const [showsTools, setShowsTools] = useState(false);
   const [unknownCode, setUnknownCode] = useState<string>();
 
   // Opened from elsewhere, such as the dashboard's card, the list shows all that was counted there.
@@ -88,22 +87,20 @@ export function ProductsScreen({
         }),
       };
 
+  const priceTools = usePriceTools(wanted);
   useHeader({
     actions: [
       {
-        icon: 'warehouse',
-        label: stockText('titles.stock'),
-        onPress: () => setShowsStockMenu(true),
-      },
-      {
-        icon: 'tag-multiple-outline',
-        label: useT('prices')('titles.prices'),
-        onPress: () => setShowsPrices(true),
-      },
-      {
         icon: mayEdit ? 'file-import-outline' : 'file-export-outline',
         label: t(mayEdit ? 'list.import' : 'import.exportTitle'),
+        showLabel: wide,
         onPress: importFile,
+      },
+      {
+        icon: 'toolbox-outline',
+        label: t('list.tools'),
+        showLabel: true,
+        onPress: () => setShowsTools(true),
       },
     ],
   });
@@ -203,17 +200,10 @@ export function ProductsScreen({
         </>
       }
     >
-      <BelowFold>
-        <PricesMenu
-          filter={wanted}
-          visible={showsPrices}
-          onClose={() => setShowsPrices(false)}
-        />
-      </BelowFold>
       {labels.sheet}
       <ActionMenu
-        visible={showsStockMenu}
-        title={stockText('titles.stock')}
+        visible={showsTools}
+        title={t('list.tools')}
         actions={[
           {
             icon: 'clipboard-check-outline',
@@ -225,8 +215,9 @@ export function ProductsScreen({
             ...reorder,
             description: stockText('reorder.description'),
           },
+...priceTools,
         ]}
-        onClose={() => setShowsStockMenu(false)}
+        onClose={() => setShowsTools(false)}
       />
       {unknownCode !== undefined && (
         <UnknownCode

@@ -101,6 +101,7 @@ export const en = {
     new: 'New product',
     add: 'Add a product',
     import: 'Import',
+    tools: 'Tools',
     importFile: 'Import from a file',
     empty: 'Add your first product',
     emptyDetail: 'With its sizes, colours and stock, all on one screen.',

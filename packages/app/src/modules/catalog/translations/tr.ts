@@ -103,6 +103,7 @@ export const tr: typeof en = {
     new: 'Yeni ürün',
     add: 'Ürün ekle',
     import: 'İçe aktar',
+    tools: 'Araçlar',
     importFile: 'Dosyadan içe aktar',
     empty: 'İlk ürününüzü ekleyin',
     emptyDetail: 'Bedenleri, renkleri ve stoğuyla birlikte, tek ekranda.',

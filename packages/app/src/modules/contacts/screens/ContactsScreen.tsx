@@ -3,6 +3,7 @@ import {
   Chip,
   SearchField,
   SegmentedControl,
+  useIsWide,
   type EmptyStateProps,
 } from '@erp/ui';
 import {useState, type ReactElement} from 'react';
@@ -37,11 +38,13 @@ export function ContactsScreen({
   };
   const importFile = (): void => navigate('ContactImport', {type});
   const accountWord = useT('balances');
+  const wide = useIsWide();
   useHeader({
     actions: [
-      {
+      !wide && {
         icon: 'account-cash-outline',
         label: accountWord('titles.whoOwes'),
+showLabel: true,
         onPress: () =>
           navigate('WhoOwes', {
             kind: type === 'supplier' ? 'purchase' : 'sales',
@@ -50,6 +53,7 @@ export function ContactsScreen({
       {
         icon: mayEdit ? 'file-import-outline' : 'file-export-outline',
         label: t(mayEdit ? 'titles.contactImport' : 'import.exportTitle'),
+showLabel: wide,
         onPress: importFile,
       },
     ],

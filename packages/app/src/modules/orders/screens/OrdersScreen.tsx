@@ -32,7 +32,7 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
   const t = useT('orders');
   const word = useT('lists');
   const store = useStore();
-  const {role, may} = useWorkspace();
+  const {role} = useWorkspace();
   const {navigate, setParams} = useAppNavigation();
   const change = setParams<'Orders'>;
 
@@ -89,12 +89,6 @@ export function OrdersScreen({params}: ScreenProps<'Orders'>): ReactElement {
   const toPack = useToPackLink();
   useHeader({
     actions: [
-      kind === 'sales' &&
-        may('salesInvoices') && {
-          icon: 'cash-register',
-          label: t('actions.sell'),
-          onPress: () => navigate('Counter'),
-        },
       kind === 'sales' && toPack,
       {
         icon: 'receipt-text-outline',

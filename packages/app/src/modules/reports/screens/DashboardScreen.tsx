@@ -52,7 +52,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH} onRefresh={refresh}>
       {steps.data && <FirstSteps done={steps.data} />}
-      <CounterButtons />
+      {steps.data?.products && <CounterButtons />}
       <ToPackCard />
       <OpenClaimsCard />
       <OnceDownloaded stage="isComplete">
@@ -61,13 +61,6 @@ export function DashboardScreen(): ReactElement {
       </OnceDownloaded>
       <BelowFold>
         <Card>
-          <ListRow
-            icon="chart-box-outline"
-            title={t('titles.reports')}
-            subtitle={t('links.reports')}
-            onPress={() => navigate('Reports')}
-          />
-          <ReportLinks />
           <ListRow
             icon="receipt-text-outline"
             title={t('links.invoicesTitle')}
@@ -80,7 +73,14 @@ export function DashboardScreen(): ReactElement {
             subtitle={t('links.returns')}
             onPress={() => navigate('Returns')}
           />
-        </Card>
+        <ListRow
+            icon="chart-box-outline"
+            title={t('titles.reports')}
+            subtitle={t('links.reports')}
+            onPress={() => navigate('Reports')}
+          />
+          <ReportLinks />
+          </Card>
       </BelowFold>
     </ScrollScreen>
   );

@@ -1,6 +1,5 @@
 export const en = {
   titles: {
-    stock: 'Count or reorder',
     counts: 'Stock counts',
     count: 'Stock count',
     reorder: 'Reorder',

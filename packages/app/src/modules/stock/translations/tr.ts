@@ -2,7 +2,6 @@ import type {en} from './en';
 
 export const tr: typeof en = {
   titles: {
-    stock: 'Sayım ve tedarik',
     counts: 'Stok sayımları',
     count: 'Stok sayımı',
     reorder: 'Sipariş önerisi',
