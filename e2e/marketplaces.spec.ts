@@ -233,7 +233,7 @@ test('a claim that two people receive makes one return, shoppers stay out of the
   await signIn(page, api);
   const sheet = page.getByRole('dialog');
 
-  await button(page, /One marketplace return waits/).click();
+  await button(page, /One marketplace return is waiting/).click();
   await page.getByRole('searchbox').fill(String(claim.cargoTrackingNumber));
   await page.keyboard.press('Enter');
   await expect(sheet).toContainText('Vazgeçtim');

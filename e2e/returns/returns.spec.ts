@@ -81,7 +81,9 @@ test('scanned goods lead to their sale; damage and a price difference stay on th
   await button(app, 'New return').click();
   await expect(app.getByRole('searchbox')).toBeVisible();
   await app.getByRole('searchbox').click();
-  await scan(app, mug.barcode);
+  await scan(app, `99*${mug.barcode}`);
+await expect(app.getByText(/not that many can come back/)).toBeVisible();
+await scan(app, mug.barcode);
   const sales = shown(app, 'sales').getByRole('button');
   await expect(sales).toHaveText([/Ada Butik/, /Deniz Market/]);
   await tapsOf(button(app, 'Customer'), inSheet(app, /Deniz Market/));

@@ -76,16 +76,18 @@ export function readTypedReturn(
   };
 }
 
-/** Counts one more of the variant, as packing does, against what can still come back. */
-export function oneMoreBack(
+/** Counts more of the variant, as packing does, against what can still come back. */
+export function moreBack(
   lines: ReturnableLine[],
   {typed}: ChosenReturn,
   variantId: string,
+  units: Decimal = '1',
 ): ReturnType<typeof checkOff<ReturnableLine>> {
   return checkOff(
     lines.map(line => ({...line, qty: line.left.qty})),
     mapValues(typed, ({qty = ''}) => readQuantity(qty).qty),
     variantId,
+    units,
   );
 }
 

@@ -75,7 +75,7 @@ export function OrderPaymentsBlock({
             <Button
               compact
               variant="text"
-              label={t(`${kind}.refundOf`, {amount: format.money(unapplied)})}
+              label={t(`${kind}.refundDeposit`)}
               onPress={() =>
                 setAim({...deposit, refund: true, amount: unapplied})
               }

@@ -6,7 +6,7 @@ export const tr: typeof en = {
     productDetail: 'Ürün',
     productForm: 'Yeni ürün',
     productEdit: 'Ürünü düzenle',
-    productImport: 'İçe ve dışa aktarma',
+    productImport: 'İçe ve dışa aktar',
   },
   import: {
     title: 'Kataloğunuzu aktarın',

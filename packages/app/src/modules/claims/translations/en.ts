@@ -1,7 +1,7 @@
 export const en = {
   title: 'Marketplace returns',
-  waiting_one: 'One marketplace return waits',
-  waiting_other: '{{count}} marketplace returns wait',
+  waiting_one: 'One marketplace return is waiting',
+  waiting_other: '{{count}} marketplace returns are waiting',
   search: 'Order number or parcel barcode',
   open: 'Waiting',
   ended: 'Ended',

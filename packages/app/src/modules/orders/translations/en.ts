@@ -70,6 +70,7 @@ export const en = {
     cancel: 'Cancel order',
     delete: 'Delete draft',
     pack: 'Ship part',
+    packWhole: 'Pack',
     receivePart: 'Receive part',
     openInvoice: 'Open invoice',
     again: 'Order again',

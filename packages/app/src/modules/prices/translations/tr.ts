@@ -120,7 +120,7 @@ export const tr: typeof en = {
     title: 'Fiyat ve risk limiti',
     noList: 'Standart fiyatlar',
     discount: 'Sabit iskonto',
-    discountHint: 'Her yeni ürün satırına kendiliğinden yazılır.',
+    discountHint: 'Her yeni ürün kalemine kendiliğinden yazılır.',
     limitHint:
       'Açık siparişler dahil en fazla borcu. Boş bırakılırsa limit yoktur.',
     ownersOnly: 'Bunu yalnızca işletme sahibi değiştirebilir.',
@@ -151,7 +151,7 @@ export const tr: typeof en = {
     keep: 'Aynı kalsın',
     take: 'Değiştir',
     total: 'Genel toplam',
-    more_one: 'Ve {{count}} satır daha',
-    more_other: 'Ve {{count}} satır daha',
+    more_one: 'Ve {{count}} kalem daha',
+    more_other: 'Ve {{count}} kalem daha',
   },
 };

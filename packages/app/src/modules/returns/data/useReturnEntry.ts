@@ -5,7 +5,7 @@ import {
   itemName,
   itemWithCode,
   nextExchange,
-  oneMoreBack,
+  moreBack,
   readChosenReturn,
   readQuantity,
   takesExchanges,
@@ -22,8 +22,8 @@ import {
 import {isEqual, omit} from 'es-toolkit';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useLocalQuery, useStore, useWorkspace} from '../../../data';
-import {useFormat, useT} from '../../../shared';
-import {useScanOutcome, type ScanOutcome} from '../../orders';
+import {useFormat, useLanguage, useT} from '../../../shared';
+import {splitCount, useScanOutcome, type ScanOutcome} from '../../orders';
 
 export interface ReturnEntry extends ChosenReturn {
   input: ReturnGoodsInput;
@@ -51,11 +51,12 @@ export function useReturnEntry(
   const t = useT('returns');
   const orders = useT('orders');
   const format = useFormat();
+  const language = useLanguage();
   const store = useStore();
   const {workspace} = useWorkspace();
   const [scanned, report] = useScanOutcome();
   const [start] = useState((): ChosenReturn => {
-    const first = oneMoreBack(lines, {typed: {}, given: {}}, firstVariantId);
+    const first = moreBack(lines, {typed: {}, given: {}}, firstVariantId);
     return {
       typed:
         first.outcome === 'packed' ? {[first.line.id]: {qty: first.qty}} : {},
@@ -106,7 +107,8 @@ export function useReturnEntry(
     give(item, givenQty, line.id);
   }
 
-  async function scan(code: string): Promise<void> {
+  async function scan(typed: string): Promise<void> {
+ const {qty: units, term: code} = splitCount(typed, language);
     const item =
       itemWithCode(Object.values(items), code) ??
       (await store.read(itemByCode, code));
@@ -116,7 +118,7 @@ export function useReturnEntry(
         message: orders('editor.unknownCode', {code}),
       });
     const name = itemName(item);
-    const result = oneMoreBack(lines, latest.current, item.variant.id);
+    const result = moreBack(lines, latest.current, item.variant.id, units);
     if (result.outcome === 'packed') {
       type(result.line.id, {qty: result.qty});
       return report({
@@ -126,10 +128,10 @@ export function useReturnEntry(
     }
     report({
       good: false,
-      message: t(`editor.${result.outcome}`, {name}),
+      message: t(result.outcome === 'complete' && units !== '1' ? 'editor.tooMany' : `editor.${result.outcome}`, {name}),
       action: takesExchanges(order) && {
         label: t('exchange.give'),
-        onPress: () => give(item, '1'),
+        onPress: () => give(item, units),
       },
     });
   }

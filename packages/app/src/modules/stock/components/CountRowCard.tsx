@@ -45,7 +45,7 @@ export const CountRowCard = memo(
     const expected = line?.expectedQty ?? item?.variant.stockQty ?? '0';
     const worth =
       line?.value && line.difference !== '0'
-        ? ` · ${format.money(line.value)}`
+        ? ` · ${exact(line.value).gt(0) ? '+' : ''}${format.money(line.value)}`
         : '';
     return (
       <RecordCard

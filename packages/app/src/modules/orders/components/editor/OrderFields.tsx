@@ -41,8 +41,8 @@ export const PartyAndDate = steady(function SteadyPartyAndDate({
           onChange={day => editing.describe({date: day})}
         />
       </Row>
-      {contactId ? (
-        <BalanceLine contactId={contactId} kind={editing.state.kind} />
+      {contact && !contact.walkIn ? (
+        <BalanceLine contactId={contact.id} kind={editing.state.kind} />
       ) : null}
     </Column>
   );
