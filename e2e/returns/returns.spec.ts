@@ -81,9 +81,7 @@ test('scanned goods lead to their sale; damage and a price difference stay on th
   await button(app, 'New return').click();
   await expect(app.getByRole('searchbox')).toBeVisible();
   await app.getByRole('searchbox').click();
-  await scan(app, `99*${mug.barcode}`);
-await expect(app.getByText(/not that many can come back/)).toBeVisible();
-await scan(app, mug.barcode);
+  await scan(app, mug.barcode);
   const sales = shown(app, 'sales').getByRole('button');
   await expect(sales).toHaveText([/Ada Butik/, /Deniz Market/]);
   await tapsOf(button(app, 'Customer'), inSheet(app, /Deniz Market/));
@@ -93,6 +91,8 @@ await scan(app, mug.barcode);
   await expect(shown(app, 'scan-result')).toContainText(
     'no more can come back',
   );
+await scan(app, `99*${mug.barcode}`);
+await expect(app.getByText(/not that many can come back/)).toBeVisible();
   await app.getByRole('checkbox', {name: /^Price difference: T-shirt/}).click();
   await field(app, /^Credit without goods/).fill('301');
   await expect(lineOf(app, 'T-shirt')).toContainText('Only 300.00');

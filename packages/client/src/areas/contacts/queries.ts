@@ -77,7 +77,7 @@ export const contactSums: LocalQuery<
   {count: number; total: Decimal}
 > = {
   name: 'contactSums',
-  reads: ['contacts', 'invoices', 'accountEntries'],
+  reads: ['contacts', 'invoices', 'accountEntries', 'orders'],
   async run({db}, filter) {
     const {count, cents} = await db
       .selectNoFrom([

@@ -26,7 +26,9 @@ export function ContactsScreen({
   const type = params.type === 'supplier' ? 'supplier' : 'customer';
   const archived = params.filter === 'archived';
   const [search, setSearch] = useState('');
-  const filter = {type, search, archived} as const;
+  // A month of a marketplace's shoppers would bury the customers.
+  const withoutShoppers = !archived && !search.trim();
+  const filter = {type, search, archived, withoutShoppers} as const;
   const sums = useLocalQuery(contactSums, filter, {keepPrevious: true}).data;
   const sum = sums && {
     count: word('counts.contacts', format.plural(sums.count)),
