@@ -89,7 +89,10 @@ test('the accountant gets the VAT report and the month in one file', async ({
     lines: [{variantId, qty: 1}],
   });
   const ship = () =>
-    api.addOrder({contactId, lines: [{variantId, qty: 1}]}, ['confirm', 'ship']);
+    api.addOrder({contactId, lines: [{variantId, qty: 1}]}, [
+      'confirm',
+      'ship',
+    ]);
   await ship();
   await api.post('/invoices', {orderId: (await ship()).id});
   await signIn(page, api);
@@ -97,8 +100,12 @@ test('the accountant gets the VAT report and the month in one file', async ({
   await expect(page.getByText('No invoices in this range')).toBeVisible();
   await radio(page, 'This month').click();
   await expect(page.getByTestId('vat')).toContainText('₺40.00VAT to pay');
-  await expect(page.getByText(/^One shipped order has no invoice/)).toBeVisible();
-  await expect(page.getByText(/^One sales invoice is still a draft/)).toBeVisible();
+  await expect(
+    page.getByText(/^One shipped order has no invoice/),
+  ).toBeVisible();
+  await expect(
+    page.getByText(/^One sales invoice is still a draft/),
+  ).toBeVisible();
   await expect(page.getByTestId('vat-salesReturns')).toContainText(
     '20%₺100.00₺20.00',
   );

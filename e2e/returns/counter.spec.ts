@@ -39,8 +39,8 @@ test('a counter sale takes 3 taps with change; offline it is exchanged, and invo
     ),
   ).toBe(3);
   await expect(lastSale).toContainText('issued once connected');
-// The last customer's money is no debt to the next one.
-await expect(shown(app, 'balance-line')).toBeHidden();
+  // The last customer's money is no debt to the next one.
+  await expect(shown(app, 'balance-line')).toBeHidden();
   await tapsOf(
     lastSale.getByRole('button'),
     button(app, 'Return'),

@@ -91,8 +91,8 @@ test('scanned goods lead to their sale; damage and a price difference stay on th
   await expect(shown(app, 'scan-result')).toContainText(
     'no more can come back',
   );
-await scan(app, `99*${mug.barcode}`);
-await expect(app.getByText(/not that many can come back/)).toBeVisible();
+  await scan(app, `99*${mug.barcode}`);
+  await expect(app.getByText(/not that many can come back/)).toBeVisible();
   await app.getByRole('checkbox', {name: /^Price difference: T-shirt/}).click();
   await field(app, /^Credit without goods/).fill('301');
   await expect(lineOf(app, 'T-shirt')).toContainText('Only 300.00');

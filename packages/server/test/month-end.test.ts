@@ -271,19 +271,21 @@ test('dead stock is what has not sold for so many days, at its cost', async () =
     'Shirt 19 1900.00 1140.00 760.00',
     hat,
   ]);
-  expect(await api.get('/reports/dead-stock?withNew=true&days=41&by=variant')).toMatchObject(
-    {
-      rows: [
-        {name: 'Shirt (M / Siyah)', lastSoldOn: '2027-02-28'},
-        {lastSoldOn: null},
-      ],
-    },
-  );
+  expect(
+    await api.get('/reports/dead-stock?withNew=true&days=41&by=variant'),
+  ).toMatchObject({
+    rows: [
+      {name: 'Shirt (M / Siyah)', lastSoldOn: '2027-02-28'},
+      {lastSoldOn: null},
+    ],
+  });
   expect(
     await api.get('/reports/dead-stock?withNew=true&days=41&by=category'),
   ).toMatchObject({rowCount: 1, total: {cost: '1440.00'}});
   expect(
-    await ranked(`dead-stock?withNew=true&days=41&by=colour&productId=${shirt.id}`),
+    await ranked(
+      `dead-stock?withNew=true&days=41&by=colour&productId=${shirt.id}`,
+    ),
   ).toEqual(['Siyah 19 1900.00 1140.00 760.00']);
 });
 

@@ -26,7 +26,11 @@ export function Rail({
   const registry = useRegistry();
   const insets = useSafeAreaInsets();
   const tabs = registry.screens.filter(screen => screen.tab);
-  const entries = [...tabs, ...registry.screens.filter(({rail}) => rail && !rail.last), ...registry.screens.filter(({rail}) => rail?.last)];
+  const entries = [
+    ...tabs,
+    ...registry.screens.filter(({rail}) => rail && !rail.last),
+    ...registry.screens.filter(({rail}) => rail?.last),
+  ];
 
   const [base] = state.routes;
   const tabRoutes = base?.state?.routes;

@@ -110,14 +110,20 @@ async function carryOpening(
   contactId: string,
   type: ContactType,
 ): Promise<void> {
-  const [opening, second] = await openingBalancesOf(context.records, [contactId]);
+  const [opening, second] = await openingBalancesOf(context.records, [
+    contactId,
+  ]);
   if (
     opening &&
     !second &&
     !ORDER_KINDS_OF[type].includes(opening.kind) &&
     opening.shares.length + opening.settledBy.length === 0
   ) {
-    await unsettleEntry(context, opening, openingFor(type, balanceEffectOf(opening)));
+    await unsettleEntry(
+      context,
+      opening,
+      openingFor(type, balanceEffectOf(opening)),
+    );
   }
 }
 

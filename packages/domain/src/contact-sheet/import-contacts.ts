@@ -7,11 +7,7 @@ import {
   updateContactAndOpening,
   type AccountEntry,
 } from '../balances';
-import {
-  createContact,
-  type Contact,
-  type ContactType,
-} from '../contacts';
+import {createContact, type Contact, type ContactType} from '../contacts';
 import {
   exact,
   formatMoney,
@@ -169,7 +165,13 @@ const reversed = (line: ContactLine): ContactLine => ({
 export async function importContacts(
   context: RuleContext,
   sheet: ReadSheet<ContactLine>,
-  {type, suppliersByCode, reverseBalances, language, pause}: ContactImportOptions,
+  {
+    type,
+    suppliersByCode,
+    reverseBalances,
+    language,
+    pause,
+  }: ContactImportOptions,
 ): Promise<ContactImportReport> {
   const {records, workspace} = context;
   const log = new ImportLog(sheet, language);
@@ -193,7 +195,11 @@ export async function importContacts(
       SUPPLIER_CODE.test(each.line.code ?? '');
     const trial = {...context, records: new WorkingSet(records)};
     try {
-      const {before, after} = await saveLine(trial, each, isSupplier ? 'supplier' : type);
+      const {before, after} = await saveLine(
+        trial,
+        each,
+        isSupplier ? 'supplier' : type,
+      );
       const changes =
         before &&
         listedChanges(row, [before, after], workspace.currency, language);
@@ -204,8 +210,8 @@ export async function importContacts(
         records.apply(trial.records.changes());
       }
       if (isSupplier) {
- log.note(row, TAKEN_FOR_SUPPLIER);
-}
+        log.note(row, TAKEN_FOR_SUPPLIER);
+      }
       if (after.archived) {
         log.note(row, STAYS_ARCHIVED);
       }

@@ -72,7 +72,7 @@ export const imports: ModuleFactory = platform => {
           runImport('contacts', call, (context, sheet) =>
             importContacts(context, sheet, {
               type: call.input.type ?? 'customer',
-suppliersByCode: call.input.suppliersByCode ?? false,
+              suppliersByCode: call.input.suppliersByCode ?? false,
               reverseBalances: call.input.reverseBalances ?? false,
               language: call.language,
               pause: takingTurnsWithinHeap(),

@@ -121,7 +121,9 @@ async function deadStock(
   const unsold = await unsoldVariantIds(db, call, from);
   const tally = new RankingTally({...input, sort: 'cost'});
   const isNew = memoize(
-(createdAt: string) => localMoment(new Date(createdAt), timeZone).date >= from);
+    (createdAt: string) =>
+      localMoment(new Date(createdAt), timeZone).date >= from,
+  );
   const unsoldOf = new Map<string, string[]>();
   for await (const item of itemsOf(records, unsold)) {
     const {createdAt} = item.product;

@@ -27,7 +27,7 @@ export function WhoOwesScreen({params}: ScreenProps<'WhoOwes'>): ReactElement {
       {
         icon: 'checkbook',
         label: t('titles.cheques'),
-showLabel: true,
+        showLabel: true,
         onPress: () =>
           navigate('Cheques', {
             direction: kind === 'sales' ? 'received' : 'given',

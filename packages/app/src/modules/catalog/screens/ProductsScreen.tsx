@@ -6,7 +6,6 @@ import {
 } from '@erp/client';
 import {
   ActionMenu,
-  BelowFold,
   Button,
   ChipRow,
   Row,
@@ -215,7 +214,7 @@ export function ProductsScreen({
             ...reorder,
             description: stockText('reorder.description'),
           },
-...priceTools,
+          ...priceTools,
         ]}
         onClose={() => setShowsTools(false)}
       />

@@ -19,7 +19,7 @@ export function ContactImportScreen({
   const {may} = useWorkspace();
   const work = useImport('/imports/contacts', {
     type: params.type === 'supplier' ? 'supplier' : 'customer',
- suppliersByCode: true,
+    suppliersByCode: true,
   });
   const {query} = work.choices;
   const preview = work.preview as ContactImportReport | undefined;

@@ -46,7 +46,7 @@ export function ContactsScreen({
       !wide && {
         icon: 'account-cash-outline',
         label: accountWord('titles.whoOwes'),
-showLabel: true,
+        showLabel: true,
         onPress: () =>
           navigate('WhoOwes', {
             kind: type === 'supplier' ? 'purchase' : 'sales',
@@ -55,7 +55,7 @@ showLabel: true,
       {
         icon: mayEdit ? 'file-import-outline' : 'file-export-outline',
         label: t(mayEdit ? 'titles.contactImport' : 'import.exportTitle'),
-showLabel: wide,
+        showLabel: wide,
         onPress: importFile,
       },
     ],

@@ -100,7 +100,10 @@ export function RunSheet<Row>({
         footer={<Button grow {...{label, icon}} onPress={() => void start()} />}
       >
         <Text>
-          {t('run.ask', {all, fitting: rows.filter(action.appliesTo).length})}
+          {t(rows.every(action.appliesTo) ? 'run.askAll' : 'run.ask', {
+            all,
+            fitting: rows.filter(action.appliesTo).length,
+          })}
         </Text>
       </Sheet>
     );

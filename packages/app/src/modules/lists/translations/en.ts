@@ -45,6 +45,7 @@ export const en = {
     tooMany: 'One PDF holds at most {{most}} documents. Select fewer.',
   },
   run: {
+    askAll: 'This applies to the {{all}} selected.',
     ask: 'This applies to {{fitting}} of the {{all}} selected.',
     progress: '{{at}} of {{all}}',
     stop: 'Stop',

@@ -47,6 +47,7 @@ export const tr: typeof en = {
     tooMany: 'Bir PDF en çok {{most}} belge alır. Daha az kayıt seçin.',
   },
   run: {
+    askAll: 'Seçilen {{all}} kayda uygulanacak.',
     ask: 'Seçilen {{all}} kayıttan {{fitting}} tanesine uygulanacak.',
     progress: '{{at}} / {{all}}',
     stop: 'Durdur',

@@ -6,7 +6,9 @@ import {useAppNavigation} from '../../../shell';
 import {useOpenRepricing} from './useOpenRepricing';
 
 /** For the product list's menu. `filter` is what the list shows. */
-export function usePriceTools(filter: ProductFilter): Array<MenuAction | false> {
+export function usePriceTools(
+  filter: ProductFilter,
+): Array<MenuAction | false> {
   const t = useT('prices');
   const {navigate} = useAppNavigation();
   const reprice = useOpenRepricing();
@@ -15,7 +17,9 @@ export function usePriceTools(filter: ProductFilter): Array<MenuAction | false> 
       icon: 'percent-outline',
       label: t('titles.reprice'),
       description: t(
-        Object.values(filter).some(Boolean) ? 'reprice.filtered' : 'reprice.allProducts',
+        Object.values(filter).some(Boolean)
+          ? 'reprice.filtered'
+          : 'reprice.allProducts',
       ),
       onPress: () => reprice({filter}),
     },

@@ -26,7 +26,8 @@ export function UnbilledNotices({
   const scope = {kind, ...range};
   const {fulfilled} = ORDER_KIND_RULES[kind];
   const orders = countOf(useLocalQuery(orderTallies, scope).data, fulfilled);
-  const drafts = countOf(useLocalQuery(invoiceTallies, scope).data, 'draft');
+  // A draft has no date yet.
+  const drafts = countOf(useLocalQuery(invoiceTallies, {kind}).data, 'draft');
   const label = t('unbilled.show');
   return (
     <>
@@ -34,14 +35,20 @@ export function UnbilledNotices({
         <Notice
           tone="caution"
           message={t(`unbilled.${kind}.orders`, {count: orders})}
-          action={{label, onPress: () => navigate('Orders', {...scope, filter: fulfilled})}}
+          action={{
+            label,
+            onPress: () => navigate('Orders', {...scope, filter: fulfilled}),
+          }}
         />
       )}
       {drafts > 0 && (
         <Notice
           tone="caution"
           message={t(`unbilled.${kind}.drafts`, {count: drafts})}
-          action={{label, onPress: () => navigate('Invoices', {...scope, filter: 'draft'})}}
+          action={{
+            label,
+            onPress: () => navigate('Invoices', {kind, filter: 'draft'}),
+          }}
         />
       )}
     </>

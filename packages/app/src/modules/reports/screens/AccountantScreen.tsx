@@ -24,7 +24,10 @@ export function AccountantScreen({
       header={panel}
       footer={isValid && <DownloadBar range={range} />}
     >
-      {isValid && ORDER_KINDS.map(kind => <UnbilledNotices key={kind} {...{kind, range}} />)}
+      {isValid &&
+        ORDER_KINDS.map(kind => (
+          <UnbilledNotices key={kind} {...{kind, range}} />
+        ))}
       {isValid && (
         <ServerFigures answer={answer}>
           {report => <VatSections report={report} />}

@@ -73,14 +73,14 @@ export function DashboardScreen(): ReactElement {
             subtitle={t('links.returns')}
             onPress={() => navigate('Returns')}
           />
-        <ListRow
+          <ListRow
             icon="chart-box-outline"
             title={t('titles.reports')}
             subtitle={t('links.reports')}
             onPress={() => navigate('Reports')}
           />
           <ReportLinks />
-          </Card>
+        </Card>
       </BelowFold>
     </ScrollScreen>
   );

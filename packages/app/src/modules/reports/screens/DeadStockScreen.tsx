@@ -97,7 +97,9 @@ export function DeadStockScreen({
         label={t('dead.withNew')}
         hint={t('dead.withNewHint', {days})}
         value={withNew}
-        onChange={isOn => setParams<'DeadStock'>({withNew: isOn ? 'true' : undefined})}
+        onChange={isOn =>
+          setParams<'DeadStock'>({withNew: isOn ? 'true' : undefined})
+        }
       />
       <ServerFigures answer={answer}>{figures}</ServerFigures>
     </ScrollScreen>

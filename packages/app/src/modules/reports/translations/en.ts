@@ -78,15 +78,19 @@ export const en = {
     show: 'Show',
     sales: {
       orders_one: 'One shipped order has no invoice yet, and is left out.',
-      orders_other: '{{count}} shipped orders have no invoice yet, and are left out.',
+      orders_other:
+        '{{count}} shipped orders have no invoice yet, and are left out.',
       drafts_one: 'One sales invoice is still a draft, and is left out.',
-      drafts_other: '{{count}} sales invoices are still drafts, and are left out.',
+      drafts_other:
+        '{{count}} sales invoices are still drafts, and are left out.',
     },
     purchase: {
       orders_one: 'One received order has no invoice yet, and is left out.',
-      orders_other: '{{count}} received orders have no invoice yet, and are left out.',
+      orders_other:
+        '{{count}} received orders have no invoice yet, and are left out.',
       drafts_one: 'One purchase invoice is still a draft, and is left out.',
-      drafts_other: '{{count}} purchase invoices are still drafts, and are left out.',
+      drafts_other:
+        '{{count}} purchase invoices are still drafts, and are left out.',
     },
   },
   ranking: {
@@ -125,8 +129,8 @@ export const en = {
     net: 'At sale prices, without VAT',
     margin: 'Margin if sold',
     withNew: 'New products too',
-withNewHint: 'Those added in the last {{days}} days',
-held: '{{qty}} lying unsold',
+    withNewHint: 'Those added in the last {{days}} days',
+    held: '{{qty}} lying unsold',
     neverSold: 'No sale of these yet',
     lastSold: 'Last sold {{date}}',
     none: 'No stock has gone {{days}} days without a sale',

@@ -77,20 +77,28 @@ export const tr: typeof en = {
     packing: 'İndiriliyor… {{percent}}',
   },
   unbilled: {
-show: 'Göster',
-sales: {
-orders_one: 'Sevk edilen {{count}} sipariş henüz faturalanmadığı için dahil değil.',
-orders_other: 'Sevk edilen {{count}} sipariş henüz faturalanmadığı için dahil değil.',
-drafts_one: '{{count}} satış faturası hâlâ taslak olduğu için dahil değil.',
-drafts_other: '{{count}} satış faturası hâlâ taslak olduğu için dahil değil.',
-},
-purchase: {
-orders_one: 'Teslim alınan {{count}} sipariş henüz faturalanmadığı için dahil değil.',
-orders_other: 'Teslim alınan {{count}} sipariş henüz faturalanmadığı için dahil değil.',
-drafts_one: '{{count}} alış faturası hâlâ taslak olduğu için dahil değil.',
-drafts_other: '{{count}} alış faturası hâlâ taslak olduğu için dahil değil.',
-},
-},
+    show: 'Göster',
+    sales: {
+      orders_one:
+        'Sevk edilen {{count}} sipariş henüz faturalanmadığı için dahil değil.',
+      orders_other:
+        'Sevk edilen {{count}} sipariş henüz faturalanmadığı için dahil değil.',
+      drafts_one:
+        '{{count}} satış faturası hâlâ taslak olduğu için dahil değil.',
+      drafts_other:
+        '{{count}} satış faturası hâlâ taslak olduğu için dahil değil.',
+    },
+    purchase: {
+      orders_one:
+        'Teslim alınan {{count}} sipariş henüz faturalanmadığı için dahil değil.',
+      orders_other:
+        'Teslim alınan {{count}} sipariş henüz faturalanmadığı için dahil değil.',
+      drafts_one:
+        '{{count}} alış faturası hâlâ taslak olduğu için dahil değil.',
+      drafts_other:
+        '{{count}} alış faturası hâlâ taslak olduğu için dahil değil.',
+    },
+  },
   ranking: {
     groupBy: 'Gruplama',
     by: {
@@ -127,8 +135,8 @@ drafts_other: '{{count}} alış faturası hâlâ taslak olduğu için dahil değ
     net: 'Satış fiyatıyla, KDV hariç',
     margin: 'Satılırsa kâr',
     withNew: 'Yeni ürünler de',
-withNewHint: 'Son {{days}} günde eklenenler',
-held: '{{qty}} hareketsiz',
+    withNewHint: 'Son {{days}} günde eklenenler',
+    held: '{{qty}} hareketsiz',
     neverSold: 'Bunlardan hiç satılmadı',
     lastSold: 'Son satış {{date}}',
     none: '{{days}} gündür satılmayan stok yok',

@@ -108,7 +108,7 @@ export function useReturnEntry(
   }
 
   async function scan(typed: string): Promise<void> {
- const {qty: units, term: code} = splitCount(typed, language);
+    const {qty: units, term: code} = splitCount(typed, language);
     const item =
       itemWithCode(Object.values(items), code) ??
       (await store.read(itemByCode, code));
@@ -128,7 +128,12 @@ export function useReturnEntry(
     }
     report({
       good: false,
-      message: t(result.outcome === 'complete' && units !== '1' ? 'editor.tooMany' : `editor.${result.outcome}`, {name}),
+      message: t(
+        result.outcome === 'complete' && units !== '1'
+          ? 'editor.tooMany'
+          : `editor.${result.outcome}`,
+        {name},
+      ),
       action: takesExchanges(order) && {
         label: t('exchange.give'),
         onPress: () => give(item, units),

@@ -41,7 +41,7 @@ export const en = {
     withoutVat: 'Credit without goods, excl. VAT',
     scanned: '{{name}}: {{qty}} coming back',
     complete: '{{name}}: no more can come back',
-tooMany: '{{name}}: not that many can come back',
+    tooMany: '{{name}}: not that many can come back',
     notOnOrder: '{{name}} is not on this order',
     all: 'Everything',
     details: 'Reason, date and document',

@@ -47,7 +47,7 @@ export const tr: typeof en = {
     withoutVat: 'Ürünsüz iade tutarı, KDV hariç',
     scanned: '{{name}}: {{qty}} iade ediliyor',
     complete: '{{name}}: daha fazlası iade edilemez',
-tooMany: '{{name}}: bu kadarı iade edilemez',
+    tooMany: '{{name}}: bu kadarı iade edilemez',
     notOnOrder: '{{name}} bu siparişte yok',
     all: 'Tamamı',
     details: 'Neden, tarih ve belge',

@@ -8,7 +8,8 @@ import {
   toLineInput,
   withBackorders,
   ZERO,
-  shipsWhole, type OrderAction,
+  shipsWhole,
+  type OrderAction,
   type OrderLineInput,
   type Shortage,
   type StepAlternative,
@@ -178,7 +179,11 @@ export function useOrderActions(view: OrderView): {
   const onClose = (): void => setAsking(undefined);
   return {
     actionOf: name => ({
-      label: t(name === 'pack' && shipsWhole(order) ? 'actions.packWhole' : `actions.${name}`),
+      label: t(
+        name === 'pack' && shipsWhole(order)
+          ? 'actions.packWhole'
+          : `actions.${name}`,
+      ),
       icon: ICONS[name],
       onPress: handlers[name],
     }),
