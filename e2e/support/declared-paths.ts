@@ -10,7 +10,7 @@ export function declaredPaths(): string[] {
     .flatMap(file => [
       ...fs
         .readFileSync(`${modules}/${file}`, 'utf8')
-        .matchAll(/path: '(.*)'/g),
+        .matchAll(/path: '([^']*)'/g),
     ])
     .map(([, path]) => `/${path}`);
 }

@@ -1,4 +1,4 @@
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {deviceOf, expectSettled, serverForFile, shopOn} from './support';
 
 const server = serverForFile();
@@ -10,8 +10,14 @@ test('counts and shipments keep their true order on devices whose clocks are slo
     stockQty: 20,
   });
   const colleague = await deviceOf(api);
-  const count = (on, countedQty) =>
-    on.run('adjustStock', {variantId: small.id, countedQty});
+  // A device knows the server's time only to within an answer's delay, so a count takes a while.
+  vi.useFakeTimers({toFake: ['Date'], shouldAdvanceTime: true});
+  onTestFinished(() => void vi.useRealTimers());
+  async function count(on, countedQty) {
+    vi.setSystemTime(Date.now() + 20_000);
+    await on.run('adjustStock', {variantId: small.id, countedQty});
+    vi.setSystemTime(Date.now() + 20_000);
+  }
   const shipOnServer = qty =>
     api.addOrder({contactId: contact.id, lines: [{variantId: small.id, qty}]}, [
       'confirm',

@@ -154,12 +154,17 @@ for (const [viewport, colorScheme] of [
         faults.push(...(await seriousFaults(page, String(await titles()))));
       }
       for (const [url, ...buttons] of ways) {
-        await page.goto(url);
+        await Promise.all([
+          // A count cannot be posted until the server has compared it.
+          url.endsWith('differing') && page.waitForResponse(/\/review$/),
+          page.goto(url),
+        ]);
         for (const [at, name] of buttons.entries()) {
           const button = (at > 0 ? dialog : page).getByRole('button', {
             name,
             exact: true,
           });
+          await expect(button.first()).not.toHaveAttribute('aria-busy', 'true');
           await audit(() => button.first().click());
         }
       }
