@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import {omit} from 'es-toolkit';
 import {describe, expect, test} from 'vitest';
 import {referenceFile} from '../../../../scripts/lib/programs.js';
 import {HepsiburadaClient} from '../../src/modules/integrations/marketplaces/clients/hepsiburada';
@@ -117,6 +118,7 @@ describe('the sample bodies', () => {
 
   test('Hepsiburada: open lines, a package and its order say the same things', async () => {
     const {hepsiburada, hb, answer} = await clients();
+    answer(hepsiburada, 'paymentawaiting', 'hepsiburada-orders-empty');
     answer(hepsiburada, '/orders/', 'hepsiburada-orders-page');
     answer(hepsiburada, '/packages/', 'hepsiburada-packages-page');
     const fromLists = await pullAll(hb);
@@ -147,6 +149,7 @@ describe('the sample bodies', () => {
     });
 
     answer(hepsiburada, 'ordernumber/4900000003', 'hepsiburada-order-detail');
+    answer(hepsiburada, 'paymentawaiting', 'hepsiburada-orders-empty');
     answer(hepsiburada, '/orders/', 'hepsiburada-orders-empty');
     answer(hepsiburada, '/packages/', 'hepsiburada-packages-page');
     answer(hepsiburada, '/packages/', 'hepsiburada-packages-empty');
@@ -170,7 +173,7 @@ describe('the sample bodies', () => {
     );
   });
 
-  test('Hepsiburada: stock goes out as in the sample, and its result is read', async () => {
+  test('Hepsiburada: stock goes out as in the sample but without our SKU, and its result is read', async () => {
     const {hepsiburada, hb, answer} = await clients();
     answer(hepsiburada, 'uploads/id', 'hepsiburada-stock-batch-result');
     answer(hepsiburada, 'stock-uploads', 'hepsiburada-stock-push-reply');
@@ -180,7 +183,9 @@ describe('the sample bodies', () => {
     ];
     const id = await hb.pushStock(levels);
     expect(hepsiburada.requests[0].body).toEqual(
-      sample('hepsiburada-stock-push-request'),
+      sample('hepsiburada-stock-push-request').map(level =>
+        omit(level, ['merchantSku']),
+      ),
     );
     expect([...(await hb.readPushResult(id, levels))!]).toEqual([
       ['HBCV0000ZZ0900', 'ProductNotFound'],
