@@ -52,7 +52,7 @@ export const Button = steadyControl(function SteadyButton({
   const {resting, act} = useDoubleTapGuard(label, onPress);
   const {press, working} = useSinglePress(act);
   const waiting = busy || working;
-  const isSlow = useIsSlow(waiting);
+  const isSlow = useIsSlow(working);
   const isMain = variant === 'filled' && !compact;
   const color = isMain ? ON_MAIN_ACTION : colors.text;
   return (
@@ -71,7 +71,7 @@ export const Button = steadyControl(function SteadyButton({
         style,
       ]}
     >
-      {isSlow ? (
+      {busy || isSlow ? (
         <ActivityIndicator aria-hidden size={20} color={color} />
       ) : (
         icon && <Icon name={icon} size={20} color={color} />
