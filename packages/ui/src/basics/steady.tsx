@@ -33,7 +33,10 @@ export const steady = <Props extends object>(
 ): FunctionComponent<Props> =>
   memo(Component, isSame as (before: object, after: object) => boolean);
 
-/** One function for a component's lifetime, which calls the handler of its latest render. */
+/**
+ * One function for a component's lifetime, which calls the handler of its latest render.
+ * React 19.2's `useEffectEvent` keeps the first one in a memoised component.
+ */
 export function useSteadyHandler<Args extends unknown[], Result>(
   handler: (...args: Args) => Result,
 ): (...args: Args) => Result {

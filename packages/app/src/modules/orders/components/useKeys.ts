@@ -1,5 +1,6 @@
+import {useSteadyHandler} from '@erp/ui';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import {Platform} from 'react-native';
 
 const MODIFIERS = ['Control', 'Meta'];
@@ -21,7 +22,7 @@ export function useKeys(
   onStrayText?: () => void,
 ): void {
   const navigation = useNavigation();
-  const handle = useEffectEvent((event: KeyboardEvent): void => {
+  const handle = useSteadyHandler((event: KeyboardEvent): void => {
     if (!navigation.isFocused()) return;
     const chord = event.ctrlKey || event.metaKey;
     const shortcut = `${chord ? 'Ctrl+' : ''}${event.key}`;
@@ -41,14 +42,13 @@ export function useKeys(
   });
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    const listener = (event: KeyboardEvent): void => handle(event);
     const forget = (): void => (lastShortcut = undefined);
     // Text fields stop their keys from bubbling.
-    window.addEventListener('keydown', listener, true);
+    window.addEventListener('keydown', handle, true);
     window.addEventListener('pointerdown', forget, true);
     return () => {
-      window.removeEventListener('keydown', listener, true);
+      window.removeEventListener('keydown', handle, true);
       window.removeEventListener('pointerdown', forget, true);
     };
-  }, []);
+  }, [handle]);
 }
