@@ -101,6 +101,7 @@ test("a category's count weighs, recounts, turns other goods away and zeroes onl
   await button(app, 'Review').click();
   await button(app, 'Count as 0').click();
   await inSheet(app, 'Count as 0').click();
+  await expect(app.getByRole('dialog')).toBeHidden();
   await expect(shown(app, 'count-totals')).toContainText(
     '3 differences have no cost',
   );

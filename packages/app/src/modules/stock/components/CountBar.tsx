@@ -142,7 +142,7 @@ export function CountBar({
               grow
               label={t('review.post')}
               busy={isComparing}
-              disabled={done === 0}
+              disabled={isComparing || done === 0}
               onPress={() => setReviewed(progress)}
             />
           )
