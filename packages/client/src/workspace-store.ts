@@ -41,9 +41,6 @@ export type Loose<Input> = Input extends string | number
       : Input
   : {[Field in keyof Input]: Loose<Input[Field]>};
 
-/** A change is on disk already, and sending it takes the database and the thread that showing it needs. */
-const SHOW_FIRST_MS = 150;
-
 interface StoreSettings {
   platform: Platform;
   name: string;
@@ -142,7 +139,7 @@ export class WorkspaceStore {
       const result = await this.local.exclusively(() =>
         enqueue(this.local, this.replayOptions(), name, payload, seen),
       );
-      setTimeout(this.syncer.request, SHOW_FIRST_MS);
+      this.syncer.request();
       return result;
     }) as Promise<ResultOf<Name>>;
   }
