@@ -52,7 +52,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <ScrollScreen maxWidth={PAGE_WIDTH} onRefresh={refresh}>
       {steps.data && <FirstSteps done={steps.data} />}
-      {steps.data?.products && <CounterButtons />}
+      {steps.data?.products !== false && <CounterButtons />}
       <ToPackCard />
       <OpenClaimsCard />
       <OnceDownloaded stage="isComplete">
