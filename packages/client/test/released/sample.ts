@@ -19,6 +19,9 @@ const RESOURCES = [
   'stock-movements',
   'orders',
   'invoices',
+  'price-lists',
+  'returns',
+  'stock-counts',
   'api-keys',
 ];
 

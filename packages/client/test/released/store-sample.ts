@@ -8,6 +8,7 @@ import Sqlite from 'better-sqlite3';
 import {inRoot, readJson} from '../../../../scripts/lib/project.js';
 import {ApiUser} from '../../../server/test/support/api-user';
 import {PROFILE} from '../../../server/test/support/e-invoice-scene';
+import {addPhoto} from '../../../server/test/support/photos';
 import {ServerProcess} from '../../../server/test/support/server-process';
 import {Device} from '../support/device';
 import {
@@ -43,7 +44,8 @@ const {key: apiKey} = await api.post('/api-keys', {
   role: 'viewer',
 });
 const contact = await api.addContact({name: 'Işık Gıda', type: 'both'});
-const [small, medium] = (await api.addProduct()).variants;
+const product = await api.addProduct();
+const [small, medium] = product.variants;
 const order = (qty: number, kind = 'sales') => ({
   kind: kind as 'sales',
   contactId: contact.id,
@@ -56,6 +58,31 @@ await api.post(`/invoices/${invoice.id}/payments`, {
 });
 await api.addOrder(order(5, 'purchase'), ['confirm', 'receive']);
 await api.addOrder(order(2), ['confirm']);
+await addPhoto(api, product);
+const list = await api.post('/price-lists', {name: 'Bayi'});
+await api.put(`/price-lists/${list.id}/prices`, {
+  prices: [{productId: product.id, price: 90}],
+});
+await api.post('/orders', {
+  ...order(1),
+  pricesIncludeVat: true,
+  discountAmount: 10,
+  lines: [...order(1).lines, {description: 'Kargo', qty: 1, unitPrice: 40}],
+});
+await api.post('/returns', {
+  invoiceId: invoice.id,
+  lines: [{variantId: small.id, qty: 1, restock: false}],
+});
+await api.post('/account-payments', {
+  contactId: contact.id,
+  kind: 'sales',
+  amount: 500,
+  method: 'cash',
+});
+const count = await api.post('/stock-counts');
+await api.post(`/stock-counts/${count.id}/lines`, {
+  lines: [{variantId: small.id, qty: 3}],
+});
 
 const device = await Device.of(api);
 await api.addProduct({sku: 'TAKEN'});
