@@ -9,7 +9,7 @@ export default defineConfig({
   workers: Math.min(os.availableParallelism(), 8),
   projects: [
     {name: 'journeys', testIgnore: '*.ci.spec.ts'},
-    {name: 'ci', testMatch: '*.ci.spec.ts', timeout: 600_000},
+    {name: 'ci', testMatch: '*.ci.spec.ts', timeout: 1_200_000},
   ],
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,

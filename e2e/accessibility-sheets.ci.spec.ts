@@ -126,7 +126,6 @@ for (const [viewport, colorScheme] of [
       api,
       server,
     }) => {
-      test.setTimeout(600_000);
       const trendyol = await new TrendyolStandIn(0).start();
       await server.restart({
         TRENDYOL_URL: trendyol.url,

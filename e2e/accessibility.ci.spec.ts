@@ -97,7 +97,6 @@ for (const [locale, viewport] of [
     test.use({locale, viewport});
 
     test('no screen has a serious accessibility fault', async ({page, api}) => {
-      test.setTimeout(400_000);
       const records = await recordScreens(api);
       expect(
         [...SIGNED_OUT, ...WITHOUT_PARAMETERS, ...Object.keys(records)].sort(),

@@ -15,7 +15,6 @@ import {
 test('the 0.1.0 web app brings its unsent changes through an upgrade of the server', async ({
   page,
 }) => {
-  test.setTimeout(1_200_000);
   const server = await ServerProcess.create();
   server.program = releasedProgram('0.1.0');
   await server.start();

@@ -52,7 +52,9 @@ test.each(RELEASES)(
         entries.filter(
           each => each.invoiceId === id && each.type === 'payment',
         ),
-      ).toHaveLength(payments.filter(each => !each.voidedAt && !each.sourceId).length);
+      ).toHaveLength(
+        payments.filter(each => !each.voidedAt && !each.sourceId).length,
+      );
       expect((await api.get(`${route}?from=2999-01-01`)).closing).toBe(closing);
     }
     const byKey = Object.assign(server.stranger(), {accessToken: apiKey});
