@@ -25,7 +25,7 @@ test('the e-invoice profile and the workspace’s details offer Keep mine and Ta
   await expect(field(app, 'Tax office')).toBeHidden();
 
   await app.goto('/settings/workspace');
-  const name = app.getByRole('textbox', {name: /name/i});
+  const name = app.getByRole('textbox', {name: 'Company name'});
   await name.fill('Mine Ltd');
   await api.patch(`/workspaces/${api.workspace.id}`, {
     baseVersion: 1,
