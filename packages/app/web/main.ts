@@ -1,5 +1,3 @@
-// First, so that its worker starts before the rest of the app is run.
-import '../src/device/database';
 import {AppRegistry} from 'react-native';
 import {App} from '../src/App';
 

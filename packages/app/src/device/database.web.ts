@@ -1,21 +1,17 @@
 import type {Databases} from '@erp/client';
 import {wrap} from 'comlink';
 import type {DatabaseWorker} from './databaseWorker.web';
-import {delay} from 'es-toolkit';
 
-const WORKER_START_MS = 30;
-
-// Started at once, so that SQLite compiles while the app's script runs.
+// Started at once, so that SQLite compiles while the first screen is drawn.
 const worker = wrap<DatabaseWorker>(
   new Worker(new URL('./databaseWorker.web.ts', import.meta.url), {
     type: 'module',
   }),
 );
 
-const reportVisibility = (): Promise<void> => worker.setHidden(document.hidden);
+const reportVisibility = (): void => void worker.setHidden(document.hidden);
 document.addEventListener('visibilitychange', reportVisibility);
-// A browser starts a worker only while the page runs no script.
-await Promise.race([reportVisibility(), delay(WORKER_START_MS)]);
+reportVisibility();
 
 export const databases: Databases = {
   async open(name) {
