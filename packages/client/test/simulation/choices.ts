@@ -34,7 +34,7 @@ export function promisedByKeepMine({entity, current, differences}: Conflict) {
     if (field) (part ? parts[part.content.id] : promised)[field] = mine;
     else if (!mine) delete parts[part.content.id];
     else {
-      const {stockQty, ...shown} = JSON.parse(JSON.stringify(mine));
+      const {stockQty, archived, ...shown} = JSON.parse(JSON.stringify(mine));
       parts[part.content.id] = expect.objectContaining(shown);
     }
   }

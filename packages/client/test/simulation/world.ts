@@ -16,6 +16,12 @@ import {
 } from './choices';
 import {commandsOnOneRecord, randomCommand} from './commands';
 
+const STEPS_IN = {
+  sellOrder: ['confirmOrder', 'shipOrder'],
+  shipAndInvoice: ['shipOrder', 'createInvoice'],
+  billOrder: ['createInvoice'],
+};
+
 /** Three people in one shop, on a bad network. */
 export class World {
   /** Every command that a device accepted, by its id in the queue. */
@@ -55,7 +61,9 @@ export class World {
       !this.taken.has(id) &&
       !['adjustStock', 'recordPayment'].includes(command) &&
       others.some(
-        each => each.command === command && each.entityId === entityId,
+        each =>
+          each.entityId === entityId &&
+          (each.command === command || STEPS_IN[each.command]?.includes(command)),
       )
     );
   }

@@ -76,6 +76,8 @@ export async function readChanges(
     stretch.part === 'past'
       ? [sql`order by seq desc`, sql`min(seq)`, sql`seq >=`]
       : [sql`order by seq`, sql`max(seq)`, sql`seq <=`];
+  // SQLite plans a statement anew each time that a bare limit is bound.
+  const limit = sql`limit cast(${most} as integer)`;
   const after = (collection: Collection): RawBuilder<unknown> =>
     sql`from ${sql.table(TABLE_OF[collection])}
       where workspace_id = ${workspaceId} and ${within(stretch, collection)}`;
@@ -87,9 +89,9 @@ export async function readChanges(
       select ${furthest} as last from (
         ${all(
           collection => sql`select seq from
-            (select seq ${after(collection)} ${order} limit ${most}) as own`,
+            (select seq ${after(collection)} ${order} ${limit}) as own`,
         )}
-        ${order} limit ${most}
+        ${order} ${limit}
       ) as merged
     ), by_bytes as (
       select ${furthest} as last from (
