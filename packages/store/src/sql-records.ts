@@ -67,11 +67,11 @@ export class SqlRecords implements RecordReader {
     limit = Number.MAX_SAFE_INTEGER,
   ): Promise<Array<RecordOf<Name>>> {
     const {table, key} = placeOf(collection, lookup);
-    // Unlike `like`, a range uses the index in any collation.
+    // Unlike `like`, a range uses the index in any collation. A bare limit would be planned anew each time.
     const rows = await selectRows<{data: string}>(
       this.db,
       `select data from ${table} where workspace_id = ? and ${key} between ? and ?
-        order by ${key}, id limit ?`,
+        order by ${key}, id limit cast(? as bigint)`,
       [this.workspaceId, prefix, `${prefix}z`, limit],
     );
     return parseRows(collection, rows);
