@@ -14,7 +14,12 @@ const halfTheCores = Math.ceil(os.availableParallelism() / 2);
 const projects = process.env.CI ? [] : ['--project=!server-postgres'];
 const vitest = {
   name: 'vitest',
-  args: [toolScript('vitest'), 'run', `--maxWorkers=${halfTheCores + 1}`, ...projects],
+  args: [
+    toolScript('vitest'),
+    'run',
+    `--maxWorkers=${halfTheCores + 1}`,
+    ...projects,
+  ],
   env: {WITHOUT_CI_TESTS: 'true'},
 };
 const jest = {

@@ -15,7 +15,7 @@ test('a last sale is the latest order that is confirmed or shipped, and still ha
   const sell = (daysAgo, lines, steps) =>
     api.addOrder({contactId, lines, date: addDays(today, -daysAgo)}, steps);
   const lastSales = async () =>
-    (await api.get('/reports/dead-stock?days=5&by=variant')).rows
+    (await api.get('/reports/dead-stock?days=5&by=variant&withNew=true')).rows
       .map(row => `${row.name} ${row.lastSoldOn}`)
       .sort();
 

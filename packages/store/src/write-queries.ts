@@ -20,13 +20,6 @@ export type StoredChange = Change & {seq?: number};
 
 export type Pack = (json: string) => Parameter;
 
-/** How the server saves room. */
-export interface Thrift {
-  pack?: Pack;
-  /** Whether nothing will look for the record by this key of a link. */
-  sparesLink?(record: AnyRecord, key: string): boolean;
-}
-
 const asText: Pack = json => json;
 
 function upsert(
@@ -71,7 +64,6 @@ function* relink(
   workspaceId: string,
   {table, keyColumn, idColumn, keysOf}: LinkTable,
   changes: StoredChange[],
-  spares: Thrift['sparesLink'],
 ): Generator<CompiledQuery> {
   const keysIn = (record: AnyRecord | null): string[] =>
     record ? uniq(compact(keysOf(record))) : [];
@@ -80,9 +72,7 @@ function* relink(
     const was = keysIn(before);
     const is = keysIn(record);
     for (const key of difference(is, was)) {
-      if (!spares?.(record as AnyRecord, key)) {
-        added.push([workspaceId, key, id]);
-      }
+      added.push([workspaceId, key, id]);
     }
     for (const gone of chunk(difference(was, is), ROWS_PER_QUERY)) {
       yield statement(
@@ -112,7 +102,7 @@ export function* writeQueries(
   db: QueryExecutorProvider,
   workspaceId: string,
   changes: StoredChange[],
-  {pack = asText, sparesLink}: Thrift = {},
+  pack: Pack = asText,
 ): Generator<CompiledQuery> {
   const groups = groupBy(changes, change => change.collection);
   for (const collection of Object.keys(groups) as Collection[]) {
@@ -126,7 +116,7 @@ export function* writeQueries(
       );
     }
     for (const link of LINKS_OF[collection]) {
-      yield* relink(db, workspaceId, link, groups[collection], sparesLink);
+      yield* relink(db, workspaceId, link, groups[collection]);
     }
   }
 }

@@ -63,7 +63,8 @@ export class World {
       others.some(
         each =>
           each.entityId === entityId &&
-          (each.command === command || STEPS_IN[each.command]?.includes(command)),
+          (each.command === command ||
+            STEPS_IN[each.command]?.includes(command)),
       )
     );
   }

@@ -69,6 +69,7 @@ export const variants = kindOf<Variant>()({
 export const movements = kindOf<StockMovement>()({
   route: '/stock-movements',
   onDevices: false,
+  isPacked: true,
   texts: {variantId: movement => movement.variantId},
   serverIndexes: {by_variant: '(workspace_id, variant_id, seq)'},
 });

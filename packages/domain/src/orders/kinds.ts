@@ -53,7 +53,6 @@ export const orders = kindOf<Order>()({
     costCents: order => costCentsOf(order).cost,
     uncostedCents: order => costCentsOf(order).uncosted,
   },
-  // The server leaves out a sale's links to variants whose stock has moved.
   links: {
     variantId: {
       table: 'order_variants',

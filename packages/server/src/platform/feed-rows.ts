@@ -11,7 +11,7 @@ export const PAGE_BYTES = 2 * 1024 * 1024;
 export const RECORD_BYTES = sql<number>`coalesce(octet_length(data), 0)`;
 
 /** The same for records that may be packed: the size of their JSON. */
-function jsonBytes(db: Db): RawBuilder<number> {
+export function jsonBytes(db: Db): RawBuilder<number> {
   return db.getExecutor().adapter instanceof SqliteAdapter
     ? sql`iif(typeof(data) = 'blob', unpacked_bytes(data), ${RECORD_BYTES})`
     : RECORD_BYTES;

@@ -3,10 +3,11 @@ import {parseRows} from '@erp/store';
 import {sql, type RawBuilder} from 'kysely';
 import {
   firstPageOf,
+  jsonBytes,
   memberRoute,
   pageFields,
-  RECORD_BYTES,
   toPage,
+  type Db,
   type FeedRow,
   type Platform,
   type Route,
@@ -19,6 +20,7 @@ interface Filter {
 
 /** The next `most` movements on one side of `seq`, nearest first. */
 function movementsBeside(
+  db: Db,
   workspaceId: string,
   {variantId, productId}: Filter,
   side: '<' | '>',
@@ -33,7 +35,7 @@ function movementsBeside(
   );
   const ofProduct = sql`and variants.workspace_id = ${workspaceId}
     and variants.product_id = ${productId} and variant_id = variants.id`;
-  return sql`select id, seq, data, ${RECORD_BYTES} as bytes from movements
+  return sql`select id, seq, data, ${jsonBytes(db)} as bytes from movements
     where workspace_id = ${workspaceId} and seq in (
       select movements.seq from ${from} where movements.workspace_id = ${workspaceId}
         and movements.seq ${sql.raw(side)} ${seq}
@@ -63,7 +65,14 @@ export function movementListRoute({feeds, history, database}: Platform): Route {
         seq: number,
         most: number,
       ): Promise<FeedRow[]> => {
-        const query = movementsBeside(workspaceId, input, side, seq, most);
+        const query = movementsBeside(
+          database.reader,
+          workspaceId,
+          input,
+          side,
+          seq,
+          most,
+        );
         return (await query.execute(database.reader)).rows;
       };
       if (!input.newestFirst) {

@@ -29,7 +29,6 @@ import {
   type Platform,
   type Route,
 } from '../../platform';
-import {lastSales} from './last-sales';
 
 const ITEMS_PER_READ = 250;
 
@@ -111,6 +110,21 @@ async function unsoldVariantIds(
   return [...unsold];
 }
 
+async function lastSaleOf(
+  db: Db,
+  workspaceId: string,
+  variantIds: string[],
+): Promise<CalendarDate | null> {
+  const {rows} = await sql<{date: CalendarDate | null}>`
+    select max(date) as date from order_variants as sold cross join orders
+    where sold.workspace_id = ${workspaceId} and variant_id in (${sql.join(variantIds)})
+      and orders.workspace_id = ${workspaceId} and orders.id = sold.order_id
+      and kind = 'sales' and status in (${sql.join(BOOKED_ORDER_STATUSES)})`.execute(
+    db,
+  );
+  return rows[0]?.date ?? null;
+}
+
 async function deadStock(
   {database: {reader: db}, clock}: Platform,
   call: MemberCall<InferType<typeof deadStockSchema>>,
@@ -134,13 +148,12 @@ async function deadStock(
     unsoldOf.set(item.product.id, siblings);
   }
   const ranking = tally.ranking();
-  const lastSaleOf = await lastSales(db, call);
   const letOthersIn = takingTurns();
   for (const row of ranking.rows) {
     const ids = row.variantId
       ? [row.variantId]
       : unsoldOf.get(row.productId ?? '');
-    row.lastSoldOn = ids && (await lastSaleOf(ids));
+    row.lastSoldOn = ids && (await lastSaleOf(db, workspaceId, ids));
     await letOthersIn();
   }
   return ranking;

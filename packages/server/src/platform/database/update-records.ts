@@ -30,7 +30,7 @@ async function rewrite(
     .execute();
   for (const {id} of heads) {
     await forStoredRecords(db, id, collection, changes =>
-      runAll(db, writeQueries(db, id, changes, {pack})),
+      runAll(db, writeQueries(db, id, changes, pack)),
     );
   }
 }

@@ -1,5 +1,5 @@
 import {load, WorkingSet, type Counters, type RecordReader} from '@erp/domain';
-import {statement, writeQueries, type Pack, type Thrift} from '@erp/store';
+import {statement, writeQueries, type Pack} from '@erp/store';
 import {sumBy} from 'es-toolkit';
 import {sql, type CompiledQuery} from 'kysely';
 import {v7 as newId} from 'uuid';
@@ -8,7 +8,6 @@ import type {JobRequest, Jobs} from '../jobs';
 import type {FirstAnswers} from './first-answers';
 import {sizeOf} from './record-cache';
 import {withPresentRole} from './sender';
-import {sparedLinks} from './spared-links';
 import type {Commit, CommitHook, WriteOrigin, WriteUnit} from './unit';
 
 export type Work<Result> = (unit: WriteUnit) => Promise<Result>;
@@ -19,7 +18,6 @@ export interface Outcome {
   seq: number;
   changes: Commit['changes'];
   hasJobs: boolean;
-  sparesLink: Thrift['sparesLink'];
 }
 
 /** Shipping one large order changes 2,000 records, and all are held until the commit. */
@@ -128,23 +126,18 @@ export class Batch {
         enqueue: job => this.jobs.push(job),
       });
     }
-    return {
-      seq,
-      changes,
-      hasJobs: this.jobs.length > 0,
-      sparesLink: await sparedLinks(records, changes),
-    };
+    return {seq, changes, hasJobs: this.jobs.length > 0};
   }
 
   *queries(
-    {seq, changes, sparesLink}: Outcome,
+    {seq, changes}: Outcome,
     jobs: Jobs,
     marks: Iterable<CompiledQuery>,
     packAnew: Pack,
   ): Generator<CompiledQuery> {
     const {connection, workspaceId, head, counts} = this;
     const pack = this.answers.packingOnce(packAnew);
-    yield* writeQueries(connection, workspaceId, changes, {pack, sparesLink});
+    yield* writeQueries(connection, workspaceId, changes, pack);
     yield* marks;
     yield* this.answers.storeQueries(connection, seq, pack);
     if (seq !== head.seq || counts) {
