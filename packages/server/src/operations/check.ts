@@ -76,7 +76,7 @@ async function* countFaults(records: Records): Faults {
   for await (const movement of counted.size > 0 ? records('movements') : []) {
     const {variantId, countedQty, qty} = movement;
     const countedAt = counted.get(variantId)?.countedAt;
-    if (countedAt && momentOf(movement) > countedAt) {
+    if (countedAt && !movement.opening && momentOf(movement) > countedAt) {
       movedSince.add(variantId, qty);
     } else if (countedQty && momentOf(movement) === countedAt) {
       // Of two counts of one moment, the one that arrived last stands.

@@ -80,3 +80,14 @@ test('erp check passes sound books, and names each fault in spoiled ones', async
     ].sort(),
   );
 });
+
+test('erp check takes opening stock to come before a count of an earlier moment', async () => {
+  const server = await startProcess();
+  const {api, order} = await openShop(server);
+  await api.post('/stock-movements', {
+    variantId: order.lines[0].variantId,
+    countedQty: 3,
+    at: new Date(Date.now() - 3_600_000).toISOString(),
+  });
+  expect(await server.run(['check'])).toMatchObject({status: 0});
+});
